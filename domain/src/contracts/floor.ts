@@ -1,0 +1,104 @@
+import { z } from 'zod';
+
+import { factorySchema } from './factory';
+import { flag, id, instant, personSchema } from './fields';
+import { floorStopSchema } from './floorStops';
+import { loomSchema, loomStatusSchema } from './looms';
+import { defectTypeSchema } from './quality';
+import { shiftRunSchema } from './shifts';
+import { stopReasonSchema } from './stopReasons';
+
+/** One loom's count in one run. `capacity` is in picks, unrounded, so that groups can be summed. */
+export const runCountSchema = z.object({
+  picks: z.number(),
+  capacity: z.number(),
+  lastCountAt: instant.nullable(),
+});
+export type RunCount = z.infer<typeof runCountSchema>;
+
+export const tileSchema = loomSchema
+  .omit({ factoryId: true })
+  .extend(runCountSchema.shape)
+  .extend({
+    /** The figures are those of the run that holds this instant, up to this instant. */
+    asOf: instant,
+    /** The status that "offline" covers. Capacity grows unless it is `idle`. */
+    baseStatus: loomStatusSchema.exclude(['offline']),
+    /** Idle only because it is new, so that a count or a stoppage wakes it. */
+    isNew: flag,
+    efficiencyPct: z.number().nullable(),
+    picksPerMin: z.number(),
+    metres: z.number(),
+    openStoppageId: id.nullable(),
+    openReasonId: id.nullable(),
+    lastReading: z.number().nullable(),
+    /** On a manual loom, for the hour in which the run that just ended still takes counts. */
+    endedRun: runCountSchema.nullable(),
+  });
+export type Tile = z.infer<typeof tileSchema>;
+
+/** The factory's offset from UTC, from an instant on. Phones do no zone maths of their own. */
+export const utcOffsetSchema = z.object({ from: instant, minutes: z.number() });
+export type UtcOffset = z.infer<typeof utcOffsetSchema>;
+
+export const floorSchema = z.object({
+  serverTime: instant,
+  shift: shiftRunSchema.nullable(),
+  efficiencyPct: z.number().nullable(),
+  /** In the natural order of their codes. Retired looms are left out. */
+  looms: z.array(tileSchema),
+  /** What looms retired during this run add to the floor's figure. */
+  retired: runCountSchema.omit({ lastCountAt: true }),
+});
+export type Floor = z.infer<typeof floorSchema>;
+
+export const plannedRunSchema = shiftRunSchema.extend({
+  /** Who has which looms, and when. An operator gets only their own. */
+  crew: z.array(
+    z.object({
+      operatorId: id,
+      operatorName: z.string(),
+      startAt: instant,
+      endAt: instant,
+      loomIds: z.array(id),
+    }),
+  ),
+});
+export type PlannedRun = z.infer<typeof plannedRunSchema>;
+
+/** What a phone needs, beside the tiles, to work for a day without a connection. */
+export const floorPlanSchema = z.object({
+  factory: factorySchema,
+  /** Oldest first, from a year back to a year ahead. */
+  utcOffsets: z.array(utcOffsetSchema),
+  /** In time order, from those that ended in the last hour to those of the coming 24 hours. */
+  runs: z.array(plannedRunSchema),
+  /** An operator's next run with looms that has not begun, up to 14 days ahead. */
+  nextAssignedRun: shiftRunSchema.nullable(),
+  hasShifts: flag,
+  stopReasons: z.array(stopReasonSchema),
+  defectTypes: z.array(defectTypeSchema),
+  floorStops: z.array(floorStopSchema),
+});
+export type FloorPlan = z.infer<typeof floorPlanSchema>;
+
+/** Downtime for one reason. With no reason, `reasonId` is `null` and the label "Unassigned". */
+export const reasonTotalSchema = z.object({
+  reasonId: id.nullable(),
+  label: z.string(),
+  minutes: z.number(),
+  count: z.number(),
+});
+export type ReasonTotal = z.infer<typeof reasonTotalSchema>;
+
+export const loomDetailSchema = tileSchema.extend({
+  shift: shiftRunSchema.nullable(),
+  downtimeMinutes: z.number(),
+  idleMinutes: z.number(),
+  stoppageCount: z.number(),
+  operator: personSchema.nullable(),
+  timeline: z.array(z.object({ status: loomStatusSchema, startAt: instant, endAt: instant })),
+  speed: z.array(z.object({ startAt: instant, picksPerMin: z.number() })),
+  topReasons: z.array(reasonTotalSchema),
+});
+export type LoomDetail = z.infer<typeof loomDetailSchema>;

@@ -1,0 +1,49 @@
+import { z } from 'zod';
+
+import {
+  MAX_LOOMS_AT_ONCE,
+  MAX_PICKS_PER_METRE,
+  MAX_PICKS_PER_MIN,
+  MIN_PICKS_PER_MIN,
+} from '../limits';
+import { problems } from '../messages/catalogue';
+import { code, flag, id, instant, optionalName, writeSchema } from './fields';
+
+export const loomStatusSchema = z.enum(['running', 'stopped', 'breakdown', 'idle', 'offline']);
+export type LoomStatus = z.infer<typeof loomStatusSchema>;
+
+export const counterMultipliers = [1, 100, 1000] as const;
+
+export const newLoomSchema = z.object({
+  code,
+  hall: optionalName.optional(),
+  ratedPicksPerMin: z.int(problems.badRate).min(MIN_PICKS_PER_MIN).max(MAX_PICKS_PER_MIN),
+  picksPerMetre: z.number(problems.badDensity).min(1).max(MAX_PICKS_PER_METRE),
+  gatewayId: id.nullable().optional(),
+  /** Set on a loom that is counted by reading its counter: the picks in one step of the dial. */
+  counterMultiplier: z.literal(counterMultipliers, problems.badChoice).nullable().optional(),
+  retired: flag.optional(),
+});
+export type NewLoom = z.infer<typeof newLoomSchema>;
+
+/** Several looms that differ only in their code. All are added, or none. */
+export const newLoomsSchema = newLoomSchema.omit({ code: true }).extend({
+  codes: z.array(code, problems.noLooms).min(1).max(MAX_LOOMS_AT_ONCE, problems.tooManyLooms),
+});
+export type NewLooms = z.infer<typeof newLoomsSchema>;
+
+export const loomChangeSchema = newLoomSchema.partial();
+export type LoomChange = z.infer<typeof loomChangeSchema>;
+
+export const loomSchema = newLoomSchema
+  .required()
+  .extend({ id, factoryId: id, status: loomStatusSchema, statusSince: instant });
+export type Loom = z.infer<typeof loomSchema>;
+
+export const newStatusSchema = writeSchema.extend({
+  status: z.enum(['idle', 'running'], problems.badChoice),
+});
+export type NewStatus = z.infer<typeof newStatusSchema>;
+
+export const statusChangeSchema = newStatusSchema.required().extend({ loomId: id });
+export type StatusChange = z.infer<typeof statusChangeSchema>;

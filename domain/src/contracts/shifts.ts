@@ -1,0 +1,47 @@
+import { z } from 'zod';
+
+import { problems } from '../messages/catalogue';
+import { date, flag, id, instant, name } from './fields';
+
+export const clockTime = z
+  .string(problems.badClockTime)
+  .trim()
+  .overwrite((value) => value.replace('.', ':').padStart(5, '0'))
+  .regex(/^([01]\d|2[0-3]):[0-5]\d$/);
+
+export const EVERY_WEEKDAY = [0, 1, 2, 3, 4, 5, 6];
+
+export const newShiftSchema = z.object({
+  name,
+  start: clockTime,
+  end: clockTime,
+  /** The days on which it starts; 0 is Sunday. */
+  weekdays: z
+    .array(z.int(problems.badChoice).min(0).max(6), problems.noWeekdays)
+    .min(1)
+    .max(7)
+    .optional(),
+  retired: flag.optional(),
+});
+export type NewShift = z.infer<typeof newShiftSchema>;
+
+export const shiftChangeSchema = newShiftSchema.partial();
+export type ShiftChange = z.infer<typeof shiftChangeSchema>;
+
+export const shiftSchema = newShiftSchema.required().extend({ id });
+export type Shift = z.infer<typeof shiftSchema>;
+
+/** One dated occurrence of a shift. `id` and `name` are the shift's. */
+export const shiftRunSchema = z.object({ id, name, date, startAt: instant, endAt: instant });
+export type ShiftRun = z.infer<typeof shiftRunSchema>;
+
+export const runNameSchema = z.object({ shiftId: id, date });
+export type RunName = z.infer<typeof runNameSchema>;
+
+export const runsQuerySchema = z.object({ date });
+
+export const newDayOffSchema = z.object({ date, label: name });
+export type NewDayOff = z.infer<typeof newDayOffSchema>;
+
+export const dayOffSchema = newDayOffSchema.extend({ id });
+export type DayOff = z.infer<typeof dayOffSchema>;

@@ -1,0 +1,27 @@
+import { z } from 'zod';
+
+import { problems } from '../messages/general';
+import { flag, id, name, optionalCode } from './fields';
+
+export const stoppageKindSchema = z.enum(['stop', 'breakdown'], problems.badChoice);
+export type StoppageKind = z.infer<typeof stoppageKindSchema>;
+
+export const newStopReasonSchema = z.object({
+  label: name,
+  kind: stoppageKindSchema.optional(),
+  /** What a gateway sends as `stopCode`. Controllers often number their codes. */
+  code: z
+    .union([optionalCode, z.int32().transform(String)], problems.codeTooLong)
+    .nullable()
+    .optional(),
+  active: flag.optional(),
+});
+export type NewStopReason = z.infer<typeof newStopReasonSchema>;
+
+export const stopReasonChangeSchema = newStopReasonSchema.partial();
+export type StopReasonChange = z.infer<typeof stopReasonChangeSchema>;
+
+export const stopReasonSchema = newStopReasonSchema
+  .required()
+  .extend({ id, code: z.string().nullable() });
+export type StopReason = z.infer<typeof stopReasonSchema>;

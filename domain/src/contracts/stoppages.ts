@@ -1,0 +1,46 @@
+import { z } from 'zod';
+
+import { problems } from '../messages/general';
+import { sourceSchema, trailSchema } from './corrections';
+import { code, cursor, id, instant, name, note, writeSchema } from './fields';
+import { stoppageKindSchema } from './stopReasons';
+
+export const newStoppageSchema = writeSchema.extend({
+  kind: stoppageKindSchema,
+  reasonId: id,
+  note: note.optional(),
+  /** Given for a stoppage that is already over. */
+  endAt: instant.optional(),
+});
+export type NewStoppage = z.infer<typeof newStoppageSchema>;
+
+/** With `id` and `at`, it is a floor write like any other and can wait in a queue. */
+export const stoppageChangeSchema = writeSchema.extend({ reasonId: id, note }).partial();
+export type StoppageChange = z.infer<typeof stoppageChangeSchema>;
+
+export const stoppagesQuerySchema = z.object({
+  loomId: id.optional(),
+  /** Only those that need a reason, longest first. An operator gets their own looms'. */
+  unassigned: z
+    .stringbool({ truthy: ['true', '1', ''], falsy: ['false', '0'], error: problems.badChoice })
+    .optional(),
+  cursor: cursor.optional(),
+});
+export type StoppagesQuery = z.infer<typeof stoppagesQuerySchema>;
+
+export const stoppageSchema = trailSchema.extend({
+  id,
+  loomId: id,
+  loomCode: code,
+  /** The shift in which it began; `null` between shifts. */
+  shiftId: id.nullable(),
+  operatorId: id.nullable(),
+  kind: stoppageKindSchema,
+  reasonId: id.nullable(),
+  reasonLabel: name.nullable(),
+  note,
+  startAt: instant,
+  endAt: instant.nullable(),
+  source: sourceSchema,
+});
+export type Stoppage = z.infer<typeof stoppageSchema>;

@@ -1,0 +1,39 @@
+import { MINUTE } from './time';
+
+/** Half up. Trimming to 14 digits first keeps 75.05 from being read as 75.04999…. */
+export const roundWhole = (value: number) => Math.round(Number(value.toPrecision(14)));
+
+export const roundTenth = (value: number) => roundWhole(value * 10) / 10;
+
+export const toMinutes = (milliseconds: number) => roundTenth(milliseconds / MINUTE);
+
+/** The picks that a loom could weave in that time. */
+export const capacityOf = (ratedPicksPerMin: number, milliseconds: number) =>
+  (ratedPicksPerMin * milliseconds) / MINUTE;
+
+export interface Output {
+  picks: number;
+  capacity: number;
+}
+
+/** Not capped, for asking "Is this right?" about a count. */
+export const impliedPct = ({ picks, capacity }: Output) =>
+  capacity > 0 ? roundTenth((picks / capacity) * 100) : null;
+
+export const efficiencyPct = (output: Output) => {
+  const percent = impliedPct(output);
+  return percent === null ? null : Math.min(100, percent);
+};
+
+/** A group's efficiency comes from its sums, never from an average of percentages. */
+export const sumOutput = (outputs: readonly Output[]): Output => {
+  const total = { picks: 0, capacity: 0 };
+  for (const { picks, capacity } of outputs) {
+    total.picks += picks;
+    total.capacity += capacity;
+  }
+  return total;
+};
+
+export const picksFromMetres = (metres: number, picksPerMetre: number) =>
+  roundWhole(metres * picksPerMetre);

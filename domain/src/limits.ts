@@ -1,0 +1,25 @@
+import { DAY, MINUTE } from './time';
+
+export const MAX_NAME_LENGTH = 80;
+export const MAX_NOTE_LENGTH = 200;
+export const MAX_CODE_LENGTH = 12;
+
+export const MIN_PICKS_PER_MIN = 50;
+export const MAX_PICKS_PER_MIN = 2000;
+export const MAX_PICKS_PER_METRE = 100_000;
+export const MAX_METRES = 1_000_000;
+export const MAX_LOOMS_AT_ONCE = 5000;
+
+export const MAX_RANGE_DAYS = 92;
+export const PAGE_SIZE = 50;
+
+/** How far a device's clock may run ahead of the server's. */
+export const MAX_CLOCK_LEAD = 2 * MINUTE;
+export const MAX_OPERATOR_WRITE_AGE = 7 * DAY;
+export const MAX_WRITE_AGE = MAX_RANGE_DAYS * DAY;
+
+/** Counters are read after the bell, so a run takes its operator's count for this long. */
+export const COUNT_GRACE = 60 * MINUTE;
+
+/** A record that took longer than this to arrive is marked as late in lists. */
+export const LATE_AFTER = 5 * MINUTE;

@@ -1,0 +1,46 @@
+/** A half-open stretch of time in epoch milliseconds: it holds its start but not its end. */
+export interface Span {
+  startAt: number;
+  endAt: number;
+}
+
+/** The end of a span that has not ended. */
+export const OPEN = Infinity;
+
+export const isOpen = (span: Span) => span.endAt === OPEN;
+
+export const lengthOf = (span: Span) => Math.max(0, span.endAt - span.startAt);
+
+export const contains = (span: Span, at: number) => span.startAt <= at && at < span.endAt;
+
+export const spanAt = <T extends Span>(spans: readonly T[], at: number) =>
+  spans.find((span) => contains(span, at));
+
+export const intersect = (a: Span, b: Span): Span => ({
+  startAt: Math.max(a.startAt, b.startAt),
+  endAt: Math.min(a.endAt, b.endAt),
+});
+
+export const overlap = (a: Span, b: Span) => lengthOf(intersect(a, b));
+
+/** Cuts a span wherever one of the others starts or ends, so that nothing changes in a piece. */
+export const cutAtEdges = (whole: Span, others: readonly Span[]): Span[] => {
+  const edges = others
+    .flatMap((other) => [other.startAt, other.endAt])
+    .filter((edge) => contains(whole, edge))
+    .sort((a, b) => a - b);
+
+  const pieces: Span[] = [];
+  let startAt = whole.startAt;
+  for (const endAt of [...edges, whole.endAt]) {
+    if (endAt > startAt) pieces.push({ startAt, endAt });
+    startAt = endAt;
+  }
+  return pieces;
+};
+
+/** Reads the API's form of a span. */
+export const parseSpan = (span: { startAt: string; endAt: string | null }): Span => ({
+  startAt: Date.parse(span.startAt),
+  endAt: span.endAt === null ? OPEN : Date.parse(span.endAt),
+});
