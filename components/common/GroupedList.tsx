@@ -1,0 +1,71 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { palette, radii, spacing } from '@/constants/theme';
+
+import { Loading } from './Loading';
+import { PullToRefresh } from './PullToRefresh';
+import { RowDivider } from './RowDivider';
+import type { PressHandler } from './useSinglePress';
+
+interface GroupedListProps<Item> {
+  items: readonly Item[];
+  keyOf: (item: Item) => string;
+  renderRow: (item: Item, index: number) => ReactNode;
+  header?: ReactNode;
+  footer?: ReactNode;
+  empty?: ReactElement;
+  loadingMore?: boolean;
+  onEndReached?: () => void;
+  onRefresh?: PressHandler;
+}
+
+/** Any number of rows, drawn as one card. It scrolls itself: give its `Screen` `scroll={false}`. */
+export const GroupedList = <Item,>({
+  items,
+  keyOf,
+  renderRow,
+  header,
+  footer,
+  empty,
+  loadingMore,
+  onEndReached,
+  onRefresh,
+}: GroupedListProps<Item>) => (
+  <FlashList
+    data={items}
+    keyExtractor={keyOf}
+    renderItem={({ item, index }) => (
+      <View
+        style={[styles.row, index === 0 && styles.first, index === items.length - 1 && styles.last]}
+      >
+        {index > 0 && <RowDivider />}
+        {renderRow(item, index)}
+      </View>
+    )}
+    ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+    ListFooterComponent={
+      <>
+        {loadingMore && <Loading />}
+        {!!footer && <View style={styles.footer}>{footer}</View>}
+      </>
+    }
+    ListEmptyComponent={empty}
+    onEndReached={onEndReached}
+    refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
+    // Otherwise a row that arrives at the top, such as a new alert, is added out of sight.
+    maintainVisibleContentPosition={{ disabled: true }}
+    keyboardShouldPersistTaps="handled"
+    contentContainerStyle={styles.content}
+  />
+);
+
+const styles = StyleSheet.create({
+  content: { padding: spacing.lg },
+  header: { gap: spacing.md, paddingBottom: spacing.md },
+  footer: { gap: spacing.md, paddingTop: spacing.md },
+  row: { overflow: 'hidden', backgroundColor: palette.surface },
+  first: { borderTopLeftRadius: radii.group, borderTopRightRadius: radii.group },
+  last: { borderBottomLeftRadius: radii.group, borderBottomRightRadius: radii.group },
+});

@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { maxFontScales, palette, radii, sizes, spacing } from '@/constants/theme';
+
+import { Icon } from './Icon';
+import { BACKSPACE_KEY, DECIMAL_KEY, entryAfter } from './keypadEntry';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const rows = [
+  ['1', '2', '3'],
+  ['4', '5', '6'],
+  ['7', '8', '9'],
+  [DECIMAL_KEY, '0', BACKSPACE_KEY],
+];
+
+interface KeypadProps {
+  /** Plain digits with at most one ".", in every language. */
+  value: string;
+  onChange: (value: string) => void;
+  decimal?: boolean;
+  maxLength?: number;
+}
+
+/** Digits for a gloved hand. Holding backspace clears the number. */
+export const Keypad = ({ value, onChange, decimal = false, maxLength = 10 }: KeypadProps) => {
+  const { t } = useTranslation();
+  const spokenNames: Record<string, string> = {
+    [DECIMAL_KEY]: t('common.keypad.decimal'),
+    [BACKSPACE_KEY]: t('common.keypad.backspace'),
+  };
+
+  const renderKey = (key: string) => {
+    if (key === DECIMAL_KEY && !decimal) return <View key={key} style={styles.place} />;
+
+    const isBackspace = key === BACKSPACE_KEY;
+    return (
+      <Touchable
+        key={key}
+        haptic
+        aria-label={spokenNames[key] ?? key}
+        onPress={() => onChange(entryAfter(value, key, maxLength))}
+        onLongPress={isBackspace ? () => onChange('') : undefined}
+        style={[styles.place, styles.key]}
+      >
+        {isBackspace ? (
+          <Icon name="backspace-outline" size={sizes.iconLarge} color={palette.text} />
+        ) : (
+          <Text variant="figure" maxFontSizeMultiplier={maxFontScales.bar}>
+            {key}
+          </Text>
+        )}
+      </Touchable>
+    );
+  };
+
+  return (
+    <View style={styles.keypad}>
+      {rows.map((keys) => (
+        <View key={keys.join()} style={styles.row}>
+          {keys.map(renderKey)}
+        </View>
+      ))}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  keypad: { gap: spacing.md },
+  row: { flexDirection: 'row', gap: spacing.md },
+  place: { flex: 1, minHeight: sizes.glove },
+  key: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.card,
+    backgroundColor: palette.track,
+  },
+});

@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { opacities, radii, sizes, spacing, tones, type Tone } from '@/constants/theme';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+export interface RowContentProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  iconTone?: Tone;
+  value?: string;
+  right?: ReactNode;
+  chevron?: boolean;
+  destructive?: boolean;
+  disabled?: boolean;
+}
+
+/** How a row looks. `ListRow`, `SwitchRow` and the picker's rows add how it acts. */
+export const RowContent = ({
+  title,
+  subtitle,
+  icon,
+  value,
+  right,
+  chevron,
+  destructive,
+  disabled,
+  iconTone = destructive ? tones.error : tones.info,
+}: RowContentProps) => (
+  <View style={[styles.row, disabled && styles.disabled]}>
+    {icon && (
+      <View style={[styles.iconBox, { backgroundColor: iconTone.tint }]}>
+        <Icon name={icon} color={iconTone.text} />
+      </View>
+    )}
+    <View style={styles.titles}>
+      <Text tone={destructive ? 'error' : 'default'}>{title}</Text>
+      {!!subtitle && (
+        <Text variant="small" tone="muted">
+          {subtitle}
+        </Text>
+      )}
+    </View>
+    {!!value && (
+      <Text variant="small" tone="muted" align="right" style={styles.aside}>
+        {value}
+      </Text>
+    )}
+    {!!right && <View style={styles.aside}>{right}</View>}
+    {chevron && (
+      <View style={styles.chevron}>
+        <Icon name="chevron-right" />
+      </View>
+    )}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.row,
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
+  disabled: { opacity: opacities.disabled },
+  iconBox: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: sizes.iconBox,
+    height: sizes.iconBox,
+    borderRadius: radii.small,
+  },
+  titles: { flex: 1 },
+  aside: { maxWidth: '45%' },
+  chevron: { marginHorizontal: -spacing.xs },
+});

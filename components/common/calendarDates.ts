@@ -1,0 +1,23 @@
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+
+// The calendar works in the phone's own zone. A date goes in and comes out as that zone's
+// midnight, so it is the same day whatever the zone is.
+
+/** Both days are included. */
+export interface DateRange {
+  from: string;
+  to: string;
+}
+
+export const toCalendarDay = (date?: string) => (date ? parseISO(date) : undefined);
+
+export const fromCalendarDay = (day: Date) => lightFormat(day, 'yyyy-MM-dd');
+
+export const describeDate = (date: string, language: string) =>
+  parseISO(date).toLocaleDateString(language, { day: 'numeric', month: 'short', year: 'numeric' });
+
+export const describeRange = ({ from, to }: DateRange, language: string) =>
+  from === to
+    ? describeDate(from, language)
+    : `${describeDate(from, language)} – ${describeDate(to, language)}`;

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing, widths } from '@/constants/theme';
+
+import { useColumnCount } from './useColumnCount';
+
+interface ColumnsProps {
+  left: ReactNode;
+  right: ReactNode;
+}
+
+/** Side by side in a wide `Screen` on a tablet. On a phone, `right` follows below `left`. */
+export const Columns = ({ left, right }: ColumnsProps) => {
+  const sideBySide = useColumnCount(widths.column) > 1;
+  const column = [styles.stack, sideBySide && styles.half];
+
+  return (
+    <View style={[styles.stack, sideBySide && styles.row]}>
+      <View style={column}>{left}</View>
+      <View style={column}>{right}</View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  stack: { gap: spacing.md },
+  row: { flexDirection: 'row' },
+  half: { flex: 1 },
+});
