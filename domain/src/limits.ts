@@ -9,6 +9,8 @@ export const MAX_PICKS_PER_MIN = 2000;
 export const MAX_PICKS_PER_METRE = 100_000;
 export const MAX_METRES = 1_000_000;
 export const MAX_LOOMS_AT_ONCE = 5000;
+/** Reports sum one column per reason, retired ones included. */
+export const MAX_STOP_REASONS = 200;
 
 export const MAX_RANGE_DAYS = 92;
 export const PAGE_SIZE = 50;
@@ -23,3 +25,12 @@ export const COUNT_GRACE = 60 * MINUTE;
 
 /** A record that took longer than this to arrive is marked as late in lists. */
 export const LATE_AFTER = 5 * MINUTE;
+
+export const MAX_READINGS = 5000;
+export const MAX_BODY_BYTES = 1024 * 1024;
+
+export const MIN_PASSWORD_LENGTH = 8;
+export const MAX_PASSWORD_LENGTH = 128;
+export const RESET_CODE_DIGITS = 8;
+
+export const MAX_ALERT_MINUTES = 1440;

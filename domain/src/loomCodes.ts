@@ -9,5 +9,5 @@ const naturalKey = (code: string) =>
 export const sortByCode = <T extends { code: string }>(looms: readonly T[]) =>
   looms
     .map((loom) => ({ loom, key: naturalKey(loom.code) }))
-    .sort((a, b) => (a.key < b.key ? -1 : 1))
+    .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
     .map(({ loom }) => loom);

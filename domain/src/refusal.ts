@@ -1,3 +1,5 @@
+import type { ZodError } from 'zod';
+
 import { refusals, type RefusalCode } from './messages/catalogue';
 
 /** A refusal as the API sends it. `fields` maps a field's path to what is wrong with it. */
@@ -29,4 +31,18 @@ export const fieldRefusal = (code: RefusalCode, field: string) =>
 export const orNotFound = <T>(record: T | null | undefined): T => {
   if (record === null || record === undefined) throw new Refusal('not_found');
   return record;
+};
+
+const MAX_ISSUES_NAMED = 10;
+
+/** What a contract found wrong, as one sentence and field by field. */
+export const describeIssues = ({ issues }: ZodError) => {
+  const fields: Record<string, string> = {};
+  for (const { path, message } of issues.slice(0, MAX_ISSUES_NAMED)) {
+    fields[path.join('.') || 'body'] ??= message;
+  }
+  const message = Object.entries(fields)
+    .map(([field, problem]) => `${field}: ${problem}`)
+    .join('; ');
+  return { message, fields };
 };

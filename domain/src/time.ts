@@ -16,3 +16,10 @@ export const addToDate = (date: string, days: number) =>
 
 /** 0 is Sunday. */
 export const weekdayOf = (date: string) => new Date(date).getUTCDay();
+
+/** How many dates a range holds, with both of its ends. */
+export const countDates = (from: string, to: string) =>
+  (Date.parse(to) - Date.parse(from)) / DAY + 1;
+
+export const datesBetween = (from: string, to: string) =>
+  Array.from({ length: countDates(from, to) }, (_, days) => addToDate(from, days));

@@ -1,12 +1,21 @@
 import { z } from 'zod';
 
+import { problems } from '../messages/accounts';
 import { id, instant, name } from './fields';
 
-export const factorySchema = z.object({
-  id,
+export const newFactorySchema = z.object({
   name,
-  timeZone: z.string(),
-  targetEfficiencyPct: z.number(),
-  createdAt: instant,
+  timeZone: name,
+  targetEfficiencyPct: z.number(problems.badTarget).min(1).max(100),
 });
+export type NewFactory = z.infer<typeof newFactorySchema>;
+
+/** The time zone is fixed: every stored date depends on it. */
+export const factoryChangeSchema = newFactorySchema.omit({ timeZone: true }).partial();
+export type FactoryChange = z.infer<typeof factoryChangeSchema>;
+
+export const factorySchema = newFactorySchema.extend({ id, createdAt: instant });
 export type Factory = z.infer<typeof factorySchema>;
+
+export const timeZoneSchema = z.object({ id: z.string(), offsetMinutes: z.number() });
+export type TimeZone = z.infer<typeof timeZoneSchema>;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { beamSchema } from './beams';
 import { factorySchema } from './factory';
 import { flag, id, instant, personSchema } from './fields';
 import { floorStopSchema } from './floorStops';
@@ -16,25 +17,22 @@ export const runCountSchema = z.object({
 });
 export type RunCount = z.infer<typeof runCountSchema>;
 
-export const tileSchema = loomSchema
-  .omit({ factoryId: true })
-  .extend(runCountSchema.shape)
-  .extend({
-    /** The figures are those of the run that holds this instant, up to this instant. */
-    asOf: instant,
-    /** The status that "offline" covers. Capacity grows unless it is `idle`. */
-    baseStatus: loomStatusSchema.exclude(['offline']),
-    /** Idle only because it is new, so that a count or a stoppage wakes it. */
-    isNew: flag,
-    efficiencyPct: z.number().nullable(),
-    picksPerMin: z.number(),
-    metres: z.number(),
-    openStoppageId: id.nullable(),
-    openReasonId: id.nullable(),
-    lastReading: z.number().nullable(),
-    /** On a manual loom, for the hour in which the run that just ended still takes counts. */
-    endedRun: runCountSchema.nullable(),
-  });
+export const tileSchema = loomSchema.extend(runCountSchema.shape).extend({
+  /** The figures are those of the run that holds this instant, up to this instant. */
+  asOf: instant,
+  /** The status that "offline" covers. Capacity grows unless it is `idle`. */
+  baseStatus: loomStatusSchema.exclude(['offline']),
+  /** Idle only because it is new, so that a count or a stoppage wakes it. */
+  isNew: flag,
+  efficiencyPct: z.number().nullable(),
+  picksPerMin: z.number(),
+  metres: z.number(),
+  openStoppageId: id.nullable(),
+  openReasonId: id.nullable(),
+  lastReading: z.number().nullable(),
+  /** On a manual loom, for the hour in which the run that just ended still takes counts. */
+  endedRun: runCountSchema.nullable(),
+});
 export type Tile = z.infer<typeof tileSchema>;
 
 /** The factory's offset from UTC, from an instant on. Phones do no zone maths of their own. */
@@ -100,5 +98,6 @@ export const loomDetailSchema = tileSchema.extend({
   timeline: z.array(z.object({ status: loomStatusSchema, startAt: instant, endAt: instant })),
   speed: z.array(z.object({ startAt: instant, picksPerMin: z.number() })),
   topReasons: z.array(reasonTotalSchema),
+  beam: beamSchema.nullable(),
 });
 export type LoomDetail = z.infer<typeof loomDetailSchema>;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { problems } from '../messages/general';
-import { flag, id, name } from './fields';
+import { problems } from '../messages/catalogue';
+import { flag, id, name, text } from './fields';
 
 export const roleSchema = z.enum(['manager', 'supervisor', 'operator'], problems.badChoice);
 export type Role = z.infer<typeof roleSchema>;
@@ -22,3 +22,23 @@ export const memberSchema = z.object({
   language: languageSchema,
 });
 export type Member = z.infer<typeof memberSchema>;
+
+export const memberChangeSchema = z
+  .object({ role: roleSchema, active: flag, shiftIds: z.array(id, problems.badChoice).max(100) })
+  .partial();
+export type MemberChange = z.infer<typeof memberChangeSchema>;
+
+export const profileChangeSchema = z
+  .object({
+    name,
+    language: languageSchema,
+    pushEnabled: flag,
+    pushToken: text.min(1, problems.badPushToken).max(512, problems.badPushToken).nullable(),
+    pushPlatform: z.enum(['ios', 'android'], problems.badChoice),
+  })
+  .partial();
+export type ProfileChange = z.infer<typeof profileChangeSchema>;
+
+/** `pushAvailable` is false while the server has no push relay. */
+export const profileSchema = memberSchema.extend({ pushAvailable: flag });
+export type Profile = z.infer<typeof profileSchema>;

@@ -14,7 +14,7 @@ export const newCountSchema = writeSchema
     metres: metres.optional(),
     /** What the dial shows, on a loom that is counted by its counter. */
     reading: reading.optional(),
-    /** The counter went back to zero since the previous reading. */
+    /** Confirms a reading below the previous one: the counter went back to zero. */
     counterReset: flag.optional(),
     shiftId: id.optional(),
     date: date.optional(),
@@ -44,7 +44,8 @@ export const productionEntrySchema = trailSchema.extend({
   picks,
   metres: z.number(),
   reading: reading.nullable(),
-  counterReset: flag,
+  /** A loom's first reading, which counts nothing. */
+  baseline: flag,
   at: instant,
   source: sourceSchema,
 });

@@ -34,6 +34,12 @@ export const refusals = {
     message: 'The reading is lower than the previous one. Was the counter reset?',
   },
   reading_above_next: { status: 409, message: 'The reading is higher than a later one' },
+  choice_retired: { status: 409, message: 'That choice has been retired. Pick another' },
+  too_many_reasons: {
+    status: 409,
+    message: 'A factory can have 200 stop reasons. Rename a retired one',
+  },
+  record_voided: { status: 409, message: 'That record was voided' },
   duplicate_loom_code: { status: 409, message: 'A loom with this code already exists' },
   duplicate_name: { status: 409, message: 'That name is already in the list' },
   duplicate_stop_code: { status: 409, message: 'Another reason has this gateway code' },

@@ -1,10 +1,16 @@
-import { MAX_CODE_LENGTH, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../limits';
+import { MAX_CODE_LENGTH, MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MAX_RANGE_DAYS } from '../limits';
 
 export const refusals = {
   invalid_input: { status: 400, message: 'Some of the details are not valid' },
   not_signed_in: { status: 401, message: 'Sign in to continue' },
   not_allowed: { status: 403, message: 'Your role does not allow this' },
   not_found: { status: 404, message: 'That record does not exist' },
+  unreadable_request: { status: 400, message: 'The request could not be read. Send JSON in UTF-8' },
+  https_required: { status: 403, message: 'This server takes only encrypted connections' },
+  body_too_large: { status: 413, message: 'Send at most 1 MB in one request' },
+  too_many_tries: { status: 429, message: 'Too many tries. Wait a while and try again' },
+  server_error: { status: 500, message: 'The server failed to do this' },
+  unavailable: { status: 503, message: 'The server cannot reach its database. Try again shortly' },
 };
 
 export const problems = {
@@ -18,5 +24,7 @@ export const problems = {
   nameTooLong: `Use at most ${MAX_NAME_LENGTH} characters`,
   noteTooLong: `Use at most ${MAX_NOTE_LENGTH} characters`,
   codeTooLong: `Use at most ${MAX_CODE_LENGTH} characters`,
+  rangeBackwards: 'The last date must not be before the first',
+  rangeTooLong: `Choose at most ${MAX_RANGE_DAYS} days`,
   badMetres: 'Metres must be above 0 and at most 1,000,000',
 };

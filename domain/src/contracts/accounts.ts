@@ -1,0 +1,73 @@
+import { z } from 'zod';
+
+import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH, RESET_CODE_DIGITS } from '../limits';
+import { problems } from '../messages/catalogue';
+import { flag, id, instant, name, text } from './fields';
+import { memberSchema, roleSchema } from './members';
+
+export const email = z
+  .string(problems.badEmail)
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .pipe(z.email(problems.badEmail));
+
+const newPassword = z
+  .string(problems.badPassword)
+  .min(MIN_PASSWORD_LENGTH)
+  .max(MAX_PASSWORD_LENGTH);
+const typedPassword = z
+  .string(problems.required)
+  .min(1)
+  .max(MAX_PASSWORD_LENGTH, problems.badPassword);
+const secret = text.min(1, problems.required);
+
+export const signUpSchema = z.object({ name, email, password: newPassword });
+export type SignUp = z.infer<typeof signUpSchema>;
+
+export const signInSchema = z.object({ email, password: typedPassword });
+export type SignIn = z.infer<typeof signInSchema>;
+
+export const refreshSchema = z.object({ refreshToken: secret });
+
+export const forgotSchema = z.object({ email });
+
+export const resetSchema = z.object({
+  email,
+  code: z
+    .string(problems.badResetCode)
+    .overwrite((code) => code.replace(/[\s-]/g, ''))
+    .length(RESET_CODE_DIGITS),
+  password: newPassword,
+});
+export type Reset = z.infer<typeof resetSchema>;
+
+export const passwordChangeSchema = z.object({
+  currentPassword: typedPassword,
+  password: newPassword,
+});
+export type PasswordChange = z.infer<typeof passwordChangeSchema>;
+
+export const acceptInviteSchema = z.object({
+  // People paste the whole link as readily as the token.
+  token: secret.overwrite((pasted) => /token=([\w-]+)/.exec(pasted)?.[1] ?? pasted),
+  name,
+  password: newPassword,
+});
+export type AcceptInvite = z.infer<typeof acceptInviteSchema>;
+
+export const tokensSchema = z.object({
+  accessToken: z.string(),
+  refreshToken: z.string(),
+  member: memberSchema.nullable(),
+});
+export type Tokens = z.infer<typeof tokensSchema>;
+
+export const newInviteSchema = z.object({ email, role: roleSchema });
+export type NewInvite = z.infer<typeof newInviteSchema>;
+
+export const inviteChangeSchema = z.object({ role: roleSchema, revoked: flag }).partial();
+export type InviteChange = z.infer<typeof inviteChangeSchema>;
+
+export const inviteSchema = newInviteSchema.extend({ id, revoked: flag, expiresAt: instant });
+export type Invite = z.infer<typeof inviteSchema>;

@@ -1,0 +1,70 @@
+import { z } from 'zod';
+
+import { MAX_RANGE_DAYS } from '../limits';
+import { problems } from '../messages/general';
+import { countDates } from '../time';
+import { code, date, flag, id, name, optionalName, personSchema } from './fields';
+import { reasonTotalSchema } from './floor';
+
+export const reportQuerySchema = z
+  .object({ from: date, to: date, shiftId: id.optional(), operatorId: id.optional() })
+  .refine(({ from, to }) => from <= to, { path: ['to'], error: problems.rangeBackwards })
+  .refine(({ from, to }) => !(countDates(from, to) > MAX_RANGE_DAYS), {
+    path: ['to'],
+    error: problems.rangeTooLong,
+  });
+export type ReportQuery = z.infer<typeof reportQuerySchema>;
+
+const summarySchema = z.object({
+  efficiencyPct: z.number().nullable(),
+  picks: z.number(),
+  metres: z.number(),
+  downtimeMinutes: z.number(),
+  idleMinutes: z.number(),
+  stoppageCount: z.number(),
+});
+export type Summary = z.infer<typeof summarySchema>;
+
+export const reportSchema = summarySchema.extend({
+  targetEfficiencyPct: z.number(),
+  picksOutsideShifts: z.number(),
+  /** In picks. With each reason's `lostPicks`, the parts add up to `total`. */
+  capacity: z.object({ total: z.number(), woven: z.number(), unexplained: z.number() }),
+  reasons: z.array(reasonTotalSchema.extend({ lostPicks: z.number() })),
+  /** Work with no operator is a row whose `operatorId` is `null`. */
+  operators: z.array(summarySchema.extend({ operatorId: id.nullable(), name })),
+  days: z.array(summarySchema.extend({ date })),
+  shifts: z.array(summarySchema.extend({ shiftId: id, name })),
+  defects: z.array(
+    z.object({ defectTypeId: id, label: name, count: z.number(), metres: z.number() }),
+  ),
+  /** How often a manual loom worked a finished run for which nobody counted it. */
+  missingCounts: z.number(),
+});
+export type Report = z.infer<typeof reportSchema>;
+
+const rankedLoomSchema = summarySchema.extend({
+  loomId: id,
+  code,
+  hall: optionalName,
+  bottleneck: flag,
+  topReason: reasonTotalSchema.nullable(),
+  stopsPer100kPicks: z.number().nullable(),
+  missingCounts: z.number(),
+});
+export type RankedLoom = z.infer<typeof rankedLoomSchema>;
+
+export const rankingSchema = z.object({
+  targetEfficiencyPct: z.number(),
+  /** Worst first. */
+  looms: z.array(rankedLoomSchema),
+  reasons: z.array(reasonTotalSchema),
+});
+export type Ranking = z.infer<typeof rankingSchema>;
+
+/** Today's shifts and operators, and any others who worked on the dates. */
+export const reportChoicesSchema = z.object({
+  shifts: z.array(z.object({ id, name })),
+  operators: z.array(personSchema),
+});
+export type ReportChoices = z.infer<typeof reportChoicesSchema>;

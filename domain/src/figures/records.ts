@@ -1,0 +1,43 @@
+import type { Holding } from '../holdings';
+import type { Span } from '../spans';
+import type { History } from '../status/history';
+
+export interface Rate {
+  ratedPicksPerMin: number;
+  picksPerMetre: number;
+}
+
+export interface Rates {
+  current: Rate;
+  /** Oldest first: what held until each change. */
+  past: readonly (Rate & { endAt: number })[];
+}
+
+export const rateAt = ({ current, past }: Rates, at: number): Rate =>
+  past.find((rate) => at < rate.endAt) ?? current;
+
+export interface Woven {
+  picks: number;
+  metres: number;
+}
+
+export interface Count extends Woven {
+  /** Inside its run: a count made after the bell stands at the bell. */
+  at: number;
+  /** Set on an operator's own entry. */
+  operatorId: string | null;
+}
+
+/** A gateway's picks, woven evenly over the span. */
+export type Bucket = Span & Woven;
+
+/** Everything recorded about one loom in one run. */
+export interface RunRecords {
+  history: History;
+  rates: Rates;
+  holdings: readonly Holding[];
+  beams: readonly (Span & { id: string })[];
+  /** Oldest first. */
+  counts: readonly Count[];
+  buckets: readonly Bucket[];
+}

@@ -1,0 +1,41 @@
+import { quartersOf } from '../figures/quarters';
+import { rateAt, type Bucket, type Rates } from '../figures/records';
+import { shareOut } from '../figures/shareOut';
+import { intersect, lengthOf, type Span } from '../spans';
+import type { Rise } from './counter';
+
+export type StoredBucket = Bucket & { bucketAt: number };
+
+/** A rise is spread over its time inside runs, or over all of it if none is. */
+const quartersFor = (rise: Span, runs: readonly Span[]) => {
+  const inside = runs.flatMap((run) => quartersOf(intersect(rise, run), run.startAt));
+  if (inside.length > 0) return inside;
+
+  // A bucket outside shifts must not start inside the run that came before it.
+  const lastEnd = Math.max(...runs.map((run) => run.endAt).filter((end) => end <= rise.startAt));
+  return quartersOf(rise, 0).map((quarter) => ({
+    ...quarter,
+    bucketAt: Math.max(quarter.bucketAt, lastEnd),
+  }));
+};
+
+/** What a loom's rises, in time order, add to each of its 15-minute buckets. */
+export const bucketsOf = (rises: readonly Rise[], runs: readonly Span[], rates: Rates) => {
+  const buckets = new Map<number, StoredBucket>();
+  for (const rise of rises) {
+    if (rise.picks === 0) continue;
+    for (const { item: quarter, picks } of shareOut(
+      rise.picks,
+      quartersFor(rise, runs),
+      lengthOf,
+    )) {
+      if (picks === 0) continue;
+      const bucket = buckets.get(quarter.bucketAt) ?? { picks: 0, metres: 0, ...quarter };
+      bucket.endAt = quarter.endAt;
+      bucket.picks += picks;
+      bucket.metres += picks / rateAt(rates, quarter.startAt).picksPerMetre;
+      buckets.set(quarter.bucketAt, bucket);
+    }
+  }
+  return [...buckets.values()];
+};

@@ -1,3 +1,0 @@
-export const refusals = {};
-
-export const problems = {};
