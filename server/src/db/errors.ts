@@ -1,0 +1,30 @@
+import { fieldRefusal, Refusal } from '@weftwatch/domain/refusal';
+import pg from 'pg';
+import { ConnectionError, DatabaseError, UniqueConstraintError } from 'sequelize';
+
+// The database guards uniqueness, since a check made beforehand could be raced.
+const duplicates: Record<string, () => Refusal> = {
+  users_email_key: () => fieldRefusal('email_taken', 'email'),
+  members_one_factory: () => new Refusal('already_in_factory'),
+  looms_unique_code: () => fieldRefusal('duplicate_loom_code', 'code'),
+  stop_reasons_unique_label: () => fieldRefusal('duplicate_name', 'label'),
+  stop_reasons_unique_code: () => fieldRefusal('duplicate_stop_code', 'code'),
+  defect_types_unique_label: () => fieldRefusal('duplicate_name', 'label'),
+  stoppages_pkey: () => new Refusal('id_in_use'),
+};
+
+// Lost connections, deadlocks, lack of resources and shutdowns: all worth another try.
+const PASSING_FAULT = /^(08|40|53|57)/;
+
+/** The refusal that a database error stands for, if it stands for one. */
+export const refusalOfDatabaseError = (error: unknown) => {
+  if (error instanceof ConnectionError) return new Refusal('unavailable');
+  if (!(error instanceof DatabaseError || error instanceof UniqueConstraintError)) return undefined;
+
+  const cause: Error = error.parent;
+  // An error that PostgreSQL did not send is a broken connection.
+  if (!(cause instanceof pg.DatabaseError) || PASSING_FAULT.test(cause.code ?? '')) {
+    return new Refusal('unavailable');
+  }
+  return duplicates[cause.constraint ?? '']?.();
+};

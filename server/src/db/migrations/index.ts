@@ -1,0 +1,20 @@
+import { accounts } from './001-accounts';
+import { schedule } from './002-schedule';
+import { looms } from './003-looms';
+import { records } from './004-records';
+import { gateways } from './005-gateways';
+import { figures } from './006-figures';
+import { alerts } from './007-alerts';
+import { credentials } from './008-credentials';
+
+/** In order. A released migration never changes: add another. */
+export const migrations = {
+  '001-accounts': accounts,
+  '002-schedule': schedule,
+  '003-looms': looms,
+  '004-records': records,
+  '005-gateways': gateways,
+  '006-figures': figures,
+  '007-alerts': alerts,
+  '008-credentials': credentials,
+};

@@ -1,0 +1,27 @@
+import type { Page } from '@weftwatch/domain/contracts/fields';
+import { PAGE_SIZE } from '@weftwatch/domain/limits';
+
+/** Lists are read in falling order of a number, then of id. */
+interface Position {
+  value: number;
+  id: string;
+}
+
+const TOP: Position = { value: 99_999_999_999_999, id: 'ffffffff-ffff-ffff-ffff-ffffffffffff' };
+
+/** One row more than a page shows whether another page follows. */
+export const PAGE_LIMIT = PAGE_SIZE + 1;
+
+export const readCursor = (cursor: string | undefined): Position => {
+  const [value, id] = cursor?.split('_') ?? [];
+  return id ? { value: Number(value), id } : TOP;
+};
+
+export const toPage = <Item extends { id: string }>(
+  rows: Item[],
+  valueOf: (row: Item) => number,
+): Page<Item> => {
+  const items = rows.slice(0, PAGE_SIZE);
+  const last = rows.length > PAGE_SIZE ? items.at(-1) : undefined;
+  return { items, nextCursor: last ? `${valueOf(last)}_${last.id}` : null };
+};
