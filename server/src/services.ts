@@ -1,0 +1,23 @@
+import type { Logger } from 'pino';
+
+import type { Database } from './db/database';
+import type { Mailer } from './mail/mailer';
+import type { PushSender } from './push/pushSender';
+
+export interface Clock {
+  /** Epoch milliseconds. */
+  now(): number;
+  /** How long this server has been up, in milliseconds. */
+  uptime(): number;
+}
+
+/** What an entry point hands in. Nothing below it builds one of these for itself. */
+export interface Services {
+  db: Database;
+  clock: Clock;
+  log: Logger;
+  tokenSecret: string;
+  mailer: Mailer;
+  /** `null` when no push relay is set up. */
+  push: PushSender | null;
+}
