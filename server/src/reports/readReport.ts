@@ -1,0 +1,102 @@
+import type { Report, ReportQuery } from '@weftwatch/domain/contracts/reports';
+import { splitCapacity } from '@weftwatch/domain/figures/capacitySplit';
+import { sumTotals, type Totals } from '@weftwatch/domain/figures/runFigures';
+import { summarise } from '@weftwatch/domain/figures/summary';
+import { keyBy, sumBy, uniqBy } from 'es-toolkit';
+
+import type { Scope } from '../db/scope';
+import { sql } from '../db/sql';
+import { loadReasonSlots, type ReasonSlot } from '../figures/reasonSlots';
+import { FIGURES, type Selection } from '../figures/selectFigures';
+import {
+  reasonSums,
+  reasonTotals,
+  sumPerReason,
+  TOTALS,
+  type PerReason,
+  type ReasonSums,
+} from '../figures/sums';
+import { loadPeople } from '../members/loadPeople';
+import type { StoredRun } from '../runs/storedRuns';
+import { defectsByType, picksOutsideShifts } from './besideFigures';
+import { selectReport } from './selectReport';
+
+export const NO_OPERATOR = 'No operator';
+
+type RunSums = Totals & ReasonSums & { runId: number; reasonLostPicks: PerReason };
+
+const sumByRun = (scope: Scope, selection: Selection, slots: ReasonSlot[]) =>
+  sql<RunSums>(
+    scope,
+    `SELECT run_id AS "runId", ${TOTALS}, ${reasonSums(slots)},
+            ${sumPerReason('reason_lost_picks', slots)} AS "reasonLostPicks"
+     FROM ${FIGURES} GROUP BY run_id`,
+    selection,
+  );
+
+const operatorsTable = async (scope: Scope, selection: Selection) => {
+  const rows = await sql<Totals & { operatorId: string | null }>(
+    scope,
+    `SELECT operator_id AS "operatorId", ${TOTALS} FROM ${FIGURES} GROUP BY operator_id
+     ORDER BY operator_id IS NULL, picks DESC, operator_id`,
+    selection,
+  );
+  const personOf = await loadPeople(
+    scope,
+    rows.map(({ operatorId }) => operatorId),
+  );
+  return rows.map((row) => ({
+    operatorId: row.operatorId,
+    name: row.operatorId ? personOf(row.operatorId).name : NO_OPERATOR,
+    ...summarise([row]),
+  }));
+};
+
+const countMissing = async (scope: Scope, selection: Selection) => {
+  const [missing] = await sql<{ count: number }>(
+    scope,
+    `SELECT count(*)::float8 AS count FROM ${FIGURES} JOIN looms ON looms.id = loom_id
+     WHERE uncounted AND gateway_id IS NULL`,
+    { ...selection, currentRows: '[]' },
+  );
+  return missing?.count ?? 0;
+};
+
+export const readReport = async (scope: Scope, query: ReportQuery): Promise<Report> => {
+  const { runs, selection } = await selectReport(scope, query);
+  const slots = await loadReasonSlots(scope);
+  const [sums, operators, missingCounts, defects, outside] = await Promise.all([
+    sumByRun(scope, selection, slots),
+    operatorsTable(scope, selection),
+    countMissing(scope, selection),
+    defectsByType(scope, query),
+    picksOutsideShifts(scope, query),
+  ]);
+
+  const sumsOf = keyBy(sums, ({ runId }) => runId);
+  const summariseRuns = (isIncluded: (run: StoredRun) => boolean) =>
+    summarise(runs.filter(isIncluded).flatMap((run) => sumsOf[run.id] ?? []));
+  const slotsWithLosses = slots.map((slot, index) => ({
+    ...slot,
+    lostPicks: sumBy(sums, ({ reasonLostPicks }) => reasonLostPicks[index] ?? 0),
+  }));
+
+  return {
+    ...summarise(sums),
+    ...splitCapacity(sumTotals(sums), reasonTotals(slotsWithLosses, sums)),
+    targetEfficiencyPct: scope.factory.targetEfficiencyPct,
+    picksOutsideShifts: outside,
+    operators,
+    defects,
+    missingCounts,
+    days: uniqBy(runs, ({ date }) => date).map(({ date }) => ({
+      date,
+      ...summariseRuns((run) => run.date === date),
+    })),
+    shifts: uniqBy(runs, ({ shiftId }) => shiftId).map(({ shiftId, shiftName }) => ({
+      shiftId,
+      name: shiftName,
+      ...summariseRuns((run) => run.shiftId === shiftId),
+    })),
+  };
+};
