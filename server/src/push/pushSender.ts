@@ -1,0 +1,13 @@
+export interface Push {
+  token: string;
+  platform: 'ios' | 'android';
+  title: string;
+  body: string;
+  /** Absent on a push that stands for several alerts. */
+  alertId?: string;
+}
+
+export interface PushSender {
+  /** Rejects when the push should be tried again. */
+  send(push: Push): Promise<'sent' | 'unregistered'>;
+}
