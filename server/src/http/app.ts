@@ -1,0 +1,36 @@
+import { MAX_BODY_BYTES } from '@weftwatch/domain/limits';
+import { Refusal } from '@weftwatch/domain/refusal';
+import compression from 'compression';
+import express, { type RequestHandler } from 'express';
+import helmet from 'helmet';
+
+import type { Services } from '../services';
+import { authentication } from './authentication';
+import { answerErrors } from './errors';
+import { featureRoutes } from './featureRoutes';
+import { floodLimit } from './floodLimit';
+import { health } from './health';
+import { requestLog } from './requestLog';
+import type { Transport } from './transport';
+
+/** `front` is whatever the entry point wants to see each request first. */
+export const createApp = (services: Services, transport: Transport, front: RequestHandler[]) =>
+  express()
+    .set('trust proxy', transport.trustedProxies)
+    .set('etag', false)
+    .use(...front, helmet())
+    .get('/health', health(services))
+    .use(requestLog(services.log), (request, response, next) => {
+      if (!transport.accepts(request)) throw new Refusal('https_required');
+      response.set('Cache-Control', 'no-store');
+      next();
+    })
+    .use(floodLimit(), compression({ level: 1 }))
+    // Some gateways label their JSON as plain text.
+    .use(express.json({ limit: MAX_BODY_BYTES, type: () => true }))
+    .use(authentication(services))
+    .use(featureRoutes.map((routes) => routes(services)))
+    .use(() => {
+      throw new Refusal('not_found');
+    })
+    .use(answerErrors(services.log));

@@ -1,0 +1,9 @@
+import { id } from '@weftwatch/domain/contracts/fields';
+import { orNotFound } from '@weftwatch/domain/refusal';
+import type { Request } from 'express';
+
+/** The `:id` of the path. What is not an id names no record. */
+export const idOf = (request: Request) => orNotFound(id.safeParse(request.params.id).data);
+
+/** Behind a trusted proxy, the address that the proxy saw. */
+export const addressOf = (request: Request) => request.ip ?? 'unknown';

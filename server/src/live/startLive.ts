@@ -1,0 +1,57 @@
+import type { Server } from 'node:http';
+
+import { HEARTBEAT_MS } from '@weftwatch/domain/contracts/live';
+import { SECOND } from '@weftwatch/domain/time';
+import createSubscriber from 'pg-listen';
+import { WebSocketServer } from 'ws';
+
+import type { Transport } from '../http/transport';
+import type { Services } from '../services';
+import { admit } from './admit';
+import { LIVE_CHANNEL, type Notice } from './announce';
+import { sendTo } from './client';
+import { Hub } from './Hub';
+
+const MAX_MESSAGE_BYTES = 4096;
+const CLOSE_RESTARTING = 1012;
+
+const listen = async ({ db, log }: Services, hub: Hub) => {
+  const subscriber = createSubscriber<{ [LIVE_CHANNEL]: Notice }>(
+    { connectionString: db.url, application_name: 'weftwatch-live' },
+    { retryTimeout: Infinity },
+  );
+  subscriber.notifications.on(LIVE_CHANNEL, (notice) => hub.hear(notice));
+  subscriber.events.on('connected', () => hub.catchUp());
+  subscriber.events.on('error', (error) => log.error({ err: error }, 'Listening failed'));
+  await subscriber.connect();
+  await subscriber.listenTo(LIVE_CHANNEL);
+  return subscriber;
+};
+
+/** Serves `/live`, fed by the notices of every server on the database. Returns how to stop it. */
+export const startLive = async (services: Services, transport: Transport, server: Server) => {
+  const hub = new Hub(services);
+  const subscriber = await listen(services, hub);
+
+  const sockets = new WebSocketServer({
+    noServer: true,
+    path: '/live',
+    maxPayload: MAX_MESSAGE_BYTES,
+    verifyClient: ({ req }, answer) => answer(transport.accepts(req), 403),
+  });
+  server.on('upgrade', (request, connection, head) => {
+    sockets.handleUpgrade(request, connection, head, (socket) => admit(services, hub, socket));
+  });
+
+  const timers = [
+    setInterval(() => sendTo(hub.clients, { type: 'heartbeat' }), HEARTBEAT_MS),
+    setInterval(() => hub.closeExpired(), SECOND),
+  ];
+
+  return async () => {
+    timers.forEach(clearInterval);
+    sockets.close();
+    for (const socket of sockets.clients) socket.close(CLOSE_RESTARTING);
+    await subscriber.close();
+  };
+};

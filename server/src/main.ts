@@ -1,0 +1,50 @@
+import { once } from 'node:events';
+import { existsSync } from 'node:fs';
+
+import { openDatabase } from './db/database';
+import { encryptedOnly } from './http/transport';
+import { startJobs } from './jobs/startJobs';
+import { createLog } from './log';
+import { smtpMailer } from './mail/smtpMailer';
+import { relaySender } from './push/relaySender';
+import type { Services } from './services';
+import { readSettings } from './settings';
+import { startServer } from './startServer';
+
+const main = async () => {
+  if (existsSync('.env')) process.loadEnvFile();
+  const { settings, problems } = readSettings(process.env);
+  if (!settings)
+    throw new Error(['Check these settings (see .env.example):', ...problems].join('\n  '));
+
+  const { PUSH_RELAY_URL: relayUrl, TRUSTED_PROXIES: trustedProxies } = settings;
+  const services: Services = {
+    db: openDatabase(settings.DATABASE_URL),
+    clock: { now: Date.now, uptime: () => performance.now() },
+    log: createLog(settings.LOG_LEVEL),
+    tokenSecret: settings.TOKEN_SECRET,
+    mailer: smtpMailer({ url: settings.SMTP_URL, from: settings.MAIL_FROM }),
+    push: relayUrl ? relaySender({ url: relayUrl, iosBundleId: settings.IOS_BUNDLE_ID }) : null,
+  };
+  const { db, log, push } = services;
+  if (!push) log.warn('PUSH_RELAY_URL is not set: alerts show in the app, but no push is sent');
+
+  const server = await startServer(services, {
+    host: settings.HOST,
+    port: settings.PORT,
+    tls: settings.tls,
+    trustedProxies,
+    accepts: encryptedOnly(trustedProxies),
+  });
+  const stopJobs = await startJobs(services);
+  log.info({ port: server.port }, 'Weftwatch is ready');
+
+  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  await Promise.all([server.stop(), stopJobs()]);
+  await db.sequelize.close();
+};
+
+main().catch((error: unknown) => {
+  console.error(`Weftwatch cannot run. ${error instanceof Error ? error.message : String(error)}`);
+  process.exit(1);
+});
