@@ -1,10 +1,19 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { opacities, radii, sizes, spacing, tones, type Tone } from '@/constants/theme';
+import {
+  maxFontScales,
+  opacities,
+  radii,
+  sizes,
+  spacing,
+  tones,
+  type Tone,
+} from '@/constants/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useFontScale } from './useFontScale';
 
 export interface RowContentProps {
   title: string;
@@ -29,34 +38,41 @@ export const RowContent = ({
   destructive,
   disabled,
   iconTone = destructive ? tones.error : tones.info,
-}: RowContentProps) => (
-  <View style={[styles.row, disabled && styles.disabled]}>
-    {icon && (
-      <View style={[styles.iconBox, { backgroundColor: iconTone.tint }]}>
-        <Icon name={icon} color={iconTone.text} />
+}: RowContentProps) => {
+  // In large text, anything beside the title would squeeze it to a few letters a line.
+  const oneLine = useFontScale() <= maxFontScales.bar;
+
+  return (
+    <View style={[styles.row, disabled && styles.disabled]}>
+      {icon && (
+        <View style={[styles.iconBox, { backgroundColor: iconTone.tint }]}>
+          <Icon name={icon} color={iconTone.text} />
+        </View>
+      )}
+      <View style={[styles.middle, oneLine && styles.line]}>
+        <View style={oneLine && styles.titles}>
+          <Text tone={destructive ? 'error' : 'default'}>{title}</Text>
+          {!!subtitle && (
+            <Text variant="small" tone="muted">
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {!!value && (
+          <Text variant="small" tone="muted" style={oneLine && styles.aside}>
+            {value}
+          </Text>
+        )}
+        {!!right && <View style={oneLine && styles.aside}>{right}</View>}
       </View>
-    )}
-    <View style={styles.titles}>
-      <Text tone={destructive ? 'error' : 'default'}>{title}</Text>
-      {!!subtitle && (
-        <Text variant="small" tone="muted">
-          {subtitle}
-        </Text>
+      {chevron && (
+        <View style={styles.chevron}>
+          <Icon name="chevron-right" />
+        </View>
       )}
     </View>
-    {!!value && (
-      <Text variant="small" tone="muted" align="right" style={styles.aside}>
-        {value}
-      </Text>
-    )}
-    {!!right && <View style={styles.aside}>{right}</View>}
-    {chevron && (
-      <View style={styles.chevron}>
-        <Icon name="chevron-right" />
-      </View>
-    )}
-  </View>
-);
+  );
+};
 
 const styles = StyleSheet.create({
   row: {
@@ -75,6 +91,8 @@ const styles = StyleSheet.create({
     height: sizes.iconBox,
     borderRadius: radii.small,
   },
+  middle: { flex: 1, alignItems: 'flex-start', rowGap: spacing.xs, columnGap: spacing.md },
+  line: { flexDirection: 'row', alignItems: 'center' },
   titles: { flex: 1 },
   aside: { maxWidth: '45%' },
   chevron: { marginHorizontal: -spacing.xs },

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { palette, radii, shadows, sizes, spacing } from '@/constants/theme';
+import { maxFontScales, palette, radii, shadows, sizes, spacing } from '@/constants/theme';
 
 import type { Option, OptionValue } from './option';
 import { Text } from './Text';
@@ -35,7 +35,12 @@ export const Segments = <Value extends OptionValue>({
           style={styles.target}
         >
           <View style={[styles.segment, checked && styles.checked]}>
-            <Text variant="smallStrong" tone={checked ? 'primary' : 'muted'} align="center">
+            <Text
+              variant="smallStrong"
+              tone={checked ? 'primary' : 'muted'}
+              align="center"
+              maxFontSizeMultiplier={maxFontScales.bar}
+            >
               {option.label}
             </Text>
           </View>
@@ -47,7 +52,7 @@ export const Segments = <Value extends OptionValue>({
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', minHeight: sizes.touch },
-  // The track is drawn a little lower than the targets that lie over it.
+  // The track is drawn a little slimmer than the targets that lie over it.
   track: {
     position: 'absolute',
     inset: 0,
