@@ -1,0 +1,34 @@
+// These ship only ES modules to React Native, so Babel must see them too.
+const UNTRANSPILED = ['immer', 'react-redux', 'color'].join('|');
+
+const projectFor = (platform) => {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: [
+      '<rootDir>/tests/app/**/*.test.tsx',
+      '<rootDir>/{components,services,utils,locales}/**/*.test.{ts,tsx}',
+    ],
+    testEnvironment: '<rootDir>/tests/app/support/environment.js',
+    setupFilesAfterEnv: ['<rootDir>/tests/app/support/setup.ts'],
+    resolver: 'react-native-worklets/jest/resolver',
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/$1',
+      // Its compiled files hide their worklets from Babel, which then reports false errors.
+      '^react-native-gesture-handler$': '<rootDir>/node_modules/react-native-gesture-handler/src',
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', `(?!(${UNTRANSPILED}|`),
+    ),
+  };
+};
+
+module.exports = {
+  projects: ['ios', 'android'].map(projectFor),
+  // With a cold cache, a file's first test also waits for Babel.
+  testTimeout: 120_000,
+};
