@@ -1,0 +1,116 @@
+const { builtinModules } = require('node:module');
+
+const expo = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const typescript = require('typescript-eslint');
+
+const TYPESCRIPT = ['**/*.{ts,tsx}'];
+const TESTS = ['**/*.test.*', 'tests/**', 'server/test/**', 'domain/test/**'];
+
+// Each layer may import from those below it, never from those above.
+const APP_LAYERS = [
+  ['index.ts'],
+  ['app'],
+  ['components/pages'],
+  ['components/layout'],
+  ['components/common', 'services'],
+  ['utils', 'locales', 'constants'],
+];
+const APP = APP_LAYERS.flat();
+
+const upwardImports = APP_LAYERS.slice(1).map((layer, index) => ({
+  target: layer,
+  from: APP_LAYERS.slice(0, index + 1).flat(),
+  message: 'Imports run one way: app, pages, layout, common and services, domain.',
+}));
+
+const forbiddenImports = [
+  ...upwardImports,
+  {
+    target: 'components/common',
+    from: 'services',
+    message: 'Common controls know nothing of the store or the network.',
+  },
+  { target: APP, from: 'server', message: 'The app and the server share only domain/.' },
+  { target: 'server', from: APP, message: 'The app and the server share only domain/.' },
+  { target: 'domain', from: [...APP, 'server'], message: 'The domain depends on neither side.' },
+  {
+    target: [...APP, 'server', 'domain'],
+    from: ['dev', 'tests', 'server/test', 'domain/test'],
+    message: 'Shipped code imports no dev tooling and no test support.',
+  },
+  {
+    target: 'server/src/db',
+    from: 'server/src',
+    except: ['./db'],
+    message: 'The database layer imports only the domain.',
+  },
+  {
+    target: 'server/src/!(http|jobs)/**/!(routes).ts',
+    from: ['server/src/*/routes.ts', 'server/src/jobs/**'],
+    message: 'Routes and jobs call commands and queries, never the other way round.',
+  },
+];
+
+module.exports = defineConfig([
+  globalIgnores(['**/.expo', '**/dist', 'android', 'ios', 'screenshots', '**/expo-env.d.ts']),
+  expo,
+  {
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'CatchClause > BlockStatement[body.length=0]',
+          message: 'Handle the error, or let it through.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['**/*.js'],
+    languageOptions: { globals: { __dirname: 'readonly', __filename: 'readonly' } },
+  },
+  {
+    files: TYPESCRIPT,
+    extends: [typescript.configs.strict],
+    rules: {
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+      // The compiler checks these, and far sooner.
+      'import/namespace': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: TYPESCRIPT,
+    ignores: [...TESTS, '*.config.ts'],
+    languageOptions: {
+      parserOptions: {
+        project: ['server/tsconfig.json', 'dev/tsconfig.json', 'tsconfig.json'],
+        tsconfigRootDir: __dirname,
+      },
+    },
+    rules: {
+      '@typescript-eslint/await-thenable': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-misused-promises': 'error',
+      '@typescript-eslint/return-await': ['error', 'error-handling-correctness-only'],
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones: forbiddenImports }],
+    },
+  },
+  {
+    files: ['domain/src/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          paths: builtinModules,
+          patterns: [{ group: ['node:*'], message: 'The domain also runs on the phone.' }],
+        },
+      ],
+    },
+  },
+]);
