@@ -1,0 +1,71 @@
+import { batchResultSchema, type Reading } from '@weftwatch/domain/contracts/gateways';
+import { MAX_READINGS } from '@weftwatch/domain/limits';
+import { contains, type Span } from '@weftwatch/domain/spans';
+import { chunk } from 'es-toolkit';
+
+import type { SimulatedLoom } from './loom';
+
+interface Options {
+  serverUrl: string;
+  credential: string;
+  looms: SimulatedLoom[];
+  /** Where its backlog starts. */
+  from: number;
+  /** Before this, even a stop made by hand has its code. */
+  explainedUntil?: number;
+  /** While its link is down it keeps its readings, and sends them afterwards. */
+  isSilentAt?: (at: number) => boolean;
+}
+
+const readingAt = (loom: SimulatedLoom, at: number, explainedUntil: number): Reading[] => {
+  const { stop, counter } = loom.stateAt(at);
+  const reading = { loom: loom.code, counter, at };
+  if (!stop) return [{ ...reading, status: 'running' }];
+  if (stop.status === 'off') return at === stop.startAt ? [{ ...reading, status: 'running' }] : [];
+
+  const hasCode = !stop.byHand || stop.startAt < explainedUntil;
+  return [{ ...reading, status: stop.status, stopCode: hasCode ? stop.code : null }];
+};
+
+/** At both ends of the span, and whenever the loom stopped or started. */
+const readingTimes = (loom: SimulatedLoom, span: Span) => {
+  const changes = loom.stopsIn(span).flatMap((stop) => [stop.startAt, stop.endAt]);
+  return [span.startAt, ...changes.filter((at) => contains(span, at)), span.endAt];
+};
+
+const post = async ({ serverUrl, credential }: Options, readings: Reading[]) => {
+  const response = await fetch(`${serverUrl}/gateway/readings`, {
+    method: 'POST',
+    headers: { authorization: `Bearer ${credential}`, 'content-type': 'application/json' },
+    body: JSON.stringify({ readings }),
+  });
+  const body: unknown = await response.json();
+  // Someone has revoked it, and trying again would not help.
+  if (response.status === 401) return [];
+  if (!response.ok) throw new Error(`A simulated gateway got ${JSON.stringify(body)}`);
+  return batchResultSchema.parse(body).rejected;
+};
+
+/** A gateway that knows the server only by its public API. */
+export const simulateGateway = (options: Options) => {
+  const { looms, explainedUntil = -Infinity, isSilentAt } = options;
+  let sentUntil = options.from;
+
+  return {
+    /** Sends all that it has not sent yet, and returns what the server rejected. */
+    report: async (now: number) => {
+      if (isSilentAt?.(now)) return [];
+      const unsent = { startAt: sentUntil, endAt: now };
+      const readings = looms.flatMap((loom) =>
+        readingTimes(loom, unsent).flatMap((at) => readingAt(loom, at, explainedUntil)),
+      );
+
+      const rejected = [];
+      for (const batch of chunk(readings, MAX_READINGS)) {
+        rejected.push(...(await post(options, batch)));
+      }
+      sentUntil = now;
+      return rejected;
+    },
+  };
+};
