@@ -1,0 +1,36 @@
+import { DAY, HOUR } from '@weftwatch/domain/time';
+import { sortBy } from 'es-toolkit';
+
+import { listRunningOut } from '../../server/src/beams/listBeams';
+import { loadBeam } from '../../server/src/beams/loadBeam';
+import { seededRandom } from '../simulator/random';
+import { unlessRefused, type Mill, type MillLoom } from './mill';
+
+const BEAM_LIFE = 16 * DAY;
+
+const loadBeamUntil = (mill: Mill, loom: MillLoom, startAt: number, endAt: number) => {
+  const metres = loom.picksIn({ startAt, endAt }) / loom.picksPerMetre;
+  return unlessRefused(
+    loadBeam(mill.servicesAt(startAt), mill.supervisor, loom.id, {
+      id: mill.idOf('beam', loom.id, startAt),
+      style: loom.style,
+      lengthMetres: Math.ceil(metres / 10) * 10,
+    }),
+  );
+};
+
+/** Gives every loom a beam. They run out one by one, the first a few hours after `lastUntil`. */
+export const loadAllBeams = (mill: Mill, at: number, lastUntil: number) => {
+  const shuffled = sortBy(mill.looms, [({ code }) => seededRandom('beam', code).between(0, 1)]);
+  return Promise.all(
+    shuffled.map((loom, turn) => loadBeamUntil(mill, loom, at, lastUntil + (2 + turn * 8) * HOUR)),
+  );
+};
+
+export const replaceEmptyBeams = async (mill: Mill, at: number) => {
+  const beams = await listRunningOut(await mill.scopeAt(at));
+  for (const { loomId } of beams.filter(({ metresLeft }) => metresLeft === 0)) {
+    const loom = mill.looms.find(({ id }) => id === loomId);
+    if (loom) await loadBeamUntil(mill, loom, at, at + BEAM_LIFE);
+  }
+};

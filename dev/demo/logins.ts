@@ -1,0 +1,12 @@
+import type { Role } from '@weftwatch/domain/contracts/members';
+
+/** Everyone in the demo mill has this password. */
+export const DEMO_PASSWORD = 'weftwatch';
+
+const login = (name: string, email: string) => ({ name, email, password: DEMO_PASSWORD });
+
+export const demoLogins = {
+  manager: login('Meera Shah', 'manager@demo.test'),
+  supervisor: login('Imran Shaikh', 'supervisor@demo.test'),
+  operator: login('Ravi Patel', 'operator@demo.test'),
+} satisfies Record<Role, unknown>;

@@ -1,0 +1,71 @@
+import type { Alert } from '@weftwatch/domain/contracts/alerts';
+import { orNotFound } from '@weftwatch/domain/refusal';
+import type { Span } from '@weftwatch/domain/spans';
+import { HOUR, MINUTE } from '@weftwatch/domain/time';
+
+import { listAlerts } from '../../server/src/alerts/listAlerts';
+import { moveAlert } from '../../server/src/alerts/moveAlert';
+import { raiseQualityIssue } from '../../server/src/quality/raiseQualityIssue';
+import { changeReason } from '../../server/src/stoppages/changeReason';
+import { listStoppages } from '../../server/src/stoppages/listStoppages';
+import { seededRandom } from '../simulator/random';
+import { ticksIn } from '../simulator/ticks';
+import { doChores, whoMinds } from './chores';
+import { defects } from './layout';
+import { unlessRefused, type Mill } from './mill';
+
+// The crew is slow on purpose: it leaves things for whoever is trying the app.
+export const EXPLAIN_AFTER = 4 * HOUR;
+const ACKNOWLEDGE_AFTER = 30 * MINUTE;
+const SETTLE_DEFECT_AFTER = 9 * HOUR;
+
+const DEFECT_EVERY = 7 * HOUR;
+
+const reportDefect = async (mill: Mill, at: number) => {
+  const random = seededRandom('defect', at);
+  const loom = orNotFound(random.pick(mill.looms));
+  const type = orNotFound(random.pick(mill.defectTypes));
+  await raiseQualityIssue(mill.servicesAt(at), await whoMinds(mill, loom, at), {
+    id: mill.idOf('defect', at),
+    loomId: loom.id,
+    defectTypeId: type.id,
+    metres: Math.round(random.between(2, 30)),
+    note: defects.find(({ label }) => label === type.label)?.note,
+  });
+};
+
+const handleAlerts = async (mill: Mill, now: number) => {
+  const moveIfDue = async (alert: Alert, state: Alert['state'], after: number) => {
+    const at = Date.parse(alert.createdAt) + after;
+    if (at <= now) await moveAlert(mill.servicesAt(at), mill.supervisor, alert.id, state);
+  };
+  const { items } = await listAlerts(await mill.scopeAt(now), mill.supervisor, {});
+  for (const alert of items) {
+    if (alert.state === 'open') await moveIfDue(alert, 'acknowledged', ACKNOWLEDGE_AFTER);
+    if (alert.type === 'quality') await moveIfDue(alert, 'resolved', SETTLE_DEFECT_AFTER);
+  }
+};
+
+const giveReasons = async (mill: Mill, now: number) => {
+  const { supervisor } = mill;
+  const { items } = await listStoppages(await mill.scopeAt(now), supervisor, { unassigned: true });
+  for (const { id, loomId, startAt } of items) {
+    const stop = mill.looms.find((loom) => loom.id === loomId)?.stateAt(Date.parse(startAt)).stop;
+    if (!stop || stop.startAt > now - EXPLAIN_AFTER) continue;
+    const reasonId = mill.reasonWithCode(stop.code).id;
+    await unlessRefused(changeReason(mill.servicesAt(now), supervisor, id, { reasonId }));
+  }
+};
+
+/** Operators find the odd defect. Once a minute the supervisor sees to what has waited long. */
+export const doRounds = async (mill: Mill, span: Span) => {
+  const perform = (at: number) => reportDefect(mill, at);
+  await doChores(
+    span,
+    ticksIn(span, DEFECT_EVERY, 17 * MINUTE).map((at) => ({ at, perform })),
+  );
+
+  if (ticksIn(span, MINUTE).length === 0) return;
+  await unlessRefused(handleAlerts(mill, span.endAt));
+  await unlessRefused(giveReasons(mill, span.endAt));
+};

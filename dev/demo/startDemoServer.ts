@@ -1,0 +1,69 @@
+import { SECOND } from '@weftwatch/domain/time';
+import { delay, noop } from 'es-toolkit';
+
+import { withDefaultUser } from '../../server/src/db/url';
+import { createLog } from '../../server/src/log';
+import { localUrl } from '../server/addresses';
+import { ensureDatabase } from '../server/databases';
+import { standInServices, type StandInServices } from '../server/standIns';
+import { startDevServer } from '../server/startDevServer';
+import { catchUp } from './catchUp';
+import { resumeMillLife } from './millLife';
+
+const REPORT_EVERY = 5 * SECOND;
+
+/** Keeps the looms and the crew at work. Returns a function that stops them and waits for it. */
+const keepAlive = async (services: StandInServices, serverUrl: string) => {
+  const life = await resumeMillLife(services, serverUrl, Date.now());
+  const stopping = new AbortController();
+  const { signal } = stopping;
+
+  const liveUntilNow = async () => {
+    for (const at of life.stepsTo(Date.now())) {
+      if (!signal.aborted) await life.liveUntil(at);
+    }
+  };
+  const liveOn = async () => {
+    while (!signal.aborted) {
+      await liveUntilNow().catch((err: unknown) =>
+        services.log.warn({ err }, 'The demo mill stumbled'),
+      );
+      await delay(REPORT_EVERY, { signal }).catch(noop);
+    }
+  };
+
+  const living = liveOn();
+  return async () => {
+    stopping.abort();
+    await living;
+  };
+};
+
+interface Options {
+  databaseUrl: string;
+  /** 0 takes any free one. */
+  port: number;
+  host?: string;
+  /** Where caught mail and pushes are shown. */
+  print?: (text: string) => void;
+}
+
+/** The dev server with a living demo mill. It creates, migrates and seeds the database if needed. */
+export const startDemoServer = async ({ port, host = '127.0.0.1', print, ...options }: Options) => {
+  const databaseUrl = withDefaultUser(options.databaseUrl);
+  await ensureDatabase(databaseUrl);
+  await catchUp(databaseUrl, Date.now());
+
+  const services = standInServices({ databaseUrl, log: createLog('warn'), print });
+  const server = await startDevServer(services, host, port);
+  const url = localUrl(host, server.port);
+  const stopMill = await keepAlive(services, url);
+  return {
+    url,
+    port: server.port,
+    stop: async () => {
+      await stopMill();
+      await server.stop();
+    },
+  };
+};
