@@ -6,7 +6,7 @@ import { date, flag, id, instant, name } from './fields';
 export const clockTime = z
   .string(problems.badClockTime)
   .trim()
-  .overwrite((value) => value.replace('.', ':').padStart(5, '0'))
+  .overwrite((value) => value.replace('.', ':').replace(/^\d:/, '0$&'))
   .regex(/^([01]\d|2[0-3]):[0-5]\d$/);
 
 export const EVERY_WEEKDAY = [0, 1, 2, 3, 4, 5, 6];

@@ -1,0 +1,104 @@
+import { describe, expect, it } from 'vitest';
+
+import { span, time } from '../../test/clock';
+import { efficiencyPct } from '../efficiency';
+import { HOUR, MINUTE } from '../time';
+import { splitCapacity } from './capacitySplit';
+import { runFigures } from './runFigures';
+import { runOutAt } from './runOut';
+import { speedChart } from './speed';
+
+const run = { ...span('06:00', '14:00'), previousEndAt: time('02:00') };
+const records = ({ stoppages = [], spells = [], ...more }) => ({
+  history: { wokeAt: 0, stoppages, spells },
+  rates: { current: { ratedPicksPerMin: 600, picksPerMetre: 2000 }, past: [] },
+  holdings: [],
+  beams: [],
+  counts: [],
+  buckets: [],
+  ...more,
+});
+const figuresOf = (given) => runFigures(run, records(given), time('20:00'));
+const count = (clock, picks) => ({ at: time(clock), picks, metres: 0, operatorId: null });
+const holdings = [
+  { operatorId: 'asha', ...span('06:00', '10:05') },
+  { operatorId: 'ravi', ...span('10:05', '14:00') },
+];
+
+describe('the figures of a run', () => {
+  it('count a stoppage that began between runs', () => {
+    expect(figuresOf({ stoppages: [span('05:00', '06:10')] })).toMatchObject([
+      { stoppageCount: 1, downtimeMs: 10 * MINUTE },
+    ]);
+  });
+
+  it('do not count again one that began in the previous run', () => {
+    expect(figuresOf({ stoppages: [span('01:00', '06:10')] })[0].stoppageCount).toBe(0);
+  });
+
+  it('keep capacity while a loom is offline', () => {
+    const spells = [{ kind: 'offline', ...span('07:00') }];
+
+    expect(figuresOf({ spells })[0].capacity).toBe(480 * 600);
+  });
+
+  it('divide a bucket at a handover', () => {
+    const buckets = [{ ...span('10:00', '10:15'), picks: 9000, metres: 4.5 }];
+
+    expect(figuresOf({ holdings, buckets })).toMatchObject([
+      { operatorId: 'asha', picks: 3000, metres: 1.5 },
+      { operatorId: 'ravi', picks: 6000, metres: 3 },
+    ]);
+  });
+
+  it('credit a count at the bell to whoever had the loom last', () => {
+    expect(figuresOf({ holdings, counts: [count('14:00', 500)] })).toMatchObject([
+      { operatorId: 'asha', picks: 0 },
+      { operatorId: 'ravi', picks: 500 },
+    ]);
+  });
+});
+
+describe('efficiency', () => {
+  it('rounds every exact half up', () => {
+    const tenths = Array.from({ length: 1000 }, (_, index) => index);
+
+    const rounded = tenths.map((n) => efficiencyPct({ picks: n * 36 + 18, capacity: 36_000 }));
+
+    expect(rounded).toEqual(tenths.map((n) => (n + 1) / 10));
+  });
+});
+
+describe('the speed chart', () => {
+  it('spreads each count back to the one before it', () => {
+    const counts = [count('06:30', 15_000), count('06:45', 9000)];
+
+    const chart = speedChart(span('06:00', '07:00'), records({ counts }));
+
+    expect(chart.map(({ picksPerMin }) => picksPerMin)).toEqual([500, 500, 600, 0]);
+  });
+});
+
+describe('the split of capacity', () => {
+  it('leaves unexplained what was neither woven nor lost to a reason', () => {
+    const { capacity } = splitCapacity({ picks: 700, capacity: 1000 }, [{ lostPicks: 200 }]);
+
+    expect(capacity).toEqual({ total: 1000, woven: 700, unexplained: 100 });
+  });
+
+  it('shrinks the losses of a loom that ran above its rated speed', () => {
+    const losses = [{ lostPicks: 300 }, { lostPicks: 100 }];
+
+    const { reasons } = splitCapacity({ picks: 800, capacity: 1000 }, losses);
+
+    expect(reasons).toEqual([{ lostPicks: 150 }, { lostPicks: 50 }]);
+  });
+});
+
+describe('a beam', () => {
+  it('runs out only during runs', () => {
+    const runs = [span('06:00', '14:00'), span('16:00', '22:00')];
+
+    expect(runOutAt(2 * HOUR, time('13:00'), runs)).toBe(time('17:00'));
+  });
+});
