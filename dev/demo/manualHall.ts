@@ -11,7 +11,7 @@ import { gateways } from './layout';
 import type { Mill, MillLoom } from './mill';
 
 // Nobody takes out a phone for a stop that is mended in a few minutes.
-const isWorthRecording = (stop: Stop) => stop.status !== 'off' && lengthOf(stop) > 5 * MINUTE;
+const isWorthRecording = (stop: Stop) => stop.status !== 'off' && lengthOf(stop) > 12 * MINUTE;
 
 const stoppageChores = (mill: Mill, loom: MillLoom, stop: Stop): Chore[] => {
   const id = mill.idOf('stoppage', loom.id, stop.startAt);

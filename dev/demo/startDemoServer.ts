@@ -44,7 +44,7 @@ interface Options {
   /** 0 takes any free one. */
   port: number;
   host?: string;
-  /** Where caught mail and pushes are shown. */
+  /** Where progress, and caught mail and pushes, are shown. */
   print?: (text: string) => void;
 }
 
@@ -52,6 +52,7 @@ interface Options {
 export const startDemoServer = async ({ port, host = '127.0.0.1', print, ...options }: Options) => {
   const databaseUrl = withDefaultUser(options.databaseUrl);
   await ensureDatabase(databaseUrl);
+  print?.('Bringing the demo mill up to date. The first time, this takes about half a minute.');
   await catchUp(databaseUrl, Date.now());
 
   const services = standInServices({ databaseUrl, log: createLog('warn'), print });
