@@ -16,7 +16,7 @@ import { startServer } from '../src/startServer';
 import { buildMill } from './mill';
 
 export { anEmail, signUp } from './mill';
-export { call, ok, PASSWORD, personWith } from './person';
+export { aPhone, call, ok, PASSWORD, personWith, refused, statusesOf } from './person';
 
 /** A Monday. */
 export const TODAY = '2027-01-11';

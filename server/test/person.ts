@@ -76,3 +76,17 @@ export const personWith = (backend, firstTokens) => {
   };
   return person;
 };
+
+/** What a refused call matches. */
+export const refused = (status, code) => ({ status, body: { code } });
+
+/** The statuses of calls that were made at once, in rising order. */
+export const statusesOf = async (calls) =>
+  (await Promise.all(calls)).map(({ status }) => status).sort();
+
+/** Gives a person a phone that takes pushes, and returns its token. */
+export const aPhone = async (person) => {
+  const pushToken = randomUUID();
+  await ok(person.patch('/me', { pushToken, pushPlatform: 'android' }));
+  return pushToken;
+};
