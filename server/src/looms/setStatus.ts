@@ -10,6 +10,7 @@ import { moveByHand } from '../history/moveByHand';
 import type { Services } from '../services';
 import { floorWrite } from '../writes/floorWrite';
 import { lockOwnLoom } from '../writes/lockOwnLoom';
+import { timeOfMove } from '../writes/timeOfMove';
 
 /** "Idle" that arrives late must not swallow a later run in which the loom was counted. */
 const nextCountedRunStart = async (scope: Scope, loomId: string, at: number) => {
@@ -29,8 +30,9 @@ export const setStatus = (services: Services, member: Member, loomId: string, in
     services,
     member,
     { ...input, action: 'setStatus' },
-    async (scope, at) => {
-      const { loom } = await lockOwnLoom(scope, member, loomId, at);
+    async (scope, madeAt) => {
+      const { loom } = await lockOwnLoom(scope, member, loomId, madeAt);
+      const at = timeOfMove(input, madeAt, loom);
       if (input.status === 'running') {
         await moveByHand(scope, [loom], at, startLoom);
       } else {

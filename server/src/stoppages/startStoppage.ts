@@ -10,6 +10,7 @@ import type { Services } from '../services';
 import { findOfferedReason } from '../stopReasons/listStopReasons';
 import { checkWriteTime, floorWrite } from '../writes/floorWrite';
 import { lockOwnLoom } from '../writes/lockOwnLoom';
+import { timeOfMove } from '../writes/timeOfMove';
 import { readStoppage } from './presentStoppages';
 
 type Entered = Omit<NewStoppage, 'kind'> & Partial<Pick<NewStoppage, 'kind'>>;
@@ -36,8 +37,9 @@ export const startStoppage = (
   loomId: string,
   input: NewStoppage,
 ) =>
-  floorWrite(services, member, { ...input, action: 'startStoppage' }, async (scope, at) => {
-    const { loom } = await lockOwnLoom(scope, member, loomId, at);
+  floorWrite(services, member, { ...input, action: 'startStoppage' }, async (scope, madeAt) => {
+    const { loom } = await lockOwnLoom(scope, member, loomId, madeAt);
+    const at = timeOfMove(input, madeAt, loom);
     const stoppage = await enteredStoppage(scope, member, input, at);
     await moveByHand(scope, [loom], at, (history, moment) => stopLoom(history, moment, stoppage));
     return readStoppage(scope, input.id);
