@@ -3,7 +3,7 @@ import type { Scope } from '../db/scope';
 import { sql } from '../db/sql';
 import { runAt } from '../runs/storedRuns';
 import { loadOwnLooms } from './loadHoldings';
-import { storeForOneRun } from './storeAssignments';
+import { addForOneRun } from './storeAssignments';
 
 /** Takes someone who is no longer an operator off their looms from now. What they worked stays. */
 export const releaseLooms = async (scope: Scope, userId: string) => {
@@ -12,7 +12,7 @@ export const releaseLooms = async (scope: Scope, userId: string) => {
     const loomIds = (await loadOwnLooms(scope))(userId);
     await lockLooms(scope, loomIds);
     const target = { shiftId: run.shiftId, date: run.date, loomIds, operatorId: null };
-    await storeForOneRun(scope, target, new Date(scope.now));
+    await addForOneRun(scope, target, new Date(scope.now));
   }
 
   const lastRuns = `(
@@ -24,7 +24,7 @@ export const releaseLooms = async (scope: Scope, userId: string) => {
     scope,
     `DELETE FROM assignments USING ${lastRuns}
      WHERE shift_id = shift.id AND operator_id = $userId
-       AND (date > began OR from_at > from_ms($now))`,
+       AND (date > began OR from_at >= from_ms($now))`,
     values,
   );
   await sql(

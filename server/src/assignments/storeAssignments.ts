@@ -7,27 +7,26 @@ import { sql } from '../db/sql';
 
 export type Target = Pick<AssignmentChange, 'shiftId' | 'date' | 'loomIds' | 'operatorId'>;
 
-/** For one date: the whole run, or with `fromAt` the rest of it. It replaces what it covers. */
-export const storeForOneRun = async (scope: Scope, target: Target, fromAt: Date | null) => {
-  const { db, transaction } = scope;
-  const { shiftId, date, loomIds, operatorId } = target;
-  const covered = fromAt ? { fromAt: { [Op.gte]: fromAt } } : {};
-  await db.Assignment.destroy({
-    where: { shiftId, date, loomId: loomIds, repeats: false, ...covered },
-    transaction,
-  });
-  await db.Assignment.bulkCreate(
-    loomIds.map((loomId) => ({
-      shiftId,
-      loomId,
-      operatorId,
-      date,
-      lastDate: date,
-      repeats: false,
-      fromAt,
-    })),
+/** For one date: the whole run, or with `fromAt` until the next handover. */
+export const addForOneRun = (
+  { db, transaction }: Scope,
+  { loomIds, ...run }: Target,
+  fromAt: Date | null,
+) =>
+  db.Assignment.bulkCreate(
+    loomIds.map((loomId) => ({ ...run, loomId, lastDate: run.date, repeats: false, fromAt })),
     { transaction, returning: false },
   );
+
+/** For one date: the whole run, or with `fromAt` the rest of it. It replaces what it covers. */
+export const storeForOneRun = async (scope: Scope, target: Target, fromAt: Date | null) => {
+  const { shiftId, date, loomIds } = target;
+  const covered = fromAt ? { fromAt: { [Op.gte]: fromAt } } : {};
+  await scope.db.Assignment.destroy({
+    where: { shiftId, date, loomId: loomIds, repeats: false, ...covered },
+    transaction: scope.transaction,
+  });
+  await addForOneRun(scope, target, fromAt);
 };
 
 /** From its date until the next repeating assignment. The one before it ends the day before. */

@@ -27,7 +27,11 @@ export const editMember = (
     const managers = await db.Member.count(within(scope, { role: 'manager', active: true }));
     if (managers === 0) throw new Refusal('last_manager');
 
-    if (!member.active) await member.update({ pushToken: null }, { transaction });
+    if (!member.active) {
+      await member.update({ pushToken: null }, { transaction });
+      const waysBackIn = within(scope, { email: member.email, state: 'pending' });
+      await db.Invite.update({ state: 'revoked' }, waysBackIn);
+    }
     if (workedLooms && !worksLooms(member)) await releaseLooms(scope, userId);
     await announce(scope, 'members', [userId]);
     return member;
