@@ -1,6 +1,7 @@
 import { mostPicksIn, picksFromDial } from '@weftwatch/domain/counts';
 import { MAX_WRITE_AGE } from '@weftwatch/domain/limits';
 import { fieldRefusal } from '@weftwatch/domain/refusal';
+import { wake } from '@weftwatch/domain/status/machine';
 import { DAY } from '@weftwatch/domain/time';
 import { clamp } from 'es-toolkit';
 import { literal, Op, type WhereOptions } from 'sequelize';
@@ -9,6 +10,8 @@ import type { LoomFields } from '../db/models/looms';
 import type { ProductionEntryRow } from '../db/models/records';
 import { within, type Scope } from '../db/scope';
 import { markEntryStale } from '../figures/markStale';
+import { moveLooms } from '../history/saveHistories';
+import { runById } from '../runs/storedRuns';
 
 // On a loom that is counted by its dial, each entry's picks depend on the reading before it.
 
@@ -74,6 +77,12 @@ const refreshLastReading = async (scope: Scope, { id, counterSeries }: LoomField
   await scope.db.Loom.update({ lastReading: last?.reading ?? null }, within(scope, { id }));
 };
 
+/** A baseline left a new loom idle. Once it counts picks, the loom needs capacity for them. */
+const wakeInRunOf = async (scope: Scope, loom: LoomFields, entry: ProductionEntryRow) => {
+  const run = await runById(scope, entry.runId);
+  if (run) await moveLooms(scope, [loom], run.startAt, (history) => wake(history, run.startAt));
+};
+
 /** Works out a new reading's picks, and those of a later one that it arrived behind. */
 export const joinSeries = async (
   scope: Scope,
@@ -89,6 +98,7 @@ export const joinSeries = async (
   }
 
   await countFrom(scope, entry, previous, runLength);
+  if (next?.baseline) await wakeInRunOf(scope, loom, next);
   if (next) await countFrom(scope, next, entry);
   await refreshLastReading(scope, loom);
 };

@@ -91,7 +91,8 @@ export const logProduction = (services: Services, member: Member, input: NewCoun
 
     const elapsed = { startAt: run.startAt, endAt: Math.min(run.endAt, now + 1) };
     await moveLooms(scope, [loom], run.startAt, (history) => {
-      refuseIfRetired(history, countedAt);
+      // Naming the run is how a retired loom's last picks are counted.
+      refuseIfRetired(history, input.shiftId ? run.startAt : countedAt);
       // A baseline counts nothing, so it is no sign that the loom worked.
       return entry.baseline ? history : countLoom(history, elapsed);
     });
