@@ -8,7 +8,7 @@ import { lockLooms } from '../db/locks';
 import type { Scope } from '../db/scope';
 import { sql } from '../db/sql';
 import { moveLooms } from '../history/saveHistories';
-import { PUSH_HOLD } from '../push/queuePushes';
+import { OUTAGE_SPREAD } from '../push/queuePushes';
 import { readFactory } from '../runs/inFactory';
 import { runsOverlapping } from '../runs/storedRuns';
 import type { Services } from '../services';
@@ -85,7 +85,7 @@ const applyTo = async (scope: Scope, loomIds: string[], cutoffs: Cutoffs) => {
   const offlineAlerts = await raiseOfflineAlerts(scope, loomIds, cutoffs.offlineAlert);
 
   // One outage reaches its looms over a whole posting cycle. Its push waits for the last of them.
-  const soon = Math.min(PUSH_HOLD, (factory.offlineMinutes * MINUTE) / 2);
+  const soon = Math.min(OUTAGE_SPREAD, (factory.offlineMinutes * MINUTE) / 2);
   const isSpreading = (await newlySilent(scope, cutoffs.offlineStatus + soon)).length > 0;
   await publishAlerts(scope, [...stoppageAlerts, ...offlineAlerts], {
     holdPushes: isSpreading && stoppageAlerts.length === 0,

@@ -1,6 +1,7 @@
 import type { Member, Profile, ProfileChange } from '@weftwatch/domain/contracts/members';
 import { orNotFound } from '@weftwatch/domain/refusal';
 
+import { sql, type Connection } from '../db/sql';
 import type { Services } from '../services';
 import { presentMember } from './listMembers';
 
@@ -8,6 +9,13 @@ export const presentProfile = ({ push }: Services, member: Member): Profile => (
   ...presentMember(member),
   pushAvailable: push !== null,
 });
+
+/** Phones are shared. A token belongs to whoever gave it last, so claims on it take turns. */
+const freePushToken = async (connection: Connection, pushToken: string) => {
+  const { db, transaction } = connection;
+  await sql(connection, 'SELECT pg_advisory_xact_lock(hashtext($pushToken))', { pushToken });
+  await db.Member.update({ pushToken: null }, { where: { pushToken }, transaction });
+};
 
 export const editProfile = (
   { db }: Services,
@@ -17,9 +25,7 @@ export const editProfile = (
 ) =>
   db.sequelize.transaction(async (transaction) => {
     const { name, pushToken } = change;
-    // Phones are shared. A token belongs to whoever signed in on it last.
-    if (pushToken)
-      await db.Member.update({ pushToken: null }, { where: { pushToken }, transaction });
+    if (pushToken) await freePushToken({ db, transaction }, pushToken);
     if (name) await db.User.update({ name }, { where: { id: userId }, transaction });
 
     const member = orNotFound(

@@ -1,4 +1,4 @@
-import { MINUTE } from '@weftwatch/domain/time';
+import { MINUTE, SECOND } from '@weftwatch/domain/time';
 import { uniq } from 'es-toolkit';
 
 import type { Scope } from '../db/scope';
@@ -6,8 +6,11 @@ import { sql, type Connection } from '../db/sql';
 import { runAt } from '../runs/storedRuns';
 import type { Services } from '../services';
 
-/** The longest that a push waits for others to join it. */
-export const PUSH_HOLD = MINUTE;
+/** Looms that fall silent within this of each other are one outage, and share a push. */
+export const OUTAGE_SPREAD = MINUTE;
+
+/** The longest that a push waits for others: the rules need a moment to see the last of them. */
+const PUSH_HOLD = OUTAGE_SPREAD + 10 * SECOND;
 
 const queueSending = (connection: Connection, rows: { userId: string }[]) =>
   sql(

@@ -15,6 +15,8 @@ const DEAD_TOKEN = /unregistered|not.?registered|entity was not found/i;
 interface Relay {
   url: string;
   iosBundleId: string;
+  /** For a relay that asks its callers for a bearer token. */
+  token?: string;
 }
 
 const notificationOf = ({ token, platform, title, body, alertId }: Push, iosBundleId: string) => ({
@@ -34,11 +36,14 @@ const notificationOf = ({ token, platform, title, body, alertId }: Push, iosBund
 });
 
 /** Sends through the owner's own gorush relay, which holds their Apple and Google keys. */
-export const relaySender = ({ url, iosBundleId }: Relay): PushSender => ({
+export const relaySender = ({ url, iosBundleId, token }: Relay): PushSender => ({
   send: async (push) => {
     const response = await fetch(url.replace(/(\/api\/push)?\/*$/, '/api/push'), {
       method: 'POST',
-      headers: { 'content-type': 'application/json' },
+      headers: {
+        'content-type': 'application/json',
+        ...(token && { authorization: `Bearer ${token}` }),
+      },
       body: JSON.stringify({ notifications: [notificationOf(push, iosBundleId)] }),
       signal: AbortSignal.timeout(TIMEOUT_MS),
     });
