@@ -4,9 +4,10 @@ import { welcome } from './launch/welcome';
 import { devDatabaseUrl } from './server/databases';
 import { freePortFrom, freeServerPort } from './server/ports';
 import { exitWith, SetupProblem } from './server/setupProblem';
-import { stopRequested } from './server/stopRequested';
+import { stopRequested, stopWithNpm } from './server/signals';
 
 const main = async () => {
+  stopWithNpm();
   const host = process.env.HOST || '0.0.0.0';
   const databaseUrl = devDatabaseUrl();
   const port = await freeServerPort(host);

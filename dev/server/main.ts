@@ -5,9 +5,10 @@ import { freeServerPort } from './ports';
 import { exitWith } from './setupProblem';
 import { standInServices } from './standIns';
 import { startDevServer } from './startDevServer';
-import { stopRequested } from './stopRequested';
+import { stopRequested, stopWithNpm } from './signals';
 
 const main = async () => {
+  stopWithNpm();
   const host = process.env.HOST || '127.0.0.1';
   const port = await freeServerPort(host);
   const databaseUrl = devDatabaseUrl();

@@ -10,11 +10,11 @@ const parentOf = (pid: number) =>
 const isRunning = (pid: number) => attempt(() => process.kill(pid, 0))[0] === null;
 
 /** npm hands a signal to the shell that runs tsx, and Debian's shell dies without passing it on. */
-const whenScriptShellDies = (react: () => void) => {
+export const stopWithNpm = () => {
   const shell = process.env.npm_lifecycle_event && parentOf(process.ppid);
   if (!shell || !isRunning(shell)) return;
   setInterval(() => {
-    if (!isRunning(shell)) react();
+    if (!isRunning(shell)) process.kill(process.pid, 'SIGTERM');
   }, CHECK_EVERY).unref();
 };
 
@@ -22,5 +22,4 @@ const whenScriptShellDies = (react: () => void) => {
 export const stopRequested = () =>
   new Promise<void>((resolve) => {
     for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => resolve());
-    whenScriptShellDies(resolve);
   });
