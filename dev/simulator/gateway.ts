@@ -1,4 +1,4 @@
-import { batchResultSchema, type Reading } from '@weftwatch/domain/contracts/gateways';
+import type { Reading } from '@weftwatch/domain/contracts/gateways';
 import { MAX_READINGS } from '@weftwatch/domain/limits';
 import { contains, type Span } from '@weftwatch/domain/spans';
 import { chunk } from 'es-toolkit';
@@ -21,6 +21,7 @@ const readingAt = (loom: SimulatedLoom, at: number, explainedUntil: number): Rea
   const { stop, counter } = loom.stateAt(at);
   const reading = { loom: loom.code, counter, at };
   if (!stop) return [{ ...reading, status: 'running' }];
+  // A loom that loses power is last heard of running.
   if (stop.status === 'off') return at === stop.startAt ? [{ ...reading, status: 'running' }] : [];
 
   const hasCode = !stop.byHand || stop.startAt < explainedUntil;
@@ -39,11 +40,9 @@ const post = async ({ serverUrl, credential }: Options, readings: Reading[]) => 
     headers: { authorization: `Bearer ${credential}`, 'content-type': 'application/json' },
     body: JSON.stringify({ readings }),
   });
-  const body: unknown = await response.json();
-  // Someone has revoked it, and trying again would not help.
-  if (response.status === 401) return [];
-  if (!response.ok) throw new Error(`A simulated gateway got ${JSON.stringify(body)}`);
-  return batchResultSchema.parse(body).rejected;
+  const answer = await response.text();
+  // With 401, someone has revoked it, and trying again would not help.
+  if (!response.ok && response.status !== 401) throw new Error(`A simulated gateway got ${answer}`);
 };
 
 /** A gateway that knows the server only by its public API. */
@@ -52,20 +51,16 @@ export const simulateGateway = (options: Options) => {
   let sentUntil = options.from;
 
   return {
-    /** Sends all that it has not sent yet, and returns what the server rejected. */
+    /** Sends all that it has not sent yet. */
     report: async (now: number) => {
-      if (isSilentAt?.(now)) return [];
+      if (isSilentAt?.(now)) return;
       const unsent = { startAt: sentUntil, endAt: now };
       const readings = looms.flatMap((loom) =>
         readingTimes(loom, unsent).flatMap((at) => readingAt(loom, at, explainedUntil)),
       );
 
-      const rejected = [];
-      for (const batch of chunk(readings, MAX_READINGS)) {
-        rejected.push(...(await post(options, batch)));
-      }
+      for (const batch of chunk(readings, MAX_READINGS)) await post(options, batch);
       sentUntil = now;
-      return rejected;
     },
   };
 };
