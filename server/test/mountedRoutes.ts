@@ -1,0 +1,17 @@
+import { devDatabaseUrl } from '../../dev/server/databases';
+import { plainTransport, standInServices } from '../../dev/server/standIns';
+import { createApp } from '../src/http/app';
+import { createLog } from '../src/log';
+
+const routesIn = ({ stack = [] }) =>
+  stack.flatMap(({ route, handle }) =>
+    route
+      ? Object.keys(route.methods).map((method) => `${method.toUpperCase()} ${route.path}`)
+      : routesIn(handle),
+  );
+
+/** Every route that the production server answers, as "GET /looms/:id", in order. */
+export const mountedRoutes = () => {
+  const services = standInServices({ databaseUrl: devDatabaseUrl(), log: createLog('error') });
+  return routesIn(createApp(services, plainTransport('127.0.0.1', 0), []).router).sort();
+};
