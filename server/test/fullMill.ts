@@ -1,0 +1,47 @@
+import { anEmail, at, call, ok, signUp } from './backend';
+
+const anAccountWithAResetCode = async (backend) => {
+  const email = anEmail();
+  await signUp(backend, { email });
+  await ok(call(backend, 'POST', '/auth/forgot', { email }));
+  return { email, code: /\d{8}/.exec((await backend.mailTo(email))[0].text)[0] };
+};
+
+const anUnexplainedStoppage = async ({ operator, addLoom, addGateway, assign }) => {
+  const loom = await addLoom('G1');
+  await assign(operator, [loom]);
+  const { send } = await addGateway([loom]);
+  await ok(send([{ loom: 'G1', status: 'running', counter: 0, at: at('06:30') }]));
+  await ok(send([{ loom: 'G1', status: 'stopped', counter: 9000 }]));
+  return (await operator.stoppages(loom))[0];
+};
+
+/** A mill with one record of every kind, so that every route has something to act on. */
+export const aFullMill = async (backend) => {
+  const mill = await backend.aMill();
+  const { manager, operator, loom, reason } = mill;
+  const earlier = { at: at('06:30') };
+
+  const [brokenLoom, cutLoom, wiredLoom] = await mill.addLooms(3);
+  await mill.assign(operator, [loom, brokenLoom]);
+  await ok(manager.start(cutLoom));
+  const floorStop = await ok(manager.write('/floor-stops', { reasonId: reason.id, ...earlier }));
+
+  return {
+    ...mill,
+    floorStop,
+    wiredLoom,
+    gateway: await mill.addGateway([wiredLoom]),
+    entry: await ok(operator.count(loom, 500)),
+    beam: await ok(operator.write(`/looms/${loom.id}/beams`, { lengthMetres: 900, ...earlier })),
+    stoppage: await ok(operator.startStoppage(brokenLoom, { kind: 'breakdown', ...earlier })),
+    alert: (await manager.alerts())[0],
+    defectType: await ok(manager.post('/defect-types', { label: 'Slub' })),
+    dayOff: await ok(manager.post('/days-off', { date: '2027-01-14', label: 'Uttarayan' })),
+    pendingInvite: await ok(manager.post('/invites', { email: anEmail(), role: 'operator' })),
+    inviteToken: await mill.invite('operator'),
+    forgotten: await anAccountWithAResetCode(backend),
+    leaver: await signUp(backend),
+    unexplained: await anUnexplainedStoppage(mill),
+  };
+};

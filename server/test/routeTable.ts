@@ -1,0 +1,165 @@
+import { randomUUID } from 'node:crypto';
+
+import { anEmail, at, call, PASSWORD, TODAY } from './backend';
+
+const nothing = () => ({});
+const write = (more?) => ({ id: randomUUID(), at: at('07:00'), ...more });
+const run = (mill) => ({ shiftId: mill.shifts.A.id, date: TODAY });
+const report = ({ shifts, operator }) => ({
+  query: { from: TODAY, to: TODAY, shiftId: shifts.A.id, operatorId: operator.userId },
+});
+const loomSettings = (mill) => ({
+  hall: 'North',
+  ratedPicksPerMin: 600,
+  picksPerMetre: 2000,
+  counterMultiplier: 100,
+  gatewayId: mill.gateway.id,
+  retired: false,
+});
+const shiftTimes = { start: '14:00', end: '21:00', weekdays: [1, 2] };
+const cursor = `99999999999999_${randomUUID()}`;
+
+/** By who may call it, each route with a good request for it: the `id` in its path, `query`, `body`. */
+const table = {
+  anyone: {
+    'GET /health': nothing,
+    'POST /auth/register': () => ({ body: { name: 'Asha', email: anEmail(), password: PASSWORD } }),
+    'POST /auth/login': (mill) => ({ body: { email: mill.manager.email, password: PASSWORD } }),
+    'POST /auth/refresh': (mill) => ({ body: { refreshToken: mill.manager.tokens.refreshToken } }),
+    'POST /auth/logout': (mill) => ({ body: { refreshToken: mill.leaver.refreshToken } }),
+    'POST /auth/forgot': () => ({ body: { email: anEmail() } }),
+    'POST /auth/reset': (mill) => ({ body: { ...mill.forgotten, password: PASSWORD } }),
+    'POST /auth/accept-invite': (mill) => ({
+      body: { token: mill.inviteToken, name: 'Asha', password: PASSWORD },
+    }),
+  },
+  user: {
+    'GET /time-zones': nothing,
+    'POST /factory': () => ({ body: { name: 'Mill', timeZone: 'UTC', targetEfficiencyPct: 85 } }),
+    'POST /me/password': () => ({ body: { currentPassword: PASSWORD, password: PASSWORD } }),
+  },
+  gateway: {
+    'POST /gateway/readings': () => ({
+      body: {
+        readings: [
+          { loom: 'M3', status: 'running', counter: 1, at: at('07:00'), stopCode: 1, wrapsAt: 9 },
+        ],
+      },
+    }),
+  },
+  operator: {
+    'GET /me': nothing,
+    'PATCH /me': () => ({
+      body: {
+        name: 'Asha',
+        language: 'hi',
+        pushEnabled: true,
+        pushToken: 'phone',
+        pushPlatform: 'ios',
+      },
+    }),
+    'GET /factory': nothing,
+    'GET /looms': nothing,
+    'GET /shifts': nothing,
+    'GET /stop-reasons': nothing,
+    'GET /defect-types': nothing,
+    'GET /runs': () => ({ query: { date: TODAY } }),
+    'GET /assignments': (mill) => ({ query: run(mill) }),
+    'GET /floor': nothing,
+    'GET /floor/plan': nothing,
+    'GET /looms/:id': (mill) => ({ id: mill.loom.id }),
+    'GET /looms/:id/count': (mill) => ({ id: mill.loom.id, query: run(mill) }),
+    'POST /looms/:id/status': (mill) => ({ id: mill.loom.id, body: write({ status: 'running' }) }),
+    'POST /looms/:id/beams': (mill) => ({
+      id: mill.loom.id,
+      body: write({ style: 'Poplin', lengthMetres: 900 }),
+    }),
+    'POST /looms/:id/stoppages': ({ loom, reason }) => ({
+      id: loom.id,
+      body: write({ kind: 'stop', reasonId: reason.id, at: at('06:10'), endAt: at('06:20') }),
+    }),
+    'GET /stoppages': (mill) => ({
+      query: { loomId: mill.unexplained.loomId, unassigned: true, cursor },
+    }),
+    'PATCH /stoppages/:id': (mill) => ({
+      id: mill.unexplained.id,
+      body: write({ reasonId: mill.reason.id, note: 'Knot' }),
+    }),
+    'POST /stoppages/:id/end': (mill) => ({ id: mill.stoppage.id, body: write() }),
+    'GET /production': (mill) => ({ query: { loomId: mill.loom.id, cursor } }),
+    'POST /production': (mill) => ({
+      body: write({ loomId: mill.loom.id, picks: 500, ...run(mill) }),
+    }),
+    'POST /production/:id/void': (mill) => ({ id: mill.entry.id, body: write({ note: 'Typo' }) }),
+    'POST /quality-issues': ({ loom, defectType }) => ({
+      body: write({ loomId: loom.id, defectTypeId: defectType.id, metres: 2, note: 'Edge' }),
+    }),
+    'GET /alerts': () => ({ query: { state: 'open', cursor } }),
+    'GET /alerts/:id': (mill) => ({ id: mill.alert.id }),
+  },
+  supervisor: {
+    'GET /members': nothing,
+    'GET /invites': nothing,
+    'GET /gateways': nothing,
+    'GET /alert-rules': nothing,
+    'GET /days-off': nothing,
+    'GET /beams': nothing,
+    'GET /reports': report,
+    'GET /reports/looms': report,
+    'GET /reports/choices': () => ({ query: { from: TODAY, to: TODAY } }),
+    'GET /reports/export.csv': report,
+    'PUT /assignments': (mill) => ({
+      body: {
+        ...run(mill),
+        loomIds: [mill.loom.id],
+        operatorId: mill.operator.userId,
+        repeat: true,
+        from: at('06:45'),
+      },
+    }),
+    'PATCH /alerts/:id': (mill) => ({ id: mill.alert.id, body: { state: 'resolved' } }),
+    'POST /stoppages/:id/void': (mill) => ({ id: mill.stoppage.id, body: write({ note: 'Typo' }) }),
+    'POST /floor-stops': ({ reason }) => ({
+      body: write({ reasonId: reason.id, hall: '', at: at('06:01'), endAt: at('06:02') }),
+    }),
+    'POST /floor-stops/:id/end': (mill) => ({ id: mill.floorStop.id, body: write() }),
+  },
+  manager: {
+    'PATCH /factory': () => ({ body: { name: 'Renamed', targetEfficiencyPct: 90 } }),
+    'PATCH /alert-rules': () => ({
+      body: { stopMinutes: 3, breakdownImmediate: true, offlineMinutes: 5 },
+    }),
+    'PATCH /members/:id': (mill) => ({
+      id: mill.supervisor.userId,
+      body: { role: 'supervisor', active: true, shiftIds: [mill.shifts.A.id] },
+    }),
+    'POST /invites': () => ({ body: { email: anEmail(), role: 'operator' } }),
+    'PATCH /invites/:id': (mill) => ({ id: mill.pendingInvite.id, body: { revoked: true } }),
+    'POST /looms': (mill) => ({ body: { code: 'N1', ...loomSettings(mill) } }),
+    'POST /looms/batch': (mill) => ({ body: { codes: ['N2', 'N3'], ...loomSettings(mill) } }),
+    'PATCH /looms/:id': (mill) => ({ id: mill.wiredLoom.id, body: loomSettings(mill) }),
+    'POST /shifts': () => ({ body: { name: 'D', ...shiftTimes, retired: true } }),
+    'PATCH /shifts/:id': (mill) => ({ id: mill.shifts.B.id, body: shiftTimes }),
+    'POST /days-off': () => ({ body: { date: '2027-01-26', label: 'Republic Day' } }),
+    'DELETE /days-off/:id': (mill) => ({ id: mill.dayOff.id }),
+    'POST /stop-reasons': () => ({ body: { label: 'Power', kind: 'stop', code: '7' } }),
+    'PATCH /stop-reasons/:id': (mill) => ({ id: mill.reason.id, body: { code: 8, active: true } }),
+    'POST /defect-types': () => ({ body: { label: 'Float' } }),
+    'PATCH /defect-types/:id': (mill) => ({ id: mill.defectType.id, body: { label: 'Thick' } }),
+    'POST /gateways': () => ({ body: { name: 'South' } }),
+    'PATCH /gateways/:id': (mill) => ({
+      id: mill.gateway.id,
+      body: { name: 'North', loomIds: [mill.wiredLoom.id] },
+    }),
+  },
+};
+
+export const routeTable = Object.entries(table).flatMap(([caller, routes]) =>
+  Object.entries(routes).map(([route, requestIn]) => ({ route, caller, requestIn })),
+);
+
+export const callRoute = (backend, route, { id, query, body }, token) => {
+  const [method, path] = route.split(' ');
+  const target = path.replace(':id', encodeURIComponent(String(id).toWellFormed()));
+  return call(backend, method, `${target}?${new URLSearchParams(query)}`, body, token);
+};
