@@ -16,6 +16,10 @@ export interface Rates {
 export const rateAt = ({ current, past }: Rates, at: number): Rate =>
   past.find((rate) => at < rate.endAt) ?? current;
 
+/** The instants at which a rate changed, as edges to cut a span at. */
+export const rateChangesOf = ({ past }: Rates): Span[] =>
+  past.map(({ endAt }) => ({ startAt: endAt, endAt }));
+
 export interface Woven {
   picks: number;
   metres: number;

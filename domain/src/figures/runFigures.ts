@@ -2,7 +2,7 @@ import { capacityOf } from '../efficiency';
 import { operatorAt } from '../holdings';
 import { cutAtEdges, lengthOf, overlap, spanAt, type Span } from '../spans';
 import { restsOf, spellAt } from '../status/history';
-import { rateAt, type RunRecords } from './records';
+import { rateAt, rateChangesOf, type RunRecords } from './records';
 import { shareOut } from './shareOut';
 
 export interface Totals {
@@ -66,8 +66,7 @@ const reasonIn = (row: Figures, reasonId: string | null) => {
 type RowAt = (at: number, operatorId?: string | null) => Figures;
 
 const addTime = (rowAt: RowAt, worked: Span, { history, rates, holdings, beams }: RunRecords) => {
-  const rateChanges = rates.past.map(({ endAt }) => ({ startAt: endAt, endAt }));
-  const changes = [...restsOf(history), ...rateChanges, ...holdings, ...beams];
+  const changes = [...restsOf(history), ...rateChangesOf(rates), ...holdings, ...beams];
 
   for (const piece of cutAtEdges(worked, changes)) {
     if (spellAt(history, 'retired', piece.startAt)) continue;

@@ -1,7 +1,9 @@
+import { sumBy } from 'es-toolkit';
+
 import { quartersOf } from '../figures/quarters';
-import { rateAt, type Bucket, type Rates } from '../figures/records';
+import { rateAt, rateChangesOf, type Bucket, type Rates } from '../figures/records';
 import { shareOut } from '../figures/shareOut';
-import { intersect, lengthOf, type Span } from '../spans';
+import { cutAtEdges, intersect, lengthOf, type Span } from '../spans';
 import type { Rise } from './counter';
 
 export type StoredBucket = Bucket & { bucketAt: number };
@@ -19,6 +21,13 @@ const quartersFor = (rise: Span, runs: readonly Span[]) => {
   }));
 };
 
+/** A new density applies from its moment, even between two readings. */
+const metresOf = (picks: number, span: Span, rates: Rates) =>
+  sumBy(cutAtEdges(span, rateChangesOf(rates)), (piece) => {
+    const share = lengthOf(piece) / lengthOf(span);
+    return (picks * share) / rateAt(rates, piece.startAt).picksPerMetre;
+  });
+
 /** What a loom's rises, in time order, add to each of its 15-minute buckets. */
 export const bucketsOf = (rises: readonly Rise[], runs: readonly Span[], rates: Rates) => {
   const buckets = new Map<number, StoredBucket>();
@@ -33,7 +42,7 @@ export const bucketsOf = (rises: readonly Rise[], runs: readonly Span[], rates: 
       const bucket = buckets.get(quarter.bucketAt) ?? { picks: 0, metres: 0, ...quarter };
       bucket.endAt = quarter.endAt;
       bucket.picks += picks;
-      bucket.metres += picks / rateAt(rates, quarter.startAt).picksPerMetre;
+      bucket.metres += metresOf(picks, quarter, rates);
       buckets.set(quarter.bucketAt, bucket);
     }
   }
