@@ -61,6 +61,10 @@ describe('a reading', () => {
     expect(read({ at: '2027-01-07T19:26:40' })).toBeUndefined();
   });
 
+  it('names the same loom however an accent is composed', () => {
+    expect(read({ loom: 'E\u03012' }).loom).toBe('\u00c92');
+  });
+
   it('may quote its numbers', () => {
     expect(read({ counter: '12', wrapsAt: '65536' })).toMatchObject({
       counter: 12,

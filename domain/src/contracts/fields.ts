@@ -10,7 +10,8 @@ export const text = z.string(problems.required).trim().refine(isStorable, proble
 export const optionalName = text.max(MAX_NAME_LENGTH, problems.nameTooLong);
 export const name = optionalName.min(1, problems.required);
 export const note = text.max(MAX_NOTE_LENGTH, problems.noteTooLong);
-export const optionalCode = text.max(MAX_CODE_LENGTH, problems.codeTooLong);
+// A phone and a gateway may compose the same accented letter in different ways.
+export const optionalCode = text.normalize().max(MAX_CODE_LENGTH, problems.codeTooLong);
 export const code = optionalCode.min(1, problems.required);
 
 export const id = z.guid(problems.badId).toLowerCase();
