@@ -16,6 +16,14 @@ describe('a batch', () => {
     expect(await detail()).toMatchObject({ picks: 540, picksPerMin: 540, efficiencyPct: 90 });
   });
 
+  it('wakes a new loom at its first running reading, not at its first reading', async () => {
+    const { send, detail } = await aGatewayLoom(backend);
+
+    await send(reading('06:50', 0, 'stopped'), reading('06:55', 0));
+
+    expect((await detail()).statusSince).toBe(at('06:55'));
+  });
+
   it('changes nothing when it is sent again', async () => {
     const { send, detail } = await aGatewayLoom(backend);
     await send(...twoReadings);
