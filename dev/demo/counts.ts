@@ -8,14 +8,15 @@ import { voidCount } from '../../server/src/production/voidCount';
 import type { StoredRun } from '../../server/src/runs/storedRuns';
 import { seededRandom } from '../simulator/random';
 import { ticksIn } from '../simulator/ticks';
-import { whoMinds, type Chore } from './chores';
-import type { Mill, MillLoom } from './mill';
+import type { Chore } from './chores';
+import type { MillLoom } from './mill';
+import type { StaffedMill } from './roster';
 
 const COUNT_EVERY = 30 * MINUTE;
 
 /** What the loom has woven since its last count, which may be one that a real person made. */
-const uncounted = async (mill: Mill, loom: MillLoom, run: StoredRun, at: number) => {
-  const scope = await mill.scopeAt(at);
+const uncounted = async (mill: StaffedMill, loom: MillLoom, run: StoredRun, at: number) => {
+  const { scope } = mill;
   const last = await scope.db.ProductionEntry.findOne({
     where: { loomId: loom.id, runId: run.id, voidedAt: null },
     order: [['countedAt', 'DESC']],
@@ -27,9 +28,9 @@ const uncounted = async (mill: Mill, loom: MillLoom, run: StoredRun, at: number)
   return step ? { reading: (stored.lastReading ?? 0) + Math.round(picks / step) } : { picks };
 };
 
-const count = async (mill: Mill, loom: MillLoom, run: StoredRun, at: number) => {
+const count = async (mill: StaffedMill, loom: MillLoom, run: StoredRun, at: number) => {
   const { supervisor, story, idOf } = mill;
-  const operator = await whoMinds(mill, loom, Math.min(at, run.endAt - 1));
+  const operator = mill.whoMinds(loom, Math.min(at, run.endAt - 1));
   const amount = await uncounted(mill, loom, run, at);
   const { shiftId, date } = run;
   const entry = { id: idOf('count', loom.id, at), loomId: loom.id, shiftId, date, ...amount };
@@ -44,10 +45,10 @@ const count = async (mill: Mill, loom: MillLoom, run: StoredRun, at: number) => 
 };
 
 /** A count at every bell. Those in between are left out of long spans, to keep the start quick. */
-export const countChores = (mill: Mill, loom: MillLoom, runs: StoredRun[], span: Span) => {
+export const countChores = (mill: StaffedMill, loom: MillLoom, span: Span) => {
   const { slip } = mill.story;
-  const turn = Math.round(seededRandom('turn', loom.code).between(5, 25) * MINUTE);
-  return runs.flatMap((run): Chore[] => {
+  const turn = Math.round(seededRandom('turn', loom.code).between(2, 28) * MINUTE);
+  return mill.runs.flatMap((run): Chore[] => {
     const between =
       lengthOf(span) <= COUNT_EVERY ? ticksIn(intersect(run, span), COUNT_EVERY, turn) : [];
     const slips = loom.code === slip.code && contains(run, slip.at) ? [slip.at] : [];

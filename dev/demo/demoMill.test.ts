@@ -1,6 +1,6 @@
 import { addToDate, DAY, HOUR } from '@weftwatch/domain/time';
 import { uniq } from 'es-toolkit';
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 
 import { aDatabase, at, call, ok, personWith, serverOn } from '../../server/test/backend';
 import { dropDatabase } from '../server/databases';
@@ -57,11 +57,7 @@ const itLooksAlive = () => {
 beforeAll(async () => {
   databaseUrl = await aDatabase();
   backend = await serverOn(databaseUrl);
-});
-
-afterAll(async () => {
-  await backend.stop();
-  await dropDatabase(databaseUrl);
+  return () => backend.stop().finally(() => dropDatabase(databaseUrl));
 });
 
 describe('on its first start', () => {

@@ -1,27 +1,27 @@
 import { lengthOf, type Span } from '@weftwatch/domain/spans';
 import { MINUTE } from '@weftwatch/domain/time';
 
-import { runsOverlapping } from '../../server/src/runs/storedRuns';
 import { endStoppage } from '../../server/src/stoppages/endStoppage';
 import { startStoppage } from '../../server/src/stoppages/startStoppage';
 import type { Stop } from '../simulator/stops';
-import { doChores, whoMinds, type Chore } from './chores';
+import { doChores, type Chore } from './chores';
 import { countChores } from './counts';
 import { gateways } from './layout';
 import type { Mill, MillLoom } from './mill';
+import type { StaffedMill } from './roster';
 
 // Nobody takes out a phone for a stop that is mended in a few minutes.
 const isWorthRecording = (stop: Stop) => stop.status !== 'off' && lengthOf(stop) > 12 * MINUTE;
 
-const stoppageChores = (mill: Mill, loom: MillLoom, stop: Stop): Chore[] => {
+const stoppageChores = (mill: StaffedMill, loom: MillLoom, stop: Stop): Chore[] => {
   const id = mill.idOf('stoppage', loom.id, stop.startAt);
   const start = async (at: number) => {
     const { kind, id: reasonId } = mill.reasonWithCode(stop.code);
-    const operator = await whoMinds(mill, loom, at);
+    const operator = mill.whoMinds(loom, at);
     await startStoppage(mill.servicesAt(at), operator, loom.id, { id, kind, reasonId });
   };
   const end = async (at: number) => {
-    const operator = await whoMinds(mill, loom, at);
+    const operator = mill.whoMinds(loom, at);
     await endStoppage(mill.servicesAt(at), operator, id, { id: mill.idOf('end', id) });
   };
   return [
@@ -34,16 +34,13 @@ const manualLoomsOf = (mill: Mill) =>
   mill.looms.filter(({ code }) => !gateways.some(({ codes }) => codes.includes(code)));
 
 /** Operators count the looms that have no gateway, and record their longer stops. */
-export const workManualHall = async (mill: Mill, span: Span) => {
-  const scope = await mill.scopeAt(span.endAt);
-  // A run that ends just as the span starts has its bell in the span.
-  const runs = await runsOverlapping(scope, { ...span, startAt: span.startAt - 1 });
+export const workManualHall = async (mill: StaffedMill, span: Span) => {
   await Promise.all(
     manualLoomsOf(mill).map((loom) => {
       const stops = loom.stopsIn(span).filter(isWorthRecording);
       return doChores(span, [
         ...stops.flatMap((stop) => stoppageChores(mill, loom, stop)),
-        ...countChores(mill, loom, runs, span),
+        ...countChores(mill, loom, span),
       ]);
     }),
   );

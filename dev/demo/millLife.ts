@@ -11,6 +11,7 @@ import { closeDuring, playEvents } from './events';
 import { connectGateways, SILENT_FOR } from './gateways';
 import { workManualHall } from './manualHall';
 import { openMill } from './mill';
+import { loadRoster } from './roster';
 import { doRounds, EXPLAIN_AFTER } from './rounds';
 import { setUpMill } from './setUpMill';
 import { storyAround } from './story';
@@ -56,11 +57,12 @@ export const resumeMillLife = async (services: StandInServices, serverUrl: strin
 
   const liveThrough = async (span: Span) => {
     await playEvents(mill, span);
+    const staffed = { ...mill, ...(await loadRoster(mill, span)) };
     await Promise.all([
       ...gateways.map((gateway) => gateway.report(span.endAt)),
-      workManualHall(mill, span),
+      workManualHall(staffed, span),
     ]);
-    await doRounds(mill, span);
+    await doRounds(staffed, span);
     const beamsMayBeEmpty = span.endAt > mill.story.firstStartAt && ticksIn(span, HOUR).length > 0;
     if (beamsMayBeEmpty) await replaceEmptyBeams(mill, span.endAt);
   };

@@ -10,9 +10,10 @@ import { changeReason } from '../../server/src/stoppages/changeReason';
 import { listStoppages } from '../../server/src/stoppages/listStoppages';
 import { seededRandom } from '../simulator/random';
 import { ticksIn } from '../simulator/ticks';
-import { doChores, whoMinds } from './chores';
+import { doChores } from './chores';
 import { defects } from './layout';
-import { unlessRefused, type Mill } from './mill';
+import { unlessRefused } from './mill';
+import type { StaffedMill } from './roster';
 
 // The crew is slow on purpose: it leaves things for whoever is trying the app.
 export const EXPLAIN_AFTER = 4 * HOUR;
@@ -21,11 +22,11 @@ const SETTLE_DEFECT_AFTER = 9 * HOUR;
 
 const DEFECT_EVERY = 7 * HOUR;
 
-const reportDefect = async (mill: Mill, at: number) => {
+const reportDefect = async (mill: StaffedMill, at: number) => {
   const random = seededRandom('defect', at);
   const loom = orNotFound(random.pick(mill.looms));
   const type = orNotFound(random.pick(mill.defectTypes));
-  await raiseQualityIssue(mill.servicesAt(at), await whoMinds(mill, loom, at), {
+  await raiseQualityIssue(mill.servicesAt(at), mill.whoMinds(loom, at), {
     id: mill.idOf('defect', at),
     loomId: loom.id,
     defectTypeId: type.id,
@@ -34,21 +35,21 @@ const reportDefect = async (mill: Mill, at: number) => {
   });
 };
 
-const handleAlerts = async (mill: Mill, now: number) => {
+const handleAlerts = async (mill: StaffedMill, now: number) => {
   const moveIfDue = async (alert: Alert, state: Alert['state'], after: number) => {
     const at = Date.parse(alert.createdAt) + after;
     if (at <= now) await moveAlert(mill.servicesAt(at), mill.supervisor, alert.id, state);
   };
-  const { items } = await listAlerts(await mill.scopeAt(now), mill.supervisor, {});
+  const { items } = await listAlerts(mill.scope, mill.supervisor, {});
   for (const alert of items) {
     if (alert.state === 'open') await moveIfDue(alert, 'acknowledged', ACKNOWLEDGE_AFTER);
     if (alert.type === 'quality') await moveIfDue(alert, 'resolved', SETTLE_DEFECT_AFTER);
   }
 };
 
-const giveReasons = async (mill: Mill, now: number) => {
+const giveReasons = async (mill: StaffedMill, now: number) => {
   const { supervisor } = mill;
-  const { items } = await listStoppages(await mill.scopeAt(now), supervisor, { unassigned: true });
+  const { items } = await listStoppages(mill.scope, supervisor, { unassigned: true });
   for (const { id, loomId, startAt } of items) {
     const stop = mill.looms.find((loom) => loom.id === loomId)?.stateAt(Date.parse(startAt)).stop;
     if (!stop || stop.startAt > now - EXPLAIN_AFTER) continue;
@@ -58,7 +59,7 @@ const giveReasons = async (mill: Mill, now: number) => {
 };
 
 /** Operators find the odd defect. Once a minute the supervisor sees to what has waited long. */
-export const doRounds = async (mill: Mill, span: Span) => {
+export const doRounds = async (mill: StaffedMill, span: Span) => {
   const perform = (at: number) => reportDefect(mill, at);
   await doChores(
     span,

@@ -1,7 +1,7 @@
 import { capacityOf } from '@weftwatch/domain/efficiency';
-import { lengthOf, overlap, spanAt, type Span } from '@weftwatch/domain/spans';
+import { contains, lengthOf, overlap, type Span } from '@weftwatch/domain/spans';
 import { DAY } from '@weftwatch/domain/time';
-import { memoize, sumBy, uniq } from 'es-toolkit';
+import { memoize, sumBy, uniqBy } from 'es-toolkit';
 
 import { seededRandom } from './random';
 import { drawStops, type Stop, type StopHabits } from './stops';
@@ -26,32 +26,42 @@ export const simulateLoom = (profile: LoomProfile, planned: Stop[] = []) => {
 
   const stopsAfterReset = memoize((startAt: number) => {
     const untilNextReset = { startAt, endAt: startAt + RESET_EVERY };
-    return drawStops(seededRandom(code, startAt), profile, untilNextReset, planned);
+    let stopped = 0;
+    return drawStops(seededRandom(code, startAt), profile, untilNextReset, planned).map((stop) => {
+      const stoppedBefore = stopped;
+      stopped += overlap(stop, untilNextReset);
+      return { ...stop, stoppedBefore };
+    });
   });
 
   /** Also the one that ends just as the span starts. */
   const stopsIn = ({ startAt, endAt }: Span) => {
     const resets = ticksIn({ startAt: resetBefore(startAt), endAt }, RESET_EVERY, firstReset);
-    return uniq(
-      resets.flatMap((reset) =>
-        stopsAfterReset(reset).filter((stop) => stop.endAt >= startAt && stop.startAt < endAt),
-      ),
-    );
+    const stops = resets
+      .flatMap((reset) => stopsAfterReset(reset))
+      .filter((stop) => stop.endAt >= startAt && stop.startAt < endAt);
+    // A planned stop can lie across a reset.
+    return uniqBy(stops, (stop) => stop.startAt);
   };
 
-  const picksDespite = (stops: Stop[], span: Span) => {
-    const stopped = sumBy(stops, (stop) => overlap(stop, span));
-    return Math.floor(capacityOf(picksPerMin, lengthOf(span) - stopped));
-  };
+  const picksDespite = (stopped: number, span: Span) =>
+    Math.floor(capacityOf(picksPerMin, lengthOf(span) - stopped));
 
   return {
     code,
     stopsIn,
-    picksIn: (span: Span) => picksDespite(stopsIn(span), span),
+    picksIn: (span: Span) => {
+      const stopped = sumBy(stopsIn(span), (stop) => overlap(stop, span));
+      return picksDespite(stopped, span);
+    },
     stateAt: (at: number) => {
       const sinceReset = { startAt: resetBefore(at), endAt: at };
-      const stops = stopsAfterReset(sinceReset.startAt);
-      return { stop: spanAt(stops, at), counter: picksDespite(stops, sinceReset) };
+      const last = stopsAfterReset(sinceReset.startAt).findLast((stop) => stop.startAt <= at);
+      const stopped = last ? last.stoppedBefore + overlap(last, sinceReset) : 0;
+      return {
+        stop: last && contains(last, at) ? last : undefined,
+        counter: picksDespite(stopped, sinceReset),
+      };
     },
   };
 };
