@@ -5,7 +5,7 @@ import { migrations } from './migrations';
 import { sql } from './sql';
 
 /** Brings the schema up to date in one transaction. A second server waits, then finds it done. */
-export const migrate = (db: Database, alsoMigrate: () => Promise<void>) =>
+export const migrate = (db: Database, alsoMigrate?: () => Promise<void>) =>
   db.sequelize.transaction(async (transaction) => {
     const connection = { db, transaction };
     await sql(connection, `SELECT pg_advisory_xact_lock(hashtext('weftwatch migrations'))`);
@@ -30,5 +30,5 @@ export const migrate = (db: Database, alsoMigrate: () => Promise<void>) =>
       },
     });
     await umzug.up();
-    await alsoMigrate();
+    await alsoMigrate?.();
   });
