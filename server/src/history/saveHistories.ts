@@ -15,7 +15,7 @@ import { markStale } from '../figures/markStale';
 import { announce } from '../live/announce';
 import { loadHistories, onwards, type LoomSpan } from './loadHistories';
 
-type MovedLoom = Pick<LoomFields, 'id' | 'wokeAt' | 'status' | 'statusSince'>;
+export type MovedLoom = Pick<LoomFields, 'id' | 'wokeAt' | 'status' | 'statusSince'>;
 
 /** What the status machine made of one locked loom's history from `at` on. */
 export interface Move {
@@ -80,9 +80,11 @@ const saveStatuses = (scope: Scope, moves: Move[]) =>
      SET status = moved.status, status_since = from_ms(since), woke_at = from_ms("wokeAt")
      FROM json_to_recordset($rows) AS moved (id uuid, status text, since float8, "wokeAt" float8)
      WHERE looms.id = moved.id`,
-    moves.map(({ loom, at, after }) => {
+    moves.map(({ loom, at, before, after }) => {
       const status = statusAt(after, LATEST);
-      const otherwise = status === loom.status ? loom.statusSince.getTime() : at;
+      // A batch may wake a new loom later than its first reading.
+      const movedAt = after.wokeAt < before.wokeAt ? Math.max(at, after.wokeAt) : at;
+      const otherwise = status === loom.status ? loom.statusSince.getTime() : movedAt;
       return {
         id: loom.id,
         status,
