@@ -1,68 +1,78 @@
 import type { Beam } from '@weftwatch/domain/contracts/beams';
-import { capacityOf, roundTenth } from '@weftwatch/domain/efficiency';
+import { capacityOf, roundTenth, sumOutput, type Output } from '@weftwatch/domain/efficiency';
 import { runOutAt } from '@weftwatch/domain/figures/runOut';
 import { MAX_RANGE_DAYS } from '@weftwatch/domain/limits';
 import { spanAt } from '@weftwatch/domain/spans';
 import { DAY, toIsoOrNull } from '@weftwatch/domain/time';
-import { keyBy, sortBy } from 'es-toolkit';
+import { sortBy, sumBy } from 'es-toolkit';
 
-import { idsOf } from '../db/byLoom';
+import { byLoom, idsOf } from '../db/byLoom';
 import type { LoomFields } from '../db/models/looms';
 import type { Scope } from '../db/scope';
 import { sql } from '../db/sql';
-import { FIGURES, selectRecentFigures, type Selection } from '../figures/selectFigures';
+import { calculateRows, type FigureRow } from '../figures/calculateRows';
+import { ENDED_FIGURES, selectRecentFigures, type Selection } from '../figures/selectFigures';
+import { loadBriefHistories } from '../history/loadHistories';
 import { listLooms } from '../looms/listLooms';
 import { runsAround } from '../runs/plannedRuns';
 import { presentBeam } from './loadBeam';
-import { loadWovenMetres } from './loadWovenMetres';
+import { loadBeamsInUse } from './loadBeamsInUse';
 
-/** Each loom's share of its rated speed in the counted runs of the last days, or else in this one. */
-const loadPaces = async (scope: Scope, recent: Selection) => {
-  const paces = await sql<{ loomId: string; pace: number | null }>(
-    scope,
-    `SELECT loom_id AS "loomId", coalesce(
-       nullif(sum(picks) FILTER (WHERE run_id = ANY($endedRunIds)), 0)
-         / nullif(sum(capacity) FILTER (WHERE run_id = ANY($endedRunIds)), 0),
-       nullif(sum(picks), 0) / nullif(sum(capacity), 0)) AS pace
-     FROM ${FIGURES} WHERE NOT uncounted GROUP BY loom_id`,
-    recent,
-  );
-  return new Map(paces.map(({ loomId, pace }) => [loomId, pace]));
+/** The share of its rated speed at which a loom wove. */
+const paceOf = (outputs: Output[]) => {
+  const { picks, capacity } = sumOutput(outputs);
+  return capacity > 0 ? picks / capacity : 0;
 };
 
 /** The beams that are on some looms, with what is left on each and when it will run out. */
-export const listBeams = async (scope: Scope, looms: LoomFields[], recent: Selection) => {
+export const listBeams = async (
+  scope: Scope,
+  looms: LoomFields[],
+  recent: Selection,
+  loadCurrentRows: () => Promise<FigureRow[]>,
+) => {
   const { now } = scope;
-  const beams = await scope.db.Beam.findAll({
-    where: { loomId: idsOf(looms), endAt: null },
-    raw: true,
-  });
+  const beams = await loadBeamsInUse(scope, idsOf(looms));
   if (beams.length === 0) return [];
 
-  const runs = await runsAround(scope, { startAt: now, endAt: now + MAX_RANGE_DAYS * DAY });
+  const [ended, current, runs] = await Promise.all([
+    sql<Output & { loomId: string }>(
+      scope,
+      `SELECT loom_id AS "loomId", sum(picks) AS picks, sum(capacity) AS capacity
+       FROM ${ENDED_FIGURES} WHERE NOT uncounted GROUP BY loom_id`,
+      recent,
+    ),
+    loadCurrentRows(),
+    runsAround(scope, { startAt: now, endAt: now + MAX_RANGE_DAYS * DAY }),
+  ]);
   const runStart = spanAt(runs, now)?.startAt ?? now;
-  const wovenOf = await loadWovenMetres(scope, idsOf(beams), recent);
-  const paces = await loadPaces(scope, recent);
-  const beamOn = keyBy(beams, (beam) => beam.loomId);
+  const beamsOf = byLoom(beams);
+  const endedOf = byLoom(ended);
+  const currentOf = byLoom(current);
 
   return looms.flatMap((loom): Beam[] => {
-    const beam = beamOn[loom.id];
+    const [beam] = beamsOf(loom.id);
     if (!beam) return [];
-    const { metres, lastCountAt } = wovenOf(beam.id);
+    const inThisRun = currentOf(loom.id).filter((row) => row.beamId === beam.id);
+    const metres = beam.earlierMetres + sumBy(inThisRun, (row) => row.metres);
     const left = beam.lengthMetres === null ? null : Math.max(0, beam.lengthMetres - metres);
-    const pace = loom.status === 'idle' ? null : paces.get(loom.id);
+    // By the counted runs of the last days, or else by this one.
+    const pace =
+      loom.status === 'idle' ? 0 : paceOf(endedOf(loom.id)) || paceOf(currentOf(loom.id));
 
     // A manual loom has gone on weaving since it was last counted.
-    const from = loom.gatewayId ? now : Math.max(runStart, beam.startAt.getTime(), lastCountAt);
-    const metresPerMs = ((pace ?? 0) * capacityOf(loom.ratedPicksPerMin, 1)) / loom.picksPerMetre;
+    const from = loom.gatewayId
+      ? now
+      : Math.max(runStart, beam.startAt.getTime(), beam.lastCountAt);
+    const metresPerMs = (pace * capacityOf(loom.ratedPicksPerMin, 1)) / loom.picksPerMetre;
     const runOut =
       left !== null && metresPerMs > 0 ? runOutAt(left / metresPerMs, from, runs) : null;
     return [
       {
-        ...presentBeam(beam),
         loomCode: loom.code,
         metresLeft: left === null ? null : roundTenth(left),
         runOutAt: toIsoOrNull(runOut),
+        ...presentBeam(beam),
       },
     ];
   });
@@ -70,8 +80,14 @@ export const listBeams = async (scope: Scope, looms: LoomFields[], recent: Selec
 
 /** Every beam of known length, the soonest to run out first. */
 export const listRunningOut = async (scope: Scope) => {
-  const looms = await listLooms(scope, { retired: false });
-  const beams = await listBeams(scope, looms, await selectRecentFigures(scope));
+  const [looms, recent] = await Promise.all([
+    listLooms(scope, { retired: false }),
+    selectRecentFigures(scope),
+  ]);
+  const { currentRun } = recent;
+  const beams = await listBeams(scope, looms, recent, async () =>
+    currentRun ? calculateRows(scope, currentRun, looms, loadBriefHistories) : [],
+  );
   return sortBy(
     beams.filter((beam) => beam.metresLeft !== null),
     [(beam) => (beam.runOutAt ? Date.parse(beam.runOutAt) : Infinity), 'metresLeft'],

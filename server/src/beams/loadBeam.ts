@@ -11,7 +11,15 @@ import type { Services } from '../services';
 import { floorWrite } from '../writes/floorWrite';
 import { lockOwnLoom } from '../writes/lockOwnLoom';
 
-export const presentBeam = ({ id, loomId, style, lengthMetres, startAt }: BeamRow): LoadedBeam => ({
+export type StoredBeam = Pick<BeamRow, 'id' | 'loomId' | 'style' | 'lengthMetres' | 'startAt'>;
+
+export const presentBeam = ({
+  id,
+  loomId,
+  style,
+  lengthMetres,
+  startAt,
+}: StoredBeam): LoadedBeam => ({
   id,
   loomId,
   style,

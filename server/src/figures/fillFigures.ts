@@ -1,13 +1,33 @@
 import { chunk } from 'es-toolkit';
 
-import { lockLooms } from '../db/locks';
+import { lock, lockLooms } from '../db/locks';
 import type { Scope } from '../db/scope';
 import { sql, writeRows } from '../db/sql';
 import { runById } from '../runs/storedRuns';
 import { calculateRows } from './calculateRows';
+import { loadReasonSlots } from './reasonSlots';
+import { sumPerReason, TOTALS } from './sums';
 
 // Writes to these looms wait while their rows are made.
 const LOOMS_PER_TRANSACTION = 250;
+
+const SUMMED_COLUMNS = `picks, metres, capacity, downtime_ms, idle_ms, stoppage_count,
+  reason_ms, reason_counts, reason_lost_picks`;
+
+const sumByOperator = async (scope: Scope, runId: number) => {
+  // Two fillers of one run take turns here, so that the second sums the first's rows too.
+  await scope.db.Run.findByPk(runId, { lock, transaction: scope.transaction });
+  const slots = await loadReasonSlots(scope);
+  await sql(scope, 'DELETE FROM operator_figures WHERE run_id = $runId', { runId });
+  await sql(
+    scope,
+    `INSERT INTO operator_figures (run_id, operator_id, ${SUMMED_COLUMNS})
+     SELECT run_id, operator_id, ${TOTALS}, ${sumPerReason('reason_ms', slots)},
+            ${sumPerReason('reason_counts', slots)}, ${sumPerReason('reason_lost_picks', slots)}
+     FROM run_figures WHERE run_id = $runId GROUP BY run_id, operator_id`,
+    { runId },
+  );
+};
 
 const fillRun = async (scope: Scope, runId: number, loomIds: string[]) => {
   const locked = await lockLooms(scope, loomIds);
@@ -29,9 +49,15 @@ const fillRun = async (scope: Scope, runId: number, loomIds: string[]) => {
   });
   await writeRows(
     scope,
-    'INSERT INTO run_figures SELECT * FROM json_populate_recordset(NULL::run_figures, $rows)',
+    `INSERT INTO run_figures (run_id, loom_id, operator_id, beam_id, uncounted, ${SUMMED_COLUMNS})
+     SELECT * FROM json_to_recordset($rows) AS figures (
+       "runId" integer, "loomId" uuid, "operatorId" uuid, "beamId" uuid, uncounted boolean,
+       picks float8, metres float8, capacity float8, "downtimeMs" integer, "idleMs" integer,
+       "stoppageCount" integer, "reasonMs" integer[], "reasonCounts" integer[],
+       "reasonLostPicks" float8[])`,
     await calculateRows(scope, run, looms),
   );
+  await sumByOperator(scope, runId);
 };
 
 /** Makes the cached rows of the factory's ended runs whole, or only those of some runs. */

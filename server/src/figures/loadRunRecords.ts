@@ -29,10 +29,11 @@ export const loadRunRecords = async (
   scope: Scope,
   run: StoredRun,
   looms: readonly LoomFields[],
+  loadLoomHistories = loadHistories,
 ) => {
   const loomIds = idsOf(looms);
   const spans = loomIds.map((loomId) => ({ loomId, startAt: run.startAt, endAt: run.endAt }));
-  const historyOf = await loadHistories(scope, spans);
+  const historyOf = await loadLoomHistories(scope, spans);
   const ratesOf = await loadRates(scope, looms, run.startAt);
   const holdingsOf = await loadHoldings(scope, run, loomIds);
   const beamsOf = await loadBeams(scope, run, loomIds);

@@ -34,6 +34,7 @@ export const markRunsStale = (scope: Scope, runIds: number[]) =>
 export const forgetRuns = async (scope: Scope, runIds: number[]) => {
   await sql(scope, 'DELETE FROM stale_figures WHERE run_id = ANY($runIds)', { runIds });
   await sql(scope, 'DELETE FROM run_figures WHERE run_id = ANY($runIds)', { runIds });
+  await sql(scope, 'DELETE FROM operator_figures WHERE run_id = ANY($runIds)', { runIds });
 };
 
 export const markEntryStale = (

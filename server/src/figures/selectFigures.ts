@@ -4,46 +4,30 @@ import { partition } from 'es-toolkit';
 
 import { idsOf } from '../db/byLoom';
 import type { Scope } from '../db/scope';
+import { sql } from '../db/sql';
 import { listLooms } from '../looms/listLooms';
 import { runsOnDates, type StoredRun } from '../runs/storedRuns';
 import { calculateRows } from './calculateRows';
 import { fillFigures } from './fillFigures';
 
-/** The selected rows as the table `figures`: cached for ended runs, calculated for the current. */
-export const FIGURES = `(
-  SELECT * FROM (
-    SELECT * FROM run_figures WHERE run_id = ANY($endedRunIds)
-    UNION ALL
-    SELECT * FROM json_populate_recordset(NULL::run_figures, $currentRows)
-  ) AS every_row
-  WHERE ($operatorId::uuid IS NULL OR operator_id = $operatorId)
-    AND ($loomId::uuid IS NULL OR loom_id = $loomId)
-) AS figures`;
+// A selection's figures come in two parts, which callers read at once and add up:
+// PostgreSQL sums the cached rows of the ended runs, and the run under way is calculated.
 
 interface Narrowing {
   operatorId?: string;
   loomId?: string;
 }
 
-/** Gets the figures of some runs ready, and returns the values that `FIGURES` is bound to. */
+/** Chooses the figures of some runs, and makes sure that the cached ones are up to date. */
 export const selectFigures = async (
   scope: Scope,
   runs: readonly StoredRun[],
   { operatorId, loomId }: Narrowing = {},
 ) => {
-  const [ended, [current]] = partition(runs, (run) => run.endAt <= scope.now);
-  await fillFigures(scope, idsOf(ended));
-
-  const currentRows = current
-    ? await calculateRows(scope, current, await listLooms(scope, loomId ? { id: loomId } : {}))
-    : [];
-
-  return {
-    endedRunIds: idsOf(ended),
-    currentRows: JSON.stringify(currentRows),
-    operatorId: operatorId ?? null,
-    loomId: loomId ?? null,
-  };
+  const [ended, [currentRun]] = partition(runs, (run) => run.endAt <= scope.now);
+  const endedRunIds = idsOf(ended);
+  await fillFigures(scope, endedRunIds);
+  return { endedRunIds, currentRun, operatorId: operatorId ?? null, loomId: loomId ?? null };
 };
 
 export type Selection = Awaited<ReturnType<typeof selectFigures>>;
@@ -52,4 +36,42 @@ export type Selection = Awaited<ReturnType<typeof selectFigures>>;
 export const selectRecentFigures = async (scope: Scope, narrowing?: Narrowing) => {
   const today = dateAt(scope.factory.timeZone, scope.now);
   return selectFigures(scope, await runsOnDates(scope, addToDate(today, -6), today), narrowing);
+};
+
+/** The cached rows as the table `figures`, in a query that is bound to a selection. */
+export const ENDED_FIGURES = `(
+  SELECT * FROM run_figures
+  WHERE run_id = ANY($endedRunIds)
+    AND ($operatorId::uuid IS NULL OR operator_id = $operatorId)
+    AND ($loomId::uuid IS NULL OR loom_id = $loomId)
+) AS figures`;
+
+/** The same, already summed per run and operator. */
+export const ENDED_OPERATOR_FIGURES = `(
+  SELECT * FROM operator_figures
+  WHERE run_id = ANY($endedRunIds) AND ($operatorId::uuid IS NULL OR operator_id = $operatorId)
+) AS figures`;
+
+/** The looms on which an operator can have been credited with anything in a run. */
+const loomsWorkedBy = async (scope: Scope, run: StoredRun, operatorId: string) => {
+  const worked = await sql<{ id: string }>(
+    scope,
+    `SELECT loom_id AS id FROM assignments
+     WHERE operator_id = $operatorId AND shift_id = $shiftId AND $date BETWEEN date AND last_date
+     UNION
+     SELECT loom_id FROM production_entries WHERE operator_id = $operatorId AND run_id = $id`,
+    { ...run, operatorId },
+  );
+  return listLooms(scope, { id: idsOf(worked) });
+};
+
+/** The rows of the run under way: the whole floor's, or one operator's. */
+export const currentFigures = async (
+  scope: Scope,
+  { currentRun: run, operatorId }: Pick<Selection, 'currentRun' | 'operatorId'>,
+) => {
+  if (!run) return [];
+  if (!operatorId) return calculateRows(scope, run, await listLooms(scope));
+  const rows = await calculateRows(scope, run, await loomsWorkedBy(scope, run, operatorId));
+  return rows.filter((row) => row.operatorId === operatorId);
 };

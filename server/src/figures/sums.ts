@@ -18,16 +18,17 @@ export interface ReasonSums {
 
 /** Sums an array column place by place, which is several times faster than unnesting it. */
 export const sumPerReason = (column: string, slots: readonly ReasonSlot[]) =>
-  `to_json(ARRAY[${slots.map((_, index) => `sum(${column}[${index + 1}])`).join()}])`;
+  `ARRAY[${slots.map((_, index) => `sum(${column}[${index + 1}])`).join()}]`;
 
 export const reasonSums = (slots: readonly ReasonSlot[]) => `
-  ${sumPerReason('reason_ms', slots)} AS "reasonMs",
-  ${sumPerReason('reason_counts', slots)} AS "reasonCounts"`;
+  to_json(${sumPerReason('reason_ms', slots)}) AS "reasonMs",
+  to_json(${sumPerReason('reason_counts', slots)}) AS "reasonCounts"`;
 
-/** The downtime of each reason that has any, the longest first. */
+/** Each reason's downtime, the longest first. Unused reasons are left out. */
 export const reasonTotals = <Slot extends ReasonSlot>(
   slots: readonly Slot[],
   groups: readonly ReasonSums[],
+  most = Infinity,
 ) =>
   slots
     .map((slot, index) => ({
@@ -37,4 +38,5 @@ export const reasonTotals = <Slot extends ReasonSlot>(
     }))
     .filter(({ downtimeMs, count }) => downtimeMs > 0 || count > 0)
     .sort((a, b) => b.downtimeMs - a.downtimeMs)
-    .map(({ slot, downtimeMs, count }) => ({ ...slot, minutes: toMinutes(downtimeMs), count }));
+    .slice(0, most)
+    .map(({ slot, downtimeMs, count }) => ({ minutes: toMinutes(downtimeMs), count, ...slot }));

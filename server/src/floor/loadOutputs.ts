@@ -1,12 +1,10 @@
+import type { Rates } from '@weftwatch/domain/figures/records';
 import { runFigures, sumTotals } from '@weftwatch/domain/figures/runFigures';
 import type { History } from '@weftwatch/domain/status/history';
 import { toIsoOrNull } from '@weftwatch/domain/time';
 
-import { idsOf } from '../db/byLoom';
-import type { LoomFields } from '../db/models/looms';
 import type { Scope } from '../db/scope';
 import { loadBuckets, loadCounts } from '../figures/loadProduction';
-import { loadRates } from '../looms/loadRates';
 import type { StoredRun } from '../runs/storedRuns';
 
 export interface LoomOutput {
@@ -22,17 +20,15 @@ export const NO_OUTPUT: LoomOutput = { picks: 0, metres: 0, capacity: 0, lastCou
  * What looms wove in a run, and could have. It is the one calculation, given only the records
  * that these totals depend on: not the stoppages, operators or beams.
  */
-export const loadOutputs = async (scope: Scope, run: StoredRun, looms: readonly LoomFields[]) => {
-  const [ratesOf, countsOf, bucketsOf] = await Promise.all([
-    loadRates(scope, looms, run.startAt),
-    loadCounts(scope, run.id, idsOf(looms)),
-    loadBuckets(scope, run.id, idsOf(looms)),
+export const loadOutputs = async (scope: Scope, run: StoredRun, loomIds: string[] | null) => {
+  const [countsOf, bucketsOf] = await Promise.all([
+    loadCounts(scope, run.id, loomIds),
+    loadBuckets(scope, run.id, loomIds),
   ]);
 
-  return (loom: LoomFields, history: History): LoomOutput => {
-    const counts = countsOf(loom.id);
-    const buckets = bucketsOf(loom.id);
-    const records = { history, rates: ratesOf(loom), counts, buckets, holdings: [], beams: [] };
+  return (loomId: string, history: History, rates: Rates): LoomOutput => {
+    const counts = countsOf(loomId);
+    const records = { history, rates, counts, buckets: bucketsOf(loomId), holdings: [], beams: [] };
     const { picks, metres, capacity } = sumTotals(runFigures(run, records, scope.now));
     return { picks, metres, capacity, lastCountAt: counts.at(-1)?.at ?? null };
   };

@@ -6,53 +6,51 @@ import { isOpen, spanAt } from '@weftwatch/domain/spans';
 import { baseStatusAt, LATEST, NEVER, restsOf } from '@weftwatch/domain/status/history';
 import { toIso } from '@weftwatch/domain/time';
 
-import type { LoomFields } from '../db/models/looms';
+import { idsOf } from '../db/byLoom';
 import type { Scope } from '../db/scope';
-import { loadSignals } from '../gateways/signals';
-import { loadSpells, loadStoppages, onwards, wokeAtOf } from '../history/loadHistories';
-import { presentLoom } from '../looms/listLooms';
-import { runsOverlapping } from '../runs/storedRuns';
+import { loadSpeeds } from '../gateways/signals';
+import { loadBriefHistories, onwards } from '../history/loadHistories';
+import { listLooms, presentLoom } from '../looms/listLooms';
+import { loadRates } from '../looms/loadRates';
+import { runsOverlapping, type StoredRun } from '../runs/storedRuns';
 import { loadOutputs, NO_OUTPUT, presentRunCount } from './loadOutputs';
 
-/** Some looms as the Floor shows them, and the run that their figures belong to. */
-export const loadTiles = async (scope: Scope, looms: readonly LoomFields[]) => {
+const loadLooms = async (scope: Scope, since: number, endedRun?: StoredRun, ids?: string[]) => {
+  const looms = await listLooms(scope, ids && { id: ids });
+  const spans = looms.map((loom) => onwards(loom, since));
+  const [historyOf, ratesOf, speeds, endedOutputOf] = await Promise.all([
+    loadBriefHistories(scope, spans),
+    loadRates(scope, looms, since),
+    loadSpeeds(scope, idsOf(looms)),
+    endedRun && loadOutputs(scope, endedRun, idsOf(looms.filter((loom) => !loom.gatewayId))),
+  ]);
+  return { looms, historyOf, ratesOf, speeds, endedOutputOf };
+};
+
+/** All looms, or some, as the Floor shows them, and the run that their figures belong to. */
+export const loadTiles = async (scope: Scope, loomIds?: string[]) => {
   const { now } = scope;
   const runs = await runsOverlapping(scope, { startAt: now - COUNT_GRACE, endAt: now + 1 });
   const run = spanAt(runs, now);
   const endedRun = runs.findLast(({ endAt }) => endAt <= now);
-  const manualLooms = looms.filter((loom) => !loom.gatewayId);
-
-  const [stoppagesOf, spellsOf, signalOf, outputOf, endedOutputOf] = await Promise.all([
-    loadStoppages(
-      scope,
-      looms.map((loom) => onwards(loom, now)),
-    ),
-    loadSpells(
-      scope,
-      looms.map((loom) => onwards(loom, runs[0]?.startAt ?? now)),
-    ),
-    loadSignals(scope, looms),
-    run && loadOutputs(scope, run, looms),
-    endedRun && loadOutputs(scope, endedRun, manualLooms),
+  const [outputOf, { looms, historyOf, ratesOf, speeds, endedOutputOf }] = await Promise.all([
+    run && loadOutputs(scope, run, loomIds ?? null),
+    loadLooms(scope, runs[0]?.startAt ?? now, endedRun, loomIds),
   ]);
 
   const asOf = toIso(now);
   const tiles = looms.map((loom): Tile => {
-    const history = {
-      wokeAt: wokeAtOf(loom),
-      stoppages: stoppagesOf(loom.id),
-      spells: spellsOf(loom.id),
-    };
+    const history = historyOf(loom);
+    const rates = ratesOf(loom);
     const openStoppage = history.stoppages.find(isOpen);
-    const output = outputOf?.(loom, history) ?? NO_OUTPUT;
+    const output = outputOf?.(loom.id, history, rates) ?? NO_OUTPUT;
+    const ended = loom.gatewayId ? undefined : endedOutputOf?.(loom.id, history, rates);
     const counted = { startAt: run?.startAt ?? now, endAt: output.lastCountAt ?? -Infinity };
     const speed = loom.gatewayId
-      ? signalOf(loom.id).picksPerMin
+      ? (speeds.get(loom.id) ?? 0)
       : picksPerMinute(output.picks, counted);
 
     return {
-      ...presentLoom(loom),
-      ...presentRunCount(output),
       asOf,
       baseStatus: baseStatusAt(history, LATEST),
       isNew: history.wokeAt === NEVER && !restsOf(history).some(isOpen),
@@ -62,8 +60,10 @@ export const loadTiles = async (scope: Scope, looms: readonly LoomFields[]) => {
       openStoppageId: openStoppage?.id ?? null,
       openReasonId: openStoppage?.reasonId ?? null,
       lastReading: loom.lastReading,
-      endedRun:
-        endedOutputOf && !loom.gatewayId ? presentRunCount(endedOutputOf(loom, history)) : null,
+      endedRun: ended ? presentRunCount(ended) : null,
+      // The spreads come last: Node 20 is many times slower at adding fields after one.
+      ...presentLoom(loom),
+      ...presentRunCount(output),
     };
   });
   return { run, tiles };

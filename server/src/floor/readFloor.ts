@@ -4,12 +4,11 @@ import { toIso } from '@weftwatch/domain/time';
 import { partition } from 'es-toolkit';
 
 import type { Scope } from '../db/scope';
-import { listLooms } from '../looms/listLooms';
 import { presentRun } from '../runs/storedRuns';
 import { loadTiles } from './loadTiles';
 
 export const readFloor = async (scope: Scope): Promise<Floor> => {
-  const { run, tiles } = await loadTiles(scope, await listLooms(scope));
+  const { run, tiles } = await loadTiles(scope);
   const [retired, looms] = partition(tiles, (tile) => tile.retired);
   return {
     serverTime: toIso(scope.now),

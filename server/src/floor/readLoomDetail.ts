@@ -1,5 +1,4 @@
 import type { LoomDetail } from '@weftwatch/domain/contracts/floor';
-import { runFigures } from '@weftwatch/domain/figures/runFigures';
 import { speedChart } from '@weftwatch/domain/figures/speed';
 import { summarise } from '@weftwatch/domain/figures/summary';
 import { operatorAt } from '@weftwatch/domain/holdings';
@@ -11,10 +10,11 @@ import { listBeams } from '../beams/listBeams';
 import type { LoomFields } from '../db/models/looms';
 import type { Scope } from '../db/scope';
 import { sql } from '../db/sql';
+import { rowsFromRecords } from '../figures/calculateRows';
 import { loadBuckets } from '../figures/loadProduction';
 import { loadRunRecords } from '../figures/loadRunRecords';
-import { loadReasonSlots } from '../figures/reasonSlots';
-import { FIGURES, selectRecentFigures, type Selection } from '../figures/selectFigures';
+import { loadReasonSlots, type ReasonSlot } from '../figures/reasonSlots';
+import { ENDED_FIGURES, selectRecentFigures } from '../figures/selectFigures';
 import { reasonSums, reasonTotals, type ReasonSums } from '../figures/sums';
 import { findLoom } from '../looms/listLooms';
 import { loadPeople } from '../members/loadPeople';
@@ -23,26 +23,18 @@ import { loadTiles } from './loadTiles';
 
 const TOP_REASONS = 5;
 
-const BETWEEN_RUNS = {
-  shift: null,
-  downtimeMinutes: 0,
-  idleMinutes: 0,
-  stoppageCount: 0,
-  operator: null,
-  timeline: [],
-  speed: [],
-};
+const BETWEEN_RUNS = { rows: [], ofRun: { shift: null, operator: null, timeline: [], speed: [] } };
 
-const describeRun = async (scope: Scope, run: StoredRun, loom: LoomFields) => {
+const describeRun = async (scope: Scope, run: StoredRun, loom: LoomFields, slots: ReasonSlot[]) => {
   const { now } = scope;
   const records = (await loadRunRecords(scope, run, [loom]))(loom);
   const buckets = (await loadBuckets(scope, run.id, [loom.id], [loom.id]))(loom.id);
   const operatorId = operatorAt(run, records.holdings, now);
   const personOf = await loadPeople(scope, [operatorId]);
   const elapsed = { startAt: run.startAt, endAt: now };
+  const rows = rowsFromRecords({ run, slots, now }, loom.id, records);
 
-  return {
-    ...summarise(runFigures(run, records, now)),
+  const ofRun = {
     shift: presentRun(run),
     operator: operatorId ? personOf(operatorId) : null,
     timeline: timelineOf(records.history, elapsed).map(({ status, startAt, endAt }) => ({
@@ -55,24 +47,26 @@ const describeRun = async (scope: Scope, run: StoredRun, loom: LoomFields) => {
       picksPerMin,
     })),
   };
-};
-
-const topReasons = async (scope: Scope, recent: Selection) => {
-  const slots = await loadReasonSlots(scope);
-  const sums = await sql<ReasonSums>(scope, `SELECT ${reasonSums(slots)} FROM ${FIGURES}`, recent);
-  return reasonTotals(slots, sums).slice(0, TOP_REASONS);
+  return { rows, ofRun };
 };
 
 export const readLoomDetail = async (scope: Scope, loomId: string): Promise<LoomDetail> => {
-  const loom = await findLoom(scope, loomId);
-  const [{ run, tiles }, recent] = await Promise.all([
-    loadTiles(scope, [loom]),
+  const [loom, recent, slots] = await Promise.all([
+    findLoom(scope, loomId),
     selectRecentFigures(scope, { loomId }),
+    loadReasonSlots(scope),
   ]);
-  const [ofRun, reasons, [beam]] = await Promise.all([
-    run ? describeRun(scope, run, loom) : BETWEEN_RUNS,
-    topReasons(scope, recent),
-    listBeams(scope, [loom], recent),
+  const [{ tiles }, { rows, ofRun }, ended] = await Promise.all([
+    loadTiles(scope, [loomId]),
+    recent.currentRun ? describeRun(scope, recent.currentRun, loom, slots) : BETWEEN_RUNS,
+    sql<ReasonSums>(scope, `SELECT ${reasonSums(slots)} FROM ${ENDED_FIGURES}`, recent),
   ]);
-  return { ...orNotFound(tiles[0]), ...ofRun, topReasons: reasons, beam: beam ?? null };
+  const [beam] = await listBeams(scope, [loom], recent, async () => rows);
+  return {
+    ...orNotFound(tiles[0]),
+    ...summarise(rows),
+    ...ofRun,
+    topReasons: reasonTotals(slots, [...ended, ...rows], TOP_REASONS),
+    beam: beam ?? null,
+  };
 };

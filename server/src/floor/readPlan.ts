@@ -6,11 +6,11 @@ import { canSupervise } from '@weftwatch/domain/permissions';
 import type { Run } from '@weftwatch/domain/schedule/runs';
 import { utcOffsetsAround } from '@weftwatch/domain/schedule/zones';
 import { DAY, toIso } from '@weftwatch/domain/time';
-import { uniq } from 'es-toolkit';
-import { Op } from 'sequelize';
 
 import { loadAssignments } from '../assignments/loadHoldings';
+import { idsOf } from '../db/byLoom';
 import type { Scope } from '../db/scope';
+import { sql } from '../db/sql';
 import { listDefectTypes, presentDefectType } from '../defectTypes/listDefectTypes';
 import { presentFactory } from '../factory/presentFactory';
 import { listOpenFloorStops } from '../floorStops/listFloorStops';
@@ -29,25 +29,19 @@ type AssignmentsByLoom = Record<string, AssignmentRecord[]>;
 const assignmentsFor = async (scope: Scope, member: Member, runs: Run[]) => {
   const [firstRun] = runs;
   if (canSupervise(member) || !firstRun) return loadAssignments(scope, runs);
-  const own = await scope.db.Assignment.findAll({
-    where: {
-      shiftId: uniq(runs.map((run) => run.shiftId)),
-      lastDate: { [Op.gte]: firstRun.date },
-      operatorId: member.userId,
-    },
-  });
-  return loadAssignments(
+  const own = await sql<{ id: string }>(
     scope,
-    runs,
-    own.map(({ loomId }) => loomId),
+    'SELECT DISTINCT loom_id AS id FROM assignments WHERE operator_id = $userId AND last_date >= $date',
+    { userId: member.userId, date: firstRun.date },
   );
+  return loadAssignments(scope, runs, idsOf(own));
 };
 
 const crewOf = (run: Run, assignments: AssignmentsByLoom, personOf: PersonOf) => {
   const crew = new Map<string, PlannedRun['crew'][number]>();
   for (const [loomId, ofLoom] of Object.entries(assignments)) {
     for (const { operatorId, startAt, endAt } of holdingsIn(run, ofLoom)) {
-      const key = `${operatorId} ${startAt} ${endAt}`;
+      const key = `${operatorId} ${startAt - run.startAt} ${endAt - run.startAt}`;
       const post = crew.get(key) ?? {
         operatorId,
         operatorName: personOf(operatorId).name,

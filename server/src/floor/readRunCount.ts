@@ -5,6 +5,7 @@ import { orNotFound } from '@weftwatch/domain/refusal';
 import type { Scope } from '../db/scope';
 import { loadHistories } from '../history/loadHistories';
 import { findLoom } from '../looms/listLooms';
+import { loadRates } from '../looms/loadRates';
 import { runNamed } from '../runs/storedRuns';
 import { loadOutputs, presentRunCount } from './loadOutputs';
 
@@ -17,6 +18,7 @@ export const readRunCount = async (
   const loom = await findLoom(scope, loomId);
   const run = orNotFound(await runNamed(scope, name));
   const historyOf = await loadHistories(scope, [{ ...run, loomId }]);
-  const outputOf = await loadOutputs(scope, run, [loom]);
-  return presentRunCount(outputOf(loom, historyOf(loom)));
+  const ratesOf = await loadRates(scope, [loom], run.startAt);
+  const outputOf = await loadOutputs(scope, run, [loomId]);
+  return presentRunCount(outputOf(loomId, historyOf(loom), ratesOf(loom)));
 };

@@ -1,4 +1,5 @@
 import type { Gateway } from '@weftwatch/domain/contracts/gateways';
+import { groupBy } from 'es-toolkit';
 
 import { idsOf } from '../db/byLoom';
 import { within, type Scope } from '../db/scope';
@@ -14,12 +15,13 @@ export const listGateways = async (scope: Scope, where?: { id: string }) => {
     attributes: ['id', 'gatewayId'],
     raw: true,
   });
+  const loomsOf = groupBy(looms, (loom) => String(loom.gatewayId));
   return gateways.map(({ id, name, revoked, lastSeen, lastRejection }): Gateway => ({
     id,
     name,
     revoked,
     lastSeen: lastSeen?.toISOString() ?? null,
     lastRejection,
-    loomIds: idsOf(looms.filter((loom) => loom.gatewayId === id)),
+    loomIds: idsOf(loomsOf[id] ?? []),
   }));
 };

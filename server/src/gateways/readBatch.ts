@@ -31,7 +31,7 @@ export const readBatch = (body: unknown, now: number) => {
     else if (at > now + MAX_CLOCK_LEAD) rejected.push(rejection(index, 'time_ahead', reading.loom));
     else if (at < now - MAX_WRITE_AGE)
       rejected.push(rejection(index, 'reading_too_old', reading.loom));
-    else readings.push({ ...reading, index });
+    else readings.push(Object.assign(reading, { index }));
   });
   return { size: batch.readings.length, readings, rejected };
 };

@@ -11,24 +11,32 @@ const NO_SIGNAL: Signal = {
   counter: { good: null, suspect: null },
 };
 
+/** A row of `loom_signals` as the domain's `Signal`. */
+export const SIGNAL = `json_build_object(
+  'readingAt', to_ms(reading_at), 'runningAt', to_ms(running_at), 'picksPerMin', picks_per_min,
+  'counter', json_build_object('good', good, 'suspect', suspect))`;
+
 export const loadSignals = async (
   scope: Scope,
   looms: readonly { id: string; gatewayId: string | null }[],
 ) => {
-  const rows = await sql<Omit<Signal, 'counter'> & Signal['counter'] & { loomId: string }>(
+  const rows = await sql<{ loomId: string; signal: Signal }>(
     scope,
-    `SELECT loom_id AS "loomId", to_ms(reading_at) AS "readingAt", to_ms(running_at) AS "runningAt",
-            picks_per_min AS "picksPerMin", good, suspect
-     FROM loom_signals WHERE loom_id = ANY($loomIds)`,
+    `SELECT loom_id AS "loomId", ${SIGNAL} AS signal FROM loom_signals WHERE loom_id = ANY($loomIds)`,
     { loomIds: idsOf(looms.filter((loom) => loom.gatewayId)) },
   );
-  const signals = new Map(
-    rows.map(({ loomId, readingAt, runningAt, picksPerMin, good, suspect }) => [
-      loomId,
-      { readingAt, runningAt, picksPerMin, counter: { good, suspect } },
-    ]),
+  const signals = new Map(rows.map(({ loomId, signal }) => [loomId, signal]));
+  return (loomId: string) => signals.get(loomId) ?? NO_SIGNAL;
+};
+
+/** Each gateway loom's picks per minute between its last two readings. */
+export const loadSpeeds = async (scope: Scope, loomIds: string[]) => {
+  const rows = await sql<{ id: string; speed: number }>(
+    scope,
+    'SELECT loom_id AS id, picks_per_min AS speed FROM loom_signals WHERE loom_id = ANY($loomIds)',
+    { loomIds },
   );
-  return (loomId: string): Signal => signals.get(loomId) ?? NO_SIGNAL;
+  return new Map(rows.map(({ id, speed }) => [id, speed]));
 };
 
 export const saveSignals = (scope: Scope, signals: (Signal & { loomId: string })[]) =>

@@ -7,21 +7,26 @@ import { SECOND, toIso } from '@weftwatch/domain/time';
 import { sumBy } from 'es-toolkit';
 
 import { idsOf } from '../db/byLoom';
-import type { GatewayRow } from '../db/models/gateways';
 import type { Scope } from '../db/scope';
+import { sql } from '../db/sql';
 import { loadHistories, onwards } from '../history/loadHistories';
 import { saveHistories } from '../history/saveHistories';
 import { announce } from '../live/announce';
 import { loadRates } from '../looms/loadRates';
 import { inFactory } from '../runs/inFactory';
 import type { Services } from '../services';
+import type { PostingGateway } from './findByCredential';
 import { lockReportingLooms } from './lockReportingLooms';
 import { readBatch, type NumberedReading } from './readBatch';
 import { saveBuckets } from './saveBuckets';
 import { saveSignals } from './signals';
 
-const storeReadings = async (scope: Scope, gatewayId: string, readings: NumberedReading[]) => {
-  const { reports, rejected } = await lockReportingLooms(scope, gatewayId, readings);
+const storeReadings = async (
+  scope: Scope,
+  gateway: PostingGateway,
+  readings: NumberedReading[],
+) => {
+  const { reports, rejected } = await lockReportingLooms(scope, gateway, readings);
   const looms = reports.map(({ loom }) => loom);
   const earliest = Math.min(...reports.map(({ signal, at }) => signal.counter.good?.at ?? at));
   const historyOf = await loadHistories(
@@ -61,27 +66,36 @@ const storeReadings = async (scope: Scope, gatewayId: string, readings: Numbered
 };
 
 /** Kept out of the batch's transaction, so that one gateway's batches do not queue on its row. */
-const noteContact = async (gateway: GatewayRow, now: number, rejection: Rejection | undefined) => {
-  const isNews = Math.abs(now - (gateway.lastSeen?.getTime() ?? 0)) >= SECOND;
-  if (isNews) gateway.set({ lastSeen: new Date(now) });
-  if (rejection) gateway.set({ lastRejection: { ...rejection, at: toIso(now) } });
-  await gateway.save();
+const noteContact = async (
+  { db }: Services,
+  { id, lastSeen }: PostingGateway,
+  now: number,
+  rejection: Rejection | undefined,
+) => {
+  if (!rejection && Math.abs(now - (lastSeen ?? 0)) < SECOND) return;
+  await sql(
+    { db },
+    `UPDATE gateways
+     SET last_seen = from_ms($now), last_rejection = coalesce($rejection, last_rejection)
+     WHERE id = $id`,
+    { id, now, rejection: rejection ? JSON.stringify({ ...rejection, at: toIso(now) }) : null },
+  );
 };
 
 /** Takes one batch, in one transaction. */
 export const takeReadings = async (
   services: Services,
-  gateway: GatewayRow,
+  gateway: PostingGateway,
   body: unknown,
 ): Promise<BatchResult> => {
   const now = services.clock.now();
   const batch = readBatch(body, now);
   const stored = await inFactory(services, gateway, (scope) =>
-    storeReadings(scope, gateway.id, batch.readings),
+    storeReadings(scope, gateway, batch.readings),
   );
 
   const { accepted } = stored;
   const rejected = [...batch.rejected, ...stored.rejected].sort((a, b) => a.index - b.index);
-  await noteContact(gateway, now, rejected.at(-1));
+  await noteContact(services, gateway, now, rejected.at(-1));
   return { accepted, skipped: batch.size - accepted - rejected.length, rejected };
 };

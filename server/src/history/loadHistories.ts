@@ -6,7 +6,6 @@ import {
   type StoppageSpan,
 } from '@weftwatch/domain/status/history';
 
-import { byLoom } from '../db/byLoom';
 import type { LoomFields } from '../db/models/looms';
 import type { Scope } from '../db/scope';
 import { sql } from '../db/sql';
@@ -27,52 +26,60 @@ export const wantedValues = (spans: readonly LoomSpan[]) => ({
   ends: spans.map((span) => span.endAt),
 });
 
-export const loadStoppages = async (scope: Scope, spans: readonly LoomSpan[]) =>
-  byLoom(
-    await sql<StoppageSpan & LoomSpan>(
-      scope,
-      // A loom's stoppages never overlap, so the scan stops at the first that ends after the span.
-      `SELECT wanted.loom_id AS "loomId", found.* FROM ${WANTED}, LATERAL (
-         SELECT id, to_ms(start_at) AS "startAt", to_ms(coalesce(end_at, 'infinity')) AS "endAt",
-                to_ms(breakdown_at) AS "breakdownAt", reason_id AS "reasonId"
-         FROM stoppages
-         WHERE loom_id = wanted.loom_id AND voided_at IS NULL AND start_at < until_at
-           AND coalesce(end_at, 'infinity') BETWEEN from_at AND coalesce(
-             (SELECT min(coalesce(end_at, 'infinity')) FROM stoppages
-              WHERE loom_id = wanted.loom_id AND voided_at IS NULL
-                AND coalesce(end_at, 'infinity') >= until_at),
-             'infinity')
-         ORDER BY coalesce(end_at, 'infinity')
-       ) AS found`,
-      wantedValues(spans),
-    ),
+// A loom's stoppages never overlap, so the scan stops at the first that ends after the span.
+const TOUCHES_SPAN = `start_at < until_at AND coalesce(end_at, 'infinity') BETWEEN from_at AND coalesce(
+  (SELECT min(coalesce(end_at, 'infinity')) FROM stoppages
+   WHERE loom_id = wanted.loom_id AND voided_at IS NULL
+     AND coalesce(end_at, 'infinity') >= until_at AND isfinite(until_at)),
+  'infinity')`;
+
+interface StoredHistory {
+  loomId: string;
+  stoppages: StoppageSpan[] | null;
+  spells: Spell[] | null;
+}
+
+const selectHistories = async (
+  scope: Scope,
+  spans: readonly LoomSpan[],
+  whichStoppages: string,
+) => {
+  // One row of JSON for each loom is read several times faster than one row for each stoppage.
+  const rows = await sql<StoredHistory>(
+    scope,
+    `SELECT loom_id AS "loomId", stoppages, spells FROM ${WANTED},
+     LATERAL (SELECT json_agg(stoppage) AS stoppages FROM (
+       SELECT id, to_ms(start_at) AS "startAt", to_ms(end_at) AS "endAt",
+              to_ms(breakdown_at) AS "breakdownAt", reason_id AS "reasonId"
+       FROM stoppages WHERE loom_id = wanted.loom_id AND voided_at IS NULL AND ${whichStoppages}
+       ORDER BY coalesce(end_at, 'infinity')) AS stoppage) AS stopped,
+     LATERAL (SELECT json_agg(spell) AS spells FROM (
+       SELECT kind, to_ms(start_at) AS "startAt", to_ms(end_at) AS "endAt"
+       FROM spells WHERE loom_id = wanted.loom_id
+         AND coalesce(end_at, 'infinity') >= from_at AND start_at < until_at
+       ORDER BY start_at) AS spell) AS rested
+     WHERE stoppages IS NOT NULL OR spells IS NOT NULL`,
+    wantedValues(spans),
   );
+  for (const { stoppages, spells } of rows) {
+    for (const span of [...(stoppages ?? []), ...(spells ?? [])]) span.endAt ??= OPEN;
+  }
 
-export const loadSpells = async (scope: Scope, spans: readonly LoomSpan[]) =>
-  byLoom(
-    await sql<Spell & LoomSpan>(
-      scope,
-      `SELECT loom_id AS "loomId", kind,
-              to_ms(start_at) AS "startAt", to_ms(coalesce(end_at, 'infinity')) AS "endAt"
-       FROM ${WANTED} JOIN spells USING (loom_id)
-       WHERE coalesce(end_at, 'infinity') >= from_at AND start_at < until_at
-       ORDER BY start_at`,
-      wantedValues(spans),
-    ),
-  );
-
-export const wokeAtOf = (loom: Pick<LoomFields, 'wokeAt'>) => loom.wokeAt?.getTime() ?? NEVER;
-
-/** The part of each loom's history that touches its span. */
-export const loadHistories = async (scope: Scope, spans: readonly LoomSpan[]) => {
-  const stoppagesOf = await loadStoppages(scope, spans);
-  const spellsOf = await loadSpells(scope, spans);
-  return (loom: Pick<LoomFields, 'id' | 'wokeAt'>): History => ({
-    wokeAt: wokeAtOf(loom),
-    stoppages: stoppagesOf(loom.id),
-    spells: spellsOf(loom.id),
+  const stored = new Map(rows.map((row) => [row.loomId, row]));
+  return ({ id, wokeAt }: Pick<LoomFields, 'id' | 'wokeAt'>): History => ({
+    wokeAt: wokeAt?.getTime() ?? NEVER,
+    stoppages: stored.get(id)?.stoppages ?? [],
+    spells: stored.get(id)?.spells ?? [],
   });
 };
+
+/** The part of each loom's history that touches its span. */
+export const loadHistories = (scope: Scope, spans: readonly LoomSpan[]) =>
+  selectHistories(scope, spans, TOUCHES_SPAN);
+
+/** The same without the ended stoppages, on which neither status, picks nor capacity depends. */
+export const loadBriefHistories = (scope: Scope, spans: readonly LoomSpan[]) =>
+  selectHistories(scope, spans, `coalesce(end_at, 'infinity') = 'infinity'`);
 
 /** Everything from an instant on, which is what a move at that instant must see. */
 export const onwards = (loom: { id: string }, at: number): LoomSpan => ({

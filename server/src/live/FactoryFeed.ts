@@ -1,13 +1,12 @@
 import type { LiveMessage } from '@weftwatch/domain/contracts/live';
 import { canSupervise } from '@weftwatch/domain/permissions';
 import { SECOND } from '@weftwatch/domain/time';
-import { clamp, partition } from 'es-toolkit';
+import { clamp, groupBy, partition } from 'es-toolkit';
 
 import { loadAlerts } from '../alerts/listAlerts';
 import { loadOwnLooms } from '../assignments/loadHoldings';
 import type { Scope } from '../db/scope';
 import { loadTiles } from '../floor/loadTiles';
-import { listLooms } from '../looms/listLooms';
 import { readFactory } from '../runs/inFactory';
 import type { Services } from '../services';
 import { sendTo, type LiveClient } from './client';
@@ -85,7 +84,7 @@ export class FactoryFeed {
   };
 
   private async tilesOf(scope: Scope, ids: string[]) {
-    return (await loadTiles(scope, await listLooms(scope, { id: ids }))).tiles;
+    return (await loadTiles(scope, ids)).tiles;
   }
 
   /** Operators get only what concerns their own looms. */
@@ -100,9 +99,9 @@ export class FactoryFeed {
     if (operators.length === 0) return;
 
     const loomIdsOf = await loadOwnLooms(scope);
+    const itemsOf = groupBy(items, loomIdOf);
     for (const operator of operators) {
-      const loomIds = new Set(loomIdsOf(operator.member.userId));
-      const own = items.filter((item) => loomIds.has(loomIdOf(item)));
+      const own = loomIdsOf(operator.member.userId).flatMap((loomId) => itemsOf[loomId] ?? []);
       if (own.length > 0) sendTo([operator], messageOf(own));
     }
   }

@@ -8,7 +8,7 @@ import { stringify } from 'csv-stringify/sync';
 
 import type { Scope } from '../db/scope';
 import { sql } from '../db/sql';
-import { FIGURES, type Selection } from '../figures/selectFigures';
+import { currentFigures, ENDED_FIGURES, type Selection } from '../figures/selectFigures';
 import { TOTALS } from '../figures/sums';
 import type { StoredRun } from '../runs/storedRuns';
 import { NO_OPERATOR } from './readReport';
@@ -38,13 +38,33 @@ const format = {
   escape_formulas: true,
 };
 
+/** The run under way has no cached rows, so its figures are handed to the same query. */
+const CALCULATED_FIGURES = `json_to_recordset($rows) AS figures (
+  loom_id uuid, operator_id uuid, beam_id uuid, picks float8, metres float8, capacity float8,
+  downtime_ms integer, idle_ms integer, stoppage_count integer)`;
+
+const calculatedRows = async (scope: Scope, selection: Selection) =>
+  JSON.stringify(
+    (await currentFigures(scope, selection)).map((row) => ({
+      loom_id: row.loomId,
+      operator_id: row.operatorId,
+      beam_id: row.beamId,
+      picks: row.picks,
+      metres: row.metres,
+      capacity: row.capacity,
+      downtime_ms: row.downtimeMs,
+      idle_ms: row.idleMs,
+      stoppage_count: row.stoppageCount,
+    })),
+  );
+
 const rowsOfRun = async (scope: Scope, selection: Selection, run: StoredRun) => {
-  const isEnded = selection.endedRunIds.includes(run.id);
+  const isEnded = run !== selection.currentRun;
   const rows = await sql<Totals & { code: string }>(
     scope,
     `SELECT code, hall, coalesce(members.name, $noOperator) AS operator, email,
             coalesce(style, '') AS style, ${TOTALS}
-     FROM ${FIGURES}
+     FROM ${isEnded ? ENDED_FIGURES : CALCULATED_FIGURES}
      JOIN looms ON looms.id = figures.loom_id
      LEFT JOIN members ON members.factory_id = looms.factory_id AND user_id = operator_id
      LEFT JOIN beams ON beams.id = beam_id
@@ -52,8 +72,8 @@ const rowsOfRun = async (scope: Scope, selection: Selection, run: StoredRun) => 
      ORDER BY operator, style`,
     {
       ...selection,
-      endedRunIds: isEnded ? [run.id] : [],
-      currentRows: isEnded ? '[]' : selection.currentRows,
+      endedRunIds: [run.id],
+      rows: isEnded ? null : await calculatedRows(scope, selection),
       noOperator: NO_OPERATOR,
     },
   );

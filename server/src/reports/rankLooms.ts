@@ -1,60 +1,61 @@
 import type { RankedLoom, Ranking, ReportQuery } from '@weftwatch/domain/contracts/reports';
-import { efficiencyPct, roundTenth, type Output } from '@weftwatch/domain/efficiency';
+import { efficiencyPct, roundTenth, sumOutput } from '@weftwatch/domain/efficiency';
 import type { Totals } from '@weftwatch/domain/figures/runFigures';
 import { summarise } from '@weftwatch/domain/figures/summary';
-import { keyBy, sortBy } from 'es-toolkit';
+import { sortByCode } from '@weftwatch/domain/loomCodes';
+import { sortBy, sumBy } from 'es-toolkit';
 
+import { byLoom } from '../db/byLoom';
+import type { LoomFields } from '../db/models/looms';
 import type { Scope } from '../db/scope';
 import { sql } from '../db/sql';
 import { loadReasonSlots } from '../figures/reasonSlots';
-import { FIGURES } from '../figures/selectFigures';
+import { currentFigures, ENDED_FIGURES } from '../figures/selectFigures';
 import { reasonSums, reasonTotals, TOTALS, type ReasonSums } from '../figures/sums';
-import { listLooms } from '../looms/listLooms';
 import { selectReport } from './selectReport';
 
-interface LoomSums extends Totals, ReasonSums {
-  loomId: string;
-  endedPicks: number | null;
-  endedCapacity: number | null;
-  missingCounts: number;
-}
+type LoomSums = Totals & ReasonSums & { loomId: string; missingCounts: number };
 
 export const rankLooms = async (scope: Scope, query: ReportQuery): Promise<Ranking> => {
   const { targetEfficiencyPct } = scope.factory;
   const { selection } = await selectReport(scope, query);
   const slots = await loadReasonSlots(scope);
-  const [looms, sums] = await Promise.all([
-    listLooms(scope),
+  const [ended, current, looms] = await Promise.all([
     sql<LoomSums>(
       scope,
       `SELECT loom_id AS "loomId", ${TOTALS}, ${reasonSums(slots)},
-              sum(picks) FILTER (WHERE run_id = ANY($endedRunIds)) AS "endedPicks",
-              sum(capacity) FILTER (WHERE run_id = ANY($endedRunIds)) AS "endedCapacity",
               (count(*) FILTER (WHERE uncounted))::float8 AS "missingCounts"
-       FROM ${FIGURES} GROUP BY loom_id`,
+       FROM ${ENDED_FIGURES} GROUP BY loom_id`,
       selection,
+    ),
+    currentFigures(scope, selection),
+    sql<Pick<LoomFields, 'id' | 'code' | 'hall' | 'gatewayId'>>(
+      scope,
+      'SELECT id, code, hall, gateway_id AS "gatewayId" FROM looms WHERE factory_id = $id',
+      { id: scope.factory.id },
     ),
   ]);
 
-  const sumsOf = keyBy(sums, ({ loomId }) => loomId);
-  const isBelowTarget = (output: Output) =>
-    (efficiencyPct(output) ?? Infinity) < targetEfficiencyPct;
-  const ranked = looms.flatMap(({ id, code, hall, gatewayId }): RankedLoom[] => {
-    const own = sumsOf[id];
-    if (!own) return [];
-    // A manual loom's figure sinks between counts, so a run under way cannot make it a bottleneck.
-    const ended = { picks: own.endedPicks ?? 0, capacity: own.endedCapacity ?? 0 };
+  const endedOf = byLoom(ended);
+  const currentOf = byLoom(current);
+  const isBelowTarget = (rows: Totals[]) =>
+    (efficiencyPct(sumOutput(rows)) ?? Infinity) < targetEfficiencyPct;
+  const ranked = sortByCode(looms).flatMap(({ id, code, hall, gatewayId }): RankedLoom[] => {
+    const own = [...endedOf(id), ...currentOf(id)];
+    if (own.length === 0) return [];
+    const summary = summarise(own);
+    const { picks, stoppageCount } = summary;
     return [
       {
         loomId: id,
         code,
         hall,
-        ...summarise([own]),
-        bottleneck: isBelowTarget(own) && (gatewayId !== null || isBelowTarget(ended)),
-        topReason: reasonTotals(slots, [own]).at(0) ?? null,
-        stopsPer100kPicks:
-          own.picks > 0 ? roundTenth((own.stoppageCount * 100_000) / own.picks) : null,
-        missingCounts: gatewayId ? 0 : own.missingCounts,
+        // A manual loom's figure sinks between counts, so a run under way cannot make it one.
+        bottleneck: isBelowTarget(own) && (gatewayId !== null || isBelowTarget(endedOf(id))),
+        topReason: reasonTotals(slots, own, 1).at(0) ?? null,
+        stopsPer100kPicks: picks > 0 ? roundTenth((stoppageCount * 100_000) / picks) : null,
+        missingCounts: gatewayId ? 0 : sumBy(endedOf(id), (sums) => sums.missingCounts),
+        ...summary,
       },
     ];
   });
@@ -62,6 +63,6 @@ export const rankLooms = async (scope: Scope, query: ReportQuery): Promise<Ranki
   return {
     targetEfficiencyPct,
     looms: sortBy(ranked, [(loom) => loom.efficiencyPct ?? Infinity]),
-    reasons: reasonTotals(slots, sums),
+    reasons: reasonTotals(slots, [...ended, ...current]),
   };
 };

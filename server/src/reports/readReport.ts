@@ -2,12 +2,17 @@ import type { Report, ReportQuery } from '@weftwatch/domain/contracts/reports';
 import { splitCapacity } from '@weftwatch/domain/figures/capacitySplit';
 import { sumTotals, type Totals } from '@weftwatch/domain/figures/runFigures';
 import { summarise } from '@weftwatch/domain/figures/summary';
-import { keyBy, sumBy, uniqBy } from 'es-toolkit';
+import { groupBy, sortBy, sumBy, uniqBy } from 'es-toolkit';
 
 import type { Scope } from '../db/scope';
 import { sql } from '../db/sql';
 import { loadReasonSlots, type ReasonSlot } from '../figures/reasonSlots';
-import { FIGURES, type Selection } from '../figures/selectFigures';
+import {
+  currentFigures,
+  ENDED_FIGURES,
+  ENDED_OPERATOR_FIGURES,
+  type Selection,
+} from '../figures/selectFigures';
 import {
   reasonSums,
   reasonTotals,
@@ -29,35 +34,42 @@ const sumByRun = (scope: Scope, selection: Selection, slots: ReasonSlot[]) =>
   sql<RunSums>(
     scope,
     `SELECT run_id AS "runId", ${TOTALS}, ${reasonSums(slots)},
-            ${sumPerReason('reason_lost_picks', slots)} AS "reasonLostPicks"
-     FROM ${FIGURES} GROUP BY run_id`,
+            to_json(${sumPerReason('reason_lost_picks', slots)}) AS "reasonLostPicks"
+     FROM ${ENDED_OPERATOR_FIGURES} GROUP BY run_id`,
     selection,
   );
 
-const operatorsTable = async (scope: Scope, selection: Selection) => {
-  const rows = await sql<Totals & { operatorId: string | null }>(
+type OperatorSums = Totals & { operatorId: string | null };
+
+const sumByOperator = (scope: Scope, selection: Selection) =>
+  sql<OperatorSums>(
     scope,
-    `SELECT operator_id AS "operatorId", ${TOTALS} FROM ${FIGURES} GROUP BY operator_id
-     ORDER BY operator_id IS NULL, picks DESC, operator_id`,
+    `SELECT operator_id AS "operatorId", ${TOTALS} FROM ${ENDED_OPERATOR_FIGURES} GROUP BY operator_id`,
     selection,
   );
+
+/** Whoever wove most comes first, and work with no operator last. */
+const operatorsTable = async (scope: Scope, sums: OperatorSums[]) => {
   const personOf = await loadPeople(
     scope,
-    rows.map(({ operatorId }) => operatorId),
+    sums.map(({ operatorId }) => operatorId),
   );
-  return rows.map((row) => ({
-    operatorId: row.operatorId,
-    name: row.operatorId ? personOf(row.operatorId).name : NO_OPERATOR,
-    ...summarise([row]),
-  }));
+  const rows = Object.entries(groupBy(sums, ({ operatorId }) => operatorId ?? '')).map(
+    ([id, own]) => ({
+      operatorId: id || null,
+      name: id ? personOf(id).name : NO_OPERATOR,
+      ...summarise(own),
+    }),
+  );
+  return sortBy(rows, [(row) => row.operatorId === null, (row) => -row.picks, 'operatorId']);
 };
 
 const countMissing = async (scope: Scope, selection: Selection) => {
   const [missing] = await sql<{ count: number }>(
     scope,
-    `SELECT count(*)::float8 AS count FROM ${FIGURES} JOIN looms ON looms.id = loom_id
+    `SELECT count(*)::float8 AS count FROM ${ENDED_FIGURES} JOIN looms ON looms.id = loom_id
      WHERE uncounted AND gateway_id IS NULL`,
-    { ...selection, currentRows: '[]' },
+    selection,
   );
   return missing?.count ?? 0;
 };
@@ -65,15 +77,17 @@ const countMissing = async (scope: Scope, selection: Selection) => {
 export const readReport = async (scope: Scope, query: ReportQuery): Promise<Report> => {
   const { runs, selection } = await selectReport(scope, query);
   const slots = await loadReasonSlots(scope);
-  const [sums, operators, missingCounts, defects, outside] = await Promise.all([
+  const [byRun, byOperator, current, missingCounts, defects, outside] = await Promise.all([
     sumByRun(scope, selection, slots),
-    operatorsTable(scope, selection),
+    sumByOperator(scope, selection),
+    currentFigures(scope, selection),
     countMissing(scope, selection),
     defectsByType(scope, query),
     picksOutsideShifts(scope, query),
   ]);
 
-  const sumsOf = keyBy(sums, ({ runId }) => runId);
+  const sums = [...byRun, ...current];
+  const sumsOf = groupBy(sums, ({ runId }) => runId);
   const summariseRuns = (isIncluded: (run: StoredRun) => boolean) =>
     summarise(runs.filter(isIncluded).flatMap((run) => sumsOf[run.id] ?? []));
   const slotsWithLosses = slots.map((slot, index) => ({
@@ -86,7 +100,7 @@ export const readReport = async (scope: Scope, query: ReportQuery): Promise<Repo
     ...splitCapacity(sumTotals(sums), reasonTotals(slotsWithLosses, sums)),
     targetEfficiencyPct: scope.factory.targetEfficiencyPct,
     picksOutsideShifts: outside,
-    operators,
+    operators: await operatorsTable(scope, [...byOperator, ...current]),
     defects,
     missingCounts,
     days: uniqBy(runs, ({ date }) => date).map(({ date }) => ({

@@ -52,6 +52,7 @@ CREATE TABLE assignments (
 );
 CREATE INDEX assignments_by_shift ON assignments (shift_id, last_date);
 CREATE INDEX assignments_by_loom ON assignments (loom_id, last_date);
+CREATE INDEX assignments_by_operator ON assignments (operator_id, last_date);
 
 CREATE TABLE beams (
   id uuid PRIMARY KEY,

@@ -100,4 +100,6 @@ CREATE TABLE production_entries (
 CREATE INDEX production_entries_by_run ON production_entries (run_id, loom_id);
 CREATE INDEX production_entries_by_loom ON production_entries (loom_id, counted_at);
 CREATE INDEX production_entries_by_arrival ON production_entries (loom_id, position);
+CREATE INDEX production_entries_by_operator ON production_entries (operator_id, run_id)
+  WHERE operator_id IS NOT NULL;
 `;

@@ -10,6 +10,7 @@ CREATE TABLE gateways (
   created_at timestamptz NOT NULL
 );
 ALTER TABLE looms ADD FOREIGN KEY (gateway_id) REFERENCES gateways;
+CREATE INDEX looms_by_gateway ON looms (gateway_id);
 
 -- What the next reading of a loom is compared with. A row exists from the loom's first link on.
 CREATE TABLE loom_signals (
