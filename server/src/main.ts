@@ -1,5 +1,6 @@
-import { once } from 'node:events';
 import { existsSync } from 'node:fs';
+
+import { SECOND } from '@weftwatch/domain/time';
 
 import { openDatabase } from './db/database';
 import { encryptedOnly } from './http/transport';
@@ -10,6 +11,8 @@ import { relaySender } from './push/relaySender';
 import type { Services } from './services';
 import { readSettings } from './settings';
 import { startServer } from './startServer';
+
+const TIME_TO_STOP = 25 * SECOND;
 
 const main = async () => {
   if (existsSync('.env')) process.loadEnvFile();
@@ -24,7 +27,13 @@ const main = async () => {
     log: createLog(settings.LOG_LEVEL),
     tokenSecret: settings.TOKEN_SECRET,
     mailer: smtpMailer({ url: settings.SMTP_URL, from: settings.MAIL_FROM }),
-    push: relayUrl ? relaySender({ url: relayUrl, iosBundleId: settings.IOS_BUNDLE_ID }) : null,
+    push: relayUrl
+      ? relaySender({
+          url: relayUrl,
+          token: settings.PUSH_RELAY_TOKEN,
+          iosBundleId: settings.IOS_BUNDLE_ID,
+        })
+      : null,
   };
   const { db, log, push } = services;
   if (!push) log.warn('PUSH_RELAY_URL is not set: alerts show in the app, but no push is sent');
@@ -39,7 +48,11 @@ const main = async () => {
   const stopJobs = await startJobs(services);
   log.info({ port: server.port }, 'Weftwatch is ready');
 
-  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  // The listeners stay, since npm passes on a signal that this process may already have had.
+  await new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
+  log.info('Weftwatch is stopping');
+  // Jobs that wait for an unreachable database would otherwise keep the process alive.
+  setTimeout(() => process.exit(1), TIME_TO_STOP).unref();
   await Promise.all([server.stop(), stopJobs()]);
   await db.sequelize.close();
 };

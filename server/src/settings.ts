@@ -1,4 +1,4 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { createSecureContext } from 'node:tls';
 
 import { attempt, pickBy } from 'es-toolkit';
@@ -11,7 +11,7 @@ const succeeds = (action: () => unknown) => attempt(action)[0] === null;
 
 const file = z
   .string()
-  .refine(existsSync, 'names no file')
+  .refine((path) => succeeds(() => readFileSync(path)), 'names no file that can be read')
   .transform((path) => readFileSync(path, 'utf8'));
 
 const NEEDS_SECRET = 'needs 32 or more random characters. Make one: openssl rand -base64 32';
@@ -40,6 +40,7 @@ const fields = z.object({
   PUSH_RELAY_URL: z
     .url({ protocol: /^https?$/, error: 'needs the address of the push relay' })
     .optional(),
+  PUSH_RELAY_TOKEN: z.string().optional(),
   IOS_BUNDLE_ID: z.string().default('app.weftwatch.mobile'),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error'], 'needs debug, info, warn or error')

@@ -1,3 +1,4 @@
+import { MINUTE, SECOND } from '@weftwatch/domain/time';
 import pg from 'pg';
 import { Sequelize } from 'sequelize';
 
@@ -14,9 +15,15 @@ export const openDatabase = (url: string) => {
   const sequelize = new Sequelize(url, {
     dialectModule: pg,
     logging: false,
-    pool: { max: 10 },
-    // Compiling a report's query takes longer than running it.
-    dialectOptions: { options: '-c jit=off' },
+    pool: { max: 10, idle: 5 * MINUTE, acquire: 30 * SECOND },
+    dialectOptions: {
+      // Compiling a report's query takes longer than running it.
+      options: '-c jit=off',
+      keepAlive: true,
+      connectionTimeoutMillis: 10 * SECOND,
+      // A server that vanishes without closing its connections must not keep looms locked.
+      idle_in_transaction_session_timeout: MINUTE,
+    },
     define: { underscored: true, freezeTableName: true, timestamps: false },
   });
 

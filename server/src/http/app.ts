@@ -22,6 +22,10 @@ export const createApp = (services: Services, transport: Transport, front: Reque
     .get('/health', health(services))
     .use(requestLog(services.log), (request, response, next) => {
       if (!transport.accepts(request)) throw new Refusal('https_required');
+      // The JSON parser has the same limit, but answers only once the upload has ended.
+      if (Number(request.get('content-length')) > MAX_BODY_BYTES) {
+        throw new Refusal('body_too_large');
+      }
       response.set('Cache-Control', 'no-store');
       next();
     })

@@ -18,12 +18,16 @@ export interface Transport {
   accepts(request: IncomingMessage): boolean;
 }
 
+// Some proxies say "wss" for a socket, and a chain of them lists every hop.
+const ENCRYPTED = /^(https|wss)(, *(https|wss))*$/i;
+
 /** Takes what came over our own TLS, or over that of a trusted proxy. */
 export const encryptedOnly = (trustedProxies: string[]): Transport['accepts'] => {
   const isTrusted = proxyAddr.compile(trustedProxies);
   return ({ socket, headers }) =>
     socket instanceof TLSSocket ||
-    (isTrusted(socket.remoteAddress ?? '', 0) && headers['x-forwarded-proto'] === 'https');
+    (isTrusted(socket.remoteAddress ?? '', 0) &&
+      ENCRYPTED.test(String(headers['x-forwarded-proto'])));
 };
 
 // Longer than the minute for which load balancers keep an idle connection.

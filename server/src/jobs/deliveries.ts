@@ -1,9 +1,14 @@
-import { Logger, type RunnerOptions } from 'graphile-worker';
+import { MINUTE } from '@weftwatch/domain/time';
+import { Logger, run, type Runner, type RunnerOptions } from 'graphile-worker';
 import { z } from 'zod';
 
+import { sql } from '../db/sql';
 import { sendQueuedMail } from '../mail/mailQueue';
 import { sendPushes } from '../push/sendPushes';
 import type { Services } from '../services';
+
+// Longer than the mailer and the push sender wait for an answer.
+const ABANDONED_AFTER = 2 * MINUTE;
 
 const mailJob = z.object({ sealed: z.string() });
 const pushJob = z.object({ userId: z.string() });
@@ -15,6 +20,9 @@ export const deliveryOptions = (services: Services): RunnerOptions => ({
   maxPoolSize: 3,
   noHandleSignals: true,
   parsedCronItems: [],
+  // Only in batches does the queue retry saving a job's outcome. Without them, a restart of
+  // PostgreSQL during a job is an unhandled rejection, which ends the process.
+  preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   logger: new Logger(() => (level, message) => {
     services.log[level === 'error' ? 'warn' : 'debug'](message);
   }),
@@ -23,3 +31,26 @@ export const deliveryOptions = (services: Services): RunnerOptions => ({
     sendPushes: (payload) => sendPushes(services, pushJob.parse(payload).userId),
   },
 });
+
+/** Frees the jobs of a server that died. The queue itself would wait four hours. */
+export const releaseAbandonedJobs = async ({ db, clock }: Services) => {
+  await sql(
+    { db },
+    `SELECT graphile_worker.force_unlock_workers(array_agg(locked_by))
+     FROM graphile_worker.jobs WHERE locked_at < from_ms($before)`,
+    { before: clock.now() - ABANDONED_AFTER },
+  );
+};
+
+/** The queue's worker gives up during a long outage of the database. `keepRunning` brings it back. */
+export const deliveryWorker = (services: Services) => {
+  let runner: Runner | null = null;
+  return {
+    keepRunning: async () => {
+      if (runner) return;
+      runner = await run(deliveryOptions(services));
+      void Promise.allSettled([runner.promise]).then(() => (runner = null));
+    },
+    stop: async () => runner?.stop(),
+  };
+};

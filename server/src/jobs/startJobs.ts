@@ -1,21 +1,18 @@
 import { HOUR, SECOND } from '@weftwatch/domain/time';
-import { run } from 'graphile-worker';
 
 import { forgetExpired } from '../accounts/forgetExpired';
 import { requeueWaitingPushes } from '../push/queuePushes';
 import type { Services } from '../services';
-import { deliveryOptions } from './deliveries';
-import { keepRuns, runRules } from './timedJobs';
+import { deliveryWorker, releaseAbandonedJobs } from './deliveries';
+import { keepRuns, rulesAcrossOutages } from './timedJobs';
 
-const timetable = [
-  { job: runRules, every: 2 * SECOND },
-  { job: keepRuns, every: 5 * SECOND },
-  { job: requeueWaitingPushes, every: 15 * SECOND },
-  { job: forgetExpired, every: HOUR },
-];
+interface Entry {
+  job: (services: Services) => Promise<void>;
+  every: number;
+}
 
 /** Repeats a job, never twice at once. Returns a function that stops it and waits for it. */
-const repeat = (services: Services, { job, every }: (typeof timetable)[number]) => {
+const repeat = (services: Services, { job, every }: Entry) => {
   let running: Promise<void> | null = null;
   const timer = setInterval(() => {
     running ??= job(services)
@@ -30,9 +27,18 @@ const repeat = (services: Services, { job, every }: (typeof timetable)[number]) 
 
 /** Every server runs every job; the database sees that nothing is done twice. Returns how to stop. */
 export const startJobs = async (services: Services) => {
-  const deliveries = await run(deliveryOptions(services));
-  const stops = timetable.map((entry) => repeat(services, entry));
+  const deliveries = deliveryWorker(services);
+  await deliveries.keepRunning();
+  const stops = [
+    { job: rulesAcrossOutages(), every: 2 * SECOND },
+    { job: keepRuns, every: 5 * SECOND },
+    { job: deliveries.keepRunning, every: 5 * SECOND },
+    { job: requeueWaitingPushes, every: 15 * SECOND },
+    { job: releaseAbandonedJobs, every: 15 * SECOND },
+    { job: forgetExpired, every: HOUR },
+  ].map((entry) => repeat(services, entry));
   return async () => {
-    await Promise.all([deliveries.stop(), ...stops.map((stop) => stop())]);
+    await Promise.all(stops.map((stop) => stop()));
+    await deliveries.stop();
   };
 };

@@ -35,6 +35,20 @@ export const runRules = (services: Services) =>
     (factoryId) => applyTimedRules(services, factoryId),
   );
 
+/** No reading is stored while the database is away, so for the rules the server was down too. */
+export const rulesAcrossOutages = () => {
+  let failedAtUptime = 0;
+  const applyRules = (services: Services) => {
+    const { clock } = services;
+    const uptime = () => clock.uptime() - failedAtUptime;
+    return runRules({ ...services, clock: { ...clock, uptime } }).catch((error: unknown) => {
+      failedAtUptime = clock.uptime();
+      throw error;
+    });
+  };
+  return applyRules;
+};
+
 /** Stores the runs that have begun, and caches the figures of those that have ended. */
 export const keepRuns = (services: Services) =>
   inEachFactory(

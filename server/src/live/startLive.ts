@@ -14,6 +14,7 @@ import { Hub } from './Hub';
 
 const MAX_MESSAGE_BYTES = 4096;
 const CLOSE_RESTARTING = 1012;
+const TIME_TO_CLOSE = 2 * SECOND;
 
 const listen = async ({ db, log }: Services, hub: Hub) => {
   const subscriber = createSubscriber<{ [LIVE_CHANNEL]: Notice }>(
@@ -52,6 +53,11 @@ export const startLive = async (services: Services, transport: Transport, server
     timers.forEach(clearInterval);
     sockets.close();
     for (const socket of sockets.clients) socket.close(CLOSE_RESTARTING);
+    // A phone that is out of range never answers the close.
+    setTimeout(
+      () => sockets.clients.forEach((socket) => socket.terminate()),
+      TIME_TO_CLOSE,
+    ).unref();
     await subscriber.close();
   };
 };
