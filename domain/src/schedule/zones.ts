@@ -19,6 +19,8 @@ export const instantOf = (timeZone: string, date: string, time: string) => {
   const asUtc = Date.parse(`${date}T${time}:00Z`);
   const before = offsetMinutesAt(timeZone, asUtc - DAY);
   const after = offsetMinutesAt(timeZone, asUtc + DAY);
+  if (before === after) return asUtc - before * MINUTE;
+
   const holds = (offset: number) => offsetMinutesAt(timeZone, asUtc - offset * MINUTE) === offset;
   return asUtc - ([before, after].find(holds) ?? before) * MINUTE;
 };

@@ -32,7 +32,7 @@ export const loadAssignments = async (
 
 export const holdingsInRun = async (scope: Scope, run: RunName & Span, loomIds?: string[]) =>
   Object.entries(await loadAssignments(scope, [run], loomIds)).flatMap(([loomId, assignments]) =>
-    holdingsIn(run, assignments).map((holding) => ({ ...holding, loomId })),
+    holdingsIn(run, assignments).map((holding) => ({ loomId, ...holding })),
   );
 
 export const loadHoldings = async (scope: Scope, run: RunName & Span, loomIds: string[]) =>

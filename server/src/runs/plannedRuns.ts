@@ -15,8 +15,11 @@ export const unstoredRuns = async (scope: Scope, window: Span) => {
     within(scope, { endAt: { [Op.gt]: new Date(window.startAt - 3 * DAY) } }),
   );
   const runs = planRuns(factory.timeZone, shifts, window, recent.map(timesOf));
-  const daysOff = await db.DayOff.findAll(within(scope, { date: runs.map((run) => run.date) }));
-  return runs.map((run) => ({ ...run, dayOff: daysOff.some(({ date }) => date === run.date) }));
+  const [first] = runs;
+  if (!first) return [];
+
+  const daysOff = await db.DayOff.findAll(within(scope, { date: { [Op.gte]: first.date } }));
+  return runs.map((run) => ({ dayOff: daysOff.some(({ date }) => date === run.date), ...run }));
 };
 
 /** The working runs that overlap a window: the stored ones, then those still to come. */
