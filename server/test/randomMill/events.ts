@@ -111,7 +111,10 @@ export const events = {
     const retired = loom.state[now] !== 'retired';
     if (retired && dice % 3 > 0) return;
     await ok(manager.patch(`/looms/${loom.id}`, { retired }));
-    overwrite(loom, now, retired ? 'retired' : 'idle');
+    // A loom that never worked comes back new, which `wokeAt` already says.
+    const back = loom.wokeAt > now && !loom.wasIdle ? 'running' : 'idle';
+    if (retired) loom.wasIdle = loom.state[now] === 'idle';
+    overwrite(loom, now, retired ? 'retired' : back);
   },
 
   changeRates: async ({ ledger: { now, looms }, manager }, { dice }) => {
