@@ -1,0 +1,88 @@
+import { AppState } from 'react-native';
+
+import { Account } from './api/Account';
+import { api } from './api/api';
+import type { AppServices } from './appServices';
+import { restoreLanguage } from './language';
+import { accountChanged, type AccountState } from './redux/account';
+import { createStore, type AppStore } from './redux/store';
+import { ServerClock } from './ServerClock';
+import { clearSnapshots } from './storage/savedSnapshot';
+import { Workplace } from './Workplace';
+import { WriteOutcomes } from './outbox/WriteOutcomes';
+
+/** The running app below its screens, built once from the services that were handed in. */
+export class Runtime {
+  readonly account: Account;
+  readonly store: AppStore;
+  readonly clock: ServerClock;
+  readonly outcomes = new WriteOutcomes();
+  /** `null` unless a member is signed in. */
+  workplace: Workplace | null = null;
+  private isStopped = false;
+
+  constructor(readonly services: AppServices) {
+    this.account = new Account(services, (state) => this.follow(state));
+    this.store = createStore({
+      send: this.account.send,
+      onChanged: () => void this.workplace?.sync.fetch(),
+    });
+    this.clock = new ServerClock(services);
+  }
+
+  get outbox() {
+    if (!this.workplace) throw new Error('Only a signed-in member has an outbox');
+    return this.workplace.outbox;
+  }
+
+  /** Opens what is on disk. It needs no network. */
+  async restore() {
+    await restoreLanguage(this.services.storage);
+    await this.clock.restore();
+    await this.account.restore();
+  }
+
+  /** Follows the network and the app's place on screen. Returns how to stop everything. */
+  watch() {
+    this.isStopped = false;
+    const wake = () => {
+      this.workplace?.wake();
+      void this.account.sendSignOut();
+    };
+    const stopWatchingNetwork = this.services.network.onChange(wake);
+    const appState = AppState.addEventListener('change', (state) => {
+      if (state !== 'active') return this.workplace?.save();
+      this.store.dispatch(api.internalActions.onFocus());
+      wake();
+    });
+
+    return () => {
+      this.isStopped = true;
+      stopWatchingNetwork();
+      appState.remove();
+      this.closeWorkplace();
+    };
+  }
+
+  private closeWorkplace() {
+    this.workplace?.close();
+    this.workplace = null;
+  }
+
+  private async follow(state: AccountState) {
+    const { services, store, clock } = this;
+    const { session } = this.account;
+    if (this.workplace?.parts.session !== session || !state.member) this.closeWorkplace();
+
+    if (session && state.member && !this.workplace && !this.isStopped) {
+      this.workplace = new Workplace(
+        { services, store, clock, session },
+        state.member,
+        this.outcomes.report,
+      );
+      await this.workplace.open();
+    }
+    store.dispatch(accountChanged(state));
+    if (!state.member) await clearSnapshots(services.storage);
+  }
+}

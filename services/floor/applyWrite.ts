@@ -1,0 +1,115 @@
+import type { Tile } from '@weftwatch/domain/contracts/floor';
+import type { NewCount } from '@weftwatch/domain/contracts/production';
+import { picksFromDial } from '@weftwatch/domain/counts';
+import { capacityOf, picksFromMetres } from '@weftwatch/domain/efficiency';
+import { picksPerMinute } from '@weftwatch/domain/figures/speed';
+import { lengthOf } from '@weftwatch/domain/spans';
+import { toIso } from '@weftwatch/domain/time';
+
+import type { QueuedWrite, WriteOf } from '../outbox/writes';
+import { advanceTile, NO_COUNT } from './advanceTile';
+import { runKey, runsAt, type FloorRun } from './runs';
+
+// What a tile will show once the server has a write. The tile may already hold the write, if only
+// its reply was lost, so applying one twice changes nothing.
+
+export type Amount = Pick<NewCount, 'picks' | 'metres' | 'reading'>;
+
+export const picksOf = (tile: Tile, { picks, metres = 0, reading }: Amount) =>
+  reading === undefined
+    ? (picks ?? picksFromMetres(metres, tile.picksPerMetre))
+    : picksFromDial(reading, tile.lastReading, tile.counterMultiplier ?? 1);
+
+const withStatus = (tile: Tile, baseStatus: Tile['baseStatus'], at: string): Tile =>
+  baseStatus === tile.baseStatus
+    ? tile
+    : {
+        ...tile,
+        ...(tile.status !== 'offline' && { status: baseStatus, statusSince: at }),
+        baseStatus,
+        picksPerMin: 0,
+        openStoppageId: null,
+        openReasonId: null,
+      };
+
+/** A new manual loom counts from the start of the run in which it wakes. */
+const wake = (tile: Tile, run: FloorRun | undefined, at: string): Tile => {
+  if (!tile.isNew) return tile;
+  const elapsed = run && !tile.gatewayId ? Date.parse(tile.asOf) - run.startAt : 0;
+  return {
+    ...withStatus(tile, 'running', at),
+    isNew: false,
+    capacity: capacityOf(tile.ratedPicksPerMin, elapsed),
+  };
+};
+
+const stop = (tile: Tile, { id, kind, at, body }: WriteOf<'startStoppage' | 'stopFloor'>): Tile =>
+  body.endAt || tile.baseStatus !== 'running'
+    ? tile
+    : {
+        ...withStatus(tile, body.kind === 'breakdown' ? 'breakdown' : 'stopped', at),
+        // The stoppages of a floor stop get their ids from the server.
+        openStoppageId: kind === 'startStoppage' ? id : null,
+        openReasonId: body.reasonId,
+      };
+
+const count = (
+  tile: Tile,
+  { at, body }: WriteOf<'count'>,
+  runs: ReturnType<typeof runsAt>,
+): Tile => {
+  const run = [runs.current, runs.ended].find((other) => other && runKey(other) === runKey(body));
+  if (!run) return tile;
+  const before = run === runs.current ? tile : (tile.endedRun ?? NO_COUNT);
+  const counted = { startAt: run.startAt, endAt: Math.min(Date.parse(at), run.endAt) };
+  if (before.lastCountAt && Date.parse(before.lastCountAt) >= counted.endAt) return tile;
+
+  const lastReading = body.reading ?? tile.lastReading;
+  if (body.reading !== undefined && tile.lastReading === null) return { ...tile, lastReading };
+
+  const awake = { ...wake(tile, runs.current, at), lastReading };
+  const added = picksOf(tile, body);
+  const total = { picks: before.picks + added, lastCountAt: toIso(counted.endAt) };
+  if (run === runs.ended) {
+    const capacity = tile.isNew
+      ? capacityOf(tile.ratedPicksPerMin, lengthOf(run))
+      : before.capacity;
+    return { ...awake, endedRun: { ...total, capacity } };
+  }
+  return {
+    ...awake,
+    ...total,
+    metres: tile.metres + added / tile.picksPerMetre,
+    picksPerMin: awake.status === 'running' ? picksPerMinute(total.picks, counted) : 0,
+  };
+};
+
+export const applyWrite = (known: Tile, write: QueuedWrite, allRuns: readonly FloorRun[]): Tile => {
+  const tile = advanceTile(known, allRuns, Date.parse(write.at));
+  const runs = runsAt(allRuns, Date.parse(tile.asOf));
+  const isOnOpenStoppage = write.targetId === tile.openStoppageId;
+
+  switch (write.kind) {
+    case 'status':
+      if (write.body.status === 'idle')
+        return { ...withStatus(tile, 'idle', write.at), isNew: false };
+      return tile.baseStatus === 'idle'
+        ? withStatus(wake(tile, runs.current, write.at), 'running', write.at)
+        : tile;
+    case 'startStoppage':
+      return stop(wake(tile, runs.current, write.at), write);
+    case 'stopFloor':
+      return stop(tile, write);
+    case 'endStoppage':
+    case 'voidStoppage':
+      return isOnOpenStoppage ? withStatus(tile, 'running', write.at) : tile;
+    case 'resumeFloor':
+      return tile.baseStatus === 'idle' ? tile : withStatus(tile, 'running', write.at);
+    case 'reason':
+      return isOnOpenStoppage ? { ...tile, openReasonId: write.body.reasonId } : tile;
+    case 'count':
+      return count(tile, write, runs);
+    default:
+      return tile;
+  }
+};

@@ -1,0 +1,18 @@
+import { shallowEqual } from 'react-redux';
+
+import { useAppSelector, usePlan } from '../redux/hooks';
+import { selectHalls, selectLoom } from './selectors';
+
+export const useLoom = (id: string) => useAppSelector((state) => selectLoom(state, id));
+
+/** Looms with no hall are in the hall ''. */
+export const useHalls = () => useAppSelector(selectHalls, shallowEqual);
+
+/** What a sheet offers from one of the factory's lists. */
+export const useChoices = (list: 'stopReasons' | 'defectTypes') =>
+  (usePlan()?.[list] ?? [])
+    .filter(({ active }) => active)
+    .map(({ id, label }) => ({ value: id, label }));
+
+export const useTarget = () =>
+  useAppSelector((state) => state.snapshot.plan?.factory.targetEfficiencyPct ?? 0);

@@ -1,0 +1,91 @@
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import type { Tile } from '@weftwatch/domain/contracts/floor';
+import { efficiencyPct, sumOutput } from '@weftwatch/domain/efficiency';
+import { sortByCode } from '@weftwatch/domain/loomCodes';
+import { contains } from '@weftwatch/domain/spans';
+import { groupBy, mapValues, uniq } from 'es-toolkit';
+
+import { sortQueue } from '../outbox/sortQueue';
+import type { QueuedWrite } from '../outbox/writes';
+import type { AppState } from '../redux/store';
+import { advanceTile } from './advanceTile';
+import { applyWrite } from './applyWrite';
+import { floorStopsWith } from './floorStops';
+import { runsAt, toFloorRun, type FloorRun } from './runs';
+
+/** A loom as screens show it: the server's last word, plus what is waiting, brought up to now. */
+export interface LoomView extends Tile {
+  isWaiting: boolean;
+}
+
+const selectTiles = (state: AppState) => state.snapshot.tiles;
+const selectPlan = (state: AppState) => state.snapshot.plan;
+const selectClock = (state: AppState) => state.clock;
+
+export const selectRuns = createSelector([selectPlan], (plan) => plan?.runs.map(toFloorRun) ?? []);
+
+export const selectCurrentRun = (state: AppState) =>
+  runsAt(selectRuns(state), state.clock.now).current;
+export const selectEndedRun = (state: AppState) => runsAt(selectRuns(state), state.clock.now).ended;
+
+export const selectNextRun = (state: AppState) =>
+  selectRuns(state).find((run) => run.startAt > state.clock.now);
+
+export const selectQueue = createSelector([(state: AppState) => state.outbox], sortQueue);
+
+export const selectFloorStops = createSelector(
+  [selectPlan, selectTiles, selectQueue],
+  (plan, tiles, queue) => floorStopsWith(plan?.floorStops ?? [], queue.waiting, tiles),
+);
+
+const selectWaitingByLoom = createSelector(
+  [selectQueue, selectFloorStops],
+  ({ waiting }, stops) => {
+    const loomIdsOf = ({ id, loomId, targetId = id }: QueuedWrite) =>
+      loomId ? [loomId] : (stops.find((stop) => stop.id === targetId)?.openLoomIds ?? []);
+    const pairs = waiting.flatMap((write) => loomIdsOf(write).map((loomId) => ({ loomId, write })));
+    return mapValues(
+      groupBy(pairs, ({ loomId }) => loomId),
+      (own) => own.map(({ write }) => write),
+    );
+  },
+);
+
+// Remembered per tile, so that news of one loom leaves every other view the same object.
+const viewOf = weakMapMemoize(
+  (tile: Tile, runs: FloorRun[], clock: { now: number }, ...waiting: QueuedWrite[]): LoomView => {
+    const written = waiting.reduce((known, write) => applyWrite(known, write, runs), tile);
+    const current = advanceTile(written, runs, clock.now);
+    return { ...current, efficiencyPct: efficiencyPct(current), isWaiting: waiting.length > 0 };
+  },
+);
+
+const selectViews = createSelector(
+  [selectTiles, selectRuns, selectClock, selectWaitingByLoom],
+  (tiles, runs, clock, waiting) =>
+    mapValues(tiles, (tile) => viewOf(tile, runs, clock, ...(waiting[tile.id] ?? []))),
+);
+
+export const selectLoom = (state: AppState, id: string): LoomView | undefined =>
+  selectViews(state)[id];
+
+/** The looms on the floor, in the natural order of their codes. */
+export const selectLooms = createSelector([selectViews], (views) =>
+  sortByCode(Object.values(views).filter((loom) => !loom.retired)),
+);
+
+export const selectHalls = createSelector([selectLooms], (looms) => {
+  const halls = uniq(looms.map(({ hall }) => hall)).map((code) => ({ code }));
+  return sortByCode(halls).map(({ code }) => code);
+});
+
+export const selectFloorEfficiency = createSelector(
+  [selectViews, selectCurrentRun, (state: AppState) => state.snapshot.retired],
+  (views, run, retired) =>
+    efficiencyPct(
+      sumOutput([
+        ...Object.values(views),
+        ...(run && contains(run, retired.asOf) ? [retired] : []),
+      ]),
+    ),
+);

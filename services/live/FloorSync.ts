@@ -1,0 +1,143 @@
+import type { Alert } from '@weftwatch/domain/contracts/alerts';
+import type { Page } from '@weftwatch/domain/contracts/fields';
+import type { Floor, FloorPlan } from '@weftwatch/domain/contracts/floor';
+import type { LiveMessage } from '@weftwatch/domain/contracts/live';
+import { MINUTE, SECOND } from '@weftwatch/domain/time';
+
+import { settingsTags, api } from '../api/api';
+import type { Session } from '../api/Session';
+import type { AppServices } from '../appServices';
+import { ticked } from '../redux/clock';
+import { reachChanged } from '../redux/connection';
+import { alertsArrived, floorFetched, stillCurrent, tilesArrived } from '../redux/snapshot';
+import type { AppStore } from '../redux/store';
+import type { ServerClock } from '../ServerClock';
+import { LiveSocket } from './LiveSocket';
+
+const POLL_EVERY = 10 * SECOND;
+// Even with a good socket: the plan must always reach a day ahead.
+const REFETCH_EVERY = 10 * MINUTE;
+
+export interface SyncParts {
+  services: AppServices;
+  store: AppStore;
+  clock: ServerClock;
+  session: Session;
+}
+
+/** Keeps the snapshot current: by the socket while it is up, and by polling while it is not. */
+export class FloorSync {
+  private readonly socket: LiveSocket;
+  private timer?: ReturnType<typeof setInterval>;
+  private fetching: Promise<void> | null = null;
+  private isWanted = false;
+  private isClosed = false;
+  private fetchedAt = 0;
+  /** What the socket said while a fetch was on its way. The fetch may be the older of the two. */
+  private heardMeanwhile: LiveMessage[] = [];
+
+  constructor(
+    private readonly parts: SyncParts,
+    private readonly onReached: () => void,
+  ) {
+    this.socket = new LiveSocket(parts.services, parts.session, {
+      onMessage: (message) => this.hear(message),
+      onLost: () => void this.fetch(),
+    });
+  }
+
+  open() {
+    this.timer = setInterval(() => this.tick(), POLL_EVERY);
+    this.wake();
+  }
+
+  close() {
+    this.isClosed = true;
+    clearInterval(this.timer);
+    this.socket.close();
+  }
+
+  /** For when the app comes to the front, or the network changes. */
+  wake() {
+    this.parts.store.dispatch(ticked(this.parts.clock.now()));
+    this.socket.connect();
+    void this.fetch();
+  }
+
+  /** Resolves when a fetch that began after this call has ended, well or not. */
+  fetch() {
+    this.isWanted = true;
+    this.fetching ??= this.fetchWhileWanted().finally(() => (this.fetching = null));
+    return this.fetching;
+  }
+
+  private get isReached() {
+    return this.parts.store.getState().connection.isReached;
+  }
+
+  private tick() {
+    const now = this.parts.clock.now();
+    this.parts.store.dispatch(ticked(now));
+    const isLive = this.socket.isReady && this.isReached;
+    if (!isLive || Math.abs(now - this.fetchedAt) > REFETCH_EVERY) void this.fetch();
+  }
+
+  private async fetchWhileWanted() {
+    while (this.isWanted && !this.isClosed) {
+      this.isWanted = false;
+      await this.fetchOnce();
+    }
+  }
+
+  private async fetchOnce() {
+    const { session, store, clock } = this.parts;
+    this.heardMeanwhile = [];
+    const answers = await Promise.all([
+      session.send<Floor>({ url: '/floor' }),
+      session.send<FloorPlan>({ url: '/floor/plan' }),
+      session.send<Page<Alert>>({ url: '/alerts' }),
+    ]).catch(() => null);
+    if (this.isClosed) return;
+
+    const wasReached = this.isReached;
+    store.dispatch(reachChanged(answers !== null));
+    if (!answers) return;
+
+    const [floor, plan, alerts] = answers;
+    clock.setFrom(floor.serverTime);
+    this.fetchedAt = clock.now();
+    store.dispatch(ticked(this.fetchedAt));
+    store.dispatch(floorFetched({ floor, plan, alerts }));
+    for (const message of this.heardMeanwhile) this.record(message);
+    if (!wasReached) this.onReached();
+  }
+
+  private record(message: LiveMessage) {
+    const { dispatch } = this.parts.store;
+    if (message.type === 'looms') dispatch(tilesArrived(message.looms));
+    if (message.type === 'alerts') dispatch(alertsArrived(message.alerts));
+  }
+
+  private hear(message: LiveMessage) {
+    const { store, clock } = this.parts;
+    const { invalidateTags } = api.util;
+    this.record(message);
+    if (this.fetching) this.heardMeanwhile.push(message);
+
+    switch (message.type) {
+      case 'ready':
+      case 'resync':
+        store.dispatch(invalidateTags([...settingsTags]));
+        void this.fetch();
+        break;
+      case 'looms':
+        store.dispatch(invalidateTags(message.looms.map(({ id }) => ({ type: 'Loom', id }))));
+        break;
+      case 'alerts':
+        store.dispatch(invalidateTags(['Alerts']));
+        break;
+      case 'heartbeat':
+        if (this.isReached) store.dispatch(stillCurrent(clock.now()));
+    }
+  }
+}

@@ -1,0 +1,43 @@
+export type NumberProblem = 'empty' | 'negative' | 'notANumber' | 'notWhole';
+
+export type ReadNumber =
+  { value: number; problem?: undefined } | { value?: undefined; problem: NumberProblem };
+
+// Where 0 is in the Arabic, Persian, Devanagari, Bengali, Gujarati, Tamil and full-width digits.
+const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xae6, 0xbe6, 0xff10];
+
+export const toLatinDigits = (text: string) =>
+  Array.from(text, (character) => {
+    const code = character.charCodeAt(0);
+    const zero = ZEROS.find((first) => first <= code && code <= first + 9);
+    return zero ? String(code - zero) : character;
+  }).join('');
+
+/** In thousands (125,000) or in lakhs (1,25,000), with one kind of separator. */
+const GROUPED = /^[1-9]\d{0,2}([.,])(\d{2,3}\1)*\d{3}$/;
+
+const withoutSeparators = (text: string) => text.replace(/[.,]/g, '');
+
+/** `decimalMark` settles "1,250". Without one, that can only be a whole number. */
+const read = (typed: string, decimalMark?: string): ReadNumber => {
+  const text = toLatinDigits(typed).replace(/[\s'’]/g, '');
+  if (text === '') return { problem: 'empty' };
+  if (/^[-−–][\d.,]+$/.test(text)) return { problem: 'negative' };
+  if (/^\d+$/.test(text)) return { value: Number(text) };
+
+  const marks = text.replace(/\d/g, '');
+  if (GROUPED.test(text) && marks !== decimalMark)
+    return { value: Number(withoutSeparators(text)) };
+
+  const [, whole = '', mark, fraction = ''] = /^(.*)([.,])(\d*)$/.exec(text) ?? [];
+  const isWholePart = /^\d*$/.test(whole) || (GROUPED.test(whole) && !whole.includes(mark ?? ''));
+  if (!mark || !isWholePart || whole + fraction === '') return { problem: 'notANumber' };
+  return { value: Number(`${withoutSeparators(whole)}.${fraction}`) };
+};
+
+export const readDecimal = (typed: string, decimalMark: string) => read(typed, decimalMark);
+
+export const readWhole = (typed: string): ReadNumber => {
+  const number = read(typed);
+  return number.problem || Number.isInteger(number.value) ? number : { problem: 'notWhole' };
+};

@@ -1,0 +1,27 @@
+import { DAY, HOUR, MINUTE } from '@weftwatch/domain/time';
+import { memoize } from 'es-toolkit';
+
+import { i18n } from '@/locales';
+
+/** Short facts on one line. Those that are missing are left out. */
+export const joinFacts = (...facts: (string | false | null | undefined)[]) =>
+  facts.filter(Boolean).join(' · ');
+
+/** "12 min", "3 h 5 min" or "2 d 4 h". */
+export const describeDuration = (milliseconds: number) => {
+  const length = Math.max(0, milliseconds);
+  const days = Math.floor(length / DAY);
+  const hours = Math.floor((length % DAY) / HOUR);
+  const minutes = Math.floor((length % HOUR) / MINUTE);
+  if (days > 0) return i18n.t('units.daysHours', { days, hours });
+  if (hours > 0) return i18n.t('units.hoursMinutes', { hours, minutes });
+  return i18n.t('units.minutes', { minutes });
+};
+
+const dayFormat = memoize(
+  (language: string) =>
+    new Intl.DateTimeFormat(language, { day: 'numeric', month: 'short', timeZone: 'UTC' }),
+);
+
+/** A `YYYY-MM-DD` date as day and month. */
+export const describeDay = (date: string) => dayFormat(i18n.language).format(new Date(date));
