@@ -103,11 +103,16 @@ export const sizes = {
 };
 
 export const widths = {
+  pickerCell: 96,
   choice: 140,
+  tile: 152,
+  headerSwitch: 220,
+  loomCard: 320,
   column: 340,
   message: 360,
   sheet: 560,
   narrow: 560,
+  tablet: 600,
   wide: 1080,
 };
 

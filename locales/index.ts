@@ -1,16 +1,17 @@
 // Hermes has no Intl.PluralRules, which i18next needs.
 import 'intl-pluralrules';
 
-import { findKey } from 'es-toolkit';
+import { findKey, mapValues } from 'es-toolkit';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import { en } from './en';
+import { translations } from './translations';
 
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
-  resources: { en: { translation: en } },
+  resources: mapValues(translations, (translation) => ({ translation })),
   lng: 'en',
   fallbackLng: 'en',
   initAsync: false,

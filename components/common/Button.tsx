@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { palette, radii, sizes, spacing } from '@/constants/theme';
+import { palette, radii, sizes, spacing, tones } from '@/constants/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -11,6 +11,8 @@ const variants = {
   primary: { fill: palette.primary, ink: palette.onPrimary, disabledFill: palette.track },
   secondary: { fill: palette.tintStrong, ink: palette.primary, disabledFill: palette.track },
   danger: { fill: palette.destructive, ink: palette.onPrimary, disabledFill: palette.track },
+  caution: { fill: tones.error.tint, ink: tones.error.text, disabledFill: palette.track },
+  go: { fill: tones.success.text, ink: palette.onPrimary, disabledFill: palette.track },
   text: { fill: palette.clear, ink: palette.link, disabledFill: palette.clear },
 };
 

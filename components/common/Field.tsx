@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
-import { translateProblem } from '@/locales';
 
+import { FieldNote } from './FieldNote';
 import { Text } from './Text';
-import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldWords {
   label: string;
@@ -20,35 +19,24 @@ interface FieldProps extends FieldWords {
 }
 
 /** The label above any control in a form, and its hint or error below. */
-export const Field = ({ label, hint, error, counter, children }: FieldProps) => {
-  const problem = error ? translateProblem(error) : undefined;
-  const note = problem ?? hint;
-  useAnnouncement(problem && `${label}: ${problem}`);
-
-  return (
-    <View style={styles.field}>
-      <Text variant="smallStrong">{label}</Text>
-      {children}
-      {!!(note || counter) && (
-        <View style={styles.notes}>
-          <Text
-            variant="caption"
-            tone={problem ? 'error' : 'muted'}
-            role={problem ? 'alert' : undefined}
-            style={styles.note}
-          >
-            {note}
-          </Text>
-          {!!counter && (
-            <Text variant="caption" tone="muted">
-              {counter}
-            </Text>
-          )}
+export const Field = ({ counter, children, ...words }: FieldProps) => (
+  <View style={styles.field}>
+    <Text variant="smallStrong">{words.label}</Text>
+    {children}
+    {!!(words.error || words.hint || counter) && (
+      <View style={styles.notes}>
+        <View style={styles.note}>
+          <FieldNote {...words} />
         </View>
-      )}
-    </View>
-  );
-};
+        {!!counter && (
+          <Text variant="caption" tone="muted">
+            {counter}
+          </Text>
+        )}
+      </View>
+    )}
+  </View>
+);
 
 const styles = StyleSheet.create({
   field: { gap: spacing.xs },

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { palette, radii, spacing } from '@/constants/theme';
@@ -10,6 +10,7 @@ import { RowDivider } from './RowDivider';
 import type { PressHandler } from './useSinglePress';
 
 interface GroupedListProps<Item> {
+  ref?: Ref<FlashListRef<Item>>;
   items: readonly Item[];
   keyOf: (item: Item) => string;
   renderRow: (item: Item, index: number) => ReactNode;
@@ -23,6 +24,7 @@ interface GroupedListProps<Item> {
 
 /** Any number of rows, drawn as one card. It scrolls itself: give its `Screen` `scroll={false}`. */
 export const GroupedList = <Item,>({
+  ref,
   items,
   keyOf,
   renderRow,
@@ -34,6 +36,7 @@ export const GroupedList = <Item,>({
   onRefresh,
 }: GroupedListProps<Item>) => (
   <FlashList
+    ref={ref}
     data={items}
     keyExtractor={keyOf}
     renderItem={({ item, index }) => (

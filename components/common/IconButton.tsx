@@ -32,7 +32,7 @@ export const IconButton = ({
       size={sizes.iconLarge}
       loading={busy}
       disabled={disabled}
-      onPress={press}
+      onPress={() => press()}
       style={styles.button}
     />
   );

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { maxFontScales, palette, radii, sizes, spacing } from '@/constants/theme';
+import { decimalMark } from '@/utils/numbers';
 
 import { Icon } from './Icon';
 import { BACKSPACE_KEY, DECIMAL_KEY, entryAfter } from './keypadEntry';
@@ -16,7 +17,7 @@ const rows = [
 ];
 
 interface KeypadProps {
-  /** Plain digits with at most one ".", in every language. */
+  /** Plain digits with at most one decimal mark, which is the phone's own. */
   value: string;
   onChange: (value: string) => void;
   decimal?: boolean;
@@ -24,11 +25,16 @@ interface KeypadProps {
 }
 
 /** Digits for a gloved hand. Holding backspace clears the number. */
-export const Keypad = ({ value, onChange, decimal = false, maxLength = 10 }: KeypadProps) => {
+export const Keypad = ({ value, onChange, decimal = false, maxLength = 12 }: KeypadProps) => {
   const { t } = useTranslation();
   const spokenNames: Record<string, string> = {
     [DECIMAL_KEY]: t('common.keypad.decimal'),
     [BACKSPACE_KEY]: t('common.keypad.backspace'),
+  };
+
+  const press = (key: string) => {
+    const entry = entryAfter(value.replace(decimalMark(), DECIMAL_KEY), key, maxLength);
+    onChange(entry.replace(DECIMAL_KEY, decimalMark()));
   };
 
   const renderKey = (key: string) => {
@@ -40,7 +46,7 @@ export const Keypad = ({ value, onChange, decimal = false, maxLength = 10 }: Key
         key={key}
         haptic
         aria-label={spokenNames[key] ?? key}
-        onPress={() => onChange(entryAfter(value, key, maxLength))}
+        onPress={() => press(key)}
         onLongPress={isBackspace ? () => onChange('') : undefined}
         style={[styles.place, styles.key]}
       >
@@ -48,7 +54,7 @@ export const Keypad = ({ value, onChange, decimal = false, maxLength = 10 }: Key
           <Icon name="backspace-outline" size={sizes.iconLarge} color={palette.text} />
         ) : (
           <Text variant="figure" maxFontSizeMultiplier={maxFontScales.bar}>
-            {key}
+            {key === DECIMAL_KEY ? decimalMark() : key}
           </Text>
         )}
       </Touchable>

@@ -25,6 +25,8 @@ export interface RowContentProps {
   chevron?: boolean;
   destructive?: boolean;
   disabled?: boolean;
+  /** Strikes the title through. */
+  struck?: boolean;
 }
 
 /** How a row looks. `ListRow`, `SwitchRow` and the picker's rows add how it acts. */
@@ -37,6 +39,7 @@ export const RowContent = ({
   chevron,
   destructive,
   disabled,
+  struck,
   iconTone = destructive ? tones.error : tones.info,
 }: RowContentProps) => {
   // In large text, anything beside the title would squeeze it to a few letters a line.
@@ -51,7 +54,9 @@ export const RowContent = ({
       )}
       <View style={[styles.middle, oneLine && styles.line]}>
         <View style={oneLine && styles.titles}>
-          <Text tone={destructive ? 'error' : 'default'}>{title}</Text>
+          <Text tone={destructive ? 'error' : 'default'} style={struck && styles.struck}>
+            {title}
+          </Text>
           {!!subtitle && (
             <Text variant="small" tone="muted">
               {subtitle}
@@ -83,6 +88,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.lg,
   },
+  struck: { textDecorationLine: 'line-through' },
   disabled: { opacity: opacities.disabled },
   iconBox: {
     alignItems: 'center',

@@ -12,6 +12,7 @@ interface SegmentsProps<Value> {
   options: readonly Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  glove?: boolean;
 }
 
 /** Two to four choices side by side. Unlike Paper's segmented buttons, their labels wrap. */
@@ -20,6 +21,7 @@ export const Segments = <Value extends OptionValue>({
   options,
   value,
   onChange,
+  glove,
 }: SegmentsProps<Value>) => (
   <View role="radiogroup" aria-label={label} style={styles.group}>
     <View style={styles.track} />
@@ -32,7 +34,8 @@ export const Segments = <Value extends OptionValue>({
           aria-label={option.label}
           aria-checked={checked}
           onPress={() => onChange(option.value)}
-          style={styles.target}
+          haptic={glove}
+          style={[styles.target, glove && styles.glove]}
         >
           <View style={[styles.segment, checked && styles.checked]}>
             <Text
@@ -51,6 +54,7 @@ export const Segments = <Value extends OptionValue>({
 );
 
 const styles = StyleSheet.create({
+  glove: { minHeight: sizes.glove },
   group: { flexDirection: 'row', minHeight: sizes.touch },
   // The track is drawn a little slimmer than the targets that lie over it.
   track: {

@@ -1,7 +1,26 @@
 import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
 import { createElement } from 'react';
+import { Platform } from 'react-native';
 
-import { Shell } from '@/app/Shell';
-import { Mark } from '@/components/common/Mark';
+import { App } from '@/app/App';
+import { deviceServices } from '@/services/device/deviceServices';
 
-registerRootComponent(() => createElement(Shell, null, createElement(Mark)));
+import { browserStandIns } from './browserStandIns';
+import { fakePush } from './fakePush';
+
+const isBrowser = Platform.OS === 'web';
+
+// The dev server runs on the machine that served this bundle.
+const host = isBrowser
+  ? location.hostname
+  : new URL(`http://${Constants.expoConfig?.hostUri}`).hostname;
+const port = process.env.EXPO_PUBLIC_DEV_API_PORT ?? 4000;
+
+const services = {
+  ...deviceServices(`http://${host}:${port}`),
+  ...(isBrowser && browserStandIns),
+  push: fakePush(),
+};
+
+registerRootComponent(() => createElement(App, { services }));

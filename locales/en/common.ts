@@ -5,6 +5,11 @@ export const common = {
   cancel: 'Cancel',
   save: 'Save',
   apply: 'Apply',
+  edit: 'Edit',
+  done: 'Done',
+  date: 'Date',
+  shift: 'Shift',
+  optionalNote: 'Note (optional)',
   retry: 'Retry',
   loading: 'Loading',
   choose: 'Choose',
@@ -45,4 +50,47 @@ export const common = {
     idle: 'Idle',
     offline: 'Offline',
   },
+};
+
+export const units = {
+  min: 'min',
+  minutes: '{{minutes}} min',
+  hoursMinutes: '{{hours}} h {{minutes}} min',
+  daysHours: '{{days}} d {{hours}} h',
+  picks: '{{value}} picks',
+  metres: '{{value}} m',
+  picksPerMin: '{{value}} picks/min',
+  looms_one: '{{count}} loom',
+  looms_other: '{{count}} looms',
+  stoppages_one: '{{count}} stoppage',
+  stoppages_other: '{{count}} stoppages',
+  issues_one: '{{count}} issue',
+  issues_other: '{{count}} issues',
+  problem: {
+    empty: 'Enter a number',
+    negative: 'The number cannot be negative',
+    notANumber: 'That is not a number. Use digits only',
+    notWhole: 'Use a whole number, with no decimals',
+    zero: 'Enter a number above 0',
+  },
+};
+
+export const figures = {
+  efficiency: 'Efficiency',
+  target: 'Target {{target}}',
+  picks: 'Picks',
+  metres: 'Metres',
+  downtime: 'Downtime',
+  idle: 'Idle time',
+  stoppages: 'Stoppages',
+};
+
+export const connection = {
+  unreachable: 'The server cannot be reached. Check the connection and try again.',
+  phoneFailed: 'This phone could not do that. Check that it has free storage, and try again.',
+  lastUpdated: 'Last updated {{time}}',
+  waitingCount: '{{total}} waiting',
+  notSentCount: '{{total}} not sent',
+  crashTitle: 'Something went wrong',
+  crashMessage: 'Your entries are safe on this phone, and will still be sent.',
 };

@@ -1,10 +1,20 @@
 import { problems, refusals } from '@weftwatch/domain/messages/catalogue';
 import { mapValues } from 'es-toolkit';
 
-import { common } from './common';
+import * as common from './common';
+import * as floor from './floor';
+import * as people from './people';
+import * as records from './records';
+import * as reports from './reports';
+import * as settings from './settings';
 
 export const en = {
-  common,
+  ...common,
+  ...people,
+  ...settings,
+  ...floor,
+  ...records,
+  ...reports,
   problems,
   refusals: mapValues(refusals, ({ message }) => message),
 };

@@ -1,0 +1,91 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { canSupervise } from '@weftwatch/domain/permissions';
+
+import type { Routes } from '@/constants/routes';
+import { useAppSelector } from '@/services/redux/hooks';
+
+import { AcceptInviteScreen } from '../screens/AcceptInviteScreen';
+import { AlertScreen } from '../screens/AlertScreen';
+import { AnalyticsScreen } from '../screens/AnalyticsScreen';
+import { AssignmentsScreen } from '../screens/AssignmentsScreen';
+import { CreateFactoryScreen } from '../screens/CreateFactoryScreen';
+import { DaysOffScreen } from '../screens/DaysOffScreen';
+import { DefectTypesScreen } from '../screens/DefectTypesScreen';
+import { ForgotPasswordScreen } from '../screens/ForgotPasswordScreen';
+import { GatewayLoomsScreen } from '../screens/GatewayLoomsScreen';
+import { GatewaysScreen } from '../screens/GatewaysScreen';
+import { LoomDetailScreen } from '../screens/LoomDetailScreen';
+import { LoomEntriesScreen } from '../screens/LoomEntriesScreen';
+import { LoomsScreen } from '../screens/LoomsScreen';
+import { NeedsReasonScreen } from '../screens/NeedsReasonScreen';
+import { NotSentScreen } from '../screens/NotSentScreen';
+import { ProfileScreen } from '../screens/ProfileScreen';
+import { ResetPasswordScreen } from '../screens/ResetPasswordScreen';
+import { RunningOutScreen } from '../screens/RunningOutScreen';
+import { ShiftEndCountsScreen } from '../screens/ShiftEndCountsScreen';
+import { ShiftsScreen } from '../screens/ShiftsScreen';
+import { SignInScreen } from '../screens/SignInScreen';
+import { SignUpScreen } from '../screens/SignUpScreen';
+import { StopReasonsScreen } from '../screens/StopReasonsScreen';
+import { UsersScreen } from '../screens/UsersScreen';
+import { Tabs } from './Tabs';
+import { useLoomsSetup } from './useLoomsSetup';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+/** Only the screens that the person may use exist, so no link or push can lead to another. */
+export const RootStack = () => {
+  const { status, member } = useAppSelector((state) => state.account);
+  useLoomsSetup();
+
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {/* With this key, no screen outlasts the person or the role that it was opened for. */}
+      <Stack.Group navigationKey={[status, member?.factoryId, member?.userId, member?.role].join()}>
+        {status === 'signedOut' && (
+          <>
+            <Stack.Screen name="SignIn" component={SignInScreen} />
+            <Stack.Screen name="SignUp" component={SignUpScreen} />
+            <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+            <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+          </>
+        )}
+        {status === 'signedIn' && !member && (
+          <Stack.Screen name="CreateFactory" component={CreateFactoryScreen} />
+        )}
+        {member && (
+          <>
+            <Stack.Screen name="Tabs" component={Tabs} />
+            <Stack.Screen name="LoomDetail" component={LoomDetailScreen} />
+            <Stack.Screen name="LoomEntries" component={LoomEntriesScreen} />
+            <Stack.Screen name="NeedsReason" component={NeedsReasonScreen} />
+            <Stack.Screen name="ShiftEndCounts" component={ShiftEndCountsScreen} />
+            <Stack.Screen name="NotSent" component={NotSentScreen} />
+            <Stack.Screen name="Alert" component={AlertScreen} />
+          </>
+        )}
+        {member && canSupervise(member) && (
+          <>
+            <Stack.Screen name="Analytics" component={AnalyticsScreen} />
+            <Stack.Screen name="Assignments" component={AssignmentsScreen} />
+            <Stack.Screen name="RunningOut" component={RunningOutScreen} />
+            <Stack.Screen name="Profile" component={ProfileScreen} />
+            <Stack.Screen name="Looms" component={LoomsScreen} />
+            <Stack.Screen name="Shifts" component={ShiftsScreen} />
+            <Stack.Screen name="DaysOff" component={DaysOffScreen} />
+            <Stack.Screen name="StopReasons" component={StopReasonsScreen} />
+            <Stack.Screen name="DefectTypes" component={DefectTypesScreen} />
+            <Stack.Screen name="Users" component={UsersScreen} />
+            <Stack.Screen name="Gateways" component={GatewaysScreen} />
+            <Stack.Screen name="GatewayLooms" component={GatewayLoomsScreen} />
+          </>
+        )}
+        <Stack.Screen
+          name="AcceptInvite"
+          component={AcceptInviteScreen}
+          getId={({ params }) => params.token}
+        />
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+};

@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+
+import { Fetched } from '@/components/layout/Fetched';
+import { LiveScreen } from '@/components/layout/LiveScreen';
+import { AlertDetail } from '@/components/pages/alerts/AlertDetail';
+import { useAlertQuery } from '@/components/pages/alerts/services/api';
+import type { ScreenProps } from '@/constants/routes';
+import { useAppSelector } from '@/services/redux/hooks';
+
+export const AlertScreen = ({ route }: ScreenProps<'Alert'>) => {
+  const { t } = useTranslation();
+  const { alertId } = route.params;
+  const query = useAlertQuery(alertId);
+  const listed = useAppSelector((state) =>
+    state.snapshot.alerts.items.find(({ id }) => id === alertId),
+  );
+
+  return (
+    <LiveScreen title={t('alerts.one')}>
+      <Fetched query={{ ...query, currentData: listed ?? query.currentData }}>
+        {(alert) => <AlertDetail alert={alert} />}
+      </Fetched>
+    </LiveScreen>
+  );
+};

@@ -1,0 +1,30 @@
+import { forgotSchema } from '@weftwatch/domain/contracts/accounts';
+import { useTranslation } from 'react-i18next';
+
+import { FormField } from '@/components/common/FormField';
+import { useSaveForm } from '@/components/layout/useSaveForm';
+import { FormScreen } from '@/components/pages/signIn/FormScreen';
+import { emailInput } from '@/components/pages/signIn/inputs';
+import { askForResetCode } from '@/components/pages/signIn/services/api';
+import type { ScreenProps } from '@/constants/routes';
+import { useRuntime } from '@/services/useRuntime';
+
+export const ForgotPasswordScreen = ({ navigation, route }: ScreenProps<'ForgotPassword'>) => {
+  const { t } = useTranslation();
+  const { account } = useRuntime();
+  const form = useSaveForm(forgotSchema, route.params, async ({ email }) => {
+    await askForResetCode(account, email);
+    navigation.navigate('ResetPassword', { email });
+  });
+
+  return (
+    <FormScreen
+      title={t('signIn.forgotTitle')}
+      intro={t('signIn.forgotIntro')}
+      form={form}
+      submitLabel={t('signIn.sendCode')}
+    >
+      <FormField control={form.control} name="email" label={t('signIn.email')} {...emailInput} />
+    </FormScreen>
+  );
+};

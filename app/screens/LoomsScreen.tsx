@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+
+import { densityOf } from '@/components/pages/looms/loomForm';
+import { LoomSheet } from '@/components/pages/looms/LoomSheet';
+import { useLoomsQuery } from '@/components/pages/looms/services/api';
+import { SettingsList } from '@/components/pages/settings/SettingsList';
+import { toTyped } from '@/utils/numbers';
+import { joinFacts } from '@/utils/words';
+
+export const LoomsScreen = () => {
+  const { t } = useTranslation();
+
+  return (
+    <SettingsList
+      title={t('looms.title')}
+      icon="grid"
+      addLabel={t('looms.add')}
+      empty={{ title: t('looms.empty'), message: t('looms.emptyHint') }}
+      query={useLoomsQuery()}
+      describe={(loom) => {
+        const { unit, value } = densityOf(loom.picksPerMetre);
+        return {
+          title: loom.code,
+          subtitle: joinFacts(
+            t('units.picksPerMin', { value: loom.ratedPicksPerMin }),
+            `${toTyped(value)} ${t(`looms.per.${unit}`)}`,
+          ),
+          value: loom.hall,
+          icon: loom.gatewayId ? 'router-wireless' : 'counter',
+          outOfUse: loom.retired && t('settings.retired'),
+        };
+      }}
+
+      renderSheet={(loom, onClose) => <LoomSheet loom={loom} onClose={onClose} />}
+    />
+  );
+};

@@ -1,0 +1,56 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/common/IconButton';
+import { Fetched } from '@/components/layout/Fetched';
+import { LiveScreen } from '@/components/layout/LiveScreen';
+import { ExportSheet } from '@/components/pages/reports/ExportSheet';
+import { ReportFilters } from '@/components/pages/reports/ReportFilters';
+import { ReportView } from '@/components/pages/reports/ReportView';
+import { isEmpty } from '@/components/pages/reports/reportWords';
+import { useReportQuery } from '@/components/pages/reports/services/api';
+import { useReportFilters } from '@/components/pages/reports/useReportFilters';
+import { api } from '@/services/api/api';
+import { useAppDispatch } from '@/services/redux/hooks';
+
+export const ReportsScreen = () => {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const filters = useReportFilters();
+  const query = useReportQuery(filters.query);
+  const report = query.currentData;
+  const [isExporting, setIsExporting] = useState(false);
+
+  // The tab stays mounted, and the floor moves on while another is in front.
+  const refresh = useCallback(
+    () => void dispatch(api.util.invalidateTags(['Reports'])),
+    [dispatch],
+  );
+  useFocusEffect(refresh);
+
+  return (
+    <LiveScreen
+      title={t('reports.title')}
+      subtitle={filters.dates}
+      action={
+        <IconButton
+          icon="export-variant"
+          label={t('reports.export')}
+          disabled={!report || isEmpty(report)}
+          onPress={() => setIsExporting(true)}
+        />
+      }
+      width="wide"
+      onRefresh={refresh}
+    >
+      <ReportFilters filters={filters} />
+      <Fetched query={query}>
+        {(fetched) => <ReportView report={fetched} query={filters.query} />}
+      </Fetched>
+      {isExporting && report && (
+        <ExportSheet report={report} filters={filters} onClose={() => setIsExporting(false)} />
+      )}
+    </LiveScreen>
+  );
+};

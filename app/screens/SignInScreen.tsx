@@ -1,0 +1,57 @@
+import { signInSchema } from '@weftwatch/domain/contracts/accounts';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/common/Button';
+import { FormField } from '@/components/common/FormField';
+import { SideBySide } from '@/components/common/SideBySide';
+import { useSaveForm } from '@/components/layout/useSaveForm';
+import { FormScreen } from '@/components/pages/signIn/FormScreen';
+import { currentPasswordInput, emailInput } from '@/components/pages/signIn/inputs';
+import { enterBy } from '@/components/pages/signIn/services/api';
+import { Welcome } from '@/components/pages/signIn/Welcome';
+import type { ScreenProps } from '@/constants/routes';
+import { useRuntime } from '@/services/useRuntime';
+
+export const SignInScreen = ({ navigation }: ScreenProps<'SignIn'>) => {
+  const { t } = useTranslation();
+  const form = useSaveForm(
+    signInSchema,
+    { email: '', password: '' },
+    enterBy(useRuntime().account, 'login'),
+  );
+
+  return (
+    <FormScreen form={form} submitLabel={t('signIn.title')}>
+      <Welcome />
+      <FormField control={form.control} name="email" label={t('signIn.email')} {...emailInput} />
+      <FormField
+        control={form.control}
+        name="password"
+        label={t('signIn.password')}
+        returnKeyType="go"
+        onSubmitEditing={() => void form.submit()}
+        {...currentPasswordInput}
+      />
+      <Button
+        label={t('signIn.forgot')}
+        variant="text"
+        size="small"
+        onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
+      />
+      <SideBySide>
+        <Button
+          label={t('signIn.haveInvite')}
+          variant="secondary"
+          size="small"
+          onPress={() => navigation.navigate('AcceptInvite', { token: '' })}
+        />
+        <Button
+          label={t('signIn.signUp')}
+          variant="secondary"
+          size="small"
+          onPress={() => navigation.navigate('SignUp')}
+        />
+      </SideBySide>
+    </FormScreen>
+  );
+};

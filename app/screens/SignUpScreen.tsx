@@ -1,0 +1,37 @@
+import { signUpSchema } from '@weftwatch/domain/contracts/accounts';
+import { useTranslation } from 'react-i18next';
+
+import { FormField } from '@/components/common/FormField';
+import { useSaveForm } from '@/components/layout/useSaveForm';
+import { FormScreen } from '@/components/pages/signIn/FormScreen';
+import { emailInput, nameInput, newPasswordInput } from '@/components/pages/signIn/inputs';
+import { enterBy } from '@/components/pages/signIn/services/api';
+import { useRuntime } from '@/services/useRuntime';
+
+export const SignUpScreen = () => {
+  const { t } = useTranslation();
+  const form = useSaveForm(
+    signUpSchema,
+    { name: '', email: '', password: '' },
+    enterBy(useRuntime().account, 'register'),
+  );
+
+  return (
+    <FormScreen
+      title={t('signIn.signUp')}
+      intro={t('signIn.signUpIntro')}
+      form={form}
+      submitLabel={t('signIn.createAccount')}
+    >
+      <FormField control={form.control} name="name" label={t('signIn.name')} {...nameInput} />
+      <FormField control={form.control} name="email" label={t('signIn.email')} {...emailInput} />
+      <FormField
+        control={form.control}
+        name="password"
+        label={t('signIn.password')}
+        hint={t('signIn.passwordHint')}
+        {...newPasswordInput}
+      />
+    </FormScreen>
+  );
+};

@@ -1,0 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+
+import { maxFontScales, palette, radii, sizes, spacing } from '@/constants/theme';
+
+import { Text } from './Text';
+
+interface ReadoutProps {
+  label: string;
+  value: string;
+  invalid?: boolean;
+}
+
+/** Shows what has been entered on a `Keypad`. */
+export const Readout = ({ label, value, invalid }: ReadoutProps) => (
+  <View
+    accessible
+    aria-label={`${label}: ${value}`}
+    aria-live="polite"
+    style={[styles.box, invalid && styles.invalid]}
+  >
+    <Text
+      variant="small"
+      tone="muted"
+      maxFontSizeMultiplier={maxFontScales.bar}
+      style={styles.label}
+    >
+      {label}
+    </Text>
+    <Text
+      variant="figure"
+      tone={value ? 'default' : 'muted'}
+      maxFontSizeMultiplier={maxFontScales.bar}
+    >
+      {value || '–'}
+    </Text>
+  </View>
+);
+
+const styles = StyleSheet.create({
+  box: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.button,
+    paddingHorizontal: spacing.md,
+    borderWidth: sizes.borderStrong,
+    borderColor: palette.primary,
+    borderRadius: radii.card,
+    backgroundColor: palette.surface,
+  },
+  invalid: { borderColor: palette.destructive },
+  label: { flex: 1 },
+});

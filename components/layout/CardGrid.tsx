@@ -1,0 +1,43 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PullToRefresh } from '@/components/common/PullToRefresh';
+import { spacing } from '@/constants/theme';
+import { useFetchFloor } from '@/services/useRuntime';
+
+import { useColumnCount } from './useColumnCount';
+
+const HALF_GAP = spacing.md / 2;
+
+interface CardGridProps {
+  ids: readonly string[];
+  minCardWidth: number;
+  renderCard: (id: string) => ReactNode;
+  header: ReactNode;
+  empty: ReactElement;
+}
+
+/** Cards of the floor, as many across as fit. Only those in view are mounted. */
+export const CardGrid = ({ ids, minCardWidth, renderCard, header, empty }: CardGridProps) => {
+  const fetchFloor = useFetchFloor();
+  return (
+    <FlashList
+      data={ids}
+      keyExtractor={(id) => id}
+      numColumns={useColumnCount(minCardWidth)}
+      renderItem={({ item }) => <View style={styles.cell}>{renderCard(item)}</View>}
+      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListEmptyComponent={empty}
+      refreshControl={<PullToRefresh onRefresh={fetchFloor} />}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { padding: spacing.lg - HALF_GAP },
+  header: { gap: spacing.md, padding: HALF_GAP },
+  cell: { flexGrow: 1, padding: HALF_GAP },
+});

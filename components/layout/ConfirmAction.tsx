@@ -1,0 +1,22 @@
+import { useState, type ComponentProps } from 'react';
+
+import { ConfirmSheet } from '@/components/common/ConfirmSheet';
+
+import { ErrorNotice } from './ErrorNotice';
+
+interface ConfirmActionProps extends Omit<
+  ComponentProps<typeof ConfirmSheet>,
+  'onConfirm' | 'children'
+> {
+  action: () => Promise<unknown>;
+}
+
+/** Asks, acts and closes. If the action fails, the sheet stays and says why. */
+export const ConfirmAction = ({ action, ...sheetProps }: ConfirmActionProps) => {
+  const [error, setError] = useState<unknown>(null);
+  return (
+    <ConfirmSheet {...sheetProps} onConfirm={() => action().then(sheetProps.onClose, setError)}>
+      <ErrorNotice error={error} />
+    </ConfirmSheet>
+  );
+};

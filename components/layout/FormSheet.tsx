@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/common/Button';
+import { Sheet } from '@/components/common/Sheet';
+
+import { ErrorNotice } from './ErrorNotice';
+
+interface FormSheetProps {
+  title: string;
+  subtitle?: string;
+  form: { isDirty: boolean; error: unknown; submit: () => Promise<unknown> };
+  saveLabel?: string;
+  canSave?: boolean;
+  glove?: boolean;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A sheet with a form in it. What went wrong shows above the button, which is always in view. */
+export const FormSheet = ({
+  form,
+  saveLabel,
+  canSave = true,
+  glove,
+  ...sheetProps
+}: FormSheetProps) => {
+  const { t } = useTranslation();
+  return (
+    <Sheet
+      {...sheetProps}
+      dirty={form.isDirty}
+      footer={
+        <>
+          <ErrorNotice error={form.error} />
+          <Button
+            label={saveLabel ?? t('common.save')}
+            size={glove ? 'glove' : 'main'}
+            disabled={!canSave}
+            onPress={form.submit}
+          />
+        </>
+      }
+    />
+  );
+};

@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { describeAlert } from '@weftwatch/domain/alerts/wording';
+import type { Alert } from '@weftwatch/domain/contracts/alerts';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { Button } from '@/components/common/Button';
+import { ListRow } from '@/components/common/ListRow';
+import { Tag } from '@/components/common/Tag';
+import { palette, spacing } from '@/constants/theme';
+import { useFactoryTime } from '@/services/floor/useFactoryTime';
+import { currentLanguage } from '@/services/language';
+import { useNow } from '@/services/redux/hooks';
+import { describeDuration, joinFacts } from '@/utils/words';
+
+import { stateTones, typeLooks } from './alertLooks';
+import { useAlertMoves } from './useAlertMoves';
+
+interface AlertRowProps {
+  alert: Alert;
+}
+
+export const AlertRow = ({ alert }: AlertRowProps) => {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { whenOf } = useFactoryTime();
+  const moves = useAlertMoves(alert);
+  const age = describeDuration(useNow() - Date.parse(alert.createdAt));
+  const { title, body } = describeAlert(currentLanguage(), alert);
+
+  const renderMoves = (_progress: unknown, _drag: unknown, row: SwipeableMethods) => (
+    // Screen readers get the same moves as actions on the row.
+    <View aria-hidden style={styles.moves}>
+      {moves.map(({ name, onPress, ...button }) => (
+        <Button key={name} {...button} size="small" onPress={() => onPress().finally(row.close)} />
+      ))}
+    </View>
+  );
+
+  return (
+    // The list reuses rows. With the key, one that was swiped open does not stay so for the next.
+    <Swipeable
+      key={alert.id}
+      enabled={moves.length > 0}
+      renderRightActions={renderMoves}
+      childrenContainerStyle={styles.row}
+    >
+      <ListRow
+        {...typeLooks[alert.type]}
+        title={title}
+        subtitle={`${body}\n${joinFacts(whenOf(alert.createdAt), t('alerts.ago', { duration: age }))}`}
+        right={<Tag label={t(`alerts.state.${alert.state}`)} tone={stateTones[alert.state]} />}
+        chevron={false}
+        accessibilityActions={moves.map(({ name, label }) => ({ name, label }))}
+        onAccessibilityAction={({ nativeEvent }) =>
+          void moves.find(({ name }) => name === nativeEvent.actionName)?.onPress()
+        }
+        onPress={() => navigate('Alert', { alertId: alert.id })}
+      />
+    </Swipeable>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { backgroundColor: palette.surface },
+  moves: { flexDirection: 'row', gap: spacing.sm, padding: spacing.sm },
+});

@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/common/EmptyState';
+import { PagedList } from '@/components/layout/PagedList';
+
+import { AlertRow } from './AlertRow';
+import { useResolvedAlertsInfiniteQuery } from './services/api';
+
+export const ResolvedAlerts = () => {
+  const { t } = useTranslation();
+  const query = useResolvedAlertsInfiniteQuery();
+  return (
+    <PagedList
+      query={query}
+      renderRow={(alert) => <AlertRow alert={alert} />}
+      empty={
+        <EmptyState
+          icon="history"
+          title={t('alerts.noneResolved')}
+          message={t('alerts.noneResolvedHint')}
+        />
+      }
+    />
+  );
+};

@@ -1,0 +1,112 @@
+import type { RunName } from '@weftwatch/domain/contracts/shifts';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { FormChoice } from '@/components/common/FormChoice';
+import { Notice } from '@/components/common/Notice';
+import { toast } from '@/components/common/toast';
+import { FormSheet } from '@/components/layout/FormSheet';
+import { useSaveForm } from '@/components/layout/useSaveForm';
+import { useRunsQuery } from '@/components/pages/shifts/services/api';
+import { runKey } from '@/services/floor/runs';
+import { selectCurrentRun } from '@/services/floor/selectors';
+import { useAppSelector, useNow } from '@/services/redux/hooks';
+import { useRuntime } from '@/services/useRuntime';
+import { describeDay, joinFacts } from '@/utils/words';
+
+import { HandoverCounts } from './HandoverCounts';
+import { useAssignMutation } from './services/api';
+import type { OperatorOption } from './useOperatorOptions';
+
+const schema = z.object({ lasts: z.enum(['daily', 'once']), begins: z.enum(['now', 'start']) });
+
+interface AssignSheetProps {
+  run: RunName;
+  operator: OperatorOption;
+  loomIds: string[];
+  /** Those of the looms that someone else has in this run. */
+  takenIds: string[];
+  onSaved: () => void;
+  onClose: () => void;
+}
+
+export const AssignSheet = ({
+  run,
+  operator,
+  loomIds,
+  takenIds,
+  onSaved,
+  onClose,
+}: AssignSheetProps) => {
+  const { t } = useTranslation();
+  const { clock } = useRuntime();
+  const [assign] = useAssignMutation();
+  const now = useNow();
+  const current = useAppSelector(selectCurrentRun);
+  const dated = useRunsQuery(run.date).data?.find(({ id }) => id === run.shiftId);
+  const canHandOver =
+    takenIds.length > 0 && current !== undefined && runKey(current) === runKey(run);
+
+  const form = useSaveForm(
+    schema,
+    { lasts: 'daily', begins: canHandOver ? 'now' : 'start' },
+    async (choice) => {
+      const from = choice.begins === 'now' ? clock.stamp() : undefined;
+      await assign({
+        ...run,
+        loomIds,
+        operatorId: operator.value,
+        repeat: choice.lasts === 'daily',
+        from,
+      }).unwrap();
+      toast.success(t('outbox.saved'));
+      onSaved();
+      onClose();
+    },
+  );
+  const isHandover = useWatch({ control: form.control, name: 'begins' }) === 'now';
+  const reachesBack = !isHandover && dated !== undefined && Date.parse(dated.startAt) < now;
+
+  return (
+    <FormSheet
+      title={operator.label}
+      subtitle={joinFacts(
+        t('units.looms', { count: loomIds.length }),
+        dated?.name,
+        describeDay(run.date),
+      )}
+      form={{ ...form, isDirty: false }}
+      saveLabel={t(isHandover ? 'assignments.handOver' : 'assignments.confirm')}
+      onClose={onClose}
+    >
+      <FormChoice
+        control={form.control}
+        name="lasts"
+        label={t('assignments.lasts')}
+        options={schema.shape.lasts.options.map((value) => ({
+          value,
+          label: t(`assignments.${value}`),
+        }))}
+      />
+      {canHandOver && (
+        <FormChoice
+          control={form.control}
+          name="begins"
+          label={t('assignments.begins')}
+          options={schema.shape.begins.options.map((value) => ({
+            value,
+            label: t(`assignments.from.${value}`),
+          }))}
+        />
+      )}
+      {isHandover && <HandoverCounts loomIds={takenIds} run={run} />}
+      {reachesBack && (
+        <Notice
+          tone={takenIds.length > 0 ? 'warning' : 'info'}
+          message={t('assignments.reachesBack')}
+        />
+      )}
+    </FormSheet>
+  );
+};

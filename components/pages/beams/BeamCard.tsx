@@ -1,0 +1,41 @@
+import type { Beam } from '@weftwatch/domain/contracts/beams';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/common/Card';
+import { Pair } from '@/components/common/Pair';
+import { ProgressBar } from '@/components/common/ProgressBar';
+import { useFactoryTime } from '@/services/floor/useFactoryTime';
+import { formatTenths, formatWhole } from '@/utils/numbers';
+
+import { useRunOutWords } from './useRunOutWords';
+
+interface BeamCardProps {
+  beam: Beam;
+}
+
+export const BeamCard = ({ beam }: BeamCardProps) => {
+  const { t } = useTranslation();
+  const { whenOf } = useFactoryTime();
+  const runOut = useRunOutWords();
+  const { metresLeft, lengthMetres } = beam;
+
+  return (
+    <Card title={t('beams.title')}>
+      {!!beam.style && <Pair label={t('beams.style')} value={beam.style} />}
+      <Pair label={t('beams.loaded')} value={whenOf(beam.loadedAt)} />
+      {metresLeft !== null && lengthMetres !== null && (
+        <>
+          <Pair label={t('beams.runOut')} value={runOut(beam)} />
+          <Pair
+            label={t('beams.metresLeft')}
+            value={t('beams.leftOf', {
+              left: formatTenths(metresLeft),
+              length: formatWhole(lengthMetres),
+            })}
+          />
+          <ProgressBar label={t('beams.metresLeft')} progress={metresLeft / lengthMetres} />
+        </>
+      )}
+    </Card>
+  );
+};

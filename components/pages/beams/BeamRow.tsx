@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Beam } from '@weftwatch/domain/contracts/beams';
+import { DAY } from '@weftwatch/domain/time';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '@/components/common/ListRow';
+import { Tag } from '@/components/common/Tag';
+import { tones } from '@/constants/theme';
+import { useNow } from '@/services/redux/hooks';
+import { formatTenths } from '@/utils/numbers';
+import { joinFacts } from '@/utils/words';
+
+import { useRunOutWords } from './useRunOutWords';
+
+interface BeamRowProps {
+  beam: Beam;
+}
+
+export const BeamRow = ({ beam }: BeamRowProps) => {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const runOut = useRunOutWords();
+  const now = useNow();
+  const tone = beam.runOutAt && Date.parse(beam.runOutAt) < now + DAY ? tones.warning : tones.info;
+
+  return (
+    <ListRow
+      icon="timer-sand"
+      iconTone={tone}
+      title={beam.loomCode}
+      subtitle={joinFacts(
+        t('beams.left', { left: formatTenths(beam.metresLeft ?? 0) }),
+        beam.style,
+      )}
+      right={<Tag label={runOut(beam)} tone={tone} />}
+      onPress={() => navigate('LoomDetail', { loomId: beam.loomId })}
+    />
+  );
+};

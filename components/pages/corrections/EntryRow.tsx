@@ -1,0 +1,40 @@
+import type { Trail } from '@weftwatch/domain/contracts/corrections';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '@/components/common/ListRow';
+import type { RowContentProps } from '@/components/common/RowContent';
+import { tones } from '@/constants/theme';
+import { useFactoryTime } from '@/services/floor/useFactoryTime';
+import { useAppSelector } from '@/services/redux/hooks';
+import { joinFacts } from '@/utils/words';
+
+interface EntryRowProps extends RowContentProps {
+  record: Trail & { id: string };
+  onPress?: () => void;
+}
+
+/** A count or a stoppage, with who entered it. A voided one stays, struck through. */
+export const EntryRow = ({ record, onPress, ...row }: EntryRowProps) => {
+  const { t } = useTranslation();
+  const { whenOf } = useFactoryTime();
+  const { enteredBy, late, receivedAt, voided } = record;
+  const isChanging = useAppSelector((state) =>
+    state.outbox.some((write) => write.targetId === record.id),
+  );
+  const facts = joinFacts(
+    row.subtitle,
+    enteredBy?.name ?? t('entries.gateway'),
+    late && t('entries.late', { time: whenOf(receivedAt) }),
+    isChanging && t('entries.changeWaiting'),
+  );
+
+  if (!voided) return <ListRow {...row} subtitle={facts} onPress={onPress} />;
+  const why = t('entries.voided', {
+    name: voided.by.name,
+    time: whenOf(voided.at),
+    note: voided.note,
+  });
+  return (
+    <ListRow {...row} struck icon="cancel" iconTone={tones.neutral} subtitle={`${facts}\n${why}`} />
+  );
+};

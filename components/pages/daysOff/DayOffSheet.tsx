@@ -1,0 +1,53 @@
+import { newDayOffSchema } from '@weftwatch/domain/contracts/shifts';
+import { addToDate } from '@weftwatch/domain/time';
+import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { DateField } from '@/components/common/DateField';
+import { FormField } from '@/components/common/FormField';
+import { FormSheet } from '@/components/layout/FormSheet';
+import { useSaveForm } from '@/components/layout/useSaveForm';
+import { useFactoryTime } from '@/services/floor/useFactoryTime';
+
+import { useMarkDayOffMutation } from './services/api';
+
+interface DayOffSheetProps {
+  onClose: () => void;
+}
+
+export const DayOffSheet = ({ onClose }: DayOffSheetProps) => {
+  const { t } = useTranslation();
+  const { today } = useFactoryTime();
+  const [mark] = useMarkDayOffMutation();
+  const form = useSaveForm(newDayOffSchema, { date: addToDate(today, 1), label: '' }, (dayOff) =>
+    mark(dayOff).unwrap().then(onClose),
+  );
+
+  return (
+    <FormSheet
+      title={t('daysOff.add')}
+      subtitle={t('daysOff.addHint')}
+      form={form}
+      onClose={onClose}
+    >
+      <Controller
+        control={form.control}
+        name="date"
+        render={({ field, fieldState }) => (
+          <DateField
+            label={t('common.date')}
+            error={fieldState.error?.message}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <FormField
+        control={form.control}
+        name="label"
+        label={t('daysOff.label')}
+        hint={t('daysOff.labelHint')}
+      />
+    </FormSheet>
+  );
+};

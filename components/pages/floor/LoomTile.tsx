@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
+import { WaitingTag } from '@/components/pages/outbox/WaitingTag';
+import { spacing, typeScale } from '@/constants/theme';
+import { useLoom } from '@/services/floor/hooks';
+import { joinFacts } from '@/utils/words';
+
+import { StatusCard } from './StatusCard';
+import { StatusLine } from './StatusLine';
+import { awaitsCount, useLoomWords } from './useLoomWords';
+
+interface LoomTileProps {
+  loomId: string;
+}
+
+const Tile = ({ loomId }: LoomTileProps) => {
+  const navigation = useNavigation();
+  const words = useLoomWords();
+  const loom = useLoom(loomId);
+  if (!loom) return null;
+
+  const reason = words.reason(loom);
+  const counted = loom.lastCountAt && words.lastCounted(loom);
+  return (
+    // The list reuses cells. With the key, one does not fade from the last loom's colour.
+    <StatusCard key={loomId} status={loom.status}>
+      <Touchable
+        aria-label={joinFacts(
+          loom.code,
+          words.status(loom),
+          reason,
+          words.efficiency(loom),
+          words.speed(loom),
+          counted,
+        )}
+        onPress={() => navigation.navigate('LoomDetail', { loomId })}
+        style={styles.tile}
+      >
+        <Text variant="bodyStrong">{loom.code}</Text>
+        <StatusLine loom={loom} />
+        <View style={styles.figure}>
+          <Text variant={awaitsCount(loom) ? 'bodyStrong' : 'figure'}>
+            {words.efficiency(loom)}
+          </Text>
+        </View>
+        <Text variant="caption" tone="muted">
+          {words.speed(loom)}
+        </Text>
+        {!!(reason || counted) && (
+          <Text variant="caption" tone="muted" numberOfLines={2}>
+            {joinFacts(reason, counted)}
+          </Text>
+        )}
+        {loom.isWaiting && <WaitingTag />}
+      </Touchable>
+    </StatusCard>
+  );
+};
+
+/** It reads its own loom from the store, so news of one loom draws one tile again. */
+export const LoomTile = memo(Tile);
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    paddingVertical: spacing.sm,
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.xs,
+  },
+  figure: { justifyContent: 'center', minHeight: typeScale.figure.lineHeight },
+});

@@ -1,0 +1,52 @@
+import { spanAt } from '@weftwatch/domain/spans';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Pair } from '@/components/common/Pair';
+import { StatusCard } from '@/components/pages/floor/StatusCard';
+import { StatusLine } from '@/components/pages/floor/StatusLine';
+import { useLoomWords } from '@/components/pages/floor/useLoomWords';
+import { WaitingTag } from '@/components/pages/outbox/WaitingTag';
+import { spacing } from '@/constants/theme';
+import { selectCurrentRun, type LoomView } from '@/services/floor/selectors';
+import { useAppSelector } from '@/services/redux/hooks';
+
+interface LoomStatusCardProps {
+  loom: LoomView;
+  /** From the server. An operator's plan names nobody else. */
+  operatorName?: string;
+}
+
+export const LoomStatusCard = ({ loom, operatorName }: LoomStatusCardProps) => {
+  const { t } = useTranslation();
+  const words = useLoomWords();
+  const reason = words.reason(loom);
+  const holding = useAppSelector((state) =>
+    spanAt(selectCurrentRun(state)?.holdings[loom.id] ?? [], state.clock.now),
+  );
+
+  return (
+    <View>
+      <StatusCard status={loom.status}>
+        <View style={styles.facts}>
+          <StatusLine large loom={loom} />
+          {reason && <Pair label={t('stoppages.reason')} value={reason} />}
+          <Pair
+            label={t('users.role.operator')}
+            value={holding?.operatorName ?? operatorName ?? t('assignments.noOperator')}
+          />
+          <Pair label={t('loom.speed')} value={words.speed(loom)} />
+          <Pair
+            label={t('loom.counting')}
+            value={loom.gatewayId ? t('loom.byGateway') : words.lastCounted(loom)}
+          />
+          {loom.isWaiting && <WaitingTag />}
+        </View>
+      </StatusCard>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  facts: { gap: spacing.sm, padding: spacing.lg, paddingLeft: spacing.md },
+});

@@ -1,0 +1,94 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Action } from '@/components/common/Button';
+import { BeamSheet } from '@/components/pages/beams/BeamSheet';
+import { useQuickWrite } from '@/components/pages/outbox/useFloorWrite';
+import { CountSheet } from '@/components/pages/production/CountSheet';
+import { QualitySheet } from '@/components/pages/quality/QualitySheet';
+import { ReasonSheet } from '@/components/pages/stoppages/ReasonSheet';
+import { StartStoppageSheet } from '@/components/pages/stoppages/StartStoppageSheet';
+import { useLoom } from '@/services/floor/hooks';
+import type { LoomView } from '@/services/floor/selectors';
+import { useAccess } from '@/services/floor/useAccess';
+
+import { IdleSheet } from './IdleSheet';
+
+const sheets = {
+  stop: StartStoppageSheet,
+  count: CountSheet,
+  quality: QualitySheet,
+  beam: BeamSheet,
+  idle: IdleSheet,
+};
+
+type Opened = { loomId: string } & (
+  { sheet: keyof typeof sheets } | { sheet: 'reason'; stoppageId: string }
+);
+
+export type LoomActions = Partial<
+  Record<keyof typeof sheets | 'start' | 'end' | 'reason', Required<Action> | false>
+>;
+
+/** The actions that the member may take on a loom now, and the sheet that one of them opened. */
+export const useLoomActions = ({ glove }: { glove: boolean }) => {
+  const { t } = useTranslation();
+  const { canWrite, canCount } = useAccess();
+  const write = useQuickWrite();
+  const [opened, setOpened] = useState<Opened | null>(null);
+  const openedLoom = useLoom(opened?.loomId ?? '');
+
+  const actionsFor = (loom: LoomView): LoomActions => {
+    const { id: loomId, baseStatus, openStoppageId: stoppageId } = loom;
+    const open = (sheet: keyof typeof sheets) => () => setOpened({ loomId, sheet });
+    const count =
+      canCount(loom) &&
+      ({ icon: 'counter', label: t('production.title'), onPress: open('count') } as const);
+    if (!canWrite(loom)) return { count };
+
+    return {
+      count,
+      stop: (baseStatus === 'running' || loom.isNew) && {
+        icon: 'pause',
+        label: t('stoppages.start'),
+        onPress: open('stop'),
+      },
+      end: stoppageId !== null && {
+        icon: 'play',
+        label: t('stoppages.end'),
+        onPress: () => write({ kind: 'endStoppage', loomId, targetId: stoppageId, body: {} }),
+      },
+      reason: stoppageId !== null &&
+        loom.openReasonId === null && {
+          icon: 'help-circle-outline',
+          label: t('stoppages.giveReason'),
+          onPress: () => setOpened({ loomId, sheet: 'reason', stoppageId }),
+        },
+      start: baseStatus === 'idle' && {
+        icon: 'play',
+        label: t('loom.start'),
+        onPress: () => write({ kind: 'status', loomId, body: { status: 'running' } }),
+      },
+      idle: baseStatus !== 'idle' && {
+        icon: 'sleep',
+        label: t('loom.setIdle'),
+        onPress: open('idle'),
+      },
+      quality: { icon: 'texture-box', label: t('quality.title'), onPress: open('quality') },
+      beam: { icon: 'paper-roll-outline', label: t('beams.load'), onPress: open('beam') },
+    };
+  };
+
+  const renderSheet = () => {
+    if (!opened || !openedLoom) return null;
+    const onClose = () => setOpened(null);
+    if (opened.sheet === 'reason') {
+      const stoppage = { id: opened.stoppageId, loomId: opened.loomId, reasonId: null };
+      return <ReasonSheet stoppage={stoppage} subtitle={openedLoom.code} onClose={onClose} />;
+    }
+    const OpenSheet = sheets[opened.sheet];
+    return <OpenSheet loom={openedLoom} glove={glove} onClose={onClose} />;
+  };
+
+  return { actionsFor, sheet: renderSheet() };
+};

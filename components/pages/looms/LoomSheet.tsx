@@ -1,0 +1,99 @@
+import { counterMultipliers, type Loom, type LoomChange } from '@weftwatch/domain/contracts/looms';
+import { useTranslation } from 'react-i18next';
+
+import { FormChoice } from '@/components/common/FormChoice';
+import { FormField } from '@/components/common/FormField';
+import { SideBySide } from '@/components/common/SideBySide';
+import { FormSheet } from '@/components/layout/FormSheet';
+import { useSaveForm } from '@/components/layout/useSaveForm';
+import { RetireButton } from '@/components/pages/settings/RetireButton';
+
+import { densityUnits, loomFormSchema, loomFormValues } from './loomForm';
+import { useAddLoomsMutation, useEditLoomMutation } from './services/api';
+
+const codeInput = { autoCapitalize: 'characters', autoCorrect: false } as const;
+
+interface LoomSheetProps {
+  loom?: Loom;
+  onClose: () => void;
+}
+
+export const LoomSheet = ({ loom, onClose }: LoomSheetProps) => {
+  const { t } = useTranslation();
+  const [addLooms] = useAddLoomsMutation();
+  const [editLoom] = useEditLoomMutation();
+  const edit = (id: string, change: LoomChange) =>
+    editLoom({ id, ...change })
+      .unwrap()
+      .then(onClose);
+  const form = useSaveForm(loomFormSchema, loomFormValues(loom), ({ codes, ...settings }) =>
+    loom
+      ? edit(loom.id, { ...settings, code: codes[0] })
+      : addLooms({ ...settings, codes })
+          .unwrap()
+          .then(onClose),
+  );
+  const { control } = form;
+
+  return (
+    <FormSheet
+      title={loom?.code ?? t('looms.add')}
+      subtitle={loom ? undefined : t('looms.addHint')}
+      form={form}
+      onClose={onClose}
+    >
+      <SideBySide>
+        <FormField control={control} name="code" label={t('looms.code')} {...codeInput} />
+        {!loom && (
+          <FormField control={control} name="lastCode" label={t('looms.lastCode')} {...codeInput} />
+        )}
+      </SideBySide>
+      <FormField
+        control={control}
+        name="hall"
+        label={t('looms.optionalHall')}
+        autoCapitalize="words"
+      />
+      <SideBySide>
+        <FormField
+          control={control}
+          name="ratedPicksPerMin"
+          label={t('looms.rate')}
+          inputMode="numeric"
+        />
+        <FormField
+          control={control}
+          name="density"
+          label={t('looms.density')}
+          inputMode="decimal"
+        />
+      </SideBySide>
+      <FormChoice
+        control={control}
+        name="unit"
+        label={t('looms.densityUnit')}
+        options={densityUnits.map((value) => ({ value, label: t(`looms.per.${value}`) }))}
+      />
+      {!loom?.gatewayId && (
+        <FormChoice
+          control={control}
+          name="counterMultiplier"
+          label={t('looms.counter')}
+          hint={t('looms.counterHint')}
+          options={[
+            { value: null, label: t('looms.noCounter') },
+            ...counterMultipliers.map((value) => ({ value, label: `×${value}` })),
+          ]}
+        />
+      )}
+      {loom && (
+        <RetireButton
+          name={loom.code}
+          isRetired={loom.retired}
+          message={t('looms.retireMessage')}
+          onChange={(retired) => edit(loom.id, { retired })}
+        />
+      )}
+    </FormSheet>
+  );
+};

@@ -1,0 +1,117 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { Icon } from '@/components/common/Icon';
+import { SideBySide } from '@/components/common/SideBySide';
+import { Tag } from '@/components/common/Tag';
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
+import { StatusCard } from '@/components/pages/floor/StatusCard';
+import { StatusLine } from '@/components/pages/floor/StatusLine';
+import { useLoomWords } from '@/components/pages/floor/useLoomWords';
+import type { LoomActions } from '@/components/pages/loomDetail/useLoomActions';
+import { WaitingTag } from '@/components/pages/outbox/WaitingTag';
+import { palette, radii, sizes, spacing } from '@/constants/theme';
+import { useFactoryTime } from '@/services/floor/useFactoryTime';
+import { joinFacts } from '@/utils/words';
+
+import type { MyLoom } from './useMyLooms';
+
+interface MyLoomCardProps extends MyLoom {
+  actions: LoomActions;
+}
+
+export const MyLoomCard = ({ loom, startsAt, actions }: MyLoomCardProps) => {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { timeOf } = useFactoryTime();
+  const words = useLoomWords();
+  const facts = joinFacts(words.reason(loom), words.efficiency(loom));
+
+  const renderButton = (
+    name: 'start' | 'end' | 'stop' | 'reason' | 'count',
+    variant: 'go' | 'primary' | 'secondary',
+  ) => {
+    const action = actions[name];
+    const label = t(`myLooms.${name}`);
+    return (
+      action && (
+        <Button
+          size="glove"
+          variant={variant}
+          label={label}
+          accessibilityLabel={`${label}: ${loom.code}`}
+          onPress={action.onPress}
+        />
+      )
+    );
+  };
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.top}>
+        <View style={styles.status}>
+          <StatusCard key={loom.id} status={loom.status}>
+            <Touchable
+              haptic
+              aria-label={joinFacts(loom.code, words.status(loom), facts)}
+              onPress={() => navigate('LoomDetail', { loomId: loom.id })}
+              style={styles.facts}
+            >
+              <Text variant="figure">{loom.code}</Text>
+              <StatusLine large loom={loom} />
+              <Text variant="small" tone="muted" numberOfLines={1}>
+                {facts}
+              </Text>
+            </Touchable>
+          </StatusCard>
+        </View>
+        {actions.quality && (
+          <Touchable
+            haptic
+            aria-label={`${actions.quality.label}: ${loom.code}`}
+            onPress={actions.quality.onPress}
+            style={styles.quality}
+          >
+            <Icon name={actions.quality.icon} size={sizes.iconLarge} color={palette.primary} />
+            <Text variant="captionStrong" tone="primary">
+              {t('myLooms.quality')}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+      {startsAt ? (
+        <Tag icon="lock-clock" label={t('myLooms.yoursFrom', { time: timeOf(startsAt) })} />
+      ) : (
+        <SideBySide>
+          {renderButton('start', 'go') ||
+            renderButton('end', 'go') ||
+            renderButton('stop', 'primary')}
+          {renderButton('reason', 'secondary') || renderButton('count', 'secondary')}
+        </SideBySide>
+      )}
+      {actions.count && !actions.quality && (
+        <Tag icon="bell-ring-outline" label={t('myLooms.countOnly')} />
+      )}
+      {loom.isWaiting && <WaitingTag />}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, padding: spacing.md },
+  top: { flexDirection: 'row', gap: spacing.md },
+  status: { flex: 1 },
+  facts: { flexGrow: 1, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
+  quality: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: sizes.glove,
+    padding: spacing.xs,
+    borderRadius: radii.card,
+    backgroundColor: palette.page,
+  },
+});

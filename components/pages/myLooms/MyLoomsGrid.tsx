@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { keyBy } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/common/Button';
+import { EmptyState } from '@/components/common/EmptyState';
+import { SideBySide } from '@/components/common/SideBySide';
+import { CardGrid } from '@/components/layout/CardGrid';
+import { ShiftStrip } from '@/components/pages/floor/ShiftStrip';
+import { useLoomActions } from '@/components/pages/loomDetail/useLoomActions';
+import { sizes, widths } from '@/constants/theme';
+import { useAccess } from '@/services/floor/useAccess';
+import { useFactoryTime } from '@/services/floor/useFactoryTime';
+import { useNow, usePlan } from '@/services/redux/hooks';
+
+import { MyLoomCard } from './MyLoomCard';
+import { useMyLooms } from './useMyLooms';
+
+const shortcut = { variant: 'secondary', style: { minHeight: sizes.glove } } as const;
+
+export const MyLoomsGrid = () => {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { whenOf } = useFactoryTime();
+  const { canCount, canWrite } = useAccess();
+  const { actionsFor, sheet } = useLoomActions({ glove: true });
+  const now = useNow();
+  const next = usePlan()?.nextAssignedRun;
+  const mine = useMyLooms();
+  const byId = keyBy(mine, ({ loom }) => loom.id);
+
+  const emptyHint =
+    next && Date.parse(next.startAt) > now
+      ? t('myLooms.nextShift', { name: next.name, time: whenOf(next.startAt) })
+      : t('myLooms.askSupervisor');
+
+  return (
+    <>
+      <CardGrid
+        ids={mine.map(({ loom }) => loom.id)}
+        minCardWidth={widths.loomCard}
+        renderCard={(id) =>
+          byId[id] && <MyLoomCard {...byId[id]} actions={actionsFor(byId[id].loom)} />
+        }
+        empty={
+          <EmptyState icon="account-clock-outline" title={t('myLooms.empty')} message={emptyHint} />
+        }
+        header={
+          <>
+            <ShiftStrip />
+            <SideBySide>
+              {mine.some(({ loom }) => canCount(loom)) && (
+                <Button
+                  {...shortcut}
+                  label={t('shiftEnd.title')}
+                  onPress={() => navigate('ShiftEndCounts')}
+                />
+              )}
+              {mine.some(({ loom }) => loom.gatewayId && canWrite(loom)) && (
+                <Button
+                  {...shortcut}
+                  label={t('stoppages.needsReason')}
+                  onPress={() => navigate('NeedsReason')}
+                />
+              )}
+            </SideBySide>
+          </>
+        }
+      />
+      {sheet}
+    </>
+  );
+};

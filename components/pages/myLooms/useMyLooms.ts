@@ -1,0 +1,32 @@
+import { selectLooms, selectRuns, type LoomView } from '@/services/floor/selectors';
+import { useAccess } from '@/services/floor/useAccess';
+import { useFactoryTime } from '@/services/floor/useFactoryTime';
+import { useAppSelector, useMember, useNow } from '@/services/redux/hooks';
+
+export interface MyLoom {
+  loom: LoomView;
+  /** On a loom that is not theirs yet: when it will be, later today. */
+  startsAt?: number;
+}
+
+/** An operator's looms: those to work or count now, in a steady order, then those of later today. */
+export const useMyLooms = (): MyLoom[] => {
+  const { canWrite, canCount } = useAccess();
+  const { dateOf, today } = useFactoryTime();
+  const userId = useMember()?.userId;
+  const now = useNow();
+  const runs = useAppSelector(selectRuns);
+  const looms = useAppSelector(selectLooms);
+
+  const isMine = (loom: LoomView) => canWrite(loom) || canCount(loom);
+  const later = looms.flatMap((loom) => {
+    const holding = runs
+      .flatMap((run) => run.holdings[loom.id] ?? [])
+      .find(
+        ({ operatorId, startAt }) =>
+          operatorId === userId && startAt > now && dateOf(startAt) === today,
+      );
+    return holding && !isMine(loom) ? { loom, startsAt: holding.startAt } : [];
+  });
+  return [...looms.filter(isMine).map((loom) => ({ loom })), ...later];
+};

@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/common/Button';
+import { Notice } from '@/components/common/Notice';
+import { Sheet } from '@/components/common/Sheet';
+import { ConfirmAction } from '@/components/layout/ConfirmAction';
+import { toastError } from '@/components/layout/toastError';
+import { BeamSheet } from '@/components/pages/beams/BeamSheet';
+import { FloorStopSheet } from '@/components/pages/powerCuts/FloorStopSheet';
+import { CountSheet } from '@/components/pages/production/CountSheet';
+import { QualitySheet } from '@/components/pages/quality/QualitySheet';
+import { StartStoppageSheet } from '@/components/pages/stoppages/StartStoppageSheet';
+import { describeError } from '@/services/api/failure';
+import { useLoom } from '@/services/floor/hooks';
+import type { LoomView } from '@/services/floor/selectors';
+import type { QueuedWrite } from '@/services/outbox/writes';
+import { useAppSelector } from '@/services/redux/hooks';
+import { useRuntime } from '@/services/useRuntime';
+
+import { describeWrite } from './describeWrite';
+
+interface RefusedSheetProps {
+  write: QueuedWrite;
+  onClose: () => void;
+}
+
+/** The sheet in which a write was made, if it has one. */
+const editorFor = ({ write, onClose }: RefusedSheetProps, loom?: LoomView) => {
+  if (write.kind === 'stopFloor') return <FloorStopSheet refused={write} onClose={onClose} />;
+  if (!loom) return null;
+  switch (write.kind) {
+    case 'count':
+      return <CountSheet loom={loom} refused={write} onClose={onClose} />;
+    case 'startStoppage':
+      return <StartStoppageSheet loom={loom} refused={write} onClose={onClose} />;
+    case 'quality':
+      return <QualitySheet loom={loom} refused={write} onClose={onClose} />;
+    case 'beam':
+      return <BeamSheet loom={loom} refused={write} onClose={onClose} />;
+    default:
+      return null;
+  }
+};
+
+export const RefusedSheet = ({ write, onClose }: RefusedSheetProps) => {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const [step, setStep] = useState<'choose' | 'edit' | 'discard'>('choose');
+  const entry = useAppSelector((state) => describeWrite(state, write));
+  const editor = editorFor({ write, onClose }, useLoom(write.loomId ?? ''));
+
+  const resend = () => {
+    // A time from a clock that was wrong would only be refused again.
+    const at = write.refusal?.code === 'time_ahead' ? runtime.clock.stamp() : write.at;
+    return runtime.outbox.put({ ...write, at }).then(onClose, toastError);
+  };
+
+  if (step === 'edit') return editor;
+  return (
+    <>
+      <Sheet title={t('outbox.title')} subtitle={entry} onClose={onClose}>
+        <Notice tone="error" message={describeError(write.refusal)} />
+        {editor && (
+          <Button label={t('common.edit')} icon="pencil-outline" onPress={() => setStep('edit')} />
+        )}
+        <Button
+          label={t('outbox.resend')}
+          icon="send-outline"
+          variant="secondary"
+          onPress={resend}
+        />
+        <Button label={t('outbox.discard')} variant="text" onPress={() => setStep('discard')} />
+      </Sheet>
+      {step === 'discard' && (
+        <ConfirmAction
+          destructive
+          title={t('outbox.discardTitle')}
+          message={t('outbox.discardMessage', { entry })}
+          confirmLabel={t('outbox.discardConfirm')}
+          action={() => runtime.outbox.discard(write.id).then(onClose)}
+          onClose={() => setStep('choose')}
+        />
+      )}
+    </>
+  );
+};

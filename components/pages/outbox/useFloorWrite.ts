@@ -1,0 +1,56 @@
+import { useEffect, useRef } from 'react';
+import uuid from 'react-native-uuid';
+
+import { toast } from '@/components/common/toast';
+import { toastError } from '@/components/layout/toastError';
+import { i18n } from '@/locales';
+import { ApiError } from '@/services/api/failure';
+import type { Attempt } from '@/services/outbox/sendWrite';
+import type { Draft, QueuedWrite } from '@/services/outbox/writes';
+import { useRuntime } from '@/services/useRuntime';
+
+export const toastSaved = ({ outcome }: Attempt) => {
+  if (outcome === 'sent') toast.success(i18n.t('outbox.saved'));
+  else toast.success(i18n.t('outbox.savedHere'), i18n.t('outbox.sentLater'));
+};
+
+/** A write made by one tap, with no sheet. A refusal shows as a toast and waits under "Not sent". */
+export const useQuickWrite = () => {
+  const runtime = useRuntime();
+  return (draft: Draft) =>
+    runtime.outbox.put({ ...draft, id: uuid.v4(), at: runtime.clock.stamp() }).catch(toastError);
+};
+
+/**
+ * A write made in a form, or the edit of a `refused` one. It resolves once the write is safe.
+ * It rejects if the disk fails, or the server refuses while the form is still waiting.
+ */
+export const useFloorWrite = (refused?: QueuedWrite) => {
+  const runtime = useRuntime();
+  const latest = useRef({ id: '', isRefused: false });
+
+  useEffect(() => {
+    const write = latest.current;
+    return () => {
+      runtime.outcomes.stopWaitingFor(write.id);
+      // Its author read the refusal in the form, and chose to leave.
+      if (write.isRefused && !refused)
+        runtime.workplace?.outbox.discard(write.id).catch(toastError);
+    };
+  }, [runtime, refused]);
+
+  return async (draft: Draft, at = refused?.at ?? runtime.clock.stamp()) => {
+    const write = latest.current;
+    const id = refused?.id ?? (write.isRefused ? write.id : uuid.v4());
+    Object.assign(write, { id, isRefused: false });
+
+    const answer = runtime.outcomes.waitFor(id);
+    await runtime.outbox.put({ targetId: refused?.targetId, ...draft, id, at });
+    if (!runtime.store.getState().connection.isReached) runtime.outcomes.stopWaitingFor(id);
+
+    const attempt = await answer;
+    write.isRefused = attempt.outcome === 'refused';
+    if (attempt.outcome === 'refused') throw new ApiError(attempt.failure);
+    return attempt;
+  };
+};

@@ -1,0 +1,75 @@
+import type { RunCount } from '@weftwatch/domain/contracts/floor';
+import { capacityOf, impliedPct } from '@weftwatch/domain/efficiency';
+
+import { i18n } from '@/locales';
+import { picksOf, type Amount } from '@/services/floor/applyWrite';
+import type { LoomView } from '@/services/floor/selectors';
+import { formatPercent, formatTenths } from '@/utils/numbers';
+import { joinFacts } from '@/utils/words';
+
+import { describeAmount } from './amounts';
+
+/** What a loom has on record in the run being counted, and how much of that run has passed. */
+export interface Standing extends RunCount {
+  elapsed: number;
+}
+
+export interface Question {
+  title: string;
+  message: string;
+  confirmLabel: string;
+}
+
+export const resetQuestion = (): Question => ({
+  title: i18n.t('production.resetTitle'),
+  message: i18n.t('production.resetMessage'),
+  confirmLabel: i18n.t('production.resetConfirm'),
+});
+
+/** A count as it was understood, what it implies, and what to ask before saving it. */
+export const reviewCount = (loom: LoomView, amount: Amount, standing: Standing | undefined) => {
+  const { reading } = amount;
+  if (reading !== undefined && (loom.lastReading === null || !standing)) {
+    const summary = joinFacts(
+      describeAmount(amount),
+      loom.lastReading === null && i18n.t('production.baseline'),
+    );
+    return { summary, percent: null, isReset: false, questions: [] };
+  }
+
+  const picks = picksOf(loom, amount);
+  // A count wakes a new loom, which then has had capacity since the run began.
+  const percent = standing
+    ? impliedPct({
+        picks: standing.picks + picks,
+        capacity: standing.capacity || capacityOf(loom.ratedPicksPerMin, standing.elapsed),
+      })
+    : null;
+  const equivalent =
+    amount.picks === undefined
+      ? describeAmount({ picks })
+      : i18n.t('units.metres', { value: formatTenths(picks / loom.picksPerMetre) });
+
+  const isReset = Number(reading) < Number(loom.lastReading);
+  const questions = isReset ? [resetQuestion()] : [];
+  if (Number(percent) > 100) {
+    questions.push({
+      title: i18n.t('production.sureTitle'),
+      message: i18n.t('production.sureMessage', {
+        amount: describeAmount({ picks }),
+        code: loom.code,
+        percent: formatPercent(percent),
+      }),
+      confirmLabel: i18n.t('production.sureConfirm'),
+    });
+  }
+
+  const implied =
+    percent !== null && i18n.t('production.implies', { percent: formatPercent(percent) });
+  return {
+    summary: joinFacts(`${describeAmount(amount)} = ${equivalent}`, implied),
+    percent,
+    isReset,
+    questions,
+  };
+};

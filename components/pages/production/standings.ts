@@ -1,0 +1,48 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import type { RunName } from '@weftwatch/domain/contracts/shifts';
+import { dialStepOf } from '@weftwatch/domain/counts';
+import { HOUR } from '@weftwatch/domain/time';
+
+import { runKey, type FloorRun } from '@/services/floor/runs';
+import type { LoomView } from '@/services/floor/selectors';
+import { useAccess } from '@/services/floor/useAccess';
+import { useNow } from '@/services/redux/hooks';
+
+import type { Standing } from './reviewCount';
+import { useRunCountQuery } from './services/api';
+
+/** How looms stand in the two runs that their tiles know. */
+export const useRecentStandings = () => {
+  const { countIn } = useAccess();
+  const now = useNow();
+
+  const standingIn = (loom: LoomView, run: FloorRun): Standing | undefined => {
+    const count = countIn(loom, run);
+    return count ? { ...count, elapsed: Math.min(now, run.endAt) - run.startAt } : undefined;
+  };
+
+  /** The loom worked a run that has ended, and has no count from its last hour. */
+  const awaitsClosingCount = (loom: LoomView, run: FloorRun) => {
+    const { capacity = 0, lastCountAt } = countIn(loom, run) ?? {};
+    const isClosed = !!lastCountAt && Date.parse(lastCountAt) >= run.endAt - HOUR;
+    return run.endAt <= now && capacity > 0 && !isClosed;
+  };
+
+  return { standingIn, awaitsClosingCount };
+};
+
+/** How a loom stands in any run. An older one is fetched. */
+export const useStanding = (loom: LoomView, run: RunName): Standing | undefined => {
+  const { standingIn } = useRecentStandings();
+  const recent = useAccess()
+    .runsToCount(loom)
+    .find((other) => runKey(other) === runKey(run));
+  // An old reading is compared with the one before it, which only the server knows.
+  const isNeeded = !recent && run.shiftId !== '' && !dialStepOf(loom);
+  const older = useRunCountQuery(
+    isNeeded ? { loomId: loom.id, shiftId: run.shiftId, date: run.date } : skipToken,
+  );
+  return recent
+    ? standingIn(loom, recent)
+    : older.currentData && { ...older.currentData, elapsed: 0 };
+};

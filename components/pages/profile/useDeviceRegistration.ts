@@ -1,0 +1,35 @@
+import { canSupervise } from '@weftwatch/domain/permissions';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+
+import { currentLanguage } from '@/services/language';
+import { useAppSelector, useMember } from '@/services/redux/hooks';
+import { useRuntime } from '@/services/useRuntime';
+
+import { changeProfile } from './services/api';
+import { usePushPermission } from './usePushPermission';
+
+/** Tells the server where to push, and in which language. Nothing waits for it. */
+export const useDeviceRegistration = () => {
+  const { account, services } = useRuntime();
+  const { language } = useTranslation().i18n;
+  const member = useMember();
+  const isReached = useAppSelector((state) => state.connection.isReached);
+  const isDenied = usePushPermission() === 'denied';
+  const wantsPush = member !== null && canSupervise(member) && member.pushEnabled && !isDenied;
+
+  useEffect(() => {
+    if (!isReached) return;
+    const { session } = account;
+    const register = async () => {
+      const pushToken = wantsPush && (await services.push.register());
+      const pushPlatform = Platform.OS === 'ios' ? 'ios' : 'android';
+      if (pushToken && account.session === session) {
+        await changeProfile(account, { pushToken, pushPlatform, language: currentLanguage() });
+      }
+    };
+    // If it fails, it is tried again when the server is next reached.
+    void Promise.allSettled([register()]);
+  }, [account, services, isReached, wantsPush, language]);
+};

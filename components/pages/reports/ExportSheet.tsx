@@ -1,0 +1,68 @@
+import type { Report } from '@weftwatch/domain/contracts/reports';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/common/Button';
+import { describeDate } from '@/components/common/calendarDates';
+import { Sheet } from '@/components/common/Sheet';
+import { Text } from '@/components/common/Text';
+import { ErrorNotice } from '@/components/layout/ErrorNotice';
+import { useFactoryTime } from '@/services/floor/useFactoryTime';
+import { useNow, usePlan } from '@/services/redux/hooks';
+import { useRuntime } from '@/services/useRuntime';
+import { joinFacts } from '@/utils/words';
+
+import { reportHtml } from './pdf/reportHtml';
+import { downloadCsv, useLazyRankingQuery } from './services/api';
+import type { Filters } from './useReportFilters';
+
+interface ExportSheetProps {
+  report: Report;
+  filters: Filters;
+  onClose: () => void;
+}
+
+export const ExportSheet = ({ report, filters, onClose }: ExportSheetProps) => {
+  const { t, i18n } = useTranslation();
+  const { account, services } = useRuntime();
+  const { today, timeOf } = useFactoryTime();
+  const now = useNow();
+  const factoryName = usePlan()?.factory.name ?? '';
+  const [fetchRanking] = useLazyRankingQuery();
+  const [error, setError] = useState<unknown>(null);
+
+  const { query } = filters;
+  const selection = joinFacts(filters.dates, filters.shift.text, filters.operator.text);
+  const fileName = `weftwatch-${query.from}-${query.to}`;
+
+  const sharePdf = async () => {
+    const ranking = await fetchRanking(query, true).unwrap();
+    const printedAt = `${describeDate(today, i18n.language)}, ${timeOf(now)}`;
+    await services.sharing.sharePdf(
+      `${fileName}.pdf`,
+      reportHtml({ factoryName, selection, printedAt, report, ranking }),
+    );
+  };
+  const shareCsv = async () =>
+    services.sharing.shareCsv(`${fileName}.csv`, await downloadCsv(account, query));
+
+  return (
+    <Sheet title={t('reports.export')} subtitle={selection} onClose={onClose}>
+      <Button
+        label={t('reports.pdf')}
+        icon="file-document-outline"
+        onPress={() => sharePdf().then(onClose, setError)}
+      />
+      <Button
+        label={t('reports.csv')}
+        icon="table"
+        variant="secondary"
+        onPress={() => shareCsv().then(onClose, setError)}
+      />
+      <Text variant="small" tone="muted">
+        {t('reports.csvHint')}
+      </Text>
+      <ErrorNotice error={error} />
+    </Sheet>
+  );
+};

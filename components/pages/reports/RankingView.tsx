@@ -1,0 +1,79 @@
+import type { Ranking } from '@weftwatch/domain/contracts/reports';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { EmptyState } from '@/components/common/EmptyState';
+import { GroupedList } from '@/components/common/GroupedList';
+import { Segments } from '@/components/common/Segments';
+import { Fetched, type Query } from '@/components/layout/Fetched';
+import { useColumnCount } from '@/components/layout/useColumnCount';
+import { spacing, widths } from '@/constants/theme';
+
+import { RankedLoomRow } from './RankedLoomRow';
+import { ReasonBars } from './ReasonBars';
+import { ReportFilters } from './ReportFilters';
+import type { Filters } from './useReportFilters';
+
+interface RankingViewProps {
+  filters: Filters;
+  query: Query<Ranking>;
+}
+
+/** The looms and the reasons: side by side on a tablet, one at a time on a phone. */
+export const RankingView = ({ filters, query }: RankingViewProps) => {
+  const { t } = useTranslation();
+  const isWide = useColumnCount(widths.column) > 1;
+  const [part, setPart] = useState<'looms' | 'reasons'>('looms');
+  const ranking = query.currentData;
+  const reasons = ranking && <ReasonBars title={t('reports.byReason')} reasons={ranking.reasons} />;
+  const showsLooms = isWide || part === 'looms';
+  const nothing = (
+    <EmptyState
+      icon="chart-box-outline"
+      title={t('reports.empty')}
+      message={t('reports.emptyHint')}
+    />
+  );
+
+  return (
+    <View style={styles.across}>
+      <View style={styles.half}>
+        <GroupedList
+          items={showsLooms ? (ranking?.looms ?? []) : []}
+          keyOf={({ loomId }) => loomId}
+          renderRow={(loom) => <RankedLoomRow loom={loom} />}
+          empty={<Fetched query={query}>{() => (showsLooms ? nothing : reasons)}</Fetched>}
+          onRefresh={query.refetch}
+          header={
+            <>
+              <ReportFilters filters={filters} />
+              {!isWide && (
+                <Segments
+                  label={t('analytics.title')}
+                  options={[
+                    { value: 'looms', label: t('analytics.worstFirst') },
+                    { value: 'reasons', label: t('stopReasons.title') },
+                  ]}
+                  value={part}
+                  onChange={setPart}
+                />
+              )}
+            </>
+          }
+        />
+      </View>
+      {isWide && (
+        <ScrollView style={styles.half} contentContainerStyle={styles.reasons}>
+          {reasons}
+        </ScrollView>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  across: { flex: 1, flexDirection: 'row' },
+  half: { flex: 1 },
+  reasons: { padding: spacing.lg },
+});

@@ -1,0 +1,50 @@
+import { MAX_RANGE_DAYS } from '@weftwatch/domain/limits';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DateRangeSheet } from '@/components/common/DateRangeSheet';
+import { FilterChips } from '@/components/common/FilterChips';
+import { PickerField } from '@/components/common/PickerField';
+import { SideBySide } from '@/components/common/SideBySide';
+import { useFactoryTime } from '@/services/floor/useFactoryTime';
+
+import { presets } from './dateRanges';
+import type { Filters } from './useReportFilters';
+
+interface ReportFiltersProps {
+  filters: Filters;
+}
+
+export const ReportFilters = ({ filters }: ReportFiltersProps) => {
+  const { t } = useTranslation();
+  const { today } = useFactoryTime();
+  const { period, setPeriod } = filters;
+  const [isChoosing, setIsChoosing] = useState(false);
+
+  return (
+    <>
+      <FilterChips
+        label={t('reports.dates')}
+        options={[...presets, 'chosen' as const].map((value) => ({
+          value,
+          label: t(`reports.period.${value}`),
+        }))}
+        value={typeof period === 'string' ? period : 'chosen'}
+        onChange={(value) => (value === 'chosen' ? setIsChoosing(true) : setPeriod(value))}
+      />
+      <SideBySide>
+        <PickerField label={t('common.shift')} {...filters.shift} />
+        <PickerField label={t('users.role.operator')} {...filters.operator} />
+      </SideBySide>
+      {isChoosing && (
+        <DateRangeSheet
+          title={t('reports.dates')}
+          max={today}
+          maxDays={MAX_RANGE_DAYS}
+          onChange={setPeriod}
+          onClose={() => setIsChoosing(false)}
+        />
+      )}
+    </>
+  );
+};

@@ -1,0 +1,96 @@
+import type { Report, ReportQuery } from '@weftwatch/domain/contracts/reports';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/common/Card';
+import { BarList } from '@/components/common/charts/BarList';
+import { StackedBar } from '@/components/common/charts/StackedBar';
+import { EmptyState } from '@/components/common/EmptyState';
+import { Figure } from '@/components/common/Figure';
+import { FigureGrid } from '@/components/common/FigureGrid';
+import { Notice } from '@/components/common/Notice';
+import { Columns } from '@/components/layout/Columns';
+import { EfficiencyFigure } from '@/components/pages/floor/EfficiencyFigure';
+import { formatPercent } from '@/utils/numbers';
+
+import { DayChart } from './DayChart';
+import { OperatorTable } from './OperatorTable';
+import { ReasonBars } from './ReasonBars';
+import { capacityParts, describeMetres, headlineFigures, isEmpty, noticesOf } from './reportWords';
+import { ShiftComparison } from './ShiftComparison';
+import { WorstLooms } from './WorstLooms';
+
+interface ReportViewProps {
+  report: Report;
+  query: ReportQuery;
+}
+
+export const ReportView = ({ report, query }: ReportViewProps) => {
+  const { t } = useTranslation();
+  const notices = noticesOf(report).map((message) => (
+    <Notice key={message} tone="warning" message={message} />
+  ));
+  if (isEmpty(report)) {
+    return (
+      <>
+        {notices}
+        <EmptyState
+          icon="chart-box-outline"
+          title={t('reports.empty')}
+          message={t('reports.emptyHint')}
+        />
+      </>
+    );
+  }
+
+  const target = report.targetEfficiencyPct;
+  const parts = capacityParts(report);
+  const shareOf = (picks: number) => formatPercent((picks / report.capacity.total) * 100);
+
+  const howItWent = (
+    <>
+      <Card>
+        <FigureGrid>
+          <EfficiencyFigure percent={report.efficiencyPct} target={target} />
+          {headlineFigures(report).map((figure) => (
+            <Figure key={figure.label} {...figure} />
+          ))}
+        </FigureGrid>
+      </Card>
+      {notices}
+      <WorstLooms query={query} />
+      {parts.length > 0 && (
+        <Card title={t('reports.capacity')} subtitle={t('reports.capacityHint')}>
+          <StackedBar
+            parts={parts}
+            formatValue={shareOf}
+            summary={parts.map(({ label, value }) => `${label} ${shareOf(value)}`).join(', ')}
+          />
+        </Card>
+      )}
+      <DayChart days={report.days} target={target} />
+      <ShiftComparison shifts={report.shifts} target={target} />
+    </>
+  );
+
+  const whyAndWho = (
+    <>
+      <ReasonBars title={t('reports.byReason')} reasons={report.reasons} />
+      <OperatorTable operators={report.operators} target={target} />
+      {report.defects.length > 0 && (
+        <Card title={t('reports.defects')}>
+          <BarList
+            bars={report.defects.map(({ label, metres, count }) => ({
+              label,
+              value: metres,
+              detail: t('units.issues', { count }),
+            }))}
+            formatValue={describeMetres}
+            summary={t('reports.defects')}
+          />
+        </Card>
+      )}
+    </>
+  );
+
+  return <Columns left={howItWent} right={whyAndWho} />;
+};

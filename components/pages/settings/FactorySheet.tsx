@@ -1,0 +1,47 @@
+import type { Factory } from '@weftwatch/domain/contracts/factory';
+import { useTranslation } from 'react-i18next';
+
+import { FormField } from '@/components/common/FormField';
+import { Pair } from '@/components/common/Pair';
+import { FormSheet } from '@/components/layout/FormSheet';
+import { useSaveForm } from '@/components/layout/useSaveForm';
+import { factoryFormSchema } from '@/components/pages/signIn/FactoryForm';
+import { toTyped } from '@/utils/numbers';
+
+import { useEditFactoryMutation } from './services/api';
+
+const schema = factoryFormSchema.omit({ timeZone: true });
+
+interface FactorySheetProps {
+  factory: Factory;
+  onClose: () => void;
+}
+
+export const FactorySheet = ({ factory, onClose }: FactorySheetProps) => {
+  const { t } = useTranslation();
+  const [edit] = useEditFactoryMutation();
+  const form = useSaveForm(
+    schema,
+    { name: factory.name, targetEfficiencyPct: toTyped(factory.targetEfficiencyPct) },
+    (change) => edit(change).unwrap().then(onClose),
+  );
+
+  return (
+    <FormSheet title={t('factory.title')} form={form} onClose={onClose}>
+      <FormField
+        control={form.control}
+        name="name"
+        label={t('factory.name')}
+        autoCapitalize="words"
+      />
+      <FormField
+        control={form.control}
+        name="targetEfficiencyPct"
+        label={t('factory.target')}
+        hint={t('factory.targetHint')}
+        inputMode="decimal"
+      />
+      <Pair label={t('factory.timeZone')} value={factory.timeZone} />
+    </FormSheet>
+  );
+};

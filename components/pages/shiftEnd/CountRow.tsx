@@ -1,0 +1,58 @@
+import { efficiencyPct } from '@weftwatch/domain/efficiency';
+import { StyleSheet, View } from 'react-native';
+
+import { ListRow } from '@/components/common/ListRow';
+import { Tag } from '@/components/common/Tag';
+import { useLoomWords } from '@/components/pages/floor/useLoomWords';
+import { describeAmount, describePrevious } from '@/components/pages/production/amounts';
+import { palette, tones } from '@/constants/theme';
+import { NO_COUNT } from '@/services/floor/advanceTile';
+import { formatPercent } from '@/utils/numbers';
+import { joinFacts } from '@/utils/words';
+
+import type { RoundRow } from './useCountRound';
+
+interface CountRowProps {
+  row: RoundRow;
+  isActive: boolean;
+  onPress: () => void;
+}
+
+/** A loom with the efficiency that its typed count implies, or else the one that it has. */
+export const CountRow = ({ row, isActive, onPress }: CountRowProps) => {
+  const { lastCounted } = useLoomWords();
+  const { loom, unit, review, isSaved, standing = NO_COUNT } = row;
+  const stored = standing.lastCountAt ? efficiencyPct(standing) : null;
+  const percent = review ? review.percent : stored;
+  const impliedTone = Number(percent) > 100 ? tones.error : tones.warning;
+  const savedIcon = loom.isWaiting ? 'cloud-upload-outline' : 'check';
+
+  return (
+    <View style={isActive && styles.active}>
+      <ListRow
+        icon={isSaved ? savedIcon : 'counter'}
+        iconTone={isSaved ? tones.success : tones.neutral}
+        title={loom.code}
+        subtitle={
+          unit === 'reading' && !isSaved
+            ? describePrevious(loom)
+            : joinFacts(
+                standing.picks > 0 && describeAmount({ picks: standing.picks }),
+                lastCounted(standing),
+              )
+        }
+        right={
+          percent !== null && (
+            <Tag label={formatPercent(percent)} tone={review ? impliedTone : tones.neutral} />
+          )
+        }
+        chevron={false}
+        onPress={onPress}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  active: { backgroundColor: palette.tintStrong },
+});

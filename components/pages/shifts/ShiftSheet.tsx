@@ -1,0 +1,78 @@
+import {
+  EVERY_WEEKDAY,
+  shiftSchema,
+  type Shift,
+  type ShiftChange,
+} from '@weftwatch/domain/contracts/shifts';
+import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Field } from '@/components/common/Field';
+import { FormField } from '@/components/common/FormField';
+import { SideBySide } from '@/components/common/SideBySide';
+import { Toggles } from '@/components/common/Toggles';
+import { FormSheet } from '@/components/layout/FormSheet';
+import { useSaveForm } from '@/components/layout/useSaveForm';
+import { RetireButton } from '@/components/pages/settings/RetireButton';
+import { timeInput, typedTime } from '@/utils/typedFields';
+
+import { useSaveShiftMutation } from './services/api';
+import { weekdayOptions } from './weekdays';
+
+const schema = shiftSchema
+  .pick({ name: true, weekdays: true })
+  .extend({ start: typedTime, end: typedTime });
+
+const BLANK = { name: '', start: '', end: '', weekdays: EVERY_WEEKDAY };
+
+interface ShiftSheetProps {
+  shift?: Shift;
+  onClose: () => void;
+}
+
+export const ShiftSheet = ({ shift, onClose }: ShiftSheetProps) => {
+  const { t } = useTranslation();
+  const [saveShift] = useSaveShiftMutation();
+  const save = (change: ShiftChange) =>
+    saveShift({ id: shift?.id, ...change })
+      .unwrap()
+      .then(onClose);
+  const form = useSaveForm(schema, shift ?? BLANK, save);
+
+  return (
+    <FormSheet
+      title={shift?.name ?? t('shifts.add')}
+      subtitle={t(shift ? 'shifts.editHint' : 'shifts.addHint')}
+      form={form}
+      onClose={onClose}
+    >
+      <FormField
+        control={form.control}
+        name="name"
+        label={t('settings.name')}
+        autoCapitalize="words"
+      />
+      <SideBySide>
+        <FormField control={form.control} name="start" label={t('shifts.start')} {...timeInput} />
+        <FormField control={form.control} name="end" label={t('shifts.end')} {...timeInput} />
+      </SideBySide>
+      <Controller
+        control={form.control}
+        name="weekdays"
+        render={({ field, fieldState }) => (
+          <Field label={t('shifts.weekdays')} error={fieldState.error?.message}>
+            <Toggles options={weekdayOptions()} values={field.value} onChange={field.onChange} />
+          </Field>
+        )}
+      />
+      {shift && (
+        <RetireButton
+          name={shift.name}
+          isRetired={shift.retired}
+          message={t('shifts.retireMessage')}
+          onChange={(retired) => save({ retired })}
+        />
+      )}
+    </FormSheet>
+  );
+};

@@ -1,0 +1,94 @@
+import {
+  newFactorySchema,
+  type NewFactory,
+  type TimeZone,
+} from '@weftwatch/domain/contracts/factory';
+import { getCalendars } from 'expo-localization';
+import type { ReactNode } from 'react';
+import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormField } from '@/components/common/FormField';
+import { PickerField } from '@/components/common/PickerField';
+import { ErrorNotice } from '@/components/layout/ErrorNotice';
+import { useSaveForm } from '@/components/layout/useSaveForm';
+import { typedDecimal } from '@/utils/typedFields';
+
+import { FormScreen } from './FormScreen';
+import { useTimeZonesQuery } from './services/api';
+
+export const factoryFormSchema = newFactorySchema.extend({
+  targetEfficiencyPct: typedDecimal.pipe(newFactorySchema.shape.targetEfficiencyPct),
+});
+
+const describeOffset = (minutes: number) => {
+  const size = Math.abs(minutes);
+  return `UTC${minutes < 0 ? '−' : '+'}${Math.floor(size / 60)}:${String(size % 60).padStart(2, '0')}`;
+};
+
+const optionsFor = (zones: TimeZone[], phoneZone: string) => {
+  const options = zones.map(({ id, offsetMinutes }) => ({
+    value: id,
+    label: id.replace(/_/g, ' '),
+    subtitle: describeOffset(offsetMinutes),
+  }));
+  // A phone may know its zone by a former name, which the server takes too.
+  return zones.some(({ id }) => id === phoneZone)
+    ? options
+    : [{ value: phoneZone, label: phoneZone }, ...options];
+};
+
+interface FactoryFormProps {
+  onSave: (factory: NewFactory) => Promise<void>;
+  children: ReactNode;
+}
+
+export const FactoryForm = ({ onSave, children }: FactoryFormProps) => {
+  const { t } = useTranslation();
+  const zones = useTimeZonesQuery();
+  const phoneZone = getCalendars()[0].timeZone ?? 'UTC';
+  const form = useSaveForm(
+    factoryFormSchema,
+    { name: '', timeZone: phoneZone, targetEfficiencyPct: '85' },
+    onSave,
+  );
+
+  return (
+    <FormScreen
+      title={t('factory.create')}
+      intro={t('factory.intro')}
+      form={form}
+      submitLabel={t('factory.create')}
+    >
+      <FormField
+        control={form.control}
+        name="name"
+        label={t('factory.name')}
+        autoCapitalize="words"
+      />
+      <Controller
+        control={form.control}
+        name="timeZone"
+        render={({ field, fieldState }) => (
+          <PickerField
+            label={t('factory.timeZone')}
+            hint={t('factory.timeZoneHint')}
+            error={fieldState.error?.message}
+            options={optionsFor(zones.data ?? [], phoneZone)}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <ErrorNotice error={zones.error} onRetry={zones.refetch} />
+      <FormField
+        control={form.control}
+        name="targetEfficiencyPct"
+        label={t('factory.target')}
+        hint={t('factory.targetHint')}
+        inputMode="decimal"
+      />
+      {children}
+    </FormScreen>
+  );
+};

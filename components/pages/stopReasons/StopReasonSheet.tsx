@@ -1,0 +1,65 @@
+import { optionalCode } from '@weftwatch/domain/contracts/fields';
+import {
+  stopReasonSchema,
+  type StopReason,
+  type StopReasonChange,
+} from '@weftwatch/domain/contracts/stopReasons';
+import { useTranslation } from 'react-i18next';
+
+import { FormChoice } from '@/components/common/FormChoice';
+import { FormField } from '@/components/common/FormField';
+import { FormSheet } from '@/components/layout/FormSheet';
+import { useSaveForm } from '@/components/layout/useSaveForm';
+import { RetireButton } from '@/components/pages/settings/RetireButton';
+
+import { kindOptions } from './kinds';
+import { useSaveStopReasonMutation } from './services/api';
+
+const schema = stopReasonSchema.pick({ label: true, kind: true }).extend({ code: optionalCode });
+
+interface StopReasonSheetProps {
+  reason?: StopReason;
+  onClose: () => void;
+}
+
+export const StopReasonSheet = ({ reason, onClose }: StopReasonSheetProps) => {
+  const { t } = useTranslation();
+  const [saveReason] = useSaveStopReasonMutation();
+  const save = (change: StopReasonChange) =>
+    saveReason({ id: reason?.id, ...change })
+      .unwrap()
+      .then(onClose);
+  const form = useSaveForm(
+    schema,
+    { label: reason?.label ?? '', kind: reason?.kind ?? 'stop', code: reason?.code ?? '' },
+    save,
+  );
+
+  return (
+    <FormSheet title={reason?.label ?? t('stopReasons.add')} form={form} onClose={onClose}>
+      <FormField control={form.control} name="label" label={t('settings.name')} />
+      <FormChoice
+        control={form.control}
+        name="kind"
+        label={t('stopReasons.usualKind')}
+        options={kindOptions()}
+      />
+      <FormField
+        control={form.control}
+        name="code"
+        label={t('stopReasons.code')}
+        hint={t('stopReasons.codeHint')}
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      {reason && (
+        <RetireButton
+          name={reason.label}
+          isRetired={!reason.active}
+          message={t('settings.retireChoice')}
+          onChange={(retired) => save({ active: !retired })}
+        />
+      )}
+    </FormSheet>
+  );
+};

@@ -1,0 +1,69 @@
+import { newInviteSchema, type Invite } from '@weftwatch/domain/contracts/accounts';
+import { useTranslation } from 'react-i18next';
+
+import { FormChoice } from '@/components/common/FormChoice';
+import { FormField } from '@/components/common/FormField';
+import { toast } from '@/components/common/toast';
+import { FormSheet } from '@/components/layout/FormSheet';
+import { useSaveForm } from '@/components/layout/useSaveForm';
+import { DestructiveButton } from '@/components/pages/settings/DestructiveButton';
+import { emailInput } from '@/components/pages/signIn/inputs';
+
+import { roleOptions } from './roles';
+import { useEditInviteMutation, useSendInviteMutation } from './services/api';
+
+interface InviteSheetProps {
+  /** A pending invite, to resend or revoke. */
+  invite?: Invite;
+  onClose: () => void;
+}
+
+export const InviteSheet = ({ invite, onClose }: InviteSheetProps) => {
+  const { t } = useTranslation();
+  const [send] = useSendInviteMutation();
+  const [edit] = useEditInviteMutation();
+  const form = useSaveForm(
+    newInviteSchema,
+    invite ?? { email: '', role: 'operator' },
+    async (input) => {
+      await send(input).unwrap();
+      toast.success(t('users.inviteSent'), input.email);
+      onClose();
+    },
+  );
+
+  return (
+    <FormSheet
+      title={t(invite ? 'users.pendingInvite' : 'users.invite')}
+      subtitle={invite?.email ?? t('users.inviteHint')}
+      form={form}
+      saveLabel={t(invite ? 'users.resend' : 'users.send')}
+      onClose={onClose}
+    >
+      {!invite && (
+        <FormField
+          control={form.control}
+          name="email"
+          label={t('signIn.email')}
+          {...emailInput}
+          autoComplete="off"
+        />
+      )}
+      <FormChoice
+        control={form.control}
+        name="role"
+        label={t('users.roleLabel')}
+        hint={t('users.roleHint')}
+        options={roleOptions()}
+      />
+      {invite && (
+        <DestructiveButton
+          label={t('users.revoke')}
+          question={t('users.revokeTitle')}
+          message={t('users.revokeMessage', { email: invite.email })}
+          action={() => edit({ id: invite.id, revoked: true }).unwrap().then(onClose)}
+        />
+      )}
+    </FormSheet>
+  );
+};
