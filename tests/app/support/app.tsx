@@ -1,0 +1,76 @@
+import { cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+
+import { App } from '@/app/App';
+import { Account } from '@/services/api/Account';
+
+import { phoneFor } from './phone';
+
+/** One real server for a test file. Each test starts at 07:00, an hour into shift A. */
+export const serverForFile = () => {
+  const server = {};
+  beforeAll(async () => {
+    Object.assign(server, await backend.startBackend());
+  });
+  beforeEach(() => server.setTime(backend.at('07:00')));
+  afterEach(cleanup);
+  afterAll(() => server.stop());
+  return server;
+};
+
+export const startApp = (phone) => render(<App services={phone} />);
+
+/** A phone on which someone is already signed in. */
+export const phoneOf = async (server, person, overrides?) => {
+  const phone = phoneFor(server, overrides);
+  const details = { email: person.email, password: backend.PASSWORD };
+  const tokens = await backend.ok(backend.call(server, 'POST', '/auth/login', details));
+  await new Account(phone, async () => {}).signIn(tokens);
+  return phone;
+};
+
+/** Starts the app as someone, and waits for their first screen. */
+export const openAs = async (server, person, overrides?) => {
+  const phone = await phoneOf(server, person, overrides);
+  const app = startApp(phone);
+  await app.findAllByText(/^(Floor|My Looms)$/);
+  await waitFor(() => expect(app.queryByLabelText('Loading')).toBeNull());
+  return { phone, app };
+};
+
+/** Of several matches the last is on top: a sheet comes after its screen. */
+const topmost = (words) => {
+  const found = [...screen.queryAllByText(words), ...screen.queryAllByLabelText(words)].pop();
+  if (!found) throw new Error(`Nothing on the screen says ${words}`);
+  return found;
+};
+
+/** Taps each control in turn, by its label or its text, as soon as it is there and enabled. */
+export const tap = async (...labels) => {
+  for (const label of labels) {
+    await waitFor(() => expect(topmost(label)).toBeEnabled());
+    fireEvent.press(topmost(label));
+  }
+};
+
+export const tapKeys = (digits) => tap(...digits);
+
+/** Types into the fields with these labels. */
+export const fill = async (fields) => {
+  for (const [label, text] of Object.entries(fields)) {
+    fireEvent.changeText((await screen.findAllByLabelText(label)).pop(), text);
+  }
+};
+
+/** What says these words, once something does. */
+export const shown = (words) => waitFor(() => topmost(words));
+
+export const gone = (words) => waitFor(() => expect(() => topmost(words)).toThrow());
+
+/** A loom's tile on the Floor, or its status button on My Looms. */
+export const tile = (code, status = '') => new RegExp(`^${code} · ${status}`);
+
+/** Nothing on the screen waits for this, so a test must. */
+export const pushIsRegistered = (server, { push }) =>
+  waitFor(async () => {
+    expect(await server.services.db.Member.count({ where: { pushToken: push.token } })).toBe(1);
+  });
