@@ -1,0 +1,147 @@
+import type { Role } from '@weftwatch/domain/contracts/members';
+
+import type { Translation } from '../../locales/en';
+import type { Hand } from './hand';
+
+/** A newcomer has signed up, and a founder has also created an empty factory. */
+export type Visitor = Role | 'nobody' | 'newcomer' | 'founder';
+
+/** A label to tap, or something else to do. */
+type Step = string | RegExp | ((hand: Hand) => Promise<unknown>);
+
+const loom = (code: string) => new RegExp(`^${code} · `);
+const type = (label: string, text: string) => (hand: Hand) => hand.type(label, text);
+const key = (digits: string) => (hand: Hand) => hand.key(digits);
+const scroll = (points: number) => (hand: Hand) => hand.scroll(points);
+const goOffline = (hand: Hand) => hand.goOffline();
+
+/** Each picture, as the steps that lead to it from the visitor's first screen. */
+export const tour = (t: Translation): Record<Visitor, Record<string, Step[]>> => {
+  const settings = t.settings.title;
+  const week = [t.reports.title, t.reports.period.week];
+
+  return {
+    nobody: {
+      'sign-in': [],
+      'sign-in-refused': [
+        type(t.signIn.email, 'nobody@demo.test'),
+        type(t.signIn.password, 'wrong'),
+        t.signIn.title,
+      ],
+      'sign-up': [t.signIn.signUp, t.signIn.createAccount],
+      'forgot-password': [t.signIn.forgot],
+      'reset-password': [
+        t.signIn.forgot,
+        type(t.signIn.email, `${Date.now()}@demo.test`),
+        t.signIn.sendCode,
+      ],
+      'accept-invite': [t.signIn.haveInvite],
+    },
+    newcomer: {
+      'create-factory': [],
+      'time-zone': [t.factory.timeZone, type(t.common.search, 'asia/k')],
+    },
+    founder: {
+      'floor-empty': [],
+      'looms-empty': [t.looms.add],
+      'add-looms': [t.looms.add, t.looms.add],
+      'shifts-empty': [settings, t.shifts.title],
+      'alerts-empty': [t.alerts.title],
+      'reports-empty': [t.reports.title],
+      'gateway-credential': [
+        settings,
+        t.gateways.title,
+        t.gateways.add,
+        type(t.settings.name, 'Hall A'),
+        t.gateways.create,
+      ],
+    },
+    manager: {
+      floor: [],
+      'floor-manual-hall': ['Hall C'],
+      'loom-detail': [loom('A02')],
+      'loom-charts': [loom('A02'), scroll(640)],
+      'loom-beam': [loom('A02'), scroll(3000)],
+      'start-stoppage': [
+        'Hall C',
+        loom('C01'),
+        t.stoppages.start,
+        'Weft break',
+        t.stoppages.earlier,
+        scroll(900),
+      ],
+      'log-production': [
+        'Hall C',
+        loom('C01'),
+        t.production.title,
+        type(t.production.label.picks, '2,700'),
+      ],
+      'is-this-right': [
+        'Hall C',
+        loom('C01'),
+        t.production.title,
+        type(t.production.label.picks, '900000'),
+        t.common.save,
+      ],
+      'load-beam': ['Hall C', loom('C01'), t.beams.load],
+      counts: ['Hall C', loom('C05'), t.entries.title],
+      stoppages: [loom('A02'), t.entries.title],
+      'void-stoppage': [loom('A02'), t.entries.title, 'Weft break', t.outbox.kind.voidStoppage],
+      'needs-reason': [t.stoppages.needsReason],
+      'running-out': [t.beams.runningOut],
+      'stop-hall': [t.powerCuts.title],
+      assignments: [t.floor.assignLooms, /^A02, /, /^A03, /],
+      handover: [
+        t.floor.assignLooms,
+        /^C01, /,
+        t.assignments.assign_one.replace('{{count}}', '1'),
+        t.common.search,
+        type(t.common.search, 'Ravi'),
+        'Ravi Patel',
+      ],
+      alerts: [t.alerts.title],
+      alert: [t.alerts.title, t.alerts.state.acknowledged],
+      reports: week,
+      'reports-capacity': [...week, scroll(800)],
+      'reports-reasons': [...week, scroll(1600)],
+      'reports-operators': [...week, scroll(2400)],
+      'reports-dates': [t.reports.title, t.reports.period.chosen],
+      'reports-offline': [goOffline, t.reports.title],
+      export: [...week, t.reports.export],
+      analytics: [...week, t.analytics.title],
+      settings: [settings],
+      looms: [settings, t.looms.title],
+      'edit-shift': [settings, t.shifts.title, /^06:00/],
+      'days-off': [settings, t.daysOff.title, t.daysOff.add],
+      'stop-reasons': [settings, t.stopReasons.title, 'Warp break'],
+      'defect-types': [settings, t.defectTypes.title],
+      users: [settings, t.users.title],
+      member: [settings, t.users.title, 'Imran Shaikh'],
+      invite: [settings, t.users.title, t.users.invite],
+      gateway: [settings, t.gateways.title, /Hall A/],
+      'gateway-looms': [settings, t.gateways.title, /Hall A/, t.gateways.chooseLooms],
+      'alert-rules': [settings, t.alertRules.title],
+    },
+    supervisor: {
+      'settings-read-only': [settings],
+      'shift-end-counts': [t.shiftEnd.title, key('2400')],
+    },
+    operator: {
+      'my-looms': [],
+      'my-looms-stop': [`${t.myLooms.stop}: C06`, 'Warp break'],
+      'my-looms-count': [`${t.myLooms.count}: C06`, key('2500')],
+      'my-looms-reading': [`${t.myLooms.count}: C07`, key('12')],
+      'my-looms-quality': [`${t.quality.title}: A01`, 'Float', key('3')],
+      'my-looms-offline': [goOffline, `${t.myLooms.count}: C06`, key('500'), t.common.save],
+      'not-sent': [
+        goOffline,
+        `${t.myLooms.count}: C06`,
+        key('500'),
+        t.common.save,
+        new RegExp(t.connection.waitingCount.replace('{{total}}', '1')),
+      ],
+      profile: [t.profile.title],
+      'change-password': [t.profile.title, t.profile.changePassword],
+    },
+  };
+};
