@@ -20,8 +20,8 @@ export const deliveryOptions = (services: Services): RunnerOptions => ({
   maxPoolSize: 3,
   noHandleSignals: true,
   parsedCronItems: [],
-  // Only in batches does the queue retry saving a job's outcome. Without them, a restart of
-  // PostgreSQL during a job is an unhandled rejection, which ends the process.
+  // Only with batches does the queue catch a failure to save a job's outcome. Without them, a
+  // restart of PostgreSQL during a job is an unhandled rejection, which ends the process.
   preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   logger: new Logger(() => (level, message) => {
     services.log[level === 'error' ? 'warn' : 'debug'](message);
@@ -42,7 +42,7 @@ export const releaseAbandonedJobs = async ({ db, clock }: Services) => {
   );
 };
 
-/** The queue's worker gives up during a long outage of the database. `keepRunning` brings it back. */
+/** The queue's worker quits if it cannot save a job's outcome. `keepRunning` brings it back. */
 export const deliveryWorker = (services: Services) => {
   let runner: Runner | null = null;
   return {
