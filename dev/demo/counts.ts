@@ -6,13 +6,13 @@ import { findLoom } from '../../server/src/looms/listLooms';
 import { logProduction } from '../../server/src/production/logProduction';
 import { voidCount } from '../../server/src/production/voidCount';
 import type { StoredRun } from '../../server/src/runs/storedRuns';
-import { seededRandom } from '../simulator/random';
 import { ticksIn } from '../simulator/ticks';
 import type { Chore } from './chores';
 import type { MillLoom } from './mill';
 import type { StaffedMill } from './roster';
 
 const COUNT_EVERY = 30 * MINUTE;
+const WALK_TO_NEXT_LOOM = 2.5 * MINUTE;
 
 /** What the loom has woven since its last count, which may be one that a real person made. */
 const uncounted = async (mill: StaffedMill, loom: MillLoom, run: StoredRun, at: number) => {
@@ -47,7 +47,7 @@ const count = async (mill: StaffedMill, loom: MillLoom, run: StoredRun, at: numb
 /** A count at every bell. Those in between are left out of long spans, to keep the start quick. */
 export const countChores = (mill: StaffedMill, loom: MillLoom, span: Span) => {
   const { slip } = mill.story;
-  const turn = Math.round(seededRandom('turn', loom.code).between(2, 28) * MINUTE);
+  const turn = (mill.looms.indexOf(loom) + 0.5) * WALK_TO_NEXT_LOOM;
   return mill.runs.flatMap((run): Chore[] => {
     const between =
       lengthOf(span) <= COUNT_EVERY ? ticksIn(intersect(run, span), COUNT_EVERY, turn) : [];
