@@ -11,6 +11,8 @@ import { Session } from './Session';
 const TOKENS = 'tokens';
 const UNSENT_SIGN_OUT = 'unsentSignOut';
 
+type SavedTokens = Omit<Tokens, 'member'> & { userId?: string };
+
 /** Who is signed in on this phone. */
 export class Account {
   session: Session | null = null;
@@ -28,10 +30,12 @@ export class Account {
 
   async restore() {
     const { secrets, storage } = this.services;
-    const tokens = await secrets.getItemAsync(TOKENS);
-    // The keychain outlives an uninstall, so tokens alone do not make a sign-in.
+    const tokens: SavedTokens | null = JSON.parse((await secrets.getItemAsync(TOKENS)) ?? 'null');
     const saved = await readValue(storage, 'account');
-    if (tokens && saved) await this.begin({ ...JSON.parse(tokens), ...saved });
+    // The keychain outlives an uninstall, and a phone can die between the two saves. One person's
+    // tokens must never open another's outbox.
+    if (tokens && saved && tokens.userId === saved.member?.userId)
+      await this.begin({ ...tokens, ...saved });
     else await this.onChange({ status: 'signedOut', member: null });
   }
 
@@ -71,7 +75,8 @@ export class Account {
 
   private async save({ accessToken, refreshToken, member }: Tokens) {
     const { secrets, storage } = this.services;
-    await secrets.setItemAsync(TOKENS, JSON.stringify({ accessToken, refreshToken }));
+    const tokens: SavedTokens = { accessToken, refreshToken, userId: member?.userId };
+    await secrets.setItemAsync(TOKENS, JSON.stringify(tokens));
     await saveValue(storage, 'account', { member });
   }
 
