@@ -18,9 +18,12 @@ const GROUPED = /^[1-9]\d{0,2}([.,])(\d{2,3}\1)*\d{3}$/;
 
 const withoutSeparators = (text: string) => text.replace(/[.,]/g, '');
 
-/** `decimalMark` settles "1,250". Without one, that can only be a whole number. */
+/** Arabic and Persian keyboards have a decimal mark and a thousands mark of their own. */
+const toLatinMarks = (text: string) => text.replace(/\u066b/g, '.').replace(/\u066c/g, '');
+
+/** `decimalMark` settles "1,250". Without one, the number must be whole. */
 const read = (typed: string, decimalMark?: string): ReadNumber => {
-  const text = toLatinDigits(typed).replace(/[\s'’]/g, '');
+  const text = toLatinMarks(toLatinDigits(typed)).replace(/[\s'’]/g, '');
   if (text === '') return { problem: 'empty' };
   if (/^[-−–][\d.,]+$/.test(text)) return { problem: 'negative' };
   if (/^\d+$/.test(text)) return { value: Number(text) };
@@ -32,12 +35,11 @@ const read = (typed: string, decimalMark?: string): ReadNumber => {
   const [, whole = '', mark, fraction = ''] = /^(.*)([.,])(\d*)$/.exec(text) ?? [];
   const isWholePart = /^\d*$/.test(whole) || (GROUPED.test(whole) && !whole.includes(mark ?? ''));
   if (!mark || !isWholePart || whole + fraction === '') return { problem: 'notANumber' };
+  if (!decimalMark) return { problem: 'notWhole' };
   return { value: Number(`${withoutSeparators(whole)}.${fraction}`) };
 };
 
-export const readDecimal = (typed: string, decimalMark: string) => read(typed, decimalMark);
+export const readDecimal = (typed: string, decimalMark: string) =>
+  read(typed, toLatinMarks(decimalMark));
 
-export const readWhole = (typed: string): ReadNumber => {
-  const number = read(typed);
-  return number.problem || Number.isInteger(number.value) ? number : { problem: 'notWhole' };
-};
+export const readWhole = (typed: string) => read(typed);
