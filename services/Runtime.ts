@@ -4,12 +4,12 @@ import { Account } from './api/Account';
 import { api } from './api/api';
 import type { AppServices } from './appServices';
 import { restoreLanguage } from './language';
+import { WriteOutcomes } from './outbox/WriteOutcomes';
 import { accountChanged, type AccountState } from './redux/account';
 import { createStore, type AppStore } from './redux/store';
 import { ServerClock } from './ServerClock';
 import { clearSnapshots } from './storage/savedSnapshot';
 import { Workplace } from './Workplace';
-import { WriteOutcomes } from './outbox/WriteOutcomes';
 
 /** The running app below its screens, built once from the services that were handed in. */
 export class Runtime {
@@ -81,6 +81,7 @@ export class Runtime {
         this.outcomes.report,
       );
       await this.workplace.open();
+      if (this.account.session !== session) return;
     }
     store.dispatch(accountChanged(state));
     if (!state.member) await clearSnapshots(services.storage);

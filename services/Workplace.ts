@@ -3,8 +3,6 @@ import { SECOND } from '@weftwatch/domain/time';
 import { throttle } from 'es-toolkit';
 
 import { api } from './api/api';
-import { applyWrite } from './floor/applyWrite';
-import { selectQueue, selectRuns } from './floor/selectors';
 import { FloorSync, type SyncParts } from './live/FloorSync';
 import { Outbox } from './outbox/Outbox';
 import { savedWrites } from './outbox/savedWrites';
@@ -12,7 +10,7 @@ import type { Attempt } from './outbox/sendWrite';
 import type { QueuedWrite } from './outbox/writes';
 import { reachChanged } from './redux/connection';
 import { outboxChanged } from './redux/outbox';
-import { snapshotRestored, tilesArrived, type Snapshot } from './redux/snapshot';
+import { snapshotRestored, type Snapshot } from './redux/snapshot';
 import { readSnapshot, saveSnapshot } from './storage/savedSnapshot';
 import { warnNotSaved } from './storage/savedValues';
 
@@ -24,6 +22,7 @@ export type AttemptListener = (write: QueuedWrite, attempt: Attempt) => void;
 export class Workplace {
   readonly outbox: Outbox;
   readonly sync: FloorSync;
+  private phase: 'opening' | 'open' | 'closed' = 'opening';
   private saved: Snapshot | null = null;
   private stopWatching?: () => void;
   private readonly saveSoon = throttle(() => this.save(), SAVE_EVERY);
@@ -39,8 +38,13 @@ export class Workplace {
       send: session.send,
       onChange: (writes) => store.dispatch(outboxChanged(writes)),
       onAttempt: (write, attempt) => {
-        this.follow(write, attempt);
+        if (attempt.outcome === 'sent') this.sync.keepSent(write);
         onAttempt(write, attempt);
+      },
+      onPause: (isAnyWaiting) => {
+        this.save();
+        // This brings the true figures or, after a failure, finds us offline.
+        if (!isAnyWaiting || store.getState().connection.isReached) void this.sync.fetch();
       },
     });
     this.sync = new FloorSync(parts, () => {
@@ -53,9 +57,12 @@ export class Workplace {
     const { services, store } = this.parts;
     // A snapshot that cannot be read is fetched again.
     this.saved = await readSnapshot(services.storage, this.member).catch(() => null);
+    if (this.isClosed) return;
     store.dispatch(snapshotRestored(this.saved));
     await this.outbox.open();
+    if (this.isClosed) return;
 
+    this.phase = 'open';
     this.stopWatching = store.subscribe(() => {
       if (this.isUnsaved) this.saveSoon();
     });
@@ -64,12 +71,14 @@ export class Workplace {
   }
 
   wake() {
+    if (this.phase !== 'open') return;
     this.sync.wake();
     void this.outbox.drain();
   }
 
   close() {
     const { dispatch } = this.parts.store;
+    this.phase = 'closed';
     this.stopWatching?.();
     this.saveSoon.cancel();
     this.sync.close();
@@ -84,28 +93,16 @@ export class Workplace {
     if (!this.isUnsaved) return;
     this.saved = this.parts.store.getState().snapshot;
     saveSnapshot(this.parts.services.storage, this.member, this.saved).catch(warnNotSaved);
+    // Not sooner, or a phone that died would come back with a count in neither place.
+    this.outbox.forgetSent();
+  }
+
+  private get isClosed() {
+    return this.phase === 'closed';
   }
 
   private get isUnsaved() {
     const { snapshot } = this.parts.store.getState();
     return snapshot.plan !== null && snapshot !== this.saved;
-  }
-
-  /** A sent write stays on its tile until the server's own figures replace it. */
-  private follow(write: QueuedWrite, { outcome }: Attempt) {
-    const { store } = this.parts;
-    const state = store.getState();
-    const tile = write.loomId && state.snapshot.tiles[write.loomId];
-    if (outcome === 'sent' && tile) {
-      store.dispatch(
-        tilesArrived([{ ...applyWrite(tile, write, selectRuns(state)), isGuess: true }]),
-      );
-      store.dispatch(api.util.invalidateTags([{ type: 'Loom', id: tile.id }]));
-    }
-
-    // After the last write, this brings the true figures. After a failure, it finds us offline.
-    const isLast = write.id === selectQueue(state).waiting.at(-1)?.id;
-    if (outcome === 'waiting' ? state.connection.isReached : isLast)
-      void this.sync.fetch().then(() => this.save());
   }
 }

@@ -10,9 +10,6 @@ import type { QueuedWrite, WriteOf } from '../outbox/writes';
 import { advanceTile, NO_COUNT } from './advanceTile';
 import { runKey, runsAt, type FloorRun } from './runs';
 
-// What a tile will show once the server has a write. The tile may already hold the write, if only
-// its reply was lost, so applying one twice changes nothing.
-
 export type Amount = Pick<NewCount, 'picks' | 'metres' | 'reading'>;
 
 export const picksOf = (tile: Tile, { picks, metres = 0, reading }: Amount) =>
@@ -61,32 +58,34 @@ const count = (
   const run = [runs.current, runs.ended].find((other) => other && runKey(other) === runKey(body));
   if (!run) return tile;
   const before = run === runs.current ? tile : (tile.endedRun ?? NO_COUNT);
-  const counted = { startAt: run.startAt, endAt: Math.min(Date.parse(at), run.endAt) };
-  if (before.lastCountAt && Date.parse(before.lastCountAt) >= counted.endAt) return tile;
+  // The tile may hold this very count, or the voided one that it replaces. Only the server knows.
+  if (before.lastCountAt && Date.parse(before.lastCountAt) >= Date.parse(at)) return tile;
 
   const lastReading = body.reading ?? tile.lastReading;
   if (body.reading !== undefined && tile.lastReading === null) return { ...tile, lastReading };
 
   const awake = { ...wake(tile, runs.current, at), lastReading };
   const added = picksOf(tile, body);
-  const total = { picks: before.picks + added, lastCountAt: toIso(counted.endAt) };
+  const total = {
+    picks: before.picks + added,
+    lastCountAt: toIso(Math.min(Date.parse(at), run.endAt)),
+  };
   if (run === runs.ended) {
     const capacity = tile.isNew
       ? capacityOf(tile.ratedPicksPerMin, lengthOf(run))
       : before.capacity;
     return { ...awake, endedRun: { ...total, capacity } };
   }
-  return {
-    ...awake,
-    ...total,
-    metres: tile.metres + added / tile.picksPerMetre,
-    picksPerMin: awake.status === 'running' ? picksPerMinute(total.picks, counted) : 0,
-  };
+  return { ...awake, ...total, metres: tile.metres + (body.metres ?? added / tile.picksPerMetre) };
 };
 
-export const applyWrite = (known: Tile, write: QueuedWrite, allRuns: readonly FloorRun[]): Tile => {
-  const tile = advanceTile(known, allRuns, Date.parse(write.at));
-  const runs = runsAt(allRuns, Date.parse(tile.asOf));
+const withSpeed = (tile: Tile, run: FloorRun | undefined): Tile => {
+  if (!run || !tile.lastCountAt || tile.gatewayId || tile.status !== 'running') return tile;
+  const counted = { startAt: run.startAt, endAt: Date.parse(tile.lastCountAt) };
+  return { ...tile, picksPerMin: picksPerMinute(tile.picks, counted) };
+};
+
+const change = (tile: Tile, write: QueuedWrite, runs: ReturnType<typeof runsAt>): Tile => {
   const isOnOpenStoppage = write.targetId === tile.openStoppageId;
 
   switch (write.kind) {
@@ -112,4 +111,11 @@ export const applyWrite = (known: Tile, write: QueuedWrite, allRuns: readonly Fl
     default:
       return tile;
   }
+};
+
+/** What a tile will show once the server has a write. */
+export const applyWrite = (known: Tile, write: QueuedWrite, allRuns: readonly FloorRun[]): Tile => {
+  const tile = advanceTile(known, allRuns, Date.parse(write.at));
+  const runs = runsAt(allRuns, Date.parse(tile.asOf));
+  return withSpeed(change(tile, write, runs), runs.current);
 };

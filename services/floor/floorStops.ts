@@ -1,30 +1,24 @@
 import type { Tile } from '@weftwatch/domain/contracts/floor';
 import type { FloorStop } from '@weftwatch/domain/contracts/floorStops';
+import { difference } from 'es-toolkit';
 
 import type { QueuedWrite } from '../outbox/writes';
 
 export type OpenFloorStop = Omit<FloorStop, 'reasonLabel' | 'endAt'>;
 
-/** The server's open floor stops, and those still waiting on this phone. */
-export const floorStopsWith = (
-  stored: readonly FloorStop[],
-  waiting: readonly QueuedWrite[],
-  tiles: Record<string, Tile>,
-): OpenFloorStop[] => [
-  ...stored,
-  ...waiting.flatMap((write) => {
-    if (write.kind !== 'stopFloor' || write.body.endAt) return [];
-    if (stored.some(({ id }) => id === write.id)) return [];
-    const { hall = null, reasonId } = write.body;
-    const stopped = Object.values(tiles).filter(
-      (tile) => tile.baseStatus === 'running' && (hall === null || tile.hall === hall),
-    );
-    return {
-      id: write.id,
-      hall,
-      reasonId,
-      startAt: write.at,
-      openLoomIds: stopped.map(({ id }) => id),
-    };
-  }),
-];
+const idsOf = (tiles: Tile[]) => tiles.map(({ id }) => id);
+
+/** The open floor stops after a write, given the tiles as it left them. */
+export const floorStopsAfter = (stops: OpenFloorStop[], write: QueuedWrite, written: Tile[]) => {
+  if (write.kind === 'stopFloor' && !write.body.endAt) {
+    const { id, at: startAt, body } = write;
+    const { hall = null, reasonId } = body;
+    const others = stops.filter((stop) => stop.id !== id);
+    return [...others, { id, hall, reasonId, startAt, openLoomIds: idsOf(written) }];
+  }
+
+  const freed = written.filter(({ baseStatus }) => ['running', 'idle'].includes(baseStatus));
+  return stops
+    .map((stop) => ({ ...stop, openLoomIds: difference(stop.openLoomIds, idsOf(freed)) }))
+    .filter((stop) => stop.openLoomIds.length > 0);
+};

@@ -3,14 +3,12 @@ import type { Tile } from '@weftwatch/domain/contracts/floor';
 import { efficiencyPct, sumOutput } from '@weftwatch/domain/efficiency';
 import { sortByCode } from '@weftwatch/domain/loomCodes';
 import { contains } from '@weftwatch/domain/spans';
-import { groupBy, mapValues, uniq } from 'es-toolkit';
+import { mapValues, uniq } from 'es-toolkit';
 
 import { sortQueue } from '../outbox/sortQueue';
-import type { QueuedWrite } from '../outbox/writes';
 import type { AppState } from '../redux/store';
 import { advanceTile } from './advanceTile';
-import { applyWrite } from './applyWrite';
-import { floorStopsWith } from './floorStops';
+import { predictFloor } from './predictFloor';
 import { runsAt, toFloorRun, type FloorRun } from './runs';
 
 /** A loom as screens show it: the server's last word, plus what is waiting, brought up to now. */
@@ -33,37 +31,28 @@ export const selectNextRun = (state: AppState) =>
 
 export const selectQueue = createSelector([(state: AppState) => state.outbox], sortQueue);
 
-export const selectFloorStops = createSelector(
-  [selectPlan, selectTiles, selectQueue],
-  (plan, tiles, queue) => floorStopsWith(plan?.floorStops ?? [], queue.waiting, tiles),
+const selectKnownStops = (state: AppState) => state.snapshot.floorStops;
+
+/** The floor as the waiting writes will leave it. */
+export const selectPrediction = createSelector(
+  [selectTiles, selectKnownStops, (state: AppState) => selectQueue(state).waiting, selectRuns],
+  predictFloor,
 );
 
-const selectWaitingByLoom = createSelector(
-  [selectQueue, selectFloorStops],
-  ({ waiting }, stops) => {
-    const loomIdsOf = ({ id, loomId, targetId = id }: QueuedWrite) =>
-      loomId ? [loomId] : (stops.find((stop) => stop.id === targetId)?.openLoomIds ?? []);
-    const pairs = waiting.flatMap((write) => loomIdsOf(write).map((loomId) => ({ loomId, write })));
-    return mapValues(
-      groupBy(pairs, ({ loomId }) => loomId),
-      (own) => own.map(({ write }) => write),
-    );
-  },
-);
+export const selectFloorStops = (state: AppState) => selectPrediction(state).floorStops;
 
 // Remembered per tile, so that news of one loom leaves every other view the same object.
 const viewOf = weakMapMemoize(
-  (tile: Tile, runs: FloorRun[], clock: { now: number }, ...waiting: QueuedWrite[]): LoomView => {
-    const written = waiting.reduce((known, write) => applyWrite(known, write, runs), tile);
-    const current = advanceTile(written, runs, clock.now);
-    return { ...current, efficiencyPct: efficiencyPct(current), isWaiting: waiting.length > 0 };
+  (tile: Tile, runs: FloorRun[], clock: { now: number }, isWaiting: boolean): LoomView => {
+    const current = advanceTile(tile, runs, clock.now);
+    return { ...current, efficiencyPct: efficiencyPct(current), isWaiting };
   },
 );
 
 const selectViews = createSelector(
-  [selectTiles, selectRuns, selectClock, selectWaitingByLoom],
-  (tiles, runs, clock, waiting) =>
-    mapValues(tiles, (tile) => viewOf(tile, runs, clock, ...(waiting[tile.id] ?? []))),
+  [selectTiles, selectPrediction, selectRuns, selectClock],
+  (known, { tiles: predicted }, runs, clock) =>
+    mapValues(known, (tile, id) => viewOf(predicted[id] ?? tile, runs, clock, id in predicted)),
 );
 
 export const selectLoom = (state: AppState, id: string): LoomView | undefined =>

@@ -1,14 +1,18 @@
 import type { Alert } from '@weftwatch/domain/contracts/alerts';
 import type { Page } from '@weftwatch/domain/contracts/fields';
-import type { Floor, FloorPlan } from '@weftwatch/domain/contracts/floor';
+import type { Floor, FloorPlan, Tile } from '@weftwatch/domain/contracts/floor';
 import type { LiveMessage } from '@weftwatch/domain/contracts/live';
 import { MINUTE, SECOND } from '@weftwatch/domain/time';
 
 import { settingsTags, api } from '../api/api';
 import type { Session } from '../api/Session';
 import type { AppServices } from '../appServices';
+import { predictFloor } from '../floor/predictFloor';
+import { selectPrediction, selectRuns } from '../floor/selectors';
+import type { QueuedWrite } from '../outbox/writes';
 import { ticked } from '../redux/clock';
 import { reachChanged } from '../redux/connection';
+import { writeSent } from '../redux/outbox';
 import { alertsArrived, floorFetched, stillCurrent, tilesArrived } from '../redux/snapshot';
 import type { AppStore } from '../redux/store';
 import type { ServerClock } from '../ServerClock';
@@ -25,7 +29,12 @@ export interface SyncParts {
   session: Session;
 }
 
-/** Keeps the snapshot current: by the socket while it is up, and by polling while it is not. */
+/**
+ * Keeps the snapshot current: by the socket while it is up, and by polling while it is not.
+ *
+ * A tile does not say which writes it holds. So a loom that this phone writes to takes no news
+ * until a fetch that began after its writes were sent, or one of them could show twice or not at all.
+ */
 export class FloorSync {
   private readonly socket: LiveSocket;
   private timer?: ReturnType<typeof setInterval>;
@@ -33,6 +42,7 @@ export class FloorSync {
   private isWanted = false;
   private isClosed = false;
   private fetchedAt = 0;
+  private writesSent = 0;
   /** What the socket said while a fetch was on its way. The fetch may be the older of the two. */
   private heardMeanwhile: LiveMessage[] = [];
 
@@ -67,8 +77,19 @@ export class FloorSync {
   /** Resolves when a fetch that began after this call has ended, well or not. */
   fetch() {
     this.isWanted = true;
-    this.fetching ??= this.fetchWhileWanted().finally(() => (this.fetching = null));
+    this.fetching ??= this.fetchWhileWanted();
     return this.fetching;
+  }
+
+  /** Keeps a sent write on its tiles, until a fetch brings the server's own figures. */
+  keepSent(write: QueuedWrite) {
+    const { store } = this.parts;
+    const state = store.getState();
+    const { tiles, floorStops } = state.snapshot;
+    const prediction = predictFloor(tiles, floorStops, [write], selectRuns(state));
+    this.writesSent += 1;
+    store.dispatch(writeSent({ ...prediction, id: write.id }));
+    this.outdateDetails(Object.values(prediction.tiles));
   }
 
   private get isReached() {
@@ -83,14 +104,19 @@ export class FloorSync {
   }
 
   private async fetchWhileWanted() {
-    while (this.isWanted && !this.isClosed) {
-      this.isWanted = false;
-      await this.fetchOnce();
+    try {
+      while (this.isWanted && !this.isClosed) {
+        this.isWanted = false;
+        await this.fetchOnce();
+      }
+    } finally {
+      this.fetching = null;
     }
   }
 
   private async fetchOnce() {
     const { session, store, clock } = this.parts;
+    const sentBefore = this.writesSent;
     this.heardMeanwhile = [];
     const answers = await Promise.all([
       session.send<Floor>({ url: '/floor' }),
@@ -98,24 +124,42 @@ export class FloorSync {
       session.send<Page<Alert>>({ url: '/alerts' }),
     ]).catch(() => null);
     if (this.isClosed) return;
-
-    const wasReached = this.isReached;
-    store.dispatch(reachChanged(answers !== null));
-    if (!answers) return;
+    // Some captive portals answer in JSON.
+    if (!answers?.[0]?.serverTime) return void store.dispatch(reachChanged(false));
 
     const [floor, plan, alerts] = answers;
     clock.setFrom(floor.serverTime);
+    const state = store.getState();
+    // Overtaken by a write. Another fetch follows when the outbox pauses.
+    if (this.writesSent !== sentBefore && state.snapshot.plan) return;
+
+    const waiting = selectPrediction(state).tiles;
+    const looms = floor.looms.map(
+      (tile) => (tile.id in waiting && state.snapshot.tiles[tile.id]) || tile,
+    );
     this.fetchedAt = clock.now();
     store.dispatch(ticked(this.fetchedAt));
-    store.dispatch(floorFetched({ floor, plan, alerts }));
+    store.dispatch(floorFetched({ floor: { ...floor, looms }, plan, alerts }));
     for (const message of this.heardMeanwhile) this.record(message);
-    if (!wasReached) this.onReached();
+    store.dispatch(reachChanged(true));
+    if (!state.connection.isReached) this.onReached();
+  }
+
+  private takesNews({ id }: Tile) {
+    const state = this.parts.store.getState();
+    return !(id in selectPrediction(state).tiles) && !state.snapshot.tiles[id]?.isGuess;
   }
 
   private record(message: LiveMessage) {
     const { dispatch } = this.parts.store;
-    if (message.type === 'looms') dispatch(tilesArrived(message.looms));
+    if (message.type === 'looms')
+      dispatch(tilesArrived(message.looms.filter((tile) => this.takesNews(tile))));
     if (message.type === 'alerts') dispatch(alertsArrived(message.alerts));
+  }
+
+  private outdateDetails(tiles: Tile[]) {
+    const tags = tiles.map(({ id }) => ({ type: 'Loom' as const, id }));
+    this.parts.store.dispatch(api.util.invalidateTags(tags));
   }
 
   private hear(message: LiveMessage) {
@@ -131,7 +175,7 @@ export class FloorSync {
         void this.fetch();
         break;
       case 'looms':
-        store.dispatch(invalidateTags(message.looms.map(({ id }) => ({ type: 'Loom', id }))));
+        this.outdateDetails(message.looms);
         break;
       case 'alerts':
         store.dispatch(invalidateTags(['Alerts']));

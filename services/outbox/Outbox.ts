@@ -18,6 +18,8 @@ interface OutboxParts {
   send: Send;
   onChange(writes: QueuedWrite[]): void;
   onAttempt(write: QueuedWrite, attempt: Attempt): void;
+  /** Sending has stopped: nothing is waiting any more, or the rest must wait for another try. */
+  onPause(isAnyWaiting: boolean): void;
 }
 
 /** The one path of one member's writes from the floor: to disk, to the screen, then to the server. */
@@ -26,6 +28,7 @@ export class Outbox {
   private lastPosition = 0;
   private isSending = false;
   private isClosed = false;
+  private readonly sentIds: string[] = [];
   private readonly crashes = new Map<string, number>();
   private readonly backoff = new Backoff();
   private readonly saving = new Mutex();
@@ -45,6 +48,12 @@ export class Outbox {
   close() {
     this.isClosed = true;
     this.backoff.reset();
+    this.forgetSent();
+  }
+
+  /** Takes sent writes off the disk. Until then a restart sends them again, which is safe. */
+  forgetSent() {
+    if (this.sentIds.length > 0) this.parts.disk.remove(this.sentIds.splice(0)).catch(warnNotSaved);
   }
 
   /** Resolves once the disk has the write. With a refused write's id, it takes that one's place. */
@@ -75,7 +84,7 @@ export class Outbox {
 
   /** Sends what is waiting, in order, until nothing is or the server cannot be reached. */
   async drain() {
-    if (this.isSending) return;
+    if (this.isSending || !this.next()) return;
     this.isSending = true;
     try {
       for (let write = this.next(); write; write = this.next()) {
@@ -86,6 +95,8 @@ export class Outbox {
       this.isSending = false;
       if (this.next()) this.backoff.schedule(() => void this.drain());
     }
+    if (this.isClosed) this.forgetSent();
+    else this.parts.onPause(this.next() !== undefined);
   }
 
   private next() {
@@ -95,9 +106,11 @@ export class Outbox {
   /** Tries one write, and says whether the queue can move on. */
   private async settle(write: QueuedWrite) {
     const attempt = this.afterCrashes(write, await sendWrite(this.parts.send, write));
+    if (attempt.outcome === 'sent') this.sentIds.push(write.id);
     if (this.isClosed) return false;
+
     this.parts.onAttempt(write, attempt);
-    if (attempt.outcome === 'sent') await this.forget(write);
+    if (attempt.outcome === 'sent') this.show(this.without([write.id]));
     if (attempt.outcome === 'refused') await this.setAside(write, attempt.failure);
     return attempt.outcome !== 'waiting';
   }
@@ -109,16 +122,10 @@ export class Outbox {
     return crashes < MOST_CRASHES ? { outcome: 'waiting' } : { ...attempt, outcome: 'refused' };
   }
 
-  // If the disk fails in either of these, the write is sent again after a restart. That is safe.
-
-  private async forget({ id }: QueuedWrite) {
-    this.show(this.without([id]));
-    await this.parts.disk.remove([id]).catch(warnNotSaved);
-  }
-
   private async setAside(write: QueuedWrite, failure: Failure) {
     const refused = { ...write, refusal: { ...failure, queueEnd: this.lastPosition } };
     this.show([...this.without([write.id]), refused]);
+    // If this fails, the write is sent and refused again after a restart.
     await this.parts.disk.save(refused).catch(warnNotSaved);
   }
 

@@ -14,7 +14,7 @@ interface Of<Kind, Body, LoomId = string> {
   kind: Kind;
   loomId: LoomId;
   body: Omit<Body, keyof Write | 'loomId'>;
-  /** The record that it acts on, or the write that it must follow. */
+  /** The record that it acts on. */
   targetId?: string;
 }
 
@@ -41,6 +41,10 @@ export type QueuedWrite = Draft &
   };
 
 export type WriteOf<Kind extends Draft['kind']> = Extract<QueuedWrite, { kind: Kind }>;
+
+/** The time that a refused write keeps when it is sent again. One from a fast clock is no use. */
+export const timeToKeep = (refused?: QueuedWrite) =>
+  refused?.refusal?.code === 'time_ahead' ? undefined : refused?.at;
 
 export const requestFor = ({
   kind,

@@ -5,14 +5,18 @@ import type { Floor, FloorPlan, Tile } from '@weftwatch/domain/contracts/floor';
 import { MINUTE } from '@weftwatch/domain/time';
 import { uniqBy } from 'es-toolkit';
 
-/** A guess is this phone's own idea of a tile, after a write that it has sent. */
+import type { OpenFloorStop } from '../floor/floorStops';
+import { writeSent } from './outbox';
+
+/** A guess is this phone's own idea of a tile, from a sent write until the next fetch. */
 type HeldTile = Tile & { isGuess?: true };
 
 /** The last that the server said about the floor. It is what the app opens on with no network. */
 export interface Snapshot {
   /** `null` until the floor has been fetched once. */
-  plan: FloorPlan | null;
+  plan: Omit<FloorPlan, 'floorStops'> | null;
   tiles: Record<string, HeldTile>;
+  floorStops: OpenFloorStop[];
   /** What retired looms add to the run that holds `asOf`. */
   retired: Floor['retired'] & { asOf: number };
   /** The open and acknowledged ones. */
@@ -23,13 +27,14 @@ export interface Snapshot {
 const initialState: Snapshot = {
   plan: null,
   tiles: {},
+  floorStops: [],
   retired: { picks: 0, capacity: 0, asOf: 0 },
   alerts: { items: [], nextCursor: null },
   updatedAt: 0,
 };
 
 /** Answers overtake each other by seconds. A larger lead means the server's clock was put back. */
-const newerOf = (held: HeldTile | undefined, arrived: HeldTile) => {
+const newerOf = (held: HeldTile | undefined, arrived: Tile) => {
   const lead = held && !held.isGuess ? Date.parse(held.asOf) - Date.parse(arrived.asOf) : 0;
   return held && lead > 0 && lead < MINUTE ? held : arrived;
 };
@@ -50,11 +55,13 @@ export const snapshotSlice = createSlice({
       state,
       action: PayloadAction<{ floor: Floor; plan: FloorPlan; alerts: Page<Alert> }>,
     ) => {
-      const { floor, plan, alerts } = action.payload;
+      const { floor, alerts } = action.payload;
+      const { floorStops, ...plan } = action.payload.plan;
       const updatedAt = Date.parse(floor.serverTime);
       const tiles = floor.looms.map((tile) => [tile.id, newerOf(state.tiles[tile.id], tile)]);
       return {
         plan,
+        floorStops,
         alerts,
         updatedAt,
         tiles: Object.fromEntries(tiles),
@@ -62,7 +69,7 @@ export const snapshotSlice = createSlice({
       };
     },
 
-    tilesArrived: ({ tiles }, { payload }: PayloadAction<HeldTile[]>) => {
+    tilesArrived: ({ tiles }, { payload }: PayloadAction<Tile[]>) => {
       for (const tile of payload) tiles[tile.id] = newerOf(tiles[tile.id], tile);
     },
 
@@ -79,6 +86,12 @@ export const snapshotSlice = createSlice({
       state.updatedAt = payload;
     },
   },
+  extraReducers: (builder) =>
+    builder.addCase(writeSent, (state, { payload }) => {
+      state.floorStops = payload.floorStops;
+      for (const tile of Object.values(payload.tiles))
+        state.tiles[tile.id] = { ...tile, isGuess: true };
+    }),
 });
 
 export const {

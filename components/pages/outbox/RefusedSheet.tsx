@@ -14,7 +14,7 @@ import { StartStoppageSheet } from '@/components/pages/stoppages/StartStoppageSh
 import { describeError } from '@/services/api/failure';
 import { useLoom } from '@/services/floor/hooks';
 import type { LoomView } from '@/services/floor/selectors';
-import type { QueuedWrite } from '@/services/outbox/writes';
+import { timeToKeep, type QueuedWrite } from '@/services/outbox/writes';
 import { useAppSelector } from '@/services/redux/hooks';
 import { useRuntime } from '@/services/useRuntime';
 
@@ -51,8 +51,7 @@ export const RefusedSheet = ({ write, onClose }: RefusedSheetProps) => {
   const editor = editorFor({ write, onClose }, useLoom(write.loomId ?? ''));
 
   const resend = () => {
-    // A time from a clock that was wrong would only be refused again.
-    const at = write.refusal?.code === 'time_ahead' ? runtime.clock.stamp() : write.at;
+    const at = timeToKeep(write) ?? runtime.clock.stamp();
     return runtime.outbox.put({ ...write, at }).then(onClose, toastError);
   };
 

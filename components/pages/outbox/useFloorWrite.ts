@@ -6,7 +6,7 @@ import { toastError } from '@/components/layout/toastError';
 import { i18n } from '@/locales';
 import { ApiError } from '@/services/api/failure';
 import type { Attempt } from '@/services/outbox/sendWrite';
-import type { Draft, QueuedWrite } from '@/services/outbox/writes';
+import { timeToKeep, type Draft, type QueuedWrite } from '@/services/outbox/writes';
 import { useRuntime } from '@/services/useRuntime';
 
 export const toastSaved = ({ outcome }: Attempt) => {
@@ -39,13 +39,21 @@ export const useFloorWrite = (refused?: QueuedWrite) => {
     };
   }, [runtime, refused]);
 
-  return async (draft: Draft, at = refused?.at ?? runtime.clock.stamp()) => {
+  return async (draft: Draft, at = timeToKeep(refused) ?? runtime.clock.stamp()) => {
     const write = latest.current;
-    const id = refused?.id ?? (write.isRefused ? write.id : uuid.v4());
+    // A second try takes the place of the refused first, or both could end up counted.
+    const wasRefused = write.isRefused;
+    const id = refused?.id ?? (wasRefused ? write.id : uuid.v4());
     Object.assign(write, { id, isRefused: false });
 
     const answer = runtime.outcomes.waitFor(id);
-    await runtime.outbox.put({ targetId: refused?.targetId, ...draft, id, at });
+    try {
+      await runtime.outbox.put({ ...draft, id, at });
+    } catch (diskError) {
+      write.isRefused = wasRefused;
+      runtime.outcomes.stopWaitingFor(id);
+      throw diskError;
+    }
     if (!runtime.store.getState().connection.isReached) runtime.outcomes.stopWaitingFor(id);
 
     const attempt = await answer;

@@ -1,32 +1,13 @@
-import { cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
 import { App } from '@/app/App';
-import { Account } from '@/services/api/Account';
 
-import { phoneFor } from './phone';
+import { phoneOf } from './phone';
 
-/** One real server for a test file. Each test starts at 07:00, an hour into shift A. */
-export const serverForFile = () => {
-  const server = {};
-  beforeAll(async () => {
-    Object.assign(server, await backend.startBackend());
-  });
-  beforeEach(() => server.setTime(backend.at('07:00')));
-  afterEach(cleanup);
-  afterAll(() => server.stop());
-  return server;
-};
+export { phoneOf };
+export { serverForFile } from './server';
 
 export const startApp = (phone) => render(<App services={phone} />);
-
-/** A phone on which someone is already signed in. */
-export const phoneOf = async (server, person, overrides?) => {
-  const phone = phoneFor(server, overrides);
-  const details = { email: person.email, password: backend.PASSWORD };
-  const tokens = await backend.ok(backend.call(server, 'POST', '/auth/login', details));
-  await new Account(phone, async () => {}).signIn(tokens);
-  return phone;
-};
 
 /** Starts the app as someone, and waits for their first screen. */
 export const openAs = async (server, person, overrides?) => {
