@@ -29,7 +29,12 @@ export const Notice = ({
   return (
     <View style={[styles.notice, { backgroundColor: tint }]}>
       <Icon name={icon} color={text} />
-      <View accessible role={tone === 'error' ? 'alert' : undefined} style={styles.words}>
+      <View
+        accessible
+        aria-label={title && `${title}: ${message}`}
+        role={tone === 'error' ? 'alert' : undefined}
+        style={styles.words}
+      >
         {!!title && (
           <Text variant="smallStrong" color={text}>
             {title}

@@ -78,7 +78,7 @@ export const FloorGrid = () => {
                     <FloorEfficiency />
                   </ShiftStrip>
                 }
-                right={<Shortcuts />}
+                right={<Shortcuts hall={filter.hall} />}
               />
               <FloorStopNotices />
               <FloorFilters filter={filter} onChange={setFilter} />

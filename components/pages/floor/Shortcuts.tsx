@@ -12,8 +12,13 @@ import { useFontScale } from '@/components/common/useFontScale';
 import { FloorStopSheet } from '@/components/pages/powerCuts/FloorStopSheet';
 import { palette, radii, sizes, spacing } from '@/constants/theme';
 
+interface ShortcutsProps {
+  /** The hall that the Floor is showing, if only one. */
+  hall: string | null;
+}
+
 /** The supervisor's jobs that concern many looms at once. */
-export const Shortcuts = () => {
+export const Shortcuts = ({ hall }: ShortcutsProps) => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const flexBasis = sizes.row * useFontScale();
@@ -54,7 +59,7 @@ export const Shortcuts = () => {
           </Text>
         </Touchable>
       ))}
-      {isStopping && <FloorStopSheet onClose={() => setIsStopping(false)} />}
+      {isStopping && <FloorStopSheet firstHall={hall} onClose={() => setIsStopping(false)} />}
     </Card>
   );
 };

@@ -14,14 +14,15 @@ import type { WriteOf } from '@/services/outbox/writes';
 import { FloorStopResultSheet } from './FloorStopResultSheet';
 
 interface FloorStopSheetProps {
+  firstHall?: string | null;
   refused?: WriteOf<'stopFloor'>;
   onClose: () => void;
 }
 
-export const FloorStopSheet = ({ refused, onClose }: FloorStopSheetProps) => {
+export const FloorStopSheet = ({ firstHall = null, refused, onClose }: FloorStopSheetProps) => {
   const { t } = useTranslation();
   const write = useFloorWrite(refused);
-  const [hall, setHall] = useState(refused?.body.hall ?? null);
+  const [hall, setHall] = useState(refused?.body.hall ?? firstHall);
   const [result, setResult] = useState<FloorStopResult | null>(null);
 
   const stop = async ({ at, ...stoppage }: EnteredStoppage) => {

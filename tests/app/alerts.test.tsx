@@ -1,0 +1,148 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { fakePush } from '@/dev/phone/fakePush';
+
+import {
+  fill,
+  openAs,
+  phoneOf,
+  pushIsRegistered,
+  serverForFile,
+  shown,
+  startApp,
+  tap,
+  tile,
+} from './support/app';
+import { phoneFor } from './support/phone';
+
+const server = serverForFile();
+const { ok, PASSWORD } = backend;
+
+const aBreakdown = async () => {
+  const mill = await server.aMill();
+  await ok(mill.manager.startStoppage(mill.loom, { kind: 'breakdown', note: 'Belt snapped' }));
+  const [alert] = await mill.manager.alerts();
+  return { ...mill, alert };
+};
+
+describe('an alert', () => {
+  it('is acknowledged on its own screen, which then says by whom', async () => {
+    await openAs(server, (await aBreakdown()).supervisor);
+
+    await tap('Alerts, 1 open', 'Breakdown on L01', 'Acknowledge');
+
+    expect(await shown('Test Supervisor · 07:00')).toBeOnTheScreen();
+    expect(await shown('Belt snapped')).toBeOnTheScreen();
+  });
+
+  it('is resolved by the button under a swipe, and can then be looked up', async () => {
+    await openAs(server, (await aBreakdown()).supervisor);
+    await tap('Alerts, 1 open');
+
+    fireEvent.press(await screen.findByLabelText('Resolve', { includeHiddenElements: true }));
+    await shown('No active alerts');
+
+    await tap('Resolved');
+    expect(await shown('Breakdown on L01')).toBeOnTheScreen();
+  });
+
+  it('is acknowledged by a screen reader’s action', async () => {
+    await openAs(server, (await aBreakdown()).supervisor);
+    await tap('Alerts, 1 open');
+
+    fireEvent(await shown('Breakdown on L01'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'acknowledged' },
+    });
+
+    expect(await shown('Acknowledged')).toBeOnTheScreen();
+  });
+
+  it('can be read after a start with no network', async () => {
+    const { phone, app } = await openAs(server, (await aBreakdown()).supervisor);
+    app.unmount();
+    phone.goOffline();
+
+    startApp(phone);
+    await tap('Alerts, 1 open', 'Breakdown on L01');
+
+    expect(await shown('Belt snapped')).toBeOnTheScreen();
+  });
+});
+
+describe('a tapped push', () => {
+  it('opens its alert', async () => {
+    const { supervisor, alert } = await aBreakdown();
+    const { phone } = await openAs(server, supervisor);
+
+    act(() => phone.push.openAlert(alert.id));
+
+    expect(await shown('Belt snapped')).toBeOnTheScreen();
+  });
+
+  it('opens its alert from a cold start', async () => {
+    const { supervisor, alert } = await aBreakdown();
+    const phone = await phoneOf(server, supervisor);
+
+    phone.push.openAlert(alert.id);
+    startApp(phone);
+
+    expect(await shown('Belt snapped')).toBeOnTheScreen();
+  });
+
+  it('opens its alert after a sign-in', async () => {
+    const { supervisor, alert } = await aBreakdown();
+    const phone = phoneFor(server);
+    phone.push.openAlert(alert.id);
+    startApp(phone);
+
+    await fill({ 'E-mail': supervisor.email, Password: PASSWORD });
+    await tap('Sign in');
+
+    expect(await shown('Belt snapped')).toBeOnTheScreen();
+  });
+
+  it('opens the list if it stands for several alerts', async () => {
+    const { phone } = await openAs(server, (await aBreakdown()).supervisor);
+    await tap(tile('L01'));
+
+    act(() => phone.push.openAlert());
+
+    expect(await shown(/^Swipe an alert left/)).toBeOnTheScreen();
+  });
+});
+
+describe('Profile', () => {
+  it('says how to allow denied notifications, while the Alerts tab still works', async () => {
+    await openAs(server, (await aBreakdown()).supervisor, { push: fakePush('denied') });
+
+    await tap('Alerts, 1 open');
+    expect(await shown('Breakdown on L01')).toBeOnTheScreen();
+
+    await tap('Settings', 'Profile');
+    expect(await shown('Notifications are blocked')).toBeOnTheScreen();
+    expect(await shown('Open settings')).toBeOnTheScreen();
+  });
+
+  it('turns pushes off', async () => {
+    const { supervisor, loom } = await server.aMill();
+    const { phone } = await openAs(server, supervisor);
+    await pushIsRegistered(server, phone);
+
+    await tap('Settings', 'Profile', 'Notifications');
+    await waitFor(() => expect(screen.getByLabelText('Notifications')).not.toBeChecked());
+    await ok(supervisor.startStoppage(loom, { kind: 'breakdown' }));
+
+    expect(await server.pushesTo(phone.push.token)).toEqual([]);
+  });
+
+  it('says so when the server has no push relay', async () => {
+    const { supervisor } = await server.aMill();
+    const withoutRelay = jest.replaceProperty(server.services, 'push', null);
+    await openAs(server, supervisor);
+
+    await tap('Settings', 'Profile');
+
+    expect(await shown(/^Push is not set up/)).toBeOnTheScreen();
+    withoutRelay.restore();
+  });
+});

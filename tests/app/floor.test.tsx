@@ -1,0 +1,176 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import * as floorHooks from '@/services/floor/hooks';
+
+import { fill, gone, openAs, serverForFile, shown, tap, tile } from './support/app';
+
+const server = serverForFile();
+const { at, ok } = backend;
+
+const codesOnFloor = () =>
+  screen
+    .getAllByLabelText(/^\w+ · (Idle|Running|Stopped)/)
+    .map(({ props }) => props.accessibilityLabel.split(' ')[0]);
+
+describe('the Floor', () => {
+  it('shows a tile’s code, status, minutes, efficiency and speed', async () => {
+    const { manager, loom } = await server.aMill();
+    await ok(manager.start(loom, { at: at('06:48') }));
+    await ok(manager.count(loom, 27_018));
+
+    await openAs(server, manager);
+
+    expect(
+      await shown('L01 · Running · 12 min · 75.1% · 450 picks/min · Counted 07:00'),
+    ).toBeOnTheScreen();
+    expect(await shown(/^Floor efficiency: 75\.1%/)).toBeOnTheScreen();
+  });
+
+  it('says “No count yet” in place of 0.0%', async () => {
+    const { manager, loom } = await server.aMill();
+    await ok(manager.start(loom));
+
+    await openAs(server, manager);
+
+    expect(await shown(tile('L01', 'Running · 0 min · No count yet'))).toBeOnTheScreen();
+  });
+
+  it('puts L2 before L10', async () => {
+    const { manager, addLoom } = await server.aMill();
+    await addLoom('L10');
+    await addLoom('L2');
+
+    await openAs(server, manager);
+
+    expect(codesOnFloor()).toEqual(['L01', 'L2', 'L10']);
+  });
+
+  it('filters by status', async () => {
+    const { manager, addLoom } = await server.aMill();
+    await ok(manager.startStoppage(await addLoom('L02')));
+    await openAs(server, manager);
+
+    await tap(/^Stopped\s1$/);
+
+    expect(codesOnFloor()).toEqual(['L02']);
+  });
+
+  it('filters by hall', async () => {
+    const { manager, addLoom } = await server.aMill();
+    await addLoom('N1', { hall: 'North' });
+    await openAs(server, manager);
+
+    await tap('North');
+
+    expect(codesOnFloor()).toEqual(['N1']);
+  });
+
+  it('mounts only the tiles in view, of 2,000', async () => {
+    const { manager, addLooms } = await server.aMill();
+    await addLooms(2000);
+
+    await openAs(server, manager);
+
+    await shown(/^All\s2001$/);
+    expect(codesOnFloor().length).toBeLessThan(50);
+  });
+
+  it('draws one tile again for one status event, of 2,000', async () => {
+    const { manager, loom, addLooms } = await server.aMill();
+    const [other] = await addLooms(2000);
+    let requests = 0;
+    const counted = (request) => {
+      requests += 1;
+      return httpAdapter(request).finally(() => (requests -= 1));
+    };
+    await openAs(server, manager, { httpAdapter: counted });
+    await ok(manager.start(other));
+    await shown(tile('M1', 'Running'));
+    await waitFor(() => expect(requests).toBe(0));
+    // Each tile reads its loom once whenever it is drawn.
+    const drawn = jest.spyOn(floorHooks, 'useLoom');
+
+    await ok(manager.startStoppage(loom));
+    await shown(tile('L01', 'Stopped'));
+
+    expect(drawn.mock.calls).toEqual([[loom.id]]);
+  });
+});
+
+describe('Loom detail', () => {
+  it('stops a loom for a breakdown, and starts it again', async () => {
+    const { supervisor } = await server.aMill();
+    await openAs(server, supervisor);
+
+    await tap(tile('L01'), 'Start stoppage', 'Warp break', 'Breakdown', 'Confirm stop');
+    await gone('Confirm stop');
+    expect(await shown('Breakdown · 0 min')).toBeOnTheScreen();
+
+    server.passMinutes(4);
+    await tap('End stoppage');
+    expect(await shown(/^Downtime: 4\.0 min/)).toBeOnTheScreen();
+  });
+
+  it('sets a loom idle, and starts it', async () => {
+    const { supervisor, loom } = await server.aMill();
+    await ok(supervisor.start(loom));
+    await openAs(server, supervisor);
+
+    await tap(tile('L01'), 'Set idle', 'Yes, set idle');
+    expect(await shown('Idle · 0 min')).toBeOnTheScreen();
+
+    await tap('Start');
+    expect(await shown('Running · 0 min')).toBeOnTheScreen();
+  });
+
+  it('describes its charts, reasons and operator in words', async () => {
+    const { supervisor, operator, loom, assign } = await server.aMill();
+    await assign(operator, [loom]);
+    await ok(supervisor.startStoppage(loom, { at: at('06:10'), endAt: at('06:25') }));
+    await ok(supervisor.count(loom, 27_000));
+    await openAs(server, supervisor);
+
+    await tap(tile('L01'));
+
+    expect(await shown('Status timeline: Running 45 min, Stopped 15 min')).toBeOnTheScreen();
+    expect(await shown(/At best 450 picks per minute, against a rated 600/)).toBeOnTheScreen();
+    expect(await shown(/Warp break/)).toBeOnTheScreen();
+    expect(await shown('Test Operator')).toBeOnTheScreen();
+  });
+
+  it('asks “Is this right?” about a count above 100%, and saves nothing on a no', async () => {
+    const { supervisor, loom } = await server.aMill();
+    await openAs(server, supervisor);
+    await tap(tile('L01'), 'Log production');
+    await fill({ 'Picks woven': '72000' });
+
+    await tap('Save');
+    expect(await shown('72,000 picks would put L01 at 200.0% for this shift.')).toBeOnTheScreen();
+
+    await tap('No, change it');
+    expect((await supervisor.detail(loom)).picks).toBe(0);
+  });
+});
+
+describe('a stoppage with no reason', () => {
+  it('gets one in two taps from “Needs a reason”', async () => {
+    const { supervisor, loom, addGateway } = await server.aMill();
+    await ok(
+      (await addGateway([loom])).send([
+        { loom: 'L01', status: 'running', counter: 0, at: at('06:50') },
+        { loom: 'L01', status: 'stopped', counter: 600, at: at('06:51') },
+      ]),
+    );
+    await openAs(server, supervisor);
+    await tap('Needs a reason');
+
+    await tap('Since 06:51', 'Warp break');
+
+    expect(await shown('Every stoppage has a reason')).toBeOnTheScreen();
+    await waitFor(async () =>
+      expect((await supervisor.report()).reasons).toMatchObject([
+        { label: 'Warp break', minutes: 9 },
+      ]),
+    );
+  });
+});

@@ -1,0 +1,171 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { fill, gone, openAs, serverForFile, shown, tap, tapKeys } from './support/app';
+
+const server = serverForFile();
+const { at, ok, TODAY } = backend;
+
+const anOperatorAtWork = async () => {
+  const mill = await server.aMill();
+  await mill.assign(mill.operator, [mill.loom]);
+  await ok(mill.operator.start(mill.loom));
+  return mill;
+};
+
+describe('My Looms', () => {
+  it('ends a stop with one tap', async () => {
+    const { operator, loom } = await anOperatorAtWork();
+    await ok(operator.startStoppage(loom, { at: at('06:57') }));
+    await openAs(server, operator);
+
+    await tap('End stop: L01');
+
+    await waitFor(async () =>
+      expect(await operator.detail(loom)).toMatchObject({ status: 'running', downtimeMinutes: 3 }),
+    );
+  });
+
+  it('saves once on a double tap', async () => {
+    const { operator, loom } = await anOperatorAtWork();
+    await openAs(server, operator);
+    await tap('Log: L01');
+    await tapKeys('500');
+
+    const save = await shown('Save');
+    fireEvent.press(save);
+    fireEvent.press(save);
+    await gone('Save');
+    await gone('Waiting');
+
+    expect((await operator.detail(loom)).picks).toBe(500);
+  });
+
+  it('raises a quality issue, which becomes an alert', async () => {
+    const { manager, operator } = await anOperatorAtWork();
+    await ok(manager.post('/defect-types', { label: 'Float' }));
+    await openAs(server, operator);
+
+    await tap('Quality issue: L01', 'Float', '2', 'Decimal point', '5', 'Raise issue');
+    await tap('Alerts, 1 open', 'Quality issue on L01');
+
+    expect(await shown('2.5 m')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Acknowledge')).toBeNull();
+  });
+
+  it('shows a new assignment by itself', async () => {
+    const { operator, loom, assign } = await server.aMill();
+    await openAs(server, operator);
+
+    await assign(operator, [loom]);
+
+    expect(await shown('Start: L01')).toBeOnTheScreen();
+  });
+
+  it('shows the looms of a later shift without buttons', async () => {
+    const { operator, loom, assign, shifts } = await server.aMill();
+    await assign(operator, [loom], { shiftId: shifts.B.id });
+
+    await openAs(server, operator);
+
+    expect(await shown('Yours from 14:00')).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/: L01$/)).toBeNull();
+  });
+
+  it('keeps the looms of a run that just ended, for their count alone', async () => {
+    const { operator } = await anOperatorAtWork();
+    server.setTime(at('14:20'));
+
+    await openAs(server, operator);
+
+    expect(await shown('Log: L01')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Stop: L01')).toBeNull();
+  });
+
+  it('preselects the run that just ended when it lacks its closing count', async () => {
+    const { manager, operator, loom, assign, shifts } = await anOperatorAtWork();
+    await assign(operator, [loom], { shiftId: shifts.B.id });
+    server.setTime(at('14:20'));
+    await openAs(server, operator);
+
+    await tap('Log: L01');
+    expect(await shown('A, just ended')).toBeChecked();
+
+    await tapKeys('900');
+    await tap('Save');
+    await waitFor(async () =>
+      expect((await manager.report({ shiftId: shifts.A.id })).picks).toBe(900),
+    );
+  });
+
+  it('says when the next assigned shift starts', async () => {
+    const { operator, loom, assign } = await server.aMill();
+    await assign(operator, [loom], { date: '2027-01-14' });
+
+    await openAs(server, operator);
+
+    expect(await shown('Your next shift is A, from Jan 14, 06:00.')).toBeOnTheScreen();
+  });
+});
+
+describe('Assignments', () => {
+  const assigned = async ({ supervisor, shifts }, date) => {
+    await shown('Saved');
+    return ok(supervisor.get(`/assignments?date=${date}&shiftId=${shifts.A.id}`));
+  };
+
+  it('give a range of looms to an operator, repeating daily', async () => {
+    const mill = await server.aMill();
+    await mill.addLooms(5);
+    await openAs(server, mill.supervisor);
+
+    await tap(
+      'Assign looms',
+      'Operator',
+      'Test Operator',
+      'Range',
+      'M2, No operator',
+      'M4, No operator',
+      'Assign 3 looms',
+      'Assign',
+    );
+
+    expect(await assigned(mill, '2027-01-12')).toHaveLength(3);
+    expect(await shown('3 looms have no operator')).toBeOnTheScreen();
+  });
+
+  it('give a hall for one day only', async () => {
+    const mill = await server.aMill();
+    await mill.addLooms(2, { hall: 'North' });
+    await openAs(server, mill.supervisor);
+
+    await tap(
+      'Assign looms',
+      'Select all: North',
+      'Assign 2 looms',
+      'Test Operator',
+      'This day only',
+      'Assign',
+    );
+
+    expect(await assigned(mill, TODAY)).toHaveLength(2);
+    expect(await assigned(mill, '2027-01-12')).toEqual([]);
+  });
+
+  it('move all of an operator’s looms, whose count so far stays with that operator', async () => {
+    const mill = await anOperatorAtWork();
+    await mill.addMember('operator', 'Relief Operator');
+    await openAs(server, mill.supervisor);
+
+    await tap('Assign looms', 'L01, Test Operator · this day', 'Operator', 'Test Operator');
+    await tap('Move all of Test Operator’s looms to…', 'Relief Operator', 'Log production: L01');
+    await fill({ 'Picks woven': '30000' });
+    await tap('Save');
+    await gone('Picks woven');
+    await tap('Hand over');
+
+    expect(await shown(/^L01, Relief Operator/)).toBeOnTheScreen();
+    expect((await mill.manager.report()).operators).toMatchObject([
+      { name: 'Test Operator', picks: 30_000 },
+    ]);
+  });
+});

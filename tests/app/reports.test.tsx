@@ -1,0 +1,78 @@
+import { screen } from '@testing-library/react-native';
+
+import { gone, openAs, serverForFile, shown, tap } from './support/app';
+
+const server = serverForFile();
+const { at, ok } = backend;
+
+/** Shift A is over: L01 wove 75% and lost an hour to a warp break; L02 wove 90%. */
+const aFinishedShift = async (operatorName = 'Weaver') => {
+  const mill = await server.aMill({ shifts: [{ name: 'A', start: '06:00', end: '14:00' }] });
+  const { manager, loom } = mill;
+  await mill.assign(await mill.addMember('operator', operatorName), [loom]);
+  await ok(manager.count(loom, 216_000));
+  await ok(manager.count(await mill.addLoom('L02'), 259_200));
+  await ok(manager.startStoppage(loom, { at: at('06:00'), endAt: at('07:00') }));
+  server.setTime(at('16:00'));
+  return mill;
+};
+
+describe('Reports', () => {
+  it('say so when nothing was produced', async () => {
+    await openAs(server, (await server.aMill()).manager);
+
+    await tap('Reports', 'Last month');
+
+    expect(await shown('No production recorded for this selection')).toBeOnTheScreen();
+  });
+
+  it('split capacity into woven, lost and unexplained', async () => {
+    await openAs(server, (await aFinishedShift()).manager);
+
+    await tap('Reports');
+
+    expect(await shown('Woven 82.5%, Warp break 6.3%, Unexplained 11.3%')).toBeOnTheScreen();
+  });
+
+  it('point out a manual loom that finished a shift with no count', async () => {
+    const { manager, addLoom } = await aFinishedShift();
+    await ok(manager.start(await addLoom('L03'), { at: at('08:00') }));
+    await openAs(server, manager);
+
+    await tap('Reports');
+
+    expect(await shown(/^1 count is missing/)).toBeOnTheScreen();
+  });
+
+  it('lead from a bottleneck in Machine analytics to its loom', async () => {
+    await openAs(server, (await aFinishedShift()).manager);
+
+    await tap('Reports', 'Machine analytics');
+    await shown('90.0%');
+    expect(screen.getAllByText('Bottleneck')).toHaveLength(1);
+
+    await tap(/Warp break · 60\.0 min\s0\.5 stops per 100,000 picks/);
+    expect(await shown('Top stop reasons')).toBeOnTheScreen();
+  });
+
+  it('share a PDF in which a name stays text', async () => {
+    const { phone } = await openAs(server, (await aFinishedShift('<b>Ravi</b>')).manager);
+    await tap('Reports', 'Export', 'Share as PDF');
+    await gone('Share as PDF');
+
+    const [[name, html]] = phone.sharing.sharePdf.mock.calls;
+    expect(name).toBe('weftwatch-2027-01-11-2027-01-11.pdf');
+    expect(html).toContain('82.5%');
+    expect(html).toContain('&lt;b&gt;Ravi&lt;/b&gt;');
+  });
+
+  it('share a CSV with the mark by which Excel reads non-Latin names', async () => {
+    const { phone } = await openAs(server, (await aFinishedShift('रवि पटेल')).manager);
+    await tap('Reports', 'Export', 'Share as CSV for wages');
+    await gone('Share as CSV for wages');
+
+    const [[, bytes]] = phone.sharing.shareCsv.mock.calls;
+    expect([...bytes.slice(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
+    expect(new TextDecoder().decode(bytes)).toContain('2027-01-11,A,L01,,रवि पटेल,');
+  });
+});

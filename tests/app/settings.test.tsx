@@ -1,0 +1,160 @@
+import {
+  fill,
+  gone,
+  openAs,
+  phoneOf,
+  serverForFile,
+  shown,
+  startApp,
+  tap,
+  tile,
+} from './support/app';
+
+const server = serverForFile();
+const { anEmail, call, ok } = backend;
+
+describe('setting up', () => {
+  it('takes under 25 taps for 48 looms, two shifts and the stop reasons', async () => {
+    const email = anEmail();
+    await backend.signUp(server, { email });
+    startApp(await phoneOf(server, { email }));
+    const steps = [
+      { 'Factory name': 'New Mill' },
+      'Create factory',
+      'Add looms',
+      { Code: 'L01' },
+      { 'Up to (optional)': 'L48' },
+      { 'Rated picks/min': '600' },
+      { 'Pick density': '60' },
+      'Save',
+      'Back',
+      'Two shifts, from 08:00',
+      'Add the usual weaving stop reasons',
+    ];
+
+    for (const step of steps) await (typeof step === 'string' ? tap(step) : fill(step));
+
+    expect(await shown(/^All\s48$/)).toBeOnTheScreen();
+    await gone('Set up your shifts');
+    await tap(tile('L01'), 'Start stoppage');
+    expect(await shown('Other')).toBeOnTheScreen();
+  });
+});
+
+describe('settings', () => {
+  const openSettings = async (...labels) => {
+    const mill = await server.aMill();
+    await openAs(server, mill.manager);
+    await tap('Settings', ...labels);
+    return mill;
+  };
+
+  const save = async (fields) => {
+    await fill(fields);
+    await tap('Save');
+  };
+
+  it('store a density typed per inch as picks per metre', async () => {
+    const { manager, loom } = await openSettings('Looms', 'L01', 'per inch');
+
+    await save({ 'Pick density': '60' });
+
+    expect(await shown('600 picks/min · 60 per inch')).toBeOnTheScreen();
+    expect((await manager.detail(loom)).picksPerMetre).toBeCloseTo(2362.2047);
+  });
+
+  it('take a retired loom off the Floor', async () => {
+    await openSettings('Looms', 'L01', 'Retire', 'Retire');
+    await shown('Retired');
+
+    await tap('Back', 'Floor');
+
+    expect(await shown(/^No looms yet/)).toBeOnTheScreen();
+  });
+
+  it('name the limits of the rated speed', async () => {
+    await openSettings('Looms', 'L01');
+
+    await save({ 'Rated picks/min': '20' });
+
+    expect(await shown('Use a whole number from 50 to 2000')).toBeOnTheScreen();
+  });
+
+  it('refuse a shift that overlaps another', async () => {
+    await openSettings('Shifts', 'Add shift');
+
+    await save({ Name: 'Extra', Starts: '9', Ends: '17.30' });
+
+    expect(await shown('Shifts may not overlap')).toBeOnTheScreen();
+  });
+
+  it('give a shift its weekdays', async () => {
+    await openSettings('Shifts', 'B', 'Sun', 'Sat', 'Save');
+
+    expect(await shown('14:00–22:00 · Mon, Tue, Wed, Thu, Fri')).toBeOnTheScreen();
+  });
+
+  it('change the factory’s name and target', async () => {
+    await openSettings('UTC · Target 85.0%');
+
+    await save({ 'Factory name': 'Renamed Mill', 'Efficiency target (%)': '82,5 %' });
+
+    expect(await shown('UTC · Target 82.5%')).toBeOnTheScreen();
+  });
+
+  it('change all three alert rules', async () => {
+    const { manager } = await openSettings('Alert rules', 'Alert on a breakdown at once');
+
+    await save({
+      'Minutes stopped before an alert': '8',
+      'Minutes of silence before a loom is offline': '20',
+    });
+    await gone('Save');
+
+    expect(await ok(manager.get('/alert-rules'))).toEqual({
+      stopMinutes: 8,
+      offlineMinutes: 20,
+      breakdownImmediate: false,
+    });
+  });
+
+  it('add the usual defects with one tap', async () => {
+    await openSettings('Defect types', 'Add the usual weaving defects');
+
+    expect(await shown('Missing end')).toBeOnTheScreen();
+  });
+
+  it('create a gateway whose credential reports for the looms chosen', async () => {
+    await openSettings('Gateways', 'Add gateway');
+    await fill({ Name: 'Hall A' });
+    await tap('Create credential');
+    const credential = (await shown(/^wwg_/)).props.children;
+
+    await tap('Choose its looms', 'L01, Manual', 'Save');
+    await shown('1 loom · Last heard: never');
+
+    const readings = [{ loom: 'L01', status: 'running', counter: 0 }];
+    expect(
+      await ok(call(server, 'POST', '/gateway/readings', { readings }, credential)),
+    ).toMatchObject({ accepted: 1 });
+  });
+
+  it('show a gateway’s latest rejection', async () => {
+    const { addGateway, loom } = await openSettings();
+    await ok((await addGateway([loom])).send([{ loom: 'X9', status: 'running', counter: 0 }]));
+
+    await tap('Gateways', 'Hall gateway');
+
+    expect(await shown(/^X9: No loom with this code/)).toBeOnTheScreen();
+  });
+
+  it('revoke a gateway', async () => {
+    const { addGateway, loom } = await openSettings();
+    const gateway = await addGateway([loom]);
+
+    await tap('Gateways', 'Hall gateway', 'Revoke', 'Revoke');
+    await shown('Revoked');
+
+    expect((await gateway.send([])).status).toBe(401);
+  });
+});
