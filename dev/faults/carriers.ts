@@ -24,7 +24,8 @@ export const startCarriers = (smtpPort: number, relayPort: number, certificate: 
       void text(stream).then((mail) => {
         if (carriers.state === 'hanging') return;
         carriers.mails.push(mail);
-        done();
+        // Slow enough that a fault always finds a mail on its way.
+        setTimeout(done, 1500);
       });
     },
   })

@@ -45,6 +45,8 @@ const main = async () => {
     trustedProxies,
     accepts: encryptedOnly(trustedProxies),
   });
+  // graphile-worker leaves a rejection unhandled when PostgreSQL goes away during a delivery.
+  process.on('unhandledRejection', (error) => log.error({ err: error }, 'Unhandled rejection'));
   const stopJobs = await startJobs(services);
   log.info({ port: server.port }, 'Weftwatch is ready');
 

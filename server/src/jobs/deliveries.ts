@@ -1,5 +1,5 @@
 import { MINUTE } from '@weftwatch/domain/time';
-import { Logger, run, type Runner, type RunnerOptions } from 'graphile-worker';
+import { Logger, type RunnerOptions } from 'graphile-worker';
 import { z } from 'zod';
 
 import { sql } from '../db/sql';
@@ -20,9 +20,6 @@ export const deliveryOptions = (services: Services): RunnerOptions => ({
   maxPoolSize: 3,
   noHandleSignals: true,
   parsedCronItems: [],
-  // Only with batches does the queue catch a failure to save a job's outcome. Without them, a
-  // restart of PostgreSQL during a job is an unhandled rejection, which ends the process.
-  preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   logger: new Logger(() => (level, message) => {
     services.log[level === 'error' ? 'warn' : 'debug'](message);
   }),
@@ -40,17 +37,4 @@ export const releaseAbandonedJobs = async ({ db, clock }: Services) => {
      FROM graphile_worker.jobs WHERE locked_at < from_ms($before)`,
     { before: clock.now() - ABANDONED_AFTER },
   );
-};
-
-/** The queue's worker quits if it cannot save a job's outcome. `keepRunning` brings it back. */
-export const deliveryWorker = (services: Services) => {
-  let runner: Runner | null = null;
-  return {
-    keepRunning: async () => {
-      if (runner) return;
-      runner = await run(deliveryOptions(services));
-      void Promise.allSettled([runner.promise]).then(() => (runner = null));
-    },
-    stop: async () => runner?.stop(),
-  };
 };

@@ -1,18 +1,22 @@
 import { HOUR, SECOND } from '@weftwatch/domain/time';
+import { run } from 'graphile-worker';
 
 import { forgetExpired } from '../accounts/forgetExpired';
 import { requeueWaitingPushes } from '../push/queuePushes';
 import type { Services } from '../services';
-import { deliveryWorker, releaseAbandonedJobs } from './deliveries';
+import { deliveryOptions, releaseAbandonedJobs } from './deliveries';
 import { keepRuns, rulesAcrossOutages } from './timedJobs';
 
-interface Entry {
-  job: (services: Services) => Promise<void>;
-  every: number;
-}
+const timetable = () => [
+  { job: rulesAcrossOutages(), every: 2 * SECOND },
+  { job: keepRuns, every: 5 * SECOND },
+  { job: requeueWaitingPushes, every: 15 * SECOND },
+  { job: releaseAbandonedJobs, every: 15 * SECOND },
+  { job: forgetExpired, every: HOUR },
+];
 
 /** Repeats a job, never twice at once. Returns a function that stops it and waits for it. */
-const repeat = (services: Services, { job, every }: Entry) => {
+const repeat = (services: Services, { job, every }: ReturnType<typeof timetable>[number]) => {
   let running: Promise<void> | null = null;
   const timer = setInterval(() => {
     running ??= job(services)
@@ -27,18 +31,9 @@ const repeat = (services: Services, { job, every }: Entry) => {
 
 /** Every server runs every job; the database sees that nothing is done twice. Returns how to stop. */
 export const startJobs = async (services: Services) => {
-  const deliveries = deliveryWorker(services);
-  await deliveries.keepRunning();
-  const stops = [
-    { job: rulesAcrossOutages(), every: 2 * SECOND },
-    { job: keepRuns, every: 5 * SECOND },
-    { job: deliveries.keepRunning, every: 5 * SECOND },
-    { job: requeueWaitingPushes, every: 15 * SECOND },
-    { job: releaseAbandonedJobs, every: 15 * SECOND },
-    { job: forgetExpired, every: HOUR },
-  ].map((entry) => repeat(services, entry));
+  const deliveries = await run(deliveryOptions(services));
+  const stops = timetable().map((entry) => repeat(services, entry));
   return async () => {
-    await Promise.all(stops.map((stop) => stop()));
-    await deliveries.stop();
+    await Promise.all([deliveries.stop(), ...stops.map((stop) => stop())]);
   };
 };
