@@ -5,10 +5,13 @@ import { SMTPServer } from 'smtp-server';
 
 import type { Certificate } from './cluster';
 
+type State = 'working' | 'away' | 'hanging';
+
 /** A mail server and a push relay that can be taken away, or left hanging with a delivery. */
 export const startCarriers = (smtpPort: number, relayPort: number, certificate: Certificate) => {
   const carriers = {
-    state: 'working' as 'working' | 'away' | 'hanging',
+    smtp: 'working' as State,
+    relay: 'working' as State,
     smtpUrl: `smtp://127.0.0.1:${smtpPort}`,
     relayUrl: `http://127.0.0.1:${relayPort}`,
     mails: [] as string[],
@@ -19,10 +22,10 @@ export const startCarriers = (smtpPort: number, relayPort: number, certificate: 
     ...certificate,
     authOptional: true,
     disableReverseLookup: true,
-    onConnect: (_session, done) => done(carriers.state === 'away' ? new Error('Away') : undefined),
+    onConnect: (_session, done) => done(carriers.smtp === 'away' ? new Error('Away') : undefined),
     onData: (stream, _session, done) => {
       void text(stream).then((mail) => {
-        if (carriers.state === 'hanging') return;
+        if (carriers.smtp === 'hanging') return;
         carriers.mails.push(mail);
         // Slow enough that a fault always finds a mail on its way.
         setTimeout(done, 1500);
@@ -35,8 +38,8 @@ export const startCarriers = (smtpPort: number, relayPort: number, certificate: 
 
   express()
     .post('/api/push', express.json(), ({ body, socket }, response) => {
-      if (carriers.state === 'away') socket.destroy();
-      if (carriers.state !== 'working') return;
+      if (carriers.relay === 'away') socket.destroy();
+      if (carriers.relay !== 'working') return;
       carriers.pushes.push(...body.notifications);
       response.json({ counts: 1, logs: [] });
     })

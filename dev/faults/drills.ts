@@ -53,15 +53,18 @@ export const drills: Record<string, (stage: Stage) => Promise<unknown>> = {
     ),
 
   'Take SMTP and the relay away': async ({ carriers }) => {
-    carriers.state = 'away';
+    carriers.smtp = carriers.relay = 'away';
     await delay(3 * A_WHILE);
-    carriers.state = 'working';
+    carriers.smtp = carriers.relay = 'working';
   },
 
   'Kill both servers with mail and pushes in hand': async ({ carriers, servers }) => {
-    carriers.state = 'hanging';
+    // Mail first, or the many pushes would take up every worker.
+    carriers.smtp = 'hanging';
     await delay(A_WHILE);
-    carriers.state = 'working';
+    carriers.relay = 'hanging';
+    await delay(A_WHILE);
+    carriers.smtp = carriers.relay = 'working';
     await Promise.all([servers.restart(0, 'SIGKILL'), servers.restart(1, 'SIGKILL')]);
   },
 };
