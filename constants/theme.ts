@@ -47,7 +47,20 @@ export const statusTones: Record<LoomStatus, Tone> = {
 };
 
 /** For the parts of a chart that have no colour of their own. Neighbours differ in lightness. */
-export const seriesColors = ['#134686', '#FF9800', '#5B9BE6', '#8A4B00', '#5CC5C0', '#B00D1C'];
+export const seriesColors = [
+  '#134686',
+  '#FF9800',
+  '#5B9BE6',
+  '#8A4B00',
+  '#5CC5C0',
+  '#B00D1C',
+  '#F5C84B',
+  '#444262',
+  '#FB8F94',
+  '#1F7A77',
+  '#C9A27A',
+  '#171B24',
+];
 
 /** Each weight is a family of its own, so styles never set `fontWeight`. */
 export const fonts = {

@@ -8,7 +8,7 @@ const partsOf = (translation, pattern) =>
 
 describe.each(['hi', 'gu'])('the language %s', (language) => {
   it('fills in the same values as English', () => {
-    const placeholders = /{{\w+}}/g;
+    const placeholders = /{{.+?}}/g;
 
     expect(partsOf(translations[language], placeholders)).toEqual(partsOf(en, placeholders));
   });

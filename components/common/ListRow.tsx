@@ -13,11 +13,13 @@ interface ListRowProps
       'accessibilityLabel' | 'accessibilityActions' | 'onAccessibilityAction'
     > {
   onPress?: () => void;
+  selected?: boolean;
 }
 
 /** A row that can be pressed gets a chevron, unless it is destructive or says otherwise. */
 export const ListRow = ({
   onPress,
+  selected,
   accessibilityLabel,
   accessibilityActions,
   onAccessibilityAction,
@@ -35,7 +37,13 @@ export const ListRow = ({
   }
 
   return (
-    <Touchable disabled={content.disabled} onPress={onPress} style={styles.row} {...accessibility}>
+    <Touchable
+      disabled={content.disabled}
+      aria-selected={selected}
+      onPress={onPress}
+      style={[styles.row, selected && styles.selected]}
+      {...accessibility}
+    >
       <RowContent chevron={!content.destructive} {...content} />
     </Touchable>
   );
@@ -43,4 +51,5 @@ export const ListRow = ({
 
 const styles = StyleSheet.create({
   row: { backgroundColor: palette.surface },
+  selected: { backgroundColor: palette.tintStrong },
 });

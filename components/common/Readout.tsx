@@ -1,31 +1,36 @@
 import { StyleSheet, View } from 'react-native';
 
 import { maxFontScales, palette, radii, sizes, spacing } from '@/constants/theme';
+import { joinFacts } from '@/utils/words';
 
 import { Text } from './Text';
 
 interface ReadoutProps {
+  /** Whose number it is. */
+  title?: string;
   label: string;
   value: string;
   invalid?: boolean;
 }
 
 /** Shows what has been entered on a `Keypad`. */
-export const Readout = ({ label, value, invalid }: ReadoutProps) => (
+export const Readout = ({ title, label, value, invalid }: ReadoutProps) => (
   <View
     accessible
-    aria-label={`${label}: ${value}`}
+    aria-label={`${joinFacts(title, label)}: ${value}`}
     aria-live="polite"
     style={[styles.box, invalid && styles.invalid]}
   >
-    <Text
-      variant="small"
-      tone="muted"
-      maxFontSizeMultiplier={maxFontScales.bar}
-      style={styles.label}
-    >
-      {label}
-    </Text>
+    <View style={styles.label}>
+      {!!title && (
+        <Text variant="bodyStrong" maxFontSizeMultiplier={maxFontScales.bar}>
+          {title}
+        </Text>
+      )}
+      <Text variant="small" tone="muted" maxFontSizeMultiplier={maxFontScales.bar}>
+        {label}
+      </Text>
+    </View>
     <Text
       variant="figure"
       tone={value ? 'default' : 'muted'}

@@ -7,6 +7,11 @@ import { screenSizes } from './sizes';
 import { tour, type Visitor } from './tour';
 import { loginOf } from './visitors';
 
+// To reach a control, Playwright scrolls even boxes that no person could, such as a sheet's frame.
+const UNDO_FORCED_SCROLLING = `for (const box of document.querySelectorAll('div')) {
+  if (box.scrollTop > 0 && getComputedStyle(box).overflowY === 'hidden') box.scrollTop = 0;
+}`;
+
 export interface Sitting {
   previewUrl: string;
   serverUrl: string;
@@ -66,6 +71,7 @@ export const takePictures = async (browser: Browser, sitting: Sitting) => {
         missed.push(path);
       }
       await page.mouse.move(0, 0);
+      await page.evaluate(UNDO_FORCED_SCROLLING);
       await hand.settle();
       await page.screenshot({ path });
       await page.close();

@@ -131,7 +131,7 @@ export const tour = (t: Translation): Record<Visitor, Record<string, Step[]>> =>
       'my-looms-stop': [`${t.myLooms.stop}: C06`, 'Warp break'],
       'my-looms-count': [`${t.myLooms.count}: C06`, key('2500')],
       'my-looms-reading': [`${t.myLooms.count}: C07`, key('12')],
-      'my-looms-quality': [`${t.quality.title}: A01`, 'Float', key('3')],
+      'my-looms-quality': [`${t.quality.title}: A01`, 'Oil stain', key('3')],
       'my-looms-offline': [goOffline, `${t.myLooms.count}: C06`, key('500'), t.common.save],
       'not-sent': [
         goOffline,

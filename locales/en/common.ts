@@ -63,7 +63,7 @@ export const units = {
   looms_one: '{{count}} loom',
   looms_other: '{{count}} looms',
   stoppages_one: '{{count}} stoppage',
-  stoppages_other: '{{count}} stoppages',
+  stoppages_other: '{{count, number}} stoppages',
   issues_one: '{{count}} issue',
   issues_other: '{{count}} issues',
   problem: {

@@ -7,7 +7,7 @@ export const reports = {
     week: '7 days',
     thisMonth: 'This month',
     lastMonth: 'Last month',
-    chosen: 'Choose dates',
+    chosen: 'Dates…',
   },
   allShifts: 'All shifts',
   allOperators: 'All operators',

@@ -63,7 +63,7 @@ export const units = {
   looms_one: '{{count}} લૂમ',
   looms_other: '{{count}} લૂમ',
   stoppages_one: '{{count}} રુકાવટ',
-  stoppages_other: '{{count}} રુકાવટો',
+  stoppages_other: '{{count, number}} રુકાવટો',
   issues_one: '{{count}} સમસ્યા',
   issues_other: '{{count}} સમસ્યાઓ',
   problem: {

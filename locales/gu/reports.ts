@@ -7,7 +7,7 @@ export const reports = {
     week: '7 દિવસ',
     thisMonth: 'આ મહિનો',
     lastMonth: 'ગયો મહિનો',
-    chosen: 'તારીખો પસંદ કરો',
+    chosen: 'તારીખો…',
   },
   allShifts: 'બધી પાળીઓ',
   allOperators: 'બધા ઑપરેટર',

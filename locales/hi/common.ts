@@ -63,7 +63,7 @@ export const units = {
   looms_one: '{{count}} लूम',
   looms_other: '{{count}} लूम',
   stoppages_one: '{{count}} रुकावट',
-  stoppages_other: '{{count}} रुकावटें',
+  stoppages_other: '{{count, number}} रुकावटें',
   issues_one: '{{count}} समस्या',
   issues_other: '{{count}} समस्याएँ',
   problem: {

@@ -7,7 +7,7 @@ export const reports = {
     week: '7 दिन',
     thisMonth: 'यह महीना',
     lastMonth: 'पिछला महीना',
-    chosen: 'तारीख़ें चुनें',
+    chosen: 'तारीख़ें…',
   },
   allShifts: 'सब शिफ़्टें',
   allOperators: 'सब ऑपरेटर',

@@ -33,7 +33,7 @@ describe('shift-end counts', () => {
     await tap('Shift-end counts');
 
     await enter('216000');
-    await shown(/^L02\sPicks:$/);
+    await shown(/^L02 · Picks:$/);
     await enter('144000');
 
     expect(await shown('Every loom is counted')).toBeOnTheScreen();
@@ -61,7 +61,7 @@ describe('shift-end counts', () => {
     startApp(phone);
     await tap('Shift-end counts');
 
-    expect(await shown(/^L01\sPicks: 270$/)).toBeOnTheScreen();
+    expect(await shown(/^L01 · Picks: 270$/)).toBeOnTheScreen();
   });
 
   describe('on a loom that takes counter readings', () => {
@@ -214,7 +214,7 @@ describe('a beam', () => {
 
     expect(await shown('40.0 of 60 m')).toBeOnTheScreen();
     await tap('Back', 'Running out');
-    expect(await shown('40.0 m left · Poplin')).toBeOnTheScreen();
+    expect(await shown('40.0 m left Poplin')).toBeOnTheScreen();
     expect(await shown('09:30')).toBeOnTheScreen();
   });
 });

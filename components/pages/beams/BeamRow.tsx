@@ -8,7 +8,6 @@ import { Tag } from '@/components/common/Tag';
 import { tones } from '@/constants/theme';
 import { useNow } from '@/services/redux/hooks';
 import { formatTenths } from '@/utils/numbers';
-import { joinFacts } from '@/utils/words';
 
 import { useRunOutWords } from './useRunOutWords';
 
@@ -21,6 +20,7 @@ export const BeamRow = ({ beam }: BeamRowProps) => {
   const { navigate } = useNavigation();
   const runOut = useRunOutWords();
   const now = useNow();
+  const left = t('beams.left', { left: formatTenths(beam.metresLeft ?? 0) });
   const tone = beam.runOutAt && Date.parse(beam.runOutAt) < now + DAY ? tones.warning : tones.info;
 
   return (
@@ -28,10 +28,7 @@ export const BeamRow = ({ beam }: BeamRowProps) => {
       icon="timer-sand"
       iconTone={tone}
       title={beam.loomCode}
-      subtitle={joinFacts(
-        t('beams.left', { left: formatTenths(beam.metresLeft ?? 0) }),
-        beam.style,
-      )}
+      subtitle={`${left}\n${beam.style}`.trim()}
       right={<Tag label={runOut(beam)} tone={tone} />}
       onPress={() => navigate('LoomDetail', { loomId: beam.loomId })}
     />

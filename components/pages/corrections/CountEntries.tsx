@@ -14,7 +14,7 @@ import { selectRuns } from '@/services/floor/selectors';
 import { useFactoryTime } from '@/services/floor/useFactoryTime';
 import { useAppSelector, useMember, useNow } from '@/services/redux/hooks';
 import { formatTenths } from '@/utils/numbers';
-import { joinFacts } from '@/utils/words';
+import { describeDay, joinFacts } from '@/utils/words';
 
 import { EntryRow } from './EntryRow';
 import { VoidSheet } from './VoidSheet';
@@ -25,7 +25,7 @@ interface CountEntriesProps {
 
 export const CountEntries = ({ loomId }: CountEntriesProps) => {
   const { t } = useTranslation();
-  const { whenOf } = useFactoryTime();
+  const { timeOf, whenOf } = useFactoryTime();
   const query = useEntriesInfiniteQuery(loomId);
   const loom = useLoom(loomId);
   const member = useMember();
@@ -62,8 +62,8 @@ export const CountEntries = ({ loomId }: CountEntriesProps) => {
             title={titleOf(entry)}
             subtitle={joinFacts(
               entry.reading !== null && describeAmount({ reading: entry.reading }),
-              entry.shiftName,
-              whenOf(entry.at),
+              `${entry.shiftName}, ${describeDay(entry.date)}`,
+              timeOf(entry.at),
             )}
             value={t('units.metres', { value: formatTenths(entry.metres) })}
             onPress={mayVoid(entry) ? () => setOpen({ entry, step: 'void' }) : undefined}

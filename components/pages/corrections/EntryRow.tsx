@@ -21,12 +21,13 @@ export const EntryRow = ({ record, onPress, ...row }: EntryRowProps) => {
   const isChanging = useAppSelector((state) =>
     state.outbox.some((write) => write.targetId === record.id),
   );
-  const facts = joinFacts(
-    row.subtitle,
+  const trail = joinFacts(
     enteredBy?.name ?? t('entries.gateway'),
     late && t('entries.late', { time: whenOf(receivedAt) }),
     isChanging && t('entries.changeWaiting'),
   );
+
+  const facts = `${row.subtitle}\n${trail}`;
 
   if (!voided) return <ListRow {...row} subtitle={facts} onPress={onPress} />;
   const why = t('entries.voided', {

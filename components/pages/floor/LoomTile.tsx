@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
-import { WaitingTag } from '@/components/pages/outbox/WaitingTag';
 import { spacing, typeScale } from '@/constants/theme';
 import { useLoom } from '@/services/floor/hooks';
 import { joinFacts } from '@/utils/words';
 
+import { CodeLine } from './CodeLine';
 import { StatusCard } from './StatusCard';
 import { StatusLine } from './StatusLine';
 import { awaitsCount, useLoomWords } from './useLoomWords';
@@ -40,7 +40,7 @@ const Tile = ({ loomId }: LoomTileProps) => {
         onPress={() => navigation.navigate('LoomDetail', { loomId })}
         style={styles.tile}
       >
-        <Text variant="bodyStrong">{loom.code}</Text>
+        <CodeLine loom={loom} />
         <StatusLine loom={loom} />
         <View style={styles.figure}>
           <Text variant={awaitsCount(loom) ? 'bodyStrong' : 'figure'}>
@@ -55,7 +55,6 @@ const Tile = ({ loomId }: LoomTileProps) => {
             {joinFacts(reason, counted)}
           </Text>
         )}
-        {loom.isWaiting && <WaitingTag />}
       </Touchable>
     </StatusCard>
   );

@@ -9,11 +9,11 @@ import { SideBySide } from '@/components/common/SideBySide';
 import { Tag } from '@/components/common/Tag';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
+import { CodeLine } from '@/components/pages/floor/CodeLine';
 import { StatusCard } from '@/components/pages/floor/StatusCard';
 import { StatusLine } from '@/components/pages/floor/StatusLine';
 import { useLoomWords } from '@/components/pages/floor/useLoomWords';
 import type { LoomActions } from '@/components/pages/loomDetail/useLoomActions';
-import { WaitingTag } from '@/components/pages/outbox/WaitingTag';
 import { palette, radii, sizes, spacing } from '@/constants/theme';
 import { useFactoryTime } from '@/services/floor/useFactoryTime';
 import { joinFacts } from '@/utils/words';
@@ -29,7 +29,11 @@ export const MyLoomCard = ({ loom, startsAt, actions }: MyLoomCardProps) => {
   const { navigate } = useNavigation();
   const { timeOf } = useFactoryTime();
   const words = useLoomWords();
-  const facts = joinFacts(words.reason(loom), words.efficiency(loom));
+  const facts = joinFacts(
+    words.reason(loom),
+    words.efficiency(loom),
+    loom.lastCountAt && words.lastCounted(loom),
+  );
 
   const renderButton = (
     name: 'start' | 'end' | 'stop' | 'reason' | 'count',
@@ -61,7 +65,7 @@ export const MyLoomCard = ({ loom, startsAt, actions }: MyLoomCardProps) => {
               onPress={() => navigate('LoomDetail', { loomId: loom.id })}
               style={styles.facts}
             >
-              <Text variant="figure">{loom.code}</Text>
+              <CodeLine large loom={loom} />
               <StatusLine large loom={loom} />
               <Text variant="small" tone="muted" numberOfLines={1}>
                 {facts}
@@ -96,7 +100,6 @@ export const MyLoomCard = ({ loom, startsAt, actions }: MyLoomCardProps) => {
       {actions.count && !actions.quality && (
         <Tag icon="bell-ring-outline" label={t('myLooms.countOnly')} />
       )}
-      {loom.isWaiting && <WaitingTag />}
     </Card>
   );
 };

@@ -25,7 +25,7 @@ export const ReportFilters = ({ filters }: ReportFiltersProps) => {
     <>
       <FilterChips
         label={t('reports.dates')}
-        options={[...presets, 'chosen' as const].map((value) => ({
+        options={['chosen' as const, ...presets].map((value) => ({
           value,
           label: t(`reports.period.${value}`),
         }))}

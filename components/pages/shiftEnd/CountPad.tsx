@@ -29,17 +29,18 @@ export const CountPad = ({ round }: CountPadProps) => {
     );
   }
 
-  const label = `${active.loom.code}\n${t(`production.unit.${active.unit}`)}`;
+  const label = t(`production.unit.${active.unit}`);
   return (
     <>
       {!!problem && <FieldNote label={label} error={problem} />}
       <View style={styles.entry}>
-        <Readout label={label} value={active.typed} invalid={!!problem} />
+        <Readout title={active.loom.code} label={label} value={active.typed} invalid={!!problem} />
         <Button
           label={t('common.save')}
           accessibilityLabel={t('shiftEnd.saveAndNext')}
           size="glove"
           onPress={round.saveAndGoOn}
+          style={styles.save}
         />
       </View>
       <Keypad value={active.typed} decimal={active.unit === 'metres'} onChange={round.type} />
@@ -49,4 +50,6 @@ export const CountPad = ({ round }: CountPadProps) => {
 
 const styles = StyleSheet.create({
   entry: { flexDirection: 'row', gap: spacing.md },
+  // As wide as the keys below it.
+  save: { minWidth: '31%' },
 });

@@ -1,11 +1,10 @@
 import { efficiencyPct } from '@weftwatch/domain/efficiency';
-import { StyleSheet, View } from 'react-native';
 
 import { ListRow } from '@/components/common/ListRow';
 import { Tag } from '@/components/common/Tag';
 import { useLoomWords } from '@/components/pages/floor/useLoomWords';
 import { describeAmount, describePrevious } from '@/components/pages/production/amounts';
-import { palette, tones } from '@/constants/theme';
+import { tones } from '@/constants/theme';
 import { NO_COUNT } from '@/services/floor/advanceTile';
 import { formatPercent } from '@/utils/numbers';
 import { joinFacts } from '@/utils/words';
@@ -28,31 +27,26 @@ export const CountRow = ({ row, isActive, onPress }: CountRowProps) => {
   const savedIcon = loom.isWaiting ? 'cloud-upload-outline' : 'check';
 
   return (
-    <View style={isActive && styles.active}>
-      <ListRow
-        icon={isSaved ? savedIcon : 'counter'}
-        iconTone={isSaved ? tones.success : tones.neutral}
-        title={loom.code}
-        subtitle={
-          unit === 'reading' && !isSaved
-            ? describePrevious(loom)
-            : joinFacts(
-                standing.picks > 0 && describeAmount({ picks: standing.picks }),
-                lastCounted(standing),
-              )
-        }
-        right={
-          percent !== null && (
-            <Tag label={formatPercent(percent)} tone={review ? impliedTone : tones.neutral} />
-          )
-        }
-        chevron={false}
-        onPress={onPress}
-      />
-    </View>
+    <ListRow
+      selected={isActive}
+      icon={isSaved ? savedIcon : 'counter'}
+      iconTone={isSaved ? tones.success : tones.neutral}
+      title={loom.code}
+      subtitle={
+        unit === 'reading' && !isSaved
+          ? describePrevious(loom)
+          : joinFacts(
+              standing.picks > 0 && describeAmount({ picks: standing.picks }),
+              lastCounted(standing),
+            )
+      }
+      right={
+        percent !== null && (
+          <Tag label={formatPercent(percent)} tone={review ? impliedTone : tones.neutral} />
+        )
+      }
+      chevron={false}
+      onPress={onPress}
+    />
   );
 };
-
-const styles = StyleSheet.create({
-  active: { backgroundColor: palette.tintStrong },
-});
