@@ -3,7 +3,7 @@ import { holdingsIn, type AssignmentRecord } from '@weftwatch/domain/holdings';
 import { contains, type Span } from '@weftwatch/domain/spans';
 import { groupBy, uniq } from 'es-toolkit';
 
-import { byLoom } from '../db/byLoom';
+import { byLoom, idsOf } from '../db/byLoom';
 import type { Scope } from '../db/scope';
 import { sql } from '../db/sql';
 import { runAt } from '../runs/storedRuns';
@@ -41,10 +41,23 @@ export const loadHoldings = async (scope: Scope, run: RunName & Span, loomIds: s
 export const holdingsOfLoom = (scope: Scope, run: RunName & Span, loomId: string) =>
   holdingsInRun(scope, run, [loomId]);
 
-/** Looks up the looms that an operator has at this moment. */
-export const loadOwnLooms = async (scope: Scope) => {
+/** The looms on which an operator's name stands, on a date or later. */
+export const loomsAssignedTo = async (scope: Scope, userId: string, date: string) =>
+  idsOf(
+    await sql<{ id: string }>(
+      scope,
+      `SELECT DISTINCT loom_id AS id FROM assignments
+       WHERE operator_id = $userId AND last_date >= $date`,
+      { userId, date },
+    ),
+  );
+
+/** Looks up the looms that an operator has at this moment. It is quicker for only one of them. */
+export const loadOwnLooms = async (scope: Scope, onlyUserId?: string) => {
   const run = await runAt(scope, scope.now);
-  const holdings = run ? await holdingsInRun(scope, run) : [];
+  const loomIds =
+    run && onlyUserId ? await loomsAssignedTo(scope, onlyUserId, run.date) : undefined;
+  const holdings = run ? await holdingsInRun(scope, run, loomIds) : [];
   const current = holdings.filter((holding) => contains(holding, scope.now));
   const byOperator = groupBy(current, (holding) => holding.operatorId);
   return (userId: string) => (byOperator[userId] ?? []).map((holding) => holding.loomId);

@@ -5,4 +5,4 @@ import { loadOwnLooms } from './loadHoldings';
 
 /** The looms whose alerts and open questions a member sees. `null` means all. */
 export const visibleLoomIds = async (scope: Scope, member: Actor) =>
-  canSupervise(member) ? null : (await loadOwnLooms(scope))(member.userId);
+  canSupervise(member) ? null : (await loadOwnLooms(scope, member.userId))(member.userId);

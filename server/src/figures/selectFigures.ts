@@ -2,6 +2,7 @@ import { dateAt } from '@weftwatch/domain/schedule/zones';
 import { addToDate } from '@weftwatch/domain/time';
 import { partition } from 'es-toolkit';
 
+import { loomsAssignedTo } from '../assignments/loadHoldings';
 import { idsOf } from '../db/byLoom';
 import type { Scope } from '../db/scope';
 import { sql } from '../db/sql';
@@ -54,15 +55,14 @@ export const ENDED_OPERATOR_FIGURES = `(
 
 /** The looms on which an operator can have been credited with anything in a run. */
 const loomsWorkedBy = async (scope: Scope, run: StoredRun, operatorId: string) => {
-  const worked = await sql<{ id: string }>(
+  const assigned = await loomsAssignedTo(scope, operatorId, run.date);
+  const counted = await sql<{ id: string }>(
     scope,
-    `SELECT loom_id AS id FROM assignments
-     WHERE operator_id = $operatorId AND shift_id = $shiftId AND $date BETWEEN date AND last_date
-     UNION
-     SELECT loom_id FROM production_entries WHERE operator_id = $operatorId AND run_id = $id`,
-    { ...run, operatorId },
+    `SELECT DISTINCT loom_id AS id FROM production_entries
+     WHERE operator_id = $operatorId AND run_id = $runId`,
+    { operatorId, runId: run.id },
   );
-  return listLooms(scope, { id: idsOf(worked) });
+  return listLooms(scope, { id: [...assigned, ...idsOf(counted)] });
 };
 
 /** The rows of the run under way: the whole floor's, or one operator's. */

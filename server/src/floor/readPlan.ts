@@ -7,10 +7,8 @@ import type { Run } from '@weftwatch/domain/schedule/runs';
 import { utcOffsetsAround } from '@weftwatch/domain/schedule/zones';
 import { DAY, toIso } from '@weftwatch/domain/time';
 
-import { loadAssignments } from '../assignments/loadHoldings';
-import { idsOf } from '../db/byLoom';
+import { loadAssignments, loomsAssignedTo } from '../assignments/loadHoldings';
 import type { Scope } from '../db/scope';
-import { sql } from '../db/sql';
 import { listDefectTypes, presentDefectType } from '../defectTypes/listDefectTypes';
 import { presentFactory } from '../factory/presentFactory';
 import { listOpenFloorStops } from '../floorStops/listFloorStops';
@@ -29,12 +27,7 @@ type AssignmentsByLoom = Record<string, AssignmentRecord[]>;
 const assignmentsFor = async (scope: Scope, member: Member, runs: Run[]) => {
   const [firstRun] = runs;
   if (canSupervise(member) || !firstRun) return loadAssignments(scope, runs);
-  const own = await sql<{ id: string }>(
-    scope,
-    'SELECT DISTINCT loom_id AS id FROM assignments WHERE operator_id = $userId AND last_date >= $date',
-    { userId: member.userId, date: firstRun.date },
-  );
-  return loadAssignments(scope, runs, idsOf(own));
+  return loadAssignments(scope, runs, await loomsAssignedTo(scope, member.userId, firstRun.date));
 };
 
 const crewOf = (run: Run, assignments: AssignmentsByLoom, personOf: PersonOf) => {

@@ -9,8 +9,8 @@ import { sql } from '../db/sql';
 import { findLoom } from '../looms/listLooms';
 import { presentStoppages } from './presentStoppages';
 
-const CHOSEN = `factory_id = $factoryId
-  AND ($loomId::uuid IS NULL OR loom_id = $loomId)
+// A loom's factory is checked beforehand. Naming it here too can draw in its far larger index.
+const CHOSEN = `(loom_id = $loomId::uuid OR ($loomId IS NULL AND factory_id = $factoryId))
   AND ($ownLoomIds::uuid[] IS NULL OR loom_id = ANY($ownLoomIds))`;
 
 const NEWEST_FIRST = `
