@@ -73,7 +73,7 @@ export const shiftEnd = {
 export const quality = {
   title: 'Quality issue',
   defectType: 'Defect type',
-  tapToChange: 'Defect type (tap to change)',
+  changeType: 'Change the defect type',
   metres: 'Metres affected',
   raise: 'Raise issue',
 };

@@ -86,7 +86,7 @@ export const shiftEnd = {
 export const quality = {
   title: 'ક્વોલિટીની સમસ્યા',
   defectType: 'ખામીનો પ્રકાર',
-  tapToChange: 'ખામીનો પ્રકાર (બદલવા અડો)',
+  changeType: 'ખામીનો પ્રકાર બદલો',
   metres: 'કેટલા મીટર ખરાબ',
   raise: 'સમસ્યા નોંધો',
 };

@@ -86,7 +86,7 @@ export const shiftEnd = {
 export const quality = {
   title: 'क्वालिटी की समस्या',
   defectType: 'दोष का प्रकार',
-  tapToChange: 'दोष का प्रकार (बदलने के लिए छुएँ)',
+  changeType: 'दोष का प्रकार बदलें',
   metres: 'कितने मीटर खराब',
   raise: 'समस्या दर्ज करें',
 };

@@ -49,8 +49,15 @@ export const AlertRow = ({ alert }: AlertRowProps) => {
       <ListRow
         {...typeLooks[alert.type]}
         title={title}
-        subtitle={`${body}\n${joinFacts(whenOf(alert.createdAt), t('alerts.ago', { duration: age }))}`}
-        right={<Tag label={t(`alerts.state.${alert.state}`)} tone={stateTones[alert.state]} />}
+        subtitle={`${body}\n${whenOf(alert.createdAt)}`}
+        right={
+          <View style={styles.state}>
+            <Tag label={t(`alerts.state.${alert.state}`)} tone={stateTones[alert.state]} />
+            <Text variant="caption" tone="muted">
+              {t('alerts.ago', { duration: age })}
+            </Text>
+          </View>
+        }
         chevron={false}
         accessibilityActions={moves.map(({ name, label }) => ({ name, label }))}
         onAccessibilityAction={({ nativeEvent }) =>
@@ -64,5 +71,6 @@ export const AlertRow = ({ alert }: AlertRowProps) => {
 
 const styles = StyleSheet.create({
   row: { backgroundColor: palette.surface },
+  state: { alignItems: 'flex-end', gap: spacing.xs },
   moves: { flexDirection: 'row', gap: spacing.sm, padding: spacing.sm },
 });

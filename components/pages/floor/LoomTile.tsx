@@ -50,11 +50,10 @@ const Tile = ({ loomId }: LoomTileProps) => {
         <Text variant="caption" tone="muted">
           {words.speed(loom)}
         </Text>
-        {!!(reason || counted) && (
-          <Text variant="caption" tone="muted" numberOfLines={2}>
-            {joinFacts(reason, counted)}
-          </Text>
-        )}
+        {/* This line is always there, or rows would jump whenever a loom stops. */}
+        <Text variant="caption" tone="muted" numberOfLines={1}>
+          {reason || counted || loom.hall || '\u00a0'}
+        </Text>
       </Touchable>
     </StatusCard>
   );

@@ -1,10 +1,11 @@
 import { id, metres, note } from '@weftwatch/domain/contracts/fields';
-import { Controller, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { Button } from '@/components/common/Button';
 import { ChoiceGrid } from '@/components/common/ChoiceGrid';
-import { Field } from '@/components/common/Field';
+import { FormChoice } from '@/components/common/FormChoice';
 import { NoteField } from '@/components/common/NoteField';
 import { FormNumber } from '@/components/common/FormNumber';
 import { FormSheet } from '@/components/layout/FormSheet';
@@ -16,6 +17,7 @@ import { EmptyListNotice } from '@/components/pages/settings/EmptyListNotice';
 import { useChoices } from '@/services/floor/hooks';
 import { toTyped } from '@/utils/numbers';
 import { typedDecimal } from '@/utils/typedFields';
+import { joinFacts } from '@/utils/words';
 
 import { DefectStarter } from './DefectStarter';
 
@@ -32,41 +34,23 @@ export const QualitySheet = ({ loom, glove, refused, onClose }: LoomSheetProps<'
   );
   const { control } = form;
   const defectTypeId = useWatch({ control, name: 'defectTypeId' });
-  const chosen = types.filter(({ value }) => value === defectTypeId);
-  const hasType = chosen.length > 0;
+  const chosen = types.find(({ value }) => value === defectTypeId);
 
   return (
     <FormSheet
       title={t('quality.title')}
-      subtitle={loom.code}
+      subtitle={joinFacts(loom.code, chosen?.label)}
       form={form}
       saveLabel={t('quality.raise')}
-      canSave={hasType}
+      canSave={chosen !== undefined}
       glove={glove}
       onClose={onClose}
     >
       {types.length === 0 && (
         <EmptyListNotice title={t('defectTypes.empty')} starter={<DefectStarter />} />
       )}
-      <Controller
-        control={control}
-        name="defectTypeId"
-        render={({ field, fieldState }) => (
-          // Once one is chosen the others fold away, to make room for the keypad.
-          <Field
-            label={t(hasType ? 'quality.tapToChange' : 'quality.defectType')}
-            error={fieldState.error?.message}
-          >
-            <ChoiceGrid
-              label={t('quality.defectType')}
-              options={hasType ? chosen : types}
-              value={field.value}
-              onChange={(value) => field.onChange(hasType ? '' : value)}
-            />
-          </Field>
-        )}
-      />
-      {hasType && (
+      {/* Once one is chosen the types fold away, to make room for the keypad. */}
+      {chosen ? (
         <>
           <FormNumber
             decimal
@@ -77,7 +61,21 @@ export const QualitySheet = ({ loom, glove, refused, onClose }: LoomSheetProps<'
             hintFor={metresUnderstood}
           />
           <NoteField control={control} name="note" />
+          <Button
+            label={t('quality.changeType')}
+            variant="text"
+            size={glove ? 'glove' : 'small'}
+            onPress={() => form.setValue('defectTypeId', '')}
+          />
         </>
+      ) : (
+        <FormChoice
+          control={control}
+          name="defectTypeId"
+          label={t('quality.defectType')}
+          chooser={ChoiceGrid}
+          options={types}
+        />
       )}
     </FormSheet>
   );

@@ -32,8 +32,8 @@ export const colorAgainst = (target: number, percent: number | null) =>
 /** The figures that follow the efficiency. */
 export const headlineFigures = (report: Report) => [
   { label: i18n.t('figures.metres'), value: formatTenths(report.metres) },
-  { label: i18n.t('figures.picks'), value: formatWhole(report.picks) },
   { label: i18n.t('figures.stoppages'), value: formatWhole(report.stoppageCount) },
+  { label: i18n.t('figures.picks'), value: formatWhole(report.picks) },
   {
     label: i18n.t('figures.downtime'),
     value: formatTenths(report.downtimeMinutes),

@@ -8,7 +8,7 @@ import { Loading } from '@/components/common/Loading';
 import { Segments } from '@/components/common/Segments';
 import { useColumnCount } from '@/components/layout/useColumnCount';
 import { unitOptions } from '@/components/pages/production/amounts';
-import { palette, shadows, spacing, widths } from '@/constants/theme';
+import { palette, radii, shadows, spacing, widths } from '@/constants/theme';
 import type { FloorRun } from '@/services/floor/runs';
 import type { LoomView } from '@/services/floor/selectors';
 
@@ -79,6 +79,14 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   across: { flexDirection: 'row' },
   pad: { flexGrow: 0, backgroundColor: palette.surface, boxShadow: shadows.floating },
-  beside: { width: widths.message, boxShadow: shadows.card },
+  beside: {
+    alignSelf: 'flex-start',
+    maxHeight: '90%',
+    margin: spacing.lg,
+    marginLeft: 0,
+    borderRadius: radii.group,
+    width: widths.message,
+    boxShadow: shadows.card,
+  },
   keys: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });
