@@ -78,6 +78,12 @@ module.exports = defineConfig([
         'error',
         { argsIgnorePattern: '^_', ignoreRestSiblings: true },
       ],
+      // RTK Query spells "no argument" as void, and React Navigation takes its routes by `extends`.
+      '@typescript-eslint/no-invalid-void-type': 'off',
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
       // The compiler checks these, and far sooner.
       'import/namespace': 'off',
       'import/no-named-as-default-member': 'off',

@@ -1,4 +1,4 @@
-import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, type MD3Theme } from 'react-native-paper';
 
 import { fonts, palette, spacing, tones, typeScale } from './theme';
 
@@ -6,9 +6,12 @@ const regularFonts = configureFonts({
   config: { fontFamily: fonts.regular, fontWeight: '400', letterSpacing: 0 },
 });
 
-/** Every colour is set, because each of Paper's own has some purple in it. */
-export const paperTheme: MD3Theme = {
-  ...MD3LightTheme,
+/**
+ * Every colour is set, because each of Paper's own has some purple in it.
+ * Its provider fills in the rest: importing its base theme would bring every control into a release.
+ */
+export const paperTheme: Partial<MD3Theme> = {
+  dark: false,
   roundness: spacing.xs,
   fonts: {
     ...regularFonts,
