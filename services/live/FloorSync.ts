@@ -115,7 +115,8 @@ export class FloorSync {
   }
 
   private async fetchOnce() {
-    const { session, store, clock } = this.parts;
+    const { services, session, store, clock } = this.parts;
+    const askedAt = services.now();
     const sentBefore = this.writesSent;
     this.heardMeanwhile = [];
     const answers = await Promise.all([
@@ -128,7 +129,7 @@ export class FloorSync {
     if (!answers?.[0]?.serverTime) return void store.dispatch(reachChanged(false));
 
     const [floor, plan, alerts] = answers;
-    clock.setFrom(floor.serverTime);
+    clock.setFrom(floor.serverTime, askedAt);
     const state = store.getState();
     // Overtaken by a write. Another fetch follows when the outbox pauses.
     if (this.writesSent !== sentBefore && state.snapshot.plan) return;
