@@ -1,4 +1,4 @@
-import type { Tile } from '@weftwatch/domain/contracts/floor';
+import type { RunCount, Tile } from '@weftwatch/domain/contracts/floor';
 import type { NewCount } from '@weftwatch/domain/contracts/production';
 import { picksFromDial } from '@weftwatch/domain/counts';
 import { capacityOf, picksFromMetres } from '@weftwatch/domain/efficiency';
@@ -50,6 +50,13 @@ const stop = (tile: Tile, { id, kind, at, body }: WriteOf<'startStoppage' | 'sto
         openReasonId: body.reasonId,
       };
 
+/** Whether the tile may already have this count, or the voided one that it replaces. */
+const mayHold = (tile: Tile, { lastCountAt }: RunCount, run: FloorRun, madeAt: number) => {
+  // The server dates a count that was made after the bell at the bell.
+  const countedAt = Date.parse(tile.asOf) > madeAt ? Math.min(madeAt, run.endAt) : madeAt;
+  return lastCountAt !== null && Date.parse(lastCountAt) >= countedAt;
+};
+
 const count = (
   tile: Tile,
   { at, body }: WriteOf<'count'>,
@@ -58,13 +65,14 @@ const count = (
   const run = [runs.current, runs.ended].find((other) => other && runKey(other) === runKey(body));
   if (!run) return tile;
   const before = run === runs.current ? tile : (tile.endedRun ?? NO_COUNT);
-  // The tile may hold this very count, or the voided one that it replaces. Only the server knows.
-  if (before.lastCountAt && Date.parse(before.lastCountAt) >= Date.parse(at)) return tile;
+  if (mayHold(tile, before, run, Date.parse(at))) return tile;
+  // It goes in ahead of this run's readings, and only the server knows the one before it.
+  if (body.reading !== undefined && run === runs.ended && tile.lastCountAt) return tile;
 
   const lastReading = body.reading ?? tile.lastReading;
   if (body.reading !== undefined && tile.lastReading === null) return { ...tile, lastReading };
 
-  const awake = { ...wake(tile, runs.current, at), lastReading };
+  const awake = { ...wake(tile, runs.current, toIso(run.startAt)), lastReading };
   const added = picksOf(tile, body);
   const total = {
     picks: before.picks + added,

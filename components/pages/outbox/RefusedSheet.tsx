@@ -1,3 +1,4 @@
+import { canSupervise } from '@weftwatch/domain/permissions';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,7 +16,7 @@ import { describeError } from '@/services/api/failure';
 import { useLoom } from '@/services/floor/hooks';
 import type { LoomView } from '@/services/floor/selectors';
 import { timeToKeep, type QueuedWrite } from '@/services/outbox/writes';
-import { useAppSelector } from '@/services/redux/hooks';
+import { useAppSelector, usePermission } from '@/services/redux/hooks';
 import { useRuntime } from '@/services/useRuntime';
 
 import { describeWrite } from './describeWrite';
@@ -26,18 +27,19 @@ interface RefusedSheetProps {
 }
 
 /** The sheet in which a write was made, if it has one. */
-const editorFor = ({ write, onClose }: RefusedSheetProps, loom?: LoomView) => {
+const editorFor = ({ write, onClose }: RefusedSheetProps, glove: boolean, loom?: LoomView) => {
   if (write.kind === 'stopFloor') return <FloorStopSheet refused={write} onClose={onClose} />;
   if (!loom) return null;
+  const props = { loom, glove, onClose };
   switch (write.kind) {
     case 'count':
-      return <CountSheet loom={loom} refused={write} onClose={onClose} />;
+      return <CountSheet {...props} refused={write} />;
     case 'startStoppage':
-      return <StartStoppageSheet loom={loom} refused={write} onClose={onClose} />;
+      return <StartStoppageSheet {...props} refused={write} />;
     case 'quality':
-      return <QualitySheet loom={loom} refused={write} onClose={onClose} />;
+      return <QualitySheet {...props} refused={write} />;
     case 'beam':
-      return <BeamSheet loom={loom} refused={write} onClose={onClose} />;
+      return <BeamSheet {...props} refused={write} />;
     default:
       return null;
   }
@@ -48,7 +50,8 @@ export const RefusedSheet = ({ write, onClose }: RefusedSheetProps) => {
   const runtime = useRuntime();
   const [step, setStep] = useState<'choose' | 'edit' | 'discard'>('choose');
   const entry = useAppSelector((state) => describeWrite(state, write));
-  const editor = editorFor({ write, onClose }, useLoom(write.loomId ?? ''));
+  const glove = !usePermission(canSupervise);
+  const editor = editorFor({ write, onClose }, glove, useLoom(write.loomId ?? ''));
 
   const resend = () => {
     const at = timeToKeep(write) ?? runtime.clock.stamp();
