@@ -1,7 +1,8 @@
 import { refusals } from '@weftwatch/domain/messages/catalogue';
 import type { RefusalBody } from '@weftwatch/domain/refusal';
 
-import { i18n } from '@/locales';
+// By its path, since the outbox's benchmark loads this file without the app's alias.
+import { i18n } from '../../locales';
 
 /** Why a call failed: the server's refusal, or with status 0 that it was not reached. */
 export interface Failure extends Omit<RefusalBody, 'code'> {

@@ -20,7 +20,10 @@ const refusalIn = ({ status, data, config }: AxiosResponse) => {
 };
 
 /** Sends one request. It resolves to the answer's body, or rejects with an `ApiError`. */
-export const createHttp = ({ apiUrl, httpAdapter }: AppServices): Send => {
+export const createHttp = ({
+  apiUrl,
+  httpAdapter,
+}: Pick<AppServices, 'apiUrl' | 'httpAdapter'>): Send => {
   const axios = create({
     baseURL: apiUrl,
     adapter: httpAdapter,
