@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 
 import { drop, slowReply } from '@/tests/app/support/network';
 import { phoneOf } from '@/tests/app/support/phone';
-import { eventually, holdTimers, runAs, startRuntime } from '@/tests/app/support/runtime';
+import { holdTimers, runAs, startRuntime } from '@/tests/app/support/runtime';
 import { aWorkingMill, serverForFile } from '@/tests/app/support/server';
 
 import { Runtime } from './Runtime';

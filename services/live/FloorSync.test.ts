@@ -2,6 +2,7 @@ import { SECOND } from '@weftwatch/domain/time';
 
 import { selectFloorStops } from '@/services/floor/selectors';
 import { answerWith, drop, loseReply, slowReply } from '@/tests/app/support/network';
+import { tokensOf } from '@/tests/app/support/phone';
 import { eventually, holdTimers, runAs, watchPicks } from '@/tests/app/support/runtime';
 import { aWorkingMill, serverForFile } from '@/tests/app/support/server';
 
@@ -83,6 +84,21 @@ describe('the floor', () => {
   });
 });
 
+it('does not set the clock by an answer that arrives after the phone has slept', async () => {
+  const { app, phone, fetchFloor } = await aFloor();
+  const reply = slowReply();
+  phone.silenceSockets();
+  phone.disturb('GET /floor', reply.fault);
+  const fetched = fetchFloor();
+  await reply.answered;
+
+  server.passMinutes(10);
+  reply.release();
+  await fetched;
+
+  expect(app.runtime.clock.stamp()).toBe(at('07:10'));
+});
+
 describe('a count shows exactly once', () => {
   it('when the server has it but the reply was lost', async () => {
     const { app, phone, loom, shifts, storedCounts, fetchFloor } = await aFloor('14:05');
@@ -130,6 +146,21 @@ describe('a count shows exactly once', () => {
     await fetched;
 
     expect(shown).toEqual([0, 500]);
+  });
+
+  it('when its reply was lost, and its author signs out and in again', async () => {
+    const { app, phone, loom, shifts, supervisor, storedCounts, fetchFloor } =
+      await aFloor('14:05');
+    phone.disturb('POST /production', loseReply);
+    await app.count(loom, 500, shifts.A);
+    await eventually(async () => expect(await storedCounts()).toHaveLength(1));
+    await app.runtime.account.signOut();
+    server.passMinutes(1);
+
+    await app.runtime.account.signIn(await tokensOf(server, supervisor));
+    await fetchFloor();
+
+    expect(app.tileOf(loom)).toMatchObject({ isWaiting: true, endedRun: { picks: 500 } });
   });
 
   it('when it is the second for a shift that has ended', async () => {

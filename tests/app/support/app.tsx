@@ -55,3 +55,6 @@ export const pushIsRegistered = (server, { push }) =>
   waitFor(async () => {
     expect(await server.services.db.Member.count({ where: { pushToken: push.token } })).toBe(1);
   });
+
+/** An operator's count on L01, from My Looms. `choices` are tapped in the sheet first. */
+export const logPicks = (digits, ...choices) => tap('Log: L01', ...choices, ...digits, 'Save');

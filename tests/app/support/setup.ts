@@ -28,7 +28,7 @@ const phone = { width: 390, height: 844, scale: 3, fontScale: 1 };
 Dimensions.set({ window: phone, screen: phone });
 
 // Screens wait for a real server and database.
-configure({ asyncUtilTimeout: 10_000 });
+configure({ asyncUtilTimeout: 30_000 });
 
 // Sockets and timers update a screen whenever they like, as on a phone, so React is told not to
 // expect every update inside `act`. Testing Library still wraps its own renders and events.

@@ -1,0 +1,163 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { keysUnder } from '@/services/storage/stores';
+
+import { gone, logPicks, openAs, shown, tap } from './support/app';
+import { answerWith } from './support/network';
+import { aWorkingMill, serverForFile } from './support/server';
+
+const server = serverForFile();
+const { ok } = backend;
+
+const TOO_HIGH = 'That is more than any loom can weave in this shift';
+const ENTRY = 'L01 · Count · 987,654 picks';
+
+const anOperator = async () => {
+  const mill = await aWorkingMill(server);
+  const { phone } = await openAs(server, mill.operator);
+  const outboxEmpties = () =>
+    waitFor(async () => expect(await keysUnder(phone.storage, 'outbox/')).toEqual([]));
+  return { ...mill, phone, outboxEmpties };
+};
+
+const logTooMany = async () => {
+  await logPicks('987654');
+  await tap('Yes, save it');
+};
+
+describe('a count that is refused after its sheet has closed', () => {
+  const refusedLater = async () => {
+    const mill = await anOperator();
+    mill.phone.goOffline();
+    await logTooMany();
+    await shown('Saved on this phone');
+    mill.phone.goOnline();
+    return mill;
+  };
+
+  it('shows a toast with the reason, and leaves its tile', async () => {
+    await refusedLater();
+
+    expect(await shown(`Not sent: ${ENTRY}`)).toBeOnTheScreen();
+    expect(await shown(TOO_HIGH)).toBeOnTheScreen();
+    expect(await shown('No count yet')).toBeOnTheScreen();
+  });
+
+  it('can be edited from the banner, and keeps the time at which it was made', async () => {
+    const { storedCounts, outboxEmpties } = await refusedLater();
+    server.passMinutes(10);
+
+    await tap('1 not sent', ENTRY, 'Edit', 'Delete last digit', 'Delete last digit', 'Save');
+
+    await outboxEmpties();
+    expect(await storedCounts()).toMatchObject([{ picks: 9876, at: backend.at('07:00') }]);
+  });
+
+  it('is discarded only after a confirmation', async () => {
+    const { phone, outboxEmpties } = await refusedLater();
+
+    await tap('1 not sent', ENTRY, 'Discard');
+    await shown('Discard this entry?');
+    expect(await keysUnder(phone.storage, 'outbox/')).toHaveLength(1);
+    await tap('Yes, discard it');
+
+    await outboxEmpties();
+    expect(await shown('Everything is sent')).toBeOnTheScreen();
+  });
+});
+
+describe('a count that is refused while its sheet is open', () => {
+  /** The server's own refusal, given at once, so that a slow test machine cannot miss the sheet. */
+  const refusedInSheet = async () => {
+    const mill = await anOperator();
+    const { status, body } = await mill.operator.count(mill.loom, 987654);
+    const mend = mill.phone.disturb('POST /production', answerWith(status, body));
+    await logTooMany();
+    await shown(TOO_HIGH);
+    mend();
+    return mill;
+  };
+
+  it('shows the reason there, with no toast', async () => {
+    await refusedInSheet();
+
+    expect(await shown('Save')).toBeOnTheScreen();
+    expect(screen.queryByText(/^(Not sent:|Saved)/)).toBeNull();
+  });
+
+  it('is dropped only once its author confirms that they are leaving', async () => {
+    const { phone, outboxEmpties } = await refusedInSheet();
+
+    await tap('Close');
+    await shown('Discard what you entered?');
+    expect(await keysUnder(phone.storage, 'outbox/')).toHaveLength(1);
+    await tap('Discard');
+
+    await outboxEmpties();
+  });
+
+  it('is replaced by its correction, even one that the disk refused at first', async () => {
+    const { phone, storedCounts, outboxEmpties } = await refusedInSheet();
+    const mend = phone.storage.refuseKeys('outbox/');
+    await tap('Delete last digit', 'Delete last digit', 'Save');
+    await shown(/free storage/);
+    mend();
+
+    await tap('Save');
+
+    await outboxEmpties();
+    expect(await storedCounts()).toMatchObject([{ picks: 9876 }]);
+  });
+});
+
+it('a count from a clock that jumped ahead takes the true time when it is edited', async () => {
+  const { phone, storedCounts, outboxEmpties } = await anOperator();
+  phone.now = () => Date.parse(backend.at('07:30'));
+  phone.goOffline();
+  await logPicks('500');
+  await shown('Saved on this phone');
+  phone.goOnline();
+  await shown(/7 h 0 min left/);
+
+  await tap('1 not sent', 'L01 · Count · 500 picks', 'Edit', 'Save');
+
+  await outboxEmpties();
+  expect(await storedCounts()).toMatchObject([{ picks: 500, at: backend.at('07:00') }]);
+});
+
+describe('a refused stop', () => {
+  /** Someone else stopped the loom while its operator, offline, stopped, restarted and counted it. */
+  const refusedStop = async () => {
+    const mill = await anOperator();
+    mill.phone.goOffline();
+    const other = await ok(mill.supervisor.startStoppage(mill.loom));
+    await tap('Stop: L01', 'Warp break', 'Confirm stop');
+    await gone('Confirm stop');
+    server.passMinutes(5);
+    await tap('End stop: L01');
+    await logPicks('500');
+    await gone('Save');
+    mill.phone.goOnline();
+    await tap('2 not sent');
+    await gone('Waiting for a connection');
+    return { ...mill, other };
+  };
+
+  it('holds back its end, but not a later count', async () => {
+    const { storedCounts } = await refusedStop();
+
+    expect(await shown('Waiting for a refused entry above')).toBeOnTheScreen();
+    expect(await storedCounts()).toMatchObject([{ picks: 500 }]);
+  });
+
+  it('can be sent again, and its end then follows', async () => {
+    const { supervisor, other, outboxEmpties } = await refusedStop();
+    await ok(supervisor.write(`/stoppages/${other.id}/void`, { note: 'Wrong loom' }));
+    server.passMinutes(5);
+
+    await tap('L01 · Stoppage · Warp break', 'Send again');
+
+    await outboxEmpties();
+    expect(await supervisor.report()).toMatchObject({ stoppageCount: 1, downtimeMinutes: 5 });
+  });
+});

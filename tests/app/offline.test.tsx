@@ -1,0 +1,142 @@
+import { screen } from '@testing-library/react-native';
+
+import { gone, logPicks, openAs, shown, startApp, tap, tile } from './support/app';
+import { drop, loseReply } from './support/network';
+import { aWorkingMill, serverForFile } from './support/server';
+
+const server = serverForFile();
+const { at, ok } = backend;
+
+/** Moves on to a time of day, and lets a phone that is offline notice. */
+const offlineAt = (phone, time) => {
+  server.setTime(at(time));
+  phone.goOffline();
+};
+
+const reconnect = async (phone) => {
+  await shown(/^Last updated/);
+  phone.goOnline();
+  await gone(/^Last updated|^Waiting$/);
+};
+
+describe('with no connection', () => {
+  it('the app opens signed in, on the last floor, and says how old that is', async () => {
+    const { supervisor, loom } = await aWorkingMill(server);
+    await ok(supervisor.startStoppage(loom));
+    const { phone, app } = await openAs(server, supervisor);
+    app.unmount();
+    offlineAt(phone, '07:45');
+
+    startApp(phone);
+
+    expect(await shown(tile('L01', 'Stopped · 45 min · Warp break'))).toBeOnTheScreen();
+    expect(await shown('Last updated 07:00')).toBeOnTheScreen();
+  });
+
+  it('times are the factory’s, not the phone’s', async () => {
+    const { supervisor } = await server.aMill({ timeZone: 'Asia/Kathmandu' });
+    const { phone } = await openAs(server, supervisor);
+
+    phone.goOffline();
+
+    expect(await shown('Last updated 12:45')).toBeOnTheScreen();
+  });
+
+  it('a count shows on its tile and in the totals, marked as waiting', async () => {
+    const { operator } = await aWorkingMill(server);
+    const { phone } = await openAs(server, operator);
+    phone.goOffline();
+
+    await logPicks('9000');
+
+    expect(await shown(tile('L01', '.* 25.0%'))).toBeOnTheScreen();
+    expect(await shown('Waiting')).toBeOnTheScreen();
+    await tap(tile('L01', 'Running'));
+    expect(await shown('Picks: 9,000')).toBeOnTheScreen();
+    expect(await shown(/With entries waiting to be sent/)).toBeOnTheScreen();
+  });
+
+  it('an operator works through a change of shift, and each entry lands in its own', async () => {
+    const { manager, operator, loom, shifts, assign } = await aWorkingMill(server);
+    await assign(operator, [loom], { shiftId: shifts.B.id });
+    const { phone } = await openAs(server, operator);
+
+    offlineAt(phone, '13:50');
+    await tap('Stop: L01', 'Warp break', 'Confirm stop');
+    await gone('Confirm stop');
+    offlineAt(phone, '14:20');
+    await tap('End stop: L01');
+    await logPicks('900', 'A, just ended');
+    await gone('Save');
+    offlineAt(phone, '21:00');
+    await shown(/1 h 0 min left/);
+    await logPicks('70');
+    await gone('Save');
+    await reconnect(phone);
+
+    const reportOf = ({ id }) => manager.report({ shiftId: id, operatorId: operator.userId });
+    expect(await reportOf(shifts.A)).toMatchObject({ picks: 900, downtimeMinutes: 10 });
+    expect(await reportOf(shifts.B)).toMatchObject({ picks: 70, downtimeMinutes: 20 });
+  });
+});
+
+it('a stop whose reply is lost is sent again, and stored once', async () => {
+  const { operator, loom } = await aWorkingMill(server);
+  const { phone } = await openAs(server, operator);
+  const route = `POST /looms/${loom.id}/stoppages`;
+  const mend = phone.disturb(route, loseReply);
+  await tap('Stop: L01', 'Warp break', 'Confirm stop');
+  await shown('Saved on this phone');
+
+  mend();
+  phone.goOnline();
+
+  await gone('Waiting');
+  expect(phone.callsTo(route)).toBeGreaterThan(1);
+  expect(screen.queryByText(/not sent/i)).toBeNull();
+  expect(await operator.stoppages(loom)).toHaveLength(1);
+});
+
+it('a count made at 13:55 on a phone 20 minutes fast, and sent at 14:10, is in shift A', async () => {
+  const { operator, shifts, storedCounts } = await aWorkingMill(server);
+  const fastClock = { now: () => Date.parse(server.now()) + 20 * 60_000 };
+  const { phone, app } = await openAs(server, operator, fastClock);
+  app.unmount();
+  offlineAt(phone, '13:55');
+  startApp(phone);
+  await logPicks('500');
+  await shown('Saved on this phone');
+
+  server.setTime(at('14:10'));
+  await reconnect(phone);
+
+  expect(await storedCounts()).toMatchObject([{ at: at('13:55'), shiftId: shifts.A.id }]);
+});
+
+it('the queue drains on Wi-Fi without internet, which the phone never reports', async () => {
+  const { operator, storedCounts } = await aWorkingMill(server);
+  const { phone } = await openAs(server, operator, { network: { onChange: () => () => {} } });
+  phone.disturb('POST /production', jest.fn(httpAdapter).mockImplementationOnce(drop));
+
+  await logPicks('500');
+
+  await shown('Saved on this phone');
+  await gone('Waiting');
+  expect(await storedCounts()).toMatchObject([{ picks: 500 }]);
+});
+
+it('a count that the disk refuses shows an error and stays in its form, never “Saved”', async () => {
+  const { operator, storedCounts } = await aWorkingMill(server);
+  const { phone } = await openAs(server, operator);
+  const mend = phone.storage.refuseKeys('outbox/');
+
+  await logPicks('500');
+
+  expect(await shown(/Check that it has free storage/)).toBeOnTheScreen();
+  expect(screen.queryByText(/^Saved/)).toBeNull();
+  expect(phone.callsTo('POST /production')).toBe(0);
+  mend();
+  await tap('Save');
+  await gone(/^(Save|Waiting)$/);
+  expect(await storedCounts()).toMatchObject([{ picks: 500 }]);
+});
