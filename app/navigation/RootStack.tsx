@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { canSupervise } from '@weftwatch/domain/permissions';
 
+import { isTablet } from '@/components/layout/isTablet';
 import type { Routes } from '@/constants/routes';
 import { useAppSelector } from '@/services/redux/hooks';
 
@@ -39,7 +40,10 @@ export const RootStack = () => {
   useLoomsSetup();
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    // A phone on its side has no room for a keypad or a keyboard.
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, orientation: isTablet() ? 'default' : 'portrait_up' }}
+    >
       {/* With this key, no screen outlasts the person or the role that it was opened for. */}
       <Stack.Group navigationKey={[status, member?.factoryId, member?.userId, member?.role].join()}>
         {status === 'signedOut' && (

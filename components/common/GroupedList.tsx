@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { palette, radii, spacing } from '@/constants/theme';
 
+import { ListCell } from './ListCell';
 import { Loading } from './Loading';
 import { PullToRefresh } from './PullToRefresh';
 import { RowDivider } from './RowDivider';
@@ -36,6 +37,7 @@ export const GroupedList = <Item,>({
   onRefresh,
 }: GroupedListProps<Item>) => (
   <FlashList
+    CellRendererComponent={ListCell}
     ref={ref}
     data={items}
     keyExtractor={keyOf}

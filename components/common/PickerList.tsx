@@ -7,6 +7,7 @@ import { palette, spacing } from '@/constants/theme';
 
 import { EmptyState } from './EmptyState';
 import { Icon } from './Icon';
+import { ListCell } from './ListCell';
 import type { Option, OptionValue } from './option';
 import { RowContent } from './RowContent';
 import { RowDivider } from './RowDivider';
@@ -77,6 +78,7 @@ export const PickerList = <Value extends OptionValue>({
         <SearchField value={query} onChangeText={setQuery} />
       </View>
       <FlashList
+        CellRendererComponent={ListCell}
         // Each search starts again from the top.
         key={query}
         data={options.filter((option) => matches(option, query))}

@@ -1,4 +1,3 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
@@ -6,8 +5,10 @@ import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { maxFontScales, palette, spacing } from '@/constants/theme';
 
 import { IconButton } from './IconButton';
+import { SheetBody } from './SheetBody';
 import { SheetModal } from './SheetModal';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface SheetFrameProps {
   title: string;
@@ -42,6 +43,7 @@ export const SheetFrame = ({
   const body = useHeight();
   const foot = useHeight();
   const scrolls = contentHeight === undefined;
+  useAnnouncement(title);
 
   return (
     <SheetModal
@@ -70,15 +72,7 @@ export const SheetFrame = ({
           />
         </View>
         <View style={styles.content}>
-          {scrolls ? (
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <View onLayout={body.onLayout} style={styles.body}>
-                {children}
-              </View>
-            </BottomSheetScrollView>
-          ) : (
-            children
-          )}
+          {scrolls ? <SheetBody onLayout={body.onLayout}>{children}</SheetBody> : children}
         </View>
         <View onLayout={foot.onLayout} style={footer ? styles.footer : styles.noFooter}>
           {footer}
@@ -99,7 +93,6 @@ const styles = StyleSheet.create({
   },
   titles: { flex: 1, justifyContent: 'center' },
   content: { flex: 1, overflow: 'hidden' },
-  body: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
   footer: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   noFooter: { height: spacing.md },
 });

@@ -28,7 +28,7 @@ const renderBackground = ({ style }: BottomSheetBackgroundProps) => (
   <View style={[style, styles.background]} />
 );
 const renderLayer = ({ children }: PropsWithChildren) => (
-  <View aria-modal style={styles.layer}>
+  <View accessibilityViewIsModal style={styles.layer}>
     {children}
   </View>
 );
@@ -63,7 +63,6 @@ export const SheetModal = ({
     sheet?.present();
     return () => {
       mounted.current = false;
-      Keyboard.dismiss();
       sheet?.dismiss();
     };
   }, []);

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ListCell } from '@/components/common/ListCell';
 import { PullToRefresh } from '@/components/common/PullToRefresh';
 import { spacing } from '@/constants/theme';
 import { useFetchFloor } from '@/services/useRuntime';
@@ -23,6 +24,7 @@ export const CardGrid = ({ ids, minCardWidth, renderCard, header, empty }: CardG
   const fetchFloor = useFetchFloor();
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       data={ids}
       keyExtractor={(id) => id}
       numColumns={useColumnCount(minCardWidth)}

@@ -19,7 +19,7 @@ import { joinFacts } from '@/utils/words';
 
 import { AssignSheet } from './AssignSheet';
 import { useAssignmentsQuery } from './services/api';
-import { loomIdsOf, useOperatorOptions } from './useOperatorOptions';
+import { useOperatorOptions } from './useOperatorOptions';
 
 interface AssignmentBoardProps {
   firstRun: RunName;
@@ -36,7 +36,9 @@ export const AssignmentBoard = ({ firstRun }: AssignmentBoardProps) => {
   const byLoom = keyBy(assignments ?? [], ({ loomId }) => loomId);
   const options = useOperatorOptions(assignments ?? []);
   const operator = options.find(({ value }) => value === operatorId);
-  const ownIds = loomIdsOf(assignments ?? [], operatorId);
+  const ownIds = (assignments ?? []).flatMap((held) =>
+    held.operatorId === operatorId ? held.loomId : [],
+  );
   const freeIds = useAppSelector(selectLooms).flatMap(({ id }) =>
     assignments && !byLoom[id] ? id : [],
   );

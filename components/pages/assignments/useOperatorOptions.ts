@@ -1,11 +1,9 @@
 import type { Assignment } from '@weftwatch/domain/contracts/assignments';
+import { countBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
 import type { PickerOption } from '@/components/common/PickerList';
 import { useMembersQuery } from '@/components/pages/users/services/api';
-
-export const loomIdsOf = (assignments: Assignment[], userId: string | null | undefined) =>
-  assignments.filter(({ operatorId }) => operatorId === userId).map(({ loomId }) => loomId);
 
 export type OperatorOption = PickerOption<string | null>;
 
@@ -15,11 +13,12 @@ export const useOperatorOptions = (assignments: Assignment[]): OperatorOption[] 
   const operators = (useMembersQuery().data ?? []).filter(
     ({ role, active }) => role === 'operator' && active,
   );
+  const loomCounts = countBy(assignments, ({ operatorId }) => operatorId);
   return [
     ...operators.map(({ userId, name }) => ({
       value: userId,
       label: name,
-      subtitle: t('units.looms', { count: loomIdsOf(assignments, userId).length }),
+      subtitle: t('units.looms', { count: loomCounts[userId] ?? 0 }),
     })),
     { value: null, label: t('assignments.noOperator') },
   ];

@@ -26,8 +26,7 @@ const Tile = ({ loomId }: LoomTileProps) => {
   const reason = words.reason(loom);
   const counted = loom.lastCountAt && words.lastCounted(loom);
   return (
-    // The list reuses cells. With the key, one does not fade from the last loom's colour.
-    <StatusCard key={loomId} status={loom.status}>
+    <StatusCard loom={loom}>
       <Touchable
         aria-label={joinFacts(
           loom.code,

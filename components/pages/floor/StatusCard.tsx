@@ -1,28 +1,31 @@
-import type { LoomStatus } from '@weftwatch/domain/contracts/looms';
+import type { Tile } from '@weftwatch/domain/contracts/floor';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { radii, sizes, statusTones } from '@/constants/theme';
+import { radii, sizes, statusTones, type Tone } from '@/constants/theme';
+
+const Ground = ({ tint, edge }: Tone) => {
+  const colors = useAnimatedStyle(() => ({
+    backgroundColor: withTiming(tint),
+    borderColor: withTiming(edge),
+  }));
+  return <Animated.View style={[styles.ground, colors]} />;
+};
 
 interface StatusCardProps {
-  status: LoomStatus;
+  loom: Pick<Tile, 'id' | 'status'>;
   children: ReactNode;
 }
 
-/** A card in a status's tint, with a strong edge. Both fade when the status changes. */
-export const StatusCard = ({ status, children }: StatusCardProps) => {
-  const { tint, edge } = statusTones[status];
-  const tinted = useAnimatedStyle(() => ({ backgroundColor: withTiming(tint) }));
-  const edged = useAnimatedStyle(() => ({ backgroundColor: withTiming(edge) }));
-
-  return (
-    <Animated.View style={[styles.card, tinted]}>
-      <Animated.View style={[styles.edge, edged]} />
-      {children}
-    </Animated.View>
-  );
-};
+/** A card in the tint of a loom's status, with a strong edge. Both fade when the status changes. */
+export const StatusCard = ({ loom, children }: StatusCardProps) => (
+  <View style={styles.card}>
+    {/* Lists reuse their cells. With the key, one does not fade from the last loom's colour. */}
+    <Ground key={loom.id} {...statusTones[loom.status]} />
+    {children}
+  </View>
+);
 
 const styles = StyleSheet.create({
   card: {
@@ -31,5 +34,5 @@ const styles = StyleSheet.create({
     paddingLeft: sizes.statusEdge,
     borderRadius: radii.card,
   },
-  edge: { position: 'absolute', top: 0, bottom: 0, left: 0, width: sizes.statusEdge },
+  ground: { position: 'absolute', inset: 0, borderLeftWidth: sizes.statusEdge },
 });

@@ -1,9 +1,10 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { SwitchRow } from '@/components/common/SwitchRow';
+import { isTablet } from '@/components/layout/isTablet';
 import { widths } from '@/constants/theme';
 
 const KeepAwake = () => {
@@ -14,9 +15,8 @@ const KeepAwake = () => {
 /** On a tablet, keeps the screen lit so that the Floor can hang on a wall. */
 export const WallBoardSwitch = () => {
   const { t } = useTranslation();
-  const { width, height } = useWindowDimensions();
   const [isOn, setIsOn] = useState(false);
-  if (Math.min(width, height) < widths.tablet) return null;
+  if (!isTablet()) return null;
 
   return (
     <View style={{ width: widths.headerSwitch }}>

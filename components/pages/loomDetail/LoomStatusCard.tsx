@@ -27,7 +27,7 @@ export const LoomStatusCard = ({ loom, operatorName }: LoomStatusCardProps) => {
 
   return (
     <View>
-      <StatusCard status={loom.status}>
+      <StatusCard loom={loom}>
         <View style={styles.facts}>
           <StatusLine large loom={loom} />
           {reason && <Pair label={t('stoppages.reason')} value={reason} />}

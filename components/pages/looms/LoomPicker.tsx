@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
+import { ListCell } from '@/components/common/ListCell';
 import { Segments } from '@/components/common/Segments';
 import { Text } from '@/components/common/Text';
 import { useColumnCount } from '@/components/layout/useColumnCount';
@@ -82,6 +83,7 @@ export const LoomPicker = ({ selectedIds, onChange, captionOf, header }: LoomPic
 
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       data={halls.flatMap((hall) => [hall, ...chunk(hall.looms, columns)])}
       getItemType={(row) => (Array.isArray(row) ? 'cells' : 'hall')}
       renderItem={({ item }) =>

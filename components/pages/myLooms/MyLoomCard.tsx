@@ -58,7 +58,7 @@ export const MyLoomCard = ({ loom, startsAt, actions }: MyLoomCardProps) => {
     <Card style={styles.card}>
       <View style={styles.top}>
         <View style={styles.status}>
-          <StatusCard key={loom.id} status={loom.status}>
+          <StatusCard loom={loom}>
             <Touchable
               haptic
               aria-label={joinFacts(loom.code, words.status(loom), facts)}

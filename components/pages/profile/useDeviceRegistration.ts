@@ -16,8 +16,8 @@ export const useDeviceRegistration = () => {
   const { language } = useTranslation().i18n;
   const member = useMember();
   const isReached = useAppSelector((state) => state.connection.isReached);
-  const isDenied = usePushPermission() === 'denied';
-  const wantsPush = member !== null && canSupervise(member) && member.pushEnabled && !isDenied;
+  const permission = usePushPermission();
+  const wantsPush = member !== null && canSupervise(member) && member.pushEnabled;
 
   useEffect(() => {
     if (!isReached) return;
@@ -29,7 +29,7 @@ export const useDeviceRegistration = () => {
         await changeProfile(account, { pushToken, pushPlatform, language: currentLanguage() });
       }
     };
-    // If it fails, it is tried again when the server is next reached.
+    // It is tried again when the server is next reached, or the permission changes.
     void Promise.allSettled([register()]);
-  }, [account, services, isReached, wantsPush, language]);
+  }, [account, services, isReached, wantsPush, permission, language]);
 };

@@ -1,5 +1,5 @@
 import { canManage } from '@weftwatch/domain/permissions';
-import { sortBy } from 'es-toolkit';
+import { partition } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/common/Button';
@@ -70,7 +70,7 @@ export const SettingsList = <Item extends { id: string }>({
       <Fetched query={query}>
         {(items) => (
           <GroupedList
-            items={sortBy(items, [(item) => Number(Boolean(describe(item).outOfUse))])}
+            items={partition(items, (item) => !describe(item).outOfUse).flat()}
             keyOf={({ id }) => id}
             renderRow={renderRow}
             empty={<EmptyState icon={icon} {...empty} />}
