@@ -18,7 +18,7 @@ const answers = (url: string) =>
 export const startMetro = (host: string, port: number, apiPort: number) => {
   const isOneLanAddress = !isLoopback(host) && !isEveryInterface(host);
   const url = `http://${isOneLanAddress ? host : 'localhost'}:${port}`;
-  const options = ['--port', String(port), isLoopback(host) ? '--localhost' : '--lan'];
+  const options = ['--go', '--port', String(port), isLoopback(host) ? '--localhost' : '--lan'];
 
   // Run by Node itself, since a shell in between would not pass a signal on.
   const child = spawn(
