@@ -67,6 +67,7 @@ export const takePictures = async (browser: Browser, sitting: Sitting) => {
       const path = `screenshots/${language}/${size}/${name}.png`;
       try {
         for (const step of steps) await (typeof step === 'function' ? step(hand) : hand.tap(step));
+        await page.getByText(t.connection.crashTitle).waitFor({ state: 'detached' });
       } catch {
         missed.push(path);
       }

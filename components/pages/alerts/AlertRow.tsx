@@ -8,11 +8,12 @@ import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/R
 import { Button } from '@/components/common/Button';
 import { ListRow } from '@/components/common/ListRow';
 import { Tag } from '@/components/common/Tag';
+import { Text } from '@/components/common/Text';
 import { palette, spacing } from '@/constants/theme';
 import { useFactoryTime } from '@/services/floor/useFactoryTime';
 import { currentLanguage } from '@/services/language';
 import { useNow } from '@/services/redux/hooks';
-import { describeDuration, joinFacts } from '@/utils/words';
+import { describeDuration } from '@/utils/words';
 
 import { stateTones, typeLooks } from './alertLooks';
 import { useAlertMoves } from './useAlertMoves';
