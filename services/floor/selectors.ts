@@ -1,9 +1,10 @@
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import type { Tile } from '@weftwatch/domain/contracts/floor';
 import { efficiencyPct, sumOutput } from '@weftwatch/domain/efficiency';
 import { sortByCode } from '@weftwatch/domain/loomCodes';
 import { contains } from '@weftwatch/domain/spans';
 import { mapValues, uniq } from 'es-toolkit';
+import { shallowEqual } from 'react-redux';
 
 import { sortQueue } from '../outbox/sortQueue';
 import type { AppState } from '../redux/store';
@@ -58,9 +59,18 @@ const selectViews = createSelector(
 export const selectLoom = (state: AppState, id: string): LoomView | undefined =>
   selectViews(state)[id];
 
+// Sorted again only when a code changes, not for every piece of news.
+const orderOf = lruMemoize(
+  (codes: Record<string, string>) =>
+    sortByCode(Object.entries(codes).map(([id, code]) => ({ id, code }))),
+  shallowEqual,
+);
+
 /** The looms on the floor, in the natural order of their codes. */
 export const selectLooms = createSelector([selectViews], (views) =>
-  sortByCode(Object.values(views).filter((loom) => !loom.retired)),
+  orderOf(mapValues(views, ({ code }) => code))
+    .flatMap(({ id }) => views[id] ?? [])
+    .filter((loom) => !loom.retired),
 );
 
 export const selectHalls = createSelector([selectLooms], (looms) => {

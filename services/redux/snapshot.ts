@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import type { Alert } from '@weftwatch/domain/contracts/alerts';
 import type { Page } from '@weftwatch/domain/contracts/fields';
 import type { Floor, FloorPlan, Tile } from '@weftwatch/domain/contracts/floor';
@@ -58,7 +58,9 @@ export const snapshotSlice = createSlice({
       const { floor, alerts } = action.payload;
       const { floorStops, ...plan } = action.payload.plan;
       const updatedAt = Date.parse(floor.serverTime);
-      const tiles = floor.looms.map((tile) => [tile.id, newerOf(state.tiles[tile.id], tile)]);
+      // Reading through the draft would make a proxy for every tile.
+      const held = original(state)?.tiles ?? {};
+      const tiles = floor.looms.map((tile) => [tile.id, newerOf(held[tile.id], tile)]);
       return {
         plan,
         floorStops,
