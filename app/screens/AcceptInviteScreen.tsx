@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { FormField } from '@/components/common/FormField';
 import { useSaveForm } from '@/components/layout/useSaveForm';
+import { nameField, newPasswordField } from '@/components/pages/signIn/fields';
 import { FormScreen } from '@/components/pages/signIn/FormScreen';
-import { nameInput, newPasswordInput } from '@/components/pages/signIn/inputs';
 import { enterBy } from '@/components/pages/signIn/services/api';
 import type { ScreenProps } from '@/constants/routes';
 import { useRuntime } from '@/services/useRuntime';
@@ -31,14 +31,8 @@ export const AcceptInviteScreen = ({ route }: ScreenProps<'AcceptInvite'>) => {
         autoCapitalize="none"
         autoCorrect={false}
       />
-      <FormField control={form.control} name="name" label={t('signIn.name')} {...nameInput} />
-      <FormField
-        control={form.control}
-        name="password"
-        label={t('signIn.newPassword')}
-        hint={t('signIn.passwordHint')}
-        {...newPasswordInput}
-      />
+      <FormField control={form.control} name="name" {...nameField()} />
+      <FormField control={form.control} name="password" {...newPasswordField()} />
     </FormScreen>
   );
 };

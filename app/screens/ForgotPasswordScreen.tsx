@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { FormField } from '@/components/common/FormField';
 import { useSaveForm } from '@/components/layout/useSaveForm';
+import { emailField } from '@/components/pages/signIn/fields';
 import { FormScreen } from '@/components/pages/signIn/FormScreen';
-import { emailInput } from '@/components/pages/signIn/inputs';
 import { askForResetCode } from '@/components/pages/signIn/services/api';
 import type { ScreenProps } from '@/constants/routes';
 import { useRuntime } from '@/services/useRuntime';
@@ -24,7 +24,7 @@ export const ForgotPasswordScreen = ({ navigation, route }: ScreenProps<'ForgotP
       form={form}
       submitLabel={t('signIn.sendCode')}
     >
-      <FormField control={form.control} name="email" label={t('signIn.email')} {...emailInput} />
+      <FormField control={form.control} name="email" {...emailField()} />
     </FormScreen>
   );
 };

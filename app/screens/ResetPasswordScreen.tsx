@@ -6,8 +6,8 @@ import { FormField } from '@/components/common/FormField';
 import { toast } from '@/components/common/toast';
 import { toastError } from '@/components/layout/toastError';
 import { useSaveForm } from '@/components/layout/useSaveForm';
+import { newPasswordField } from '@/components/pages/signIn/fields';
 import { FormScreen } from '@/components/pages/signIn/FormScreen';
-import { newPasswordInput } from '@/components/pages/signIn/inputs';
 import { askForResetCode, enterBy } from '@/components/pages/signIn/services/api';
 import type { ScreenProps } from '@/constants/routes';
 import { useRuntime } from '@/services/useRuntime';
@@ -38,13 +38,7 @@ export const ResetPasswordScreen = ({ route }: ScreenProps<'ResetPassword'>) => 
         inputMode="numeric"
         autoComplete="one-time-code"
       />
-      <FormField
-        control={form.control}
-        name="password"
-        label={t('signIn.newPassword')}
-        hint={t('signIn.passwordHint')}
-        {...newPasswordInput}
-      />
+      <FormField control={form.control} name="password" {...newPasswordField()} />
       <Button label={t('signIn.sendAgain')} variant="text" size="small" onPress={sendAgain} />
     </FormScreen>
   );

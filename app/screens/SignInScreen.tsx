@@ -5,8 +5,8 @@ import { Button } from '@/components/common/Button';
 import { FormField } from '@/components/common/FormField';
 import { SideBySide } from '@/components/common/SideBySide';
 import { useSaveForm } from '@/components/layout/useSaveForm';
+import { emailField, passwordField } from '@/components/pages/signIn/fields';
 import { FormScreen } from '@/components/pages/signIn/FormScreen';
-import { currentPasswordInput, emailInput } from '@/components/pages/signIn/inputs';
 import { enterBy } from '@/components/pages/signIn/services/api';
 import { Welcome } from '@/components/pages/signIn/Welcome';
 import type { ScreenProps } from '@/constants/routes';
@@ -23,14 +23,13 @@ export const SignInScreen = ({ navigation }: ScreenProps<'SignIn'>) => {
   return (
     <FormScreen form={form} submitLabel={t('signIn.title')}>
       <Welcome />
-      <FormField control={form.control} name="email" label={t('signIn.email')} {...emailInput} />
+      <FormField control={form.control} name="email" {...emailField()} />
       <FormField
         control={form.control}
         name="password"
-        label={t('signIn.password')}
+        {...passwordField()}
         returnKeyType="go"
         onSubmitEditing={() => void form.submit()}
-        {...currentPasswordInput}
       />
       <Button
         label={t('signIn.forgot')}

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { FormField } from '@/components/common/FormField';
 import { useSaveForm } from '@/components/layout/useSaveForm';
+import { emailField, nameField, newPasswordField } from '@/components/pages/signIn/fields';
 import { FormScreen } from '@/components/pages/signIn/FormScreen';
-import { emailInput, nameInput, newPasswordInput } from '@/components/pages/signIn/inputs';
 import { enterBy } from '@/components/pages/signIn/services/api';
 import { useRuntime } from '@/services/useRuntime';
 
@@ -23,14 +23,13 @@ export const SignUpScreen = () => {
       form={form}
       submitLabel={t('signIn.createAccount')}
     >
-      <FormField control={form.control} name="name" label={t('signIn.name')} {...nameInput} />
-      <FormField control={form.control} name="email" label={t('signIn.email')} {...emailInput} />
+      <FormField control={form.control} name="name" {...nameField()} />
+      <FormField control={form.control} name="email" {...emailField()} />
       <FormField
         control={form.control}
         name="password"
+        {...newPasswordField()}
         label={t('signIn.password')}
-        hint={t('signIn.passwordHint')}
-        {...newPasswordInput}
       />
     </FormScreen>
   );

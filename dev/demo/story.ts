@@ -45,5 +45,3 @@ export const storyAround = (firstStartAt: number) => {
     plannedStopsOf: (code: string) => closures.concat(stopsUnderWay[code] ?? []),
   };
 };
-
-export type Story = ReturnType<typeof storyAround>;

@@ -1,6 +1,6 @@
 import type { Clock } from '../../server/src/services';
 
-export interface HeldClock extends Clock {
+interface HeldClock extends Clock {
   /** Holds the clock at an instant, or with `null` lets it follow the system's again. */
   hold(at: number | null): void;
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FormField } from '@/components/common/FormField';
 import { FormSheet } from '@/components/layout/FormSheet';
 import { useSaveForm } from '@/components/layout/useSaveForm';
-import { nameInput } from '@/components/pages/signIn/inputs';
+import { nameField } from '@/components/pages/signIn/fields';
 import { useRuntime } from '@/services/useRuntime';
 
 import { changeProfile } from './services/api';
@@ -24,7 +24,7 @@ export const NameSheet = ({ name, onClose }: NameSheetProps) => {
   );
   return (
     <FormSheet title={t('profile.changeName')} form={form} onClose={onClose}>
-      <FormField control={form.control} name="name" label={t('signIn.name')} {...nameInput} />
+      <FormField control={form.control} name="name" {...nameField()} />
     </FormSheet>
   );
 };

@@ -5,7 +5,7 @@ import { FormField } from '@/components/common/FormField';
 import { toast } from '@/components/common/toast';
 import { FormSheet } from '@/components/layout/FormSheet';
 import { useSaveForm } from '@/components/layout/useSaveForm';
-import { currentPasswordInput, newPasswordInput } from '@/components/pages/signIn/inputs';
+import { newPasswordField, passwordField } from '@/components/pages/signIn/fields';
 import { useRuntime } from '@/services/useRuntime';
 
 import { changePassword } from './services/api';
@@ -37,16 +37,10 @@ export const PasswordSheet = ({ onClose }: PasswordSheetProps) => {
       <FormField
         control={form.control}
         name="currentPassword"
+        {...passwordField()}
         label={t('profile.currentPassword')}
-        {...currentPasswordInput}
       />
-      <FormField
-        control={form.control}
-        name="password"
-        label={t('signIn.newPassword')}
-        hint={t('signIn.passwordHint')}
-        {...newPasswordInput}
-      />
+      <FormField control={form.control} name="password" {...newPasswordField()} />
     </FormSheet>
   );
 };

@@ -6,6 +6,7 @@ import { Pair } from '@/components/common/Pair';
 import { FormSheet } from '@/components/layout/FormSheet';
 import { useSaveForm } from '@/components/layout/useSaveForm';
 import { factoryFormSchema } from '@/components/pages/signIn/FactoryForm';
+import { factoryNameField, targetField } from '@/components/pages/signIn/fields';
 import { toTyped } from '@/utils/numbers';
 
 import { useEditFactoryMutation } from './services/api';
@@ -28,19 +29,8 @@ export const FactorySheet = ({ factory, onClose }: FactorySheetProps) => {
 
   return (
     <FormSheet title={t('factory.title')} form={form} onClose={onClose}>
-      <FormField
-        control={form.control}
-        name="name"
-        label={t('factory.name')}
-        autoCapitalize="words"
-      />
-      <FormField
-        control={form.control}
-        name="targetEfficiencyPct"
-        label={t('factory.target')}
-        hint={t('factory.targetHint')}
-        inputMode="decimal"
-      />
+      <FormField control={form.control} name="name" {...factoryNameField()} />
+      <FormField control={form.control} name="targetEfficiencyPct" {...targetField()} />
       <Pair label={t('factory.timeZone')} value={factory.timeZone} />
     </FormSheet>
   );

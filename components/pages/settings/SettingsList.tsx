@@ -14,7 +14,7 @@ import { LiveScreen } from '@/components/layout/LiveScreen';
 import { tones } from '@/constants/theme';
 import { usePermission } from '@/services/redux/hooks';
 
-export interface SettingsRow extends RowContentProps {
+interface SettingsRow extends RowContentProps {
   /** "Retired", "Revoked" or the like, on an entry that is out of use. */
   outOfUse?: string | false;
 }

@@ -14,6 +14,7 @@ import { ErrorNotice } from '@/components/layout/ErrorNotice';
 import { useSaveForm } from '@/components/layout/useSaveForm';
 import { typedDecimal } from '@/utils/typedFields';
 
+import { factoryNameField, targetField } from './fields';
 import { FormScreen } from './FormScreen';
 import { useTimeZonesQuery } from './services/api';
 
@@ -60,12 +61,7 @@ export const FactoryForm = ({ onSave, children }: FactoryFormProps) => {
       form={form}
       submitLabel={t('factory.create')}
     >
-      <FormField
-        control={form.control}
-        name="name"
-        label={t('factory.name')}
-        autoCapitalize="words"
-      />
+      <FormField control={form.control} name="name" {...factoryNameField()} />
       <Controller
         control={form.control}
         name="timeZone"
@@ -81,13 +77,7 @@ export const FactoryForm = ({ onSave, children }: FactoryFormProps) => {
         )}
       />
       <ErrorNotice error={zones.error} onRetry={zones.refetch} />
-      <FormField
-        control={form.control}
-        name="targetEfficiencyPct"
-        label={t('factory.target')}
-        hint={t('factory.targetHint')}
-        inputMode="decimal"
-      />
+      <FormField control={form.control} name="targetEfficiencyPct" {...targetField()} />
       {children}
     </FormScreen>
   );

@@ -7,7 +7,7 @@ import { toast } from '@/components/common/toast';
 import { FormSheet } from '@/components/layout/FormSheet';
 import { useSaveForm } from '@/components/layout/useSaveForm';
 import { DestructiveButton } from '@/components/pages/settings/DestructiveButton';
-import { emailInput } from '@/components/pages/signIn/inputs';
+import { emailField } from '@/components/pages/signIn/fields';
 
 import { roleOptions } from './roles';
 import { useEditInviteMutation, useSendInviteMutation } from './services/api';
@@ -41,13 +41,7 @@ export const InviteSheet = ({ invite, onClose }: InviteSheetProps) => {
       onClose={onClose}
     >
       {!invite && (
-        <FormField
-          control={form.control}
-          name="email"
-          label={t('signIn.email')}
-          {...emailInput}
-          autoComplete="off"
-        />
+        <FormField control={form.control} name="email" {...emailField()} autoComplete="off" />
       )}
       <FormChoice
         control={form.control}

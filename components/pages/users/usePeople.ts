@@ -5,7 +5,7 @@ import type { Query } from '@/components/layout/Fetched';
 
 import { useInvitesQuery, useMembersQuery } from './services/api';
 
-export type MemberOrInvite = (Member & { id: string }) | Invite;
+type MemberOrInvite = (Member & { id: string }) | Invite;
 
 /** Pending invites, then members, as one list. */
 export const usePeople = (): Query<MemberOrInvite[]> => {
