@@ -23,7 +23,7 @@ export type Routes = {
   LoomDetail: { loomId: string };
   LoomEntries: { loomId: string };
   NeedsReason: undefined;
-  ShiftEndCounts: undefined;
+  ShiftEndCounts: { hall: string | null };
   NotSent: undefined;
   Alert: { alertId: string };
 

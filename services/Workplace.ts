@@ -16,7 +16,7 @@ import { warnNotSaved } from './storage/savedValues';
 
 const SAVE_EVERY = 20 * SECOND;
 
-export type AttemptListener = (write: QueuedWrite, attempt: Attempt) => void;
+type AttemptListener = (write: QueuedWrite, attempt: Attempt) => void;
 
 /** What runs while one member is signed in: their outbox, and their copy of the floor. */
 export class Workplace {

@@ -3,7 +3,7 @@ import { MINUTE, toIso } from '@weftwatch/domain/time';
 
 export type Instant = number | string;
 
-export const toMs = (at: Instant) => (typeof at === 'string' ? Date.parse(at) : at);
+const toMs = (at: Instant) => (typeof at === 'string' ? Date.parse(at) : at);
 
 /** The factory's wall clock, wherever the phone is, from the offsets that the server sent. */
 export const factoryTime = (offsets: readonly UtcOffset[]) => {

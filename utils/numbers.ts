@@ -10,7 +10,7 @@ export const NO_FIGURE = '—';
 const formatWith = memoize(
   (decimals: number) =>
     new Intl.NumberFormat(getLocales()[0].languageTag, {
-      minimumFractionDigits: Math.min(decimals, 1),
+      minimumFractionDigits: decimals === 1 ? 1 : 0,
       maximumFractionDigits: decimals,
     }),
 );

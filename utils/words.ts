@@ -1,5 +1,6 @@
 import { DAY, HOUR, MINUTE } from '@weftwatch/domain/time';
-import { memoize } from 'es-toolkit';
+import { compact, memoize } from 'es-toolkit';
+import { getLocales } from 'expo-localization';
 
 import { i18n } from '@/locales';
 
@@ -7,8 +8,7 @@ import { i18n } from '@/locales';
 export const joinFacts = (...facts: (string | false | null | undefined)[]) =>
   facts.filter(Boolean).join(' · ');
 
-/** "12 min", "3 h 5 min" or "2 d 4 h". */
-export const describeDuration = (milliseconds: number) => {
+const durationWords = (milliseconds: number) => {
   const length = Math.max(0, milliseconds);
   const days = Math.floor(length / DAY);
   const hours = Math.floor((length % DAY) / HOUR);
@@ -18,9 +18,21 @@ export const describeDuration = (milliseconds: number) => {
   return i18n.t('units.minutes', { minutes });
 };
 
+/** "12 min", "3 h 5 min" or "2 d 4 h", never broken over two lines. */
+export const describeDuration = (milliseconds: number) =>
+  durationWords(milliseconds).replace(/ /g, '\u00a0');
+
+/** The app's language as the phone's region writes dates in it: "7 Jan" in India, "Jan 7" in the US. */
+export const dateLocale = (language: string) =>
+  compact([language, getLocales()[0].regionCode]).join('-');
+
 const dayFormat = memoize(
   (language: string) =>
-    new Intl.DateTimeFormat(language, { day: 'numeric', month: 'short', timeZone: 'UTC' }),
+    new Intl.DateTimeFormat(dateLocale(language), {
+      day: 'numeric',
+      month: 'short',
+      timeZone: 'UTC',
+    }),
 );
 
 /** A `YYYY-MM-DD` date as day and month. */

@@ -4,7 +4,7 @@ import { densityOf } from '@/components/pages/looms/loomForm';
 import { LoomSheet } from '@/components/pages/looms/LoomSheet';
 import { useLoomsQuery } from '@/components/pages/looms/services/api';
 import { SettingsList } from '@/components/pages/settings/SettingsList';
-import { toTyped } from '@/utils/numbers';
+import { formatExact } from '@/utils/numbers';
 import { joinFacts } from '@/utils/words';
 
 export const LoomsScreen = () => {
@@ -22,10 +22,11 @@ export const LoomsScreen = () => {
         return {
           title: loom.code,
           subtitle: joinFacts(
+            loom.hall,
             t('units.picksPerMin', { value: loom.ratedPicksPerMin }),
-            `${toTyped(value)} ${t(`looms.per.${unit}`)}`,
+            `${formatExact(value)} ${t(`looms.per.${unit}`)}`,
           ),
-          value: loom.hall,
+
           icon: loom.gatewayId ? 'router-wireless' : 'counter',
           outOfUse: loom.retired && t('settings.retired'),
         };

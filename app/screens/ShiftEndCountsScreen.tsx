@@ -9,6 +9,7 @@ import { HallChips } from '@/components/pages/floor/HallChips';
 import { RunChoice } from '@/components/pages/production/RunChoice';
 import { useRecentStandings } from '@/components/pages/production/standings';
 import { CountRound } from '@/components/pages/shiftEnd/CountRound';
+import type { ScreenProps } from '@/constants/routes';
 import { runKey } from '@/services/floor/runs';
 import { selectLooms } from '@/services/floor/selectors';
 import { useAccess } from '@/services/floor/useAccess';
@@ -16,7 +17,7 @@ import { useFactoryTime } from '@/services/floor/useFactoryTime';
 import { useAppSelector, usePermission } from '@/services/redux/hooks';
 import { joinFacts } from '@/utils/words';
 
-export const ShiftEndCountsScreen = () => {
+export const ShiftEndCountsScreen = ({ route }: ScreenProps<'ShiftEndCounts'>) => {
   const { t } = useTranslation();
   const { hoursOf } = useFactoryTime();
   const { runsToCount } = useAccess();
@@ -32,7 +33,9 @@ export const ShiftEndCountsScreen = () => {
     );
     return runKey(unclosed ?? runs.at(-1) ?? {});
   });
-  const [hall, setHall] = useState<string | null>(null);
+  const [hall, setHall] = useState(
+    manual.find((loom) => loom.hall === route.params.hall)?.hall ?? null,
+  );
   const run = runs.find((other) => runKey(other) === chosenKey) ?? runs.at(-1);
 
   return (

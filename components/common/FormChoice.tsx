@@ -32,21 +32,22 @@ export const FormChoice = <Values extends FieldValues, Parsed>({
   chooser: Chooser = Segments,
   onChosen,
   ...chooserProps
-}: FormChoiceProps<Values, Parsed>) => (
-  <Controller
-    control={control}
-    name={name}
-    render={({ field, fieldState }) => (
-      <Field label={chooserProps.label} hint={hint} error={fieldState.error?.message}>
-        <Chooser
-          {...chooserProps}
-          value={field.value}
-          onChange={(value) => {
-            field.onChange(value);
-            onChosen?.(value);
-          }}
-        />
-      </Field>
-    )}
-  />
-);
+}: FormChoiceProps<Values, Parsed>) =>
+  chooserProps.options.length > 0 && (
+    <Controller
+      control={control}
+      name={name}
+      render={({ field, fieldState }) => (
+        <Field label={chooserProps.label} hint={hint} error={fieldState.error?.message}>
+          <Chooser
+            {...chooserProps}
+            value={field.value}
+            onChange={(value) => {
+              field.onChange(value);
+              onChosen?.(value);
+            }}
+          />
+        </Field>
+      )}
+    />
+  );

@@ -17,6 +17,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { opacities, palette, radii, sizes, spacing, widths } from '@/constants/theme';
 
 import { InsideSheet } from './InsideSheet';
+import { useCoverScreens } from './SheetHost';
 import { useBackButton } from './useBackButton';
 import { useStableCallback } from './useStableCallback';
 
@@ -74,6 +75,7 @@ export const SheetModal = ({
     if (!isLeaving()) onClose();
   });
   useBackButton(close);
+  useCoverScreens();
 
   const renderBackdrop = useCallback(
     (backdropProps: BottomSheetBackdropProps) => (

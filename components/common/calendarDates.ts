@@ -1,6 +1,8 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
+import { dateLocale } from '@/utils/words';
+
 // The calendar works in the phone's own zone. A date goes in and comes out as that zone's
 // midnight, so it is the same day whatever the zone is.
 
@@ -15,7 +17,11 @@ export const toCalendarDay = (date?: string) => (date ? parseISO(date) : undefin
 export const fromCalendarDay = (day: Date) => lightFormat(day, 'yyyy-MM-dd');
 
 export const describeDate = (date: string, language: string) =>
-  parseISO(date).toLocaleDateString(language, { day: 'numeric', month: 'short', year: 'numeric' });
+  parseISO(date).toLocaleDateString(dateLocale(language), {
+    day: 'numeric',
+    month: 'short',
+    year: 'numeric',
+  });
 
 export const describeRange = ({ from, to }: DateRange, language: string) =>
   from === to

@@ -17,6 +17,7 @@ const goOffline = (hand: Hand) => hand.goOffline();
 
 /** Each picture, as the steps that lead to it from the visitor's first screen. */
 export const tour = (t: Translation): Record<Visitor, Record<string, Step[]>> => {
+  const manualHall = (hand: Hand) => hand.tapIn(t.floor.filterByHall, 'Hall C');
   const settings = t.settings.title;
   const week = [t.reports.title, t.reports.period.week];
 
@@ -58,12 +59,12 @@ export const tour = (t: Translation): Record<Visitor, Record<string, Step[]>> =>
     },
     manager: {
       floor: [],
-      'floor-manual-hall': ['Hall C'],
+      'floor-manual-hall': [manualHall],
       'loom-detail': [loom('A02')],
       'loom-charts': [loom('A02'), scroll(640)],
       'loom-beam': [loom('A02'), scroll(3000)],
       'start-stoppage': [
-        'Hall C',
+        manualHall,
         loom('C01'),
         t.stoppages.start,
         'Weft break',
@@ -71,20 +72,20 @@ export const tour = (t: Translation): Record<Visitor, Record<string, Step[]>> =>
         scroll(900),
       ],
       'log-production': [
-        'Hall C',
+        manualHall,
         loom('C01'),
         t.production.title,
         type(t.production.label.picks, '2,700'),
       ],
       'is-this-right': [
-        'Hall C',
+        manualHall,
         loom('C01'),
         t.production.title,
         type(t.production.label.picks, '900000'),
         t.common.save,
       ],
-      'load-beam': ['Hall C', loom('C01'), t.beams.load],
-      counts: ['Hall C', loom('C05'), t.entries.title],
+      'load-beam': [manualHall, loom('C01'), t.beams.load],
+      counts: [manualHall, loom('C05'), t.entries.title],
       stoppages: [loom('A02'), t.entries.title],
       'void-stoppage': [loom('A02'), t.entries.title, 'Weft break', t.outbox.kind.voidStoppage],
       'needs-reason': [t.stoppages.needsReason],

@@ -16,6 +16,7 @@ export const floor = {
   noMatch: 'No looms match',
   showAll: 'Show all looms',
   setUpShifts: 'Set up your shifts',
+  setUpDefects: 'Set up defect types',
   setUpReasons: 'Set up stop reasons',
   ownChoice: 'Add my own',
   assignLooms: 'Assign looms',
@@ -31,7 +32,7 @@ export const myLooms = {
   count: 'Log',
   quality: 'Quality',
   yoursFrom: 'Yours from {{time}}',
-  countOnly: 'Your shift has ended. You can still count it.',
+  countOnly: 'Your shift has ended',
   empty: 'No looms assigned to you now',
   nextShift: 'Your next shift is {{name}}, from {{time}}.',
   askSupervisor: 'They will appear here as soon as your supervisor assigns them.',
@@ -39,7 +40,7 @@ export const myLooms = {
 
 export const loom = {
   title: 'Loom',
-  start: 'Start',
+  start: 'Start loom',
   setIdle: 'Set idle',
   idleTitle: 'Set {{code}} idle?',
   idleMessage:

@@ -43,7 +43,7 @@ export const production = {
   readingOf: 'Reading {{value}}',
   previous: 'Previous reading {{value}} (×{{step}})',
   noPrevious: 'No previous reading',
-  baseline: 'Baseline',
+  baseline: 'First reading, no picks yet',
   implies: '{{percent}} efficiency',
   whichShift: 'Which shift is it for?',
   endedRun: '{{name}}, just ended',
@@ -55,6 +55,10 @@ export const production = {
   resetTitle: 'Was the counter reset?',
   resetMessage: 'This reading is lower than the previous one. After a reset, it counts from zero.',
   resetConfirm: 'Yes, it was reset',
+  againTitle: 'Count it again?',
+  againMessage:
+    '{{code}} was just counted, and has {{amount}} in this shift. A new count is added to that.',
+  againConfirm: 'Yes, add it',
   changeIt: 'No, change it',
 };
 
@@ -64,10 +68,6 @@ export const shiftEnd = {
   allCounted: 'Every loom is counted',
   empty: 'Nothing to count now',
   emptyHint: 'Looms without a gateway show here during a shift, and for an hour after it.',
-  againTitle: 'Count it again?',
-  againMessage:
-    '{{code}} was just counted, and has {{amount}} in this shift. A new count is added to that.',
-  againConfirm: 'Yes, add it',
 };
 
 export const quality = {
@@ -109,6 +109,7 @@ export const outbox = {
   notSentEntry: 'Not sent: {{entry}}',
   allSent: 'Everything is sent',
   allSentHint: 'Entries made without a connection wait here.',
+  endInstead: 'End that stoppage at {{time}} instead',
   resend: 'Send again',
   discard: 'Discard',
   discardTitle: 'Discard this entry?',

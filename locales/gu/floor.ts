@@ -16,6 +16,7 @@ export const floor = {
   noMatch: 'આવી કોઈ લૂમ નથી',
   showAll: 'બધી લૂમ બતાવો',
   setUpShifts: 'પાળીઓ બનાવો',
+  setUpDefects: 'ખામીના પ્રકાર બનાવો',
   setUpReasons: 'બંધ થવાનાં કારણો બનાવો',
   ownChoice: 'જાતે ઉમેરો',
   assignLooms: 'લૂમ સોંપો',
@@ -31,7 +32,7 @@ export const myLooms = {
   count: 'ગણતરી',
   quality: 'ક્વોલિટી',
   yoursFrom: '{{time}} થી તમારી',
-  countOnly: 'તમારી પાળી પૂરી થઈ. ગણતરી હજી લખી શકો છો.',
+  countOnly: 'તમારી પાળી પૂરી થઈ',
   empty: 'અત્યારે તમારી પાસે કોઈ લૂમ નથી',
   nextShift: 'તમારી હવે પછીની પાળી {{name}} છે, {{time}} થી.',
   askSupervisor: 'સુપરવાઇઝર સોંપે કે તરત લૂમ અહીં દેખાશે.',
@@ -39,7 +40,7 @@ export const myLooms = {
 
 export const loom = {
   title: 'લૂમ',
-  start: 'શરૂ કરો',
+  start: 'લૂમ શરૂ કરો',
   setIdle: 'ખાલી નોંધો',
   idleTitle: '{{code}} ને ખાલી નોંધવી છે?',
   idleMessage: 'તાણો ચડાવેલો ન હોય ત્યારે આ પસંદ કરો. ખાલી સમયથી કાર્યક્ષમતા ઘટતી નથી. ચાલુ રુકાવટ પૂરી થશે.',

@@ -57,7 +57,7 @@ export const production = {
   readingOf: 'રીડિંગ {{value}}',
   previous: 'પાછલું રીડિંગ {{value}} (×{{step}})',
   noPrevious: 'પાછલું રીડિંગ નથી',
-  baseline: 'શરૂઆતનું રીડિંગ',
+  baseline: 'પહેલું રીડિંગ, હજી પિક નથી',
   implies: 'કાર્યક્ષમતા {{percent}}',
   whichShift: 'આ કઈ પાળીની છે?',
   endedRun: '{{name}}, હમણાં પૂરી',
@@ -69,6 +69,9 @@ export const production = {
   resetTitle: 'શું કાઉન્ટર રીસેટ થયું હતું?',
   resetMessage: 'આ રીડિંગ પાછલા કરતાં ઓછું છે. રીસેટ પછી ગણતરી શૂન્યથી થાય છે.',
   resetConfirm: 'હા, રીસેટ થયું હતું',
+  againTitle: 'ફરી ગણવું છે?',
+  againMessage: '{{code}} ની ગણતરી હમણાં થઈ છે અને આ પાળીમાં {{amount}} છે. નવી ગણતરી તેમાં ઉમેરાશે.',
+  againConfirm: 'હા, ઉમેરો',
   changeIt: 'ના, બદલો',
 };
 
@@ -78,9 +81,6 @@ export const shiftEnd = {
   allCounted: 'દરેક લૂમની ગણતરી થઈ ગઈ',
   empty: 'અત્યારે ગણવાનું કંઈ નથી',
   emptyHint: 'ગેટવે વગરની લૂમ પાળી દરમિયાન અને તેના એક કલાક પછી સુધી અહીં દેખાય છે.',
-  againTitle: 'ફરી ગણવું છે?',
-  againMessage: '{{code}} ની ગણતરી હમણાં થઈ છે અને આ પાળીમાં {{amount}} છે. નવી ગણતરી તેમાં ઉમેરાશે.',
-  againConfirm: 'હા, ઉમેરો',
 };
 
 export const quality = {
@@ -122,6 +122,7 @@ export const outbox = {
   notSentEntry: 'મોકલાઈ નથી: {{entry}}',
   allSent: 'બધું મોકલાઈ ગયું',
   allSentHint: 'કનેક્શન વગર કરેલી એન્ટ્રીઓ અહીં રાહ જુએ છે.',
+  endInstead: 'એ જ રુકાવટ {{time}} વાગ્યે પૂરી કરો',
   resend: 'ફરી મોકલો',
   discard: 'કાઢી નાખો',
   discardTitle: 'આ એન્ટ્રી કાઢી નાખવી છે?',

@@ -16,6 +16,7 @@ export const floor = {
   noMatch: 'ऐसा कोई लूम नहीं',
   showAll: 'सब लूम दिखाएँ',
   setUpShifts: 'शिफ़्टें बनाएँ',
+  setUpDefects: 'दोष के प्रकार बनाएँ',
   setUpReasons: 'रुकने के कारण बनाएँ',
   ownChoice: 'खुद जोड़ें',
   assignLooms: 'लूम बाँटें',
@@ -31,7 +32,7 @@ export const myLooms = {
   count: 'गिनती',
   quality: 'क्वालिटी',
   yoursFrom: '{{time}} से आपका',
-  countOnly: 'आपकी शिफ़्ट खत्म हुई। गिनती अब भी लिख सकते हैं।',
+  countOnly: 'आपकी शिफ़्ट खत्म हो गई',
   empty: 'अभी आपके पास कोई लूम नहीं',
   nextShift: 'आपकी अगली शिफ़्ट {{name}} है, {{time}} से।',
   askSupervisor: 'सुपरवाइज़र के देते ही लूम यहाँ दिखेंगे।',
@@ -39,7 +40,7 @@ export const myLooms = {
 
 export const loom = {
   title: 'लूम',
-  start: 'शुरू करें',
+  start: 'लूम शुरू करें',
   setIdle: 'खाली दर्ज करें',
   idleTitle: '{{code}} को खाली दर्ज करें?',
   idleMessage: 'जब ताना न चढ़ा हो तब इसे चुनें। खाली समय से दक्षता नहीं घटती। चल रही रुकावट खत्म होगी।',

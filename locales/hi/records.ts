@@ -57,7 +57,7 @@ export const production = {
   readingOf: 'रीडिंग {{value}}',
   previous: 'पिछली रीडिंग {{value}} (×{{step}})',
   noPrevious: 'पिछली रीडिंग नहीं है',
-  baseline: 'शुरुआती रीडिंग',
+  baseline: 'पहली रीडिंग, अभी कोई पिक नहीं',
   implies: 'दक्षता {{percent}}',
   whichShift: 'यह किस शिफ़्ट की है?',
   endedRun: '{{name}}, अभी खत्म',
@@ -69,6 +69,9 @@ export const production = {
   resetTitle: 'क्या काउंटर रीसेट हुआ था?',
   resetMessage: 'यह रीडिंग पिछली से कम है। रीसेट के बाद गिनती शून्य से होती है।',
   resetConfirm: 'हाँ, रीसेट हुआ था',
+  againTitle: 'फिर से गिनें?',
+  againMessage: '{{code}} की गिनती अभी हुई है और इस शिफ़्ट में {{amount}} हैं। नई गिनती इसमें जुड़ेगी।',
+  againConfirm: 'हाँ, जोड़ें',
   changeIt: 'नहीं, बदलें',
 };
 
@@ -78,9 +81,6 @@ export const shiftEnd = {
   allCounted: 'हर लूम की गिनती हो गई',
   empty: 'अभी गिनने को कुछ नहीं',
   emptyHint: 'बिना गेटवे के लूम शिफ़्ट के दौरान और उसके एक घंटे बाद तक यहाँ दिखते हैं।',
-  againTitle: 'फिर से गिनें?',
-  againMessage: '{{code}} की गिनती अभी हुई है और इस शिफ़्ट में {{amount}} हैं। नई गिनती इसमें जुड़ेगी।',
-  againConfirm: 'हाँ, जोड़ें',
 };
 
 export const quality = {
@@ -122,6 +122,7 @@ export const outbox = {
   notSentEntry: 'नहीं गई: {{entry}}',
   allSent: 'सब भेज दिया गया',
   allSentHint: 'बिना कनेक्शन की एंट्री यहाँ इंतज़ार करती हैं।',
+  endInstead: 'उसी रुकावट को {{time}} पर खत्म करें',
   resend: 'फिर भेजें',
   discard: 'हटा दें',
   discardTitle: 'यह एंट्री हटा दें?',

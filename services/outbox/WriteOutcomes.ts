@@ -4,8 +4,8 @@ import type { Failure } from '../api/failure';
 import type { Attempt } from './sendWrite';
 import type { QueuedWrite } from './writes';
 
-// The write is already safe on disk, so nobody is kept waiting for longer.
-const PATIENCE = 1.5 * SECOND;
+// A write is already safe on disk, so nobody waits long, unless its answer has something to show.
+const patienceFor = (kind: QueuedWrite['kind']) => (kind === 'stopFloor' ? 15 : 1.5) * SECOND;
 
 type RefusalListener = (write: QueuedWrite, failure: Failure) => void;
 
@@ -15,9 +15,9 @@ export class WriteOutcomes {
   private readonly listeners = new Set<RefusalListener>();
 
   /** Call it before the write is queued. It resolves to "waiting" if no answer comes soon. */
-  waitFor(id: string) {
+  waitFor(id: string, kind: QueuedWrite['kind']) {
     return new Promise<Attempt>((resolve) => {
-      const timer = setTimeout(() => this.stopWaitingFor(id), PATIENCE);
+      const timer = setTimeout(() => this.stopWaitingFor(id), patienceFor(kind));
       this.awaited.set(id, (attempt) => {
         clearTimeout(timer);
         this.awaited.delete(id);

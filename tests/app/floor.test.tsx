@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import * as floorHooks from '@/services/floor/hooks';
 
-import { fill, gone, openAs, serverForFile, shown, tap, tile } from './support/app';
+import { chooseHall, fill, gone, openAs, serverForFile, shown, tap, tile } from './support/app';
 
 const server = serverForFile();
 const { at, ok } = backend;
@@ -60,7 +60,7 @@ describe('the Floor', () => {
     await addLoom('N1', { hall: 'North' });
     await openAs(server, manager);
 
-    await tap('North');
+    chooseHall('North');
 
     expect(codesOnFloor()).toEqual(['N1']);
   });
@@ -119,7 +119,7 @@ describe('Loom detail', () => {
     await tap(tile('L01'), 'Set idle', 'Yes, set idle');
     expect(await shown('Idle · 0 min')).toBeOnTheScreen();
 
-    await tap('Start');
+    await tap('Start loom');
     expect(await shown('Running · 0 min')).toBeOnTheScreen();
   });
 

@@ -1,26 +1,18 @@
-import * as localization from 'expo-localization';
+import { getLocales } from 'expo-localization';
 
 import { fill, openAs, serverForFile, shown, startApp, tap } from './support/app';
 import { phoneFor } from './support/phone';
-
-jest.mock('expo-localization', () => ({
-  __esModule: true,
-  ...jest.requireActual('expo-localization'),
-}));
 
 const server = serverForFile();
 const { anEmail, ok } = backend;
 
 describe('the language', () => {
   it('is preset from the phone', async () => {
-    const locales = jest
-      .spyOn(localization, 'getLocales')
-      .mockReturnValue([{ languageCode: 'gu', languageTag: 'gu-IN' }]);
+    getLocales.mockReturnValueOnce([{ languageCode: 'gu', languageTag: 'gu-IN' }]);
 
     startApp(phoneFor(server));
 
     expect(await shown('સાઇન ઇન કરો')).toBeOnTheScreen();
-    locales.mockRestore();
   });
 
   it('chosen on Sign in is also that of a refusal', async () => {

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import {
+  chooseHall,
   fill,
   gone,
   openAs,
@@ -40,6 +41,29 @@ describe('shift-end counts', () => {
     await waitFor(async () =>
       expect((await manager.report({ shiftId: shifts.A.id })).picks).toBe(360_000),
     );
+  });
+
+  it('take 0 for a loom that wove nothing', async () => {
+    const { supervisor, loom } = await server.aMill();
+    await openAs(server, supervisor);
+    await tap('Shift-end counts');
+
+    await enter('0');
+
+    await waitFor(async () =>
+      expect(await supervisor.detail(loom)).toMatchObject({ picks: 0, lastCountAt: at('07:00') }),
+    );
+  });
+
+  it('pass over a loom that someone else has just counted', async () => {
+    const { manager, supervisor, loom, addLoom } = await server.aMill();
+    await addLoom('L02');
+    await ok(manager.count(loom, 27_000));
+    await openAs(server, supervisor);
+
+    await tap('Shift-end counts');
+
+    expect(await shown(/^L02 · Picks:$/)).toBeOnTheScreen();
   });
 
   it('show the efficiency that a number implies before it is saved', async () => {
@@ -103,12 +127,13 @@ describe('corrections', () => {
     await tap(tile('L01'), 'Counts and stoppages', '270,000 picks', 'Then enter a replacement');
     await fill({ 'Why is it wrong?': 'Extra zero' });
     await tap('Void it');
-    await shown(/Voided by Test Supervisor, 07:00: Extra zero/);
+
     await fill({ 'Picks woven': '27000' });
     await shown(/75\.0% efficiency/);
     await tap('Save');
 
     expect(await shown('27,000 picks')).toBeOnTheScreen();
+    expect(await shown(/Voided by Test Supervisor, 07:00: Extra zero/)).toBeOnTheScreen();
     expect(screen.getByText('270,000 picks')).toHaveStyle({ textDecorationLine: 'line-through' });
     expect((await supervisor.report()).efficiencyPct).toBe(75);
   });
@@ -143,11 +168,14 @@ describe('a power cut', () => {
   it('stops a hall, and names the looms that it left alone', async () => {
     await aHall();
 
-    await tap('North', 'Stop a hall', 'Power cut', 'Stop North');
+    await tap('Stop a hall');
+    chooseHall('North');
+    await tap('Power cut', 'Stop North');
 
     expect(await shown('2 looms stopped')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Already stopped, left alone: M3')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Idle, left alone: M4')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Already stopped, left alone (1): M3')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Idle, left alone (1): M4')).toBeOnTheScreen();
+    await tap('Done');
     expect(await shown(tile('L01', 'Running'))).toBeOnTheScreen();
   });
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { fill, gone, openAs, serverForFile, shown, tap, tapKeys } from './support/app';
+import { fill, gone, logPicks, openAs, serverForFile, shown, tap, tapKeys } from './support/app';
 
 const server = serverForFile();
 const { at, ok, TODAY } = backend;
@@ -38,6 +38,49 @@ describe('My Looms', () => {
     await gone('Waiting');
 
     expect((await operator.detail(loom)).picks).toBe(500);
+  });
+
+  it('asks before a closing count is entered a second time', async () => {
+    const { operator, loom, shifts } = await anOperatorAtWork();
+    server.setTime(at('14:10'));
+    await ok(operator.count(loom, 9000, { shiftId: shifts.A.id, date: TODAY }));
+    await openAs(server, operator);
+    await shown('Counted 14:00 · 3.1%');
+
+    await logPicks('9000');
+
+    expect(await shown('Count it again?')).toBeOnTheScreen();
+  });
+
+  it('refuses an impossible count at once, with no connection', async () => {
+    const { phone } = await openAs(server, (await anOperatorAtWork()).operator);
+    phone.goOffline();
+
+    await logPicks('9900000');
+
+    expect(await shown('That is more than any loom can weave in this shift')).toBeOnTheScreen();
+  });
+
+  it('can end a stoppage that someone else logged while this phone was offline', async () => {
+    const { operator, supervisor, loom } = await anOperatorAtWork();
+    const { phone } = await openAs(server, operator);
+    phone.goOffline();
+    await ok(supervisor.startStoppage(loom));
+    server.setTime(at('07:05'));
+    await tap('Stop: L01', 'Warp break', 'Confirm stop');
+    await gone('Confirm stop');
+    server.setTime(at('07:10'));
+    await tap('End stop: L01');
+    await shown('Stop: L01');
+    phone.goOnline();
+
+    await tap('2 not sent', 'L01 · Stoppage · Warp break', 'End that stoppage at 07:10 instead');
+
+    await waitFor(async () =>
+      expect(await supervisor.stoppages(loom)).toMatchObject([
+        { startAt: at('07:00'), endAt: at('07:10') },
+      ]),
+    );
   });
 
   it('raises a quality issue, which becomes an alert', async () => {

@@ -38,7 +38,7 @@ it.each([
 });
 
 it.each([
-  ['.', /^1,250\.0 m = 2,500,000 picks/],
+  ['.', /^1,250 m = 2,500,000 picks/],
   [',', /^1\.25 m = 2,500 picks/],
 ])('metres typed as 1,250 are shown back as read with the decimal mark %p', async (mark, words) => {
   const { type } = await openCountSheet('Metres', mark);

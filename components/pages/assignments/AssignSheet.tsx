@@ -50,7 +50,8 @@ export const AssignSheet = ({
 
   const form = useSaveForm(
     schema,
-    { lasts: 'daily', begins: canHandOver ? 'now' : 'start' },
+    // Someone who steps in during a shift seldom keeps the looms for good.
+    canHandOver ? { lasts: 'once', begins: 'now' } : { lasts: 'daily', begins: 'start' },
     async (choice) => {
       const from = choice.begins === 'now' ? clock.stamp() : undefined;
       await assign({

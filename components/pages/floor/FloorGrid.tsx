@@ -19,18 +19,18 @@ import { LoomTile } from './LoomTile';
 import { SetupCards } from './SetupCards';
 import { ShiftStrip } from './ShiftStrip';
 import { Shortcuts } from './Shortcuts';
+import { awaitsCount } from './useLoomWords';
 
 const EVERYTHING: FloorFilter = { status: null, hall: null };
 
 const FloorEfficiency = () => {
   const { t } = useTranslation();
-  return (
-    <EfficiencyFigure
-      label={t('floor.efficiency')}
-      percent={useAppSelector(selectFloorEfficiency)}
-      target={useTarget()}
-    />
+  const percent = useAppSelector((state) =>
+    selectLooms(state).every((loom) => loom.capacity === 0 || awaitsCount(loom))
+      ? null
+      : selectFloorEfficiency(state),
   );
+  return <EfficiencyFigure label={t('floor.efficiency')} percent={percent} target={useTarget()} />;
 };
 
 export const FloorGrid = () => {

@@ -3,6 +3,7 @@ import { canManage } from '@weftwatch/domain/permissions';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/common/Card';
+import { DefectStarter } from '@/components/pages/quality/DefectStarter';
 import { ShiftStarters } from '@/components/pages/shifts/ShiftStarters';
 import { ReasonStarter } from '@/components/pages/stopReasons/ReasonStarter';
 import { useChoices } from '@/services/floor/hooks';
@@ -14,7 +15,13 @@ export const SetupCards = () => {
   const { navigate } = useNavigation();
   const hasShifts = usePlan()?.hasShifts;
   const hasReasons = useChoices('stopReasons').length > 0;
-  if (!usePermission(canManage)) return null;
+  const hasDefects = useChoices('defectTypes').length > 0;
+  if (!usePermission(canManage) || (hasShifts && hasReasons)) return null;
+
+  const ownChoice = (list: 'Shifts' | 'DefectTypes' | 'StopReasons') => ({
+    label: t('floor.ownChoice'),
+    onPress: () => navigate(list),
+  });
 
   return (
     <>
@@ -22,16 +29,25 @@ export const SetupCards = () => {
         <Card
           title={t('floor.setUpShifts')}
           subtitle={t('shifts.emptyHint')}
-          action={{ label: t('floor.ownChoice'), onPress: () => navigate('Shifts') }}
+          action={ownChoice('Shifts')}
         >
           <ShiftStarters />
+        </Card>
+      )}
+      {!hasDefects && (
+        <Card
+          title={t('floor.setUpDefects')}
+          subtitle={t('defectTypes.emptyHint')}
+          action={ownChoice('DefectTypes')}
+        >
+          <DefectStarter />
         </Card>
       )}
       {!hasReasons && (
         <Card
           title={t('floor.setUpReasons')}
           subtitle={t('stopReasons.emptyHint')}
-          action={{ label: t('floor.ownChoice'), onPress: () => navigate('StopReasons') }}
+          action={ownChoice('StopReasons')}
         >
           <ReasonStarter />
         </Card>

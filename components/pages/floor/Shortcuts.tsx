@@ -25,7 +25,11 @@ export const Shortcuts = ({ hall }: ShortcutsProps) => {
   const [isStopping, setIsStopping] = useState(false);
 
   const shortcuts: Required<Action>[] = [
-    { icon: 'counter', label: t('shiftEnd.title'), onPress: () => navigate('ShiftEndCounts') },
+    {
+      icon: 'counter',
+      label: t('shiftEnd.title'),
+      onPress: () => navigate('ShiftEndCounts', { hall }),
+    },
     {
       icon: 'help-circle-outline',
       label: t('stoppages.needsReason'),

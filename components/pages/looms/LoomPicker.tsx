@@ -10,6 +10,7 @@ import { ListCell } from '@/components/common/ListCell';
 import { Segments } from '@/components/common/Segments';
 import { Text } from '@/components/common/Text';
 import { useColumnCount } from '@/components/layout/useColumnCount';
+import { HallChips } from '@/components/pages/floor/HallChips';
 import { spacing, widths } from '@/constants/theme';
 import { useHalls } from '@/services/floor/hooks';
 import { selectLooms, type LoomView } from '@/services/floor/selectors';
@@ -30,10 +31,13 @@ interface LoomPickerProps {
 export const LoomPicker = ({ selectedIds, onChange, captionOf, header }: LoomPickerProps) => {
   const { t } = useTranslation();
   const looms = useAppSelector(selectLooms);
-  const halls = useHalls().map((hall) => ({
-    hall,
-    looms: looms.filter((loom) => loom.hall === hall),
-  }));
+  const [shownHall, setShownHall] = useState<string | null>(null);
+  const halls = useHalls()
+    .filter((hall) => shownHall === null || hall === shownHall)
+    .map((hall) => ({
+      hall,
+      looms: looms.filter((loom) => loom.hall === hall),
+    }));
   const columns = useColumnCount(widths.pickerCell);
   const [mode, setMode] = useState<'single' | 'range'>('single');
   const [rangeStart, setRangeStart] = useState<string | null>(null);
@@ -92,6 +96,13 @@ export const LoomPicker = ({ selectedIds, onChange, captionOf, header }: LoomPic
       ListHeaderComponent={
         <View style={styles.header}>
           {header}
+          <HallChips
+            value={shownHall}
+            onChange={(hall) => {
+              setShownHall(hall);
+              setRangeStart(null);
+            }}
+          />
           <Segments
             label={t('looms.selectBy')}
             options={[

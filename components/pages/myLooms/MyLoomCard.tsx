@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { efficiencyPct } from '@weftwatch/domain/efficiency';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,6 +17,7 @@ import { useLoomWords } from '@/components/pages/floor/useLoomWords';
 import type { LoomActions } from '@/components/pages/loomDetail/useLoomActions';
 import { palette, radii, sizes, spacing } from '@/constants/theme';
 import { useFactoryTime } from '@/services/floor/useFactoryTime';
+import { formatPercent } from '@/utils/numbers';
 import { joinFacts } from '@/utils/words';
 
 import type { MyLoom } from './useMyLooms';
@@ -29,11 +31,17 @@ export const MyLoomCard = ({ loom, startsAt, actions }: MyLoomCardProps) => {
   const { navigate } = useNavigation();
   const { timeOf } = useFactoryTime();
   const words = useLoomWords();
-  const facts = joinFacts(
-    words.reason(loom),
-    words.efficiency(loom),
-    loom.lastCountAt && words.lastCounted(loom),
-  );
+  // After the bell, what matters to this operator is the run that they worked.
+  const endedRun = actions.count && !actions.quality ? loom.endedRun : null;
+  const facts = endedRun
+    ? joinFacts(
+        words.lastCounted(endedRun),
+        endedRun.lastCountAt && formatPercent(efficiencyPct(endedRun)),
+      )
+    : joinFacts(
+        words.efficiency(loom),
+        words.reason(loom) || (loom.lastCountAt && words.lastCounted(loom)),
+      );
 
   const renderButton = (
     name: 'start' | 'end' | 'stop' | 'reason' | 'count',
@@ -97,9 +105,7 @@ export const MyLoomCard = ({ loom, startsAt, actions }: MyLoomCardProps) => {
           {renderButton('reason', 'secondary') || renderButton('count', 'secondary')}
         </SideBySide>
       )}
-      {actions.count && !actions.quality && (
-        <Tag icon="bell-ring-outline" label={t('myLooms.countOnly')} />
-      )}
+      {endedRun && <Tag icon="bell-ring-outline" label={t('myLooms.countOnly')} />}
     </Card>
   );
 };

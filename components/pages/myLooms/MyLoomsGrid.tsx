@@ -53,7 +53,7 @@ export const MyLoomsGrid = () => {
                 <Button
                   {...shortcut}
                   label={t('shiftEnd.title')}
-                  onPress={() => navigate('ShiftEndCounts')}
+                  onPress={() => navigate('ShiftEndCounts', { hall: null })}
                 />
               )}
               {mine.some(({ loom }) => loom.gatewayId && canWrite(loom)) && (

@@ -20,6 +20,7 @@ import { useAppSelector, usePermission } from '@/services/redux/hooks';
 import { useRuntime } from '@/services/useRuntime';
 
 import { describeWrite } from './describeWrite';
+import { EndInsteadButton } from './EndInsteadButton';
 
 interface RefusedSheetProps {
   write: QueuedWrite;
@@ -63,6 +64,7 @@ export const RefusedSheet = ({ write, onClose }: RefusedSheetProps) => {
     <>
       <Sheet title={t('outbox.title')} subtitle={entry} onClose={onClose}>
         <Notice tone="error" message={describeError(write.refusal)} />
+        {write.kind === 'startStoppage' && <EndInsteadButton refused={write} onDone={onClose} />}
         {editor && (
           <Button label={t('common.edit')} icon="pencil-outline" onPress={() => setStep('edit')} />
         )}

@@ -46,7 +46,7 @@ export const useFloorWrite = (refused?: QueuedWrite) => {
     const id = refused?.id ?? (wasRefused ? write.id : uuid.v4());
     Object.assign(write, { id, isRefused: false });
 
-    const answer = runtime.outcomes.waitFor(id);
+    const answer = runtime.outcomes.waitFor(id, draft.kind);
     try {
       await runtime.outbox.put({ ...draft, id, at });
     } catch (diskError) {

@@ -28,7 +28,7 @@ export const FloorStopResultSheet = ({ result, onClose }: FloorStopResultSheetPr
             <Notice
               key={status}
               tone="neutral"
-              title={t(`powerCuts.leftAlone.${status}`)}
+              title={`${t(`powerCuts.leftAlone.${status}`)} (${codes.length})`}
               message={codes.join(', ')}
             />
           )

@@ -9,9 +9,13 @@ import { joinFacts } from '@/utils/words';
 
 import { describeAmount } from './amounts';
 
-/** What a loom has on record in the run being counted, and how much of that run has passed. */
+/** What a loom has on record in the run being counted. */
 export interface Standing extends RunCount {
-  elapsed: number;
+  /** Known for a recent run: how much of it has passed, and how long it is. */
+  elapsed?: number;
+  length?: number;
+  /** A count so soon after the last is more likely the same one again. */
+  isJustCounted?: boolean;
 }
 
 export interface Question {
@@ -24,6 +28,15 @@ export const resetQuestion = (): Question => ({
   title: i18n.t('production.resetTitle'),
   message: i18n.t('production.resetMessage'),
   confirmLabel: i18n.t('production.resetConfirm'),
+});
+
+export const againQuestion = (loom: LoomView, { picks }: Standing): Question => ({
+  title: i18n.t('production.againTitle'),
+  message: i18n.t('production.againMessage', {
+    code: loom.code,
+    amount: describeAmount({ picks }),
+  }),
+  confirmLabel: i18n.t('production.againConfirm'),
 });
 
 /** A count as it was understood, what it implies, and what to ask before saving it. */
@@ -42,7 +55,7 @@ export const reviewCount = (loom: LoomView, amount: Amount, standing: Standing |
   const percent = standing
     ? impliedPct({
         picks: standing.picks + picks,
-        capacity: standing.capacity || capacityOf(loom.ratedPicksPerMin, standing.elapsed),
+        capacity: standing.capacity || capacityOf(loom.ratedPicksPerMin, standing.elapsed ?? 0),
       })
     : null;
   const equivalent =

@@ -1,7 +1,8 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { RunName } from '@weftwatch/domain/contracts/shifts';
 import { dialStepOf } from '@weftwatch/domain/counts';
-import { HOUR } from '@weftwatch/domain/time';
+import { lengthOf } from '@weftwatch/domain/spans';
+import { HOUR, MINUTE } from '@weftwatch/domain/time';
 
 import { runKey, type FloorRun } from '@/services/floor/runs';
 import type { LoomView } from '@/services/floor/selectors';
@@ -11,14 +12,25 @@ import { useNow } from '@/services/redux/hooks';
 import type { Standing } from './reviewCount';
 import { useRunCountQuery } from './services/api';
 
+const JUST_NOW = 15 * MINUTE;
+
 /** How looms stand in the two runs that their tiles know. */
 export const useRecentStandings = () => {
   const { countIn } = useAccess();
   const now = useNow();
 
   const standingIn = (loom: LoomView, run: FloorRun): Standing | undefined => {
+    // A reading that goes in behind a later one is compared with one that only the server knows.
+    if (dialStepOf(loom) && loom.lastCountAt && run.endAt <= now) return undefined;
     const count = countIn(loom, run);
-    return count ? { ...count, elapsed: Math.min(now, run.endAt) - run.startAt } : undefined;
+    if (!count) return undefined;
+    const until = Math.min(now, run.endAt);
+    return {
+      ...count,
+      elapsed: until - run.startAt,
+      length: lengthOf(run),
+      isJustCounted: !!count.lastCountAt && Date.parse(count.lastCountAt) > until - JUST_NOW,
+    };
   };
 
   /** The loom worked a run that has ended, and has no count from its last hour. */
@@ -37,7 +49,6 @@ export const useStanding = (loom: LoomView, run: RunName): Standing | undefined 
   const recent = useAccess()
     .runsToCount(loom)
     .find((other) => runKey(other) === runKey(run));
-  // An old reading is compared with the one before it, which only the server knows.
   const isNeeded = !recent && run.shiftId !== '' && !dialStepOf(loom);
   const older = useRunCountQuery(
     isNeeded ? { loomId: loom.id, shiftId: run.shiftId, date: run.date } : skipToken,

@@ -1,12 +1,14 @@
 import type { RunName } from '@weftwatch/domain/contracts/shifts';
+import { mostPicksIn } from '@weftwatch/domain/counts';
+import { Refusal } from '@weftwatch/domain/refusal';
 
 import { useFloorWrite } from '@/components/pages/outbox/useFloorWrite';
 import { failureOf } from '@/services/api/failure';
-import type { Amount } from '@/services/floor/applyWrite';
+import { picksOf, type Amount } from '@/services/floor/applyWrite';
 import type { LoomView } from '@/services/floor/selectors';
 import type { WriteOf } from '@/services/outbox/writes';
 
-import { resetQuestion, reviewCount, type Standing } from './reviewCount';
+import { againQuestion, resetQuestion, reviewCount, type Standing } from './reviewCount';
 import { useQuestion } from './useQuestion';
 
 interface Count {
@@ -29,6 +31,16 @@ export const useSaveCount = (refused?: WriteOf<'count'>) => {
         at,
       );
 
+    // A reading cannot be counted twice, and may stand for more than one run.
+    if (standing && amount.reading === undefined) {
+      // Without a connection, the server's refusal would come hours later.
+      if (picksOf(loom, amount) > mostPicksIn(standing.length ?? Infinity))
+        throw new Refusal('count_too_high');
+      const isCorrection = refused !== undefined || at !== undefined;
+      if (standing.isJustCounted && !isCorrection && !(await ask(againQuestion(loom, standing))))
+        return null;
+    }
+
     const { questions, isReset } = reviewCount(loom, amount, standing);
     for (const question of questions) if (!(await ask(question))) return null;
     try {
@@ -40,5 +52,5 @@ export const useSaveCount = (refused?: WriteOf<'count'>) => {
     }
   };
 
-  return { save, ask, questionSheet: sheet };
+  return { save, questionSheet: sheet };
 };

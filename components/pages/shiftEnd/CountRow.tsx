@@ -33,7 +33,7 @@ export const CountRow = ({ row, isActive, onPress }: CountRowProps) => {
       iconTone={isSaved ? tones.success : tones.neutral}
       title={loom.code}
       subtitle={
-        unit === 'reading' && !isSaved
+        unit === 'reading' && !(isSaved && standing.lastCountAt)
           ? describePrevious(loom)
           : joinFacts(
               standing.picks > 0 && describeAmount({ picks: standing.picks }),

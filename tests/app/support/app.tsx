@@ -1,4 +1,4 @@
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 
 import { App } from '@/app/App';
 
@@ -19,8 +19,11 @@ export const openAs = async (server, person, overrides?) => {
 };
 
 /** Of several matches the last is on top: a sheet comes after its screen. */
-const topmost = (words) => {
-  const found = [...screen.queryAllByText(words), ...screen.queryAllByLabelText(words)].pop();
+const topmost = (words, options?) => {
+  const found = [
+    ...screen.queryAllByText(words, options),
+    ...screen.queryAllByLabelText(words, options),
+  ].pop();
   if (!found) throw new Error(`Nothing on the screen says ${words}`);
   return found;
 };
@@ -45,7 +48,9 @@ export const fill = async (fields) => {
 /** What says these words, once something does. */
 export const shown = (words) => waitFor(() => topmost(words));
 
-export const gone = (words) => waitFor(() => expect(() => topmost(words)).toThrow());
+/** Waits until nothing says these words, not even behind a sheet. */
+export const gone = (words) =>
+  waitFor(() => expect(() => topmost(words, { includeHiddenElements: true })).toThrow());
 
 /** A loom's tile on the Floor, or its status button on My Looms. */
 export const tile = (code, status = '') => new RegExp(`^${code} · ${status}`);
@@ -58,3 +63,6 @@ export const pushIsRegistered = (server, { push }) =>
 
 /** An operator's count on L01, from My Looms. `choices` are tapped in the sheet first. */
 export const logPicks = (digits, ...choices) => tap('Log: L01', ...choices, ...digits, 'Save');
+
+export const chooseHall = (hall) =>
+  fireEvent.press(within(screen.getByLabelText('Filter by hall')).getByText(hall));

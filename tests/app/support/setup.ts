@@ -7,7 +7,7 @@ import { Dimensions, Platform } from 'react-native';
 // FlashList's setup gives rows a size, which we keep, and replaces the list with `undefined`.
 jest.dontMock('@shopify/flash-list');
 
-jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/mock'));
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./bottomSheet').bottomSheet);
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
