@@ -28,6 +28,7 @@ export type Routes = {
   Alert: { alertId: string };
 
   Analytics: ReportQuery;
+  MissingCounts: ReportQuery;
   Assignments: undefined;
   RunningOut: undefined;
   Profile: undefined;

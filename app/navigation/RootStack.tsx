@@ -18,6 +18,7 @@ import { GatewaysScreen } from '../screens/GatewaysScreen';
 import { LoomDetailScreen } from '../screens/LoomDetailScreen';
 import { LoomEntriesScreen } from '../screens/LoomEntriesScreen';
 import { LoomsScreen } from '../screens/LoomsScreen';
+import { MissingCountsScreen } from '../screens/MissingCountsScreen';
 import { NeedsReasonScreen } from '../screens/NeedsReasonScreen';
 import { NotSentScreen } from '../screens/NotSentScreen';
 import { ProfileScreen } from '../screens/ProfileScreen';
@@ -71,6 +72,7 @@ export const RootStack = () => {
         {member && canSupervise(member) && (
           <>
             <Stack.Screen name="Analytics" component={AnalyticsScreen} />
+            <Stack.Screen name="MissingCounts" component={MissingCountsScreen} />
             <Stack.Screen name="Assignments" component={AssignmentsScreen} />
             <Stack.Screen name="RunningOut" component={RunningOutScreen} />
             <Stack.Screen name="Profile" component={ProfileScreen} />

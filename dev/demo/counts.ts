@@ -46,9 +46,10 @@ const count = async (mill: StaffedMill, loom: MillLoom, run: StoredRun, at: numb
 
 /** A count at every bell. Those in between are left out of long spans, to keep the start quick. */
 export const countChores = (mill: StaffedMill, loom: MillLoom, span: Span) => {
-  const { slip } = mill.story;
+  const { slip, forgotten } = mill.story;
   const turn = (mill.looms.indexOf(loom) + 0.5) * WALK_TO_NEXT_LOOM;
   return mill.runs.flatMap((run): Chore[] => {
+    if (loom.code === forgotten.code && run.endAt === forgotten.at) return [];
     const between =
       lengthOf(span) <= COUNT_EVERY ? ticksIn(intersect(run, span), COUNT_EVERY, turn) : [];
     const slips = loom.code === slip.code && contains(run, slip.at) ? [slip.at] : [];

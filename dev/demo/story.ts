@@ -41,6 +41,8 @@ export const storyAround = (firstStartAt: number) => {
     powerCut,
     /** This count gets a zero too many, and is corrected. */
     slip: { code: 'C05', at: firstStartAt - 70 * MINUTE },
+    /** Nobody enters this one. */
+    forgotten: { code: 'C06', at: instantOf(timeZone, daysBefore(2), DAY_STARTS) },
     outOfWarp: { code: 'C12', ...outOfWarp },
     plannedStopsOf: (code: string) => closures.concat(stopsUnderWay[code] ?? []),
   };

@@ -1,9 +1,11 @@
 import {
+  missingCountSchema,
   rankingSchema,
   reportChoicesSchema,
   reportQuerySchema,
   reportSchema,
 } from '@weftwatch/domain/contracts/reports';
+import { MAX_MISSING_COUNTS } from '@weftwatch/domain/limits';
 import { z } from 'zod';
 
 import type { Operations } from './operation';
@@ -26,6 +28,12 @@ export const reports: Operations = {
     summary: 'List the shifts and operators to filter by',
     query: reportQuerySchema,
     answer: reportChoicesSchema,
+  },
+  'GET /reports/missing-counts': {
+    caller: 'supervisor',
+    summary: `List the finished runs for which a manual loom has no count, the latest ${MAX_MISSING_COUNTS}`,
+    query: reportQuerySchema,
+    answer: z.array(missingCountSchema),
   },
   'GET /reports/export.csv': {
     caller: 'supervisor',

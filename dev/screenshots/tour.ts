@@ -110,6 +110,7 @@ export const tour = (t: Translation): Record<Visitor, Record<string, Step[]>> =>
       'reports-offline': [goOffline, t.reports.title],
       export: [...week, t.reports.export],
       analytics: [...week, t.analytics.title],
+      'missing-counts': [...week, t.missingCounts.show],
       settings: [settings],
       looms: [settings, t.looms.title],
       'edit-shift': [settings, t.shifts.title, /^06:00/],

@@ -14,6 +14,7 @@ export const MAX_STOP_REASONS = 200;
 
 export const MAX_RANGE_DAYS = 92;
 export const PAGE_SIZE = 50;
+export const MAX_MISSING_COUNTS = 500;
 
 /** How far a device's clock may run ahead of the server's. */
 export const MAX_CLOCK_LEAD = 2 * MINUTE;

@@ -49,3 +49,11 @@ export const analytics = {
   missingCounts_one: '{{count}} shift with no count',
   missingCounts_other: '{{count}} shifts with no count',
 };
+
+export const missingCounts = {
+  title: 'Missing counts',
+  show: 'Show',
+  order: 'Latest shift first',
+  empty: 'No count is missing',
+  emptyHint: 'Every manual loom has a count for each shift that it worked on these dates.',
+};

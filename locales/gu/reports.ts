@@ -49,3 +49,11 @@ export const analytics = {
   missingCounts_one: '{{count}} પાળી ગણતરી વગર',
   missingCounts_other: '{{count}} પાળીઓ ગણતરી વગર',
 };
+
+export const missingCounts = {
+  title: 'ખૂટતી ગણતરીઓ',
+  show: 'જુઓ',
+  order: 'સૌથી નવી પાળી પહેલાં',
+  empty: 'કોઈ ગણતરી ખૂટતી નથી',
+  emptyHint: 'આ તારીખોમાં હાથથી ગણાતી દરેક લૂમની દરેક પાળીની ગણતરી નોંધાયેલી છે.',
+};

@@ -49,3 +49,11 @@ export const analytics = {
   missingCounts_one: '{{count}} शिफ़्ट बिना गिनती',
   missingCounts_other: '{{count}} शिफ़्टें बिना गिनती',
 };
+
+export const missingCounts = {
+  title: 'छूटी गिनतियाँ',
+  show: 'देखें',
+  order: 'सबसे नई शिफ़्ट पहले',
+  empty: 'कोई गिनती नहीं छूटी',
+  emptyHint: 'इन तारीख़ों में हाथ से गिने जाने वाले हर लूम की हर शिफ़्ट की गिनती दर्ज है।',
+};

@@ -107,6 +107,7 @@ const table = {
     'GET /reports': report,
     'GET /reports/looms': report,
     'GET /reports/choices': () => ({ query: { from: TODAY, to: TODAY } }),
+    'GET /reports/missing-counts': report,
     'GET /reports/export.csv': report,
     'PUT /assignments': (mill) => ({
       body: {

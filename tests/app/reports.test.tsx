@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { gone, openAs, serverForFile, shown, tap } from './support/app';
 
@@ -34,14 +34,41 @@ describe('Reports', () => {
     expect(await shown('Woven 82.5%, Warp break 6.3%, Unexplained 11.3%')).toBeOnTheScreen();
   });
 
-  it('point out a manual loom that finished a shift with no count', async () => {
-    const { manager, addLoom } = await aFinishedShift();
-    await ok(manager.start(await addLoom('L03'), { at: at('08:00') }));
-    await openAs(server, manager);
+  describe('with a manual loom that finished a shift with no count', () => {
+    const anUncountedLoom = async () => {
+      const { manager, addLoom } = await aFinishedShift();
+      await ok(manager.start(await addLoom('L03'), { at: at('08:00') }));
+      return { manager, ...(await openAs(server, manager)) };
+    };
 
-    await tap('Reports');
+    it('point it out', async () => {
+      await anUncountedLoom();
 
-    expect(await shown(/^1 count is missing/)).toBeOnTheScreen();
+      await tap('Reports');
+
+      expect(await shown(/^1 count is missing/)).toBeOnTheScreen();
+    });
+
+    it('lead to its count, for the shift that lacks it', async () => {
+      const { manager } = await anUncountedLoom();
+
+      await tap('Reports', 'Show', 'L03', ...'500', 'Save');
+
+      expect(await shown('No count is missing')).toBeOnTheScreen();
+      await waitFor(async () =>
+        expect(await manager.report()).toMatchObject({ picks: 475_700, missingCounts: 0 }),
+      );
+    });
+
+    it('do not ask again for a count that waits on the phone', async () => {
+      const { phone } = await anUncountedLoom();
+      await tap('Reports', 'Show', 'L03');
+      phone.goOffline();
+
+      await tap(...'500', 'Save');
+
+      expect(await shown('No count is missing')).toBeOnTheScreen();
+    });
   });
 
   it('lead from a bottleneck in Machine analytics to its loom', async () => {

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { Report, ReportQuery } from '@weftwatch/domain/contracts/reports';
 import { useTranslation } from 'react-i18next';
 
@@ -26,9 +27,23 @@ interface ReportViewProps {
 
 export const ReportView = ({ report, query }: ReportViewProps) => {
   const { t } = useTranslation();
-  const notices = noticesOf(report).map((message) => (
-    <Notice key={message} tone="warning" message={message} />
-  ));
+  const { navigate } = useNavigation();
+  const { missingCounts, outsideShifts } = noticesOf(report);
+  const notices = (
+    <>
+      {missingCounts && (
+        <Notice
+          tone="warning"
+          message={missingCounts}
+          action={{
+            label: t('missingCounts.show'),
+            onPress: () => navigate('MissingCounts', query),
+          }}
+        />
+      )}
+      {outsideShifts && <Notice tone="warning" message={outsideShifts} />}
+    </>
+  );
   if (isEmpty(report)) {
     return (
       <>

@@ -65,9 +65,9 @@ export const capacityParts = ({ capacity, reasons }: Report) =>
 export const isEmpty = (report: Report) =>
   report.picks + report.downtimeMinutes + report.stoppageCount + report.defects.length === 0;
 
-export const noticesOf = ({ missingCounts, picksOutsideShifts }: Report) => [
-  ...(missingCounts > 0 ? [i18n.t('reports.missingCounts', { count: missingCounts })] : []),
-  ...(picksOutsideShifts > 0
-    ? [i18n.t('reports.outsideShifts', { amount: describePicks(picksOutsideShifts) })]
-    : []),
-];
+export const noticesOf = ({ missingCounts, picksOutsideShifts }: Report) => ({
+  missingCounts: missingCounts > 0 && i18n.t('reports.missingCounts', { count: missingCounts }),
+  outsideShifts:
+    picksOutsideShifts > 0 &&
+    i18n.t('reports.outsideShifts', { amount: describePicks(picksOutsideShifts) }),
+});

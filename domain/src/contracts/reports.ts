@@ -62,6 +62,16 @@ export const rankingSchema = z.object({
 });
 export type Ranking = z.infer<typeof rankingSchema>;
 
+export const missingCountSchema = z.object({
+  loomId: id,
+  code,
+  hall: optionalName,
+  shiftId: id,
+  shiftName: name,
+  date,
+});
+export type MissingCount = z.infer<typeof missingCountSchema>;
+
 /** Today's shifts and operators, and any others who worked on the dates. */
 export const reportChoicesSchema = z.object({
   shifts: z.array(z.object({ id, name })),

@@ -7,12 +7,7 @@ import { groupBy, sortBy, sumBy, uniqBy } from 'es-toolkit';
 import type { Scope } from '../db/scope';
 import { sql } from '../db/sql';
 import { loadReasonSlots, type ReasonSlot } from '../figures/reasonSlots';
-import {
-  currentFigures,
-  ENDED_FIGURES,
-  ENDED_OPERATOR_FIGURES,
-  type Selection,
-} from '../figures/selectFigures';
+import { currentFigures, ENDED_OPERATOR_FIGURES, type Selection } from '../figures/selectFigures';
 import {
   reasonSums,
   reasonTotals,
@@ -24,6 +19,7 @@ import {
 import { loadPeople } from '../members/loadPeople';
 import type { StoredRun } from '../runs/storedRuns';
 import { defectsByType, picksOutsideShifts } from './besideFigures';
+import { countMissing } from './missingCounts';
 import { selectReport } from './selectReport';
 
 export const NO_OPERATOR = 'No operator';
@@ -62,16 +58,6 @@ const operatorsTable = async (scope: Scope, sums: OperatorSums[]) => {
     }),
   );
   return sortBy(rows, [(row) => row.operatorId === null, (row) => -row.picks, 'operatorId']);
-};
-
-const countMissing = async (scope: Scope, selection: Selection) => {
-  const [missing] = await sql<{ count: number }>(
-    scope,
-    `SELECT count(*)::float8 AS count FROM ${ENDED_FIGURES} JOIN looms ON looms.id = loom_id
-     WHERE uncounted AND gateway_id IS NULL`,
-    selection,
-  );
-  return missing?.count ?? 0;
 };
 
 export const readReport = async (scope: Scope, query: ReportQuery): Promise<Report> => {

@@ -53,6 +53,19 @@ describe('a report', () => {
     expect((await manager.report()).missingCounts).toBe(1);
   });
 
+  it('lists the missing counts, the latest run first', async () => {
+    const { manager, loom } = await backend.aMill();
+    await ok(manager.start(loom));
+
+    backend.setTime(at('23:00'));
+
+    const missing = await ok(manager.get(`/reports/missing-counts?from=${TODAY}&to=${TODAY}`));
+    expect(missing).toMatchObject([
+      { code: 'L01', shiftName: 'B', date: TODAY },
+      { code: 'L01', shiftName: 'A', date: TODAY },
+    ]);
+  });
+
   it('sums defects by type, under the date of their run', async () => {
     const { manager, loom } = await backend.aMill();
     const { id: defectTypeId } = await ok(manager.post('/defect-types', { label: 'Slub' }));

@@ -9,6 +9,7 @@ import { readFactory } from '../runs/inFactory';
 import type { Services } from '../services';
 import { exportCsv } from './exportCsv';
 import { listChoices } from './listChoices';
+import { listMissingCounts } from './missingCounts';
 import { rankLooms } from './rankLooms';
 import { readReport } from './readReport';
 
@@ -25,6 +26,10 @@ export const reportRoutes = (services: Services) =>
     .get('/reports/choices', async (request, response) => {
       const scope = await readFactory(services, memberOf(request, canSupervise));
       response.json(await listChoices(scope, reportQuerySchema.parse(request.query)));
+    })
+    .get('/reports/missing-counts', async (request, response) => {
+      const scope = await readFactory(services, memberOf(request, canSupervise));
+      response.json(await listMissingCounts(scope, reportQuerySchema.parse(request.query)));
     })
     .get('/reports/export.csv', async (request, response) => {
       const scope = await readFactory(services, memberOf(request, canSupervise));

@@ -1,4 +1,5 @@
 import type { Ranking, Report } from '@weftwatch/domain/contracts/reports';
+import { compact } from 'es-toolkit';
 
 import { i18n } from '@/locales';
 import { formatPercent } from '@/utils/numbers';
@@ -50,7 +51,7 @@ export const reportHtml = ({ factoryName, selection, printedAt, report, ranking 
               </div>`,
           )}
         </div>
-        ${noticesOf(report).map((notice) => html`<p class="notice">${notice}</p>`)}
+        ${compact(Object.values(noticesOf(report))).map((notice) => html`<p class="notice">${notice}</p>`)}
         <section class="whole">
           <h2>${t('reports.capacity')}</h2>
           ${capacityBand(report)}
