@@ -25,6 +25,14 @@ describe('a beam', () => {
     expect(await beam()).toMatchObject({ metresLeft: 135, runOutAt: at('08:00', '2027-01-12') });
   });
 
+  it('keeps its run-out while its loom waits for the next count', async () => {
+    const { beam } = await aWeavingLoom(150);
+
+    backend.passMinutes(120);
+
+    expect((await beam()).runOutAt).toBe(at('08:00', '2027-01-12'));
+  });
+
   it('has no run-out while its loom is idle', async () => {
     const { manager, loom, beam } = await aWeavingLoom(150);
 

@@ -18,10 +18,10 @@ import { runsAround } from '../runs/plannedRuns';
 import { presentBeam } from './loadBeam';
 import { loadBeamsInUse } from './loadBeamsInUse';
 
-/** The share of its rated speed at which a loom wove. */
-const paceOf = (outputs: Output[]) => {
+/** The share of its rated speed at which a loom wove, over the time that its counts cover. */
+const paceOf = (outputs: Output[], uncountedCapacity = 0) => {
   const { picks, capacity } = sumOutput(outputs);
-  return capacity > 0 ? picks / capacity : 0;
+  return capacity > uncountedCapacity ? picks / (capacity - uncountedCapacity) : 0;
 };
 
 /** The beams that are on some looms, with what is left on each and when it will run out. */
@@ -56,15 +56,15 @@ export const listBeams = async (
     const inThisRun = currentOf(loom.id).filter((row) => row.beamId === beam.id);
     const metres = beam.earlierMetres + sumBy(inThisRun, (row) => row.metres);
     const left = beam.lengthMetres === null ? null : Math.max(0, beam.lengthMetres - metres);
-    // By the counted runs of the last days, or else by this one.
-    const pace =
-      loom.status === 'idle' ? 0 : paceOf(endedOf(loom.id)) || paceOf(currentOf(loom.id));
 
     // A manual loom has gone on weaving since it was last counted.
     const from = loom.gatewayId
       ? now
       : Math.max(runStart, beam.startAt.getTime(), beam.lastCountAt);
-    const metresPerMs = (pace * capacityOf(loom.ratedPicksPerMin, 1)) / loom.picksPerMetre;
+    const picksPerMs = loom.status === 'idle' ? 0 : capacityOf(loom.ratedPicksPerMin, 1);
+    // By the counted runs of the last days, or else by this one.
+    const pace = paceOf(endedOf(loom.id)) || paceOf(currentOf(loom.id), picksPerMs * (now - from));
+    const metresPerMs = (pace * picksPerMs) / loom.picksPerMetre;
     const runOut =
       left !== null && metresPerMs > 0 ? runOutAt(left / metresPerMs, from, runs) : null;
     return [
