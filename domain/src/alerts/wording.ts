@@ -76,8 +76,11 @@ export const describeAlert = (language: Language, { type, loomCode, cause }: Sub
 export const describeAlerts = (language: Language, alerts: readonly Subject[]) => {
   const [type = 'mixed', otherType] = new Set(alerts.map((alert) => alert.type));
   const codes = [...new Set(alerts.map((alert) => alert.loomCode))];
+  const looms =
+    codes.slice(0, CODES_IN_A_PUSH).join(', ') + (codes.length > CODES_IN_A_PUSH ? '…' : '');
+  const [cause, ...otherCauses] = new Set(alerts.map((alert) => alert.cause));
   return {
     title: wordings[language].many[otherType ? 'mixed' : type](alerts.length),
-    body: codes.slice(0, CODES_IN_A_PUSH).join(', ') + (codes.length > CODES_IN_A_PUSH ? '…' : ''),
+    body: cause && otherCauses.length === 0 ? `${cause}: ${looms}` : looms,
   };
 };

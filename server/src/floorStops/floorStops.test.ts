@@ -78,6 +78,8 @@ describe('a floor stop', () => {
     backend.passMinutes(5);
     await backend.runRules();
 
-    expect(await backend.pushesTo(phone)).toMatchObject([{ title: '3 looms stopped' }]);
+    expect(await backend.pushesTo(phone)).toMatchObject([
+      { title: '3 looms stopped', body: 'Warp break: M1, M2, M3' },
+    ]);
   });
 });
