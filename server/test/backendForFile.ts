@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, beforeEach } from 'vitest';
+import { beforeAll, beforeEach } from 'vitest';
 
 import { at, startBackend } from './backend';
 
@@ -7,8 +7,9 @@ export const backendForFile = () => {
   const backend = {} as Awaited<ReturnType<typeof startBackend>>;
   beforeAll(async () => {
     Object.assign(backend, await startBackend());
+    return () => backend.stop();
   });
   beforeEach(() => backend.setTime(at('07:00')));
-  afterAll(() => backend.stop());
+
   return backend;
 };

@@ -5,7 +5,7 @@ import { problems } from '../messages/catalogue';
 import { flag, id, instant, name, text } from './fields';
 import { memberSchema, roleSchema } from './members';
 
-export const email = z
+const email = z
   .string(problems.badEmail)
   .trim()
   .toLowerCase()

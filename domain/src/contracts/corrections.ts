@@ -16,4 +16,3 @@ export const trailSchema = z.object({
 export type Trail = z.infer<typeof trailSchema>;
 
 export const sourceSchema = z.enum(['manual', 'gateway']);
-export type Source = z.infer<typeof sourceSchema>;

@@ -6,7 +6,7 @@ import { shareOut } from '../figures/shareOut';
 import { cutAtEdges, intersect, lengthOf, type Span } from '../spans';
 import type { Rise } from './counter';
 
-export type StoredBucket = Bucket & { bucketAt: number };
+type StoredBucket = Bucket & { bucketAt: number };
 
 /** A rise is spread over its time inside runs, or over all of it if none is. */
 const quartersFor = (rise: Span, runs: readonly Span[]) => {

@@ -23,4 +23,3 @@ export const problems = {
 };
 
 export type RefusalCode = keyof typeof refusals;
-export type ProblemKey = keyof typeof problems;

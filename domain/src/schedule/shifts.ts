@@ -4,7 +4,7 @@ import { overlap, type Span } from '../spans';
 const DAY_MINUTES = 24 * 60;
 const WEEK_MINUTES = 7 * DAY_MINUTES;
 
-export type ShiftTimes = Pick<Shift, 'start' | 'end' | 'weekdays'>;
+type ShiftTimes = Pick<Shift, 'start' | 'end' | 'weekdays'>;
 
 const minuteOfDay = (time: string) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 

@@ -7,7 +7,7 @@ import type { Scope } from '../db/scope';
 import { loadBuckets, loadCounts } from '../figures/loadProduction';
 import type { StoredRun } from '../runs/storedRuns';
 
-export interface LoomOutput {
+interface LoomOutput {
   picks: number;
   metres: number;
   capacity: number;

@@ -16,7 +16,7 @@ export interface FactoryFields {
   offlineMinutes: number;
   createdAt: Date;
 }
-export type FactoryRow = Row<
+type FactoryRow = Row<
   FactoryFields,
   'id' | 'stopMinutes' | 'breakdownImmediate' | 'offlineMinutes'
 >;
@@ -28,14 +28,14 @@ interface UserFields {
   passwordHash: string;
   createdAt: Date;
 }
-export type UserRow = Row<UserFields, 'id'>;
+type UserRow = Row<UserFields, 'id'>;
 
 interface MemberFields extends Member {
   pushToken: string | null;
   pushSessionId: string | null;
   pushPlatform: 'ios' | 'android' | null;
 }
-export type MemberRow = Row<MemberFields, 'active' | 'shiftIds' | 'language' | 'pushEnabled'>;
+type MemberRow = Row<MemberFields, 'active' | 'shiftIds' | 'language' | 'pushEnabled'>;
 
 export const defineAccountModels = (sequelize: Sequelize) => ({
   Factory: sequelize.define<FactoryRow>('factories', {

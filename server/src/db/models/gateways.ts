@@ -15,7 +15,7 @@ interface GatewayFields {
   revoked: boolean;
   createdAt: Date;
 }
-export type GatewayRow = Row<GatewayFields, 'id' | 'revoked'>;
+type GatewayRow = Row<GatewayFields, 'id' | 'revoked'>;
 
 export const defineGatewayModels = (sequelize: Sequelize) => ({
   Gateway: sequelize.define<GatewayRow>('gateways', {

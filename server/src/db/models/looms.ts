@@ -12,7 +12,7 @@ export interface LoomFields extends Omit<Loom, 'statusSince'> {
   statusSince: Date;
   createdAt: Date;
 }
-export type LoomRow = Row<LoomFields, 'id' | 'hall' | 'retired' | 'counterSeries'>;
+type LoomRow = Row<LoomFields, 'id' | 'hall' | 'retired' | 'counterSeries'>;
 
 interface PastRateFields {
   loomId: string;

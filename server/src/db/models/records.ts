@@ -32,7 +32,7 @@ export interface StoppageFields extends TrailFields {
   note: string;
   floorStopId: string | null;
 }
-export type StoppageRow = Row<StoppageFields>;
+type StoppageRow = Row<StoppageFields>;
 
 interface FloorStopFields {
   id: string;

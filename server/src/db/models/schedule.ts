@@ -7,7 +7,7 @@ const { ARRAY, BOOLEAN, DATE, DATEONLY, SMALLINT, TEXT, UUID } = DataTypes;
 
 export type ShiftRow = Row<Shift & { factoryId: string }, 'id' | 'retired'>;
 
-export type DayOffRow = Row<DayOff & { factoryId: string }, 'id'>;
+type DayOffRow = Row<DayOff & { factoryId: string }, 'id'>;
 
 interface RunFields {
   id: number;
