@@ -8,8 +8,10 @@ import { deviceServices } from '@/services/device/deviceServices';
 
 import { browserStandIns } from './browserStandIns';
 import { fakePush } from './fakePush';
+import { keepScreensLaidOut } from './keepScreensLaidOut';
 
 const isBrowser = Platform.OS === 'web';
+if (isBrowser) keepScreensLaidOut();
 
 // The dev server runs on the machine that served this bundle.
 const host = isBrowser
