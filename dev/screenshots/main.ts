@@ -6,12 +6,9 @@ import { startDemoServer } from '../demo/startDemoServer';
 import { devDatabaseUrl, dropDatabase, siblingUrl } from '../server/databases';
 import { exitWith, SetupProblem } from '../server/setupProblem';
 import { launchBrowser } from './browser';
-import { servePreview } from './preview';
+import { PREVIEW_API_PORT, servePreview } from './preview';
 import { screenSizes } from './sizes';
 import { takePictures, type Sitting } from './takePictures';
-
-// Always the same, because the bundler caches the port that it built in.
-const API_PORT = 4100;
 
 const main = async () => {
   const { values } = parseArgs({
@@ -30,8 +27,8 @@ const main = async () => {
   const browser = await launchBrowser();
   console.log('Seeding a demo mill and building the preview.');
   const [server, preview] = await Promise.all([
-    startDemoServer({ databaseUrl, port: API_PORT }),
-    servePreview(API_PORT),
+    startDemoServer({ databaseUrl, port: PREVIEW_API_PORT }),
+    servePreview(),
   ]);
 
   const addresses = { previewUrl: preview.url, serverUrl: server.url };

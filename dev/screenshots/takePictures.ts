@@ -5,7 +5,7 @@ import { translations } from '../../locales/translations';
 import { handOn } from './hand';
 import { screenSizes } from './sizes';
 import { tour, type Visitor } from './tour';
-import { loginOf } from './visitors';
+import { loginOf, signInAs } from './visitors';
 
 // To reach a control, Playwright scrolls even boxes that no person could, such as a sheet's frame.
 const UNDO_FORCED_SCROLLING = `for (const box of document.querySelectorAll('div')) {
@@ -46,12 +46,9 @@ export const takePictures = async (browser: Browser, sitting: Sitting) => {
   const signIn = async (visitor: Visitor) => {
     const login = await loginOf(sitting.serverUrl, visitor);
     if (!login) return undefined;
-    const { page, hand } = await openApp();
-    await hand.type(t.signIn.email, login.email);
-    await hand.type(t.signIn.password, login.password);
-    await hand.tap(t.signIn.title);
-    await page.getByLabel(t.signIn.forgot).waitFor({ state: 'detached' });
-    await hand.settle();
+    const { page } = await openApp();
+    await signInAs(page, t, login);
+
     return page
       .context()
       .storageState()

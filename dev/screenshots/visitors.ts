@@ -2,8 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import type { Tokens } from '@weftwatch/domain/contracts/accounts';
 import axios from 'axios';
+import type { Page } from 'playwright-core';
+
+import type { Translation } from '../../locales/en';
 
 import { DEMO_PASSWORD, demoLogins } from '../demo/logins';
+import { handOn } from './hand';
 import type { Visitor } from './tour';
 
 /** The details with which a visitor signs in. Newcomers and founders are made on the spot. */
@@ -24,4 +28,17 @@ export const loginOf = async (serverUrl: string, visitor: Visitor) => {
     });
   }
   return login;
+};
+
+export const signInAs = async (
+  page: Page,
+  t: Translation,
+  login: { email: string; password: string },
+) => {
+  const hand = handOn(page);
+  await hand.type(t.signIn.email, login.email);
+  await hand.type(t.signIn.password, login.password);
+  await hand.tap(t.signIn.title);
+  await page.getByLabel(t.signIn.forgot).waitFor({ state: 'detached' });
+  await hand.settle();
 };
