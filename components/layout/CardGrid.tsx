@@ -16,7 +16,7 @@ interface CardGridProps {
   minCardWidth: number;
   renderCard: (id: string) => ReactNode;
   header: ReactNode;
-  empty: ReactElement;
+  empty?: ReactElement;
 }
 
 /** Cards of the floor, as many across as fit. Only those in view are mounted. */

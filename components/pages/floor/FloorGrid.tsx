@@ -66,10 +66,12 @@ export const FloorGrid = () => {
       ids={ids}
       minCardWidth={widths.tile}
       renderCard={(id) => <LoomTile loomId={id} />}
-      empty={hasLooms ? noneMatch : noneAdded}
+      empty={hasLooms ? noneMatch : undefined}
       header={
         <>
+          {!hasLooms && noneAdded}
           <SetupCards />
+
           {hasLooms && (
             <>
               <Columns

@@ -16,6 +16,7 @@ export const SetupCards = () => {
   const hasShifts = usePlan()?.hasShifts;
   const hasReasons = useChoices('stopReasons').length > 0;
   const hasDefects = useChoices('defectTypes').length > 0;
+  // Defect types are optional, so they are offered only while something else is missing.
   if (!usePermission(canManage) || (hasShifts && hasReasons)) return null;
 
   const ownChoice = (list: 'Shifts' | 'DefectTypes' | 'StopReasons') => ({
