@@ -35,6 +35,7 @@ describe('Reports', () => {
   });
 
   describe('with a manual loom that finished a shift with no count', () => {
+    const ITS_SHIFT = /Jan.* · A$/;
     const anUncountedLoom = async () => {
       const { manager, addLoom } = await aFinishedShift();
       await ok(manager.start(await addLoom('L03'), { at: at('08:00') }));
@@ -52,7 +53,7 @@ describe('Reports', () => {
     it('lead to its count, for the shift that lacks it', async () => {
       const { manager } = await anUncountedLoom();
 
-      await tap('Reports', 'Show', 'L03', ...'500', 'Save');
+      await tap('Reports', 'Show', ITS_SHIFT, ...'500', 'Save');
 
       expect(await shown('No count is missing')).toBeOnTheScreen();
       await waitFor(async () =>
@@ -62,7 +63,7 @@ describe('Reports', () => {
 
     it('do not ask again for a count that waits on the phone', async () => {
       const { phone } = await anUncountedLoom();
-      await tap('Reports', 'Show', 'L03');
+      await tap('Reports', 'Show', ITS_SHIFT);
       phone.goOffline();
 
       await tap(...'500', 'Save');
