@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { gone, openAs, serverForFile, shown, tap } from './support/app';
+import { fill, gone, openAs, serverForFile, shown, tap } from './support/app';
 
 const server = serverForFile();
 const { at, ok } = backend;
@@ -53,7 +53,9 @@ describe('Reports', () => {
     it('lead to its count, for the shift that lacks it', async () => {
       const { manager } = await anUncountedLoom();
 
-      await tap('Reports', 'Show', ITS_SHIFT, ...'500', 'Save');
+      await tap('Reports', 'Show', ITS_SHIFT);
+      await fill({ 'Picks woven': '500' });
+      await tap('Save');
 
       expect(await shown('No count is missing')).toBeOnTheScreen();
       await waitFor(async () =>
@@ -66,7 +68,8 @@ describe('Reports', () => {
       await tap('Reports', 'Show', ITS_SHIFT);
       phone.goOffline();
 
-      await tap(...'500', 'Save');
+      await fill({ 'Picks woven': '500' });
+      await tap('Save');
 
       expect(await shown('No count is missing')).toBeOnTheScreen();
     });
