@@ -31,4 +31,6 @@ module.exports = {
   projects: ['ios', 'android'].map(projectFor),
   // With a cold cache, a file's first test also waits for Babel.
   testTimeout: 120_000,
+  // A worker keeps each file's copy of React Native, and would grow past 2 GB.
+  workerIdleMemoryLimit: '800MB',
 };
