@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { databaseNameOf, siblingUrl } from '../../dev/server/databases';
 import { anEmail, call, ok, refused } from '../test/backend';
@@ -82,6 +82,9 @@ describe('when the database is away', () => {
 describe('when a server dies', () => {
   it('in the middle of a batch, the batch sent again counts once', async () => {
     expectErrorsInTheLog();
+    // Sequelize warns that it cannot roll back on the dead connection.
+    const warn = vi.spyOn(console, 'warn').mockReturnValue();
+    onTestFinished(() => warn.mockRestore());
     const { manager, loom, report } = await aReportingLoom();
     const { db } = backend.services;
 
