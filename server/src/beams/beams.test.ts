@@ -33,6 +33,16 @@ describe('a beam', () => {
     expect((await beam()).runOutAt).toBe(at('08:00', '2027-01-12'));
   });
 
+  it('keeps its pace when its loom has been idle since the last count', async () => {
+    const { manager, loom, beam } = await aWeavingLoom(150);
+    await ok(manager.idle(loom));
+    backend.passMinutes(50);
+
+    await ok(manager.start(loom));
+
+    expect((await beam()).runOutAt).toBe(at('08:00', '2027-01-12'));
+  });
+
   it('has no run-out while its loom is idle', async () => {
     const { manager, loom, beam } = await aWeavingLoom(150);
 

@@ -62,8 +62,10 @@ export const listBeams = async (
       ? now
       : Math.max(runStart, beam.startAt.getTime(), beam.lastCountAt);
     const picksPerMs = loom.status === 'idle' ? 0 : capacityOf(loom.ratedPicksPerMin, 1);
+    const idleMs = sumBy(currentOf(loom.id), (row) => row.idleMs);
+    const uncountedCapacity = picksPerMs * Math.max(0, now - from - idleMs);
     // By the counted runs of the last days, or else by this one.
-    const pace = paceOf(endedOf(loom.id)) || paceOf(currentOf(loom.id), picksPerMs * (now - from));
+    const pace = paceOf(endedOf(loom.id)) || paceOf(currentOf(loom.id), uncountedCapacity);
     const metresPerMs = (pace * picksPerMs) / loom.picksPerMetre;
     const runOut =
       left !== null && metresPerMs > 0 ? runOutAt(left / metresPerMs, from, runs) : null;
