@@ -12,7 +12,6 @@ import { useMissingCountsQuery } from '@/components/pages/reports/services/api';
 import type { ScreenProps } from '@/constants/routes';
 import { useLoom } from '@/services/floor/hooks';
 import { runKey } from '@/services/floor/runs';
-
 import { useAppSelector } from '@/services/redux/hooks';
 import { describeDay, joinFacts } from '@/utils/words';
 
