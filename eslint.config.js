@@ -24,6 +24,54 @@ const upwardImports = APP_LAYERS.slice(1).map((layer, index) => ({
   message: 'Imports run one way: app, pages, layout, common and services, domain.',
 }));
 
+// The same for the server. Each folder may import only from those after it, so none form a cycle.
+const SERVER_FOLDERS = [
+  ...['routes', 'live', 'jobs'],
+  ...[
+    'settings',
+    'members',
+    'looms',
+    'gateways',
+    'quality',
+    'stoppages',
+    'counts',
+    'writes',
+    'assignments',
+    'schedule',
+    'alerts',
+    'history',
+    'figures',
+    'accounts',
+    'notices',
+  ].map((area) => `commands/${area}`),
+  ...[
+    'reports',
+    'floor',
+    'alerts',
+    'beams',
+    'records',
+    'figures',
+    'gateways',
+    'looms',
+    'schedule',
+    'settings',
+    'accounts',
+  ].map((area) => `queries/${area}`),
+  ...['http', 'services.ts', 'senders', 'db', 'secrets.ts'],
+];
+
+const upwardServerImports = SERVER_FOLDERS.map((folder, index) => ({
+  target: `server/src/${folder}`,
+  from: 'server/src',
+  except: SERVER_FOLDERS.slice(index).map((lower) => `./${lower}`),
+  message: 'Server imports run down the list of folders in eslint.config.js.',
+}));
+
+const NO_EMPTY_CATCH = {
+  selector: 'CatchClause > BlockStatement[body.length=0]',
+  message: 'Handle the error, or let it through.',
+};
+
 const forbiddenImports = [
   ...upwardImports,
   {
@@ -39,16 +87,16 @@ const forbiddenImports = [
     from: ['dev', 'tests', 'server/test', 'domain/test'],
     message: 'Shipped code imports no dev tooling and no test support.',
   },
+  ...upwardServerImports,
   {
-    target: 'server/src/db',
-    from: 'server/src',
-    except: ['./db'],
-    message: 'The database layer imports only the domain.',
+    target: 'server/src/!(db)/**',
+    from: 'server/src/db/sql/query.ts',
+    message: 'Use a model, or add a named statement to db/sql.',
   },
   {
-    target: 'server/src/!(http|jobs)/**/!(routes).ts',
-    from: ['server/src/*/routes.ts', 'server/src/jobs/**'],
-    message: 'Routes and jobs call commands and queries, never the other way round.',
+    target: 'server/src/queries',
+    from: 'server/src/db/sql/write',
+    message: 'A query only reads.',
   },
 ];
 
@@ -57,11 +105,20 @@ module.exports = defineConfig([
   expo,
   {
     rules: {
+      'no-restricted-syntax': ['error', NO_EMPTY_CATCH],
+    },
+  },
+  {
+    files: ['server/src/queries/**'],
+    ignores: TESTS,
+    rules: {
       'no-restricted-syntax': [
         'error',
+        NO_EMPTY_CATCH,
         {
-          selector: 'CatchClause > BlockStatement[body.length=0]',
-          message: 'Handle the error, or let it through.',
+          selector:
+            'CallExpression[callee.property.name=/^(create|bulkCreate|update|upsert|save|increment|destroy)$/]',
+          message: 'A query only reads.',
         },
       ],
     },

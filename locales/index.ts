@@ -1,11 +1,10 @@
 // Hermes has no Intl.PluralRules, which i18next needs.
-import 'intl-pluralrules';
-
-import { findKey, mapValues } from 'es-toolkit';
+import { isProblemCode, isRefusalCode } from '@weftwatch/domain/messages/catalogue';
+import { mapValues } from 'es-toolkit';
 import { createInstance } from 'i18next';
+import 'intl-pluralrules';
 import { initReactI18next } from 'react-i18next';
 
-import { en } from './en';
 import { translations } from './translations';
 
 export const i18n = createInstance();
@@ -19,14 +18,8 @@ void i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
-/**
- * Schemas and the server describe a field's problem with an English sentence from the catalogue.
- * This gives it in the user's language. Any other sentence comes back as it is.
- */
-export const translateProblem = (sentence: string): string => {
-  const problem = findKey(en.problems, (english) => english === sentence);
-  if (problem) return i18n.t(`problems.${problem}`);
-
-  const refusal = findKey(en.refusals, (english) => english === sentence);
-  return refusal ? i18n.t(`refusals.${refusal}`) : sentence;
+/** Contracts and the server name a field's problem by its code. Any other text is shown as it is. */
+export const translateProblem = (code: string): string => {
+  if (isProblemCode(code)) return i18n.t(`problems.${code}`);
+  return isRefusalCode(code) ? i18n.t(`refusals.${code}`) : code;
 };

@@ -9,7 +9,7 @@ import { accountChanged, type AccountState } from './redux/account';
 import { createStore, type AppStore } from './redux/store';
 import { ServerClock } from './ServerClock';
 import { clearSnapshots } from './storage/savedSnapshot';
-import { Workplace } from './Workplace';
+import { MemberRuntime } from './MemberRuntime';
 
 /** The running app below its screens, built once from the services that were handed in. */
 export class Runtime {
@@ -18,21 +18,21 @@ export class Runtime {
   readonly clock: ServerClock;
   readonly outcomes = new WriteOutcomes();
   /** `null` unless a member is signed in. */
-  workplace: Workplace | null = null;
+  ofMember: MemberRuntime | null = null;
   private isStopped = false;
 
   constructor(readonly services: AppServices) {
-    this.account = new Account(services, (state) => this.follow(state));
+    this.account = new Account(services, (state) => this.handleAccountChange(state));
     this.store = createStore({
       send: this.account.send,
-      onChanged: () => void this.workplace?.sync.fetch(),
+      onChanged: () => void this.ofMember?.sync.fetch(),
     });
     this.clock = new ServerClock(services);
   }
 
   get outbox() {
-    if (!this.workplace) throw new Error('Only a signed-in member has an outbox');
-    return this.workplace.outbox;
+    if (!this.ofMember) throw new Error('Only a signed-in member has an outbox');
+    return this.ofMember.outbox;
   }
 
   /** Opens what is on disk. It needs no network. */
@@ -46,12 +46,12 @@ export class Runtime {
   watch() {
     this.isStopped = false;
     const wake = () => {
-      this.workplace?.wake();
+      this.ofMember?.wake();
       void this.account.sendSignOut();
     };
     const stopWatchingNetwork = this.services.network.onChange(wake);
     const appState = AppState.addEventListener('change', (state) => {
-      if (state !== 'active') return this.workplace?.save();
+      if (state !== 'active') return this.ofMember?.save();
       this.store.dispatch(api.internalActions.onFocus());
       wake();
     });
@@ -60,27 +60,27 @@ export class Runtime {
       this.isStopped = true;
       stopWatchingNetwork();
       appState.remove();
-      this.closeWorkplace();
+      this.closeMemberRuntime();
     };
   }
 
-  private closeWorkplace() {
-    this.workplace?.close();
-    this.workplace = null;
+  private closeMemberRuntime() {
+    this.ofMember?.close();
+    this.ofMember = null;
   }
 
-  private async follow(state: AccountState) {
+  private async handleAccountChange(state: AccountState) {
     const { services, store, clock } = this;
     const { session } = this.account;
-    if (this.workplace?.parts.session !== session || !state.member) this.closeWorkplace();
+    if (this.ofMember?.parts.session !== session || !state.member) this.closeMemberRuntime();
 
-    if (session && state.member && !this.workplace && !this.isStopped) {
-      this.workplace = new Workplace(
+    if (session && state.member && !this.ofMember && !this.isStopped) {
+      this.ofMember = new MemberRuntime(
         { services, store, clock, session },
         state.member,
         this.outcomes.report,
       );
-      await this.workplace.open();
+      await this.ofMember.open();
       if (this.account.session !== session) return;
     }
     store.dispatch(accountChanged(state));

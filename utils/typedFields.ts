@@ -1,4 +1,4 @@
-import { problems } from '@weftwatch/domain/messages/catalogue';
+import { problem } from '@weftwatch/domain/messages/catalogue';
 import { z } from 'zod';
 
 import { i18n } from '@/locales';
@@ -24,7 +24,7 @@ export const typedDecimal = typedNumber((typed) =>
 
 export const typedTime = z.string().transform((typed, context) => {
   const time = readClockTime(typed);
-  if (!time) context.addIssue(problems.badClockTime);
+  if (!time) context.addIssue(problem('bad_clock_time'));
   return time ?? z.NEVER;
 });
 

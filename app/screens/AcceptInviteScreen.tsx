@@ -5,7 +5,7 @@ import { FormField } from '@/components/common/FormField';
 import { useSaveForm } from '@/components/layout/useSaveForm';
 import { nameField, newPasswordField } from '@/components/pages/signIn/fields';
 import { FormScreen } from '@/components/pages/signIn/FormScreen';
-import { enterBy } from '@/components/pages/signIn/services/api';
+import { signInBy } from '@/components/pages/signIn/services/api';
 import type { ScreenProps } from '@/constants/routes';
 import { useRuntime } from '@/services/useRuntime';
 
@@ -14,7 +14,7 @@ export const AcceptInviteScreen = ({ route }: ScreenProps<'AcceptInvite'>) => {
   const form = useSaveForm(
     acceptInviteSchema,
     { ...route.params, name: '', password: '' },
-    enterBy(useRuntime().account, 'accept-invite'),
+    signInBy(useRuntime().account, 'POST /auth/accept-invite'),
   );
 
   return (

@@ -10,7 +10,7 @@ import { useAppSelector } from '@/services/redux/hooks';
 export const AlertScreen = ({ route }: ScreenProps<'Alert'>) => {
   const { t } = useTranslation();
   const { alertId } = route.params;
-  const query = useAlertQuery(alertId);
+  const query = useAlertQuery({ id: alertId });
   const listed = useAppSelector((state) =>
     state.snapshot.alerts.items.find(({ id }) => id === alertId),
   );

@@ -8,7 +8,7 @@ import { toastError } from '@/components/layout/toastError';
 import { useSaveForm } from '@/components/layout/useSaveForm';
 import { newPasswordField } from '@/components/pages/signIn/fields';
 import { FormScreen } from '@/components/pages/signIn/FormScreen';
-import { askForResetCode, enterBy } from '@/components/pages/signIn/services/api';
+import { askForResetCode, signInBy } from '@/components/pages/signIn/services/api';
 import type { ScreenProps } from '@/constants/routes';
 import { useRuntime } from '@/services/useRuntime';
 
@@ -19,7 +19,7 @@ export const ResetPasswordScreen = ({ route }: ScreenProps<'ResetPassword'>) => 
   const form = useSaveForm(
     resetSchema,
     { email, code: '', password: '' },
-    enterBy(account, 'reset'),
+    signInBy(account, 'POST /auth/reset'),
   );
   const sendAgain = () =>
     askForResetCode(account, email).then(() => toast.success(t('signIn.codeSent')), toastError);

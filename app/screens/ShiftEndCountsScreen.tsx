@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { LiveScreen } from '@/components/layout/LiveScreen';
 import { HallChips } from '@/components/pages/floor/HallChips';
 import { RunChoice } from '@/components/pages/production/RunChoice';
-import { useRecentStandings } from '@/components/pages/production/standings';
+import { useRecentTotals } from '@/components/pages/production/useRunTotals';
 import { CountRound } from '@/components/pages/shiftEnd/CountRound';
 import type { ScreenProps } from '@/constants/routes';
 import { runKey } from '@/services/floor/runs';
@@ -21,7 +21,7 @@ export const ShiftEndCountsScreen = ({ route }: ScreenProps<'ShiftEndCounts'>) =
   const { t } = useTranslation();
   const { hoursOf } = useFactoryTime();
   const { runsToCount } = useAccess();
-  const { awaitsClosingCount } = useRecentStandings();
+  const { awaitsClosingCount } = useRecentTotals();
   const isSupervisor = usePermission(canSupervise);
   const manual = useAppSelector(selectLooms).filter((loom) => !loom.gatewayId);
   const runs = uniq(manual.flatMap(runsToCount)).sort((a, b) => a.startAt - b.startAt);

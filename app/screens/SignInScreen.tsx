@@ -7,7 +7,7 @@ import { SideBySide } from '@/components/common/SideBySide';
 import { useSaveForm } from '@/components/layout/useSaveForm';
 import { emailField, passwordField } from '@/components/pages/signIn/fields';
 import { FormScreen } from '@/components/pages/signIn/FormScreen';
-import { enterBy } from '@/components/pages/signIn/services/api';
+import { signInBy } from '@/components/pages/signIn/services/api';
 import { Welcome } from '@/components/pages/signIn/Welcome';
 import type { ScreenProps } from '@/constants/routes';
 import { useRuntime } from '@/services/useRuntime';
@@ -17,7 +17,7 @@ export const SignInScreen = ({ navigation }: ScreenProps<'SignIn'>) => {
   const form = useSaveForm(
     signInSchema,
     { email: '', password: '' },
-    enterBy(useRuntime().account, 'login'),
+    signInBy(useRuntime().account, 'POST /auth/login'),
   );
 
   return (

@@ -5,7 +5,7 @@ import { FormField } from '@/components/common/FormField';
 import { useSaveForm } from '@/components/layout/useSaveForm';
 import { emailField, nameField, newPasswordField } from '@/components/pages/signIn/fields';
 import { FormScreen } from '@/components/pages/signIn/FormScreen';
-import { enterBy } from '@/components/pages/signIn/services/api';
+import { signInBy } from '@/components/pages/signIn/services/api';
 import { useRuntime } from '@/services/useRuntime';
 
 export const SignUpScreen = () => {
@@ -13,7 +13,7 @@ export const SignUpScreen = () => {
   const form = useSaveForm(
     signUpSchema,
     { name: '', email: '', password: '' },
-    enterBy(useRuntime().account, 'register'),
+    signInBy(useRuntime().account, 'POST /auth/register'),
   );
 
   return (

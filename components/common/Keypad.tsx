@@ -24,7 +24,7 @@ interface KeypadProps {
   maxLength?: number;
 }
 
-/** Digits for a gloved hand. Holding backspace clears the number. */
+/** Digits for a gloved hand. OperatorPeriod backspace clears the number. */
 export const Keypad = ({ value, onChange, decimal = false, maxLength = 12 }: KeypadProps) => {
   const { t } = useTranslation();
   const spokenNames: Record<string, string> = {

@@ -19,7 +19,7 @@ export const useSaveForm = <Typed extends FieldValues, Parsed>(
     try {
       await save(values);
     } catch (failed) {
-      const problems = Object.entries(failureOf(failed)?.fields ?? {}).filter(
+      const problems = Object.entries(failureOf(failed)?.fieldCodes ?? {}).filter(
         ([name]) => name in defaultValues,
       );
       for (const [name, message] of problems) form.setError(name as Path<Typed>, { message });

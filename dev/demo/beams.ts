@@ -1,8 +1,9 @@
 import { DAY, HOUR } from '@weftwatch/domain/time';
 import { sortBy } from 'es-toolkit';
 
-import { listRunningOut } from '../../server/src/beams/listBeams';
-import { loadBeam } from '../../server/src/beams/loadBeam';
+import { fillFigures } from '../../server/src/commands/figures/fillFigures';
+import { loadBeam } from '../../server/src/commands/looms/loadBeam';
+import { listRunningOut } from '../../server/src/queries/beams/listBeams';
 import { seededRandom } from '../simulator/random';
 import { unlessRefused, type Mill, type MillLoom } from './mill';
 
@@ -10,12 +11,13 @@ const BEAM_LIFE = 16 * DAY;
 
 const loadBeamUntil = (mill: Mill, loom: MillLoom, startAt: number, endAt: number) => {
   const metres = loom.picksIn({ startAt, endAt }) / loom.picksPerMetre;
+  const beam = {
+    id: mill.idOf('beam', loom.id, startAt),
+    style: loom.style,
+    lengthMetres: Math.ceil(metres / 10) * 10,
+  };
   return unlessRefused(
-    loadBeam(mill.servicesAt(startAt), mill.supervisor, loom.id, {
-      id: mill.idOf('beam', loom.id, startAt),
-      style: loom.style,
-      lengthMetres: Math.ceil(metres / 10) * 10,
-    }),
+    mill.write(mill.supervisor, startAt, beam, (context) => loadBeam(context, loom.id, beam)),
   );
 };
 
@@ -28,7 +30,9 @@ export const loadAllBeams = (mill: Mill, at: number, lastUntil: number) => {
 };
 
 export const replaceEmptyBeams = async (mill: Mill, at: number) => {
-  const beams = await listRunningOut(await mill.scopeAt(at));
+  const context = await mill.contextAt(at);
+  await fillFigures(context);
+  const beams = await listRunningOut(context);
   for (const { loomId } of beams.filter(({ metresLeft }) => metresLeft === 0)) {
     const loom = mill.looms.find(({ id }) => id === loomId);
     if (loom) await loadBeamUntil(mill, loom, at, at + BEAM_LIFE);

@@ -1,11 +1,12 @@
-import { dialStepOf } from '@weftwatch/domain/counts';
+import { dialStepOf } from '@weftwatch/domain/dialReadings';
 import { contains, intersect, lengthOf, type Span } from '@weftwatch/domain/spans';
 import { MINUTE, toIso } from '@weftwatch/domain/time';
 
-import { findLoom } from '../../server/src/looms/listLooms';
-import { logProduction } from '../../server/src/production/logProduction';
-import { voidCount } from '../../server/src/production/voidCount';
-import type { StoredRun } from '../../server/src/runs/storedRuns';
+import { logProduction } from '../../server/src/commands/counts/logProduction';
+import { voidCount } from '../../server/src/commands/counts/voidCount';
+import { ProductionEntry } from '../../server/src/db/models/ProductionEntry';
+import { findLoom } from '../../server/src/queries/looms/listLooms';
+import type { StoredRun } from '../../server/src/queries/schedule/storedRuns';
 import { ticksIn } from '../simulator/ticks';
 import type { Chore } from './chores';
 import type { MillLoom } from './mill';
@@ -16,14 +17,14 @@ const WALK_TO_NEXT_LOOM = 2.5 * MINUTE;
 
 /** What the loom has woven since its last count, which may be one that a real person made. */
 const uncounted = async (mill: StaffedMill, loom: MillLoom, run: StoredRun, at: number) => {
-  const { scope } = mill;
-  const last = await scope.db.ProductionEntry.findOne({
+  const { context } = mill;
+  const last = await ProductionEntry.findOne({
     where: { loomId: loom.id, runId: run.id, voidedAt: null },
     order: [['countedAt', 'DESC']],
   });
   const picks = loom.picksIn({ startAt: last?.countedAt.getTime() ?? run.startAt, endAt: at });
 
-  const stored = await findLoom(scope, loom.id);
+  const stored = await findLoom(context, loom.id);
   const step = dialStepOf(stored);
   return step ? { reading: (stored.lastReading ?? 0) + Math.round(picks / step) } : { picks };
 };
@@ -36,12 +37,19 @@ const count = async (mill: StaffedMill, loom: MillLoom, run: StoredRun, at: numb
   const entry = { id: idOf('count', loom.id, at), loomId: loom.id, shiftId, date, ...amount };
 
   const isSlip = loom.code === story.slip.code && at === story.slip.at;
-  if (!isSlip || !amount.picks) return logProduction(mill.servicesAt(at), operator, entry);
+  if (!isSlip || !amount.picks) return mill.write(operator, at, entry, logProduction);
 
-  await logProduction(mill.servicesAt(at), operator, { ...entry, picks: amount.picks * 10 });
-  const later = mill.servicesAt(at + 4 * MINUTE);
-  await voidCount(later, supervisor, entry.id, { id: idOf('void'), note: 'One zero too many' });
-  return logProduction(later, supervisor, { ...entry, id: idOf('replacement'), at: toIso(at) });
+  await mill.write(operator, at, { ...entry, picks: amount.picks * 10 }, logProduction);
+  const later = at + 4 * MINUTE;
+  await mill.write(supervisor, later, { id: idOf('void') }, (context) =>
+    voidCount(context, entry.id, 'One zero too many'),
+  );
+  return mill.write(
+    supervisor,
+    later,
+    { ...entry, id: idOf('replacement'), at: toIso(at) },
+    logProduction,
+  );
 };
 
 /** A count at every bell. Those in between are left out of long spans, to keep the start quick. */

@@ -2,20 +2,19 @@ import { addToDate, DAY, HOUR } from '@weftwatch/domain/time';
 import { uniq } from 'es-toolkit';
 import { beforeAll, describe, expect, it } from 'vitest';
 
-import { aDatabase, at, call, ok, personWith, serverOn } from '../../server/test/backend';
-import { dropDatabase } from '../server/databases';
+import { at, call, ok, personWith, startBackend } from '../../server/test/backend';
 import { catchUp } from './catchUp';
 import { demoLogins } from './logins';
 
 const TIME_TO_SEED = 300_000;
 
-let databaseUrl, backend, manager;
+let backend, manager;
 
 const signIn = async (login) =>
   personWith(backend, await ok(call(backend, 'POST', '/auth/login', login)));
 
 const startAt = async (instant) => {
-  await catchUp(databaseUrl, Date.parse(instant));
+  await catchUp(backend.services.db, Date.parse(instant));
   backend.setTime(instant);
   manager = await signIn(demoLogins.manager);
 };
@@ -55,9 +54,8 @@ const itLooksAlive = () => {
 };
 
 beforeAll(async () => {
-  databaseUrl = await aDatabase();
-  backend = await serverOn(databaseUrl);
-  return () => backend.stop().finally(() => dropDatabase(databaseUrl));
+  backend = await startBackend();
+  return backend.stop;
 });
 
 describe('on its first start', () => {

@@ -1,5 +1,5 @@
 import type { Database } from '../../server/src/db/database';
-import { sql } from '../../server/src/db/sql';
+import { sql } from '../../server/src/db/sql/query';
 
 /** What the demo must remember between starts, so that it can go on from wherever it was cut off. */
 export interface Diary {

@@ -2,14 +2,13 @@ import type { NewStatus } from '@weftwatch/domain/contracts/looms';
 import type { Span } from '@weftwatch/domain/spans';
 import { toIso } from '@weftwatch/domain/time';
 
-import { markDayOff } from '../../server/src/daysOff/markDayOff';
+import { logProduction } from '../../server/src/commands/counts/logProduction';
+import { linkLooms } from '../../server/src/commands/gateways/linkLooms';
+import { setStatus } from '../../server/src/commands/looms/setStatus';
+import { markDayOff } from '../../server/src/commands/schedule/markDayOff';
+import { stopFloor } from '../../server/src/commands/stoppages/stopFloor';
+import type { Context } from '../../server/src/db/context';
 import { lockLoomsWhere } from '../../server/src/db/locks';
-import type { Scope } from '../../server/src/db/scope';
-import { stopFloor } from '../../server/src/floorStops/stopFloor';
-import { linkLooms } from '../../server/src/gateways/linkLooms';
-import { setStatus } from '../../server/src/looms/setStatus';
-import { logProduction } from '../../server/src/production/logProduction';
-import { inFactory } from '../../server/src/runs/inFactory';
 import { seededRandom } from '../simulator/random';
 import { loadAllBeams } from './beams';
 import { doChores } from './chores';
@@ -19,36 +18,46 @@ import { unlessRefused, type Mill, type MillLoom } from './mill';
 const setLooms = async (mill: Mill, looms: MillLoom[], status: NewStatus['status'], at: number) => {
   for (const loom of looms) {
     const write = { id: mill.idOf(status, loom.id, at), status };
-    await unlessRefused(setStatus(mill.servicesAt(at), mill.supervisor, loom.id, write));
+    await unlessRefused(
+      mill.write(mill.supervisor, at, write, (context) => setStatus(context, loom.id, write)),
+    );
   }
 };
 
 const readDialBaselines = async (mill: Mill, at: number) => {
   for (const loom of mill.looms.filter(({ counterMultiplier }) => counterMultiplier)) {
-    await logProduction(mill.servicesAt(at), mill.supervisor, {
+    const baseline = {
       id: mill.idOf('baseline', loom.id),
       loomId: loom.id,
       reading: Math.round(seededRandom('dial', loom.code).between(100_000, 600_000)),
-    });
+    };
+    await mill.write(mill.supervisor, at, baseline, logProduction);
   }
 };
 
 const beginWork = async (mill: Mill, at: number) => {
   const { dayOff, firstStartAt } = mill.story;
-  await markDayOff(mill.servicesAt(at), mill.manager, { date: dayOff, label: 'Mill holiday' });
+  await mill.command(mill.manager, at, (context) =>
+    markDayOff(context, { date: dayOff, label: 'Mill holiday' }),
+  );
   await loadAllBeams(mill, at, firstStartAt);
   await readDialBaselines(mill, at);
   await setLooms(mill, mill.looms, 'running', at);
 };
 
 const recordPowerCut = async (mill: Mill, at: number) =>
-  stopFloor(mill.servicesAt(at), mill.supervisor, {
-    id: mill.idOf('power cut'),
-    reasonId: mill.reasonWithCode(POWER_CUT_CODE).id,
-    note: 'Feeder tripped at the substation',
-    at: toIso(mill.story.powerCut.startAt),
-    endAt: toIso(at),
-  });
+  mill.write(
+    mill.supervisor,
+    at,
+    {
+      id: mill.idOf('power cut'),
+      reasonId: mill.reasonWithCode(POWER_CUT_CODE).id,
+      note: 'Feeder tripped at the substation',
+      at: toIso(mill.story.powerCut.startAt),
+      endAt: toIso(at),
+    },
+    stopFloor,
+  );
 
 /** Plays the parts of the story that fall in a span. */
 export const playEvents = (mill: Mill, span: Span) => {
@@ -68,9 +77,9 @@ export const closeDuring = async (mill: Mill, { startAt, endAt }: Span, now: num
 
   // Linked anew, so that the next reading is a baseline.
   for (const { id } of mill.gateways) {
-    const relink = async (scope: Scope) =>
-      linkLooms(scope, await lockLoomsWhere(scope, { gatewayId: id }), id);
-    await inFactory(mill.servicesAt(endAt), mill, relink);
+    const relink = async (context: Context) =>
+      linkLooms(context, await lockLoomsWhere(context, { gatewayId: id }), id);
+    await mill.command(mill.manager, endAt, relink);
   }
   await loadAllBeams(mill, endAt, now);
   await setLooms(mill, mill.looms, 'running', endAt);

@@ -1,8 +1,8 @@
 import { lengthOf, type Span } from '@weftwatch/domain/spans';
 import { MINUTE } from '@weftwatch/domain/time';
 
-import { endStoppage } from '../../server/src/stoppages/endStoppage';
-import { startStoppage } from '../../server/src/stoppages/startStoppage';
+import { endStoppage } from '../../server/src/commands/stoppages/endStoppage';
+import { startStoppage } from '../../server/src/commands/stoppages/startStoppage';
 import type { Stop } from '../simulator/stops';
 import { doChores, type Chore } from './chores';
 import { countChores } from './counts';
@@ -18,11 +18,15 @@ const stoppageChores = (mill: StaffedMill, loom: MillLoom, stop: Stop): Chore[] 
   const start = async (at: number) => {
     const { kind, id: reasonId } = mill.reasonWithCode(stop.code);
     const operator = mill.whoMinds(loom, at);
-    await startStoppage(mill.servicesAt(at), operator, loom.id, { id, kind, reasonId });
+    await mill.write(operator, at, { id, kind, reasonId }, (context, input) =>
+      startStoppage(context, loom.id, input),
+    );
   };
   const end = async (at: number) => {
     const operator = mill.whoMinds(loom, at);
-    await endStoppage(mill.servicesAt(at), operator, id, { id: mill.idOf('end', id) });
+    await mill.write(operator, at, { id: mill.idOf('end', id) }, (context) =>
+      endStoppage(context, id),
+    );
   };
   return [
     { at: stop.startAt, perform: start },

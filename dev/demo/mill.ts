@@ -1,11 +1,14 @@
+import type * as Api from '@weftwatch/domain/contracts/types';
 import { orNotFound, Refusal } from '@weftwatch/domain/refusal';
 
-import { listDefectTypes } from '../../server/src/defectTypes/listDefectTypes';
-import { listLooms } from '../../server/src/looms/listLooms';
-import { listMembers } from '../../server/src/members/listMembers';
-import { readFactory } from '../../server/src/runs/inFactory';
+import { catchUpFactory } from '../../server/src/commands/schedule/catchUpFactory';
+import { writeOnce, type WriteContext } from '../../server/src/commands/writes/writeOnce';
+import { inTransaction, type MemberContext } from '../../server/src/db/context';
+import { listMembers } from '../../server/src/queries/accounts/listMembers';
+import { listLooms } from '../../server/src/queries/looms/listLooms';
+import { listDefectTypes } from '../../server/src/queries/settings/listDefectTypes';
+import { listStopReasons } from '../../server/src/queries/settings/listStopReasons';
 import type { Services } from '../../server/src/services';
-import { listStopReasons } from '../../server/src/stopReasons/listStopReasons';
 import { heldClock } from '../server/clock';
 import { simulateLoom } from '../simulator/loom';
 import { digestOf } from '../simulator/random';
@@ -25,27 +28,44 @@ export const unlessRefused = <Result>(command: Promise<Result>) =>
 export const openMill = async (services: Services, diary: Required<Diary>) => {
   const { ready } = diary;
   const story = storyAround(diary.firstStartAt);
-  const servicesAt = (at: number): Services => ({ ...services, clock: heldClock(at) });
-  const scopeAt = (at: number) => readFactory(servicesAt(at), ready);
+  const contextAt = (at: number) => catchUpFactory({ ...services, clock: heldClock(at) }, ready);
+  const contextOf = async (member: Api.Member, at: number): Promise<MemberContext> => ({
+    ...(await contextAt(at)),
+    member,
+  });
 
-  const scope = await scopeAt(diary.livedUntil);
-  const members = await listMembers(scope);
-  const reasons = await listStopReasons(scope);
+  const context = await contextAt(diary.livedUntil);
+  const members = await listMembers(context);
+  const reasons = await listStopReasons(context);
   const memberWith = (login: { email: string }) =>
     orNotFound(members.find(({ email }) => email === login.email));
 
   return {
     ...ready,
     story,
-    /** For a command given at that moment, whatever the server's own clock says. */
-    servicesAt,
-    scopeAt,
+    contextAt,
+    /** Runs a member's command at that moment, whatever the server's own clock says. */
+    command: async (
+      member: Api.Member,
+      at: number,
+      perform: (context: MemberContext) => Promise<unknown>,
+    ) => inTransaction(await contextOf(member, at), perform),
+    /** The same for a write from the floor, which is made once for its id. */
+    write: async <Input extends Api.Write>(
+      member: Api.Member,
+      at: number,
+      input: Input,
+      perform: (context: WriteContext, input: Input) => Promise<object>,
+    ) =>
+      writeOnce(await contextOf(member, at), { ...input, action: 'demo' }, (context) =>
+        perform(context, input),
+      ),
     members,
     manager: memberWith(demoLogins.manager),
     supervisor: memberWith(demoLogins.supervisor),
-    defectTypes: await listDefectTypes(scope),
+    defectTypes: await listDefectTypes(context),
     reasonWithCode: (code?: string) => orNotFound(reasons.find((reason) => reason.code === code)),
-    looms: (await listLooms(scope)).flatMap(({ id, code }) => {
+    looms: (await listLooms(context)).flatMap(({ id, code }) => {
       const loom = looms.find((planned) => planned.code === code);
       if (!loom) return [];
       return { id, ...loom, ...simulateLoom(profileOf(loom), story.plannedStopsOf(code)) };

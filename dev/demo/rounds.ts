@@ -3,11 +3,11 @@ import { orNotFound } from '@weftwatch/domain/refusal';
 import type { Span } from '@weftwatch/domain/spans';
 import { HOUR, MINUTE } from '@weftwatch/domain/time';
 
-import { listAlerts } from '../../server/src/alerts/listAlerts';
-import { moveAlert } from '../../server/src/alerts/moveAlert';
-import { raiseQualityIssue } from '../../server/src/quality/raiseQualityIssue';
-import { changeReason } from '../../server/src/stoppages/changeReason';
-import { listStoppages } from '../../server/src/stoppages/listStoppages';
+import { moveAlert } from '../../server/src/commands/alerts/moveAlert';
+import { raiseQualityIssue } from '../../server/src/commands/quality/raiseQualityIssue';
+import { changeReason } from '../../server/src/commands/stoppages/changeReason';
+import { listAlerts } from '../../server/src/queries/alerts/listAlerts';
+import { listStoppages } from '../../server/src/queries/records/listStoppages';
 import { seededRandom } from '../simulator/random';
 import { ticksIn } from '../simulator/ticks';
 import { doChores } from './chores';
@@ -26,21 +26,23 @@ const reportDefect = async (mill: StaffedMill, at: number) => {
   const random = seededRandom('defect', at);
   const loom = orNotFound(random.pick(mill.looms));
   const type = orNotFound(random.pick(mill.defectTypes));
-  await raiseQualityIssue(mill.servicesAt(at), mill.whoMinds(loom, at), {
+  const issue = {
     id: mill.idOf('defect', at),
     loomId: loom.id,
     defectTypeId: type.id,
     metres: Math.round(random.between(2, 30)),
     note: defects.find(({ label }) => label === type.label)?.note,
-  });
+  };
+  await mill.write(mill.whoMinds(loom, at), at, issue, raiseQualityIssue);
 };
 
 const handleAlerts = async (mill: StaffedMill, now: number) => {
   const moveIfDue = async (alert: Alert, state: Alert['state'], after: number) => {
     const at = Date.parse(alert.createdAt) + after;
-    if (at <= now) await moveAlert(mill.servicesAt(at), mill.supervisor, alert.id, state);
+    if (at <= now)
+      await mill.command(mill.supervisor, at, (context) => moveAlert(context, alert.id, state));
   };
-  const { items } = await listAlerts(mill.scope, mill.supervisor, {});
+  const { items } = await listAlerts({ ...mill.context, member: mill.supervisor }, {});
   for (const alert of items) {
     if (alert.state === 'open') await moveIfDue(alert, 'acknowledged', ACKNOWLEDGE_AFTER);
     if (alert.type === 'quality') await moveIfDue(alert, 'resolved', SETTLE_DEFECT_AFTER);
@@ -49,12 +51,18 @@ const handleAlerts = async (mill: StaffedMill, now: number) => {
 
 const giveReasons = async (mill: StaffedMill, now: number) => {
   const { supervisor } = mill;
-  const { items } = await listStoppages(mill.scope, supervisor, { unassigned: true });
+  const { items } = await listStoppages(
+    { ...mill.context, member: supervisor },
+    { unassigned: true },
+  );
   for (const { id, loomId, startAt } of items) {
     const stop = mill.looms.find((loom) => loom.id === loomId)?.stateAt(Date.parse(startAt)).stop;
     if (!stop || stop.startAt > now - EXPLAIN_AFTER) continue;
     const reasonId = mill.reasonWithCode(stop.code).id;
-    await unlessRefused(changeReason(mill.servicesAt(now), supervisor, id, { reasonId }));
+    const change = { id: mill.idOf('reason', id), reasonId };
+    await unlessRefused(
+      mill.write(supervisor, now, change, (context) => changeReason(context, id, change)),
+    );
   }
 };
 

@@ -1,6 +1,7 @@
 import { SECOND } from '@weftwatch/domain/time';
 import { delay, noop } from 'es-toolkit';
 
+import { openDatabase } from '../../server/src/db/database';
 import { withDefaultUser } from '../../server/src/db/url';
 import { createLog } from '../../server/src/log';
 import { localUrl } from '../server/addresses';
@@ -53,9 +54,10 @@ export const startDemoServer = async ({ port, host = '127.0.0.1', print, ...opti
   const databaseUrl = withDefaultUser(options.databaseUrl);
   await ensureDatabase(databaseUrl);
   print?.('Bringing the demo mill up to date. The first time, this takes about half a minute.');
-  await catchUp(databaseUrl, Date.now());
+  const db = openDatabase(databaseUrl);
+  await catchUp(db, Date.now());
 
-  const services = standInServices({ databaseUrl, log: createLog('warn'), print });
+  const services = standInServices({ db, log: createLog('warn'), print });
   const server = await startDevServer(services, host, port);
   const url = localUrl(host, server.port);
   const stopMill = await keepAlive(services, url);

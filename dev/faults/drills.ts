@@ -1,7 +1,8 @@
 import { SECOND } from '@weftwatch/domain/time';
 import { delay } from 'es-toolkit';
 
-import { sql, type Connection } from '../../server/src/db/sql';
+import type { Connection } from '../../server/src/db/context';
+import { sql } from '../../server/src/db/sql/query';
 import type { Carriers } from './carriers';
 import type { Cluster } from './cluster';
 import type { Phone } from './phones';

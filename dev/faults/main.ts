@@ -1,6 +1,7 @@
 import { SECOND } from '@weftwatch/domain/time';
 import { delay } from 'es-toolkit';
 
+import { openDatabase } from '../../server/src/db/database';
 import { createLog } from '../../server/src/log';
 import { aCertificate } from '../../server/test/certificate';
 import { whole } from '../bench/markdown';
@@ -36,7 +37,7 @@ const runDrills = async (stage: Stage) => {
 };
 
 const runOn = async (cluster: Cluster, certificate: Certificate) => {
-  const services = standInServices({ databaseUrl: cluster.url, log: createLog('warn') });
+  const services = standInServices({ db: openDatabase(cluster.url), log: createLog('warn') });
   await seedSettings(services, LOOMS, new Date());
   const carriers = startCarriers(FIRST_PORT + 2, FIRST_PORT + 3, certificate);
   const servers = await startServers([FIRST_PORT, FIRST_PORT + 1], cluster, carriers);

@@ -1,13 +1,14 @@
 import { readFileSync } from 'node:fs';
 
+import { allRoutes } from '@weftwatch/domain/endpoints/all';
 import { describe, expect, it } from 'vitest';
 
 import { mountedRoutes } from '../../server/test/mountedRoutes';
-import { buildDocument, DOCUMENT_PATH, operations } from './document';
+import { buildDocument, DOCUMENT_PATH } from './document';
 
 describe('the OpenAPI document', () => {
   it('has every route of the server, and no other', () => {
-    expect(operations.map(({ route }) => route).sort()).toEqual(mountedRoutes());
+    expect(allRoutes.toSorted()).toEqual(mountedRoutes());
   });
 
   it('is what `npm run openapi` writes from the contracts', () => {

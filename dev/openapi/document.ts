@@ -6,28 +6,32 @@ import {
   type RouteConfig,
 } from '@asteasolutions/zod-to-openapi';
 import { id } from '@weftwatch/domain/contracts/fields';
+import { accountEndpoints } from '@weftwatch/domain/endpoints/accounts';
+import { allRoutes, endpoints, type Route } from '@weftwatch/domain/endpoints/all';
+import { splitRoute, type CallerKind, type Endpoint } from '@weftwatch/domain/endpoints/endpoint';
+import { floorEndpoints } from '@weftwatch/domain/endpoints/floor';
+import { recordEndpoints } from '@weftwatch/domain/endpoints/records';
+import { reportEndpoints } from '@weftwatch/domain/endpoints/reports';
+import { scheduleEndpoints } from '@weftwatch/domain/endpoints/schedule';
+import { settingsEndpoints } from '@weftwatch/domain/endpoints/settings';
 import { refusals } from '@weftwatch/domain/messages/catalogue';
+import { pickBy } from 'es-toolkit';
 import { z } from 'zod';
-
-import { accounts } from './accounts';
-import { floor } from './floor';
-import type { Caller, Operation } from './operation';
-import { reports } from './reports';
-import { schedule } from './schedule';
-import { settings } from './settings';
 
 export const DOCUMENT_PATH = join(__dirname, '../../docs/openapi.json');
 
 const JSON_TYPE = 'application/json';
-const methodSchema = z.enum(['get', 'post', 'put', 'patch', 'delete']);
-
-export const operations = Object.entries({ accounts, settings, schedule, floor, reports }).flatMap(
-  ([tag, group]) => Object.entries(group).map(([route, operation]) => ({ tag, route, operation })),
-);
+const groups = {
+  accounts: accountEndpoints,
+  settings: settingsEndpoints,
+  schedule: scheduleEndpoints,
+  floor: { ...floorEndpoints, ...recordEndpoints },
+  reports: reportEndpoints,
+};
 
 const withToken = (description: string) => ({ description, security: [{ accessToken: [] }] });
 
-const callers: Record<Caller, Pick<RouteConfig, 'description' | 'security'>> = {
+const callers: Record<CallerKind, Pick<RouteConfig, 'description' | 'security'>> = {
   anyone: { security: [] },
   user: withToken('For anyone who is signed in, with a factory or without.'),
   operator: withToken('For every member. An operator writes only to their own looms.'),
@@ -36,22 +40,25 @@ const callers: Record<Caller, Pick<RouteConfig, 'description' | 'security'>> = {
   gateway: { security: [{ gatewayCredential: [] }] },
 };
 
-const pathOf = (tag: string, route: string, operation: Operation): RouteConfig => {
-  const { caller, summary, query, body, status = 200, answer, mediaType = JSON_TYPE } = operation;
-  const [method = '', path = ''] = route.split(' ');
+const pathOf = (route: Route): RouteConfig => {
+  const endpoint: Endpoint = endpoints[route];
+  const { caller, summary, status = 200, output, mediaType = JSON_TYPE } = endpoint;
+  const { method, path } = splitRoute(route);
+  const input = endpoint.documentedInput ?? endpoint.input;
+  const body = method === 'get' ? undefined : input;
   return {
-    method: methodSchema.parse(method.toLowerCase()),
+    method,
     path: path.replace(':id', '{id}'),
-    tags: [tag],
+    tags: Object.keys(pickBy(groups, (group) => route in group)),
     summary,
     ...callers[caller],
     request: {
       params: path.includes(':id') ? z.object({ id }) : undefined,
-      query,
+      query: method === 'get' && input instanceof z.ZodObject ? input : undefined,
       body: body && { required: true, content: { [JSON_TYPE]: { schema: body } } },
     },
     responses: {
-      [status]: { description: 'Done', content: answer && { [mediaType]: { schema: answer } } },
+      [status]: { description: 'Done', content: output && { [mediaType]: { schema: output } } },
       default: { $ref: '#/components/responses/Refusal' },
     },
   };
@@ -79,14 +86,13 @@ export const buildDocument = () => {
             },
             message: { type: 'string' },
             fields: { type: 'object', additionalProperties: { type: 'string' } },
+            fieldCodes: { type: 'object', additionalProperties: { type: 'string' } },
           },
         },
       },
     },
   });
-  for (const { tag, route, operation } of operations) {
-    registry.registerPath(pathOf(tag, route, operation));
-  }
+  for (const route of allRoutes) registry.registerPath(pathOf(route));
 
   return new OpenApiGeneratorV31(registry.definitions).generateDocument({
     openapi: '3.1.0',

@@ -1,9 +1,9 @@
 import type { Logger } from 'pino';
 
-import { openDatabase } from '../../server/src/db/database';
+import type { Database } from '../../server/src/db/database';
 import type { Transport } from '../../server/src/http/transport';
-import type { Mail, Mailer } from '../../server/src/mail/mailer';
-import type { Push, PushSender } from '../../server/src/push/pushSender';
+import type { Mail, Mailer } from '../../server/src/senders/mailer';
+import type { Push, PushSender } from '../../server/src/senders/pushSender';
 import type { Services } from '../../server/src/services';
 import { heldClock } from './clock';
 
@@ -29,7 +29,7 @@ const pushCatcher = (print?: Print) => {
 };
 
 interface Options {
-  databaseUrl: string;
+  db: Database;
   log: Logger;
   /** Where caught mail and pushes are shown. */
   print?: Print;
@@ -38,9 +38,9 @@ interface Options {
 }
 
 /** The real database, with stand-ins for mail, push and the clock. */
-export const standInServices = ({ databaseUrl, log, print, heldAt }: Options) =>
+export const standInServices = ({ db, log, print, heldAt }: Options) =>
   ({
-    db: openDatabase(databaseUrl),
+    db,
     clock: heldClock(heldAt),
     log,
     // The same everywhere, so that dev servers on one database accept each other's tokens.

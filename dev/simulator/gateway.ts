@@ -1,4 +1,4 @@
-import type { Reading } from '@weftwatch/domain/contracts/gateways';
+import type { GatewayReading } from '@weftwatch/domain/contracts/gateways';
 import { MAX_READINGS } from '@weftwatch/domain/limits';
 import { contains, type Span } from '@weftwatch/domain/spans';
 import { chunk } from 'es-toolkit';
@@ -17,7 +17,7 @@ interface Options {
   isSilentAt?: (at: number) => boolean;
 }
 
-const readingAt = (loom: SimulatedLoom, at: number, explainedUntil: number): Reading[] => {
+const readingAt = (loom: SimulatedLoom, at: number, explainedUntil: number): GatewayReading[] => {
   const { stop, counter } = loom.stateAt(at);
   const reading = { loom: loom.code, counter, at };
   if (!stop) return [{ ...reading, status: 'running' }];
@@ -34,7 +34,7 @@ const readingTimes = (loom: SimulatedLoom, span: Span) => {
   return [span.startAt, ...changes.filter((at) => contains(span, at)), span.endAt];
 };
 
-const post = async ({ serverUrl, credential }: Options, readings: Reading[]) => {
+const post = async ({ serverUrl, credential }: Options, readings: GatewayReading[]) => {
   const response = await fetch(`${serverUrl}/gateway/readings`, {
     method: 'POST',
     headers: { authorization: `Bearer ${credential}`, 'content-type': 'application/json' },

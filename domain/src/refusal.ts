@@ -1,32 +1,41 @@
 import type { ZodError } from 'zod';
 
-import { refusals, type RefusalCode } from './messages/catalogue';
+import {
+  isProblemCode,
+  problems,
+  refusals,
+  type ProblemCode,
+  type RefusalCode,
+} from './messages/catalogue';
 
-/** A refusal as the API sends it. `fields` maps a field's path to what is wrong with it. */
+/** A refusal as the API sends it. */
 export interface RefusalBody {
   code: RefusalCode;
   message: string;
+  /** By each field's path, what is wrong with it, in English. */
   fields?: Record<string, string>;
+  /** The same as codes, by which the app translates. */
+  fieldCodes?: Record<string, ProblemCode | RefusalCode>;
 }
 
 /** Thrown wherever a rule says no. It rolls the transaction back and becomes the answer. */
 export class Refusal extends Error {
   readonly status: number;
-  readonly fields?: Record<string, string>;
+  readonly body: RefusalBody;
 
   constructor(
     readonly code: RefusalCode,
-    details: Partial<Omit<RefusalBody, 'code'>> = {},
+    more: Partial<Omit<RefusalBody, 'code'>> = {},
   ) {
-    super(details.message ?? refusals[code].message);
+    super(more.message ?? refusals[code].message);
     this.status = refusals[code].status;
-    this.fields = details.fields;
+    this.body = { code, message: this.message, ...more };
   }
 }
 
 /** A refusal that a form shows beside one field. */
 export const fieldRefusal = (code: RefusalCode, field: string) =>
-  new Refusal(code, { fields: { [field]: refusals[code].message } });
+  new Refusal(code, { fields: { [field]: refusals[code].message }, fieldCodes: { [field]: code } });
 
 export const orNotFound = <T>(record: T | null | undefined): T => {
   if (record === null || record === undefined) throw new Refusal('not_found');
@@ -38,11 +47,15 @@ const MAX_ISSUES_NAMED = 10;
 /** What a contract found wrong, as one sentence and field by field. */
 export const describeIssues = ({ issues }: ZodError) => {
   const fields: Record<string, string> = {};
+  const fieldCodes: RefusalBody['fieldCodes'] = {};
   for (const { path, message } of issues.slice(0, MAX_ISSUES_NAMED)) {
-    fields[path.join('.') || 'body'] ??= message;
+    const field = path.join('.') || 'body';
+    // Where a contract names no problem, the message is zod's own sentence.
+    fields[field] ??= isProblemCode(message) ? problems[message] : message;
+    fieldCodes[field] ??= isProblemCode(message) ? message : 'invalid_input';
   }
   const message = Object.entries(fields)
-    .map(([field, problem]) => `${field}: ${problem}`)
+    .map(([field, sentence]) => `${field}: ${sentence}`)
     .join('; ');
-  return { message, fields };
+  return { message, fields, fieldCodes };
 };

@@ -4,10 +4,10 @@ import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { databaseNameOf, siblingUrl } from '../../dev/server/databases';
 import { anEmail, call, ok, refused } from '../test/backend';
 import { backendForFile } from '../test/backendForFile';
-import { sql } from './db/sql';
+import { queueMail } from './commands/notices/mailQueue';
+import { sql } from './db/sql/query';
 import { releaseAbandonedJobs } from './jobs/deliveries';
 import { rulesAcrossOutages } from './jobs/timedJobs';
-import { queueMail } from './mail/mailQueue';
 
 const backend = backendForFile();
 

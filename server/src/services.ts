@@ -1,8 +1,8 @@
 import type { Logger } from 'pino';
 
 import type { Database } from './db/database';
-import type { Mailer } from './mail/mailer';
-import type { PushSender } from './push/pushSender';
+import type { Mailer } from './senders/mailer';
+import type { PushSender } from './senders/pushSender';
 
 export interface Clock {
   /** Epoch milliseconds. */

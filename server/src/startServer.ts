@@ -7,10 +7,10 @@ import type { RequestHandler } from 'express';
 import { runMigrations } from 'graphile-worker';
 
 import { migrate } from './db/migrate';
-import { createApp } from './http/app';
 import { createHttpServer, type Transport } from './http/transport';
 import { deliveryOptions } from './jobs/deliveries';
 import { startLive } from './live/startLive';
+import { createApp } from './routes/createApp';
 import type { Services } from './services';
 
 const TIME_TO_FINISH = 20 * SECOND;

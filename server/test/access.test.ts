@@ -1,6 +1,6 @@
+import { allRoutes, endpoints } from '@weftwatch/domain/endpoints/all';
 import { beforeAll, describe, expect, it } from 'vitest';
 
-import { operations } from '../../dev/openapi/document';
 import { signUp } from './backend';
 import { backendForFile } from './backendForFile';
 import { aFullMill } from './fullMill';
@@ -41,9 +41,9 @@ describe('the table of routes', () => {
     expect(routeTable.map(({ route }) => route).sort()).toEqual(mountedRoutes());
   });
 
-  it('names the same callers as the OpenAPI document', () => {
+  it('names the same callers as the endpoints do', () => {
     expect(routeTable.map(({ route, caller }) => `${route} ${caller}`).sort()).toEqual(
-      operations.map(({ route, operation }) => `${route} ${operation.caller}`).sort(),
+      allRoutes.map((route) => `${route} ${endpoints[route].caller}`).sort(),
     );
   });
 });
@@ -79,12 +79,12 @@ describe.each(routeTable)('$route', ({ route, caller, requestIn }) => {
   const askAs = (who) => callRoute(backend, route, requestIn(mill), tokens[who]);
 
   it('gives the least trusted of its callers the documented answer', async () => {
-    const { status = 200, answer } = operations.find((known) => known.route === route).operation;
+    const { status = 200, output } = endpoints[route];
 
     const response = await askAs(Object.keys(tokens).find((who) => !REFUSED[caller][who]));
 
     expect(response.status).toBe(status);
-    expect(response.body).toEqual(answer?.parse(response.body) ?? '');
+    expect(response.body).toEqual(output?.parse(response.body) ?? '');
   });
 
   it('refuses everyone else, and only them', async () => {

@@ -9,6 +9,7 @@ import {
   siblingUrl,
 } from '../../dev/server/databases';
 import { plainTransport, standInServices } from '../../dev/server/standIns';
+import { openDatabase } from '../src/db/database';
 import { deliveryOptions } from '../src/jobs/deliveries';
 import { runRules } from '../src/jobs/timedJobs';
 import { createLog } from '../src/log';
@@ -31,13 +32,9 @@ export const aDatabase = async () => {
 };
 
 /** The real server with its clock held. No job runs by itself: a test runs the one it needs. */
-export const serverOn = async (databaseUrl, now = at('07:00')) => {
-  const services = standInServices({
-    databaseUrl,
-    log: createLog('error'),
-    heldAt: Date.parse(now),
-  });
-  const { clock, mailer, push, db } = services;
+export const serverOn = async (db, now = at('07:00')) => {
+  const services = standInServices({ db, log: createLog('error'), heldAt: Date.parse(now) });
+  const { clock, mailer, push } = services;
   const server = await startServer(services, plainTransport('127.0.0.1', 0));
   const deliver = () => runOnce({ ...deliveryOptions(services), concurrency: 1 });
 
@@ -53,17 +50,16 @@ export const serverOn = async (databaseUrl, now = at('07:00')) => {
     mailTo: (email) => deliver().then(() => mailer.caught.filter(({ to }) => to === email)),
     pushesTo: (device) => deliver().then(() => push.caught.filter(({ token }) => token === device)),
     aMill: (options?) => buildMill(backend, options),
-    stop: async () => {
-      await server.stop();
-      await db.sequelize.close();
-    },
+    stop: server.stop,
   };
   return backend;
 };
 
+export const closeAndDrop = (db) => db.sequelize.close().finally(() => dropDatabase(db.url));
+
 /** A server on a database of its own, which goes when the server stops. */
-export const startBackend = async () => {
-  const databaseUrl = await aDatabase();
-  const server = await serverOn(databaseUrl);
-  return { ...server, stop: () => server.stop().finally(() => dropDatabase(databaseUrl)) };
+export const startBackend = async (databaseUrl?, now?) => {
+  const db = openDatabase(databaseUrl ?? (await aDatabase()));
+  const server = await serverOn(db, now);
+  return { ...server, stop: () => server.stop().finally(() => closeAndDrop(db)) };
 };

@@ -1,7 +1,8 @@
 import { devDatabaseUrl } from '../../dev/server/databases';
 import { plainTransport, standInServices } from '../../dev/server/standIns';
-import { createApp } from '../src/http/app';
+import { connectTo } from '../src/db/database';
 import { createLog } from '../src/log';
+import { createApp } from '../src/routes/createApp';
 
 const routesIn = ({ stack = [] }) =>
   stack.flatMap(({ route, handle }) =>
@@ -12,6 +13,6 @@ const routesIn = ({ stack = [] }) =>
 
 /** Every route that the production server answers, as "GET /looms/:id", in order. */
 export const mountedRoutes = () => {
-  const services = standInServices({ databaseUrl: devDatabaseUrl(), log: createLog('error') });
+  const services = standInServices({ db: connectTo(devDatabaseUrl()), log: createLog('error') });
   return routesIn(createApp(services, plainTransport('127.0.0.1', 0), []).router).sort();
 };

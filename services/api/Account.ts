@@ -1,11 +1,11 @@
 import type { Tokens } from '@weftwatch/domain/contracts/accounts';
 import type { Member } from '@weftwatch/domain/contracts/members';
-import type { AxiosRequestConfig } from 'axios';
 
 import type { AppServices } from '../appServices';
 import type { AccountState } from '../redux/account';
 import { readValue, saveValue, warnNotSaved } from '../storage/savedValues';
 import { createHttp, type Send } from './http';
+import { requestTo, type ApiRequest } from './requestTo';
 import { Session } from './Session';
 
 const TOKENS = 'tokens';
@@ -59,15 +59,15 @@ export class Account {
     const refreshToken = await secrets.getItemAsync(UNSENT_SIGN_OUT);
     if (!refreshToken) return;
     const [sent] = await Promise.allSettled([
-      this.http({ method: 'POST', url: '/auth/logout', data: { refreshToken } }),
+      this.http(requestTo('POST /auth/logout', { refreshToken })),
     ]);
     if (sent.status === 'fulfilled') await secrets.deleteItemAsync(UNSENT_SIGN_OUT);
   }
 
   /** Makes a call that changes the member, and keeps the member that it returns. */
-  async changeMember(request: AxiosRequestConfig) {
+  async changeMember(request: ApiRequest<Member>) {
     const { session } = this;
-    const member = await this.send<Member>(request);
+    const member = await this.send(request);
     if (this.session !== session) return;
     await this.onChange({ status: 'signedIn', member });
     await saveValue(this.services.storage, 'account', { member }).catch(warnNotSaved);

@@ -3,6 +3,7 @@ import type { AxiosRequestConfig } from 'axios';
 
 import { failureOf } from './failure';
 import type { Send } from './http';
+import { requestTo } from './requestTo';
 
 interface SessionEvents {
   /** Resolves to whether the tokens are safely on disk. */
@@ -31,7 +32,7 @@ export class Session {
       if (!isUnauthorised(error)) throw error;
     }
     await this.renew(accessToken);
-    return this.orRevoke(this.sendOnce<Body>(request));
+    return this.signOutIfRefused(this.sendOnce<Body>(request));
   };
 
   /** All who were refused with the same token share one refresh. */
@@ -50,8 +51,8 @@ export class Session {
 
   private async refresh() {
     const { refreshToken } = this.tokens;
-    const tokens = await this.orRevoke(
-      this.http<Tokens>({ method: 'POST', url: '/auth/refresh', data: { refreshToken } }),
+    const tokens = await this.signOutIfRefused(
+      this.http(requestTo('POST /auth/refresh', { refreshToken })),
     );
     // Using the new refresh token retires the old one, so it is not used unless it was saved.
     const isSaved = await this.events.onRenewed(tokens);
@@ -59,7 +60,7 @@ export class Session {
   }
 
   /** Only the server's own 401 ends a session. A lack of network never does. */
-  private async orRevoke<Body>(call: Promise<Body>) {
+  private async signOutIfRefused<Body>(call: Promise<Body>) {
     try {
       return await call;
     } catch (error) {

@@ -14,7 +14,7 @@ const baseQuery: BaseQueryFn<AxiosRequestConfig, unknown, Failure> = async (requ
   const { send, onChanged } = extra as ThunkExtra;
   try {
     const data = await send(request);
-    if (request.method) onChanged();
+    if (request.method !== 'GET') onChanged();
     return { data };
   } catch (error) {
     const failure = failureOf(error);
@@ -48,17 +48,3 @@ export const api = createApi({
   refetchOnReconnect: true,
   endpoints: () => ({}),
 });
-
-/** For a list that is read a page at a time. */
-export const byCursor = {
-  initialPageParam: null,
-  getNextPageParam: (page: { nextCursor: string | null }) => page.nextCursor,
-};
-
-/** Adds a record to a collection or, given its id, changes it. */
-export const saveTo =
-  (collection: string) =>
-  ({ id, ...data }: { id?: string }): AxiosRequestConfig =>
-    id
-      ? { method: 'PATCH', url: `${collection}/${id}`, data }
-      : { method: 'POST', url: collection, data };

@@ -1,12 +1,13 @@
 import { SECOND } from '@weftwatch/domain/time';
-import { create, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import { create, type AxiosResponse } from 'axios';
 
 import type { AppServices } from '../appServices';
 import { ApiError, failureOf, UNREACHABLE } from './failure';
+import type { ApiRequest } from './requestTo';
 
 const TIMEOUT = 15 * SECOND;
 
-export type Send = <Body>(request: AxiosRequestConfig) => Promise<Body>;
+export type Send = <Body>(request: ApiRequest<Body>) => Promise<Body>;
 
 // A captive portal answers anything, with any status. Only our server answers in these forms.
 const isOurs = ({ status, headers }: AxiosResponse) =>

@@ -5,7 +5,7 @@ import { toIso } from '@weftwatch/domain/time';
 
 import { runsAt, type FloorRun } from './runs';
 
-export const NO_COUNT: RunCount = { picks: 0, capacity: 0, lastCountAt: null };
+export const NO_COUNT: RunCount = { picks: 0, capacity: 0, lastCountAt: null, counts: [] };
 
 /** A tile at a later time if nothing else happens, across a change of shift too. */
 export const advanceTile = (tile: Tile, runs: readonly FloorRun[], to: number): Tile => {
@@ -17,9 +17,14 @@ export const advanceTile = (tile: Tile, runs: readonly FloorRun[], to: number): 
     tile.baseStatus === 'idle' || (tile.gatewayId !== null && tile.status === 'running');
   const countIn = (run: FloorRun): RunCount => {
     if (run.endAt <= from) return tile.endedRun ?? NO_COUNT;
-    const { picks, capacity, lastCountAt } = contains(run, from) ? tile : NO_COUNT;
+    const { picks, capacity, lastCountAt, counts } = contains(run, from) ? tile : NO_COUNT;
     const worked = isStandingStill ? 0 : overlap(run, { startAt: from, endAt: to });
-    return { picks, lastCountAt, capacity: capacity + capacityOf(tile.ratedPicksPerMin, worked) };
+    return {
+      picks,
+      lastCountAt,
+      counts,
+      capacity: capacity + capacityOf(tile.ratedPicksPerMin, worked),
+    };
   };
 
   const { current, ended } = runsAt(runs, to);

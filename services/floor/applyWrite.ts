@@ -1,6 +1,6 @@
-import type { RunCount, Tile } from '@weftwatch/domain/contracts/floor';
+import type { Tile } from '@weftwatch/domain/contracts/floor';
 import type { NewCount } from '@weftwatch/domain/contracts/production';
-import { picksFromDial } from '@weftwatch/domain/counts';
+import { picksFromDial } from '@weftwatch/domain/dialReadings';
 import { capacityOf, picksFromMetres } from '@weftwatch/domain/efficiency';
 import { picksPerMinute } from '@weftwatch/domain/figures/speed';
 import { lengthOf } from '@weftwatch/domain/spans';
@@ -50,22 +50,16 @@ const stop = (tile: Tile, { id, kind, at, body }: WriteOf<'startStoppage' | 'sto
         openReasonId: body.reasonId,
       };
 
-/** Whether the tile may already have this count, or the voided one that it replaces. */
-const mayHold = (tile: Tile, { lastCountAt }: RunCount, run: FloorRun, madeAt: number) => {
-  // The server dates a count that was made after the bell at the bell.
-  const countedAt = Date.parse(tile.asOf) > madeAt ? Math.min(madeAt, run.endAt) : madeAt;
-  return lastCountAt !== null && Date.parse(lastCountAt) >= countedAt;
-};
-
 const count = (
   tile: Tile,
-  { at, body }: WriteOf<'count'>,
+  { id, at, body }: WriteOf<'count'>,
   runs: ReturnType<typeof runsAt>,
 ): Tile => {
   const run = [runs.current, runs.ended].find((other) => other && runKey(other) === runKey(body));
   if (!run) return tile;
   const before = run === runs.current ? tile : (tile.endedRun ?? NO_COUNT);
-  if (mayHold(tile, before, run, Date.parse(at))) return tile;
+  // The server may have it already, with the reply lost or still on its way.
+  if (before.counts.some((stored) => stored.id === id)) return tile;
   // It goes in ahead of this run's readings, and only the server knows the one before it.
   if (body.reading !== undefined && run === runs.ended && tile.lastCountAt) return tile;
 
@@ -74,9 +68,11 @@ const count = (
 
   const awake = { ...wake(tile, runs.current, toIso(run.startAt)), lastReading };
   const added = picksOf(tile, body);
+  const countedAt = toIso(Math.min(Date.parse(at), run.endAt));
   const total = {
     picks: before.picks + added,
-    lastCountAt: toIso(Math.min(Date.parse(at), run.endAt)),
+    lastCountAt: countedAt,
+    counts: [...before.counts, { id, at: countedAt, picks: added }],
   };
   if (run === runs.ended) {
     const capacity = tile.isNew
@@ -93,7 +89,13 @@ const withSpeed = (tile: Tile, run: FloorRun | undefined): Tile => {
   return { ...tile, picksPerMin: picksPerMinute(tile.picks, counted) };
 };
 
+/** A later change of status is not undone by an earlier write, whether or not the server has it. */
+const hasChangedSince = (tile: Tile, write: QueuedWrite) =>
+  tile.status !== 'offline' && !tile.isNew && Date.parse(tile.statusSince) > Date.parse(write.at);
+
 const change = (tile: Tile, write: QueuedWrite, runs: ReturnType<typeof runsAt>): Tile => {
+  if (write.kind === 'count') return count(tile, write, runs);
+  if (hasChangedSince(tile, write)) return tile;
   const isOnOpenStoppage = write.targetId === tile.openStoppageId;
 
   switch (write.kind) {
@@ -113,9 +115,7 @@ const change = (tile: Tile, write: QueuedWrite, runs: ReturnType<typeof runsAt>)
     case 'resumeFloor':
       return tile.baseStatus === 'idle' ? tile : withStatus(tile, 'running', write.at);
     case 'reason':
-      return isOnOpenStoppage ? { ...tile, openReasonId: write.body.reasonId } : tile;
-    case 'count':
-      return count(tile, write, runs);
+      return isOnOpenStoppage ? { ...tile, openReasonId: write.body.reasonId ?? null } : tile;
     default:
       return tile;
   }

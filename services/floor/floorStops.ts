@@ -13,8 +13,8 @@ export const floorStopsAfter = (stops: OpenFloorStop[], write: QueuedWrite, writ
   if (write.kind === 'stopFloor' && !write.body.endAt) {
     const { id, at: startAt, body } = write;
     const { hall = null, reasonId } = body;
-    const others = stops.filter((stop) => stop.id !== id);
-    return [...others, { id, hall, reasonId, startAt, openLoomIds: idsOf(written) }];
+    if (stops.some((stop) => stop.id === id)) return stops;
+    return [...stops, { id, hall, reasonId, startAt, openLoomIds: idsOf(written) }];
   }
 
   const freed = written.filter(({ baseStatus }) => ['running', 'idle'].includes(baseStatus));

@@ -1,6 +1,6 @@
 import type { PlannedRun } from '@weftwatch/domain/contracts/floor';
 import type { RunName, ShiftRun } from '@weftwatch/domain/contracts/shifts';
-import type { Holding } from '@weftwatch/domain/holdings';
+import type { OperatorPeriod } from '@weftwatch/domain/operatorPeriods';
 import { COUNT_GRACE } from '@weftwatch/domain/limits';
 import { parseSpan, spanAt, type Span } from '@weftwatch/domain/spans';
 import { groupBy } from 'es-toolkit';
@@ -9,24 +9,24 @@ import { groupBy } from 'es-toolkit';
 export interface FloorRun extends Span, RunName {
   name: string;
   /** By loom. */
-  holdings: Record<string, (Holding & { operatorName: string })[] | undefined>;
+  operatorPeriods: Record<string, (OperatorPeriod & { operatorName: string })[] | undefined>;
 }
 
 export const toFloorRun = (run: ShiftRun & Partial<PlannedRun>): FloorRun => {
-  const holdings = (run.crew ?? []).flatMap((post) => {
-    const holding = {
+  const operatorPeriods = (run.crew ?? []).flatMap((post) => {
+    const period = {
       operatorId: post.operatorId,
       operatorName: post.operatorName,
       ...parseSpan(post),
     };
-    return post.loomIds.map((loomId) => ({ ...holding, loomId }));
+    return post.loomIds.map((loomId) => ({ ...period, loomId }));
   });
   return {
     ...parseSpan(run),
     shiftId: run.id,
     date: run.date,
     name: run.name,
-    holdings: groupBy(holdings, ({ loomId }) => loomId),
+    operatorPeriods: groupBy(operatorPeriods, ({ loomId }) => loomId),
   };
 };
 

@@ -32,7 +32,7 @@ export const useAccess = () => {
         member &&
         takesCounts(loom) &&
         !satOut(loom, run) &&
-        canCountRun(member, run, run.holdings[loom.id] ?? [], now),
+        canCountRun(member, run, run.operatorPeriods[loom.id] ?? [], now),
     );
 
   return {
@@ -44,6 +44,6 @@ export const useAccess = () => {
     canWrite: (loom: LoomView) =>
       member !== null &&
       !loom.retired &&
-      canWriteToLoom(member, current?.holdings[loom.id] ?? [], now),
+      canWriteToLoom(member, current?.operatorPeriods[loom.id] ?? [], now),
   };
 };

@@ -14,7 +14,7 @@ const aFloor = async (time = '07:00') => {
   const mill = await aWorkingMill(server);
   server.setTime(at(time));
   const app = await runAs(server, mill.supervisor);
-  return { ...mill, app, phone: app.phone, fetchFloor: () => app.runtime.workplace.sync.fetch() };
+  return { ...mill, app, phone: app.phone, fetchFloor: () => app.runtime.ofMember.sync.fetch() };
 };
 
 beforeEach(() => void holdTimers());
@@ -198,4 +198,35 @@ it('shows what others did to a loom once its own writes are refused', async () =
   await pass(5 * SECOND);
 
   await eventually(() => expect(app.tileOf(loom).status).toBe('breakdown'));
+});
+
+describe('a write that was sent', () => {
+  it('shows the tile of its reply, with no fetch', async () => {
+    const { app, phone, loom, shifts, manager } = await aFloor();
+    phone.silenceSockets();
+    await ok(manager.count(loom, 300));
+    const fetches = phone.callsTo('GET /floor');
+
+    await app.count(loom, 500, shifts.A);
+
+    await eventually(() =>
+      expect(app.tileOf(loom)).toMatchObject({ picks: 800, isWaiting: false }),
+    );
+    expect(phone.callsTo('GET /floor')).toBe(fetches);
+  });
+
+  it('keeps a newer tile that arrived before its reply', async () => {
+    const { app, phone, loom, shifts, manager } = await aFloor();
+    const reply = slowReply();
+    phone.disturb('POST /production', reply.fault);
+    await app.count(loom, 500, shifts.A);
+    await reply.answered;
+    await ok(manager.startStoppage(loom));
+    await eventually(() => expect(app.tileOf(loom).status).toBe('stopped'));
+
+    reply.release();
+
+    await eventually(() => expect(app.queue().waiting).toEqual([]));
+    expect(app.tileOf(loom)).toMatchObject({ status: 'stopped', picks: 500 });
+  });
 });

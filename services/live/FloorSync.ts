@@ -1,15 +1,14 @@
-import type { Alert } from '@weftwatch/domain/contracts/alerts';
-import type { Page } from '@weftwatch/domain/contracts/fields';
-import type { Floor, FloorPlan, Tile } from '@weftwatch/domain/contracts/floor';
+import type { Tile } from '@weftwatch/domain/contracts/floor';
 import type { LiveMessage } from '@weftwatch/domain/contracts/live';
 import { MINUTE, SECOND } from '@weftwatch/domain/time';
 
-import { settingsTags, api } from '../api/api';
+import { api, settingsTags } from '../api/api';
+import { requestTo } from '../api/requestTo';
 import type { Session } from '../api/Session';
 import type { AppServices } from '../appServices';
 import { predictFloor } from '../floor/predictFloor';
-import { selectPrediction, selectRuns } from '../floor/selectors';
-import type { QueuedWrite } from '../outbox/writes';
+import { selectRuns } from '../floor/selectors';
+import type { QueuedWrite, WriteReply } from '../outbox/writes';
 import { ticked } from '../redux/clock';
 import { reachChanged } from '../redux/connection';
 import { writeSent } from '../redux/outbox';
@@ -29,12 +28,7 @@ export interface SyncParts {
   session: Session;
 }
 
-/**
- * Keeps the snapshot current: by the socket while it is up, and by polling while it is not.
- *
- * A tile does not say which writes it holds. So a loom that this phone writes to takes no news
- * until a fetch that began after its writes were sent, or one of them could show twice or not at all.
- */
+/** Keeps the snapshot current: by the socket while it is up, and by polling while it is not. */
 export class FloorSync {
   private readonly socket: LiveSocket;
   private timer?: ReturnType<typeof setInterval>;
@@ -42,7 +36,6 @@ export class FloorSync {
   private isWanted = false;
   private isClosed = false;
   private fetchedAt = 0;
-  private writesSent = 0;
   /** What the socket said while a fetch was on its way. The fetch may be the older of the two. */
   private heardMeanwhile: LiveMessage[] = [];
 
@@ -51,7 +44,7 @@ export class FloorSync {
     private readonly onReached: () => void,
   ) {
     this.socket = new LiveSocket(parts.services, parts.session, {
-      onMessage: (message) => this.hear(message),
+      onMessage: (message) => this.handleMessage(message),
       onLost: () => void this.fetch(),
     });
   }
@@ -81,15 +74,19 @@ export class FloorSync {
     return this.fetching;
   }
 
-  /** Keeps a sent write on its tiles, until a fetch brings the server's own figures. */
-  keepSent(write: QueuedWrite) {
+  /** Shows the server's own tiles in place of what the write predicted. */
+  takeReply(write: QueuedWrite, { tiles }: WriteReply) {
     const { store } = this.parts;
     const state = store.getState();
-    const { tiles, floorStops } = state.snapshot;
-    const prediction = predictFloor(tiles, floorStops, [write], selectRuns(state));
-    this.writesSent += 1;
-    store.dispatch(writeSent({ ...prediction, id: write.id }));
-    this.outdateDetails(Object.values(prediction.tiles));
+    const { snapshot } = state;
+    const { floorStops } = predictFloor(
+      snapshot.tiles,
+      snapshot.floorStops,
+      [write],
+      selectRuns(state),
+    );
+    store.dispatch(writeSent({ id: write.id, tiles, floorStops }));
+    this.outdateDetails(tiles);
   }
 
   private get isReached() {
@@ -117,12 +114,11 @@ export class FloorSync {
   private async fetchOnce() {
     const { services, session, store, clock } = this.parts;
     const askedAt = services.now();
-    const sentBefore = this.writesSent;
     this.heardMeanwhile = [];
     const answers = await Promise.all([
-      session.send<Floor>({ url: '/floor' }),
-      session.send<FloorPlan>({ url: '/floor/plan' }),
-      session.send<Page<Alert>>({ url: '/alerts' }),
+      session.send(requestTo('GET /floor')),
+      session.send(requestTo('GET /floor/plan')),
+      session.send(requestTo('GET /alerts')),
     ]).catch(() => null);
     if (this.isClosed) return;
     // Some captive portals answer in JSON.
@@ -130,31 +126,18 @@ export class FloorSync {
 
     const [floor, plan, alerts] = answers;
     clock.setFrom(floor.serverTime, askedAt);
-    const state = store.getState();
-    // Overtaken by a write. Another fetch follows when the outbox pauses.
-    if (this.writesSent !== sentBefore && state.snapshot.plan) return;
-
-    const waiting = selectPrediction(state).tiles;
-    const looms = floor.looms.map(
-      (tile) => (tile.id in waiting && state.snapshot.tiles[tile.id]) || tile,
-    );
+    const wasReached = this.isReached;
     this.fetchedAt = clock.now();
     store.dispatch(ticked(this.fetchedAt));
-    store.dispatch(floorFetched({ floor: { ...floor, looms }, plan, alerts }));
+    store.dispatch(floorFetched({ floor, plan, alerts }));
     for (const message of this.heardMeanwhile) this.record(message);
     store.dispatch(reachChanged(true));
-    if (!state.connection.isReached) this.onReached();
-  }
-
-  private takesNews({ id }: Tile) {
-    const state = this.parts.store.getState();
-    return !(id in selectPrediction(state).tiles) && !state.snapshot.tiles[id]?.isGuess;
+    if (!wasReached) this.onReached();
   }
 
   private record(message: LiveMessage) {
     const { dispatch } = this.parts.store;
-    if (message.type === 'looms')
-      dispatch(tilesArrived(message.looms.filter((tile) => this.takesNews(tile))));
+    if (message.type === 'looms') dispatch(tilesArrived(message.looms));
     if (message.type === 'alerts') dispatch(alertsArrived(message.alerts));
   }
 
@@ -163,7 +146,7 @@ export class FloorSync {
     this.parts.store.dispatch(api.util.invalidateTags(tags));
   }
 
-  private hear(message: LiveMessage) {
+  private handleMessage(message: LiveMessage) {
     const { store, clock } = this.parts;
     const { invalidateTags } = api.util;
     this.record(message);

@@ -40,7 +40,7 @@ export class LiveSocket {
 
     socket.onopen = () => socket.send(JSON.stringify({ type: 'auth', accessToken }));
     socket.onmessage = ({ data }) => {
-      if (this.socket === socket) this.hear(JSON.parse(data));
+      if (this.socket === socket) this.handleMessage(JSON.parse(data));
     };
     socket.onerror = () => {
       if (this.socket === socket) this.reconnectLater();
@@ -59,7 +59,7 @@ export class LiveSocket {
     this.drop();
   }
 
-  private hear(message: LiveMessage) {
+  private handleMessage(message: LiveMessage) {
     this.expectMessage();
     if (message.type === 'ready') {
       this.isReady = true;

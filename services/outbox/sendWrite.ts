@@ -1,9 +1,10 @@
 import { failureOf, type Failure } from '../api/failure';
 import type { Send } from '../api/http';
-import { requestFor, type QueuedWrite } from './writes';
+import { requestTo } from '../api/requestTo';
+import { requestFor, type QueuedWrite, type WriteReply } from './writes';
 
 export type Attempt =
-  | { outcome: 'sent'; result: unknown }
+  | { outcome: 'sent'; result: WriteReply }
   | { outcome: 'refused'; failure: Failure }
   /** The server is well, yet failed on this write. */
   | { outcome: 'crashed'; failure: Failure }
@@ -12,7 +13,7 @@ export type Attempt =
 const WORTH_ANOTHER_TRY = [401, 408, 429];
 
 const isHealthy = (send: Send) =>
-  send({ url: '/health' }).then(
+  send(requestTo('GET /health')).then(
     () => true,
     () => false,
   );
@@ -20,10 +21,9 @@ const isHealthy = (send: Send) =>
 /** Tries a write once, and says what became of it. */
 export const sendWrite = async (send: Send, write: QueuedWrite): Promise<Attempt> => {
   try {
-    const result = await send<{ id?: unknown } | null>(requestFor(write));
+    const result = await send<WriteReply | null>(requestFor(write));
     // Only the record coming back proves that it was our server that answered.
-    const isStored =
-      typeof result?.id === 'string' && [write.id, write.targetId].includes(result.id);
+    const isStored = result !== null && [write.id, write.targetId ?? write.id].includes(result.id);
     return isStored ? { outcome: 'sent', result } : { outcome: 'waiting' };
   } catch (error) {
     const failure = failureOf(error);

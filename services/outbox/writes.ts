@@ -1,36 +1,38 @@
-import type { NewBeam } from '@weftwatch/domain/contracts/beams';
-import type { VoidRequest } from '@weftwatch/domain/contracts/corrections';
 import type { Write } from '@weftwatch/domain/contracts/fields';
-import type { NewFloorStop } from '@weftwatch/domain/contracts/floorStops';
-import type { NewStatus } from '@weftwatch/domain/contracts/looms';
-import type { NewCount } from '@weftwatch/domain/contracts/production';
-import type { NewQualityIssue } from '@weftwatch/domain/contracts/quality';
-import type { NewStoppage } from '@weftwatch/domain/contracts/stoppages';
-import type { AxiosRequestConfig } from 'axios';
+import type { InputOf, OutputOf, Route } from '@weftwatch/domain/endpoints/all';
 
 import type { Failure } from '../api/failure';
+import { requestTo, type ApiRequest } from '../api/requestTo';
 
-interface Of<Kind, Body, LoomId = string> {
+/** Each kind of write from the floor, and its endpoint. The kinds are saved, so they never change. */
+const routes = {
+  status: 'POST /looms/:id/status',
+  startStoppage: 'POST /looms/:id/stoppages',
+  endStoppage: 'POST /stoppages/:id/end',
+  reason: 'PATCH /stoppages/:id',
+  voidStoppage: 'POST /stoppages/:id/void',
+  count: 'POST /production',
+  voidCount: 'POST /production/:id/void',
+  quality: 'POST /quality-issues',
+  beam: 'POST /looms/:id/beams',
+  stopFloor: 'POST /floor-stops',
+  resumeFloor: 'POST /floor-stops/:id/end',
+} satisfies Record<string, Route>;
+
+type Routes = typeof routes;
+
+interface DraftOf<Kind extends keyof Routes> {
   kind: Kind;
-  loomId: LoomId;
-  body: Omit<Body, keyof Write | 'loomId'>;
+  loomId: Routes[Kind] extends `POST /floor-stops${string}` ? null : string;
+  body: Omit<InputOf<Routes[Kind]>, keyof Write | 'loomId'>;
   /** The record that it acts on. */
   targetId?: string;
 }
 
 /** A write from the floor, as a screen makes it. */
-export type Draft =
-  | Of<'status', NewStatus>
-  | Of<'startStoppage', NewStoppage>
-  | Of<'endStoppage', Write>
-  | Of<'reason', { reasonId: string }>
-  | Of<'voidStoppage', VoidRequest>
-  | Of<'count', NewCount>
-  | Of<'voidCount', VoidRequest>
-  | Of<'quality', NewQualityIssue>
-  | Of<'beam', NewBeam>
-  | Of<'stopFloor', NewFloorStop, null>
-  | Of<'resumeFloor', Write, null>;
+export type Draft = { [Kind in keyof Routes]: DraftOf<Kind> }[keyof Routes];
+
+export type WriteReply = OutputOf<Routes[keyof Routes]>;
 
 export type QueuedWrite = Draft &
   Required<Write> & {
@@ -53,23 +55,7 @@ export const requestFor = ({
   loomId,
   targetId,
   body,
-}: QueuedWrite): AxiosRequestConfig => {
-  const urls: Record<Draft['kind'], string> = {
-    status: `/looms/${loomId}/status`,
-    startStoppage: `/looms/${loomId}/stoppages`,
-    endStoppage: `/stoppages/${targetId}/end`,
-    reason: `/stoppages/${targetId}`,
-    voidStoppage: `/stoppages/${targetId}/void`,
-    count: '/production',
-    voidCount: `/production/${targetId}/void`,
-    quality: '/quality-issues',
-    beam: `/looms/${loomId}/beams`,
-    stopFloor: '/floor-stops',
-    resumeFloor: `/floor-stops/${targetId}/end`,
-  };
-  return {
-    method: kind === 'reason' ? 'PATCH' : 'POST',
-    url: urls[kind],
-    data: { ...body, id, at, loomId },
-  };
-};
+}: QueuedWrite): ApiRequest<WriteReply> => ({
+  ...requestTo(routes[kind], undefined, targetId ?? loomId ?? ''),
+  data: { ...body, id, at, loomId },
+});

@@ -1,10 +1,13 @@
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Tile } from '@weftwatch/domain/contracts/floor';
 
-import type { Prediction } from '../floor/predictFloor';
+import type { OpenFloorStop } from '../floor/floorStops';
 import type { QueuedWrite } from '../outbox/writes';
 
-/** Moves a write from the outbox into the snapshot in one step, so it is never in both or neither. */
-export const writeSent = createAction<Prediction & { id: string }>('outbox/writeSent');
+/** Swaps a waiting write for the tiles of its reply in one step, so that it never vanishes. */
+export const writeSent = createAction<{ id: string; tiles: Tile[]; floorStops: OpenFloorStop[] }>(
+  'outbox/writeSent',
+);
 
 /** The signed-in member's writes that the server does not have yet, in order. */
 export const outboxSlice = createSlice({

@@ -8,14 +8,11 @@ import { uniqBy } from 'es-toolkit';
 import type { OpenFloorStop } from '../floor/floorStops';
 import { writeSent } from './outbox';
 
-/** A guess is this phone's own idea of a tile, from a sent write until the next fetch. */
-type HeldTile = Tile & { isGuess?: true };
-
 /** The last that the server said about the floor. It is what the app opens on with no network. */
 export interface Snapshot {
   /** `null` until the floor has been fetched once. */
   plan: Omit<FloorPlan, 'floorStops'> | null;
-  tiles: Record<string, HeldTile>;
+  tiles: Record<string, Tile>;
   floorStops: OpenFloorStop[];
   /** What retired looms add to the run that holds `asOf`. */
   retired: Floor['retired'] & { asOf: number };
@@ -33,10 +30,17 @@ const initialState: Snapshot = {
   updatedAt: 0,
 };
 
-/** Answers overtake each other by seconds. A larger lead means the server's clock was put back. */
-const newerOf = (held: HeldTile | undefined, arrived: Tile) => {
-  const lead = held && !held.isGuess ? Date.parse(held.asOf) - Date.parse(arrived.asOf) : 0;
-  return held && lead > 0 && lead < MINUTE ? held : arrived;
+/** Replies, fetches and the socket overtake one another, so an older tile can arrive later. */
+const newerOf = (known: Tile | undefined, arrived: Tile) => {
+  if (!known || arrived.revision > known.revision) return arrived;
+  const readLaterBy = Date.parse(arrived.asOf) - Date.parse(known.asOf);
+  // They overtake by seconds. More means that the database was restored, or the clock put back.
+  if (arrived.revision < known.revision) return readLaterBy > MINUTE ? arrived : known;
+  return readLaterBy >= 0 || readLaterBy <= -MINUTE ? arrived : known;
+};
+
+const keepNewer = (tiles: Snapshot['tiles'], arrived: Tile[]) => {
+  for (const tile of arrived) tiles[tile.id] = newerOf(tiles[tile.id], tile);
 };
 
 const mergeAlerts = (held: Alert[], arrived: Alert[]) =>
@@ -71,9 +75,7 @@ export const snapshotSlice = createSlice({
       };
     },
 
-    tilesArrived: ({ tiles }, { payload }: PayloadAction<Tile[]>) => {
-      for (const tile of payload) tiles[tile.id] = newerOf(tiles[tile.id], tile);
-    },
+    tilesArrived: ({ tiles }, { payload }: PayloadAction<Tile[]>) => keepNewer(tiles, payload),
 
     alertsArrived: ({ alerts }, { payload }: PayloadAction<Alert[]>) => {
       alerts.items = mergeAlerts(alerts.items, payload);
@@ -91,8 +93,7 @@ export const snapshotSlice = createSlice({
   extraReducers: (builder) =>
     builder.addCase(writeSent, (state, { payload }) => {
       state.floorStops = payload.floorStops;
-      for (const tile of Object.values(payload.tiles))
-        state.tiles[tile.id] = { ...tile, isGuess: true };
+      keepNewer(state.tiles, payload.tiles);
     }),
 });
 

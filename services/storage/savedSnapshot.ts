@@ -7,7 +7,7 @@ import { keysUnder, readAllUnder, type KeyValueStore } from './stores';
 
 // The snapshot is only a copy. To change its shape, change the number, and the old one is dropped.
 const ALL = 'snapshot/';
-const prefixOf = ({ factoryId, userId }: Member) => `${ALL}2/${factoryId}/${userId}/`;
+const prefixOf = ({ factoryId, userId }: Member) => `${ALL}3/${factoryId}/${userId}/`;
 
 // Android cannot read back a value of more than about 2 MB.
 const TILES_PER_KEY = 500;

@@ -58,7 +58,7 @@ it('stores each write once and in order, or shows it as refused, whatever goes w
         if (stopId)
           made.push(await app.write({ kind: 'endStoppage', loomId: loom.id, targetId: stopId }));
       },
-      retry: () => Promise.all([app.runtime.outbox.drain(), app.runtime.workplace.sync.fetch()]),
+      retry: () => Promise.all([app.runtime.outbox.drain(), app.runtime.ofMember.sync.fetch()]),
       restart: async () => {
         app.kill();
         app = await startRuntime(app.phone);
@@ -78,7 +78,7 @@ it('stores each write once and in order, or shows it as refused, whatever goes w
     app.kill();
 
     const isSent = (id) => !notSent.includes(id);
-    const stored = await server.services.db.Write.findAll({ where: { id: made } });
+    const stored = await server.services.db.sequelize.models.Write.findAll({ where: { id: made } });
     expect([...stored].map(({ id }) => id).sort()).toEqual(made.filter(isSent).sort());
     expect([...arrived].filter(isSent)).toEqual(made.filter(isSent));
     expect((await supervisor.detail(loom)).picks).toBe(totals.at(-1));

@@ -119,7 +119,7 @@ describe('a 401', () => {
     const { phone, runtime, state } = await runAs(server, (await server.aMill()).supervisor);
     phone.disturb(/./, answerWith(401, '<h1>Log in</h1>', 'text/html'));
 
-    await runtime.workplace.sync.fetch();
+    await runtime.ofMember.sync.fetch();
 
     expect(state().account.status).toBe('signedIn');
   });

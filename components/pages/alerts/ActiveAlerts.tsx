@@ -22,7 +22,7 @@ export const ActiveAlerts = () => {
   const [fetchOlder, older] = useLazyOlderAlertsQuery();
 
   const showOlder = async () => {
-    const page = nextCursor && (await fetchOlder(nextCursor)).data;
+    const page = nextCursor && (await fetchOlder({ cursor: nextCursor })).data;
     if (page) dispatch(alertPageArrived(page));
   };
 

@@ -4,11 +4,11 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { PagedList } from '@/components/layout/PagedList';
 
 import { AlertRow } from './AlertRow';
-import { useResolvedAlertsInfiniteQuery } from './services/api';
+import { useAlertsInfiniteQuery } from './services/api';
 
 export const ResolvedAlerts = () => {
   const { t } = useTranslation();
-  const query = useResolvedAlertsInfiniteQuery();
+  const query = useAlertsInfiniteQuery({ state: 'resolved' });
   return (
     <PagedList
       query={query}

@@ -44,7 +44,7 @@ export const AssignSheet = ({
   const [assign] = useAssignMutation();
   const now = useNow();
   const current = useAppSelector(selectCurrentRun);
-  const dated = useRunsQuery(run.date).data?.find(({ id }) => id === run.shiftId);
+  const dated = useRunsQuery({ date: run.date }).data?.find(({ id }) => id === run.shiftId);
   const canHandOver =
     takenIds.length > 0 && current !== undefined && runKey(current) === runKey(run);
 

@@ -26,7 +26,7 @@ interface CountEntriesProps {
 export const CountEntries = ({ loomId }: CountEntriesProps) => {
   const { t } = useTranslation();
   const { timeOf, whenOf } = useFactoryTime();
-  const query = useEntriesInfiniteQuery(loomId);
+  const query = useEntriesInfiniteQuery({ loomId });
   const loom = useLoom(loomId);
   const member = useMember();
   const now = useNow();
@@ -43,7 +43,7 @@ export const CountEntries = ({ loomId }: CountEntriesProps) => {
     return canVoidCount(
       member,
       { enteredBy: entry.enteredBy?.userId ?? null, run },
-      run.holdings[loomId] ?? [],
+      run.operatorPeriods[loomId] ?? [],
       now,
     );
   };

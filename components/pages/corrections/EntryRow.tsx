@@ -1,4 +1,4 @@
-import type { Trail } from '@weftwatch/domain/contracts/corrections';
+import type { Audit } from '@weftwatch/domain/contracts/corrections';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/common/ListRow';
@@ -9,7 +9,7 @@ import { useAppSelector } from '@/services/redux/hooks';
 import { joinFacts } from '@/utils/words';
 
 interface EntryRowProps extends RowContentProps {
-  record: Trail & { id: string };
+  record: Audit & { id: string };
   onPress?: () => void;
 }
 

@@ -19,7 +19,7 @@ export const UndoDayOffSheet = ({ dayOff, onClose }: UndoDayOffSheetProps) => {
       title={t('daysOff.undoTitle', { day: describeDay(dayOff.date) })}
       message={t('daysOff.undoMessage')}
       confirmLabel={t('daysOff.undo')}
-      action={() => undo(dayOff.id).unwrap()}
+      action={() => undo({ id: dayOff.id }).unwrap()}
       onClose={onClose}
     />
   );

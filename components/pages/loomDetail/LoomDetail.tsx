@@ -32,7 +32,7 @@ export const LoomDetail = ({ loomId }: LoomDetailProps) => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { actionsFor, sheet } = useLoomActions({ glove: !usePermission(canSupervise) });
-  const query = useLoomDetailQuery(loomId, POLLING);
+  const query = useLoomDetailQuery({ id: loomId }, POLLING);
   const detail = query.currentData;
   // A retired loom is not on the floor, but a report can still lead to it.
   const loom = useLoom(loomId) ?? (detail && { ...detail, isWaiting: false });

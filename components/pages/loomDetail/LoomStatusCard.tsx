@@ -21,8 +21,8 @@ export const LoomStatusCard = ({ loom, operatorName }: LoomStatusCardProps) => {
   const { t } = useTranslation();
   const words = useLoomWords();
   const reason = words.reason(loom);
-  const holding = useAppSelector((state) =>
-    spanAt(selectCurrentRun(state)?.holdings[loom.id] ?? [], state.clock.now),
+  const period = useAppSelector((state) =>
+    spanAt(selectCurrentRun(state)?.operatorPeriods[loom.id] ?? [], state.clock.now),
   );
 
   return (
@@ -33,7 +33,7 @@ export const LoomStatusCard = ({ loom, operatorName }: LoomStatusCardProps) => {
           {reason && <Pair label={t('stoppages.reason')} value={reason} />}
           <Pair
             label={t('users.role.operator')}
-            value={holding?.operatorName ?? operatorName ?? t('assignments.noOperator')}
+            value={period?.operatorName ?? operatorName ?? t('assignments.noOperator')}
           />
           <Pair label={t('loom.speed')} value={words.speed(loom)} />
           <Pair

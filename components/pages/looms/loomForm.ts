@@ -1,6 +1,6 @@
 import { code, optionalCode, optionalName } from '@weftwatch/domain/contracts/fields';
 import { loomSchema, type Loom } from '@weftwatch/domain/contracts/looms';
-import { problems } from '@weftwatch/domain/messages/catalogue';
+import { problem } from '@weftwatch/domain/messages/catalogue';
 import { round } from 'es-toolkit';
 import { z } from 'zod';
 
@@ -40,7 +40,7 @@ export const loomFormSchema = z
 
     const picksPerMetre = round(density / metresIn[unit], 9);
     if (!loomSchema.shape.picksPerMetre.safeParse(picksPerMetre).success)
-      complain('density', problems.badDensity);
+      complain('density', problem('bad_density'));
     return { ...settings, picksPerMetre, codes: codes ?? [] };
   });
 

@@ -20,13 +20,13 @@ export const useMyLooms = (): MyLoom[] => {
 
   const isMine = (loom: LoomView) => canWrite(loom) || canCount(loom);
   const later = looms.flatMap((loom) => {
-    const holding = runs
-      .flatMap((run) => run.holdings[loom.id] ?? [])
+    const period = runs
+      .flatMap((run) => run.operatorPeriods[loom.id] ?? [])
       .find(
         ({ operatorId, startAt }) =>
           operatorId === userId && startAt > now && dateOf(startAt) === today,
       );
-    return holding && !isMine(loom) ? { loom, startsAt: holding.startAt } : [];
+    return period && !isMine(loom) ? { loom, startsAt: period.startAt } : [];
   });
   return [...looms.filter(isMine).map((loom) => ({ loom })), ...later];
 };

@@ -21,44 +21,52 @@ export const useQuickWrite = () => {
     runtime.outbox.put({ ...draft, id: uuid.v4(), at: runtime.clock.stamp() }).catch(toastError);
 };
 
+/** Where a form's latest write is. A refused one stays in the outbox until it is replaced. */
+type FormWrite =
+  { state: 'none' } | { state: 'sending'; id: string } | { state: 'refused'; id: string };
+
 /**
  * A write made in a form, or the edit of a `refused` one. It resolves once the write is safe.
  * It rejects if the disk fails, or the server refuses while the form is still waiting.
  */
 export const useFloorWrite = (refused?: QueuedWrite) => {
   const runtime = useRuntime();
-  const latest = useRef({ id: '', isRefused: false });
+  const latest = useRef<FormWrite>({ state: 'none' });
 
-  useEffect(() => {
-    const write = latest.current;
-    return () => {
-      runtime.outcomes.stopWaitingFor(write.id);
+  useEffect(
+    () => () => {
+      const write = latest.current;
+      if (write.state === 'sending') runtime.outcomes.stopWaitingFor(write.id);
       // Its author read the refusal in the form, and chose to leave.
-      if (write.isRefused && !refused)
-        runtime.workplace?.outbox.discard(write.id).catch(toastError);
-    };
-  }, [runtime, refused]);
+      if (write.state === 'refused' && !refused) {
+        runtime.ofMember?.outbox.discard(write.id).catch(toastError);
+      }
+    },
+    [runtime, refused],
+  );
 
   return async (draft: Draft, at = timeToKeep(refused) ?? runtime.clock.stamp()) => {
-    const write = latest.current;
+    const previous = latest.current;
     // A second try takes the place of the refused first, or both could end up counted.
-    const wasRefused = write.isRefused;
-    const id = refused?.id ?? (wasRefused ? write.id : uuid.v4());
-    Object.assign(write, { id, isRefused: false });
+    const id = refused?.id ?? (previous.state === 'refused' ? previous.id : uuid.v4());
+    latest.current = { state: 'sending', id };
 
     const answer = runtime.outcomes.waitFor(id, draft.kind);
     try {
       await runtime.outbox.put({ ...draft, id, at });
     } catch (diskError) {
-      write.isRefused = wasRefused;
+      latest.current = previous;
       runtime.outcomes.stopWaitingFor(id);
       throw diskError;
     }
     if (!runtime.store.getState().connection.isReached) runtime.outcomes.stopWaitingFor(id);
 
     const attempt = await answer;
-    write.isRefused = attempt.outcome === 'refused';
-    if (attempt.outcome === 'refused') throw new ApiError(attempt.failure);
+    if (attempt.outcome === 'refused') {
+      latest.current = { state: 'refused', id };
+      throw new ApiError(attempt.failure);
+    }
+    latest.current = { state: 'none' };
     return attempt;
   };
 };

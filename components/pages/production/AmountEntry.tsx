@@ -7,12 +7,12 @@ import { Text } from '@/components/common/Text';
 import type { LoomView } from '@/services/floor/selectors';
 
 import { describePrevious, readAmount, unitOptions, type Unit } from './amounts';
-import { reviewCount, type Standing } from './reviewCount';
+import { reviewCount, type RunTotals } from './reviewCount';
 
 interface AmountEntryProps<Parsed> {
   control: Control<{ unit: Unit; typed: string }, unknown, Parsed>;
   loom: LoomView;
-  standing: Standing | undefined;
+  totals: RunTotals | undefined;
   glove?: boolean;
 }
 
@@ -20,7 +20,7 @@ interface AmountEntryProps<Parsed> {
 export const AmountEntry = <Parsed,>({
   control,
   loom,
-  standing,
+  totals,
   glove,
 }: AmountEntryProps<Parsed>) => {
   const { t } = useTranslation();
@@ -28,7 +28,7 @@ export const AmountEntry = <Parsed,>({
 
   const hintFor = (typed: string) => {
     const { amount } = readAmount(unit.value, typed);
-    if (amount) return reviewCount(loom, amount, standing).summary;
+    if (amount) return reviewCount(loom, amount, totals).summary;
     return t(unit.value === 'reading' ? 'production.readingHint' : 'production.countHint');
   };
 

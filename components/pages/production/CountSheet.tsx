@@ -20,7 +20,7 @@ import { describeDay, joinFacts } from '@/utils/words';
 import { AmountEntry } from './AmountEntry';
 import { readAmount, unitFor } from './amounts';
 import { RunChoice } from './RunChoice';
-import { useRecentStandings, useStanding } from './standings';
+import { useRecentTotals, useRunTotals } from './useRunTotals';
 import { useSaveCount } from './useSaveCount';
 
 const schema = z
@@ -39,7 +39,7 @@ interface CountSheetProps extends LoomSheetProps<'count'> {
 export const CountSheet = ({ loom, glove, refused, run: givenRun, onClose }: CountSheetProps) => {
   const { t } = useTranslation();
   const { today } = useFactoryTime();
-  const { awaitsClosingCount } = useRecentStandings();
+  const { awaitsClosingCount } = useRecentTotals();
   const { save, questionSheet } = useSaveCount(refused);
   const recentRuns = useAccess().runsToCount(loom);
   const canNameAnyRun = usePermission(canSupervise) && !givenRun;
@@ -52,7 +52,7 @@ export const CountSheet = ({ loom, glove, refused, run: givenRun, onClose }: Cou
   });
   const recent = recentRuns.find((other) => runKey(other) === runKey(run));
   const [isNaming, setIsNaming] = useState(canNameAnyRun && !recent);
-  const standing = useStanding(loom, run);
+  const totals = useRunTotals(loom, run);
 
   const { picks, metres, reading } = refused?.body ?? {};
   const unit = unitFor(loom, metres ? 'metres' : 'picks');
@@ -60,7 +60,7 @@ export const CountSheet = ({ loom, glove, refused, run: givenRun, onClose }: Cou
     schema,
     { unit, typed: toTyped({ picks, metres, reading }[unit]) },
     async (amount) => {
-      const attempt = await save({ loom, run, standing, amount, at: givenRun?.at });
+      const attempt = await save({ loom, run, totals, amount, at: givenRun?.at });
       if (!attempt) return;
       toastSaved(attempt);
       onClose();
@@ -81,7 +81,7 @@ export const CountSheet = ({ loom, glove, refused, run: givenRun, onClose }: Cou
         {!isNaming && !givenRun && (
           <RunChoice glove={glove} runs={recentRuns} value={run} onChange={setRun} />
         )}
-        <AmountEntry control={form.control} loom={loom} standing={standing} glove={glove} />
+        <AmountEntry control={form.control} loom={loom} totals={totals} glove={glove} />
         {canNameAnyRun && !isNaming && (
           <Button
             label={t('production.earlierShift')}

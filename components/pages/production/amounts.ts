@@ -1,6 +1,6 @@
 import { metres } from '@weftwatch/domain/contracts/fields';
 import { picks, reading } from '@weftwatch/domain/contracts/production';
-import { dialStepOf } from '@weftwatch/domain/counts';
+import { dialStepOf } from '@weftwatch/domain/dialReadings';
 
 import { i18n } from '@/locales';
 import type { Amount } from '@/services/floor/applyWrite';

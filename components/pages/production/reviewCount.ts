@@ -10,7 +10,7 @@ import { joinFacts } from '@/utils/words';
 import { describeAmount } from './amounts';
 
 /** What a loom has on record in the run being counted. */
-export interface Standing extends RunCount {
+export interface RunTotals extends RunCount {
   /** Known for a recent run: how much of it has passed, and how long it is. */
   elapsed?: number;
   length?: number;
@@ -30,7 +30,7 @@ export const resetQuestion = (): Question => ({
   confirmLabel: i18n.t('production.resetConfirm'),
 });
 
-export const againQuestion = (loom: LoomView, { picks }: Standing): Question => ({
+export const againQuestion = (loom: LoomView, { picks }: RunTotals): Question => ({
   title: i18n.t('production.againTitle'),
   message: i18n.t('production.againMessage', {
     code: loom.code,
@@ -40,9 +40,9 @@ export const againQuestion = (loom: LoomView, { picks }: Standing): Question => 
 });
 
 /** A count as it was understood, what it implies, and what to ask before saving it. */
-export const reviewCount = (loom: LoomView, amount: Amount, standing: Standing | undefined) => {
+export const reviewCount = (loom: LoomView, amount: Amount, totals: RunTotals | undefined) => {
   const { reading } = amount;
-  if (reading !== undefined && (loom.lastReading === null || !standing)) {
+  if (reading !== undefined && (loom.lastReading === null || !totals)) {
     const summary = joinFacts(
       describeAmount(amount),
       loom.lastReading === null && i18n.t('production.baseline'),
@@ -52,10 +52,10 @@ export const reviewCount = (loom: LoomView, amount: Amount, standing: Standing |
 
   const picks = picksOf(loom, amount);
   // A count wakes a new loom, which then has had capacity since the run began.
-  const percent = standing
+  const percent = totals
     ? impliedPct({
-        picks: standing.picks + picks,
-        capacity: standing.capacity || capacityOf(loom.ratedPicksPerMin, standing.elapsed ?? 0),
+        picks: totals.picks + picks,
+        capacity: totals.capacity || capacityOf(loom.ratedPicksPerMin, totals.elapsed ?? 0),
       })
     : null;
   const equivalent =

@@ -8,13 +8,13 @@ import { picksOf, type Amount } from '@/services/floor/applyWrite';
 import type { LoomView } from '@/services/floor/selectors';
 import type { WriteOf } from '@/services/outbox/writes';
 
-import { againQuestion, resetQuestion, reviewCount, type Standing } from './reviewCount';
+import { againQuestion, resetQuestion, reviewCount, type RunTotals } from './reviewCount';
 import { useQuestion } from './useQuestion';
 
 interface Count {
   loom: LoomView;
   run: RunName;
-  standing: Standing | undefined;
+  totals: RunTotals | undefined;
   amount: Amount;
   at?: string;
 }
@@ -24,7 +24,7 @@ export const useSaveCount = (refused?: WriteOf<'count'>) => {
   const write = useFloorWrite(refused);
   const { ask, sheet } = useQuestion();
 
-  const save = async ({ loom, run: { shiftId, date }, standing, amount, at }: Count) => {
+  const save = async ({ loom, run: { shiftId, date }, totals, amount, at }: Count) => {
     const send = (counterReset: boolean) =>
       write(
         { kind: 'count', loomId: loom.id, body: { ...amount, shiftId, date, counterReset } },
@@ -32,16 +32,16 @@ export const useSaveCount = (refused?: WriteOf<'count'>) => {
       );
 
     // A reading cannot be counted twice, and may stand for more than one run.
-    if (standing && amount.reading === undefined) {
+    if (totals && amount.reading === undefined) {
       // Without a connection, the server's refusal would come hours later.
-      if (picksOf(loom, amount) > mostPicksIn(standing.length ?? Infinity))
+      if (picksOf(loom, amount) > mostPicksIn(totals.length ?? Infinity))
         throw new Refusal('count_too_high');
       const isCorrection = refused !== undefined || at !== undefined;
-      if (standing.isJustCounted && !isCorrection && !(await ask(againQuestion(loom, standing))))
+      if (totals.isJustCounted && !isCorrection && !(await ask(againQuestion(loom, totals))))
         return null;
     }
 
-    const { questions, isReset } = reviewCount(loom, amount, standing);
+    const { questions, isReset } = reviewCount(loom, amount, totals);
     for (const question of questions) if (!(await ask(question))) return null;
     try {
       return await send(isReset);

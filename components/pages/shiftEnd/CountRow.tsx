@@ -20,8 +20,8 @@ interface CountRowProps {
 /** A loom with the efficiency that its typed count implies, or else the one that it has. */
 export const CountRow = ({ row, isActive, onPress }: CountRowProps) => {
   const { lastCounted } = useLoomWords();
-  const { loom, unit, review, isSaved, standing = NO_COUNT } = row;
-  const stored = standing.lastCountAt ? efficiencyPct(standing) : null;
+  const { loom, unit, review, isSaved, totals = NO_COUNT } = row;
+  const stored = totals.lastCountAt ? efficiencyPct(totals) : null;
   const percent = review ? review.percent : stored;
   const impliedTone = Number(percent) > 100 ? tones.error : tones.warning;
   const savedIcon = loom.isWaiting ? 'cloud-upload-outline' : 'check';
@@ -33,11 +33,11 @@ export const CountRow = ({ row, isActive, onPress }: CountRowProps) => {
       iconTone={isSaved ? tones.success : tones.neutral}
       title={loom.code}
       subtitle={
-        unit === 'reading' && !(isSaved && standing.lastCountAt)
+        unit === 'reading' && !(isSaved && totals.lastCountAt)
           ? describePrevious(loom)
           : joinFacts(
-              standing.picks > 0 && describeAmount({ picks: standing.picks }),
-              lastCounted(standing),
+              totals.picks > 0 && describeAmount({ picks: totals.picks }),
+              lastCounted(totals),
             )
       }
       right={

@@ -3,13 +3,13 @@ import { useState } from 'react';
 
 import { readAmount, unitFor } from '@/components/pages/production/amounts';
 import { reviewCount } from '@/components/pages/production/reviewCount';
-import { useRecentStandings } from '@/components/pages/production/standings';
 import { useSaveCount } from '@/components/pages/production/useSaveCount';
 import { describeError } from '@/services/api/failure';
 import type { FloorRun } from '@/services/floor/runs';
 import type { LoomView } from '@/services/floor/selectors';
 import type { CountDraft } from '@/services/storage/savedValues';
 
+import { useRecentTotals } from '../production/useRunTotals';
 import { useCountDraft } from './useCountDraft';
 
 // Every loom of a round is counted, also one that wove nothing.
@@ -18,7 +18,7 @@ const readCount: typeof readAmount = (unit, typed) =>
 
 /** Walks some looms in order. Each count is saved as it is entered, so none waits on a last step. */
 export const useCountRound = (run: FloorRun, looms: LoomView[]) => {
-  const { standingIn } = useRecentStandings();
+  const { totalsIn } = useRecentTotals();
   const { save, questionSheet } = useSaveCount();
   const { draft, change } = useCountDraft(run);
   const [tappedId, setTappedId] = useState<string>();
@@ -28,12 +28,12 @@ export const useCountRound = (run: FloorRun, looms: LoomView[]) => {
   const rows = looms.map((loom) => {
     const unit = unitFor(loom, draft.unit);
     const typed = draft.typed[loom.id] ?? '';
-    const standing = standingIn(loom, run);
+    const totals = totalsIn(loom, run);
     const { amount } = typed ? readCount(unit, typed) : {};
-    const review = amount && reviewCount(loom, amount, standing);
+    const review = amount && reviewCount(loom, amount, totals);
     // Someone else may have counted it already.
-    const isSaved = draft.savedLoomIds.includes(loom.id) || standing?.isJustCounted === true;
-    return { loom, unit, typed, standing, review, isSaved };
+    const isSaved = draft.savedLoomIds.includes(loom.id) || totals?.isJustCounted === true;
+    return { loom, unit, typed, totals, review, isSaved };
   });
   const active =
     rows.find(({ loom }) => loom.id === tappedId) ?? rows.find(({ isSaved }) => !isSaved);
@@ -44,10 +44,10 @@ export const useCountRound = (run: FloorRun, looms: LoomView[]) => {
   };
 
   const saveRow = async (row: (typeof rows)[number]) => {
-    const { loom, unit, standing } = row;
+    const { loom, unit, totals } = row;
     const { amount, problem: unreadable } = readCount(unit, row.typed);
     if (!amount) return setProblem(unreadable);
-    if (!(await save({ loom, run, standing, amount }))) return;
+    if (!(await save({ loom, run, totals, amount }))) return;
 
     change(({ typed, savedLoomIds }) => ({
       typed: omit(typed, [loom.id]),

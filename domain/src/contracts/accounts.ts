@@ -1,26 +1,26 @@
 import { z } from 'zod';
 
 import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH, RESET_CODE_DIGITS } from '../limits';
-import { problems } from '../messages/catalogue';
+import { problem } from '../messages/catalogue';
 import { flag, id, instant, name, text } from './fields';
 import { memberSchema, roleSchema } from './members';
 
 const email = z
-  .string(problems.badEmail)
+  .string(problem('bad_email'))
   .trim()
   .toLowerCase()
   .max(254)
-  .pipe(z.email(problems.badEmail));
+  .pipe(z.email(problem('bad_email')));
 
 const newPassword = z
-  .string(problems.badPassword)
+  .string(problem('bad_password'))
   .min(MIN_PASSWORD_LENGTH)
   .max(MAX_PASSWORD_LENGTH);
 const typedPassword = z
-  .string(problems.required)
+  .string(problem('required'))
   .min(1)
-  .max(MAX_PASSWORD_LENGTH, problems.badPassword);
-const secret = text.min(1, problems.required);
+  .max(MAX_PASSWORD_LENGTH, problem('bad_password'));
+const secret = text.min(1, problem('required'));
 
 export const signUpSchema = z.object({ name, email, password: newPassword });
 export type SignUp = z.infer<typeof signUpSchema>;
@@ -35,7 +35,7 @@ export const forgotSchema = z.object({ email });
 export const resetSchema = z.object({
   email,
   code: z
-    .string(problems.badResetCode)
+    .string(problem('bad_reset_code'))
     .overwrite((code) => code.replace(/[\s-]/g, ''))
     .length(RESET_CODE_DIGITS),
   password: newPassword,

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
 import { MAX_ALERT_MINUTES } from '../limits';
-import { problems } from '../messages/catalogue';
+import { problem } from '../messages/catalogue';
 import { code, cursor, flag, id, instant, name, note, pageOf } from './fields';
 
 /** In the only order in which an alert moves. */
 export const alertStates = ['open', 'acknowledged', 'resolved'] as const;
-const state = z.enum(alertStates, problems.badChoice);
+const state = z.enum(alertStates, problem('bad_choice'));
 
 export const alertSchema = z.object({
   id,
@@ -39,7 +39,7 @@ export const alertChangeSchema = z.object({ state });
 export const alertsQuerySchema = z.object({ state: state.optional(), cursor: cursor.optional() });
 export type AlertsQuery = z.infer<typeof alertsQuerySchema>;
 
-const minutes = z.int(problems.badMinutes).min(1).max(MAX_ALERT_MINUTES);
+const minutes = z.int(problem('bad_minutes')).min(1).max(MAX_ALERT_MINUTES);
 
 export const alertRulesSchema = z.object({
   stopMinutes: minutes,

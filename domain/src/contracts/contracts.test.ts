@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
 
-import { problems } from '../messages/catalogue';
+import { describeIssues } from '../refusal';
 import { acceptInviteSchema, signUpSchema } from './accounts';
 import { note } from './fields';
-import { readingSchema } from './gateways';
+import { gatewayReadingSchema } from './gateways';
 import { newLoomSchema } from './looms';
 import { picks } from './production';
 import { reportQuerySchema } from './reports';
@@ -44,7 +44,7 @@ describe.each([
 
 describe('a reading', () => {
   const read = (more) =>
-    readingSchema.safeParse({ loom: 'L01', status: 'running', counter: 1, ...more }).data;
+    gatewayReadingSchema.safeParse({ loom: 'L01', status: 'running', counter: 1, ...more }).data;
 
   it.each([
     1_799_350_000,
@@ -86,8 +86,13 @@ describe('an invite token', () => {
   });
 });
 
-describe('the sentences for field problems', () => {
-  it('are all different, so that the app can find the key of each', () => {
-    expect(new Set(Object.values(problems)).size).toBe(Object.keys(problems).length);
+describe('a problem with a field', () => {
+  it('is named by its code, and by an English sentence', () => {
+    const { error } = newLoomSchema.pick({ code: true }).safeParse({ code: '' });
+
+    expect(describeIssues(error)).toMatchObject({
+      fieldCodes: { code: 'required' },
+      fields: { code: 'Fill this in' },
+    });
   });
 });

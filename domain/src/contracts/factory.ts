@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
-import { problems } from '../messages/accounts';
+import { problem } from '../messages/catalogue';
 import { id, instant, name } from './fields';
 
 export const newFactorySchema = z.object({
   name,
   timeZone: name,
-  targetEfficiencyPct: z.number(problems.badTarget).min(1).max(100),
+  targetEfficiencyPct: z.number(problem('bad_target')).min(1).max(100),
 });
 export type NewFactory = z.infer<typeof newFactorySchema>;
 

@@ -1,24 +1,27 @@
 import { z } from 'zod';
 
 import { MAX_CODE_LENGTH, MAX_METRES, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../limits';
-import { problems } from '../messages/general';
+import { problem } from '../messages/catalogue';
 
 // PostgreSQL stores neither a NUL nor half of a surrogate pair.
 const isStorable = (value: string) => !value.includes('\0') && !/\p{Surrogate}/u.test(value);
 
-export const text = z.string(problems.required).trim().refine(isStorable, problems.badCharacters);
-export const optionalName = text.max(MAX_NAME_LENGTH, problems.nameTooLong);
-export const name = optionalName.min(1, problems.required);
-export const note = text.max(MAX_NOTE_LENGTH, problems.noteTooLong);
+export const text = z
+  .string(problem('required'))
+  .trim()
+  .refine(isStorable, problem('bad_characters'));
+export const optionalName = text.max(MAX_NAME_LENGTH, problem('name_too_long'));
+export const name = optionalName.min(1, problem('required'));
+export const note = text.max(MAX_NOTE_LENGTH, problem('note_too_long'));
 // A phone and a gateway may compose the same accented letter in different ways.
-export const optionalCode = text.normalize().max(MAX_CODE_LENGTH, problems.codeTooLong);
-export const code = optionalCode.min(1, problems.required);
+export const optionalCode = text.normalize().max(MAX_CODE_LENGTH, problem('code_too_long'));
+export const code = optionalCode.min(1, problem('required'));
 
-export const id = z.guid(problems.badId).toLowerCase();
-export const flag = z.boolean(problems.badChoice);
-export const instant = z.iso.datetime({ offset: true, error: problems.badInstant });
-export const date = z.iso.date(problems.badDate).startsWith('20', problems.badDate);
-export const metres = z.number(problems.badMetres).positive().max(MAX_METRES);
+export const id = z.guid(problem('bad_id')).toLowerCase();
+export const flag = z.boolean(problem('bad_choice'));
+export const instant = z.iso.datetime({ offset: true, error: problem('bad_instant') });
+export const date = z.iso.date(problem('bad_date')).startsWith('20', problem('bad_date'));
+export const metres = z.number(problem('bad_metres')).positive().max(MAX_METRES);
 
 /** What every write from the floor carries: its own id, and the time it was made. */
 export const writeSchema = z.object({ id, at: instant.optional() });
@@ -26,7 +29,7 @@ export type Write = z.infer<typeof writeSchema>;
 
 /** A position in a list: the sort value and the id of the last row read. */
 export const cursor = z
-  .string(problems.badCursor)
+  .string(problem('bad_cursor'))
   .regex(/^-?\d{1,14}_[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/);
 
 export const pageOf = <Item extends z.ZodType>(item: Item) =>

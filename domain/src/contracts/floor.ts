@@ -14,26 +14,37 @@ export const runCountSchema = z.object({
   picks: z.number(),
   capacity: z.number(),
   lastCountAt: instant.nullable(),
+  /** The standing counts that people entered, oldest first. */
+  counts: z.array(z.object({ id, at: instant, picks: z.number() })),
 });
 export type RunCount = z.infer<typeof runCountSchema>;
 
-export const tileSchema = loomSchema.extend(runCountSchema.shape).extend({
-  /** The figures are those of the run that holds this instant, up to this instant. */
-  asOf: instant,
-  /** The status that "offline" covers. Capacity grows unless it is `idle`. */
-  baseStatus: loomStatusSchema.exclude(['offline']),
-  /** Idle only because it is new, so that a count or a stoppage wakes it. */
-  isNew: flag,
-  efficiencyPct: z.number().nullable(),
-  picksPerMin: z.number(),
-  metres: z.number(),
-  openStoppageId: id.nullable(),
-  openReasonId: id.nullable(),
-  lastReading: z.number().nullable(),
-  /** On a manual loom, for the hour in which the run that just ended still takes counts. */
-  endedRun: runCountSchema.nullable(),
-});
+export const tileSchema = loomSchema
+  .extend(runCountSchema.shape)
+  .extend({
+    /** Rises with each write to the loom. Of two tiles with one revision, the later `asOf` is newer. */
+    revision: z.number(),
+    /** When the tile was read. Its figures are those of the run under way then. */
+    asOf: instant,
+    /** The status that it would have if it were not offline. Capacity grows unless it is `idle`. */
+    baseStatus: loomStatusSchema.exclude(['offline']),
+    /** Idle only because it is new, so that a count or a stoppage wakes it. */
+    isNew: flag,
+    efficiencyPct: z.number().nullable(),
+    picksPerMin: z.number(),
+    metres: z.number(),
+    openStoppageId: id.nullable(),
+    openReasonId: id.nullable(),
+    lastReading: z.number().nullable(),
+    /** On a manual loom, for the hour in which the run that just ended still takes counts. */
+    endedRun: runCountSchema.nullable(),
+  })
+  .meta({ id: 'Tile' });
 export type Tile = z.infer<typeof tileSchema>;
+
+/** The reply to a write from the floor: its record, and the tiles as the write left them. */
+export const withTiles = <Shape extends z.ZodRawShape>(record: z.ZodObject<Shape>) =>
+  record.extend({ tiles: z.array(tileSchema) });
 
 /** The factory's offset from UTC, from an instant on. Phones do no zone maths of their own. */
 export const utcOffsetSchema = z.object({ from: instant, minutes: z.number() });
@@ -46,7 +57,7 @@ export const floorSchema = z.object({
   /** In the natural order of their codes. Retired looms are left out. */
   looms: z.array(tileSchema),
   /** What looms retired during this run add to the floor's figure. */
-  retired: runCountSchema.omit({ lastCountAt: true }),
+  retired: runCountSchema.pick({ picks: true, capacity: true }),
 });
 export type Floor = z.infer<typeof floorSchema>;
 

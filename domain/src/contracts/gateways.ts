@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
 import { MAX_LOOMS_AT_ONCE } from '../limits';
-import { problems } from '../messages/catalogue';
+import { problem } from '../messages/catalogue';
 import { code, flag, id, instant, name } from './fields';
 
 // Controllers quote numbers, and leave codes such as 12 unquoted.
 const unquoted = (value: unknown) =>
   typeof value === 'string' && /^\s*\d+(\.\d+)?\s*$/.test(value) ? Number(value) : value;
-const word = z.union([z.string(), z.number()], problems.required).transform(String);
+const word = z.union([z.string(), z.number()], problem('required')).transform(String);
 
 // As seconds, this is the year 5138; as milliseconds, 1973.
 const FIRST_MILLISECONDS = 1e11;
@@ -24,27 +24,27 @@ const readingTime = z.union(
       .pipe(instant)
       .transform((time) => Date.parse(time)),
   ],
-  problems.badReadingTime,
+  problem('bad_reading_time'),
 );
 
-export const readingSchema = z.object({
+export const gatewayReadingSchema = z.object({
   loom: word.pipe(code),
   status: z
-    .string(problems.badSignal)
+    .string(problem('bad_signal'))
     .trim()
     .toLowerCase()
-    .pipe(z.enum(['running', 'stopped', 'breakdown'], problems.badSignal)),
-  counter: z.preprocess(unquoted, z.int(problems.badCounter).min(0).nullable()),
+    .pipe(z.enum(['running', 'stopped', 'breakdown'], problem('bad_signal'))),
+  counter: z.preprocess(unquoted, z.int(problem('bad_counter')).min(0).nullable()),
   at: z.preprocess(unquoted, readingTime).nullish(),
   stopCode: word.nullish(),
-  wrapsAt: z.preprocess(unquoted, z.int(problems.badWrap).min(2)).nullish(),
+  wrapsAt: z.preprocess(unquoted, z.int(problem('bad_wrap')).min(2)).nullish(),
 });
-export type Reading = z.infer<typeof readingSchema>;
+export type GatewayReading = z.infer<typeof gatewayReadingSchema>;
 
 /** Each reading is checked on its own, so that a bad one does not fail its batch. */
 export const batchSchema = z.object(
-  { readings: z.array(z.unknown(), problems.badReadings) },
-  problems.badReadings,
+  { readings: z.array(z.unknown(), problem('bad_readings')) },
+  problem('bad_readings'),
 );
 
 const rejectionSchema = z.object({ index: z.number(), code: z.string(), message: z.string() });
@@ -64,7 +64,7 @@ export const gatewayChangeSchema = z
     name,
     revoked: flag,
     /** All of its looms. Any other loom that it had is unlinked. */
-    loomIds: z.array(id, problems.noLooms).max(MAX_LOOMS_AT_ONCE, problems.tooManyLooms),
+    loomIds: z.array(id, problem('no_looms')).max(MAX_LOOMS_AT_ONCE, problem('too_many_looms')),
   })
   .partial();
 export type GatewayChange = z.infer<typeof gatewayChangeSchema>;

@@ -6,7 +6,7 @@ import {
   MAX_PICKS_PER_MIN,
   MIN_PICKS_PER_MIN,
 } from '../limits';
-import { problems } from '../messages/catalogue';
+import { problem } from '../messages/catalogue';
 import { code, flag, id, instant, optionalName, writeSchema } from './fields';
 
 export const loomStatusSchema = z.enum(['running', 'stopped', 'breakdown', 'idle', 'offline']);
@@ -17,18 +17,21 @@ export const counterMultipliers = [1, 100, 1000] as const;
 export const newLoomSchema = z.object({
   code,
   hall: optionalName.optional(),
-  ratedPicksPerMin: z.int(problems.badRate).min(MIN_PICKS_PER_MIN).max(MAX_PICKS_PER_MIN),
-  picksPerMetre: z.number(problems.badDensity).min(1).max(MAX_PICKS_PER_METRE),
+  ratedPicksPerMin: z.int(problem('bad_rate')).min(MIN_PICKS_PER_MIN).max(MAX_PICKS_PER_MIN),
+  picksPerMetre: z.number(problem('bad_density')).min(1).max(MAX_PICKS_PER_METRE),
   gatewayId: id.nullable().optional(),
   /** Set on a loom that is counted by reading its counter: the picks in one step of the dial. */
-  counterMultiplier: z.literal(counterMultipliers, problems.badChoice).nullable().optional(),
+  counterMultiplier: z.literal(counterMultipliers, problem('bad_choice')).nullable().optional(),
   retired: flag.optional(),
 });
 export type NewLoom = z.infer<typeof newLoomSchema>;
 
 /** Several looms that differ only in their code. All are added, or none. */
 export const newLoomsSchema = newLoomSchema.omit({ code: true }).extend({
-  codes: z.array(code, problems.noLooms).min(1).max(MAX_LOOMS_AT_ONCE, problems.tooManyLooms),
+  codes: z
+    .array(code, problem('no_looms'))
+    .min(1)
+    .max(MAX_LOOMS_AT_ONCE, problem('too_many_looms')),
 });
 export type NewLooms = z.infer<typeof newLoomsSchema>;
 
@@ -41,7 +44,7 @@ export const loomSchema = newLoomSchema
 export type Loom = z.infer<typeof loomSchema>;
 
 export const newStatusSchema = writeSchema.extend({
-  status: z.enum(['idle', 'running'], problems.badChoice),
+  status: z.enum(['idle', 'running'], problem('bad_choice')),
 });
 export type NewStatus = z.infer<typeof newStatusSchema>;
 

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
-import { problems } from '../messages/catalogue';
+import { problem } from '../messages/catalogue';
 import { flag, id, name, text } from './fields';
 
-export const roleSchema = z.enum(['manager', 'supervisor', 'operator'], problems.badChoice);
+export const roleSchema = z.enum(['manager', 'supervisor', 'operator'], problem('bad_choice'));
 export type Role = z.infer<typeof roleSchema>;
 
-export const languageSchema = z.enum(['en', 'hi', 'gu'], problems.badChoice);
+export const languageSchema = z.enum(['en', 'hi', 'gu'], problem('bad_choice'));
 export type Language = z.infer<typeof languageSchema>;
 
 export const memberSchema = z.object({
@@ -24,7 +24,7 @@ export const memberSchema = z.object({
 export type Member = z.infer<typeof memberSchema>;
 
 export const memberChangeSchema = z
-  .object({ role: roleSchema, active: flag, shiftIds: z.array(id, problems.badChoice).max(100) })
+  .object({ role: roleSchema, active: flag, shiftIds: z.array(id, problem('bad_choice')).max(100) })
   .partial();
 export type MemberChange = z.infer<typeof memberChangeSchema>;
 
@@ -33,8 +33,11 @@ export const profileChangeSchema = z
     name,
     language: languageSchema,
     pushEnabled: flag,
-    pushToken: text.min(1, problems.badPushToken).max(512, problems.badPushToken).nullable(),
-    pushPlatform: z.enum(['ios', 'android'], problems.badChoice),
+    pushToken: text
+      .min(1, problem('bad_push_token'))
+      .max(512, problem('bad_push_token'))
+      .nullable(),
+    pushPlatform: z.enum(['ios', 'android'], problem('bad_choice')),
   })
   .partial();
 export type ProfileChange = z.infer<typeof profileChangeSchema>;

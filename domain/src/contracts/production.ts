@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
-import { problems } from '../messages/floor';
-import { sourceSchema, trailSchema } from './corrections';
+import { problem } from '../messages/catalogue';
+import { auditSchema, sourceSchema } from './corrections';
 import { cursor, date, flag, id, instant, metres, name, writeSchema } from './fields';
 
-export const picks = z.int(problems.badPicks).min(0);
-export const reading = z.int(problems.badReading).min(0).max(999_999_999_999);
+export const picks = z.int(problem('bad_picks')).min(0);
+export const reading = z.int(problem('bad_reading')).min(0).max(999_999_999_999);
 
 export const newCountSchema = writeSchema
   .extend({
@@ -23,18 +23,18 @@ export const newCountSchema = writeSchema
     (count) =>
       [count.picks, count.metres, count.reading].filter((given) => given !== undefined).length ===
       1,
-    { path: ['picks'], error: problems.oneAmount },
+    { path: ['picks'], error: problem('one_amount') },
   )
   .refine((count) => (count.shiftId === undefined) === (count.date === undefined), {
     path: ['date'],
-    error: problems.halfARun,
+    error: problem('half_a_run'),
   });
 export type NewCount = z.infer<typeof newCountSchema>;
 
 export const productionQuerySchema = z.object({ loomId: id, cursor: cursor.optional() });
 export type ProductionQuery = z.infer<typeof productionQuerySchema>;
 
-export const productionEntrySchema = trailSchema.extend({
+export const productionEntrySchema = auditSchema.extend({
   id,
   loomId: id,
   shiftId: id,

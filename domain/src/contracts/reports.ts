@@ -1,17 +1,17 @@
 import { z } from 'zod';
 
 import { MAX_RANGE_DAYS } from '../limits';
-import { problems } from '../messages/general';
+import { problem } from '../messages/catalogue';
 import { countDates } from '../time';
 import { code, date, flag, id, name, optionalName, personSchema } from './fields';
 import { reasonTotalSchema } from './floor';
 
 export const reportQuerySchema = z
   .object({ from: date, to: date, shiftId: id.optional(), operatorId: id.optional() })
-  .refine(({ from, to }) => from <= to, { path: ['to'], error: problems.rangeBackwards })
+  .refine(({ from, to }) => from <= to, { path: ['to'], error: problem('range_backwards') })
   .refine(({ from, to }) => !(countDates(from, to) > MAX_RANGE_DAYS), {
     path: ['to'],
-    error: problems.rangeTooLong,
+    error: problem('range_too_long'),
   });
 export type ReportQuery = z.infer<typeof reportQuerySchema>;
 

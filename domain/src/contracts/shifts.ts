@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import { problems } from '../messages/catalogue';
+import { problem } from '../messages/catalogue';
 import { date, flag, id, instant, name } from './fields';
 
 export const clockTime = z
-  .string(problems.badClockTime)
+  .string(problem('bad_clock_time'))
   .trim()
   .overwrite((value) => value.replace('.', ':').replace(/^\d:/, '0$&'))
   .regex(/^([01]\d|2[0-3]):[0-5]\d$/);
@@ -17,7 +17,7 @@ export const newShiftSchema = z.object({
   end: clockTime,
   /** The days on which it starts; 0 is Sunday. */
   weekdays: z
-    .array(z.int(problems.badChoice).min(0).max(6), problems.noWeekdays)
+    .array(z.int(problem('bad_choice')).min(0).max(6), problem('no_weekdays'))
     .min(1)
     .max(7)
     .optional(),

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import { problems } from '../messages/general';
+import { problem } from '../messages/catalogue';
 import { flag, id, name, optionalCode } from './fields';
 
-export const stoppageKindSchema = z.enum(['stop', 'breakdown'], problems.badChoice);
+export const stoppageKindSchema = z.enum(['stop', 'breakdown'], problem('bad_choice'));
 export type StoppageKind = z.infer<typeof stoppageKindSchema>;
 
 export const newStopReasonSchema = z.object({
@@ -11,7 +11,7 @@ export const newStopReasonSchema = z.object({
   kind: stoppageKindSchema.optional(),
   /** What a gateway sends as `stopCode`. Controllers often number their codes. */
   code: z
-    .union([optionalCode, z.int32().transform(String)], problems.codeTooLong)
+    .union([optionalCode, z.int32().transform(String)], problem('code_too_long'))
     .nullable()
     .optional(),
   active: flag.optional(),

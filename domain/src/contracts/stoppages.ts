@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { problems } from '../messages/general';
-import { sourceSchema, trailSchema } from './corrections';
+import { problem } from '../messages/catalogue';
+import { auditSchema, sourceSchema } from './corrections';
 import { code, cursor, id, instant, name, note, writeSchema } from './fields';
 import { stoppageKindSchema } from './stopReasons';
 
@@ -22,13 +22,13 @@ export const stoppagesQuerySchema = z.object({
   loomId: id.optional(),
   /** Only those that need a reason, longest first. An operator gets their own looms'. */
   unassigned: z
-    .stringbool({ truthy: ['true', '1', ''], falsy: ['false', '0'], error: problems.badChoice })
+    .stringbool({ truthy: ['true', '1', ''], falsy: ['false', '0'], error: problem('bad_choice') })
     .optional(),
   cursor: cursor.optional(),
 });
 export type StoppagesQuery = z.infer<typeof stoppagesQuerySchema>;
 
-export const stoppageSchema = trailSchema.extend({
+export const stoppageSchema = auditSchema.extend({
   id,
   loomId: id,
   loomCode: code,

@@ -1,4 +1,4 @@
-import type { Holding } from '../holdings';
+import type { OperatorPeriod } from '../operatorPeriods';
 import type { Span } from '../spans';
 import type { History } from '../status/history';
 
@@ -26,6 +26,7 @@ export interface Woven {
 }
 
 export interface Count extends Woven {
+  id: string;
   /** Inside its run: a count made after the bell stands at the bell. */
   at: number;
   /** Set on an operator's own entry. */
@@ -39,7 +40,7 @@ export type Bucket = Span & Woven;
 export interface RunRecords {
   history: History;
   rates: Rates;
-  holdings: readonly Holding[];
+  operatorPeriods: readonly OperatorPeriod[];
   beams: readonly (Span & { id: string })[];
   /** Oldest first. */
   counts: readonly Count[];

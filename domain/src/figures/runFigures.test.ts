@@ -9,10 +9,10 @@ import { runOutAt } from './runOut';
 import { speedChart } from './speed';
 
 const run = { ...span('06:00', '14:00'), previousEndAt: time('02:00') };
-const records = ({ stoppages = [], spells = [], ...more }) => ({
-  history: { wokeAt: 0, stoppages, spells },
+const records = ({ stoppages = [], periods = [], ...more }) => ({
+  history: { wokeAt: 0, stoppages, periods },
   rates: { current: { ratedPicksPerMin: 600, picksPerMetre: 2000 }, past: [] },
-  holdings: [],
+  operatorPeriods: [],
   beams: [],
   counts: [],
   buckets: [],
@@ -20,7 +20,7 @@ const records = ({ stoppages = [], spells = [], ...more }) => ({
 });
 const figuresOf = (given) => runFigures(run, records(given), time('20:00'));
 const count = (clock, picks) => ({ at: time(clock), picks, metres: 0, operatorId: null });
-const holdings = [
+const operatorPeriods = [
   { operatorId: 'asha', ...span('06:00', '10:05') },
   { operatorId: 'ravi', ...span('10:05', '14:00') },
 ];
@@ -37,22 +37,22 @@ describe('the figures of a run', () => {
   });
 
   it('keep capacity while a loom is offline', () => {
-    const spells = [{ kind: 'offline', ...span('07:00') }];
+    const periods = [{ kind: 'offline', ...span('07:00') }];
 
-    expect(figuresOf({ spells })[0].capacity).toBe(480 * 600);
+    expect(figuresOf({ periods })[0].capacity).toBe(480 * 600);
   });
 
   it('divide a bucket at a handover', () => {
     const buckets = [{ ...span('10:00', '10:15'), picks: 9000, metres: 4.5 }];
 
-    expect(figuresOf({ holdings, buckets })).toMatchObject([
+    expect(figuresOf({ operatorPeriods, buckets })).toMatchObject([
       { operatorId: 'asha', picks: 3000, metres: 1.5 },
       { operatorId: 'ravi', picks: 6000, metres: 3 },
     ]);
   });
 
   it('credit a count at the bell to whoever had the loom last', () => {
-    expect(figuresOf({ holdings, counts: [count('14:00', 500)] })).toMatchObject([
+    expect(figuresOf({ operatorPeriods, counts: [count('14:00', 500)] })).toMatchObject([
       { operatorId: 'asha', picks: 0 },
       { operatorId: 'ravi', picks: 500 },
     ]);

@@ -1,7 +1,7 @@
 import { capacityOf } from '../efficiency';
-import { operatorAt } from '../holdings';
+import { operatorAt } from '../operatorPeriods';
 import { cutAtEdges, lengthOf, overlap, spanAt, type Span } from '../spans';
-import { restsOf, spellAt } from '../status/history';
+import { timeOffOf, periodAt } from '../status/history';
 import { rateAt, rateChangesOf, type RunRecords } from './records';
 import { shareOut } from './shareOut';
 
@@ -30,8 +30,8 @@ export interface Figures extends Totals {
 }
 
 export interface RunWindow extends Span {
-  /** A stoppage that began before this was counted in an earlier run. */
-  previousEndAt: number;
+  /** A stoppage that began before this was counted in an earlier run. `null` in the first run. */
+  previousEndAt: number | null;
 }
 
 const noTotals = (): Totals => ({
@@ -65,13 +65,17 @@ const reasonIn = (row: Figures, reasonId: string | null) => {
 /** The row that is credited with what happened at an instant. */
 type RowAt = (at: number, operatorId?: string | null) => Figures;
 
-const addTime = (rowAt: RowAt, worked: Span, { history, rates, holdings, beams }: RunRecords) => {
-  const changes = [...restsOf(history), ...rateChangesOf(rates), ...holdings, ...beams];
+const addTime = (
+  rowAt: RowAt,
+  worked: Span,
+  { history, rates, operatorPeriods, beams }: RunRecords,
+) => {
+  const changes = [...timeOffOf(history), ...rateChangesOf(rates), ...operatorPeriods, ...beams];
 
   for (const piece of cutAtEdges(worked, changes)) {
-    if (spellAt(history, 'retired', piece.startAt)) continue;
+    if (periodAt(history, 'retired', piece.startAt)) continue;
     const row = rowAt(piece.startAt);
-    if (spellAt(history, 'idle', piece.startAt)) {
+    if (periodAt(history, 'idle', piece.startAt)) {
       row.idleMs += lengthOf(piece);
       continue;
     }
@@ -91,14 +95,15 @@ const addTime = (rowAt: RowAt, worked: Span, { history, rates, holdings, beams }
 
 const countStoppages = (rowAt: RowAt, run: RunWindow, { history }: RunRecords) => {
   for (const stoppage of history.stoppages) {
-    if (stoppage.startAt < run.previousEndAt || overlap(stoppage, run) === 0) continue;
+    const wasCounted = run.previousEndAt !== null && stoppage.startAt < run.previousEndAt;
+    if (wasCounted || overlap(stoppage, run) === 0) continue;
     const row = rowAt(Math.max(stoppage.startAt, run.startAt));
     row.stoppageCount += 1;
     reasonIn(row, stoppage.reasonId).count += 1;
   }
 };
 
-const addProduction = (rowAt: RowAt, { counts, buckets, holdings, beams }: RunRecords) => {
+const addProduction = (rowAt: RowAt, { counts, buckets, operatorPeriods, beams }: RunRecords) => {
   for (const count of counts) {
     const row = rowAt(count.at, count.operatorId);
     row.picks += count.picks;
@@ -106,7 +111,7 @@ const addProduction = (rowAt: RowAt, { counts, buckets, holdings, beams }: RunRe
   }
   for (const bucket of buckets) {
     // A handover or a new beam in the middle of a bucket divides it.
-    const pieces = cutAtEdges(bucket, [...holdings, ...beams]);
+    const pieces = cutAtEdges(bucket, [...operatorPeriods, ...beams]);
     for (const { item: piece, picks } of shareOut(bucket.picks, pieces, lengthOf)) {
       const row = rowAt(piece.startAt);
       row.picks += picks;
@@ -119,7 +124,7 @@ const addProduction = (rowAt: RowAt, { counts, buckets, holdings, beams }: RunRe
 export const runFigures = (run: RunWindow, records: RunRecords, now: number): Figures[] => {
   const rows: Figures[] = [];
   const rowAt: RowAt = (at, ownOperatorId) => {
-    const operatorId = ownOperatorId ?? operatorAt(run, records.holdings, at);
+    const operatorId = ownOperatorId ?? operatorAt(run, records.operatorPeriods, at);
     const beamId = spanAt(records.beams, Math.min(at, run.endAt - 1))?.id ?? null;
     const known = rows.find((row) => row.operatorId === operatorId && row.beamId === beamId);
     if (known) return known;

@@ -1,12 +1,13 @@
 import { describe, expect, it } from 'vitest';
 
 import { span, time } from '../../test/clock';
+import { applyChanges } from '../status/changes';
 import { NEVER } from '../status/history';
 import { applyReadings, freshReadings } from './applyReadings';
 
 const rates = { current: { ratedPicksPerMin: 600, picksPerMetre: 2000 }, past: [] };
 const counter = { good: null, suspect: null };
-const signal = { readingAt: null, runningAt: null, picksPerMin: 0, counter };
+const state = { readingAt: null, runningAt: null, picksPerMin: 0, counter };
 const reading = (status, clock, more?) => ({
   status,
   at: time(clock),
@@ -15,11 +16,16 @@ const reading = (status, clock, more?) => ({
   ...more,
 });
 const apply = (readings, records?) => {
-  const history = { wokeAt: time('06:00'), stoppages: [], spells: [], ...records };
-  return applyReadings({ history, signal, rates }, readings, () => 'new');
+  const history = { wokeAt: time('06:00'), stoppages: [], periods: [], ...records };
+  const result = applyReadings({ history, state, rates }, readings, () => 'new');
+  return { ...result, history: applyChanges(history, result.changes) };
 };
-const stopped = { stoppages: [{ ...span('07:00'), breakdownAt: null, reasonId: 'warp' }] };
-const idle = { spells: [{ kind: 'idle', ...span('07:00') }] };
+const stopped = {
+  stoppages: [
+    { id: 'old', kind: 'stoppage', ...span('07:00'), breakdownAt: null, reasonId: 'warp' },
+  ],
+};
+const idle = { periods: [{ kind: 'idle', ...span('07:00') }] };
 
 describe('a running reading', () => {
   it('wakes a new loom from its own time', () => {
@@ -31,7 +37,7 @@ describe('a running reading', () => {
   it('wakes an idle loom', () => {
     const { history } = apply([reading('running', '07:05')], idle);
 
-    expect(history.spells).toMatchObject([span('07:00', '07:05')]);
+    expect(history.periods).toMatchObject([span('07:00', '07:05')]);
   });
 
   it('ends a stoppage that began before it', () => {
@@ -79,7 +85,7 @@ describe('readings', () => {
       reading('running', '07:03', { counter: 1700 }),
     ];
 
-    expect(apply(readings).signal.picksPerMin).toBe(550);
+    expect(apply(readings).state.picksPerMin).toBe(550);
   });
 
   it('count across a failed read', () => {
@@ -95,7 +101,7 @@ describe('readings', () => {
   it('are put in time order, without those that are not newer than the last', () => {
     const sent = ['07:03', '07:00', '07:01', '07:03'].map((clock) => reading('running', clock));
 
-    const fresh = freshReadings({ ...signal, readingAt: time('07:00') }, sent);
+    const fresh = freshReadings({ ...state, readingAt: time('07:00') }, sent);
 
     expect(fresh.map(({ at }) => at)).toEqual([time('07:01'), time('07:03')]);
   });

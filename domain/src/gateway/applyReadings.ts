@@ -1,19 +1,22 @@
-import type { Reading } from '../contracts/gateways';
+import { uniqBy } from 'es-toolkit';
+
+import type { GatewayReading } from '../contracts/gateways';
 import { rateAt, type Rates } from '../figures/records';
 import { picksPerMinute } from '../figures/speed';
 import { OPEN, spanAt } from '../spans';
-import { baseStatusAt, type History } from '../status/history';
-import { addStoppage, changeStoppage, endSpell, endStoppageAt, wake } from '../status/machine';
+import { applyChanges, combine, type Changes, type FullHistory } from '../status/changes';
+import { baseStatusAt } from '../status/history';
+import { addStoppage, endPeriod, endStoppageAt, wake } from '../status/steps';
 import { advanceCounter, type Counter, type Rise } from './counter';
 
-export interface TimedReading extends Pick<Reading, 'status' | 'counter' | 'wrapsAt'> {
+export interface TimedReading extends Pick<GatewayReading, 'status' | 'counter' | 'wrapsAt'> {
   at: number;
   /** The reason that its `stopCode` names. */
   reasonId: string | null;
 }
 
-/** What a loom's earlier readings left behind. */
-export interface Signal {
+/** What a loom's next reading is compared with. */
+export interface ReadingState {
   readingAt: number | null;
   runningAt: number | null;
   picksPerMin: number;
@@ -21,69 +24,81 @@ export interface Signal {
 }
 
 /** In time order, without those that are not newer than the last. So resending is safe. */
-export const freshReadings = (signal: Signal, readings: readonly TimedReading[]) => {
-  const fresh: TimedReading[] = [];
-  let lastAt = signal.readingAt ?? -Infinity;
-  for (const reading of [...readings].sort((a, b) => a.at - b.at)) {
-    if (reading.at <= lastAt) continue;
-    fresh.push(reading);
-    lastAt = reading.at;
-  }
-  return fresh;
-};
+export const freshReadings = ({ readingAt }: ReadingState, readings: readonly TimedReading[]) =>
+  uniqBy(readings, ({ at }) => at)
+    .filter(({ at }) => readingAt === null || at > readingAt)
+    .sort((a, b) => a.at - b.at);
 
-const applyRunning = (history: History, at: number) => {
-  const awake = wake(endSpell(history, 'idle', at), at);
+const reportRunning = (history: FullHistory, at: number): Changes => {
+  if (baseStatusAt(history, at) === 'running') return {};
   const stoppage = spanAt(history.stoppages, at);
-  return stoppage && stoppage.startAt < at ? endStoppageAt(awake, at) : awake;
+  return combine([
+    endPeriod(history, 'idle', at),
+    wake(history, at),
+    stoppage && stoppage.startAt < at ? endStoppageAt(history, at) : {},
+  ]);
 };
 
-const applyStopped = (history: History, reading: TimedReading, newId: () => string) => {
+const reportStopped = (
+  history: FullHistory,
+  reading: TimedReading,
+  newId: () => string,
+): Changes => {
   const { at, reasonId } = reading;
-  if (baseStatusAt(history, at) === 'idle') return history;
+  if (baseStatusAt(history, at) === 'idle') return {};
 
   const breakdownAt = reading.status === 'breakdown' ? at : null;
   const open = spanAt(history.stoppages, at);
   if (!open) {
-    return addStoppage(history, { id: newId(), startAt: at, endAt: OPEN, breakdownAt, reasonId });
+    return addStoppage(history, {
+      id: newId(),
+      kind: 'stoppage',
+      startAt: at,
+      endAt: OPEN,
+      breakdownAt,
+      reasonId,
+      note: '',
+      enteredBy: null,
+      floorStopId: null,
+    });
   }
 
   const known = {
     breakdownAt: open.breakdownAt ?? breakdownAt,
     reasonId: open.reasonId ?? reasonId,
   };
-  const isNews = known.breakdownAt !== open.breakdownAt || known.reasonId !== open.reasonId;
-  return isNews ? changeStoppage(history, open, known) : history;
+  const hasChanged = known.breakdownAt !== open.breakdownAt || known.reasonId !== open.reasonId;
+  return hasChanged ? { changed: [{ ...open, ...known }] } : {};
 };
 
-/** Folds one loom's fresh readings into its history and its counter. */
+/** What one loom's fresh readings do to its history, and what its counter says that it wove. */
 export const applyReadings = (
-  loom: { history: History; signal: Signal; rates: Rates },
+  loom: { history: FullHistory; state: ReadingState; rates: Rates },
   readings: readonly TimedReading[],
   newId: () => string,
 ) => {
   let { history } = loom;
-  const signal = { ...loom.signal };
+  const state = { ...loom.state };
+  const steps: Changes[] = [];
   const rises: Rise[] = [];
 
   for (const reading of readings) {
     const { at, counter: value, wrapsAt } = reading;
-    signal.readingAt = at;
-    if (reading.status === 'running') {
-      signal.runningAt = at;
-      history = applyRunning(history, at);
-    } else {
-      history = applyStopped(history, reading, newId);
-    }
+    const isRunning = reading.status === 'running';
+    const changes = isRunning ? reportRunning(history, at) : reportStopped(history, reading, newId);
+    steps.push(changes);
+    history = applyChanges(history, changes);
+    state.readingAt = at;
+    if (isRunning) state.runningAt = at;
 
     if (value === null) continue;
     const { ratedPicksPerMin } = rateAt(loom.rates, at);
-    const step = advanceCounter(signal.counter, { value, at }, { ratedPicksPerMin, wrapsAt });
-    signal.counter = step.counter;
+    const step = advanceCounter(state.counter, { value, at }, { ratedPicksPerMin, wrapsAt });
+    state.counter = step.counter;
     for (const rise of step.rises) {
       rises.push(rise);
-      signal.picksPerMin = picksPerMinute(rise.picks, rise);
+      state.picksPerMin = picksPerMinute(rise.picks, rise);
     }
   }
-  return { history, signal, rises };
+  return { changes: combine(steps), state, rises };
 };

@@ -17,9 +17,9 @@ export const refusals = {
 };
 
 export const problems = {
-  badEmail: 'Give an e-mail address, such as name@example.com',
-  badPassword: `Use ${MIN_PASSWORD_LENGTH} to ${MAX_PASSWORD_LENGTH} characters`,
-  badResetCode: `The code has ${RESET_CODE_DIGITS} digits`,
-  badTarget: 'Use a percentage from 1 to 100',
-  badPushToken: 'Give the token that the device was issued',
+  bad_email: 'Give an e-mail address, such as name@example.com',
+  bad_password: `Use ${MIN_PASSWORD_LENGTH} to ${MAX_PASSWORD_LENGTH} characters`,
+  bad_reset_code: `The code has ${RESET_CODE_DIGITS} digits`,
+  bad_target: 'Use a percentage from 1 to 100',
+  bad_push_token: 'Give the token that the device was issued',
 };

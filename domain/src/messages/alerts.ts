@@ -5,5 +5,5 @@ export const refusals = {
 };
 
 export const problems = {
-  badMinutes: `Use a whole number of minutes from 1 to ${MAX_ALERT_MINUTES}`,
+  bad_minutes: `Use a whole number of minutes from 1 to ${MAX_ALERT_MINUTES}`,
 };

@@ -13,7 +13,7 @@ export const refusals = {
   ...alerts.refusals,
 };
 
-/** What can be wrong with one field. Each sentence is unique, so the app can find its key. */
+/** What can be wrong with one field. The app translates these by the key too. */
 export const problems = {
   ...general.problems,
   ...accounts.problems,
@@ -23,3 +23,10 @@ export const problems = {
 };
 
 export type RefusalCode = keyof typeof refusals;
+export type ProblemCode = keyof typeof problems;
+
+/** A contract gives zod a problem's code in place of a message. This checks its spelling. */
+export const problem = (code: ProblemCode) => code;
+
+export const isProblemCode = (code: string): code is ProblemCode => code in problems;
+export const isRefusalCode = (code: string): code is RefusalCode => code in refusals;

@@ -52,14 +52,14 @@ export const refusals = {
 };
 
 export const problems = {
-  badRate: `Use a whole number from ${MIN_PICKS_PER_MIN} to ${MAX_PICKS_PER_MIN}`,
-  badDensity: 'Picks per metre must be from 1 to 100,000',
-  badPicks: 'Picks must be a whole number, 0 or more',
-  badReading: 'A reading must be a whole number of up to 12 digits',
-  badClockTime: 'Give a 24-hour time, such as 06:00',
-  oneAmount: 'Give exactly one of picks, metres and reading',
-  halfARun: 'Give the shift and its date together',
-  noWeekdays: 'Choose at least one day',
-  noLooms: 'Choose at least one loom',
-  tooManyLooms: `Use at most ${MAX_LOOMS_AT_ONCE} looms at once`,
+  bad_rate: `Use a whole number from ${MIN_PICKS_PER_MIN} to ${MAX_PICKS_PER_MIN}`,
+  bad_density: 'Picks per metre must be from 1 to 100,000',
+  bad_picks: 'Picks must be a whole number, 0 or more',
+  bad_reading: 'A reading must be a whole number of up to 12 digits',
+  bad_clock_time: 'Give a 24-hour time, such as 06:00',
+  one_amount: 'Give exactly one of picks, metres and reading',
+  half_a_run: 'Give the shift and its date together',
+  no_weekdays: 'Choose at least one day',
+  no_looms: 'Choose at least one loom',
+  too_many_looms: `Use at most ${MAX_LOOMS_AT_ONCE} looms at once`,
 };

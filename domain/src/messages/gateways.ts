@@ -9,9 +9,9 @@ export const refusals = {
 };
 
 export const problems = {
-  badReadings: 'Send a list of readings',
-  badSignal: 'Use running, stopped or breakdown',
-  badCounter: 'Use a whole number, 0 or more, or null for a failed read',
-  badWrap: 'Use a whole number above 1, such as 65536',
-  badReadingTime: 'Use a time with its zone, or epoch seconds or milliseconds',
+  bad_readings: 'Send a list of readings',
+  bad_signal: 'Use running, stopped or breakdown',
+  bad_counter: 'Use a whole number, 0 or more, or null for a failed read',
+  bad_wrap: 'Use a whole number above 1, such as 65536',
+  bad_reading_time: 'Use a time with its zone, or epoch seconds or milliseconds',
 };

@@ -5,13 +5,13 @@ import { endsNextDay } from './shifts';
 import { dateAt, instantOf } from './zones';
 
 /** One dated occurrence of a shift. One that crosses midnight has the date of its start. */
-export interface Run extends Span {
+export interface ScheduledRun extends Span {
   shiftId: string;
   shiftName: string;
   date: string;
 }
 
-const occurrence = (timeZone: string, shift: Shift, date: string): Run => ({
+const occurrence = (timeZone: string, shift: Shift, date: string): ScheduledRun => ({
   shiftId: shift.id,
   shiftName: shift.name,
   date,
@@ -27,7 +27,7 @@ export const planRuns = (
   timeZone: string,
   shifts: readonly Shift[],
   window: Span,
-  stored: readonly Omit<Run, 'shiftName'>[],
+  stored: readonly Omit<ScheduledRun, 'shiftName'>[],
 ) => {
   const firstDate = addToDate(dateAt(timeZone, window.startAt), -1);
   const occurrences = datesBetween(firstDate, dateAt(timeZone, window.endAt))
@@ -40,7 +40,7 @@ export const planRuns = (
     .filter((run) => run.endAt > window.startAt)
     .sort((a, b) => a.startAt - b.startAt);
 
-  const planned: Run[] = [];
+  const planned: ScheduledRun[] = [];
   let previousEnd = Math.max(...stored.map((run) => run.endAt));
   for (const run of occurrences) {
     const startAt = Math.max(run.startAt, previousEnd);

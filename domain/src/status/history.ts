@@ -6,11 +6,9 @@ export interface StoppageSpan extends Span {
   /** When it became a breakdown. `null` on a plain stop. */
   breakdownAt: number | null;
   reasonId: string | null;
-  /** On one that a person is entering. It is stored with it, and plays no part in the rules. */
-  entry?: { enteredBy: string; note: string; floorStopId?: string };
 }
 
-export interface Spell extends Span {
+export interface StatusSpan extends Span {
   kind: 'idle' | 'offline' | 'retired';
 }
 
@@ -19,37 +17,41 @@ export interface History {
   /** Until this instant the loom is new: idle, with no capacity. */
   wokeAt: number;
   stoppages: readonly StoppageSpan[];
-  spells: readonly Spell[];
+  periods: readonly StatusSpan[];
 }
 
+/** The time of something that has not happened. */
 export const NEVER = Infinity;
 
 /** Later than any record. A device's clock may run a little ahead, so "now" is not late enough. */
 export const LATEST = Number.MAX_SAFE_INTEGER;
 
-export const spellAt = (history: History, kind: Spell['kind'], at: number) =>
-  history.spells.find((spell) => spell.kind === kind && contains(spell, at));
+export const periodAt = <Period extends StatusSpan>(
+  { periods }: { periods: readonly Period[] },
+  kind: StatusSpan['kind'],
+  at: number,
+) => periods.find((period) => period.kind === kind && contains(period, at));
 
-/** The idle and retired spells: the time in which a loom has no capacity. */
-export const restsOf = (history: History) =>
-  history.spells.filter((spell) => spell.kind !== 'offline');
+/** The idle and retired periods: the time in which a loom has no capacity. */
+export const timeOffOf = (history: History) =>
+  history.periods.filter((period) => period.kind !== 'offline');
 
-/** The status that "offline" covers without ending it. */
+/** The status that a loom would have if it were not offline. */
 export const baseStatusAt = (history: History, at: number): Exclude<LoomStatus, 'offline'> => {
-  if (at < history.wokeAt || spanAt(restsOf(history), at)) return 'idle';
+  if (at < history.wokeAt || spanAt(timeOffOf(history), at)) return 'idle';
   const stoppage = spanAt(history.stoppages, at);
   if (!stoppage) return 'running';
-  return at >= (stoppage.breakdownAt ?? NEVER) ? 'breakdown' : 'stopped';
+  return stoppage.breakdownAt !== null && stoppage.breakdownAt <= at ? 'breakdown' : 'stopped';
 };
 
 export const statusAt = (history: History, at: number): LoomStatus =>
-  spellAt(history, 'offline', at) ? 'offline' : baseStatusAt(history, at);
+  periodAt(history, 'offline', at) ? 'offline' : baseStatusAt(history, at);
 
 export const timelineOf = (history: History, window: Span) => {
-  const breakdowns = history.stoppages.map(({ breakdownAt }) => breakdownAt ?? NEVER);
+  const breakdowns = history.stoppages.flatMap(({ breakdownAt }) => breakdownAt ?? []);
   const pieces = cutAtEdges(window, [
     ...history.stoppages,
-    ...history.spells,
+    ...history.periods,
     ...[history.wokeAt, ...breakdowns].map((startAt) => ({ startAt, endAt: OPEN })),
   ]);
 
@@ -65,10 +67,10 @@ export const timelineOf = (history: History, window: Span) => {
 
 /** When the latest status began, if these records reach back that far. */
 export const latestStatusSince = (history: History) => {
-  const spell = spellAt(history, 'offline', LATEST) ?? spanAt(history.spells, LATEST);
-  if (spell) return spell.startAt;
+  const period = periodAt(history, 'offline', LATEST) ?? spanAt(history.periods, LATEST);
+  if (period) return period.startAt;
   const stoppage = spanAt(history.stoppages, LATEST);
   if (stoppage) return stoppage.breakdownAt ?? stoppage.startAt;
-  const ends = [...history.stoppages, ...history.spells].map((record) => record.endAt);
+  const ends = [...history.stoppages, ...history.periods].map((record) => record.endAt);
   return ends.length > 0 ? Math.max(...ends) : null;
 };

@@ -2,17 +2,17 @@ import { MINUTE, SECOND } from '@weftwatch/domain/time';
 import pg from 'pg';
 import { Sequelize } from 'sequelize';
 
-import { defineAccountModels } from './models/accounts';
-import { defineAlertModels } from './models/alerts';
-import { defineCredentialModels } from './models/credentials';
-import { defineGatewayModels } from './models/gateways';
-import { defineListModels } from './models/lists';
-import { defineLoomModels } from './models/looms';
-import { defineRecordModels } from './models/records';
-import { defineScheduleModels } from './models/schedule';
+import { bindModels } from './models/bindModels';
 
-export const openDatabase = (url: string) => {
-  const sequelize = new Sequelize(url, {
+export interface Database {
+  url: string;
+  sequelize: Sequelize;
+}
+
+/** A pool of connections that no model uses. */
+export const connectTo = (url: string): Database => ({
+  url,
+  sequelize: new Sequelize(url, {
     dialectModule: pg,
     logging: false,
     pool: { max: 10, idle: 5 * MINUTE, acquire: 30 * SECOND },
@@ -24,21 +24,13 @@ export const openDatabase = (url: string) => {
       // A server that vanishes without closing its connections must not keep looms locked.
       idle_in_transaction_session_timeout: MINUTE,
     },
-    define: { underscored: true, freezeTableName: true, timestamps: false },
-  });
+    define: { underscored: true, timestamps: false },
+  }),
+});
 
-  return {
-    url,
-    sequelize,
-    ...defineAccountModels(sequelize),
-    ...defineCredentialModels(sequelize),
-    ...defineScheduleModels(sequelize),
-    ...defineLoomModels(sequelize),
-    ...defineListModels(sequelize),
-    ...defineRecordModels(sequelize),
-    ...defineGatewayModels(sequelize),
-    ...defineAlertModels(sequelize),
-  };
+/** The database that this process's models use. Open one at a time. */
+export const openDatabase = (url: string) => {
+  const db = connectTo(url);
+  bindModels(db.sequelize);
+  return db;
 };
-
-export type Database = ReturnType<typeof openDatabase>;

@@ -11,6 +11,7 @@ const duplicates: Record<string, () => Refusal> = {
   stop_reasons_unique_code: () => fieldRefusal('duplicate_stop_code', 'code'),
   defect_types_unique_label: () => fieldRefusal('duplicate_name', 'label'),
   stoppages_pkey: () => new Refusal('id_in_use'),
+  status_periods_pkey: () => new Refusal('id_in_use'),
 };
 
 // Lost connections, deadlocks, lack of resources and shutdowns: all worth another try.

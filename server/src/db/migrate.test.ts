@@ -1,13 +1,13 @@
 import { expect, it, onTestFinished } from 'vitest';
 
-import { dropDatabase } from '../../../dev/server/databases';
-import { aDatabase, call, serverOn, statusesOf } from '../../test/backend';
+import { aDatabase, call, closeAndDrop, serverOn, statusesOf } from '../../test/backend';
+import { openDatabase } from './database';
 
 it('lets two servers start together on an empty database', async () => {
-  const databaseUrl = await aDatabase();
-  onTestFinished(() => dropDatabase(databaseUrl));
+  const db = openDatabase(await aDatabase());
+  onTestFinished(() => closeAndDrop(db));
 
-  const servers = await Promise.all([serverOn(databaseUrl), serverOn(databaseUrl)]);
+  const servers = await Promise.all([serverOn(db), serverOn(db)]);
   for (const server of servers) onTestFinished(server.stop);
 
   const checks = servers.map((server) => call(server, 'GET', '/health'));

@@ -1,8 +1,8 @@
-import type { Page } from '@weftwatch/domain/contracts/fields';
+import type * as Api from '@weftwatch/domain/contracts/types';
 import { PAGE_SIZE } from '@weftwatch/domain/limits';
 
 /** Lists are read in falling order of a number, then of id. */
-interface Position {
+export interface Position {
   value: number;
   id: string;
 }
@@ -20,7 +20,7 @@ export const readCursor = (cursor: string | undefined): Position => {
 export const toPage = <Item extends { id: string }>(
   rows: Item[],
   valueOf: (row: Item) => number,
-): Page<Item> => {
+): Api.Page<Item> => {
   const items = rows.slice(0, PAGE_SIZE);
   const last = rows.length > PAGE_SIZE ? items.at(-1) : undefined;
   return { items, nextCursor: last ? `${valueOf(last)}_${last.id}` : null };

@@ -1,4 +1,4 @@
-import { describeIssues, Refusal, type RefusalBody } from '@weftwatch/domain/refusal';
+import { describeIssues, Refusal } from '@weftwatch/domain/refusal';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { z, ZodError } from 'zod';
@@ -19,10 +19,10 @@ const refusalOf = (error: unknown) => {
 export const answerErrors =
   (log: Logger): ErrorRequestHandler =>
   (error: unknown, request, response, _next) => {
-    const { status, code, message, fields } = refusalOf(error);
+    const { status, body } = refusalOf(error);
     if (status >= 500)
       log.error({ err: error, method: request.method, path: request.path }, 'Request failed');
     // A download that broke off must not look complete.
     if (response.headersSent) response.destroy();
-    else response.status(status).json({ code, message, fields } satisfies RefusalBody);
+    else response.status(status).json(body);
   };

@@ -7,3 +7,6 @@ export const idOf = (request: Request) => orNotFound(id.safeParse(request.params
 
 /** Behind a trusted proxy, the address that the proxy saw. */
 export const addressOf = (request: Request) => request.ip ?? 'unknown';
+
+export const bearerOf = (request: Request) =>
+  /^Bearer +(\S+)/i.exec(request.get('authorization') ?? '')?.[1] ?? '';

@@ -2,9 +2,9 @@ import { MINUTE } from '@weftwatch/domain/time';
 import { Logger, type RunnerOptions } from 'graphile-worker';
 import { z } from 'zod';
 
-import { sql } from '../db/sql';
-import { sendQueuedMail } from '../mail/mailQueue';
-import { sendPushes } from '../push/sendPushes';
+import { sendPushes } from '../commands/alerts/sendPushes';
+import { sendQueuedMail } from '../commands/notices/mailQueue';
+import { unlockJobsTakenBefore } from '../db/sql/write/jobQueue';
 import type { Services } from '../services';
 
 // Longer than the mailer and the push sender wait for an answer.
@@ -31,10 +31,5 @@ export const deliveryOptions = (services: Services): RunnerOptions => ({
 
 /** Frees the jobs of a server that died. The queue itself would wait four hours. */
 export const releaseAbandonedJobs = async ({ db, clock }: Services) => {
-  await sql(
-    { db },
-    `SELECT graphile_worker.force_unlock_workers(array_agg(locked_by))
-     FROM graphile_worker.jobs WHERE locked_at < from_ms($before)`,
-    { before: clock.now() - ABANDONED_AFTER },
-  );
+  await unlockJobsTakenBefore({ db }, clock.now() - ABANDONED_AFTER);
 };

@@ -1,8 +1,8 @@
 import { HOUR, SECOND } from '@weftwatch/domain/time';
 import { run } from 'graphile-worker';
 
-import { forgetExpired } from '../accounts/forgetExpired';
-import { requeueWaitingPushes } from '../push/queuePushes';
+import { forgetExpired } from '../commands/accounts/forgetExpired';
+import { requeueWaitingPushes } from '../commands/alerts/queuePushes';
 import type { Services } from '../services';
 import { deliveryOptions, releaseAbandonedJobs } from './deliveries';
 import { keepRuns, rulesAcrossOutages } from './timedJobs';

@@ -1,39 +1,37 @@
-import { applyTimedRules } from '../alerts/applyTimedRules';
-import { sql } from '../db/sql';
-import { fillFigures } from '../figures/fillFigures';
-import { readFactory } from '../runs/inFactory';
+import { uniq } from 'es-toolkit';
+import { Op } from 'sequelize';
+
+import { applyTimedRules } from '../commands/alerts/applyTimedRules';
+import { fillFigures } from '../commands/figures/fillFigures';
+import { catchUpFactory } from '../commands/schedule/catchUpFactory';
+import type { Context } from '../db/context';
+import { Factory } from '../db/models/Factory';
+import { Run } from '../db/models/Run';
+import { idsOf } from '../db/rows';
+import { findFactoriesWithRulesDue } from '../db/sql/read/searches';
 import type { Services } from '../services';
 
 /** One factory's failure does not hold up the others. */
 const inEachFactory = async (
   services: Services,
-  query: string,
-  job: (id: string) => Promise<void>,
+  factoryIds: string[],
+  job: (context: Context) => Promise<void>,
 ) => {
-  const { db, clock, log } = services;
-  for (const { id } of await sql<{ id: string }>({ db }, query, { now: clock.now() })) {
-    await job(id).catch((error: unknown) => log.error({ err: error, factoryId: id }, 'Job failed'));
+  for (const factoryId of factoryIds) {
+    try {
+      await job(await catchUpFactory(services, { factoryId }));
+    } catch (error) {
+      services.log.error({ err: error, factoryId }, 'Job failed');
+    }
   }
 };
 
 /** Applies the timed rules wherever a stoppage or a silence has lasted long enough to matter. */
-export const runRules = (services: Services) =>
-  inEachFactory(
-    services,
-    `SELECT factories.id FROM stoppages JOIN factories ON factories.id = factory_id
-     WHERE end_at IS NULL
-       AND (breakdown_at IS NOT NULL OR start_at <= from_ms($now) - stop_minutes * interval '1 minute')
-       AND NOT EXISTS (
-         SELECT FROM alerts
-         WHERE stoppage_id = stoppages.id AND (type = 'breakdown' OR breakdown_at IS NULL))
-     UNION
-     SELECT factories.id
-     FROM looms JOIN loom_signals ON loom_id = looms.id JOIN factories ON factories.id = factory_id
-     WHERE gateway_id IS NOT NULL AND NOT retired
-       AND heard_at <= from_ms($now) - offline_minutes * interval '1 minute'
-       AND NOT EXISTS (SELECT FROM alerts WHERE loom_id = looms.id AND offline_since = status_since AND status = 'offline')`,
-    (factoryId) => applyTimedRules(services, factoryId),
-  );
+export const runRules = async (services: Services) => {
+  const { clock } = services;
+  const due = await findFactoriesWithRulesDue(services, clock.now());
+  await inEachFactory(services, idsOf(due), (context) => applyTimedRules(context, clock.uptime()));
+};
 
 /** No reading is stored while the database is away, so for the rules the server was down too. */
 export const rulesAcrossOutages = () => {
@@ -50,12 +48,16 @@ export const rulesAcrossOutages = () => {
 };
 
 /** Stores the runs that have begun, and caches the figures of those that have ended. */
-export const keepRuns = (services: Services) =>
-  inEachFactory(
-    services,
-    `SELECT id FROM factories WHERE next_run_at <= from_ms($now)
-     UNION
-     SELECT factory_id FROM runs
-     WHERE end_at <= from_ms($now) AND id IN (SELECT run_id FROM stale_figures)`,
-    async (factoryId) => fillFigures(await readFactory(services, { factoryId })),
-  );
+export const keepRuns = async (services: Services) => {
+  const byNow = { [Op.lte]: new Date(services.clock.now()) };
+  const withRunsDue = await Factory.findAll({ where: { nextRunAt: byNow }, attributes: ['id'] });
+  const staleRuns = await Run.findAll({
+    where: { endAt: byNow },
+    include: { association: 'staleFigures', attributes: [], required: true },
+    attributes: ['factoryId'],
+    group: ['factoryId'],
+    raw: true,
+  });
+  const factoryIds = uniq([...idsOf(withRunsDue), ...staleRuns.map((run) => run.factoryId)]);
+  await inEachFactory(services, factoryIds, fillFigures);
+};

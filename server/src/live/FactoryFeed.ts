@@ -1,13 +1,13 @@
-import type { LiveMessage } from '@weftwatch/domain/contracts/live';
+import type * as Api from '@weftwatch/domain/contracts/types';
 import { canSupervise } from '@weftwatch/domain/permissions';
 import { SECOND } from '@weftwatch/domain/time';
 import { clamp, groupBy, partition } from 'es-toolkit';
 
-import { loadAlerts } from '../alerts/listAlerts';
-import { loadOwnLooms } from '../assignments/loadHoldings';
-import type { Scope } from '../db/scope';
-import { loadTiles } from '../floor/loadTiles';
-import { readFactory } from '../runs/inFactory';
+import { catchUpFactory } from '../commands/schedule/catchUpFactory';
+import type { Context } from '../db/context';
+import { loadAlerts } from '../queries/alerts/listAlerts';
+import { loadTiles } from '../queries/floor/loadTiles';
+import { loadLoomIdsByOperator } from '../queries/schedule/loadOperatorPeriods';
 import type { Services } from '../services';
 import { sendTo, type LiveClient } from './client';
 
@@ -38,7 +38,7 @@ export class FactoryFeed {
   ) {}
 
   /** Whatever changes while a message is being made joins the next one. */
-  async note(topic: keyof FactoryFeed['changed'], ids: string[]) {
+  async sendChanged(topic: keyof FactoryFeed['changed'], ids: string[]) {
     const changed = this.changed[topic];
     for (const id of ids) changed.add(id);
     if (this.busy[topic]) return;
@@ -47,8 +47,8 @@ export class FactoryFeed {
     try {
       while (changed.size > 0 && this.clients.size > 0) {
         const due = takeAll(changed);
-        const scope = await readFactory(this.services, { factoryId: this.factoryId });
-        await this.senders[topic](scope, due);
+        const context = await catchUpFactory(this.services, { factoryId: this.factoryId });
+        await this.senders[topic](context, due);
       }
     } catch (error) {
       this.services.log.error({ err: error }, 'Live update failed');
@@ -59,23 +59,23 @@ export class FactoryFeed {
   }
 
   private readonly senders = {
-    looms: async (scope: Scope, ids: string[]) => {
-      sendTo(this.clients, { type: 'looms', looms: await this.tilesOf(scope, ids) });
+    looms: async (context: Context, ids: string[]) => {
+      sendTo(this.clients, { type: 'looms', looms: await this.tilesOf(context, ids) });
     },
-    counts: async (scope: Scope, ids: string[]) => {
-      const tiles = await this.tilesOf(scope, ids);
+    counts: async (context: Context, ids: string[]) => {
+      const tiles = await this.tilesOf(context, ids);
       await this.sendByLoom(
-        scope,
+        context,
         tiles,
         ({ id }) => id,
         (looms) => ({ type: 'looms', looms }),
       );
       await new Promise((resolve) => setTimeout(resolve, pauseAfter(ids.length)).unref());
     },
-    alerts: async (scope: Scope, ids: string[]) => {
-      const changed = await loadAlerts(scope, this.factoryId, ids);
+    alerts: async (context: Context, ids: string[]) => {
+      const changed = await loadAlerts(context, this.factoryId, { id: ids });
       await this.sendByLoom(
-        scope,
+        context,
         changed,
         ({ loomId }) => loomId,
         (alerts) => ({ type: 'alerts', alerts }),
@@ -83,25 +83,26 @@ export class FactoryFeed {
     },
   };
 
-  private async tilesOf(scope: Scope, ids: string[]) {
-    return (await loadTiles(scope, ids)).tiles;
+  private async tilesOf(context: Context, ids: string[]) {
+    return (await loadTiles(context, ids)).tiles;
   }
 
   /** Operators get only what concerns their own looms. */
   private async sendByLoom<Item>(
-    scope: Scope,
+    context: Context,
     items: Item[],
     loomIdOf: (item: Item) => string,
-    messageOf: (items: Item[]) => LiveMessage,
+    messageOf: (items: Item[]) => Api.LiveMessage,
   ) {
     const [staff, operators] = partition([...this.clients], ({ member }) => canSupervise(member));
     sendTo(staff, messageOf(items));
     if (operators.length === 0) return;
 
-    const loomIdsOf = await loadOwnLooms(scope);
+    const loomIdsByOperator = await loadLoomIdsByOperator(context);
     const itemsOf = groupBy(items, loomIdOf);
     for (const operator of operators) {
-      const own = loomIdsOf(operator.member.userId).flatMap((loomId) => itemsOf[loomId] ?? []);
+      const loomIds = loomIdsByOperator.get(operator.member.userId) ?? [];
+      const own = loomIds.flatMap((loomId) => itemsOf[loomId] ?? []);
       if (own.length > 0) sendTo([operator], messageOf(own));
     }
   }

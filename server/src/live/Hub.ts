@@ -1,8 +1,8 @@
 import { CLOSE_UNAUTHORISED } from '@weftwatch/domain/contracts/live';
 
-import { callerWith } from '../accounts/accessTokens';
+import type { Notice } from '../commands/notices/publish';
+import { callerWith } from '../queries/accounts/accessTokens';
 import type { Services } from '../services';
-import type { Notice } from './announce';
 import { sendTo, type LiveClient } from './client';
 import { FactoryFeed } from './FactoryFeed';
 
@@ -30,13 +30,13 @@ export class Hub {
     sendTo([client], { type: 'ready' });
   }
 
-  hear({ factoryId, topic, ids }: Notice) {
+  handleNotice({ factoryId, topic, ids }: Notice) {
     const feed = this.feeds.get(factoryId);
     if (!feed) return;
     if (topic === 'resync') sendTo(feed.clients, { type: 'resync' });
     else if (topic === 'members')
       this.recheck([...feed.clients].filter(({ member }) => ids.includes(member.userId)));
-    else void feed.note(topic, ids);
+    else void feed.sendChanged(topic, ids);
   }
 
   /** Notices are lost while the listener reconnects. */

@@ -3,7 +3,7 @@ import { SECOND } from '@weftwatch/domain/time';
 import { attempt } from 'es-toolkit';
 import type { WebSocket } from 'ws';
 
-import { callerWith } from '../accounts/accessTokens';
+import { callerWith } from '../queries/accounts/accessTokens';
 import type { Services } from '../services';
 import { CLOSE_TRY_AGAIN, type Hub } from './Hub';
 

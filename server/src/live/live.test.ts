@@ -6,7 +6,7 @@ import { WebSocket } from 'ws';
 
 import { ok, serverOn } from '../../test/backend';
 import { backendForFile } from '../../test/backendForFile';
-import { sql } from '../db/sql';
+import { sql } from '../db/sql/query';
 import { TIME_TO_AUTHENTICATE } from './admit';
 import { sendTo } from './client';
 
@@ -46,7 +46,7 @@ const socketOf = async (person, server?, options?) => {
 describe('a socket', () => {
   it('hears of a stop that was made on another server', async () => {
     const { manager, supervisor, loom } = await backend.aMill();
-    const second = await serverOn(backend.services.db.url);
+    const second = await serverOn(backend.services.db);
     onTestFinished(second.stop);
     const { next } = await socketOf(supervisor, second);
 
@@ -103,7 +103,7 @@ describe('a socket', () => {
   it('gets a heartbeat', async () => {
     const { manager } = await backend.aMill();
     holdTimers('setInterval', 'clearInterval');
-    const second = await serverOn(backend.services.db.url);
+    const second = await serverOn(backend.services.db);
     onTestFinished(second.stop);
     const { next } = await socketOf(manager, second);
 

@@ -5,10 +5,10 @@ import { SECOND } from '@weftwatch/domain/time';
 import createSubscriber from 'pg-listen';
 import { WebSocketServer } from 'ws';
 
+import { LIVE_CHANNEL, type Notice } from '../commands/notices/publish';
 import type { Transport } from '../http/transport';
 import type { Services } from '../services';
 import { admit } from './admit';
-import { LIVE_CHANNEL, type Notice } from './announce';
 import { sendTo } from './client';
 import { Hub } from './Hub';
 
@@ -21,7 +21,7 @@ const listen = async ({ db, log }: Services, hub: Hub) => {
     { connectionString: db.url, application_name: 'weftwatch-live' },
     { retryTimeout: Infinity },
   );
-  subscriber.notifications.on(LIVE_CHANNEL, (notice) => hub.hear(notice));
+  subscriber.notifications.on(LIVE_CHANNEL, (notice) => hub.handleNotice(notice));
   subscriber.events.on('connected', () => hub.catchUp());
   subscriber.events.on('error', (error) => log.error({ err: error }, 'Listening failed'));
   await subscriber.connect();

@@ -58,7 +58,9 @@ export const tile = (code, status = '') => new RegExp(`^${code} · ${status}`);
 /** Nothing on the screen waits for this, so a test must. */
 export const pushIsRegistered = (server, { push }) =>
   waitFor(async () => {
-    expect(await server.services.db.Member.count({ where: { pushToken: push.token } })).toBe(1);
+    expect(
+      await server.services.db.sequelize.models.Member.count({ where: { pushToken: push.token } }),
+    ).toBe(1);
   });
 
 /** An operator's count on L01, from My Looms. `choices` are tapped in the sheet first. */

@@ -1,33 +1,16 @@
-import type { Alert } from '@weftwatch/domain/contracts/alerts';
-import type { Page } from '@weftwatch/domain/contracts/fields';
-
-import { api, byCursor, saveTo } from '@/services/api/api';
+import { api } from '@/services/api/api';
+import { call, callByPage } from '@/services/api/calls';
 
 export const {
   useAlertQuery,
-  useResolvedAlertsInfiniteQuery,
+  useAlertsInfiniteQuery,
   useLazyOlderAlertsQuery,
   useMoveAlertMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
-    alert: build.query<Alert, string>({
-      query: (id) => ({ url: `/alerts/${id}` }),
-      providesTags: ['Alerts'],
-    }),
-    olderAlerts: build.query<Page<Alert>, string>({
-      query: (cursor) => ({ url: '/alerts', params: { cursor } }),
-    }),
-    resolvedAlerts: build.infiniteQuery<Page<Alert>, void, string | null>({
-      infiniteQueryOptions: byCursor,
-      query: ({ pageParam }) => ({
-        url: '/alerts',
-        params: { state: 'resolved', cursor: pageParam },
-      }),
-      providesTags: ['Alerts'],
-    }),
-    moveAlert: build.mutation<Alert, Pick<Alert, 'id' | 'state'>>({
-      query: saveTo('/alerts'),
-      invalidatesTags: ['Alerts'],
-    }),
+    alert: build.query({ ...call('GET /alerts/:id'), providesTags: ['Alerts'] }),
+    alerts: build.infiniteQuery({ ...callByPage('GET /alerts'), providesTags: ['Alerts'] }),
+    olderAlerts: build.query(call('GET /alerts')),
+    moveAlert: build.mutation({ ...call('PATCH /alerts/:id'), invalidatesTags: ['Alerts'] }),
   }),
 });

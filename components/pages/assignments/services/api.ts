@@ -1,17 +1,9 @@
-import type { Assignment, AssignmentChange } from '@weftwatch/domain/contracts/assignments';
-import type { RunName } from '@weftwatch/domain/contracts/shifts';
-
 import { api } from '@/services/api/api';
+import { call } from '@/services/api/calls';
 
 export const { useAssignmentsQuery, useAssignMutation } = api.injectEndpoints({
   endpoints: (build) => ({
-    assignments: build.query<Assignment[], RunName>({
-      query: (params) => ({ url: '/assignments', params }),
-      providesTags: ['Assignments'],
-    }),
-    assign: build.mutation<Assignment[], AssignmentChange>({
-      query: (data) => ({ method: 'PUT', url: '/assignments', data }),
-      invalidatesTags: ['Assignments'],
-    }),
+    assignments: build.query({ ...call('GET /assignments'), providesTags: ['Assignments'] }),
+    assign: build.mutation({ ...call('PUT /assignments'), invalidatesTags: ['Assignments'] }),
   }),
 });

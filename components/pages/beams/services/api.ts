@@ -1,9 +1,6 @@
-import type { Beam } from '@weftwatch/domain/contracts/beams';
-
 import { api } from '@/services/api/api';
+import { call } from '@/services/api/calls';
 
 export const { useBeamsQuery } = api.injectEndpoints({
-  endpoints: (build) => ({
-    beams: build.query<Beam[], void>({ query: () => ({ url: '/beams' }) }),
-  }),
+  endpoints: (build) => ({ beams: build.query(call('GET /beams')) }),
 });

@@ -1,20 +1,13 @@
-import type { CreatedGateway, Gateway, GatewayChange } from '@weftwatch/domain/contracts/gateways';
-
-import { api, saveTo } from '@/services/api/api';
+import { api } from '@/services/api/api';
+import { call } from '@/services/api/calls';
 
 export const { useGatewaysQuery, useAddGatewayMutation, useEditGatewayMutation } =
   api.injectEndpoints({
     endpoints: (build) => ({
-      gateways: build.query<Gateway[], void>({
-        query: () => ({ url: '/gateways' }),
-        providesTags: ['Gateways'],
-      }),
-      addGateway: build.mutation<CreatedGateway, { name: string }>({
-        query: (data) => ({ method: 'POST', url: '/gateways', data }),
-        invalidatesTags: ['Gateways'],
-      }),
-      editGateway: build.mutation<Gateway, GatewayChange & { id: string }>({
-        query: saveTo('/gateways'),
+      gateways: build.query({ ...call('GET /gateways'), providesTags: ['Gateways'] }),
+      addGateway: build.mutation({ ...call('POST /gateways'), invalidatesTags: ['Gateways'] }),
+      editGateway: build.mutation({
+        ...call('PATCH /gateways/:id'),
         invalidatesTags: ['Gateways'],
       }),
     }),

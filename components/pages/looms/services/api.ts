@@ -1,17 +1,10 @@
-import type { Loom, LoomChange, NewLooms } from '@weftwatch/domain/contracts/looms';
-
-import { api, saveTo } from '@/services/api/api';
+import { api } from '@/services/api/api';
+import { call } from '@/services/api/calls';
 
 export const { useLoomsQuery, useAddLoomsMutation, useEditLoomMutation } = api.injectEndpoints({
   endpoints: (build) => ({
-    looms: build.query<Loom[], void>({ query: () => ({ url: '/looms' }), providesTags: ['Looms'] }),
-    addLooms: build.mutation<Loom[], NewLooms>({
-      query: (data) => ({ method: 'POST', url: '/looms/batch', data }),
-      invalidatesTags: ['Looms'],
-    }),
-    editLoom: build.mutation<Loom, LoomChange & { id: string }>({
-      query: saveTo('/looms'),
-      invalidatesTags: ['Looms'],
-    }),
+    looms: build.query({ ...call('GET /looms'), providesTags: ['Looms'] }),
+    addLooms: build.mutation({ ...call('POST /looms/batch'), invalidatesTags: ['Looms'] }),
+    editLoom: build.mutation({ ...call('PATCH /looms/:id'), invalidatesTags: ['Looms'] }),
   }),
 });

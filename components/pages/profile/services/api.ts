@@ -1,17 +1,17 @@
 import type { PasswordChange } from '@weftwatch/domain/contracts/accounts';
-import type { Profile, ProfileChange } from '@weftwatch/domain/contracts/members';
+import type { ProfileChange } from '@weftwatch/domain/contracts/members';
 
 import type { Account } from '@/services/api/Account';
 import { api } from '@/services/api/api';
+import { call } from '@/services/api/calls';
+import { requestTo } from '@/services/api/requestTo';
 
-export const changeProfile = (account: Account, data: ProfileChange) =>
-  account.changeMember({ method: 'PATCH', url: '/me', data });
+export const changeProfile = (account: Account, change: ProfileChange) =>
+  account.changeMember(requestTo('PATCH /me', change));
 
-export const changePassword = (account: Account, data: PasswordChange) =>
-  account.send({ method: 'POST', url: '/me/password', data });
+export const changePassword = (account: Account, change: PasswordChange) =>
+  account.send(requestTo('POST /me/password', change));
 
 export const { useProfileQuery } = api.injectEndpoints({
-  endpoints: (build) => ({
-    profile: build.query<Profile, void>({ query: () => ({ url: '/me' }) }),
-  }),
+  endpoints: (build) => ({ profile: build.query(call('GET /me')) }),
 });

@@ -1,15 +1,11 @@
-import type { DefectType, DefectTypeChange } from '@weftwatch/domain/contracts/quality';
-
-import { api, saveTo } from '@/services/api/api';
+import { api } from '@/services/api/api';
+import { addOrEdit, call } from '@/services/api/calls';
 
 export const { useDefectTypesQuery, useSaveDefectTypeMutation } = api.injectEndpoints({
   endpoints: (build) => ({
-    defectTypes: build.query<DefectType[], void>({
-      query: () => ({ url: '/defect-types' }),
-      providesTags: ['DefectTypes'],
-    }),
-    saveDefectType: build.mutation<DefectType, DefectTypeChange & { id?: string }>({
-      query: saveTo('/defect-types'),
+    defectTypes: build.query({ ...call('GET /defect-types'), providesTags: ['DefectTypes'] }),
+    saveDefectType: build.mutation({
+      ...addOrEdit('POST /defect-types', 'PATCH /defect-types/:id'),
       invalidatesTags: ['DefectTypes'],
     }),
   }),

@@ -1,14 +1,11 @@
-import type {
-  MissingCount,
-  Ranking,
-  Report,
-  ReportChoices,
-  ReportQuery,
-} from '@weftwatch/domain/contracts/reports';
+import type { ReportQuery } from '@weftwatch/domain/contracts/reports';
 import { MINUTE } from '@weftwatch/domain/time';
+import type { AxiosRequestConfig } from 'axios';
 
 import type { Account } from '@/services/api/Account';
 import { api } from '@/services/api/api';
+import { call } from '@/services/api/calls';
+import { requestTo } from '@/services/api/requestTo';
 
 export const {
   useReportQuery,
@@ -18,32 +15,22 @@ export const {
   useMissingCountsQuery,
 } = api.injectEndpoints({
   endpoints: (build) => ({
-    report: build.query<Report, ReportQuery>({
-      query: (params) => ({ url: '/reports', params }),
-      providesTags: ['Reports'],
-    }),
-    ranking: build.query<Ranking, ReportQuery>({
-      query: (params) => ({ url: '/reports/looms', params }),
-      providesTags: ['Reports'],
-    }),
-    missingCounts: build.query<MissingCount[], ReportQuery>({
-      query: (params) => ({ url: '/reports/missing-counts', params }),
+    report: build.query({ ...call('GET /reports'), providesTags: ['Reports'] }),
+    ranking: build.query({ ...call('GET /reports/looms'), providesTags: ['Reports'] }),
+    missingCounts: build.query({
+      ...call('GET /reports/missing-counts'),
       providesTags: (counts = []) => counts.map(({ loomId }) => ({ type: 'Loom', id: loomId })),
     }),
-    reportChoices: build.query<ReportChoices, ReportQuery>({
-      query: (params) => ({ url: '/reports/choices', params }),
-      providesTags: ['Reports'],
-    }),
+    reportChoices: build.query({ ...call('GET /reports/choices'), providesTags: ['Reports'] }),
   }),
 });
 
 /** As bytes: read as text, it would lose the byte order mark that Excel needs. */
-export const downloadCsv = async (account: Account, params: ReportQuery) =>
-  new Uint8Array(
-    await account.send<ArrayBuffer>({
-      url: '/reports/export.csv',
-      params,
-      responseType: 'arraybuffer',
-      timeout: 3 * MINUTE,
-    }),
-  );
+export const downloadCsv = async (account: Account, query: ReportQuery) => {
+  const download: AxiosRequestConfig = {
+    ...requestTo('GET /reports/export.csv', query),
+    responseType: 'arraybuffer',
+    timeout: 3 * MINUTE,
+  };
+  return new Uint8Array(await account.send<ArrayBuffer>(download));
+};

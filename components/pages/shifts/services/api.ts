@@ -1,19 +1,12 @@
-import type { Shift, ShiftChange, ShiftRun } from '@weftwatch/domain/contracts/shifts';
-
-import { api, saveTo } from '@/services/api/api';
+import { api } from '@/services/api/api';
+import { addOrEdit, call } from '@/services/api/calls';
 
 export const { useShiftsQuery, useRunsQuery, useSaveShiftMutation } = api.injectEndpoints({
   endpoints: (build) => ({
-    shifts: build.query<Shift[], void>({
-      query: () => ({ url: '/shifts' }),
-      providesTags: ['Shifts'],
-    }),
-    runs: build.query<ShiftRun[], string>({
-      query: (date) => ({ url: '/runs', params: { date } }),
-      providesTags: ['Shifts'],
-    }),
-    saveShift: build.mutation<Shift, ShiftChange & { id?: string }>({
-      query: saveTo('/shifts'),
+    shifts: build.query({ ...call('GET /shifts'), providesTags: ['Shifts'] }),
+    runs: build.query({ ...call('GET /runs'), providesTags: ['Shifts'] }),
+    saveShift: build.mutation({
+      ...addOrEdit('POST /shifts', 'PATCH /shifts/:id'),
       invalidatesTags: ['Shifts'],
     }),
   }),

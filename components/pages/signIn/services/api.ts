@@ -1,24 +1,28 @@
-import type { Tokens } from '@weftwatch/domain/contracts/accounts';
-import type { NewFactory, TimeZone } from '@weftwatch/domain/contracts/factory';
+import type { NewFactory } from '@weftwatch/domain/contracts/factory';
+import type { InputOf, OutputOf } from '@weftwatch/domain/endpoints/all';
 
 import type { Account } from '@/services/api/Account';
 import { api } from '@/services/api/api';
+import { call } from '@/services/api/calls';
+import { requestTo, type ApiRequest } from '@/services/api/requestTo';
 
 // These go round the store, so that no password or token is ever held in it.
 
-type Entrance = 'login' | 'register' | 'reset' | 'accept-invite';
+type SignInRoute = `POST /auth/${'login' | 'register' | 'reset' | 'accept-invite'}`;
 
-export const enterBy = (account: Account, entrance: Entrance) => async (data: object) =>
-  account.signIn(await account.http<Tokens>({ method: 'POST', url: `/auth/${entrance}`, data }));
+export const signInBy =
+  <R extends SignInRoute>(account: Account, route: R) =>
+  async (input: InputOf<R>) =>
+    account.signIn(
+      await account.http(requestTo(route, input) as ApiRequest<OutputOf<SignInRoute>>),
+    );
 
 export const askForResetCode = (account: Account, email: string) =>
-  account.http({ method: 'POST', url: '/auth/forgot', data: { email } });
+  account.http(requestTo('POST /auth/forgot', { email }));
 
-export const createFactory = async (account: Account, data: NewFactory) =>
-  account.signIn(await account.send<Tokens>({ method: 'POST', url: '/factory', data }));
+export const createFactory = async (account: Account, factory: NewFactory) =>
+  account.signIn(await account.send(requestTo('POST /factory', factory)));
 
 export const { useTimeZonesQuery } = api.injectEndpoints({
-  endpoints: (build) => ({
-    timeZones: build.query<TimeZone[], void>({ query: () => ({ url: '/time-zones' }) }),
-  }),
+  endpoints: (build) => ({ timeZones: build.query(call('GET /time-zones')) }),
 });

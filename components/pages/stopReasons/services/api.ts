@@ -1,15 +1,11 @@
-import type { StopReason, StopReasonChange } from '@weftwatch/domain/contracts/stopReasons';
-
-import { api, saveTo } from '@/services/api/api';
+import { api } from '@/services/api/api';
+import { addOrEdit, call } from '@/services/api/calls';
 
 export const { useStopReasonsQuery, useSaveStopReasonMutation } = api.injectEndpoints({
   endpoints: (build) => ({
-    stopReasons: build.query<StopReason[], void>({
-      query: () => ({ url: '/stop-reasons' }),
-      providesTags: ['StopReasons'],
-    }),
-    saveStopReason: build.mutation<StopReason, StopReasonChange & { id?: string }>({
-      query: saveTo('/stop-reasons'),
+    stopReasons: build.query({ ...call('GET /stop-reasons'), providesTags: ['StopReasons'] }),
+    saveStopReason: build.mutation({
+      ...addOrEdit('POST /stop-reasons', 'PATCH /stop-reasons/:id'),
       invalidatesTags: ['StopReasons'],
     }),
   }),

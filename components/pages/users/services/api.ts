@@ -1,7 +1,5 @@
-import type { Invite, InviteChange, NewInvite } from '@weftwatch/domain/contracts/accounts';
-import type { Member, MemberChange } from '@weftwatch/domain/contracts/members';
-
-import { api, saveTo } from '@/services/api/api';
+import { api } from '@/services/api/api';
+import { call } from '@/services/api/calls';
 
 export const {
   useMembersQuery,
@@ -11,25 +9,10 @@ export const {
   useEditInviteMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
-    members: build.query<Member[], void>({
-      query: () => ({ url: '/members' }),
-      providesTags: ['Members'],
-    }),
-    editMember: build.mutation<Member, MemberChange & { id: string }>({
-      query: saveTo('/members'),
-      invalidatesTags: ['Members'],
-    }),
-    invites: build.query<Invite[], void>({
-      query: () => ({ url: '/invites' }),
-      providesTags: ['Invites'],
-    }),
-    sendInvite: build.mutation<Invite, NewInvite>({
-      query: (data) => ({ method: 'POST', url: '/invites', data }),
-      invalidatesTags: ['Invites'],
-    }),
-    editInvite: build.mutation<Invite, InviteChange & { id: string }>({
-      query: saveTo('/invites'),
-      invalidatesTags: ['Invites'],
-    }),
+    members: build.query({ ...call('GET /members'), providesTags: ['Members'] }),
+    editMember: build.mutation({ ...call('PATCH /members/:id'), invalidatesTags: ['Members'] }),
+    invites: build.query({ ...call('GET /invites'), providesTags: ['Invites'] }),
+    sendInvite: build.mutation({ ...call('POST /invites'), invalidatesTags: ['Invites'] }),
+    editInvite: build.mutation({ ...call('PATCH /invites/:id'), invalidatesTags: ['Invites'] }),
   }),
 });

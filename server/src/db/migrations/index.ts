@@ -6,6 +6,7 @@ import { gateways } from './005-gateways';
 import { figures } from './006-figures';
 import { alerts } from './007-alerts';
 import { credentials } from './008-credentials';
+import { revisions } from './009-revisions';
 
 /** In order. A released migration never changes: add another. */
 export const migrations = {
@@ -17,4 +18,5 @@ export const migrations = {
   '006-figures': figures,
   '007-alerts': alerts,
   '008-credentials': credentials,
+  '009-revisions': revisions,
 };

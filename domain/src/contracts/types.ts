@@ -1,0 +1,20 @@
+// The server imports these as `Api`, to tell `Api.Alert`, which it sends, from the model `Alert`.
+export type * from './accounts';
+export type * from './alerts';
+export type * from './assignments';
+export type * from './beams';
+export type * from './corrections';
+export type * from './factory';
+export type * from './fields';
+export type * from './floor';
+export type * from './floorStops';
+export type * from './gateways';
+export type * from './live';
+export type * from './looms';
+export type * from './members';
+export type * from './production';
+export type * from './quality';
+export type * from './reports';
+export type * from './shifts';
+export type * from './stoppages';
+export type * from './stopReasons';

@@ -1,0 +1,106 @@
+import { z } from 'zod';
+
+import {
+  acceptInviteSchema,
+  forgotSchema,
+  inviteChangeSchema,
+  inviteSchema,
+  newInviteSchema,
+  passwordChangeSchema,
+  refreshSchema,
+  resetSchema,
+  signInSchema,
+  signUpSchema,
+  tokensSchema,
+} from '../contracts/accounts';
+import {
+  memberChangeSchema,
+  memberSchema,
+  profileChangeSchema,
+  profileSchema,
+} from '../contracts/members';
+import type { Endpoints } from './endpoint';
+
+export const accountEndpoints = {
+  'POST /auth/register': {
+    caller: 'anyone',
+    summary: 'Sign up',
+    input: signUpSchema,
+    status: 201,
+    output: tokensSchema,
+  },
+  'POST /auth/login': {
+    caller: 'anyone',
+    summary: 'Sign in',
+    input: signInSchema,
+    output: tokensSchema,
+  },
+  'POST /auth/refresh': {
+    caller: 'anyone',
+    summary: 'Get new tokens',
+    input: refreshSchema,
+    output: tokensSchema,
+  },
+  'POST /auth/logout': { caller: 'anyone', summary: 'Sign out', input: refreshSchema, status: 204 },
+  'POST /auth/forgot': {
+    caller: 'anyone',
+    summary: 'Mail a reset code, if the address has an account',
+    input: forgotSchema,
+    status: 202,
+    output: z.object({}),
+  },
+  'POST /auth/reset': {
+    caller: 'anyone',
+    summary: 'Set a password with a reset code',
+    input: resetSchema,
+    output: tokensSchema,
+  },
+  'POST /auth/accept-invite': {
+    caller: 'anyone',
+    summary: 'Join a factory and set a password',
+    input: acceptInviteSchema,
+    output: tokensSchema,
+  },
+  'GET /me': { caller: 'operator', summary: 'Read your profile', output: profileSchema },
+  'PATCH /me': {
+    caller: 'operator',
+    summary: 'Change your name, language or push settings',
+    input: profileChangeSchema,
+    output: profileSchema,
+  },
+  'POST /me/password': {
+    caller: 'user',
+    summary: 'Change your password and sign out elsewhere',
+    input: passwordChangeSchema,
+    status: 204,
+  },
+  'GET /members': {
+    caller: 'supervisor',
+    summary: 'List members, removed ones too',
+    output: memberSchema.array(),
+  },
+  'PATCH /members/:id': {
+    caller: 'manager',
+    summary: 'Change or remove a member, by their userId',
+    input: memberChangeSchema,
+    output: memberSchema,
+  },
+  'GET /invites': {
+    caller: 'supervisor',
+    summary: 'List pending invites',
+    output: inviteSchema.array(),
+  },
+  'POST /invites': {
+    caller: 'manager',
+    summary: 'Send or resend an invite',
+    input: newInviteSchema,
+    status: 201,
+    output: inviteSchema,
+  },
+  'PATCH /invites/:id': {
+    caller: 'manager',
+    summary: 'Revoke an invite or change its role',
+    input: inviteChangeSchema,
+    output: inviteSchema,
+  },
+} satisfies Endpoints;

@@ -1,0 +1,29 @@
+import type { ZodType } from 'zod';
+
+/** Who may call. A role includes those above it, and a `user` need not have a factory. */
+export type CallerKind = 'anyone' | 'user' | 'operator' | 'supervisor' | 'manager' | 'gateway';
+
+export interface Endpoint {
+  caller: CallerKind;
+  summary: string;
+  /** The query of a GET, or the body of any other method. */
+  input?: ZodType;
+  /** What clients should send, where `input` takes more than that. */
+  documentedInput?: ZodType;
+  /** 200 unless given. */
+  status?: number;
+  output?: ZodType;
+  /** JSON unless given. */
+  mediaType?: string;
+}
+
+type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+
+type MethodAndPath = `${Method} /${string}`;
+
+export type Endpoints = Record<MethodAndPath, Endpoint>;
+
+export const splitRoute = (route: MethodAndPath) => {
+  const [method = '', path = ''] = route.split(' ');
+  return { method: method.toLowerCase() as Lowercase<Method>, path };
+};

@@ -1,0 +1,45 @@
+import { z } from 'zod';
+
+import {
+  missingCountSchema,
+  rankingSchema,
+  reportChoicesSchema,
+  reportQuerySchema,
+  reportSchema,
+} from '../contracts/reports';
+import { MAX_MISSING_COUNTS } from '../limits';
+import type { Endpoints } from './endpoint';
+
+export const reportEndpoints = {
+  'GET /reports': {
+    caller: 'supervisor',
+    summary: 'Read the totals of a range of dates',
+    input: reportQuerySchema,
+    output: reportSchema,
+  },
+  'GET /reports/looms': {
+    caller: 'supervisor',
+    summary: 'Rank looms, worst first',
+    input: reportQuerySchema,
+    output: rankingSchema,
+  },
+  'GET /reports/choices': {
+    caller: 'supervisor',
+    summary: 'List the shifts and operators to filter by',
+    input: reportQuerySchema,
+    output: reportChoicesSchema,
+  },
+  'GET /reports/missing-counts': {
+    caller: 'supervisor',
+    summary: `List the finished runs for which a manual loom has no count, the latest ${MAX_MISSING_COUNTS}`,
+    input: reportQuerySchema,
+    output: z.array(missingCountSchema),
+  },
+  'GET /reports/export.csv': {
+    caller: 'supervisor',
+    summary: 'Export a row for each date, shift, loom, operator and style',
+    input: reportQuerySchema,
+    output: z.string(),
+    mediaType: 'text/csv',
+  },
+} satisfies Endpoints;

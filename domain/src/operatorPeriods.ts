@@ -1,0 +1,59 @@
+import { spanAt, type Span } from './spans';
+
+/** A stored assignment of one loom. */
+export interface AssignmentRecord {
+  id: string;
+  loomId: string;
+  shiftId: string;
+  operatorId: string | null;
+  date: string;
+  lastDate: string;
+  repeats: boolean;
+  /** Set on a handover. */
+  fromAt: number | null;
+}
+
+/** The part of a run for which one operator has a loom. */
+export interface OperatorPeriod extends Span {
+  operatorId: string;
+}
+
+interface RunName {
+  shiftId: string;
+  date: string;
+}
+
+/** The assignments that apply to a loom's run: the one it starts with, then each handover. */
+export const assignmentsIn = <T extends AssignmentRecord>(run: RunName, all: readonly T[]) => {
+  const covering = all.filter(
+    ({ shiftId, date, lastDate }) =>
+      shiftId === run.shiftId && date <= run.date && run.date <= lastDate,
+  );
+  const wholeRun = covering.filter(({ fromAt }) => fromAt === null);
+  const first = wholeRun.find(({ repeats }) => !repeats) ?? wholeRun[0];
+  const handovers = covering
+    .filter(({ fromAt }) => fromAt !== null)
+    .sort((a, b) => Number(a.fromAt) - Number(b.fromAt));
+  return first ? [first, ...handovers] : handovers;
+};
+
+export const operatorPeriodsIn = (
+  run: RunName & Span,
+  all: readonly AssignmentRecord[],
+): OperatorPeriod[] => {
+  const inOrder = assignmentsIn(run, all);
+  return inOrder.flatMap(({ operatorId, fromAt }, index) => {
+    const startAt = Math.max(fromAt ?? run.startAt, run.startAt);
+    const endAt = Math.min(inOrder[index + 1]?.fromAt ?? run.endAt, run.endAt);
+    return operatorId && startAt < endAt ? [{ operatorId, startAt, endAt }] : [];
+  });
+};
+
+/** Whoever had the loom at that time or, once the run is over, last in it. */
+export const operatorAt = (run: Span, operatorPeriods: readonly OperatorPeriod[], at: number) => {
+  const period =
+    at >= run.endAt
+      ? operatorPeriods[operatorPeriods.length - 1]
+      : spanAt(operatorPeriods, Math.max(at, run.startAt));
+  return period?.operatorId ?? null;
+};

@@ -1,0 +1,66 @@
+import type * as Api from '@weftwatch/domain/contracts/types';
+import { DAY } from '@weftwatch/domain/time';
+import type { Transaction, WhereOptions } from 'sequelize';
+
+import { Member } from '../../db/models/Member';
+import { RefreshToken } from '../../db/models/RefreshToken';
+import { Session } from '../../db/models/Session';
+import { idsOf } from '../../db/rows';
+import { signAccessToken } from '../../queries/accounts/accessTokens';
+import { presentMember } from '../../queries/accounts/listMembers';
+import { hashSecret, newSecret } from '../../secrets';
+import type { Services } from '../../services';
+import { publish } from '../notices/publish';
+
+const REFRESH_TOKEN_LIFE = 90 * DAY;
+
+export const findMembership = (transaction: Transaction, userId: string) =>
+  Member.findOne({ where: { userId, active: true }, transaction });
+
+/** The next generation of a session's tokens, for the user's membership as it now stands. */
+export const issueTokens = async (
+  services: Services,
+  transaction: Transaction,
+  session: Session,
+): Promise<Api.Tokens> => {
+  const member = await findMembership(transaction, session.userId);
+  const refreshToken = newSecret();
+  await RefreshToken.create(
+    {
+      hash: hashSecret(refreshToken),
+      sessionId: session.id,
+      generation: session.usedGeneration + 1,
+      expiresAt: new Date(services.clock.now() + REFRESH_TOKEN_LIFE),
+    },
+    { transaction },
+  );
+  const accessToken = await signAccessToken(services, {
+    sub: session.userId,
+    sid: session.id,
+    factoryId: member?.factoryId,
+    role: member?.role,
+  });
+  return { accessToken, refreshToken, member: member && presentMember(member) };
+};
+
+export const openSession = async (services: Services, transaction: Transaction, userId: string) => {
+  const session = await Session.create({ userId, usedGeneration: 0 }, { transaction });
+  return issueTokens(services, transaction, session);
+};
+
+/** Signs a user out of some sessions, or all: their tokens, sockets and push token go too. */
+export const endSessions = async (
+  services: Services,
+  transaction: Transaction,
+  userId: string,
+  which: WhereOptions = {},
+) => {
+  const { db } = services;
+  const ids = idsOf(await Session.findAll({ where: { ...which, userId }, transaction }));
+  await Session.destroy({ where: { id: ids }, transaction });
+  await Member.update({ pushToken: null }, { where: { userId, pushSessionId: ids }, transaction });
+
+  const member = await findMembership(transaction, userId);
+  if (member)
+    await publish({ db, transaction, factory: { id: member.factoryId } }, 'members', [userId]);
+};

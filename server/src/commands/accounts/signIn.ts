@@ -1,0 +1,41 @@
+import type * as Api from '@weftwatch/domain/contracts/types';
+import { Refusal } from '@weftwatch/domain/refusal';
+
+import { User } from '../../db/models/User';
+import type { Services } from '../../services';
+import { checkWithinLimits, limitOn } from './limits';
+import { hashPassword, isPasswordOf } from './passwords';
+import { openSession } from './sessions';
+
+export const signUp = async (
+  services: Services,
+  { name, email, password }: Api.SignUp,
+  address: string,
+) => {
+  const { db, clock } = services;
+  await limitOn(services, 'signUpsAtAddress', address).spend();
+  const passwordHash = await hashPassword(password);
+  return db.sequelize.transaction(async (transaction) => {
+    const createdAt = new Date(clock.now());
+    const user = await User.create({ name, email, passwordHash, createdAt }, { transaction });
+    return openSession(services, transaction, user.id);
+  });
+};
+
+export const userWithPassword = (
+  services: Services,
+  { email, password }: Api.SignIn,
+  address: string,
+) =>
+  checkWithinLimits(services, { account: email, address }, async () => {
+    const user = await User.findOne({ where: { email } });
+    return (await isPasswordOf(user, password)) ? user : null;
+  });
+
+export const signIn = async (services: Services, input: Api.SignIn, address: string) => {
+  const user = await userWithPassword(services, input, address);
+  if (!user) throw new Refusal('wrong_details');
+  return services.db.sequelize.transaction((transaction) =>
+    openSession(services, transaction, user.id),
+  );
+};

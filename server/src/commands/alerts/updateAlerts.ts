@@ -1,0 +1,58 @@
+import { isOpen } from '@weftwatch/domain/spans';
+import { applyChanges } from '@weftwatch/domain/status/changes';
+import { baseStatusAt, LATEST } from '@weftwatch/domain/status/history';
+import { compact } from 'es-toolkit';
+import { Op, type WhereOptions } from 'sequelize';
+
+import { within, type Context } from '../../db/context';
+import { Alert } from '../../db/models/Alert';
+import { idsOf } from '../../db/rows';
+import type { LoomChanges } from '../history/saveChanges';
+import { publish } from '../notices/publish';
+import { findStoppagesDue, publishAlerts, raiseStoppageAlerts } from './raiseAlerts';
+
+export const resolveAlerts = async (context: Context, causes: WhereOptions<Alert>[]) => {
+  if (causes.length === 0) return;
+  const [, resolved] = await Alert.update(
+    { state: 'resolved', resolvedAt: new Date(context.now) },
+    { ...within(context, { state: { [Op.ne]: 'resolved' }, [Op.or]: causes }), returning: ['id'] },
+  );
+  await publish(context, 'alerts', idsOf(resolved));
+};
+
+/** What these changes have ended, as the causes of alerts. */
+const endedCausesOf = (updates: LoomChanges[]) => {
+  const ended = updates.flatMap(({ loom, changes: { changed = [], voided = [] } }) =>
+    [...changed.filter((record) => !isOpen(record)), ...voided].map(({ id, kind }) => ({
+      id,
+      kind,
+      loom,
+    })),
+  );
+  const stoppages = ended.filter(({ kind }) => kind === 'stoppage');
+  const silences = ended.filter(({ kind }) => kind === 'offline');
+  return compact([
+    stoppages.length > 0 && { stoppageId: idsOf(stoppages) },
+    silences.length > 0 && { type: 'offline', loomId: silences.map(({ loom }) => loom.id) },
+  ]);
+};
+
+/** Call it after `saveChanges`. An end resolves its alert, and a breakdown raises one. */
+export const updateAlerts = async (context: Context, updates: LoomChanges[]) => {
+  await resolveAlerts(context, endedCausesOf(updates));
+
+  const brokenIds = updates
+    .filter(
+      ({ history, changes }) =>
+        baseStatusAt(applyChanges(history, changes), LATEST) === 'breakdown',
+    )
+    .map(({ loom }) => loom.id);
+  if (brokenIds.length === 0) return;
+  const due = await findStoppagesDue(context, null, brokenIds);
+  await publishAlerts(context, await raiseStoppageAlerts(context, due));
+};
+
+/** An alert shows its stoppage's reason and note, so it changes when they do. */
+export const publishAlertOf = async (context: Context, stoppageId: string) => {
+  await publish(context, 'alerts', idsOf(await Alert.findAll(within(context, { stoppageId }))));
+};

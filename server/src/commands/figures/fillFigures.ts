@@ -1,0 +1,80 @@
+import type * as Api from '@weftwatch/domain/contracts/types';
+import { chunk } from 'es-toolkit';
+import { Op } from 'sequelize';
+
+import { inTransaction, within, type Context } from '../../db/context';
+import { lock, lockLooms } from '../../db/locks';
+import { OperatorFigure } from '../../db/models/OperatorFigure';
+import { Run } from '../../db/models/Run';
+import { RunFigure } from '../../db/models/RunFigure';
+import { StaleFigure } from '../../db/models/StaleFigure';
+import { insertOperatorFigures } from '../../db/sql/read/figureSums';
+import { insertRunFigures } from '../../db/sql/write/figureCache';
+import { calculateRows } from '../../queries/figures/calculateRows';
+import { loadReasonSlots } from '../../queries/figures/reasonSlots';
+import { runById } from '../../queries/schedule/storedRuns';
+
+// Writes to these looms wait while their rows are made.
+const LOOMS_PER_TRANSACTION = 250;
+
+const sumByOperator = async (context: Context, runId: number) => {
+  const { transaction } = context;
+  // Two servers that fill one run take turns here, so that the second sums the first's rows too.
+  await Run.findByPk(runId, { lock, transaction });
+  const slots = await loadReasonSlots(context);
+  await OperatorFigure.destroy({ where: { runId }, transaction });
+  await insertOperatorFigures(context, runId, slots.length);
+};
+
+const findStaleLoomIds = async ({ transaction }: Context, runId: number, among?: string[]) => {
+  const stale = await StaleFigure.findAll({
+    where: { runId, ...(among && { loomId: among }) },
+    raw: true,
+    transaction,
+  });
+  return stale.map(({ loomId }) => loomId);
+};
+
+const fillRun = async (context: Context, runId: number, loomIds: string[]) => {
+  const locked = await lockLooms(context, loomIds);
+  // Another server may have filled some while we waited for the locks.
+  const staleIds = await findStaleLoomIds(context, runId, loomIds);
+  const ofStaleLooms = { where: { runId, loomId: staleIds }, transaction: context.transaction };
+  await StaleFigure.destroy(ofStaleLooms);
+  const run = await runById(context, runId);
+  if (!run || staleIds.length === 0) return;
+
+  const looms = locked.filter((loom) => staleIds.includes(loom.id));
+  await RunFigure.destroy(ofStaleLooms);
+  await insertRunFigures(context, await calculateRows(context, run, looms));
+  await sumByOperator(context, runId);
+};
+
+type Wanted = Partial<Pick<Api.ReportQuery, 'from' | 'to' | 'shiftId'>> & { loomIds?: string[] };
+
+/** Brings the cached figures of ended runs up to date: all of the factory's, or those wanted. */
+export const fillFigures = async (
+  context: Context,
+  { from, to, shiftId, loomIds }: Wanted = {},
+) => {
+  const { where } = within(context, {
+    endAt: { [Op.lte]: new Date(context.now) },
+    ...(from && to && { date: { [Op.between]: [from, to] } }),
+    ...(shiftId && { shiftId }),
+  });
+  const staleRuns = await StaleFigure.findAll({
+    where: loomIds && { loomId: loomIds },
+    include: { association: 'run', where, attributes: [] },
+    attributes: ['runId'],
+    group: ['runId'],
+    order: ['runId'],
+    raw: true,
+  });
+
+  for (const { runId } of staleRuns) {
+    const staleIds = await findStaleLoomIds(context, runId, loomIds);
+    for (const some of chunk(staleIds, LOOMS_PER_TRANSACTION)) {
+      await inTransaction(context, (inner) => fillRun(inner, runId, some));
+    }
+  }
+};

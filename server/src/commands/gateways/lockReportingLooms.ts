@@ -1,0 +1,62 @@
+import type * as Api from '@weftwatch/domain/contracts/types';
+import { freshReadings, type TimedReading } from '@weftwatch/domain/gateway/applyReadings';
+import { codeKey } from '@weftwatch/domain/loomCodes';
+import { uniq } from 'es-toolkit';
+
+import type { Context } from '../../db/context';
+import { lockLoomsByCode } from '../../db/sql/write/ingest';
+import type { PostingGateway } from '../../queries/gateways/findByCredential';
+import { listStopReasons } from '../../queries/settings/listStopReasons';
+import { rejection, type NumberedReading } from './readBatch';
+
+/** The stop reasons' ids by their gateway codes. Most batches name none, and need no query. */
+const loadReasonIds = async (context: Context, readings: NumberedReading[]) => {
+  const reasons = readings.some(({ stopCode }) => stopCode) ? await listStopReasons(context) : [];
+  return new Map(
+    reasons.flatMap(({ id, code, active }) => (active && code ? [[codeKey(code), id]] : [])),
+  );
+};
+
+/** Locks the looms that a batch names, and gives each the readings that are new to it. */
+export const lockReportingLooms = async (
+  context: Context,
+  gateway: PostingGateway,
+  readings: NumberedReading[],
+) => {
+  const looms = await lockLoomsByCode(
+    context,
+    gateway.id,
+    uniq(readings.map((reading) => reading.loom)),
+  );
+  const reasonIds = await loadReasonIds(context, readings);
+
+  const sent = new Map(
+    looms.map((loom) => [codeKey(loom.code), { loom, own: [] as NumberedReading[] }]),
+  );
+  const rejected: Api.Rejection[] = [];
+  for (const reading of readings) {
+    const found = sent.get(codeKey(reading.loom));
+    if (found && !found.loom.retired) found.own.push(reading);
+    else
+      rejected.push(
+        rejection(reading.index, found ? 'loom_retired' : 'unknown_loom', reading.loom),
+      );
+  }
+
+  const timed = ({ status, counter, wrapsAt, at, stopCode }: NumberedReading): TimedReading => ({
+    status,
+    counter,
+    wrapsAt,
+    at: at ?? context.now,
+    reasonId: reasonIds.get(codeKey(stopCode ?? '')) ?? null,
+  });
+
+  const reports = [...sent.values()].flatMap(({ loom, own }) => {
+    // Of a loom's readings without a time, only the last can be the present one.
+    const lastUntimed = own.findLast((reading) => !reading.at);
+    const usable = own.filter((reading) => reading.at || reading === lastUntimed);
+    const fresh = freshReadings(loom.state, usable.map(timed));
+    return fresh[0] ? [{ loom, readings: fresh, at: fresh[0].at }] : [];
+  });
+  return { reports, rejected };
+};

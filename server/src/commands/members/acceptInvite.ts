@@ -1,0 +1,58 @@
+import type * as Api from '@weftwatch/domain/contracts/types';
+import { fieldRefusal, Refusal } from '@weftwatch/domain/refusal';
+import type { Transaction } from 'sequelize';
+
+import { lock, lockFactory } from '../../db/locks';
+import { Invite } from '../../db/models/Invite';
+import { Loom } from '../../db/models/Loom';
+import { Member } from '../../db/models/Member';
+import { User } from '../../db/models/User';
+import { hashSecret } from '../../secrets';
+import type { Services } from '../../services';
+import { hashPassword } from '../accounts/passwords';
+import { endSessions, findMembership, openSession } from '../accounts/sessions';
+
+/** Someone who created a factory by mistake may leave it, if nothing else is in it. */
+const leaveEmptyFactory = async (services: Services, transaction: Transaction, userId: string) => {
+  const { db } = services;
+  const member = await findMembership(transaction, userId);
+  if (!member) return;
+
+  const { factoryId } = member;
+  await lockFactory({ db, transaction }, factoryId);
+  const members = await Member.count({ where: { factoryId, active: true }, transaction });
+  const looms = await Loom.count({ where: { factoryId }, transaction });
+  if (members > 1 || looms > 0) throw new Refusal('already_in_factory');
+
+  await member.update({ active: false }, { transaction });
+  await Invite.update(
+    { state: 'revoked' },
+    { where: { factoryId, state: 'pending' }, transaction },
+  );
+};
+
+/** The token proves the mailbox, so it sets the password and ends the account's other sessions. */
+export const acceptInvite = (services: Services, { token, name, password }: Api.AcceptInvite) =>
+  services.db.sequelize.transaction(async (transaction) => {
+    const { clock } = services;
+    const where = { tokenHash: hashSecret(token), state: 'pending' };
+    const invite = await Invite.findOne({ where, lock, transaction });
+    if (!invite || invite.expiresAt.getTime() <= clock.now())
+      throw fieldRefusal('bad_invite', 'token');
+    await invite.update({ state: 'accepted' }, { transaction });
+
+    const { factoryId, email, role } = invite;
+    const details = { name, passwordHash: await hashPassword(password) };
+    const known = await User.findOne({ where: { email }, lock, transaction });
+    const user = known
+      ? await known.update(details, { transaction })
+      : await User.create({ ...details, email, createdAt: new Date(clock.now()) }, { transaction });
+
+    await endSessions(services, transaction, user.id);
+    await leaveEmptyFactory(services, transaction, user.id);
+    await Member.upsert(
+      { factoryId, userId: user.id, name, email, role, active: true, shiftIds: [] },
+      { transaction },
+    );
+    return openSession(services, transaction, user.id);
+  });

@@ -1,0 +1,62 @@
+import type * as Api from '@weftwatch/domain/contracts/types';
+import { fieldRefusal, orNotFound } from '@weftwatch/domain/refusal';
+import { DAY } from '@weftwatch/domain/time';
+
+import { inTransaction, within, type Context, type MemberContext } from '../../db/context';
+import { lock, lockFactory } from '../../db/locks';
+import { Invite } from '../../db/models/Invite';
+import { Member } from '../../db/models/Member';
+import { presentInvite } from '../../queries/accounts/listInvites';
+import { hashSecret, newSecret } from '../../secrets';
+import type { Services } from '../../services';
+import { limitOn } from '../accounts/limits';
+import { queueMail } from '../notices/mailQueue';
+
+const INVITE_DAYS = 7;
+
+/** Inviting an address again is how an invite is resent: the new token replaces the old. */
+export const sendInvite = async (
+  services: Services,
+  outer: MemberContext,
+  { email, role }: Api.NewInvite,
+) => {
+  const { member } = outer;
+  await limitOn(services, 'invitesOfFactory', member.factoryId).spend();
+  await limitOn(services, 'invitesToEmail', `${member.factoryId} ${email}`).spend();
+
+  return inTransaction(outer, async (context) => {
+    const { transaction, factory, now } = context;
+    await lockFactory(context, factory.id);
+    if (await Member.findOne(within(context, { email, active: true }))) {
+      throw fieldRefusal('already_member', 'email');
+    }
+
+    const token = newSecret();
+    await queueMail(services, transaction, {
+      to: email,
+      subject: `Join ${factory.name} on Weftwatch`,
+      text: [
+        `${member.name} has invited you to ${factory.name} on Weftwatch. Your role: ${role}.`,
+        `Open this link on a phone that has Weftwatch:\nweftwatch://invite?token=${token}`,
+        `Or tap "I have an invite" in the app, and paste this token:\n${token}`,
+        `The invite works once, for ${INVITE_DAYS} days.`,
+      ].join('\n\n'),
+    });
+
+    const fields = {
+      role,
+      tokenHash: hashSecret(token),
+      expiresAt: new Date(now + INVITE_DAYS * DAY),
+    };
+    const [invite] = await Invite.findOrBuild(within(context, { email, state: 'pending' }));
+    return presentInvite(await invite.set(fields).save({ transaction }));
+  });
+};
+
+export const editInvite = async (context: Context, id: string, change: Api.InviteChange) => {
+  const unused = within(context, { id, state: ['pending', 'revoked'] });
+  const invite = orNotFound(await Invite.findOne({ ...unused, lock }));
+  const state = change.revoked ? 'revoked' : invite.state;
+  await invite.update({ role: change.role, state }, { transaction: context.transaction });
+  return presentInvite(invite);
+};

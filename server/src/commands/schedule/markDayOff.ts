@@ -1,0 +1,55 @@
+import type * as Api from '@weftwatch/domain/contracts/types';
+import { fieldRefusal, orNotFound } from '@weftwatch/domain/refusal';
+import { Op } from 'sequelize';
+
+import { within, type Context } from '../../db/context';
+import { DayOff } from '../../db/models/DayOff';
+import { GatewayBucket } from '../../db/models/GatewayBucket';
+import { ProductionEntry } from '../../db/models/ProductionEntry';
+import { Run } from '../../db/models/Run';
+import { idsOf } from '../../db/rows';
+import { markRunsStale } from '../../db/sql/write/figureCache';
+import { presentDayOff } from '../../queries/schedule/listDaysOff';
+import { forgetRuns } from '../figures/markStale';
+import { lockSchedule, planAgain } from './changeSchedule';
+import { openRuns } from './storeDueRuns';
+
+const flagRuns = async (context: Context, date: string, dayOff: boolean) => {
+  const [, runs] = await Run.update({ dayOff }, { ...within(context, { date }), returning: true });
+
+  // A stoppage counts in the first run that it overlaps, which may now be another.
+  const next = await Run.findOne({
+    ...within(context, { date: { [Op.gt]: date }, dayOff: false }),
+    order: ['startAt'],
+  });
+  if (next) await markRunsStale(context, [next.id]);
+  return runs;
+};
+
+const hasPicks = async ({ transaction }: Context, runIds: number[]) => {
+  const counted = { runId: runIds, picks: { [Op.gt]: 0 }, voidedAt: null };
+  const record =
+    (await ProductionEntry.findOne({ where: counted, transaction })) ??
+    (await GatewayBucket.findOne({ where: { runId: runIds }, transaction }));
+  return record !== null;
+};
+
+export const markDayOff = async (context: Context, { date, label }: Api.NewDayOff) => {
+  await lockSchedule(context);
+  const runIds = idsOf(await flagRuns(context, date, true));
+  if (await hasPicks(context, runIds)) throw fieldRefusal('day_has_counts', 'date');
+  await forgetRuns(context, runIds);
+
+  const [dayOff] = await DayOff.findOrBuild(within(context, { date }));
+  await dayOff.set({ label }).save({ transaction: context.transaction });
+  await planAgain(context);
+  return presentDayOff(dayOff);
+};
+
+export const undoDayOff = async (context: Context, id: string) => {
+  await lockSchedule(context);
+  const dayOff = orNotFound(await DayOff.findOne(within(context, { id })));
+  await dayOff.destroy({ transaction: context.transaction });
+  await openRuns(context, await flagRuns(context, dayOff.date, false));
+  await planAgain(context);
+};

@@ -1,0 +1,25 @@
+import { fieldRefusal } from '@weftwatch/domain/refusal';
+import { resumeLoom } from '@weftwatch/domain/status/rules';
+
+import { loadHistory } from '../../queries/looms/loadHistories';
+import { findStoppage, readStoppage } from '../../queries/records/presentStoppages';
+import { updateAlerts } from '../alerts/updateAlerts';
+import { saveChanges } from '../history/saveChanges';
+import { publishLooms } from '../notices/publish';
+import { lockOwnLoom } from '../writes/lockOwnLoom';
+import type { WriteContext } from '../writes/writeOnce';
+
+export const endStoppage = async (context: WriteContext, id: string) => {
+  const at = context.madeAt;
+  const stoppage = await findStoppage(context, id);
+  const loom = await lockOwnLoom(context, stoppage.loomId);
+  if (at <= stoppage.startAt.getTime()) throw fieldRefusal('end_before_start', 'at');
+  const history = await loadHistory(context, loom, at);
+
+  const updates = [{ loom, history, at, changes: resumeLoom(history, id, at) }];
+
+  await saveChanges(context, updates);
+  await updateAlerts(context, updates);
+  await publishLooms(context, [loom.id]);
+  return { record: await readStoppage(context, id), loomIds: [loom.id] };
+};

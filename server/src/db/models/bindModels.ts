@@ -1,0 +1,105 @@
+import type { Sequelize } from 'sequelize';
+
+import { Alert } from './Alert';
+import { Assignment } from './Assignment';
+import { Beam } from './Beam';
+import { DayOff } from './DayOff';
+import { DefectType } from './DefectType';
+import { Factory } from './Factory';
+import { FloorStop } from './FloorStop';
+import { Gateway } from './Gateway';
+import { GatewayBucket } from './GatewayBucket';
+import { GatewayState } from './GatewayState';
+import { Invite } from './Invite';
+import { Loom } from './Loom';
+import { Member } from './Member';
+import { Migration } from './Migration';
+import { OperatorFigure } from './OperatorFigure';
+import { PastRate } from './PastRate';
+import { PendingPush } from './PendingPush';
+import { ProductionEntry } from './ProductionEntry';
+import { QualityIssue } from './QualityIssue';
+import { RateLimit } from './RateLimit';
+import { RefreshToken } from './RefreshToken';
+import { ResetCode } from './ResetCode';
+import { Run } from './Run';
+import { RunFigure } from './RunFigure';
+import { Session } from './Session';
+import { Shift } from './Shift';
+import { StaleFigure } from './StaleFigure';
+import { StatusPeriod } from './StatusPeriod';
+import { Stoppage } from './Stoppage';
+import { StopReason } from './StopReason';
+import { User } from './User';
+import { Write } from './Write';
+
+const models = [
+  Alert,
+  Assignment,
+  Beam,
+  DayOff,
+  DefectType,
+  Factory,
+  FloorStop,
+  Gateway,
+  GatewayBucket,
+  GatewayState,
+  Invite,
+  Loom,
+  Member,
+  Migration,
+  OperatorFigure,
+  PastRate,
+  PendingPush,
+  ProductionEntry,
+  QualityIssue,
+  RateLimit,
+  RefreshToken,
+  ResetCode,
+  Run,
+  RunFigure,
+  Session,
+  Shift,
+  StaleFigure,
+  StatusPeriod,
+  Stoppage,
+  StopReason,
+  User,
+  Write,
+];
+
+const associate = () => {
+  Session.hasMany(RefreshToken, { as: 'refreshTokens', foreignKey: 'sessionId' });
+
+  Run.belongsTo(Shift, { as: 'shift' });
+  Run.hasMany(StaleFigure, { as: 'staleFigures', foreignKey: 'runId' });
+
+  Gateway.hasMany(Loom, { as: 'looms', foreignKey: 'gatewayId' });
+  Loom.hasOne(GatewayState, { as: 'gatewayState', foreignKey: 'loomId' });
+
+  Stoppage.belongsTo(Loom, { as: 'loom' });
+  Stoppage.belongsTo(StopReason, { as: 'reason' });
+  Stoppage.hasOne(Alert, { as: 'alert', foreignKey: 'stoppageId' });
+  FloorStop.belongsTo(StopReason, { as: 'reason' });
+  FloorStop.hasMany(Stoppage, { as: 'stoppages', foreignKey: 'floorStopId' });
+  ProductionEntry.belongsTo(Run, { as: 'run' });
+  QualityIssue.belongsTo(DefectType, { as: 'defectType' });
+
+  RunFigure.belongsTo(Loom, { as: 'loom' });
+  RunFigure.belongsTo(Run, { as: 'run' });
+  StaleFigure.belongsTo(Run, { as: 'run' });
+
+  Alert.belongsTo(Loom, { as: 'loom' });
+  Alert.belongsTo(Stoppage, { as: 'stoppage' });
+  Alert.belongsTo(QualityIssue, { as: 'qualityIssue' });
+  // A user may have been a member of several factories, so include these with `includeMember`.
+  Alert.belongsTo(Member, { as: 'acknowledger', foreignKey: 'ackBy', targetKey: 'userId' });
+  Alert.belongsTo(Member, { as: 'resolver', foreignKey: 'resolvedBy', targetKey: 'userId' });
+  PendingPush.belongsTo(Alert, { as: 'alert' });
+};
+
+/** A model class belongs to one database at a time: the one that was bound last. */
+export const bindModels = (sequelize: Sequelize) => {
+  for (const model of models) model.bindTo(sequelize);
+  associate();
+};

@@ -1,0 +1,24 @@
+import type { Context, MemberContext } from '../../context';
+import { sql } from '../query';
+
+/** One for each person and alert, which after a power cut can be tens of thousands. */
+export const insertPendingPushes = (context: Context, userIds: string[], alertIds: string[]) =>
+  sql(
+    context,
+    `INSERT INTO pending_pushes (user_id, alert_id, queued_at)
+     SELECT user_id, alert_id, from_ms($now)
+     FROM unnest($userIds::uuid[]) AS user_id, unnest($alertIds::uuid[]) AS alert_id`,
+    { userIds, alertIds, now: context.now },
+  );
+
+/** Whether the id was free. While another transaction has it, this waits to see how that one ends. */
+export const claimWriteId = async (context: MemberContext, id: string, action: string) => {
+  const claimed = await sql(
+    context,
+    `INSERT INTO writes (id, factory_id, action, entered_by, received_at)
+     VALUES ($id, $factoryId, $action, $userId, from_ms($now))
+     ON CONFLICT DO NOTHING RETURNING id`,
+    { id, action, factoryId: context.factory.id, userId: context.member.userId, now: context.now },
+  );
+  return claimed.length > 0;
+};

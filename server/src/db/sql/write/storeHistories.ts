@@ -1,0 +1,66 @@
+import type * as Api from '@weftwatch/domain/contracts/types';
+import type { PeriodRecord, StoppageRecord } from '@weftwatch/domain/status/changes';
+
+import type { Context } from '../../context';
+import { writeRows } from '../query';
+
+// A batch of readings or a power cut changes thousands of looms, each in its own way.
+
+type OfLoom<Row> = Row & { loomId: string };
+
+export const insertStoppages = (context: Context, stoppages: OfLoom<StoppageRecord>[]) =>
+  writeRows(
+    context,
+    `INSERT INTO stoppages (id, factory_id, loom_id, start_at, end_at, breakdown_at, reason_id,
+                            note, floor_stop_id, entered_by, received_at)
+     SELECT id, $factoryId, "loomId", from_ms("startAt"), from_ms("endAt"), from_ms("breakdownAt"),
+            "reasonId", note, "floorStopId", "enteredBy", from_ms($now)
+     FROM json_to_recordset($rows) AS added (
+       id uuid, "loomId" uuid, "startAt" float8, "endAt" float8, "breakdownAt" float8,
+       "reasonId" uuid, note text, "floorStopId" uuid, "enteredBy" uuid)`,
+    stoppages,
+    { factoryId: context.factory.id, now: context.now },
+  );
+
+export const updateStoppages = (context: Context, stoppages: StoppageRecord[]) =>
+  writeRows(
+    context,
+    `UPDATE stoppages
+     SET end_at = from_ms("endAt"), breakdown_at = from_ms("breakdownAt"), reason_id = "reasonId"
+     FROM json_to_recordset($rows)
+       AS changed (id uuid, "endAt" float8, "breakdownAt" float8, "reasonId" uuid)
+     WHERE stoppages.id = changed.id`,
+    stoppages,
+  );
+
+export const insertPeriods = (context: Context, periods: OfLoom<PeriodRecord>[]) =>
+  writeRows(
+    context,
+    `INSERT INTO status_periods (id, loom_id, kind, start_at, end_at)
+     SELECT id, "loomId", kind, from_ms("startAt"), from_ms("endAt")
+     FROM json_to_recordset($rows)
+       AS added (id uuid, "loomId" uuid, kind text, "startAt" float8, "endAt" float8)`,
+    periods,
+  );
+
+export const updatePeriods = (context: Context, periods: PeriodRecord[]) =>
+  writeRows(
+    context,
+    `UPDATE status_periods SET end_at = from_ms("endAt")
+     FROM json_to_recordset($rows) AS changed (id uuid, "endAt" float8)
+     WHERE status_periods.id = changed.id`,
+    periods,
+  );
+
+export const updateLoomStatuses = (
+  context: Context,
+  statuses: { id: string; status: Api.LoomStatus; since: number; wokeAt: number }[],
+) =>
+  writeRows(
+    context,
+    `UPDATE looms
+     SET status = changed.status, status_since = from_ms(since), woke_at = from_ms("wokeAt")
+     FROM json_to_recordset($rows) AS changed (id uuid, status text, since float8, "wokeAt" float8)
+     WHERE looms.id = changed.id`,
+    statuses,
+  );

@@ -1,0 +1,21 @@
+import type * as Api from '@weftwatch/domain/contracts/types';
+
+import { within, type Context } from '../../db/context';
+import { Member } from '../../db/models/Member';
+
+/** Removed members too. */
+export const listMembers = (context: Context) =>
+  Member.findAll({ ...within(context), order: ['name', 'email'], raw: true });
+
+/** It leaves out the push token. */
+export const presentMember = (member: Api.Member): Api.Member => ({
+  userId: member.userId,
+  factoryId: member.factoryId,
+  name: member.name,
+  email: member.email,
+  role: member.role,
+  active: member.active,
+  pushEnabled: member.pushEnabled,
+  shiftIds: member.shiftIds,
+  language: member.language,
+});

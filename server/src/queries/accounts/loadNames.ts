@@ -1,0 +1,23 @@
+import type * as Api from '@weftwatch/domain/contracts/types';
+import { compact, uniq } from 'es-toolkit';
+
+import { within, type Context } from '../../db/context';
+import { Member } from '../../db/models/Member';
+
+/** Members' names by their user ids. */
+export type Names = Map<string, string>;
+
+/** Removed members have theirs too. */
+export const loadNames = async (context: Context, userIds: (string | null)[]): Promise<Names> => {
+  const members = await Member.findAll({
+    ...within(context, { userId: uniq(compact(userIds)) }),
+    attributes: ['userId', 'name'],
+    raw: true,
+  });
+  return new Map(members.map(({ userId, name }) => [userId, name]));
+};
+
+export const presentPerson = (names: Names, userId: string): Api.Person => ({
+  userId,
+  name: names.get(userId) ?? '',
+});

@@ -1,0 +1,67 @@
+import { dateAt } from '@weftwatch/domain/schedule/zones';
+import { addToDate } from '@weftwatch/domain/time';
+import { partition } from 'es-toolkit';
+
+import type { Context } from '../../db/context';
+import { ProductionEntry } from '../../db/models/ProductionEntry';
+import { idsOf } from '../../db/rows';
+import type { FigureFilter } from '../../db/sql/read/figureSums';
+import { listLooms } from '../looms/listLooms';
+import { loomsAssignedTo } from '../schedule/loadOperatorPeriods';
+import { runsOnDates, type StoredRun } from '../schedule/storedRuns';
+import { calculateRows } from './calculateRows';
+
+// A selection's figures come in two parts, which callers read at once and add up:
+// PostgreSQL sums the cached rows of the ended runs, and the run under way is calculated.
+// The route must have called `fillFigures` for the ended ones.
+
+export interface Selection extends FigureFilter {
+  currentRun: StoredRun | undefined;
+}
+
+interface Narrowing {
+  operatorId?: string;
+  loomId?: string;
+}
+
+export const selectFigures = (
+  { now }: Context,
+  runs: readonly StoredRun[],
+  { operatorId, loomId }: Narrowing = {},
+): Selection => {
+  const [ended, [currentRun]] = partition(runs, (run) => run.endAt <= now);
+  return {
+    endedRunIds: idsOf(ended),
+    currentRun,
+    operatorId: operatorId ?? null,
+    loomId: loomId ?? null,
+  };
+};
+
+/** Today and the six days before it, as in a report on "7 days". */
+export const selectRecentFigures = async (context: Context, narrowing?: Narrowing) => {
+  const today = dateAt(context.factory.timeZone, context.now);
+  return selectFigures(context, await runsOnDates(context, addToDate(today, -6), today), narrowing);
+};
+
+/** The looms on which an operator can have been credited with anything in a run. */
+const loomsWorkedBy = async (context: Context, run: StoredRun, operatorId: string) => {
+  const assigned = await loomsAssignedTo(context, operatorId, run.date);
+  const entries = await ProductionEntry.findAll({
+    where: { operatorId, runId: run.id },
+    attributes: ['loomId'],
+    transaction: context.transaction,
+  });
+  return listLooms(context, { id: [...assigned, ...entries.map(({ loomId }) => loomId)] });
+};
+
+/** The rows of the run under way: the whole floor's, or one operator's. */
+export const currentFigures = async (
+  context: Context,
+  { currentRun: run, operatorId }: Selection,
+) => {
+  if (!run) return [];
+  if (!operatorId) return calculateRows(context, run, await listLooms(context));
+  const rows = await calculateRows(context, run, await loomsWorkedBy(context, run, operatorId));
+  return rows.filter((row) => row.operatorId === operatorId);
+};

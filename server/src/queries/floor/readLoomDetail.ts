@@ -1,0 +1,78 @@
+import type * as Api from '@weftwatch/domain/contracts/types';
+import { speedChart } from '@weftwatch/domain/figures/speed';
+import { summarise } from '@weftwatch/domain/figures/summary';
+import { operatorAt } from '@weftwatch/domain/operatorPeriods';
+import { orNotFound } from '@weftwatch/domain/refusal';
+import { timelineOf } from '@weftwatch/domain/status/history';
+import { toIso } from '@weftwatch/domain/time';
+
+import type { Context } from '../../db/context';
+import type { LoomRow } from '../../db/models/Loom';
+import { sumFiguresByLoom } from '../../db/sql/read/figureSums';
+import { sumBuckets } from '../../db/sql/read/recordSums';
+import { loadNames, presentPerson } from '../accounts/loadNames';
+import { listBeams } from '../beams/listBeams';
+import { rowsFromRecords } from '../figures/calculateRows';
+import { loadRunRecords } from '../figures/loadRunRecords';
+import { loadReasonSlots, type ReasonSlot } from '../figures/reasonSlots';
+import { reasonTotals } from '../figures/reasonTotals';
+import { selectRecentFigures } from '../figures/selectFigures';
+import { findLoom } from '../looms/listLooms';
+import { presentRun, previousRunEnd, type StoredRun } from '../schedule/storedRuns';
+import { loadTiles } from './loadTiles';
+
+const TOP_REASONS = 5;
+
+const BETWEEN_RUNS = { rows: [], ofRun: { shift: null, operator: null, timeline: [], speed: [] } };
+
+const describeRun = async (
+  context: Context,
+  run: StoredRun,
+  loom: LoomRow,
+  slots: ReasonSlot[],
+) => {
+  const { now } = context;
+  const records = orNotFound((await loadRunRecords(context, run, [loom])).at(0));
+  const buckets = await sumBuckets(context, run.id, [loom.id], [loom.id]);
+  const previousEndAt = await previousRunEnd(context, run);
+  const operatorId = operatorAt(run, records.operatorPeriods, now);
+  const names = await loadNames(context, [operatorId]);
+  const elapsed = { startAt: run.startAt, endAt: now };
+  const rows = rowsFromRecords({ run: { ...run, previousEndAt }, slots, now }, records);
+
+  const ofRun = {
+    shift: presentRun(run),
+    operator: operatorId ? presentPerson(names, operatorId) : null,
+    timeline: timelineOf(records.history, elapsed).map(({ status, startAt, endAt }) => ({
+      status,
+      startAt: toIso(startAt),
+      endAt: toIso(endAt),
+    })),
+    speed: speedChart(elapsed, { ...records, buckets }).map(({ startAt, picksPerMin }) => ({
+      startAt: toIso(startAt),
+      picksPerMin,
+    })),
+  };
+  return { rows, ofRun };
+};
+
+export const readLoomDetail = async (context: Context, loomId: string): Promise<Api.LoomDetail> => {
+  const [loom, recent, slots] = await Promise.all([
+    findLoom(context, loomId),
+    selectRecentFigures(context, { loomId }),
+    loadReasonSlots(context),
+  ]);
+  const [{ tiles }, { rows, ofRun }, ended] = await Promise.all([
+    loadTiles(context, [loomId]),
+    recent.currentRun ? describeRun(context, recent.currentRun, loom, slots) : BETWEEN_RUNS,
+    sumFiguresByLoom(context, recent, slots.length),
+  ]);
+  const [beam] = await listBeams(context, [loom], recent, async () => rows);
+  return {
+    ...orNotFound(tiles[0]),
+    ...summarise(rows),
+    ...ofRun,
+    topReasons: reasonTotals(slots, [...ended, ...rows], TOP_REASONS),
+    beam: beam ?? null,
+  };
+};

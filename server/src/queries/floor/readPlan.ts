@@ -1,0 +1,86 @@
+import type * as Api from '@weftwatch/domain/contracts/types';
+import { COUNT_GRACE } from '@weftwatch/domain/limits';
+import { operatorPeriodsIn, type AssignmentRecord } from '@weftwatch/domain/operatorPeriods';
+import { canSupervise } from '@weftwatch/domain/permissions';
+import type { ScheduledRun } from '@weftwatch/domain/schedule/runs';
+import { utcOffsetsAround } from '@weftwatch/domain/schedule/zones';
+import { DAY, toIso } from '@weftwatch/domain/time';
+
+import type { Context, MemberContext } from '../../db/context';
+import { loadNames, presentPerson, type Names } from '../accounts/loadNames';
+import { listOpenFloorStops } from '../records/listFloorStops';
+import { hasShifts } from '../schedule/listShifts';
+import { loadAssignments, loomsAssignedTo } from '../schedule/loadOperatorPeriods';
+import { runsAround } from '../schedule/plannedRuns';
+import { presentRun } from '../schedule/storedRuns';
+import { listDefectTypes, presentDefectType } from '../settings/listDefectTypes';
+import { listStopReasons, presentStopReason } from '../settings/listStopReasons';
+import { presentFactory } from '../settings/presentFactory';
+
+const OFFLINE_REACH = DAY;
+const NEXT_SHIFT_REACH = 14 * DAY;
+
+type AssignmentsByLoom = Map<string, AssignmentRecord[]>;
+
+/** For an operator, only the looms that are assigned to them. */
+const assignmentsFor = async (context: Context, member: Api.Member, runs: ScheduledRun[]) => {
+  const [firstRun] = runs;
+  if (canSupervise(member) || !firstRun) return loadAssignments(context, runs);
+  return loadAssignments(
+    context,
+    runs,
+    await loomsAssignedTo(context, member.userId, firstRun.date),
+  );
+};
+
+const crewOf = (run: ScheduledRun, assignments: AssignmentsByLoom, names: Names) => {
+  const crew = new Map<string, Api.PlannedRun['crew'][number]>();
+  for (const [loomId, ofLoom] of assignments) {
+    for (const { operatorId, startAt, endAt } of operatorPeriodsIn(run, ofLoom)) {
+      const key = `${operatorId} ${startAt - run.startAt} ${endAt - run.startAt}`;
+      const post = crew.get(key) ?? {
+        operatorId,
+        operatorName: presentPerson(names, operatorId).name,
+        startAt: toIso(startAt),
+        endAt: toIso(endAt),
+        loomIds: [],
+      };
+      post.loomIds.push(loomId);
+      crew.set(key, post);
+    }
+  }
+  return [...crew.values()];
+};
+
+export const readPlan = async (context: MemberContext): Promise<Api.FloorPlan> => {
+  const { factory, member, now } = context;
+  const isOperator = !canSupervise(member);
+  const runs = await runsAround(context, {
+    startAt: now - COUNT_GRACE,
+    endAt: now + (isOperator ? NEXT_SHIFT_REACH : OFFLINE_REACH),
+  });
+  const assignments = await assignmentsFor(context, member, runs);
+  const operatorIds = [...assignments.values()].flatMap((rows) =>
+    rows.map((row) => row.operatorId),
+  );
+  const names = await loadNames(context, operatorIds);
+  const visibleCrew = (run: ScheduledRun) =>
+    crewOf(run, assignments, names).filter(
+      (post) => !isOperator || post.operatorId === member.userId,
+    );
+
+  const nextAssigned =
+    isOperator && runs.find((run) => run.startAt > now && visibleCrew(run).length > 0);
+  return {
+    factory: presentFactory(factory),
+    utcOffsets: utcOffsetsAround(factory.timeZone, now),
+    runs: runs
+      .filter((run) => run.startAt < now + OFFLINE_REACH)
+      .map((run) => ({ ...presentRun(run), crew: visibleCrew(run) })),
+    nextAssignedRun: nextAssigned ? presentRun(nextAssigned) : null,
+    hasShifts: await hasShifts(context),
+    stopReasons: (await listStopReasons(context)).map(presentStopReason),
+    defectTypes: (await listDefectTypes(context)).map(presentDefectType),
+    floorStops: await listOpenFloorStops(context),
+  };
+};

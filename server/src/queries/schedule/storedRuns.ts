@@ -1,0 +1,80 @@
+import type * as Api from '@weftwatch/domain/contracts/types';
+import type { ScheduledRun } from '@weftwatch/domain/schedule/runs';
+import type { Span } from '@weftwatch/domain/spans';
+import { toIso } from '@weftwatch/domain/time';
+import { Op, type Attributes, type WhereOptions } from 'sequelize';
+
+import { within, type Context } from '../../db/context';
+import { Run } from '../../db/models/Run';
+import { included, spanOf } from '../../db/rows';
+
+export interface StoredRun extends ScheduledRun {
+  id: number;
+}
+
+export const timesOf = (run: Attributes<Run>) => ({
+  shiftId: run.shiftId,
+  date: run.date,
+  ...spanOf(run),
+});
+
+/** The working runs that meet a condition, in time order. */
+const findRuns = async (context: Context, where: WhereOptions<Run>) => {
+  const runs = await Run.findAll({
+    ...within(context, { ...where, dayOff: false }),
+    include: { association: 'shift', attributes: ['name'] },
+    order: ['endAt'],
+    raw: true,
+    nest: true,
+  });
+  return runs.map((run): StoredRun => ({
+    id: run.id,
+    shiftName: included(run.shift).name,
+    ...timesOf(run),
+  }));
+};
+
+const overlapping = ({ startAt, endAt }: Span) => ({
+  endAt: { [Op.gt]: new Date(startAt) },
+  startAt: { [Op.lt]: new Date(endAt) },
+});
+
+export const runsOverlapping = (context: Context, span: Span) =>
+  findRuns(context, overlapping(span));
+
+/** The runs in which any of these instants fall. */
+export const runsContaining = (context: Context, instants: number[]) =>
+  findRuns(context, { [Op.or]: instants.map((at) => overlapping({ startAt: at, endAt: at + 1 })) });
+
+export const runAt = async (context: Context, at: number) =>
+  (await runsContaining(context, [at])).at(0);
+
+export const runById = async (context: Context, id: number) =>
+  (await findRuns(context, { id })).at(0);
+
+export const runsOnDates = (context: Context, from: string, to: string, shiftId?: string) =>
+  findRuns(context, {
+    date: { [Op.between]: [from, to] },
+    startAt: { [Op.lte]: new Date(context.now) },
+    ...(shiftId && { shiftId }),
+  });
+
+export const runNamed = async (context: Context, { shiftId, date }: Api.RunName) =>
+  (await runsOnDates(context, date, date, shiftId)).at(0);
+
+/** When the working run before this one ended. */
+export const previousRunEnd = async (context: Context, run: Span) => {
+  const endAt = await Run.max<Date | null, Run>(
+    'endAt',
+    within(context, { endAt: { [Op.lte]: new Date(run.startAt) }, dayOff: false }),
+  );
+  return endAt?.getTime() ?? null;
+};
+
+export const presentRun = (run: ScheduledRun): Api.ShiftRun => ({
+  id: run.shiftId,
+  name: run.shiftName,
+  date: run.date,
+  startAt: toIso(run.startAt),
+  endAt: toIso(run.endAt),
+});

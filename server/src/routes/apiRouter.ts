@@ -1,0 +1,50 @@
+import { allRoutes, endpoints } from '@weftwatch/domain/endpoints/all';
+import { splitRoute, type Endpoint } from '@weftwatch/domain/endpoints/endpoint';
+import { Router } from 'express';
+
+import { addressOf, idOf } from '../http/params';
+import type { Services } from '../services';
+import { accountRoutes } from './accounts';
+import { floorRoutes } from './floor';
+import type { Handlers } from './handlers';
+import { identifyCaller } from './identifyCaller';
+import { recordRoutes } from './records';
+import { reportRoutes } from './reports';
+import { scheduleRoutes } from './schedule';
+import { settingsRoutes } from './settings';
+
+/** Serves each endpoint: checks its caller, reads its input, and sends what its handler returns. */
+export const apiRouter = (services: Services) => {
+  const handlers: Omit<Handlers<typeof endpoints>, 'GET /health'> = {
+    ...accountRoutes,
+    ...settingsRoutes,
+    ...scheduleRoutes,
+    ...floorRoutes(services),
+    ...recordRoutes,
+    ...reportRoutes,
+  };
+
+  const router = Router();
+  for (const route of allRoutes) {
+    // `createApp` answers this one itself, before any other check.
+    if (route === 'GET /health') continue;
+    const endpoint: Endpoint = endpoints[route];
+    const { method, path } = splitRoute(route);
+
+    router[method](path, async (request, response) => {
+      const call = {
+        services,
+        address: addressOf(request),
+        ...(await identifyCaller(services, request, endpoint.caller)),
+        input: endpoint.input?.parse(method === 'get' ? request.query : request.body),
+        id: path.includes(':id') ? idOf(request) : undefined,
+      };
+      // The call was built from this route's endpoint, which TypeScript cannot see in a loop.
+      const answer = await handlers[route](call as never);
+      response.status(endpoint.status ?? 200);
+      if (typeof answer === 'function') await answer(response);
+      else response.json(answer);
+    });
+  }
+  return router;
+};

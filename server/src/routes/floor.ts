@@ -1,0 +1,44 @@
+import type { floorEndpoints } from '@weftwatch/domain/endpoints/floor';
+
+import { moveAlert } from '../commands/alerts/moveAlert';
+import { fillFigures } from '../commands/figures/fillFigures';
+import { takeReadings } from '../commands/gateways/takeReadings';
+import { catchUpFactory } from '../commands/schedule/catchUpFactory';
+import { packJson, sendPacked } from '../http/packedJson';
+import { sharedReads } from '../http/sharedReads';
+import { findAlert, listAlerts } from '../queries/alerts/listAlerts';
+import { readFloor } from '../queries/floor/readFloor';
+import { readLoomDetail } from '../queries/floor/readLoomDetail';
+import { readPlan } from '../queries/floor/readPlan';
+import { readRunCount } from '../queries/floor/readRunCount';
+import type { Services } from '../services';
+import { command, inFactory, type Handlers } from './handlers';
+
+export const floorRoutes = (
+  services: Services,
+): Omit<Handlers<typeof floorEndpoints>, 'GET /health'> => {
+  // When a shift begins or a server restarts, every phone asks for the same floor at once.
+  const floorOf = sharedReads(async (factoryId) =>
+    packJson(await readFloor(await catchUpFactory(services, { factoryId }))),
+  );
+
+  return {
+    'GET /floor': async ({ member }) => {
+      const floor = await floorOf(member.factoryId);
+      return (response) => sendPacked(response, floor);
+    },
+    'GET /floor/plan': inFactory(readPlan),
+    'GET /looms/:id': inFactory(async (context, { id }) => {
+      await fillFigures(context, { loomIds: [id] });
+      return readLoomDetail(context, id);
+    }),
+    'GET /looms/:id/count': inFactory((context, { id, input }) => readRunCount(context, id, input)),
+
+    'POST /gateway/readings': async ({ gateway, input }) =>
+      takeReadings(await catchUpFactory(services, gateway), gateway, input.readings),
+
+    'GET /alerts': inFactory((context, { input }) => listAlerts(context, input)),
+    'GET /alerts/:id': inFactory((context, { id }) => findAlert(context, id)),
+    'PATCH /alerts/:id': command((context, { id, input }) => moveAlert(context, id, input.state)),
+  };
+};

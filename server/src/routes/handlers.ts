@@ -1,0 +1,73 @@
+import { randomUUID } from 'node:crypto';
+
+import type * as Api from '@weftwatch/domain/contracts/types';
+import type { CallerOf, InputOf, OutputOf, PathIdOf, Route } from '@weftwatch/domain/endpoints/all';
+import type { Response } from 'express';
+
+import { catchUpFactory } from '../commands/schedule/catchUpFactory';
+import { writeOnce, type WriteContext, type Written } from '../commands/writes/writeOnce';
+import { inTransaction, type MemberContext } from '../db/context';
+import { loadTiles } from '../queries/floor/loadTiles';
+import type { Services } from '../services';
+import type { Identities } from './identifyCaller';
+
+/** A request whose caller and input have been checked against its endpoint. */
+type Call<R extends Route> = {
+  services: Services;
+  address: string;
+  input: InputOf<R>;
+} & Identities[CallerOf<R>] &
+  PathIdOf<R>;
+
+/** For an answer that is not plain JSON. */
+export type Respond = (response: Response) => Promise<unknown>;
+
+type Answer<R extends Route> = OutputOf<R> | Respond;
+
+/** One handler for each of a group's endpoints. */
+export type Handlers<Group> = {
+  [R in keyof Group & Route]: (call: Call<R>) => Answer<R> | Promise<Answer<R>>;
+};
+
+export interface MemberCall {
+  services: Services;
+  member: Api.Member;
+}
+
+const contextOf = async ({ services, member }: MemberCall): Promise<MemberContext> => ({
+  ...(await catchUpFactory(services, member)),
+  member,
+});
+
+/** Runs a handler in the caller's factory, once the runs that have begun are stored. */
+export const inFactory =
+  <Given extends MemberCall, Result>(
+    handle: (context: MemberContext, call: Given) => Promise<Result> | Result,
+  ) =>
+  async (call: Given) =>
+    handle(await contextOf(call), call);
+
+/** The same, in one transaction. */
+export const command =
+  <Given extends MemberCall, Result>(
+    handle: (context: MemberContext, call: Given) => Promise<Result>,
+  ) =>
+  async (call: Given) =>
+    inTransaction(await contextOf(call), (context) => handle(context, call));
+
+/**
+ * A command that may have waited on a phone, and may arrive twice. Its reply carries its tiles.
+ * `action` is stored with the write, so it never changes.
+ */
+export const floorWrite =
+  <Given extends MemberCall & { input: Partial<Api.Write> }, Result extends object>(
+    action: string,
+    handle: (context: WriteContext, call: Given) => Promise<Written<Result>>,
+  ) =>
+  async (call: Given) => {
+    const { id = randomUUID(), at } = call.input;
+    return writeOnce(await contextOf(call), { action, id, at }, async (context) => {
+      const { record, loomIds } = await handle(context, call);
+      return { ...record, tiles: (await loadTiles(context, loomIds)).tiles };
+    });
+  };
