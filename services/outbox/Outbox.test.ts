@@ -49,23 +49,35 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 describe('a write that does not get through', () => {
-  it.each([
+  describe.each([
     ['a network error', drop],
     ...[401, 408, 429, 502, 503, 504].map((status) => [`a ${status}`, failWith(status)]),
     ['a proxy’s own 500', answerWith(500, '<h1>Error</h1>', 'text/html')],
     ['a captive portal’s page', answerWith(200, '<h1>Log in</h1>', 'text/html')],
     ['a captive portal’s 403', answerWith(403, '<h1>Log in</h1>', 'text/html')],
     ['a captive portal’s JSON', answerWith(200, { captive: true })],
-  ])('is tried for as long as it gets %s, and keeps its turn', async (_name, fault) => {
-    const { seen, put, faults } = await anOutbox({ a: fault });
-    await put(aWrite('a'), aWrite('b'));
-    await pass(10 * MINUTE);
-    expect(seen).toMatchObject({ sent: [], waiting: ['a', 'b'] });
+  ])('that gets %s', (_name, fault) => {
+    const afterTenMinutes = async () => {
+      const outbox = await anOutbox({ a: fault });
+      await outbox.put(aWrite('a'), aWrite('b'));
+      await pass(10 * MINUTE);
+      return outbox;
+    };
 
-    delete faults.a;
-    await pass(MINUTE / 2);
+    it('keeps its turn', async () => {
+      const { seen } = await afterTenMinutes();
 
-    expect(seen).toMatchObject({ sent: ['a', 'b'], waiting: [] });
+      expect(seen).toMatchObject({ sent: [], waiting: ['a', 'b'] });
+    });
+
+    it('is sent when that ends', async () => {
+      const { seen, faults } = await afterTenMinutes();
+
+      delete faults.a;
+      await pass(MINUTE / 2);
+
+      expect(seen).toMatchObject({ sent: ['a', 'b'], waiting: [] });
+    });
   });
 
   it('is tried less and less often', async () => {

@@ -161,16 +161,16 @@ describe('members', () => {
     expect(screen.queryByLabelText('Add stop reason')).toBeNull();
   });
 
-  it('changing a password takes the current one', async () => {
+  it.each([
+    ['a wrong one', 'That is not your current password'],
+    [PASSWORD, 'Password changed'],
+  ])('changing a password with “%s” as the current one says “%s”', async (current, words) => {
     await openAs(server, (await server.aMill()).operator);
     await tap('Profile', 'Change password');
 
-    await fill({ 'Current password': 'a wrong one', 'New password': 'a new password' });
+    await fill({ 'Current password': current, 'New password': 'a new password' });
     await tap('Save');
-    expect(await shown('That is not your current password')).toBeOnTheScreen();
 
-    await fill({ 'Current password': PASSWORD });
-    await tap('Save');
-    expect(await shown('Password changed')).toBeOnTheScreen();
+    expect(await shown(words)).toBeOnTheScreen();
   });
 });

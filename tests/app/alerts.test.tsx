@@ -112,15 +112,21 @@ describe('a tapped push', () => {
 });
 
 describe('Profile', () => {
-  it('says how to allow denied notifications, while the Alerts tab still works', async () => {
+  it('says how to allow denied notifications', async () => {
+    await openAs(server, (await server.aMill()).supervisor, { push: fakePush('denied') });
+
+    await tap('Settings', 'Profile');
+
+    expect(await shown('Notifications are blocked')).toBeOnTheScreen();
+    expect(await shown('Open settings')).toBeOnTheScreen();
+  });
+
+  it('leaves the Alerts tab working when notifications are denied', async () => {
     await openAs(server, (await aBreakdown()).supervisor, { push: fakePush('denied') });
 
     await tap('Alerts, 1 open');
-    expect(await shown('Breakdown on L01')).toBeOnTheScreen();
 
-    await tap('Settings', 'Profile');
-    expect(await shown('Notifications are blocked')).toBeOnTheScreen();
-    expect(await shown('Open settings')).toBeOnTheScreen();
+    expect(await shown('Breakdown on L01')).toBeOnTheScreen();
   });
 
   it('turns pushes off', async () => {

@@ -98,28 +98,44 @@ describe('the Floor', () => {
 });
 
 describe('Loom detail', () => {
-  it('stops a loom for a breakdown, and starts it again', async () => {
-    const { supervisor } = await server.aMill();
-    await openAs(server, supervisor);
+  it('stops a loom for a breakdown', async () => {
+    await openAs(server, (await server.aMill()).supervisor);
 
     await tap(tile('L01'), 'Start stoppage', 'Warp break', 'Breakdown', 'Confirm stop');
+
     await gone('Confirm stop');
     expect(await shown('Breakdown · 0 min')).toBeOnTheScreen();
+  });
 
+  it('ends a stoppage', async () => {
+    const { supervisor, loom } = await server.aMill();
+    await ok(supervisor.startStoppage(loom, { kind: 'breakdown' }));
+    await openAs(server, supervisor);
     server.passMinutes(4);
-    await tap('End stoppage');
+
+    await tap(tile('L01'), 'End stoppage');
+
+    expect(await shown('Running · 0 min')).toBeOnTheScreen();
     expect(await shown(/^Downtime: 4\.0 min/)).toBeOnTheScreen();
   });
 
-  it('sets a loom idle, and starts it', async () => {
+  it('sets a loom idle', async () => {
     const { supervisor, loom } = await server.aMill();
     await ok(supervisor.start(loom));
     await openAs(server, supervisor);
 
     await tap(tile('L01'), 'Set idle', 'Yes, set idle');
-    expect(await shown('Idle · 0 min')).toBeOnTheScreen();
 
-    await tap('Start loom');
+    expect(await shown('Idle · 0 min')).toBeOnTheScreen();
+  });
+
+  it('starts an idle loom', async () => {
+    const { supervisor, loom } = await server.aMill();
+    await ok(supervisor.idle(loom));
+    await openAs(server, supervisor);
+
+    await tap(tile('L01'), 'Start loom');
+
     expect(await shown('Running · 0 min')).toBeOnTheScreen();
   });
 
@@ -138,16 +154,26 @@ describe('Loom detail', () => {
     expect(await shown('Test Operator')).toBeOnTheScreen();
   });
 
-  it('asks “Is this right?” about a count above 100%, and saves nothing on a no', async () => {
-    const { supervisor, loom } = await server.aMill();
-    await openAs(server, supervisor);
+  const saveTwiceTheCapacity = async () => {
+    const mill = await server.aMill();
+    await openAs(server, mill.supervisor);
     await tap(tile('L01'), 'Log production');
     await fill({ 'Picks woven': '72000' });
-
     await tap('Save');
+    return mill;
+  };
+
+  it('asks “Is this right?” about a count above 100%', async () => {
+    await saveTwiceTheCapacity();
+
     expect(await shown('72,000 picks would put L01 at 200.0% for this shift.')).toBeOnTheScreen();
+  });
+
+  it('saves nothing when that question is answered with no', async () => {
+    const { supervisor, loom } = await saveTwiceTheCapacity();
 
     await tap('No, change it');
+
     expect((await supervisor.detail(loom)).picks).toBe(0);
   });
 });

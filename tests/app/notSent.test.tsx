@@ -57,13 +57,19 @@ describe('a count that is refused after its sheet has closed', () => {
     expect(await storedCounts()).toMatchObject([{ picks: 98, at: backend.at('07:00') }]);
   });
 
-  it('is discarded only after a confirmation', async () => {
-    const { phone, outboxEmpties } = await refusedLater();
+  it('is kept until its discarding is confirmed', async () => {
+    const { phone } = await refusedLater();
 
     await tap('1 not sent', ENTRY, 'Discard');
+
     await shown('Discard this entry?');
     expect(await keysUnder(phone.storage, 'outbox/')).toHaveLength(1);
-    await tap('Yes, discard it');
+  });
+
+  it('can be discarded', async () => {
+    const { outboxEmpties } = await refusedLater();
+
+    await tap('1 not sent', ENTRY, 'Discard', 'Yes, discard it');
 
     await outboxEmpties();
     expect(await shown('Everything is sent')).toBeOnTheScreen();

@@ -165,17 +165,26 @@ describe('a power cut', () => {
     return manager;
   };
 
-  it('stops a hall, and names the looms that it left alone', async () => {
+  const stopNorth = async () => {
     await aHall();
-
     await tap('Stop a hall');
     chooseHall('North');
     await tap('Power cut', 'Stop North');
+  };
+
+  it('stops a hall, and names the looms that it left alone', async () => {
+    await stopNorth();
 
     expect(await shown('2 looms stopped')).toBeOnTheScreen();
     expect(screen.getByLabelText('Already stopped, left alone (1): M3')).toBeOnTheScreen();
     expect(screen.getByLabelText('Idle, left alone (1): M4')).toBeOnTheScreen();
+  });
+
+  it('leaves the other halls running', async () => {
+    await stopNorth();
+
     await tap('Done');
+
     expect(await shown(tile('L01', 'Running'))).toBeOnTheScreen();
   });
 
@@ -207,7 +216,7 @@ describe('a power cut', () => {
 });
 
 describe('a day off', () => {
-  it('marked afterwards takes the closed day out of the report, until it is undone', async () => {
+  const aDayMarkedAfterwards = async () => {
     const { manager, loom } = await server.aMill({
       shifts: [{ name: 'A', start: '06:00', end: '14:00' }],
     });
@@ -215,33 +224,51 @@ describe('a day off', () => {
     await openAs(server, manager);
     await tap('Settings', 'Days off', 'Mark a day off');
     await fill({ Occasion: 'Festival' });
-    const bothDays = async () => (await manager.report({ from: TODAY })).efficiencyPct;
     server.setTime(at('20:00', '2027-01-12'));
-
     await tap('Save');
     await shown('Festival');
+    return { bothDays: async () => (await manager.report({ from: TODAY })).efficiencyPct };
+  };
+
+  it('marked afterwards takes the closed day out of the report', async () => {
+    const { bothDays } = await aDayMarkedAfterwards();
+
     expect(await bothDays()).toBe(90);
+  });
+
+  it('can be undone', async () => {
+    const { bothDays } = await aDayMarkedAfterwards();
 
     await tap('Festival', 'Make it a working day');
+
     await shown('No days off');
     expect(await bothDays()).toBe(45);
   });
 });
 
 describe('a beam', () => {
-  it('shows its metres left, and its run-out under “Running out”', async () => {
+  const aBeamWovenFrom = async () => {
     const { supervisor, loom } = await server.aMill();
     await openAs(server, supervisor);
     await tap(tile('L01'), 'Load a beam');
     await fill({ 'Style (optional)': 'Poplin', 'Metres of cloth on the beam (optional)': '60' });
     await tap('Save');
     await shown('Poplin');
-
     server.setTime(at('07:10'));
     await ok(supervisor.count(loom, 40_000));
+  };
+
+  it('shows its metres left', async () => {
+    await aBeamWovenFrom();
 
     expect(await shown('40.0 of 60 m')).toBeOnTheScreen();
+  });
+
+  it('shows its run-out under “Running out”', async () => {
+    await aBeamWovenFrom();
+
     await tap('Back', 'Running out');
+
     expect(await shown('40.0 m left Poplin')).toBeOnTheScreen();
     expect(await shown('09:30')).toBeOnTheScreen();
   });

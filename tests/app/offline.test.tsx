@@ -42,16 +42,24 @@ describe('with no connection', () => {
     expect(await shown('Last updated 12:45')).toBeOnTheScreen();
   });
 
-  it('a count shows on its tile and in the totals, marked as waiting', async () => {
-    const { operator } = await aWorkingMill(server);
-    const { phone } = await openAs(server, operator);
+  const countOffline = async () => {
+    const { phone } = await openAs(server, (await aWorkingMill(server)).operator);
     phone.goOffline();
-
     await logPicks('9000');
+  };
+
+  it('a count shows on its tile, marked as waiting', async () => {
+    await countOffline();
 
     expect(await shown(tile('L01', '.* 25.0%'))).toBeOnTheScreen();
     expect(await shown('Waiting')).toBeOnTheScreen();
-    await tap(tile('L01', 'Running'));
+  });
+
+  it('a count shows in the loom’s totals, marked as waiting', async () => {
+    await countOffline();
+
+    await tap(tile('L01', 'Running.* 25.0%'));
+
     expect(await shown('Picks: 9,000')).toBeOnTheScreen();
     expect(await shown(/With entries waiting to be sent/)).toBeOnTheScreen();
   });
@@ -125,18 +133,28 @@ it('the queue drains on Wi-Fi without internet, which the phone never reports', 
   expect(await storedCounts()).toMatchObject([{ picks: 500 }]);
 });
 
-it('a count that the disk refuses shows an error and stays in its form, never “Saved”', async () => {
+const countOnAFullDisk = async () => {
   const { operator, storedCounts } = await aWorkingMill(server);
   const { phone } = await openAs(server, operator);
-  const mend = phone.storage.refuseKeys('outbox/');
-
+  const freeDisk = phone.storage.refuseKeys('outbox/');
   await logPicks('500');
+  return { phone, freeDisk, storedCounts, error: await shown(/Check that it has free storage/) };
+};
 
-  expect(await shown(/Check that it has free storage/)).toBeOnTheScreen();
+it('a count that the disk refuses shows an error, and never “Saved”', async () => {
+  const { phone, error } = await countOnAFullDisk();
+
+  expect(error).toBeOnTheScreen();
   expect(screen.queryByText(/^Saved/)).toBeNull();
   expect(phone.callsTo('POST /production')).toBe(0);
-  mend();
+});
+
+it('a count that the disk refused stays in its form, to be saved again', async () => {
+  const { freeDisk, storedCounts } = await countOnAFullDisk();
+  freeDisk();
+
   await tap('Save');
+
   await gone(/^(Save|Waiting)$/);
   expect(await storedCounts()).toMatchObject([{ picks: 500 }]);
 });

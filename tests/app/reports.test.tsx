@@ -75,12 +75,18 @@ describe('Reports', () => {
     });
   });
 
-  it('lead from a bottleneck in Machine analytics to its loom', async () => {
+  it('mark a bottleneck in Machine analytics', async () => {
     await openAs(server, (await aFinishedShift()).manager);
 
     await tap('Reports', 'Machine analytics');
+
     await shown('90.0%');
     expect(screen.getAllByText('Bottleneck')).toHaveLength(1);
+  });
+
+  it('lead from a bottleneck in Machine analytics to its loom', async () => {
+    await openAs(server, (await aFinishedShift()).manager);
+    await tap('Reports', 'Machine analytics');
 
     await tap(/Warp break · 60\.0 min\s0\.5 stops per 100,000 picks/);
     expect(await shown('Top stop reasons')).toBeOnTheScreen();

@@ -73,16 +73,17 @@ describe('a push', () => {
     expect((await backend.pushesTo(phone)).map(({ alertId }) => alertId)).toEqual(alertIds);
   });
 
-  it('is delayed, and not lost, while the relay is down', async () => {
+  it('that the relay could not take is sent when the relay is back', async () => {
     const mill = await aManagerWithAPhone();
     const outage = vi.spyOn(backend.services.push, 'send').mockRejectedValue(new Error('Down'));
     await breakDown(mill, mill.loom);
-    expect(await backend.pushesTo(mill.phone)).toEqual([]);
-
+    const duringOutage = await backend.pushesTo(mill.phone);
     outage.mockRestore();
     backend.passMinutes(30);
+
     await requeueWaitingPushes(backend.services);
 
+    expect(duringOutage).toEqual([]);
     expect(await backend.pushesTo(mill.phone)).toMatchObject([{ title: 'Breakdown on L01' }]);
   });
 });

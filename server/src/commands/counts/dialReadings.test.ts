@@ -36,6 +36,12 @@ describe('a counter reading', () => {
     await ok(read(5000, '07:00'));
 
     expect(await read(30, '08:00')).toMatchObject(refused(409, 'reading_lower'));
+  });
+
+  it('counts from zero after a reset', async () => {
+    const { read } = await aDialLoom();
+    await ok(read(5000, '07:00'));
+
     expect(await ok(read(30, '08:00', { counterReset: true }))).toMatchObject({ picks: 3000 });
   });
 

@@ -31,11 +31,13 @@ describe('a count', () => {
     expect(await manager.detail(loom)).toMatchObject({ picks: 0, lastCountAt: at('07:00') });
   });
 
-  it('may not be above 2,000 picks for each minute of the run', async () => {
+  it.each([
+    [960_000, { status: 201 }],
+    [960_001, refused(400, 'count_too_high')],
+  ])('of %i is held to 2,000 picks for each minute of the run', async (picks, response) => {
     const { manager, loom } = await backend.aMill();
 
-    expect((await manager.count(loom, 960_000)).status).toBe(201);
-    expect(await manager.count(loom, 960_001)).toMatchObject(refused(400, 'count_too_high'));
+    expect(await manager.count(loom, picks)).toMatchObject(response);
   });
 
   it('may not give both picks and metres', async () => {

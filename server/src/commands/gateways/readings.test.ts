@@ -173,13 +173,26 @@ describe('a stop that a gateway reports', () => {
     expect((await detail()).topReasons).toMatchObject([{ label: 'Weft break', minutes: 10 }]);
   });
 
-  it('is "Unassigned" until the operator gives it a reason', async () => {
-    const { manager, operator, loom, reason, assign, send } = await aGatewayLoom(backend);
-    await assign(operator, [loom]);
-    await send(reading('06:40', 0), { ...reading('06:50', 0, 'stopped'), stopCode: 'unknown' });
-    expect((await manager.report()).reasons).toMatchObject([{ label: 'Unassigned', minutes: 10 }]);
+  const aStopWithAnUnknownCode = async () => {
+    const mill = await aGatewayLoom(backend);
+    await mill.assign(mill.operator, [mill.loom]);
+    await mill.send(reading('06:40', 0), {
+      ...reading('06:50', 0, 'stopped'),
+      stopCode: 'unknown',
+    });
+    return mill;
+  };
 
+  it('is "Unassigned" when its code is unknown', async () => {
+    const { manager } = await aStopWithAnUnknownCode();
+
+    expect((await manager.report()).reasons).toMatchObject([{ label: 'Unassigned', minutes: 10 }]);
+  });
+
+  it('takes a reason from the operator', async () => {
+    const { manager, operator, reason } = await aStopWithAnUnknownCode();
     const [{ id }] = (await ok(operator.get('/stoppages?unassigned'))).items;
+
     await ok(operator.patch(`/stoppages/${id}`, { reasonId: reason.id }));
 
     expect((await manager.report()).reasons).toMatchObject([{ label: 'Warp break', minutes: 10 }]);

@@ -86,15 +86,25 @@ describe('a new shift', () => {
 });
 
 describe('an edit to a shift', () => {
-  it('leaves a run with counts as it is, and applies from the next', async () => {
+  const anEditDuringACountedRun = async () => {
     const { manager, loom, edit } = await aMorningMill();
     backend.setTime(at('10:00'));
     await ok(manager.count(loom, 100_000));
-
     await edit({ start: '07:00' });
+    return { manager, loom };
+  };
+
+  it('leaves a run with counts as it is', async () => {
+    const { manager, loom } = await anEditDuringACountedRun();
 
     expect((await manager.detail(loom)).capacity).toBe(240 * 600);
+  });
+
+  it('applies from the next run', async () => {
+    const { manager } = await anEditDuringACountedRun();
+
     backend.setTime(at('10:00', TOMORROW));
+
     expect((await currentRun(manager)).startAt).toBe(at('07:00', TOMORROW));
   });
 

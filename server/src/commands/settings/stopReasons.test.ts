@@ -6,14 +6,19 @@ import { backendForFile } from '../../../test/backendForFile';
 const backend = backendForFile();
 
 describe('a stop reason', () => {
-  it('may share its label only with a retired one', async () => {
-    const { manager, reason } = await backend.aMill();
-    const addAgain = () => manager.post('/stop-reasons', { label: 'warp BREAK' });
-    expect(await addAgain()).toMatchObject(refused(409, 'duplicate_name'));
+  it('may not share its label, whatever its case', async () => {
+    const { manager } = await backend.aMill();
 
+    const response = await manager.post('/stop-reasons', { label: 'warp BREAK' });
+
+    expect(response).toMatchObject(refused(409, 'duplicate_name'));
+  });
+
+  it('may share its label with a retired one', async () => {
+    const { manager, reason } = await backend.aMill();
     await ok(manager.patch(`/stop-reasons/${reason.id}`, { active: false }));
 
-    expect((await addAgain()).status).toBe(201);
+    expect((await manager.post('/stop-reasons', { label: 'warp BREAK' })).status).toBe(201);
   });
 
   it('may not share its gateway code', async () => {

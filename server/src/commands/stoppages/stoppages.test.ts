@@ -70,13 +70,14 @@ describe('starting a stoppage', () => {
     });
   });
 
-  it('takes a retired reason only if it was chosen before it was retired', async () => {
+  it.each([
+    ['06:59', { status: 201 }],
+    ['07:00', refused(409, 'choice_retired')],
+  ])('at %s takes a reason only if it was not yet retired', async (time, response) => {
     const { manager, loom, reason } = await backend.aMill();
-
     await ok(manager.patch(`/stop-reasons/${reason.id}`, { active: false }));
 
-    expect(await manager.startStoppage(loom)).toMatchObject(refused(409, 'choice_retired'));
-    expect((await manager.startStoppage(loom, { at: at('06:59') })).status).toBe(201);
+    expect(await manager.startStoppage(loom, { at: at(time) })).toMatchObject(response);
   });
 
   it.each([

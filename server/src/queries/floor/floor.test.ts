@@ -28,14 +28,30 @@ describe('the tile of a manual loom', () => {
     expect((await tile()).picksPerMin).toBe(0);
   });
 
-  it('starts afresh at the bell, and keeps the ended run for an hour', async () => {
+  it('starts afresh at the bell, with the ended run beside it', async () => {
     const { tile } = await aCountedLoom();
 
     backend.setTime(at('14:59'));
+
     expect(await tile()).toMatchObject({ picks: 0, endedRun: { picks: 27_000 } });
+  });
+
+  it('drops the ended run after an hour', async () => {
+    const { tile } = await aCountedLoom();
 
     backend.setTime(at('15:00'));
+
     expect((await tile()).endedRun).toBeNull();
+  });
+
+  it('comes with the reply to a write, at a higher revision', async () => {
+    const { manager, loom, tile } = await aCountedLoom();
+    const before = await tile();
+
+    const { tiles } = await ok(manager.startStoppage(loom));
+
+    expect(tiles).toEqual([await tile()]);
+    expect(tiles[0].revision).toBeGreaterThan(before.revision);
   });
 });
 
@@ -53,15 +69,16 @@ describe('loom detail', () => {
     ]);
   });
 
-  it('has the top stop reasons of 7 days', async () => {
+  it.each([
+    ['2027-01-17', [{ minutes: 10, count: 1 }]],
+    ['2027-01-18', []],
+  ])('on %s has the top stop reasons of the last 7 days', async (date, topReasons) => {
     const { manager, loom } = await backend.aMill();
     await ok(manager.startStoppage(loom, { at: at('06:20'), endAt: at('06:30') }));
 
-    backend.setTime(at('07:00', '2027-01-17'));
-    expect((await manager.detail(loom)).topReasons).toMatchObject([{ minutes: 10, count: 1 }]);
+    backend.setTime(at('07:00', date));
 
-    backend.setTime(at('07:00', '2027-01-18'));
-    expect((await manager.detail(loom)).topReasons).toEqual([]);
+    expect((await manager.detail(loom)).topReasons).toMatchObject(topReasons);
   });
 });
 
