@@ -12,7 +12,7 @@ export type TabRoutes = {
 };
 
 export type Routes = {
-  SignIn: undefined;
+  SignIn: { email: string } | undefined;
   SignUp: undefined;
   ForgotPassword: { email: string };
   ResetPassword: { email: string };
@@ -21,14 +21,14 @@ export type Routes = {
 
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   LoomDetail: { loomId: string };
-  LoomEntries: { loomId: string };
+  LoomEntries: { loomId: string; list?: 'counts' | 'stoppages' };
   NeedsReason: undefined;
   ShiftEndCounts: { hall: string | null };
   NotSent: undefined;
   Alert: { alertId: string };
 
   Analytics: ReportQuery;
-  MissingCounts: ReportQuery;
+  ToCheck: undefined;
   Assignments: undefined;
   RunningOut: undefined;
   Profile: undefined;
@@ -39,6 +39,7 @@ export type Routes = {
   DefectTypes: undefined;
   Users: undefined;
   Gateways: undefined;
+  Gateway: { gatewayId: string };
   GatewayLooms: { gatewayId: string };
 };
 

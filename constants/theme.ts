@@ -111,6 +111,7 @@ export const sizes = {
   plot: 144,
   axis: 24,
   calendar: 432,
+  shortScreen: 760,
   handleWidth: 32,
   handleHeight: 4,
 };

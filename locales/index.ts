@@ -1,5 +1,7 @@
 // Hermes has no Intl.PluralRules, which i18next needs.
+import { languageSchema } from '@weftwatch/domain/contracts/members';
 import { isProblemCode, isRefusalCode } from '@weftwatch/domain/messages/catalogue';
+import { translateStarter } from '@weftwatch/domain/starterLists';
 import { mapValues } from 'es-toolkit';
 import { createInstance } from 'i18next';
 import 'intl-pluralrules';
@@ -23,3 +25,7 @@ export const translateProblem = (code: string): string => {
   if (isProblemCode(code)) return i18n.t(`problems.${code}`);
   return isRefusalCode(code) ? i18n.t(`refusals.${code}`) : code;
 };
+
+/** A name from a starter list in the reader's language. Any other name is shown as it is. */
+export const localName = (name: string) =>
+  translateStarter(languageSchema.catch('en').parse(i18n.language), name);

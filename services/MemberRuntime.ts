@@ -8,7 +8,7 @@ import { Outbox } from './outbox/Outbox';
 import { savedWrites } from './outbox/savedWrites';
 import type { Attempt } from './outbox/sendWrite';
 import type { QueuedWrite } from './outbox/writes';
-import { reachChanged } from './redux/connection';
+import { reachChanged, stallChanged } from './redux/connection';
 import { outboxChanged } from './redux/outbox';
 import { snapshotRestored, type Snapshot } from './redux/snapshot';
 import { readSnapshot, saveSnapshot } from './storage/savedSnapshot';
@@ -36,6 +36,8 @@ export class MemberRuntime {
     this.outbox = new Outbox({
       disk: savedWrites(services.storage, member.userId),
       send: session.send,
+      isReached: () => store.getState().connection.isReached === true,
+      onStall: (isStalled) => store.dispatch(stallChanged(isStalled)),
       onChange: (writes) => store.dispatch(outboxChanged(writes)),
       onAttempt: (write, attempt) => {
         if (attempt.outcome === 'sent') this.sync.takeReply(write, attempt.result);

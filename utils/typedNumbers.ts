@@ -1,17 +1,9 @@
+import { toLatinDigits } from '@weftwatch/domain/digits';
+
 export type NumberProblem = 'empty' | 'negative' | 'notANumber' | 'notWhole';
 
 export type ReadNumber =
   { value: number; problem?: undefined } | { value?: undefined; problem: NumberProblem };
-
-// Where 0 is in the Arabic, Persian, Devanagari, Bengali, Gujarati, Tamil and full-width digits.
-const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xae6, 0xbe6, 0xff10];
-
-export const toLatinDigits = (text: string) =>
-  Array.from(text, (character) => {
-    const code = character.charCodeAt(0);
-    const zero = ZEROS.find((first) => first <= code && code <= first + 9);
-    return zero ? String(code - zero) : character;
-  }).join('');
 
 /** In thousands (125,000) or in lakhs (1,25,000), with one kind of separator. */
 const GROUPED = /^[1-9]\d{0,2}([.,])(\d{2,3}\1)*\d{3}$/;

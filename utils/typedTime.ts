@@ -1,4 +1,4 @@
-import { toLatinDigits } from './typedNumbers';
+import { toLatinDigits } from '@weftwatch/domain/digits';
 
 /** Reads "6", "630", "6.30", "18:30" or "6:30 pm" as `HH:mm`. `null` if it is no time of day. */
 export const readClockTime = (typed: string) => {

@@ -37,3 +37,9 @@ const dayFormat = memoize(
 
 /** A `YYYY-MM-DD` date as day and month. */
 export const describeDay = (date: string) => dayFormat(i18n.language).format(new Date(date));
+
+/** How long a stoppage or idle time lasted, or has lasted so far. */
+export const describeLength = (
+  { startAt, endAt }: { startAt: string; endAt: string | null },
+  now: number,
+) => describeDuration((endAt ? Date.parse(endAt) : now) - Date.parse(startAt));

@@ -14,11 +14,11 @@ import { DaysOffScreen } from '../screens/DaysOffScreen';
 import { DefectTypesScreen } from '../screens/DefectTypesScreen';
 import { ForgotPasswordScreen } from '../screens/ForgotPasswordScreen';
 import { GatewayLoomsScreen } from '../screens/GatewayLoomsScreen';
+import { GatewayScreen } from '../screens/GatewayScreen';
 import { GatewaysScreen } from '../screens/GatewaysScreen';
 import { LoomDetailScreen } from '../screens/LoomDetailScreen';
 import { LoomEntriesScreen } from '../screens/LoomEntriesScreen';
 import { LoomsScreen } from '../screens/LoomsScreen';
-import { MissingCountsScreen } from '../screens/MissingCountsScreen';
 import { NeedsReasonScreen } from '../screens/NeedsReasonScreen';
 import { NotSentScreen } from '../screens/NotSentScreen';
 import { ProfileScreen } from '../screens/ProfileScreen';
@@ -29,6 +29,7 @@ import { ShiftsScreen } from '../screens/ShiftsScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { SignUpScreen } from '../screens/SignUpScreen';
 import { StopReasonsScreen } from '../screens/StopReasonsScreen';
+import { ToCheckScreen } from '../screens/ToCheckScreen';
 import { UsersScreen } from '../screens/UsersScreen';
 import { Tabs } from './Tabs';
 import { useLoomsSetup } from './useLoomsSetup';
@@ -41,9 +42,14 @@ export const RootStack = () => {
   useLoomsSetup();
 
   return (
-    // A phone on its side has no room for a keypad or a keyboard.
     <Stack.Navigator
-      screenOptions={{ headerShown: false, orientation: isTablet() ? 'default' : 'portrait_up' }}
+      screenOptions={{
+        headerShown: false,
+        // A phone on its side has no room for a keypad or a keyboard.
+        orientation: isTablet() ? 'default' : 'portrait_up',
+        // From iOS 26 on, a finger that slides along a chart would otherwise go back.
+        fullScreenGestureEnabled: false,
+      }}
     >
       {/* With this key, no screen outlasts the person or the role that it was opened for. */}
       <Stack.Group navigationKey={[status, member?.factoryId, member?.userId, member?.role].join()}>
@@ -72,7 +78,7 @@ export const RootStack = () => {
         {member && canSupervise(member) && (
           <>
             <Stack.Screen name="Analytics" component={AnalyticsScreen} />
-            <Stack.Screen name="MissingCounts" component={MissingCountsScreen} />
+            <Stack.Screen name="ToCheck" component={ToCheckScreen} />
             <Stack.Screen name="Assignments" component={AssignmentsScreen} />
             <Stack.Screen name="RunningOut" component={RunningOutScreen} />
             <Stack.Screen name="Profile" component={ProfileScreen} />
@@ -83,6 +89,7 @@ export const RootStack = () => {
             <Stack.Screen name="DefectTypes" component={DefectTypesScreen} />
             <Stack.Screen name="Users" component={UsersScreen} />
             <Stack.Screen name="Gateways" component={GatewaysScreen} />
+            <Stack.Screen name="Gateway" component={GatewayScreen} />
             <Stack.Screen name="GatewayLooms" component={GatewayLoomsScreen} />
           </>
         )}

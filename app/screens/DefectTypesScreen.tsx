@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { DefectStarter } from '@/components/pages/quality/DefectStarter';
 import { DefectTypeSheet } from '@/components/pages/quality/DefectTypeSheet';
 import { useDefectTypesQuery } from '@/components/pages/quality/services/api';
 import { SettingsList } from '@/components/pages/settings/SettingsList';
+import { StarterButton } from '@/components/pages/settings/StarterButton';
+import { localName } from '@/locales';
 
 export const DefectTypesScreen = () => {
   const { t } = useTranslation();
@@ -15,8 +16,13 @@ export const DefectTypesScreen = () => {
       addLabel={t('defectTypes.add')}
       empty={{ title: t('defectTypes.empty'), message: t('defectTypes.emptyHint') }}
       query={useDefectTypesQuery()}
-      describe={(type) => ({ title: type.label, outOfUse: !type.active && t('settings.retired') })}
-      renderExtra={(types) => !types.some(({ active }) => active) && <DefectStarter />}
+      describe={(type) => ({
+        title: localName(type.label),
+        outOfUse: !type.active && t('settings.retired'),
+      })}
+      renderExtra={(types) =>
+        !types.some(({ active }) => active) && <StarterButton list="defectTypes" />
+      }
       renderSheet={(type, onClose) => <DefectTypeSheet type={type} onClose={onClose} />}
     />
   );

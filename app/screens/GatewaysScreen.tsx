@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { GatewaySheet } from '@/components/pages/gateways/GatewaySheet';
+import { describeProblem } from '@/components/pages/gateways/describeProblem';
 import { NewGatewaySheet } from '@/components/pages/gateways/NewGatewaySheet';
 import { useGatewaysQuery } from '@/components/pages/gateways/services/api';
 import { SettingsList } from '@/components/pages/settings/SettingsList';
+import { tones } from '@/constants/theme';
 import { useFactoryTime } from '@/services/floor/useFactoryTime';
 import { joinFacts } from '@/utils/words';
 
@@ -20,26 +21,29 @@ export const GatewaysScreen = () => {
       addLabel={t('gateways.add')}
       empty={{ title: t('gateways.empty'), message: t('gateways.emptyHint') }}
       query={useGatewaysQuery()}
-      describe={({ name, loomIds, lastSeen, revoked }) => ({
-        title: name,
-        subtitle: joinFacts(
-          t('units.looms', { count: loomIds.length }),
-          `${t('gateways.lastHeard')}: ${lastSeen ? whenOf(lastSeen) : t('gateways.neverHeard')}`,
-        ),
-        outOfUse: revoked && t('gateways.revoked'),
-      })}
-
-      renderSheet={(gateway, onClose) => {
-        const onChooseLooms = (gatewayId: string) => {
-          onClose();
-          navigate('GatewayLooms', { gatewayId });
+      describe={(gateway) => {
+        const { name, loomIds, lastSeen, revoked } = gateway;
+        const warning = describeProblem(gateway);
+        return {
+          title: name,
+          subtitle: joinFacts(
+            t('units.looms', { count: loomIds.length }),
+            `${t('gateways.lastHeard')}: ${lastSeen ? whenOf(lastSeen) : t('gateways.neverHeard')}`,
+          ),
+          ...(warning && { warning, icon: 'alert-outline', iconTone: tones.error }),
+          outOfUse: revoked && t('gateways.revoked'),
         };
-        return gateway ? (
-          <GatewaySheet gateway={gateway} onChooseLooms={onChooseLooms} onClose={onClose} />
-        ) : (
-          <NewGatewaySheet onChooseLooms={onChooseLooms} onClose={onClose} />
-        );
       }}
+      onOpen={({ id }) => navigate('Gateway', { gatewayId: id })}
+      renderSheet={(_gateway, onClose) => (
+        <NewGatewaySheet
+          onChooseLooms={(gatewayId) => {
+            onClose();
+            navigate('GatewayLooms', { gatewayId });
+          }}
+          onClose={onClose}
+        />
+      )}
     />
   );
 };

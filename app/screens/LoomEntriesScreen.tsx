@@ -1,36 +1,47 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Segments } from '@/components/common/Segments';
+import { FilterChips } from '@/components/common/FilterChips';
+import { Loading } from '@/components/common/Loading';
 import { LiveScreen } from '@/components/layout/LiveScreen';
 import { Toolbar } from '@/components/layout/Toolbar';
 import { CountEntries } from '@/components/pages/corrections/CountEntries';
+import { DefectEntries } from '@/components/pages/corrections/DefectEntries';
+import { IdleEntries } from '@/components/pages/corrections/IdleEntries';
 import { StoppageEntries } from '@/components/pages/corrections/StoppageEntries';
+import { useAnyLoom } from '@/components/pages/loomDetail/useAnyLoom';
 import type { ScreenProps } from '@/constants/routes';
-import { useLoom } from '@/services/floor/hooks';
+
+const lists = {
+  counts: CountEntries,
+  stoppages: StoppageEntries,
+  idle: IdleEntries,
+  defects: DefectEntries,
+};
+type ListName = keyof typeof lists;
 
 export const LoomEntriesScreen = ({ route }: ScreenProps<'LoomEntries'>) => {
   const { t } = useTranslation();
-  const { loomId } = route.params;
-  const loom = useLoom(loomId);
-  const [list, setList] = useState<'counts' | 'stoppages'>(
-    loom?.gatewayId ? 'stoppages' : 'counts',
+  const loom = useAnyLoom(route.params.loomId);
+  const [name, setName] = useState<ListName>(
+    route.params.list ?? (loom?.gatewayId ? 'stoppages' : 'counts'),
   );
+  const List = lists[name];
 
   return (
     <LiveScreen title={t('entries.title')} subtitle={loom?.code} scroll={false}>
       <Toolbar>
-        <Segments
+        <FilterChips
           label={t('entries.title')}
-          options={[
-            { value: 'counts', label: t('entries.counts') },
-            { value: 'stoppages', label: t('figures.stoppages') },
-          ]}
-          value={list}
-          onChange={setList}
+          options={(Object.keys(lists) as ListName[]).map((value) => ({
+            value,
+            label: t(`entries.list.${value}`),
+          }))}
+          value={name}
+          onChange={setName}
         />
       </Toolbar>
-      {list === 'counts' ? <CountEntries loomId={loomId} /> : <StoppageEntries loomId={loomId} />}
+      {loom ? <List loom={loom} /> : <Loading />}
     </LiveScreen>
   );
 };

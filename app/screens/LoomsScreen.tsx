@@ -1,7 +1,10 @@
+import { compact, uniq } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
+import { SheetButton } from '@/components/common/SheetButton';
 import { densityOf } from '@/components/pages/looms/loomForm';
 import { LoomSheet } from '@/components/pages/looms/LoomSheet';
+import { RenameHallSheet } from '@/components/pages/looms/RenameHallSheet';
 import { useLoomsQuery } from '@/components/pages/looms/services/api';
 import { SettingsList } from '@/components/pages/settings/SettingsList';
 import { formatExact } from '@/utils/numbers';
@@ -32,6 +35,17 @@ export const LoomsScreen = () => {
         };
       }}
 
+      renderExtra={(looms) => {
+        const halls = uniq(compact(looms.map(({ hall }) => hall)));
+        return (
+          halls.length > 0 && (
+            <SheetButton
+              label={t('looms.renameHall')}
+              renderSheet={(onClose) => <RenameHallSheet halls={halls} onClose={onClose} />}
+            />
+          )
+        );
+      }}
       renderSheet={(loom, onClose) => <LoomSheet loom={loom} onClose={onClose} />}
     />
   );

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/layout/Screen';
+import { QueuedSheet } from '@/components/pages/outbox/QueuedSheet';
 import { QueueList } from '@/components/pages/outbox/QueueList';
-import { RefusedSheet } from '@/components/pages/outbox/RefusedSheet';
 import type { QueuedWrite } from '@/services/outbox/writes';
 
 export const NotSentScreen = () => {
@@ -13,7 +13,7 @@ export const NotSentScreen = () => {
   return (
     <Screen title={t('outbox.title')} subtitle={t('outbox.safeHere')} scroll={false}>
       <QueueList onOpen={setOpened} />
-      {opened && <RefusedSheet write={opened} onClose={() => setOpened(null)} />}
+      {opened && <QueuedSheet opened={opened} onClose={() => setOpened(null)} />}
     </Screen>
   );
 };

@@ -1,5 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/common/IconButton';
@@ -22,13 +21,6 @@ export const ReportsScreen = () => {
   const report = query.currentData;
   const [isExporting, setIsExporting] = useState(false);
 
-  // The tab stays mounted, and the floor moves on while another is in front.
-  const refresh = useCallback(
-    () => void dispatch(api.util.invalidateTags(['Reports'])),
-    [dispatch],
-  );
-  useFocusEffect(refresh);
-
   return (
     <LiveScreen
       title={t('reports.title')}
@@ -42,15 +34,13 @@ export const ReportsScreen = () => {
         />
       }
       width="wide"
-      onRefresh={refresh}
+      onRefresh={() => dispatch(api.util.invalidateTags(['Reports']))}
     >
       <ReportFilters filters={filters} />
       <Fetched query={query}>
         {(fetched) => <ReportView report={fetched} query={filters.query} />}
       </Fetched>
-      {isExporting && report && (
-        <ExportSheet report={report} filters={filters} onClose={() => setIsExporting(false)} />
-      )}
+      {isExporting && <ExportSheet filters={filters} onClose={() => setIsExporting(false)} />}
     </LiveScreen>
   );
 };

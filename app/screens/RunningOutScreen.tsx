@@ -1,5 +1,3 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/common/EmptyState';
@@ -12,9 +10,6 @@ import { useBeamsQuery } from '@/components/pages/beams/services/api';
 export const RunningOutScreen = () => {
   const { t } = useTranslation();
   const query = useBeamsQuery();
-  const { refetch } = query;
-  // A row leads to its loom, where the next beam may just have been loaded.
-  useFocusEffect(useCallback(() => void refetch(), [refetch]));
 
   return (
     <LiveScreen title={t('beams.runningOut')} subtitle={t('beams.soonestFirst')} scroll={false}>
@@ -31,7 +26,7 @@ export const RunningOutScreen = () => {
                 message={t('beams.emptyHint')}
               />
             }
-            onRefresh={refetch}
+            onRefresh={query.refetch}
           />
         )}
       </Fetched>

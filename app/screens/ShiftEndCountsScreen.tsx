@@ -1,5 +1,4 @@
 import { canSupervise } from '@weftwatch/domain/permissions';
-import { uniq } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,7 +6,7 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { LiveScreen } from '@/components/layout/LiveScreen';
 import { HallChips } from '@/components/pages/floor/HallChips';
 import { RunChoice } from '@/components/pages/production/RunChoice';
-import { useRecentTotals } from '@/components/pages/production/useRunTotals';
+import { useLikelyRun } from '@/components/pages/production/useLikelyRun';
 import { CountRound } from '@/components/pages/shiftEnd/CountRound';
 import type { ScreenProps } from '@/constants/routes';
 import { runKey } from '@/services/floor/runs';
@@ -21,18 +20,12 @@ export const ShiftEndCountsScreen = ({ route }: ScreenProps<'ShiftEndCounts'>) =
   const { t } = useTranslation();
   const { hoursOf } = useFactoryTime();
   const { runsToCount } = useAccess();
-  const { awaitsClosingCount } = useRecentTotals();
   const isSupervisor = usePermission(canSupervise);
   const manual = useAppSelector(selectLooms).filter((loom) => !loom.gatewayId);
-  const runs = uniq(manual.flatMap(runsToCount)).sort((a, b) => a.startAt - b.startAt);
+  const { runs, likely } = useLikelyRun(manual);
 
   // Chosen once: the bell may ring, or the last count come in, in the middle of a round.
-  const [chosenKey, setChosenKey] = useState(() => {
-    const unclosed = runs.find((run) =>
-      manual.some((loom) => runsToCount(loom).includes(run) && awaitsClosingCount(loom, run)),
-    );
-    return runKey(unclosed ?? runs.at(-1) ?? {});
-  });
+  const [chosenKey, setChosenKey] = useState(runKey(likely ?? {}));
   const [hall, setHall] = useState(
     manual.find((loom) => loom.hall === route.params.hall)?.hall ?? null,
   );
@@ -53,8 +46,8 @@ export const ShiftEndCountsScreen = ({ route }: ScreenProps<'ShiftEndCounts'>) =
             (loom) => runsToCount(loom).includes(run) && (hall === null || loom.hall === hall),
           )}
         >
-          <RunChoice runs={runs} value={run} onChange={(chosen) => setChosenKey(runKey(chosen))} />
           {isSupervisor && <HallChips among={manual} value={hall} onChange={setHall} />}
+          <RunChoice runs={runs} value={run} onChange={(chosen) => setChosenKey(runKey(chosen))} />
         </CountRound>
       ) : (
         <EmptyState icon="counter" title={t('shiftEnd.empty')} message={t('shiftEnd.emptyHint')} />

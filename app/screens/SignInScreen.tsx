@@ -1,4 +1,5 @@
 import { signInSchema } from '@weftwatch/domain/contracts/accounts';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
@@ -12,13 +13,20 @@ import { Welcome } from '@/components/pages/signIn/Welcome';
 import type { ScreenProps } from '@/constants/routes';
 import { useRuntime } from '@/services/useRuntime';
 
-export const SignInScreen = ({ navigation }: ScreenProps<'SignIn'>) => {
+export const SignInScreen = ({ navigation, route }: ScreenProps<'SignIn'>) => {
   const { t } = useTranslation();
   const form = useSaveForm(
     signInSchema,
     { email: '', password: '' },
     signInBy(useRuntime().account, 'POST /auth/login'),
   );
+
+  const { setValue } = form;
+  const knownEmail = route.params?.email;
+
+  useEffect(() => {
+    if (knownEmail) setValue('email', knownEmail);
+  }, [knownEmail, setValue]);
 
   return (
     <FormScreen form={form} submitLabel={t('signIn.title')}>

@@ -19,6 +19,8 @@ interface GroupedListProps<Item> {
   footer?: ReactNode;
   empty?: ReactElement;
   loadingMore?: boolean;
+  /** Its first rows have been drawn. */
+  onLoad?: () => void;
   onEndReached?: () => void;
   onRefresh?: PressHandler;
 }
@@ -33,6 +35,7 @@ export const GroupedList = <Item,>({
   footer,
   empty,
   loadingMore,
+  onLoad,
   onEndReached,
   onRefresh,
 }: GroupedListProps<Item>) => (
@@ -57,6 +60,7 @@ export const GroupedList = <Item,>({
       </>
     }
     ListEmptyComponent={empty}
+    onLoad={onLoad}
     onEndReached={onEndReached}
     refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
     // Otherwise a row that arrives at the top, such as a new alert, is added out of sight.

@@ -4,6 +4,7 @@ import { IconButton as PaperIconButton } from 'react-native-paper';
 import { palette, radii, sizes } from '@/constants/theme';
 
 import type { IconName } from './Icon';
+import { isSecondTap } from './secondTap';
 import { useSinglePress, type PressHandler } from './useSinglePress';
 
 interface IconButtonProps {
@@ -32,7 +33,9 @@ export const IconButton = ({
       size={sizes.iconLarge}
       loading={busy}
       disabled={disabled}
-      onPress={() => press()}
+      onPress={(event) => {
+        if (!isSecondTap(event)) press();
+      }}
       style={styles.button}
     />
   );

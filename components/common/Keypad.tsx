@@ -8,12 +8,20 @@ import { Icon } from './Icon';
 import { BACKSPACE_KEY, DECIMAL_KEY, entryAfter } from './keypadEntry';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsShort } from './useIsShort';
 
 const rows = [
   ['1', '2', '3'],
   ['4', '5', '6'],
   ['7', '8', '9'],
   [DECIMAL_KEY, '0', BACKSPACE_KEY],
+];
+
+// A row fewer, with keys that are as tall.
+const shortRows = [
+  ['1', '2', '3', BACKSPACE_KEY],
+  ['4', '5', '6', DECIMAL_KEY],
+  ['7', '8', '9', '0'],
 ];
 
 interface KeypadProps {
@@ -24,9 +32,10 @@ interface KeypadProps {
   maxLength?: number;
 }
 
-/** Digits for a gloved hand. OperatorPeriod backspace clears the number. */
+/** Digits for a gloved hand. Holding backspace clears the number. */
 export const Keypad = ({ value, onChange, decimal = false, maxLength = 12 }: KeypadProps) => {
   const { t } = useTranslation();
+  const isShort = useIsShort();
   const spokenNames: Record<string, string> = {
     [DECIMAL_KEY]: t('common.keypad.decimal'),
     [BACKSPACE_KEY]: t('common.keypad.backspace'),
@@ -45,6 +54,7 @@ export const Keypad = ({ value, onChange, decimal = false, maxLength = 12 }: Key
       <Touchable
         key={key}
         haptic
+        repeats
         aria-label={spokenNames[key] ?? key}
         onPress={() => press(key)}
         onLongPress={isBackspace ? () => onChange('') : undefined}
@@ -62,8 +72,8 @@ export const Keypad = ({ value, onChange, decimal = false, maxLength = 12 }: Key
   };
 
   return (
-    <View style={styles.keypad}>
-      {rows.map((keys) => (
+    <View style={{ gap: isShort ? spacing.sm : spacing.md }}>
+      {(isShort ? shortRows : rows).map((keys) => (
         <View key={keys.join()} style={styles.row}>
           {keys.map(renderKey)}
         </View>
@@ -73,7 +83,6 @@ export const Keypad = ({ value, onChange, decimal = false, maxLength = 12 }: Key
 };
 
 const styles = StyleSheet.create({
-  keypad: { gap: spacing.md },
   row: { flexDirection: 'row', gap: spacing.md },
   place: { flex: 1, minHeight: sizes.glove },
   key: {

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { union } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -25,8 +26,19 @@ interface PickerListProps<Value> {
   onChange: (value: Value) => void;
 }
 
-const matches = ({ label, subtitle = '' }: PickerOption<unknown>, query: string) =>
-  `${label} ${subtitle}`.toLowerCase().includes(query.trim().toLowerCase());
+/** Those that have the query as whole words come first: India before Indiana. */
+const search = <Value,>(options: readonly PickerOption<Value>[], query: string) => {
+  const wordsIn = (text: string) =>
+    text
+      .trim()
+      .toLowerCase()
+      .replace(/[\s/,·]+/g, ' ');
+  const having = (text: string) =>
+    options.filter(({ label, subtitle = '' }) =>
+      ` ${wordsIn(`${label} ${subtitle}`)} `.includes(text),
+    );
+  return union(having(` ${wordsIn(query)} `), having(wordsIn(query)));
+};
 
 /** The content of a `PickerSheet`. */
 export const PickerList = <Value extends OptionValue>({
@@ -81,7 +93,7 @@ export const PickerList = <Value extends OptionValue>({
         CellRendererComponent={ListCell}
         // Each search starts again from the top.
         key={query}
-        data={options.filter((option) => matches(option, query))}
+        data={search(options, query)}
         keyExtractor={(option) => String(option.value)}
         renderItem={({ item, index }) => renderOption(item, index)}
         ListEmptyComponent={

@@ -8,13 +8,15 @@ import { Text } from './Text';
 interface ReadoutProps {
   /** Whose number it is. */
   title?: string;
+  /** Shown after the label. */
+  aside?: string;
   label: string;
   value: string;
   invalid?: boolean;
 }
 
 /** Shows what has been entered on a `Keypad`. */
-export const Readout = ({ title, label, value, invalid }: ReadoutProps) => (
+export const Readout = ({ title, aside, label, value, invalid }: ReadoutProps) => (
   <View
     accessible
     aria-label={`${joinFacts(title, label)}: ${value}`}
@@ -28,7 +30,7 @@ export const Readout = ({ title, label, value, invalid }: ReadoutProps) => (
         </Text>
       )}
       <Text variant="small" tone="muted" maxFontSizeMultiplier={maxFontScales.bar}>
-        {label}
+        {joinFacts(label, aside)}
       </Text>
     </View>
     <Text

@@ -18,6 +18,8 @@ import { useFontScale } from './useFontScale';
 export interface RowContentProps {
   title: string;
   subtitle?: string;
+  /** What is wrong, in red under the subtitle. */
+  warning?: string | null;
   icon?: IconName;
   iconTone?: Tone;
   value?: string;
@@ -33,6 +35,7 @@ export interface RowContentProps {
 export const RowContent = ({
   title,
   subtitle,
+  warning,
   icon,
   value,
   right,
@@ -60,6 +63,11 @@ export const RowContent = ({
           {!!subtitle && (
             <Text variant="small" tone="muted">
               {subtitle}
+            </Text>
+          )}
+          {!!warning && (
+            <Text variant="smallStrong" tone="error">
+              {warning}
             </Text>
           )}
         </View>

@@ -1,12 +1,13 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet } from './ConfirmSheet';
+import { DiscardSheet } from './DiscardSheet';
 import { SheetFrame, type SheetFrameProps } from './SheetFrame';
 
 interface SheetProps extends Omit<SheetFrameProps, 'closesByDrag'> {
   /** Something was entered and not saved, so closing asks first. */
   dirty?: boolean;
+  /** `onClose` may decide not to close it, so a drag must not. */
+  staysOpen?: boolean;
 }
 
 /**
@@ -15,28 +16,17 @@ interface SheetProps extends Omit<SheetFrameProps, 'closesByDrag'> {
  * Its content gets new props one render late, through a portal, and that makes a text cursor jump.
  * So keep typed text in a `FormField`, or in the state of a component inside the sheet.
  */
-export const Sheet = ({ dirty = false, onClose, ...frameProps }: SheetProps) => {
-  const { t } = useTranslation();
+export const Sheet = ({ dirty = false, staysOpen = dirty, onClose, ...frameProps }: SheetProps) => {
   const [asking, setAsking] = useState(false);
 
   return (
     <>
       <SheetFrame
         {...frameProps}
-        closesByDrag={!dirty}
+        closesByDrag={!staysOpen}
         onClose={dirty ? () => setAsking(true) : onClose}
       />
-      {asking && (
-        <ConfirmSheet
-          destructive
-          title={t('common.discard.title')}
-          message={t('common.discard.message')}
-          confirmLabel={t('common.discard.confirm')}
-          cancelLabel={t('common.discard.cancel')}
-          onConfirm={onClose}
-          onClose={() => setAsking(false)}
-        />
-      )}
+      {asking && <DiscardSheet onDiscard={onClose} onClose={() => setAsking(false)} />}
     </>
   );
 };

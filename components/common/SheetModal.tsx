@@ -17,6 +17,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { opacities, palette, radii, sizes, spacing, widths } from '@/constants/theme';
 
 import { InsideSheet } from './InsideSheet';
+import { wasJustTapped } from './secondTap';
 import { useCoverScreens } from './SheetHost';
 import { useBackButton } from './useBackButton';
 import { useStableCallback } from './useStableCallback';
@@ -87,7 +88,9 @@ export const SheetModal = ({
         opacity={opacities.scrim}
         // Stay at the open position: whether to close is the owner's decision.
         pressBehavior={0}
-        onPress={close}
+        onPress={() => {
+          if (!wasJustTapped()) close();
+        }}
       />
     ),
     [close],

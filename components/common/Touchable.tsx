@@ -1,9 +1,17 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import type { ReactNode } from 'react';
-import { StyleSheet, type AccessibilityProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  type AccessibilityProps,
+  type GestureResponderEvent,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { palette } from '@/constants/theme';
+
+import { isSecondTap } from './secondTap';
 
 interface TouchableProps extends AccessibilityProps {
   onPress: () => void;
@@ -11,6 +19,8 @@ interface TouchableProps extends AccessibilityProps {
   disabled?: boolean;
   /** Answers the press with a tap that is felt through a glove. */
   haptic?: boolean;
+  /** It is meant to be pressed again and again, as a key is. */
+  repeats?: boolean;
   onDark?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -20,12 +30,14 @@ interface TouchableProps extends AccessibilityProps {
 export const Touchable = ({
   onPress,
   haptic,
+  repeats,
   onDark,
   style,
   children,
   ...touchableProps
 }: TouchableProps) => {
-  const press = () => {
+  const press = (event: GestureResponderEvent) => {
+    if (isSecondTap(event, repeats)) return;
     if (haptic) void impactAsync(ImpactFeedbackStyle.Medium);
     onPress();
   };

@@ -1,4 +1,5 @@
 import type { LoomStatus } from '@weftwatch/domain/contracts/looms';
+import { starterKeyOf, type starterReasons } from '@weftwatch/domain/starterLists';
 
 import type { ToneName } from '@/constants/theme';
 
@@ -20,3 +21,19 @@ export const toneIcons: Record<ToneName, IconName> = {
   error: 'alert-circle-outline',
   neutral: 'information-outline',
 };
+
+const reasonIcons: Record<string, IconName> = {
+  warpBreak: 'arrow-split-horizontal',
+  weftBreak: 'arrow-split-vertical',
+  selvedge: 'border-left-variant',
+  beamChange: 'paper-roll-outline',
+  noWeft: 'timer-sand',
+  cleaning: 'broom',
+  mechanical: 'wrench-outline',
+  electrical: 'flash-outline',
+  powerCut: 'power-plug-off-outline',
+  other: 'dots-horizontal',
+} satisfies Record<keyof typeof starterReasons, IconName>;
+
+/** Only the starter stop reasons have one. */
+export const starterIconOf = (label: string) => reasonIcons[starterKeyOf(label) ?? ''];

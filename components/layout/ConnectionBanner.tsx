@@ -21,12 +21,14 @@ export const ConnectionBanner = () => {
     connection.isReached ? 0 : snapshot.updatedAt,
   );
   const isStale = staleSince > 0;
-  if (!isStale && stuck.length === 0) return null;
+  const isStalled = useAppSelector(({ connection }) => connection.isStalled);
+  const showsWaiting = (isStale || isStalled) && waiting.length > 0;
+  if (!isStale && !showsWaiting && stuck.length === 0) return null;
 
   const tone = stuck.length > 0 ? tones.error : statusTones.offline;
   const message = joinFacts(
     isStale && t('connection.lastUpdated', { time: whenOf(staleSince) }),
-    isStale && waiting.length > 0 && t('connection.waitingCount', { total: waiting.length }),
+    showsWaiting && t('connection.waitingCount', { total: waiting.length }),
     stuck.length > 0 && t('connection.notSentCount', { total: stuck.length }),
   );
 

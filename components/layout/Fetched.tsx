@@ -4,10 +4,13 @@ import { ErrorState } from '@/components/common/ErrorState';
 import { Loading } from '@/components/common/Loading';
 import { describeError } from '@/services/api/failure';
 
+import { AgeNotice } from './AgeNotice';
+
 export interface Query<Data> {
   currentData?: Data;
   error?: unknown;
   isFetching: boolean;
+  fulfilledTimeStamp?: number;
   refetch: () => unknown;
 }
 
@@ -16,9 +19,16 @@ interface FetchedProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** A query's data once it is there, and until then its loading or error state. */
+/** A query's data, kept current, once it is there, and until then its loading or error state. */
 export const Fetched = <Data,>({ query, children }: FetchedProps<Data>) => {
-  if (query.currentData !== undefined) return children(query.currentData);
+  if (query.currentData !== undefined) {
+    return (
+      <>
+        <AgeNotice query={query} />
+        {children(query.currentData)}
+      </>
+    );
+  }
   if (!query.error || query.isFetching) return <Loading />;
   return <ErrorState message={describeError(query.error)} onRetry={query.refetch} />;
 };

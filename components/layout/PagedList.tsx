@@ -6,12 +6,14 @@ import { GroupedList } from '@/components/common/GroupedList';
 
 import { Fetched, type Query } from './Fetched';
 
+export interface PagedQuery<Item> extends Query<{ pages: Page<Item>[] }> {
+  hasNextPage: boolean;
+  isFetchingNextPage: boolean;
+  fetchNextPage: () => unknown;
+}
+
 interface PagedListProps<Item> {
-  query: Query<{ pages: Page<Item>[] }> & {
-    hasNextPage: boolean;
-    isFetchingNextPage: boolean;
-    fetchNextPage: () => unknown;
-  };
+  query: PagedQuery<Item>;
   isShown?: (item: Item) => boolean;
   renderRow: (item: Item) => ReactNode;
   empty: ReactElement;

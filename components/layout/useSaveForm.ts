@@ -1,31 +1,52 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { isEqual, pickBy } from 'es-toolkit';
 import { useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type Path } from 'react-hook-form';
 import type { z } from 'zod';
 
-import { failureOf } from '@/services/api/failure';
+import { translateProblem } from '@/locales';
+import { failureOf, withNames } from '@/services/api/failure';
 
-/** A form that checks by its schema, then saves. A refusal shows beside its field, or as `error`. */
-export const useSaveForm = <Typed extends FieldValues, Parsed>(
+/**
+ * A form that checks by its schema, then saves. A refusal shows beside its field, or as `error`.
+ * An edit saves `changed`, so that it does not undo what someone else has changed meanwhile.
+ */
+export const useSaveForm = <Typed extends FieldValues, Parsed extends object, More = object>(
   schema: z.ZodType<Parsed, Typed>,
   defaultValues: DefaultValues<NoInfer<Typed>>,
-  save: (values: Parsed) => Promise<unknown>,
+  save: (values: Parsed, changed: Partial<Parsed & More>) => Promise<unknown>,
 ) => {
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
+  const [opened] = useState(() => schema.safeParse(defaultValues).data);
   const [error, setError] = useState<unknown>(null);
 
-  const submit = form.handleSubmit(async (values) => {
-    setError(null);
-    try {
-      await save(values);
-    } catch (failed) {
-      const problems = Object.entries(failureOf(failed)?.fieldCodes ?? {}).filter(
-        ([name]) => name in defaultValues,
-      );
-      for (const [name, message] of problems) form.setError(name as Path<Typed>, { message });
-      if (problems.length === 0) setError(failed);
+  const showFailure = (failed: unknown) => {
+    const failure = failureOf(failed);
+    const problems = Object.entries(failure?.fieldCodes ?? {}).filter(
+      ([name]) => name in defaultValues,
+    );
+    for (const [name, code] of problems) {
+      form.setError(name as Path<Typed>, { message: withNames(translateProblem(code), failure) });
     }
-  });
+    if (problems.length === 0) setError(failed);
+  };
 
-  return { ...form, isDirty: form.formState.isDirty, error, submit: () => submit() };
+  /** For a button, such as Retire, that changes something itself and must not drop what was typed. */
+  const submitWith = (more?: More) =>
+    form.handleSubmit(async (values) => {
+      setError(null);
+      const changed = pickBy(
+        values,
+        (value, name) => !isEqual(value, opened?.[name as keyof Parsed]),
+      );
+      await save(values, { ...changed, ...more } as Partial<Parsed & More>).catch(showFailure);
+    })();
+
+  return {
+    ...form,
+    isDirty: form.formState.isDirty,
+    error,
+    submitWith,
+    submit: () => submitWith(),
+  };
 };

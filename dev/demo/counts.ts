@@ -1,14 +1,24 @@
-import { dialStepOf } from '@weftwatch/domain/dialReadings';
-import { contains, intersect, lengthOf, type Span } from '@weftwatch/domain/spans';
-import { MINUTE, toIso } from '@weftwatch/domain/time';
+import type { NewCount } from '@weftwatch/domain/contracts/production';
+import { dialStepOf, neighboursAt } from '@weftwatch/domain/dialReadings';
+import {
+  contains,
+  intersect,
+  lengthOf,
+  overlap,
+  totalLength,
+  without,
+  type Span,
+} from '@weftwatch/domain/spans';
+import { MINUTE } from '@weftwatch/domain/time';
 
 import { logProduction } from '../../server/src/commands/counts/logProduction';
-import { voidCount } from '../../server/src/commands/counts/voidCount';
 import { ProductionEntry } from '../../server/src/db/models/ProductionEntry';
+import { findDialReadings } from '../../server/src/db/sql/read/searches';
 import { findLoom } from '../../server/src/queries/looms/listLooms';
 import type { StoredRun } from '../../server/src/queries/schedule/storedRuns';
 import { ticksIn } from '../simulator/ticks';
 import type { Chore } from './chores';
+import { profileOf } from './layout';
 import type { MillLoom } from './mill';
 import type { StaffedMill } from './roster';
 
@@ -26,13 +36,32 @@ const uncounted = async (mill: StaffedMill, loom: MillLoom, run: StoredRun, at: 
 
   const stored = await findLoom(context, loom.id);
   const step = dialStepOf(stored);
-  return step ? { reading: (stored.lastReading ?? 0) + Math.round(picks / step) } : { picks };
+  if (!step) return { picks };
+  const series = { loomId: loom.id, counterSeries: stored.counterSeries };
+  const { previous } = neighboursAt(
+    await findDialReadings(context, [series], { startAt: at, endAt: at }),
+    at,
+  );
+  return { reading: (previous?.reading ?? 0) + Math.round(picks / step) };
+};
+
+/** What the loom's own panel shows at the bell. */
+const panelOf = (loom: MillLoom, run: StoredRun) => {
+  const stops = loom.stopsIn(run).filter((stop) => overlap(stop, run) > 0);
+  return {
+    runMinutes: Math.round(totalLength(without(run, stops)) / MINUTE),
+    stops: stops.length,
+    picksPerMin: Math.round(profileOf(loom).picksPerMin),
+  };
 };
 
 const count = async (mill: StaffedMill, loom: MillLoom, run: StoredRun, at: number) => {
   const { supervisor, story, idOf } = mill;
   const operator = mill.whoMinds(loom, Math.min(at, run.endAt - 1));
-  const amount = await uncounted(mill, loom, run, at);
+  const amount: Partial<NewCount> =
+    loom.countedByPanel && at === run.endAt
+      ? panelOf(loom, run)
+      : await uncounted(mill, loom, run, at);
   const { shiftId, date } = run;
   const entry = { id: idOf('count', loom.id, at), loomId: loom.id, shiftId, date, ...amount };
 
@@ -40,16 +69,8 @@ const count = async (mill: StaffedMill, loom: MillLoom, run: StoredRun, at: numb
   if (!isSlip || !amount.picks) return mill.write(operator, at, entry, logProduction);
 
   await mill.write(operator, at, { ...entry, picks: amount.picks * 10 }, logProduction);
-  const later = at + 4 * MINUTE;
-  await mill.write(supervisor, later, { id: idOf('void') }, (context) =>
-    voidCount(context, entry.id, 'One zero too many'),
-  );
-  return mill.write(
-    supervisor,
-    later,
-    { ...entry, id: idOf('replacement'), at: toIso(at) },
-    logProduction,
-  );
+  const replacement = { ...entry, id: idOf('replacement'), replaces: entry.id };
+  return mill.write(supervisor, at + 4 * MINUTE, replacement, logProduction);
 };
 
 /** A count at every bell. Those in between are left out of long spans, to keep the start quick. */

@@ -27,6 +27,7 @@ export const connectGateways = (mill: Mill, options: Options) =>
       ...options,
       credential: installed.credential,
       looms: mill.looms.filter(({ code }) => codes.includes(code)),
+      sendsTwice: weakLink,
       isSilentAt: (at) => weakLink && isWeakLinkDown(mill, at),
     });
   });

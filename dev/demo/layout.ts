@@ -4,6 +4,7 @@ import type { NewShift } from '@weftwatch/domain/contracts/shifts';
 import type { NewStopReason } from '@weftwatch/domain/contracts/stopReasons';
 import { range } from 'es-toolkit';
 
+import type { CounterFault } from '../simulator/faults';
 import type { LoomProfile } from '../simulator/loom';
 import { seededRandom } from '../simulator/random';
 import { stopCodes } from '../simulator/stops';
@@ -61,7 +62,9 @@ export const looms = [
   ...row('A', 11, 18, { style: 'Satin 75D', ratedPicksPerMin: 660, picksPerMetre: 3150 }),
   ...row('B', 1, 10, { style: 'Georgette 60g', ratedPicksPerMin: 620, picksPerMetre: 2680 }),
   ...row('B', 11, 18, { style: 'Chiffon 50D', ratedPicksPerMin: 600, picksPerMetre: 2520 }),
-  ...row('C', 1, 6, lining),
+  ...row('C', 1, 2, lining),
+  ...row('C', 3, 4, { ...lining, countedByPanel: true }),
+  ...row('C', 5, 6, lining),
   ...row('C', 7, 12, { ...lining, counterMultiplier: 100 }),
 ];
 
@@ -74,10 +77,15 @@ export const gateways = [
 
 const TROUBLESOME = ['A03', 'A14', 'B07', 'B12', 'C02'];
 
+const CHEAP_COUNTERS = codes('B', 11, 18);
+
 export const profileOf = ({ code, ratedPicksPerMin }: NewLoom): LoomProfile => {
   const random = seededRandom('profile', code);
   const habits = TROUBLESOME.includes(code)
     ? { stopsPerHour: random.between(4.8, 6), shareByHand: 0.1 }
     : { stopsPerHour: random.between(2, 3.5), shareByHand: 0.005 };
-  return { code, picksPerMin: ratedPicksPerMin * random.between(0.982, 0.998), ...habits };
+  const faults: CounterFault[] = CHEAP_COUNTERS.includes(code)
+    ? ['glitch', 'jump', 'oldValue', 'asleep']
+    : [];
+  return { code, picksPerMin: ratedPicksPerMin * random.between(0.982, 0.998), faults, ...habits };
 };

@@ -45,6 +45,7 @@ export const standInServices = ({ db, log, print, heldAt }: Options) =>
     log,
     // The same everywhere, so that dev servers on one database accept each other's tokens.
     tokenSecret: 'for development only',
+    publicUrl: process.env.PUBLIC_URL,
     mailer: mailCatcher(print),
     push: pushCatcher(print),
   }) satisfies Services;

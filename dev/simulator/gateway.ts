@@ -15,11 +15,15 @@ interface Options {
   explainedUntil?: number;
   /** While its link is down it keeps its readings, and sends them afterwards. */
   isSilentAt?: (at: number) => boolean;
+  /** As a gateway does when it never hears the answer. */
+  sendsTwice?: boolean;
+  /** How far its clock is ahead at that time. */
+  clockErrorAt?: (at: number) => number;
 }
 
 const readingAt = (loom: SimulatedLoom, at: number, explainedUntil: number): GatewayReading[] => {
   const { stop, counter } = loom.stateAt(at);
-  const reading = { loom: loom.code, counter, at };
+  const reading = { loom: loom.code, counter, at, wrapsAt: loom.wrapsAt };
   if (!stop) return [{ ...reading, status: 'running' }];
   // A loom that loses power is last heard of running.
   if (stop.status === 'off') return at === stop.startAt ? [{ ...reading, status: 'running' }] : [];
@@ -47,7 +51,7 @@ const post = async ({ serverUrl, credential }: Options, readings: GatewayReading
 
 /** A gateway that knows the server only by its public API. */
 export const simulateGateway = (options: Options) => {
-  const { looms, explainedUntil = -Infinity, isSilentAt } = options;
+  const { looms, explainedUntil = 0, isSilentAt, sendsTwice, clockErrorAt } = options;
   let sentUntil = options.from;
 
   return {
@@ -56,10 +60,18 @@ export const simulateGateway = (options: Options) => {
       if (isSilentAt?.(now)) return;
       const unsent = { startAt: sentUntil, endAt: now };
       const readings = looms.flatMap((loom) =>
-        readingTimes(loom, unsent).flatMap((at) => readingAt(loom, at, explainedUntil)),
+        readingTimes(loom, unsent).flatMap((at) =>
+          readingAt(loom, at, explainedUntil).map((reading) => ({
+            ...reading,
+            at: at + (clockErrorAt?.(at) ?? 0),
+          })),
+        ),
       );
 
-      for (const batch of chunk(readings, MAX_READINGS)) await post(options, batch);
+      for (const batch of chunk(readings, MAX_READINGS)) {
+        await post(options, batch);
+        if (sendsTwice) await post(options, batch);
+      }
       sentUntil = now;
     },
   };

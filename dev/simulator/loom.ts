@@ -3,6 +3,7 @@ import { contains, lengthOf, overlap, type Span } from '@weftwatch/domain/spans'
 import { DAY } from '@weftwatch/domain/time';
 import { memoize, sumBy, uniqBy } from 'es-toolkit';
 
+import { faultyCounter, type CounterFault } from './faults';
 import { seededRandom } from './random';
 import { drawStops, type Stop, type StopHabits } from './stops';
 import { ticksIn } from './ticks';
@@ -13,6 +14,9 @@ export interface LoomProfile extends StopHabits {
   code: string;
   /** While it runs. */
   picksPerMin: number;
+  faults?: CounterFault[];
+  /** Where its counter starts again from zero. */
+  wrapsAt?: number;
 }
 
 /**
@@ -20,7 +24,7 @@ export interface LoomProfile extends StopHabits {
  * time, and after a restart it goes on where it was.
  */
 export const simulateLoom = (profile: LoomProfile, planned: Stop[] = []) => {
-  const { code, picksPerMin } = profile;
+  const { code, picksPerMin, faults = [], wrapsAt } = profile;
   const firstReset = Math.round(seededRandom(code).between(0, RESET_EVERY));
   const resetBefore = (at: number) => at - ((at - firstReset) % RESET_EVERY);
 
@@ -47,21 +51,31 @@ export const simulateLoom = (profile: LoomProfile, planned: Stop[] = []) => {
   const picksDespite = (stopped: number, span: Span) =>
     Math.floor(capacityOf(picksPerMin, lengthOf(span) - stopped));
 
+  const lastStopBy = (at: number) =>
+    stopsAfterReset(resetBefore(at)).findLast((stop) => stop.startAt <= at);
+
+  const counterAt = faultyCounter(code, faults, (at) => {
+    const sinceReset = { startAt: resetBefore(at), endAt: at };
+    const last = lastStopBy(at);
+    const picks = picksDespite(
+      last ? last.stoppedBefore + overlap(last, sinceReset) : 0,
+      sinceReset,
+    );
+    return wrapsAt ? picks % wrapsAt : picks;
+  });
+
   return {
     code,
+    wrapsAt,
     stopsIn,
+    /** What it really wove, whatever its counter showed. */
     picksIn: (span: Span) => {
       const stopped = sumBy(stopsIn(span), (stop) => overlap(stop, span));
       return picksDespite(stopped, span);
     },
     stateAt: (at: number) => {
-      const sinceReset = { startAt: resetBefore(at), endAt: at };
-      const last = stopsAfterReset(sinceReset.startAt).findLast((stop) => stop.startAt <= at);
-      const stopped = last ? last.stoppedBefore + overlap(last, sinceReset) : 0;
-      return {
-        stop: last && contains(last, at) ? last : undefined,
-        counter: picksDespite(stopped, sinceReset),
-      };
+      const last = lastStopBy(at);
+      return { stop: last && contains(last, at) ? last : undefined, counter: counterAt(at) };
     },
   };
 };

@@ -1,7 +1,9 @@
 import { DAY, HOUR, MINUTE } from '@weftwatch/domain/time';
 import { expect, it } from 'vitest';
 
+import { at } from '../../server/test/backend';
 import { backendForFile } from '../../server/test/backendForFile';
+import { counterFaults } from './faults';
 import { simulateGateway } from './gateway';
 import { simulateLoom } from './loom';
 
@@ -9,8 +11,8 @@ const backend = backendForFile();
 const now = () => Date.parse(backend.now());
 const next = (length) => ({ startAt: now(), endAt: now() + length });
 
-const aLoom = () =>
-  simulateLoom({ code: 'L01', picksPerMin: 600, stopsPerHour: 3.2, shareByHand: 0.02 });
+const aLoom = (more?) =>
+  simulateLoom({ code: 'L01', picksPerMin: 600, stopsPerHour: 3.2, shareByHand: 0.02, ...more });
 
 const aGateway = async (options?) => {
   const mill = await backend.aMill();
@@ -39,6 +41,26 @@ it('reports the picks woven across counter resets', async () => {
 
   // What was woven between a reset and the reading before it is lost, as on a real loom.
   expect((await manager.report({ from })).picks / woven).toBeCloseTo(1, 2);
+});
+
+const slowForAnHour = (time) =>
+  Math.abs(time - Date.parse(at('09:00'))) < HOUR / 2 ? -20 * MINUTE : 0;
+
+it.each([
+  ['a counter with every fault', { looms: [aLoom({ faults: counterFaults })] }],
+  ['a 16-bit counter', { looms: [aLoom({ wrapsAt: 65_536 })] }],
+  ['every batch sent twice', { sendsTwice: true }],
+  ['a clock that steps back and forth', { clockErrorAt: slowForAnHour }],
+])('reports what was really woven despite %s', async (_fault, options) => {
+  const { manager, gateway } = await aGateway(options);
+  const shift = next(4 * HOUR);
+
+  while (now() < shift.endAt) {
+    backend.passMinutes(3);
+    await gateway.report(now());
+  }
+
+  expect((await manager.report()).picks).toBeCloseTo(aLoom().picksIn(shift), -1);
 });
 
 it('sends nothing while its link is down', async () => {

@@ -1,5 +1,19 @@
+import type { Tile } from './contracts/floor';
 import { capacityOf } from './efficiency';
-import { MAX_PICKS_PER_MIN } from './limits';
+import { CLOSING_TIME, MAX_PICKS_PER_MIN } from './limits';
+import type { Span } from './spans';
 
 /** The most that any loom could weave in that time. */
 export const mostPicksIn = (milliseconds: number) => capacityOf(MAX_PICKS_PER_MIN, milliseconds);
+
+export const isClosingTime = (run: Span, at: number) => at >= run.endAt - CLOSING_TIME;
+
+/** What a loom's panel says that it wove in its run. */
+export const picksFromPanel = (runMinutes: number, picksPerMin: number) =>
+  Math.round(runMinutes * picksPerMin);
+
+/** A manual loom that has run in the run under way, and has no count in it. */
+export const awaitsFirstCount = (tile: Tile) =>
+  tile.gatewayId === null &&
+  tile.lastCountAt === null &&
+  (tile.uncountedCapacity > 0 || tile.baseStatus === 'running');

@@ -12,12 +12,6 @@ export interface DialReading {
   at: number;
 }
 
-/** The standing readings just before and just after one. */
-export interface Neighbours {
-  previous: DialReading | null;
-  next: DialReading | null;
-}
-
 interface Dial {
   /** The picks in one step of the dial. */
   multiplier: number;
@@ -29,11 +23,9 @@ interface Dial {
 export const dialStepOf = (loom: Pick<Loom, 'counterMultiplier' | 'gatewayId'>) =>
   loom.gatewayId === null ? loom.counterMultiplier : null;
 
-/** The first reading is a baseline. One below the previous counts from zero: it was reset. */
-export const picksFromDial = (reading: number, previous: number | null, step: number) => {
-  if (previous === null) return 0;
-  return (reading < previous ? reading : reading - previous) * step;
-};
+/** The picks since the previous reading. One below it counts from zero: the counter was reset. */
+export const picksFromDial = (reading: number, previous: number, multiplier: number) =>
+  (reading < previous ? reading : reading - previous) * multiplier;
 
 /** What a reading counts. It may hold one run's picks, or more if readings were missed. */
 export const countDialReading = (
@@ -52,18 +44,35 @@ export const countDialReading = (
 const drops = (earlier: DialReading | null, later: DialReading | null) =>
   earlier !== null && later !== null && later.reading < earlier.reading;
 
-/** What a new reading counts between its neighbours, and what is left for the next one. */
-export const placeDialReading = (
+/** The readings just before and just after an instant. `readings` are in time order. */
+export const neighboursAt = <Stored extends DialReading>(
+  readings: readonly Stored[],
+  at: number,
+) => ({
+  previous: readings.filter((other) => other.at <= at).pop() ?? null,
+  next: readings.find((other) => other.at > at) ?? null,
+});
+
+/**
+ * What a new reading counts between its neighbours in time, and what is left for the next one.
+ * The phone and the server both go by this.
+ */
+export const placeDialReading = <Stored extends DialReading>(
   added: DialReading & { counterReset?: boolean },
-  { previous, next }: Neighbours,
+  readings: readonly Stored[],
   dial: Dial,
 ) => {
+  const { previous, next } = neighboursAt(readings, added.at);
   if (drops(previous, added) && !added.counterReset) throw fieldRefusal('reading_lower', 'reading');
   if (drops(added, next) && !drops(previous, next)) {
     throw fieldRefusal('reading_above_next', 'reading');
   }
   return {
-    added: countDialReading(added, previous, dial),
-    next: next && countDialReading(next, added, { multiplier: dial.multiplier }),
+    ...countDialReading(added, previous, dial),
+    next: next && { ...next, ...countDialReading(next, added, { multiplier: dial.multiplier }) },
   };
 };
+
+/** A dial cannot say what was woven before its first reading, so that time takes an amount. */
+export const takesAmountAt = (readings: readonly DialReading[], at: number, hasRunEnded: boolean) =>
+  readings.every((reading) => reading.at >= at) && (hasRunEnded || readings.length > 0);

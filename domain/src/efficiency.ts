@@ -25,14 +25,26 @@ export const efficiencyPct = (output: Output) => {
   return percent === null ? null : Math.min(100, percent);
 };
 
+export interface GroupOutput extends Output {
+  /** The part of `capacity`, in a run under way, for which nobody has counted a manual loom yet. */
+  uncountedCapacity?: number;
+}
+
 /** A group's efficiency comes from its sums, never from an average of percentages. */
-export const sumOutput = (outputs: readonly Output[]): Output => {
-  const total = { picks: 0, capacity: 0 };
-  for (const { picks, capacity } of outputs) {
+export const sumOutput = (outputs: readonly GroupOutput[]) => {
+  const total = { picks: 0, capacity: 0, uncountedCapacity: 0 };
+  for (const { picks, capacity, uncountedCapacity = 0 } of outputs) {
     total.picks += picks;
     total.capacity += capacity;
+    total.uncountedCapacity += uncountedCapacity;
   }
   return total;
+};
+
+/** For the floor, a hall or a report. Time that is not counted yet is left out, not taken as zero. */
+export const countedEfficiencyPct = ({ picks, capacity, uncountedCapacity = 0 }: GroupOutput) => {
+  const isNothingCounted = picks === 0 && uncountedCapacity > 0;
+  return isNothingCounted ? null : efficiencyPct({ picks, capacity: capacity - uncountedCapacity });
 };
 
 export const picksFromMetres = (metres: number, picksPerMetre: number) =>

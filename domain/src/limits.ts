@@ -21,8 +21,14 @@ export const MAX_CLOCK_LEAD = 2 * MINUTE;
 export const MAX_OPERATOR_WRITE_AGE = 7 * DAY;
 export const MAX_WRITE_AGE = MAX_RANGE_DAYS * DAY;
 
-/** Counters are read after the bell, so a run takes its operator's count for this long. */
+/** Counters are read after the bell or a handover, so an operator may count for this long after. */
 export const COUNT_GRACE = 60 * MINUTE;
+
+/** A count made in this last part of its run, or after it, is a closing count. */
+export const CLOSING_TIME = 10 * MINUTE;
+
+/** Above this share of its capacity, a run's count is doubtful. */
+export const MOST_LIKELY_PCT = 105;
 
 /** A record that took longer than this to arrive is marked as late in lists. */
 export const LATE_AFTER = 5 * MINUTE;

@@ -41,7 +41,9 @@ export const operatorPeriodsIn = (
   run: RunName & Span,
   all: readonly AssignmentRecord[],
 ): OperatorPeriod[] => {
-  const inOrder = assignmentsIn(run, all);
+  const inOrder = assignmentsIn(run, all).filter(
+    ({ operatorId }, index, assignments) => operatorId !== assignments[index - 1]?.operatorId,
+  );
   return inOrder.flatMap(({ operatorId, fromAt }, index) => {
     const startAt = Math.max(fromAt ?? run.startAt, run.startAt);
     const endAt = Math.min(inOrder[index + 1]?.fromAt ?? run.endAt, run.endAt);
@@ -57,3 +59,10 @@ export const operatorAt = (run: Span, operatorPeriods: readonly OperatorPeriod[]
       : spanAt(operatorPeriods, Math.max(at, run.startAt));
   return period?.operatorId ?? null;
 };
+
+/** Who is credited with the work of an instant. `ownerId` is set on an operator's own count. */
+export const creditedOperatorAt = (
+  periods: readonly OperatorPeriod[],
+  at: number,
+  ownerId?: string | null,
+) => ownerId ?? spanAt(periods, at)?.operatorId ?? null;

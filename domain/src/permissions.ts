@@ -1,6 +1,8 @@
+import { clamp } from 'es-toolkit';
+
 import type { Member } from './contracts/members';
-import type { OperatorPeriod } from './operatorPeriods';
 import { COUNT_GRACE, MAX_OPERATOR_WRITE_AGE, MAX_WRITE_AGE } from './limits';
+import type { OperatorPeriod } from './operatorPeriods';
 import { spanAt, type Span } from './spans';
 
 // The server refuses by these functions, and the app hides by them.
@@ -21,26 +23,53 @@ export const canWriteToLoom = (
   at: number,
 ) => canSupervise(actor) || spanAt(operatorPeriods, at)?.operatorId === actor.userId;
 
-/** Whoever has the loom at the bell may still count that run for an hour. */
-export const canCountRun = (
+/** The time for which an operator has a loom, or had it until less than an hour before. */
+export const recentPeriodOf = <Period extends OperatorPeriod>(
+  actor: Actor,
+  periods: readonly Period[],
+  at: number,
+) =>
+  periods
+    .filter(
+      ({ operatorId, startAt, endAt }) =>
+        operatorId === actor.userId && startAt <= at && at < endAt + COUNT_GRACE,
+    )
+    .pop();
+
+/**
+ * The instant in a run at which a count made at that time stands, or `null` if it is not allowed.
+ * One made after the bell stands at the bell, and an outgoing operator's at the handover.
+ */
+export const countTimeIn = (
   actor: Actor,
   run: Span,
-  operatorPeriods: readonly OperatorPeriod[],
+  periods: readonly OperatorPeriod[],
   at: number,
-) =>
-  canSupervise(actor) ||
-  (run.startAt <= at &&
-    at < run.endAt + COUNT_GRACE &&
-    canWriteToLoom(actor, operatorPeriods, Math.min(at, run.endAt - 1)));
+) => {
+  const own = canSupervise(actor) ? run : recentPeriodOf(actor, periods, at);
+  return own ? clamp(at, own.startAt, own.endAt) : null;
+};
 
-export const canVoidCount = (
+/** An operator may void or correct their own count or quality issue for as long as they may count. */
+export const canCorrect = (
   actor: Actor,
-  count: { enteredBy: string | null; run: Span },
-  operatorPeriods: readonly OperatorPeriod[],
+  record: { enteredBy: string | null },
+  periods: readonly OperatorPeriod[],
   at: number,
 ) =>
   canSupervise(actor) ||
-  (count.enteredBy === actor.userId && canCountRun(actor, count.run, operatorPeriods, at));
+  (record.enteredBy === actor.userId && recentPeriodOf(actor, periods, at) !== undefined);
+
+/** After leaving a loom, an operator has an hour to explain the stops from their own time. */
+export const canExplain = (
+  actor: Actor,
+  stoppageStartAt: number,
+  periods: readonly OperatorPeriod[],
+  at: number,
+) => {
+  const own = recentPeriodOf(actor, periods, at);
+  return canSupervise(actor) || (own !== undefined && stoppageStartAt < own.endAt);
+};
 
 /** An operator may give a stoppage its first reason, but not change one. */
 export const canSetReason = (actor: Actor, stoppage: { reasonId: string | null }) =>

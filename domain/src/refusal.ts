@@ -8,6 +8,17 @@ import {
   type RefusalCode,
 } from './messages/catalogue';
 
+/** What some refusals add, so that their author can choose what to do. */
+export interface RefusalDetails {
+  /** `loom_already_stopped`: the stoppage that was under way. */
+  stoppage?: { id: string; startAt: string; endAt: string | null };
+  /** `already_counted`: the run's picks, and the counts behind them. */
+  picks?: number;
+  counts?: { id: string; name: string; picks: number; at: string }[];
+  /** The shift or the looms that are in the way. */
+  names?: string[];
+}
+
 /** A refusal as the API sends it. */
 export interface RefusalBody {
   code: RefusalCode;
@@ -16,6 +27,7 @@ export interface RefusalBody {
   fields?: Record<string, string>;
   /** The same as codes, by which the app translates. */
   fieldCodes?: Record<string, ProblemCode | RefusalCode>;
+  details?: RefusalDetails;
 }
 
 /** Thrown wherever a rule says no. It rolls the transaction back and becomes the answer. */
@@ -36,6 +48,14 @@ export class Refusal extends Error {
 /** A refusal that a form shows beside one field. */
 export const fieldRefusal = (code: RefusalCode, field: string) =>
   new Refusal(code, { fields: { [field]: refusals[code].message }, fieldCodes: { [field]: code } });
+
+/** A refusal that names what is in the way. */
+export const namingRefusal = (code: RefusalCode, names: string[], field?: string) =>
+  new Refusal(code, {
+    ...(field && fieldRefusal(code, field).body),
+    message: `${refusals[code].message}: ${names.join(', ')}`,
+    details: { names },
+  });
 
 export const orNotFound = <T>(record: T | null | undefined): T => {
   if (record === null || record === undefined) throw new Refusal('not_found');

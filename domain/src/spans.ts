@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit';
+
 /** A half-open stretch of time in epoch milliseconds: it holds its start but not its end. */
 export interface Span {
   startAt: number;
@@ -43,4 +45,29 @@ export const cutAtEdges = (whole: Span, others: readonly Span[]): Span[] => {
 export const parseSpan = (span: { startAt: string; endAt: string | null }): Span => ({
   startAt: Date.parse(span.startAt),
   endAt: span.endAt === null ? OPEN : Date.parse(span.endAt),
+});
+
+export const covers = (outer: Span, inner: Span) =>
+  outer.startAt <= inner.startAt && inner.endAt <= outer.endAt;
+
+/** The parts of a span that none of the others covers, in time order. */
+export const without = (whole: Span, others: readonly Span[]) => {
+  const parts: Span[] = [];
+  let { startAt } = whole;
+  for (const other of others
+    .filter((span) => overlap(span, whole) > 0)
+    .sort((a, b) => a.startAt - b.startAt)) {
+    if (other.startAt > startAt) parts.push({ startAt, endAt: other.startAt });
+    startAt = Math.max(startAt, other.endAt);
+  }
+  if (whole.endAt > startAt) parts.push({ startAt, endAt: whole.endAt });
+  return parts;
+};
+
+export const totalLength = (spans: readonly Span[]) => sumBy(spans, lengthOf);
+
+/** From the earliest start to the latest end. */
+export const spanAround = (spans: readonly Span[]): Span => ({
+  startAt: Math.min(...spans.map((span) => span.startAt)),
+  endAt: Math.max(...spans.map((span) => span.endAt)),
 });

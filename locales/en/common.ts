@@ -28,10 +28,7 @@ export const common = {
     confirm: 'Discard',
     cancel: 'Keep editing',
   },
-  keypad: {
-    decimal: 'Decimal point',
-    backspace: 'Delete last digit',
-  },
+  keypad: { decimal: 'Decimal point', backspace: 'Delete last digit' },
   calendar: {
     previous: 'Previous month',
     next: 'Next month',
@@ -39,10 +36,7 @@ export const common = {
     noRange: 'No days chosen',
     tooLong: 'Choose at most {{days}} days',
   },
-  chart: {
-    touchHint: 'Touch the chart to see a value',
-    noValue: 'No data',
-  },
+  chart: { touchHint: 'Touch the chart to see a value', noValue: 'No data' },
   status: {
     running: 'Running',
     stopped: 'Stopped',
@@ -50,6 +44,9 @@ export const common = {
     idle: 'Idle',
     offline: 'Offline',
   },
+  changeIt: 'No, change it',
+  next: 'Next',
+  time: 'Time',
 };
 
 export const units = {
@@ -93,4 +90,5 @@ export const connection = {
   notSentCount: '{{total}} not sent',
   crashTitle: 'Something went wrong',
   crashMessage: 'Your entries are safe on this phone, and will still be sent.',
+  asOf: 'As of {{time}}. Try again',
 };

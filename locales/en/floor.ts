@@ -21,6 +21,8 @@ export const floor = {
   ownChoice: 'Add my own',
   assignLooms: 'Assign looms',
   keepAwake: 'Keep screen on',
+  atCount: '{{percent}} at {{time}}',
+  notCounted: '{{total}} not counted yet',
 };
 
 export const myLooms = {
@@ -30,7 +32,7 @@ export const myLooms = {
   end: 'End stop',
   reason: 'Reason',
   count: 'Log',
-  quality: 'Quality',
+  quality: 'Defect',
   yoursFrom: 'Yours from {{time}}',
   countOnly: 'Your shift has ended',
   empty: 'No looms assigned to you now',
@@ -64,7 +66,6 @@ export const beams = {
   style: 'Style',
   optionalStyle: 'Style (optional)',
   optionalLength: 'Metres of cloth on the beam (optional)',
-  countFirst: 'Log the old beam’s last count first, so that it goes to the old style.',
   loaded: 'Loaded',
   metresLeft: 'Metres left',
   left: '{{left}} m left',

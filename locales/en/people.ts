@@ -24,6 +24,11 @@ export const signIn = {
   inviteIntro: 'Use the invite from your mail, and choose a password.',
   token: 'Invite link or token',
   join: 'Join the factory',
+  invitedTo: 'Join {{factoryName}} as {{role}}',
+  switchMessage: '{{name}} is signed in on this phone, and will be signed out.',
+  switchConfirm: 'Sign out and join',
+  inviteUsed:
+    'This invite has been accepted. Sign in as {{email}}, with the password that you chose.',
 };
 
 export const factory = {
@@ -35,6 +40,9 @@ export const factory = {
   timeZoneHint: 'Shifts follow this clock. It cannot be changed later.',
   target: 'Efficiency target (%)',
   targetHint: 'Looms below it are flagged as bottlenecks.',
+  removed: 'You were removed from {{name}}',
+  removedHint: 'Its manager can bring you back.',
+  checkAgain: 'Check again',
 };
 
 export const profile = {
@@ -85,6 +93,10 @@ export const users = {
   removed: 'Removed',
   removeTitle: 'Remove {{name}}?',
   removeMessage: 'They lose access and their looms at once. Their records keep their name.',
+  stepDownTitle: 'Stop being a manager?',
+  stepDownMessage:
+    'You will no longer be able to change settings. Only another manager can undo this.',
+  stepDownConfirm: 'Yes, step down',
 };
 
 export const assignments = {
@@ -108,8 +120,8 @@ export const assignments = {
   from: { now: 'From now', start: 'Whole shift' },
   reachesBack:
     'This shift has begun. Its work so far will be credited by this assignment, apart from counts that operators entered themselves.',
-  countFirst: 'Count these looms first',
-  countFirstHint: 'Picks that are not counted now will go to the next operator.',
+  countFirst:
+    'Then each operator gets exactly their own picks. A later count is shared by running time.',
   handOver: 'Hand over',
   confirm: 'Assign',
 };

@@ -20,6 +20,21 @@ export const stoppages = {
   longestFirst: 'Longest first',
   allExplained: 'Every stoppage has a reason',
   allExplainedHint: 'Stops that a gateway reports without one will show here.',
+  when: 'When',
+  untilDate: 'End date',
+  notYet: 'That time has not come yet',
+  coversAny: 'Stops already logged in this time stay listed, and their minutes count once.',
+  coversNone: 'No other stoppage is in this time.',
+  coversSome_one:
+    '{{count}} stoppage is already in this time. Its minutes count once, so this adds {{added}}.',
+  coversSome_other:
+    '{{count}} stoppages are already in this time. Their minutes count once, so this adds {{added}}.',
+  stillTitle: 'Is it still stopped?',
+  stillMessage: 'With no end, this counts as {{duration}} of downtime so far.',
+  stillConfirm: 'Yes, still stopped',
+  changeReason: 'Change reason',
+  keepTheirs: 'Keep that reason',
+  useMine: 'Use mine instead',
 };
 
 export const powerCuts = {
@@ -36,10 +51,8 @@ export const powerCuts = {
 export const production = {
   title: 'Log production',
   countIn: 'Count in',
-  unit: { picks: 'Picks', metres: 'Metres', reading: 'Reading' },
+  unit: { picks: 'Picks', metres: 'Metres', reading: 'Reading', panel: 'Panel' },
   label: { picks: 'Picks woven', metres: 'Metres woven', reading: 'Counter reading' },
-  countHint: 'Since the last count. It is added to the shift’s total.',
-  readingHint: 'Enter what the counter shows.',
   readingOf: 'Reading {{value}}',
   previous: 'Previous reading {{value}} (×{{step}})',
   noPrevious: 'No previous reading',
@@ -59,7 +72,19 @@ export const production = {
   againMessage:
     '{{code}} was just counted, and has {{amount}} in this shift. A new count is added to that.',
   againConfirm: 'Yes, add it',
-  changeIt: 'No, change it',
+  panel: { runTime: 'Run time', stops: 'Stops', speed: 'Speed' },
+  hint: {
+    picks: 'Since the last count. It is added to the shift’s total.',
+    metres: 'The cloth woven since the last count.',
+    reading: 'Enter what the counter shows.',
+    panel: 'Copy the loom’s panel. Type 712 for 7 h 12 min.',
+  },
+  badRunTime: 'Type hours, then minutes up to 59: 712 is 7 h 12 min',
+  enteredBy: '{{name}} entered {{amount}} at {{time}}',
+  sameCount: 'It is the same count',
+  addMine: 'Add mine too',
+  shared: 'Shared by running time',
+  countFirst: 'Count these looms first',
 };
 
 export const shiftEnd = {
@@ -68,6 +93,8 @@ export const shiftEnd = {
   allCounted: 'Every loom is counted',
   empty: 'Nothing to count now',
   emptyHint: 'Looms without a gateway show here during a shift, and for an hour after it.',
+  progress: '{{done}} of {{total}}',
+  someRefused: 'Some counts were refused. Tap each red row.',
 };
 
 export const quality = {
@@ -76,24 +103,38 @@ export const quality = {
   changeType: 'Change the defect type',
   metres: 'Metres affected',
   raise: 'Raise issue',
+  sureMessage: '{{amount}} is more than {{code}} can weave in a shift, which is {{most}} m.',
 };
 
 export const entries = {
   title: 'Counts and stoppages',
-  counts: 'Counts',
   gateway: 'Gateway',
   late: 'Arrived late, {{time}}',
   changeWaiting: 'A change is waiting to be sent',
   voided: 'Voided by {{name}}, {{time}}: {{note}}',
-  void: 'Void it',
+  void: 'Void',
   voidHint: 'It stays in the list, struck through, and leaves every total.',
   why: 'Why is it wrong?',
-  replace: 'Then enter a replacement',
   noCounts: 'No counts entered',
   noCountsHint: 'Use Log production to enter one.',
   gatewayCounts: 'This loom’s gateway counts its picks.',
   noStoppages: 'No stoppages',
   noStoppagesHint: 'This loom has not been stopped yet.',
+  list: { counts: 'Counts', stoppages: 'Stoppages', idle: 'Idle time', defects: 'Defects' },
+  correct: 'Correct',
+  voidIt: 'Void it',
+  correctAll: 'Correct on all its looms',
+  voidAll: 'Void on all its looms',
+  correctCount: 'Correct count',
+  correctStoppage: 'Correct stoppage',
+  correctIdle: 'Correct idle time',
+  corrected: 'Corrected by {{name}}, {{time}}',
+  endGuessed: 'Its end is a guess',
+  covered: 'Inside a longer stoppage',
+  noIdle: 'No idle time',
+  noIdleHint: 'This loom has not been set idle.',
+  noDefects: 'No defects',
+  noDefectsHint: 'No quality issue has been raised on this loom.',
 };
 
 export const outbox = {
@@ -126,5 +167,9 @@ export const outbox = {
     beam: 'New beam',
     stopFloor: 'Stop of many looms',
     resumeFloor: 'Restart of many looms',
+    voidIdle: 'Void idle time',
+    voidQuality: 'Void quality issue',
+    voidFloorStop: 'Void stop of many looms',
   },
+  waitingForAnswer: 'Sent, and waiting for an answer',
 };

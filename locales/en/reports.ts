@@ -14,9 +14,9 @@ export const reports = {
   empty: 'No production recorded for this selection',
   emptyHint: 'Try other dates, or all shifts and operators.',
   missingCounts_one:
-    '{{count}} count is missing: a manual loom finished a shift without one, which lowers efficiency.',
+    '{{count}} count is missing: a loom ran with nothing counted, which lowers efficiency.',
   missingCounts_other:
-    '{{count}} counts are missing: manual looms finished shifts without one, which lowers efficiency.',
+    '{{count}} counts are missing: looms ran with nothing counted, which lowers efficiency.',
   outsideShifts: 'Outside shifts: {{amount}}, not in these totals.',
   capacity: 'Where the capacity went',
   capacityHint: 'Unexplained is slow running, and stops that nobody logged.',
@@ -36,6 +36,11 @@ export const reports = {
   csv: 'Share as CSV for wages',
   csvHint: 'The CSV has a row for each date, shift, loom, operator and style, and opens in Excel.',
   pdfTitle: 'Production report from Weftwatch, {{time}}',
+  notCounted_one:
+    '{{count}} loom is not counted yet in this shift. Its time is left out of the efficiency.',
+  notCounted_other:
+    '{{count}} looms are not counted yet in this shift. Their time is left out of the efficiency.',
+  notCountedYet: 'Not counted yet',
 };
 
 export const analytics = {
@@ -50,10 +55,41 @@ export const analytics = {
   missingCounts_other: '{{count}} shifts with no count',
 };
 
-export const missingCounts = {
-  title: 'Missing counts',
-  show: 'Show',
-  order: 'Latest shift first',
-  empty: 'No count is missing',
-  emptyHint: 'Every manual loom has a count for each shift that it worked on these dates.',
+export const checks = {
+  title: 'To check',
+  subtitle: 'What makes a figure doubtful',
+  empty: 'Nothing to check',
+  emptyHint: 'Missing counts and figures that look wrong will show here.',
+  kind: {
+    missing_count: 'Count missing',
+    early_count: 'No closing count',
+    over_capacity: 'Above capacity',
+    picks_while_stopped: 'Picks while stopped',
+    covers_other_operator: 'Covers another’s time',
+    unknown_end: 'Stop with no end',
+    counter: 'Counter not believed',
+    gateway: 'Readings refused',
+  },
+  why: {
+    missing_count: 'It ran, but nothing was counted for {{period}}. If it wove nothing, enter 0.',
+    early_count: 'Its last count was at {{time}}, and it ran for over an hour after that.',
+    over_capacity:
+      '{{amount}} is {{percent}} of what it can weave. A count may be doubled, or its rated speed too low.',
+    picks_while_stopped:
+      'It has {{amount}}, but was never running. A stop may not have been ended.',
+    covers_other_operator:
+      'An operator’s own count covers {{period}}, part of which was a colleague’s. To share it, void it and enter it yourself.',
+    unknown_end: 'Nobody said when this stop ended, so it counts as {{period}}.',
+    counter:
+      'Its gateway says that it is running, but its counter has given no picks since {{time}}.',
+    gateway: 'Nothing that this gateway has sent since {{time}} could be used.',
+  },
+  counterBroke:
+    'Its counter went from {{from}} to {{to}}, and on from there. What it wove in between is not counted.',
+  enterCount: 'Enter the count',
+  setEnd: 'Say when it ended',
+  openCounts: 'See its counts',
+  openStoppages: 'See its stoppages',
+  openGateway: 'See the gateway',
+  isRight: 'It is right',
 };

@@ -10,6 +10,12 @@ export const settings = {
   retireChoice: 'It will no longer be offered. Past records keep it, and you can bring it back.',
   bringBack: 'Bring back',
   managerAdds: 'A manager can add them in Settings.',
+  starter: {
+    stopReasons: 'Add the usual weaving stop reasons',
+    defectTypes: 'Add the usual weaving defects',
+    twoShifts: 'Two shifts, from 08:00',
+    threeShifts: 'Three shifts, from 06:00',
+  },
 };
 
 export const looms = {
@@ -27,10 +33,6 @@ export const looms = {
   density: 'Pick density',
   densityUnit: 'Density is in picks',
   per: { inch: 'per inch', cm: 'per cm', metre: 'per metre' },
-  counter: 'Counter reading',
-  counterHint:
-    'With a multiplier, people enter what the loom’s counter shows, and the picks are worked out.',
-  noCounter: 'Off',
   retireMessage:
     'It leaves the Floor, and any open stoppage ends. Its history stays, and you can bring it back.',
   selectBy: 'How to select looms',
@@ -40,13 +42,24 @@ export const looms = {
   tapLast: 'Now tap the last loom',
   selectAll: 'Select all',
   clearAll: 'Clear',
+  countedBy: 'Counted by',
+  way: { amounts: 'Amount', dial: 'Counter', panel: 'Panel' },
+  wayHint: {
+    amounts: 'People enter picks or metres.',
+    dial: 'People enter what the loom’s counter shows, and the picks are worked out.',
+    panel: 'At the bell, people copy the run time, stops and speed from the loom’s panel.',
+  },
+  multiplier: 'Picks in one step of the counter',
+  hall: 'Hall',
+  renameHall: 'Rename a hall',
+  newName: 'New name',
 };
 
 export const shifts = {
   title: 'Shifts',
   add: 'Add shift',
   addHint: 'In the factory’s time. It may cross midnight.',
-  editHint: 'A shift under way that has records keeps its hours today.',
+  editHint: 'A shift in which looms have worked keeps its hours today.',
   empty: 'No shifts yet',
   emptyHint: 'Efficiency and downtime are measured inside shifts.',
   start: 'Starts',
@@ -55,14 +68,7 @@ export const shifts = {
   everyDay: 'Every day',
   weekday: { d0: 'Sun', d1: 'Mon', d2: 'Tue', d3: 'Wed', d4: 'Thu', d5: 'Fri', d6: 'Sat' },
   retireMessage: 'It will not run again. Its past reports stay, and you can bring it back.',
-  starter: {
-    two: 'Two shifts, from 08:00',
-    three: 'Three shifts, from 06:00',
-    day: 'Day',
-    morning: 'Morning',
-    evening: 'Evening',
-    night: 'Night',
-  },
+  allHours: 'Change all hours',
 };
 
 export const daysOff = {
@@ -76,50 +82,28 @@ export const daysOff = {
   undo: 'Make it a working day',
   undoTitle: 'Undo the day off on {{day}}?',
   undoMessage: 'Its shifts will count towards efficiency and downtime again.',
+  endTitle: 'End {{name}} now?',
+  endMessage:
+    'This shift is under way. On a day off it ends at once, leaves the reports, and takes no counts.',
+  endConfirm: 'Yes, mark it off',
 };
 
 export const stopReasons = {
   title: 'Stop reasons',
   add: 'Add stop reason',
-  addUsual: 'Add the usual weaving stop reasons',
   empty: 'No stop reasons yet',
   emptyHint: 'People choose one whenever they stop a loom.',
   usualKind: 'It is usually a',
   code: 'Gateway code (optional)',
   codeHint: 'A gateway that sends this stop code gives the reason by itself.',
   hasCode: 'Code {{code}}',
-  usual: {
-    warpBreak: 'Warp break',
-    weftBreak: 'Weft break',
-    selvedge: 'Selvedge or leno',
-    beamChange: 'Beam change',
-    noWeft: 'Waiting for weft',
-    cleaning: 'Cleaning or doffing',
-    mechanical: 'Mechanical fault',
-    electrical: 'Electrical fault',
-    powerCut: 'Power cut',
-    other: 'Other',
-  },
 };
 
 export const defectTypes = {
   title: 'Defect types',
   add: 'Add defect type',
-  addUsual: 'Add the usual weaving defects',
   empty: 'No defect types yet',
   emptyHint: 'People choose one when they raise a quality issue.',
-  usual: {
-    missingEnd: 'Missing end',
-    brokenPick: 'Broken pick',
-    doublePick: 'Double pick',
-    float: 'Float',
-    startingMark: 'Starting mark',
-    reedMark: 'Reed mark',
-    slub: 'Slub',
-    oilStain: 'Oil stain',
-    hole: 'Hole',
-    badSelvedge: 'Bad selvedge',
-  },
 };
 
 export const gateways = {
@@ -144,6 +128,39 @@ export const gateways = {
   revoked: 'Revoked',
   revokeTitle: 'Revoke {{name}}?',
   revokeMessage: 'Its credential stops working for good, and its looms become manual.',
+  problem: {
+    silent: 'It has fallen silent. Check its power and network.',
+    never: 'It has never been heard. Check its address and credential.',
+    unreadable: 'What it sends is not readings in JSON.',
+    too_large: 'Its batches are too large.',
+    clock_fast: 'Its clock is {{minutes}} minutes fast, so its readings are refused.',
+    clock_slow:
+      'Its readings are {{minutes}} minutes old: its clock is slow, or it is catching up.',
+    unknown_loom: 'It reports a loom that is not linked to it.',
+    bad_field: 'Some of its readings have a field that cannot be read.',
+  },
+  doubtful_one: '{{count}} counter is not believed',
+  doubtful_other: '{{count}} counters are not believed',
+  counter: 'Counter {{value}}',
+  noReading: 'No reading yet',
+  loomProblem: {
+    silent: 'No new reading is arriving.',
+    no_status: 'Its status cannot be read.',
+    failed_read: 'Its counter cannot be read.',
+    dropped:
+      'The counter fell from {{believed}}. Nothing counts until it is back, or goes on from here.',
+    jumped: 'The counter jumped from {{believed}}, faster than any loom weaves.',
+    no_picks: 'It is running, but its counter stands still.',
+    broke: 'The counter went from {{from}} to {{to}}. The picks in between are unknown.',
+  },
+  noLooms: 'No looms are linked',
+  noLoomsHint: 'Once a manager chooses its looms, their readings show here.',
+  link: 'Link the looms',
+  countFirst:
+    'The gateway counts only from now on. What they have woven so far needs a count by hand.',
+  leaveTitle: 'Have you copied the credential?',
+  leaveMessage: 'It cannot be shown again.',
+  leaveConfirm: 'Yes, close',
 };
 
 export const alertRules = {

@@ -28,10 +28,7 @@ export const common = {
     confirm: 'કાઢી નાખો',
     cancel: 'લખવાનું ચાલુ રાખો',
   },
-  keypad: {
-    decimal: 'દશાંશ ચિહ્ન',
-    backspace: 'છેલ્લો અંક ભૂંસો',
-  },
+  keypad: { decimal: 'દશાંશ ચિહ્ન', backspace: 'છેલ્લો અંક ભૂંસો' },
   calendar: {
     previous: 'પાછલો મહિનો',
     next: 'આવતો મહિનો',
@@ -39,17 +36,11 @@ export const common = {
     noRange: 'કોઈ દિવસ પસંદ કર્યો નથી',
     tooLong: 'વધુમાં વધુ {{days}} દિવસ પસંદ કરો',
   },
-  chart: {
-    touchHint: 'આંકડો જોવા ચાર્ટને અડો',
-    noValue: 'ડેટા નથી',
-  },
-  status: {
-    running: 'ચાલુ',
-    stopped: 'બંધ',
-    breakdown: 'ખરાબી',
-    idle: 'ખાલી',
-    offline: 'ઑફલાઇન',
-  },
+  chart: { touchHint: 'આંકડો જોવા ચાર્ટને અડો', noValue: 'ડેટા નથી' },
+  status: { running: 'ચાલુ', stopped: 'બંધ', breakdown: 'ખરાબી', idle: 'ખાલી', offline: 'ઑફલાઇન' },
+  changeIt: 'ના, બદલો',
+  next: 'આગળ',
+  time: 'સમય',
 };
 
 export const units = {
@@ -93,4 +84,5 @@ export const connection = {
   notSentCount: '{{total}} મોકલાઈ નથી',
   crashTitle: 'કંઈક ખોટું થયું',
   crashMessage: 'તમારી એન્ટ્રીઓ આ ફોનમાં સલામત છે અને મોકલાઈ જશે.',
+  asOf: '{{time}} સુધીનું. ફરી પ્રયાસ કરો',
 };

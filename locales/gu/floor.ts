@@ -21,6 +21,8 @@ export const floor = {
   ownChoice: 'જાતે ઉમેરો',
   assignLooms: 'લૂમ સોંપો',
   keepAwake: 'સ્ક્રીન ચાલુ રાખો',
+  atCount: '{{time}} વાગ્યે {{percent}}',
+  notCounted: '{{total}} ની ગણતરી બાકી',
 };
 
 export const myLooms = {
@@ -30,7 +32,7 @@ export const myLooms = {
   end: 'ચાલુ કરો',
   reason: 'કારણ',
   count: 'ગણતરી',
-  quality: 'ક્વોલિટી',
+  quality: 'ખામી',
   yoursFrom: '{{time}} થી તમારી',
   countOnly: 'તમારી પાળી પૂરી થઈ',
   empty: 'અત્યારે તમારી પાસે કોઈ લૂમ નથી',
@@ -63,7 +65,6 @@ export const beams = {
   style: 'જાત',
   optionalStyle: 'જાત (વૈકલ્પિક)',
   optionalLength: 'બીમમાંથી બનતા કાપડના મીટર (વૈકલ્પિક)',
-  countFirst: 'પહેલાં જૂના બીમની છેલ્લી ગણતરી લખો, જેથી તે જૂની જાતમાં જાય.',
   loaded: 'ચડાવ્યો',
   metresLeft: 'બાકી મીટર',
   left: '{{left}} મીટર બાકી',
@@ -81,15 +82,8 @@ export const alerts = {
   one: 'એલર્ટ',
   tabWithBadge: 'એલર્ટ, {{badge}} ખુલ્લા',
   active: 'હાલના',
-  state: {
-    open: 'ખુલ્લો',
-    acknowledged: 'જોઈ લીધો',
-    resolved: 'ઉકેલાયો',
-  },
-  action: {
-    acknowledged: 'જોઈ લીધો છે',
-    resolved: 'ઉકેલો',
-  },
+  state: { open: 'ખુલ્લો', acknowledged: 'જોઈ લીધો', resolved: 'ઉકેલાયો' },
+  action: { acknowledged: 'જોઈ લીધો છે', resolved: 'ઉકેલો' },
   ago: '{{duration}} પહેલાં',
   swipeHint: 'એલર્ટને જોયેલો કે ઉકેલાયેલો નોંધવા ડાબે સરકાવો.',
   empty: 'હાલ કોઈ એલર્ટ નથી',

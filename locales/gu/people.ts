@@ -24,6 +24,10 @@ export const signIn = {
   inviteIntro: 'મેલમાં આવેલું આમંત્રણ નાખો અને પાસવર્ડ પસંદ કરો.',
   token: 'આમંત્રણની લિંક કે ટોકન',
   join: 'ફેક્ટરીમાં જોડાઓ',
+  invitedTo: '{{factoryName}} માં {{role}} તરીકે જોડાઓ',
+  switchMessage: 'આ ફોન પર {{name}} સાઇન ઇન છે, અને સાઇન આઉટ થઈ જશે.',
+  switchConfirm: 'સાઇન આઉટ કરીને જોડાઓ',
+  inviteUsed: 'આ આમંત્રણ સ્વીકારાઈ ગયું છે. તમે પસંદ કરેલા પાસવર્ડથી {{email}} તરીકે સાઇન ઇન કરો.',
 };
 
 export const factory = {
@@ -35,6 +39,9 @@ export const factory = {
   timeZoneHint: 'પાળીઓ આ જ ઘડિયાળ મુજબ ચાલશે. તે પછી બદલી શકાશે નહીં.',
   target: 'કાર્યક્ષમતાનું લક્ષ્ય (%)',
   targetHint: 'તેનાથી નીચેની લૂમ અડચણ ગણાશે.',
+  removed: 'તમને {{name}} માંથી દૂર કરાયા છે',
+  removedHint: 'ત્યાંના મેનેજર તમને પાછા લઈ શકે છે.',
+  checkAgain: 'ફરી તપાસો',
 };
 
 export const profile = {
@@ -63,11 +70,7 @@ export const users = {
   title: 'સભ્યો',
   empty: 'હજી કોઈ સભ્ય નથી',
   emptyHint: 'તમારા સુપરવાઇઝર અને ઑપરેટરને આમંત્રણ મોકલો.',
-  role: {
-    manager: 'મેનેજર',
-    supervisor: 'સુપરવાઇઝર',
-    operator: 'ઑપરેટર',
-  },
+  role: { manager: 'મેનેજર', supervisor: 'સુપરવાઇઝર', operator: 'ઑપરેટર' },
   roleLabel: 'ભૂમિકા',
   roleHint: 'ઑપરેટર પોતાની લૂમ ચલાવે છે. સુપરવાઇઝર ફ્લોર સંભાળે અને રિપોર્ટ જુએ છે. મેનેજર સેટિંગ પણ બદલે છે.',
   invite: 'કોઈને આમંત્રણ આપો',
@@ -86,6 +89,9 @@ export const users = {
   removed: 'દૂર કરેલ',
   removeTitle: '{{name}} ને દૂર કરવા છે?',
   removeMessage: 'તેમનો પ્રવેશ અને તેમની લૂમ તરત જતાં રહેશે. રેકોર્ડમાં તેમનું નામ રહેશે.',
+  stepDownTitle: 'મેનેજરની ભૂમિકા છોડવી છે?',
+  stepDownMessage: 'પછી તમે સેટિંગ બદલી શકશો નહીં. આને બીજા મેનેજર જ પાછું ફેરવી શકે.',
+  stepDownConfirm: 'હા, છોડો',
 };
 
 export const assignments = {
@@ -106,14 +112,10 @@ export const assignments = {
   daily: 'દરરોજ',
   once: 'ફક્ત આ દિવસે',
   begins: 'ક્યારથી',
-  from: {
-    now: 'અત્યારથી',
-    start: 'આખી પાળી',
-  },
+  from: { now: 'અત્યારથી', start: 'આખી પાળી' },
   reachesBack:
     'આ પાળી શરૂ થઈ ગઈ છે. અત્યાર સુધીનું કામ આ સોંપણી મુજબ જમા થશે, સિવાય કે ઑપરેટરોએ જાતે લખેલી ગણતરી.',
-  countFirst: 'પહેલાં આ લૂમની ગણતરી લખો',
-  countFirstHint: 'અત્યારે ન ગણેલા પિક પછીના ઑપરેટરના નામે જશે.',
+  countFirst: 'તો દરેક ઑપરેટરને બરાબર પોતાના પિક મળશે. પછીની ગણતરી ચાલવાના સમયથી વહેંચાય છે.',
   handOver: 'સોંપી દો',
   confirm: 'સોંપો',
 };

@@ -4,10 +4,7 @@ export const stoppages = {
   end: 'રુકાવટ પૂરી કરો',
   reason: 'કારણ',
   kindLabel: 'રુકાવટ કે ખરાબી',
-  kind: {
-    stop: 'રુકાવટ',
-    breakdown: 'ખરાબી',
-  },
+  kind: { stop: 'રુકાવટ', breakdown: 'ખરાબી' },
   began: 'ક્યારે શરૂ થઈ',
   now: 'અત્યારે',
   earlier: 'પહેલાં',
@@ -23,6 +20,21 @@ export const stoppages = {
   longestFirst: 'સૌથી લાંબી પહેલાં',
   allExplained: 'દરેક રુકાવટનું કારણ નોંધેલું છે',
   allExplainedHint: 'ગેટવેથી કારણ વગર આવેલી રુકાવટો અહીં દેખાશે.',
+  when: 'ક્યારે',
+  untilDate: 'પૂરી થવાની તારીખ',
+  notYet: 'આ સમય હજી આવ્યો નથી',
+  coversAny: 'આ સમયમાં પહેલેથી નોંધેલી રુકાવટો યાદીમાં રહેશે, અને તેમની મિનિટ એક જ વાર ગણાશે.',
+  coversNone: 'આ સમયમાં બીજી કોઈ રુકાવટ નથી.',
+  coversSome_one:
+    'આ સમયમાં {{count}} રુકાવટ પહેલેથી છે. તેની મિનિટ એક વાર ગણાય છે, એટલે આનાથી {{added}} ઉમેરાશે.',
+  coversSome_other:
+    'આ સમયમાં {{count}} રુકાવટો પહેલેથી છે. તેમની મિનિટ એક વાર ગણાય છે, એટલે આનાથી {{added}} ઉમેરાશે.',
+  stillTitle: 'શું તે હજી બંધ છે?',
+  stillMessage: 'પૂરી થવાનો સમય ન આપો તો અત્યાર સુધી {{duration}} બંધ સમય ગણાશે.',
+  stillConfirm: 'હા, હજી બંધ છે',
+  changeReason: 'કારણ બદલો',
+  keepTheirs: 'એ જ કારણ રાખો',
+  useMine: 'મારું કારણ મૂકો',
 };
 
 export const powerCuts = {
@@ -32,28 +44,15 @@ export const powerCuts = {
   stopHall: '{{hall}} બંધ કરો',
   stopped_one: '{{count}} લૂમ બંધ',
   stopped_other: '{{count}} લૂમ બંધ',
-  leftAlone: {
-    stopped: 'પહેલેથી બંધ હતી, બદલી નથી',
-    idle: 'ખાલી હતી, બદલી નથી',
-  },
+  leftAlone: { stopped: 'પહેલેથી બંધ હતી, બદલી નથી', idle: 'ખાલી હતી, બદલી નથી' },
   resume: 'ફરી ચાલુ કરો',
 };
 
 export const production = {
   title: 'ઉત્પાદન લખો',
   countIn: 'ગણતરીનો એકમ',
-  unit: {
-    picks: 'પિક',
-    metres: 'મીટર',
-    reading: 'રીડિંગ',
-  },
-  label: {
-    picks: 'વણેલા પિક',
-    metres: 'વણેલા મીટર',
-    reading: 'કાઉન્ટર રીડિંગ',
-  },
-  countHint: 'છેલ્લી ગણતરી પછીનું. તે પાળીના કુલમાં ઉમેરાશે.',
-  readingHint: 'કાઉન્ટર પર દેખાય તે લખો.',
+  unit: { picks: 'પિક', metres: 'મીટર', reading: 'રીડિંગ', panel: 'પેનલ' },
+  label: { picks: 'વણેલા પિક', metres: 'વણેલા મીટર', reading: 'કાઉન્ટર રીડિંગ' },
   readingOf: 'રીડિંગ {{value}}',
   previous: 'પાછલું રીડિંગ {{value}} (×{{step}})',
   noPrevious: 'પાછલું રીડિંગ નથી',
@@ -72,7 +71,19 @@ export const production = {
   againTitle: 'ફરી ગણવું છે?',
   againMessage: '{{code}} ની ગણતરી હમણાં થઈ છે અને આ પાળીમાં {{amount}} છે. નવી ગણતરી તેમાં ઉમેરાશે.',
   againConfirm: 'હા, ઉમેરો',
-  changeIt: 'ના, બદલો',
+  panel: { runTime: 'ચાલવાનો સમય', stops: 'રુકાવટો', speed: 'ઝડપ' },
+  hint: {
+    picks: 'છેલ્લી ગણતરી પછીનું. તે પાળીના કુલમાં ઉમેરાશે.',
+    metres: 'છેલ્લી ગણતરી પછી વણેલું કાપડ.',
+    reading: 'કાઉન્ટર પર દેખાય તે લખો.',
+    panel: 'લૂમની પેનલ પરથી લખો. 7 કલાક 12 મિનિટ માટે 712 દબાવો.',
+  },
+  badRunTime: 'પહેલાં કલાક, પછી 59 સુધી મિનિટ લખો: 712 એટલે 7 કલાક 12 મિનિટ',
+  enteredBy: '{{name}} એ {{time}} વાગ્યે {{amount}} લખ્યા',
+  sameCount: 'આ એ જ ગણતરી છે',
+  addMine: 'મારી પણ ઉમેરો',
+  shared: 'ચાલવાના સમય પ્રમાણે વહેંચાશે',
+  countFirst: 'પહેલાં આ લૂમની ગણતરી કરો',
 };
 
 export const shiftEnd = {
@@ -81,6 +92,8 @@ export const shiftEnd = {
   allCounted: 'દરેક લૂમની ગણતરી થઈ ગઈ',
   empty: 'અત્યારે ગણવાનું કંઈ નથી',
   emptyHint: 'ગેટવે વગરની લૂમ પાળી દરમિયાન અને તેના એક કલાક પછી સુધી અહીં દેખાય છે.',
+  progress: '{{total}} માંથી {{done}}',
+  someRefused: 'કેટલીક ગણતરી નામંજૂર થઈ. દરેક લાલ લીટી દબાવો.',
 };
 
 export const quality = {
@@ -89,24 +102,38 @@ export const quality = {
   changeType: 'ખામીનો પ્રકાર બદલો',
   metres: 'કેટલા મીટર ખરાબ',
   raise: 'સમસ્યા નોંધો',
+  sureMessage: '{{amount}} એ {{code}} એક પાળીમાં વણી શકે તેના કરતાં વધુ છે, એટલે કે {{most}} મી.',
 };
 
 export const entries = {
   title: 'ગણતરી અને રુકાવટો',
-  counts: 'ગણતરી',
   gateway: 'ગેટવે',
   late: 'મોડી પહોંચી, {{time}}',
   changeWaiting: 'એક ફેરફાર મોકલવાનો બાકી છે',
   voided: '{{name}} એ રદ કરી, {{time}}: {{note}}',
-  void: 'તેને રદ કરો',
+  void: 'રદ કરો',
   voidHint: 'તે યાદીમાં છેકેલી દેખાશે અને કોઈ કુલમાં નહીં ગણાય.',
   why: 'તે કેમ ખોટી છે?',
-  replace: 'પછી સાચી એન્ટ્રી લખો',
   noCounts: 'કોઈ ગણતરી લખી નથી',
   noCountsHint: '“ઉત્પાદન લખો” થી ગણતરી નોંધો.',
   gatewayCounts: 'આ લૂમના પિક ગેટવે ગણે છે.',
   noStoppages: 'કોઈ રુકાવટ નથી',
   noStoppagesHint: 'આ લૂમ હજી સુધી બંધ થઈ નથી.',
+  list: { counts: 'ગણતરી', stoppages: 'રુકાવટો', idle: 'ખાલી સમય', defects: 'ખામીઓ' },
+  correct: 'સુધારો',
+  voidIt: 'તેને રદ કરો',
+  correctAll: 'તેની બધી લૂમ પર સુધારો',
+  voidAll: 'તેની બધી લૂમ પર રદ કરો',
+  correctCount: 'ગણતરી સુધારો',
+  correctStoppage: 'રુકાવટ સુધારો',
+  correctIdle: 'ખાલી સમય સુધારો',
+  corrected: '{{name}} એ સુધારી, {{time}}',
+  endGuessed: 'પૂરી થવાનો સમય અંદાજ છે',
+  covered: 'એક લાંબી રુકાવટની અંદર',
+  noIdle: 'કોઈ ખાલી સમય નથી',
+  noIdleHint: 'આ લૂમ ક્યારેય ખાલી નોંધાઈ નથી.',
+  noDefects: 'કોઈ ખામી નથી',
+  noDefectsHint: 'આ લૂમ પર ક્વોલિટીની કોઈ સમસ્યા નોંધાઈ નથી.',
 };
 
 export const outbox = {
@@ -139,5 +166,9 @@ export const outbox = {
     beam: 'નવો બીમ',
     stopFloor: 'ઘણી લૂમ બંધ',
     resumeFloor: 'ઘણી લૂમ ફરી ચાલુ',
+    voidIdle: 'ખાલી સમય રદ કરો',
+    voidQuality: 'ક્વોલિટીની સમસ્યા રદ કરો',
+    voidFloorStop: 'ઘણી લૂમની રુકાવટ રદ કરો',
   },
+  waitingForAnswer: 'મોકલી, જવાબની રાહ',
 };

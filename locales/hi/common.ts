@@ -28,10 +28,7 @@ export const common = {
     confirm: 'हटा दें',
     cancel: 'लिखना जारी रखें',
   },
-  keypad: {
-    decimal: 'दशमलव',
-    backspace: 'आख़िरी अंक मिटाएँ',
-  },
+  keypad: { decimal: 'दशमलव', backspace: 'आख़िरी अंक मिटाएँ' },
   calendar: {
     previous: 'पिछला महीना',
     next: 'अगला महीना',
@@ -39,17 +36,11 @@ export const common = {
     noRange: 'कोई दिन नहीं चुना',
     tooLong: 'ज़्यादा से ज़्यादा {{days}} दिन चुनें',
   },
-  chart: {
-    touchHint: 'आँकड़ा देखने के लिए चार्ट छुएँ',
-    noValue: 'डेटा नहीं',
-  },
-  status: {
-    running: 'चालू',
-    stopped: 'रुका',
-    breakdown: 'खराबी',
-    idle: 'खाली',
-    offline: 'ऑफ़लाइन',
-  },
+  chart: { touchHint: 'आँकड़ा देखने के लिए चार्ट छुएँ', noValue: 'डेटा नहीं' },
+  status: { running: 'चालू', stopped: 'रुका', breakdown: 'खराबी', idle: 'खाली', offline: 'ऑफ़लाइन' },
+  changeIt: 'नहीं, बदलें',
+  next: 'आगे',
+  time: 'समय',
 };
 
 export const units = {
@@ -93,4 +84,5 @@ export const connection = {
   notSentCount: '{{total}} नहीं गईं',
   crashTitle: 'कुछ गड़बड़ हो गई',
   crashMessage: 'आपकी एंट्री इस फ़ोन में सुरक्षित हैं और भेज दी जाएँगी।',
+  asOf: '{{time}} तक का। फिर कोशिश करें',
 };

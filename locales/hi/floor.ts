@@ -21,6 +21,8 @@ export const floor = {
   ownChoice: 'खुद जोड़ें',
   assignLooms: 'लूम बाँटें',
   keepAwake: 'स्क्रीन चालू रखें',
+  atCount: '{{time}} पर {{percent}}',
+  notCounted: '{{total}} की गिनती बाकी',
 };
 
 export const myLooms = {
@@ -30,7 +32,7 @@ export const myLooms = {
   end: 'चालू करें',
   reason: 'कारण',
   count: 'गिनती',
-  quality: 'क्वालिटी',
+  quality: 'दोष',
   yoursFrom: '{{time}} से आपका',
   countOnly: 'आपकी शिफ़्ट खत्म हो गई',
   empty: 'अभी आपके पास कोई लूम नहीं',
@@ -63,7 +65,6 @@ export const beams = {
   style: 'किस्म',
   optionalStyle: 'किस्म (वैकल्पिक)',
   optionalLength: 'बीम से बनने वाले कपड़े के मीटर (वैकल्पिक)',
-  countFirst: 'पहले पुराने बीम की आख़िरी गिनती लिखें, ताकि वह पुरानी किस्म में जाए।',
   loaded: 'चढ़ाया',
   metresLeft: 'बाकी मीटर',
   left: '{{left}} मीटर बाकी',
@@ -81,15 +82,8 @@ export const alerts = {
   one: 'अलर्ट',
   tabWithBadge: 'अलर्ट, {{badge}} खुले',
   active: 'मौजूदा',
-  state: {
-    open: 'खुला',
-    acknowledged: 'देख लिया',
-    resolved: 'निपट गया',
-  },
-  action: {
-    acknowledged: 'देख लिया है',
-    resolved: 'निपटाएँ',
-  },
+  state: { open: 'खुला', acknowledged: 'देख लिया', resolved: 'निपट गया' },
+  action: { acknowledged: 'देख लिया है', resolved: 'निपटाएँ' },
   ago: '{{duration}} पहले',
   swipeHint: 'अलर्ट को देखा हुआ या निपटा हुआ दर्ज करने के लिए बाएँ खिसकाएँ।',
   empty: 'कोई मौजूदा अलर्ट नहीं',

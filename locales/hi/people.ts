@@ -24,6 +24,10 @@ export const signIn = {
   inviteIntro: 'मेल में आया न्योता डालें और पासवर्ड चुनें।',
   token: 'न्योते का लिंक या टोकन',
   join: 'फ़ैक्टरी से जुड़ें',
+  invitedTo: '{{factoryName}} में {{role}} के रूप में जुड़ें',
+  switchMessage: 'इस फ़ोन पर {{name}} साइन इन हैं, और साइन आउट हो जाएँगे।',
+  switchConfirm: 'साइन आउट करके जुड़ें',
+  inviteUsed: 'यह न्योता स्वीकार हो चुका है। अपने चुने पासवर्ड से {{email}} के रूप में साइन इन करें।',
 };
 
 export const factory = {
@@ -35,6 +39,9 @@ export const factory = {
   timeZoneHint: 'शिफ़्ट इसी घड़ी से चलेंगी। इसे बाद में बदला नहीं जा सकता।',
   target: 'दक्षता का लक्ष्य (%)',
   targetHint: 'इससे नीचे के लूम अड़चन माने जाएँगे।',
+  removed: 'आपको {{name}} से हटा दिया गया है',
+  removedHint: 'वहाँ के मैनेजर आपको वापस ले सकते हैं।',
+  checkAgain: 'फिर देखें',
 };
 
 export const profile = {
@@ -63,11 +70,7 @@ export const users = {
   title: 'लोग',
   empty: 'अभी कोई नहीं है',
   emptyHint: 'अपने सुपरवाइज़र और ऑपरेटर को न्योता भेजें।',
-  role: {
-    manager: 'मैनेजर',
-    supervisor: 'सुपरवाइज़र',
-    operator: 'ऑपरेटर',
-  },
+  role: { manager: 'मैनेजर', supervisor: 'सुपरवाइज़र', operator: 'ऑपरेटर' },
   roleLabel: 'भूमिका',
   roleHint: 'ऑपरेटर अपने लूम चलाते हैं। सुपरवाइज़र फ़्लोर सँभालते और रिपोर्ट देखते हैं। मैनेजर सेटिंग भी बदलते हैं।',
   invite: 'किसी को बुलाएँ',
@@ -86,6 +89,9 @@ export const users = {
   removed: 'हटाया गया',
   removeTitle: '{{name}} को हटाएँ?',
   removeMessage: 'इनकी पहुँच और इनके लूम तुरंत हट जाएँगे। रिकॉर्ड में इनका नाम रहेगा।',
+  stepDownTitle: 'मैनेजर की भूमिका छोड़ें?',
+  stepDownMessage: 'फिर आप सेटिंग नहीं बदल सकेंगे। इसे कोई दूसरा मैनेजर ही पलट सकता है।',
+  stepDownConfirm: 'हाँ, छोड़ें',
 };
 
 export const assignments = {
@@ -106,14 +112,10 @@ export const assignments = {
   daily: 'हर दिन',
   once: 'केवल इस दिन',
   begins: 'कब से',
-  from: {
-    now: 'अभी से',
-    start: 'पूरी शिफ़्ट',
-  },
+  from: { now: 'अभी से', start: 'पूरी शिफ़्ट' },
   reachesBack:
     'यह शिफ़्ट शुरू हो चुकी है। अब तक का काम इसी बँटवारे से जुड़ेगा, सिवाय उस गिनती के जो ऑपरेटरों ने खुद लिखी है।',
-  countFirst: 'पहले इन लूम की गिनती लिखें',
-  countFirstHint: 'जो पिक अभी नहीं गिने, वे अगले ऑपरेटर के नाम जाएँगे।',
+  countFirst: 'तब हर ऑपरेटर को ठीक अपने पिक मिलेंगे। बाद की गिनती चलने के समय से बँटती है।',
   handOver: 'सौंप दें',
   confirm: 'दे दें',
 };

@@ -4,10 +4,7 @@ export const stoppages = {
   end: 'रुकावट खत्म करें',
   reason: 'कारण',
   kindLabel: 'रुकावट या खराबी',
-  kind: {
-    stop: 'रुकावट',
-    breakdown: 'खराबी',
-  },
+  kind: { stop: 'रुकावट', breakdown: 'खराबी' },
   began: 'कब शुरू हुई',
   now: 'अभी',
   earlier: 'पहले',
@@ -23,6 +20,21 @@ export const stoppages = {
   longestFirst: 'सबसे लंबी पहले',
   allExplained: 'हर रुकावट का कारण दर्ज है',
   allExplainedHint: 'गेटवे से बिना कारण आई रुकावटें यहाँ दिखेंगी।',
+  when: 'कब',
+  untilDate: 'खत्म होने की तारीख़',
+  notYet: 'यह समय अभी आया नहीं है',
+  coversAny: 'इस समय में पहले से दर्ज रुकावटें सूची में रहेंगी, और उनके मिनट एक ही बार गिने जाएँगे।',
+  coversNone: 'इस समय में कोई और रुकावट नहीं है।',
+  coversSome_one:
+    'इस समय में {{count}} रुकावट पहले से है। उसके मिनट एक बार गिने जाते हैं, इसलिए इससे {{added}} जुड़ेंगे।',
+  coversSome_other:
+    'इस समय में {{count}} रुकावटें पहले से हैं। उनके मिनट एक बार गिने जाते हैं, इसलिए इससे {{added}} जुड़ेंगे।',
+  stillTitle: 'क्या यह अब भी रुका है?',
+  stillMessage: 'खत्म होने का समय न देने पर अब तक {{duration}} बंद समय गिना जाएगा।',
+  stillConfirm: 'हाँ, अब भी रुका है',
+  changeReason: 'कारण बदलें',
+  keepTheirs: 'वही कारण रखें',
+  useMine: 'मेरा कारण लगाएँ',
 };
 
 export const powerCuts = {
@@ -32,28 +44,15 @@ export const powerCuts = {
   stopHall: '{{hall}} रोकें',
   stopped_one: '{{count}} लूम रुका',
   stopped_other: '{{count}} लूम रुके',
-  leftAlone: {
-    stopped: 'पहले से रुके थे, नहीं बदले',
-    idle: 'खाली थे, नहीं बदले',
-  },
+  leftAlone: { stopped: 'पहले से रुके थे, नहीं बदले', idle: 'खाली थे, नहीं बदले' },
   resume: 'फिर चालू करें',
 };
 
 export const production = {
   title: 'उत्पादन लिखें',
   countIn: 'गिनती की इकाई',
-  unit: {
-    picks: 'पिक',
-    metres: 'मीटर',
-    reading: 'रीडिंग',
-  },
-  label: {
-    picks: 'बुने हुए पिक',
-    metres: 'बुने हुए मीटर',
-    reading: 'काउंटर रीडिंग',
-  },
-  countHint: 'पिछली गिनती के बाद का। यह शिफ़्ट के कुल में जुड़ेगा।',
-  readingHint: 'काउंटर पर जो दिख रहा है वह लिखें।',
+  unit: { picks: 'पिक', metres: 'मीटर', reading: 'रीडिंग', panel: 'पैनल' },
+  label: { picks: 'बुने हुए पिक', metres: 'बुने हुए मीटर', reading: 'काउंटर रीडिंग' },
   readingOf: 'रीडिंग {{value}}',
   previous: 'पिछली रीडिंग {{value}} (×{{step}})',
   noPrevious: 'पिछली रीडिंग नहीं है',
@@ -72,7 +71,19 @@ export const production = {
   againTitle: 'फिर से गिनें?',
   againMessage: '{{code}} की गिनती अभी हुई है और इस शिफ़्ट में {{amount}} हैं। नई गिनती इसमें जुड़ेगी।',
   againConfirm: 'हाँ, जोड़ें',
-  changeIt: 'नहीं, बदलें',
+  panel: { runTime: 'चलने का समय', stops: 'रुकावटें', speed: 'रफ़्तार' },
+  hint: {
+    picks: 'पिछली गिनती के बाद का। यह शिफ़्ट के कुल में जुड़ेगा।',
+    metres: 'पिछली गिनती के बाद बुना कपड़ा।',
+    reading: 'काउंटर पर जो दिख रहा है वह लिखें।',
+    panel: 'लूम के पैनल से लिखें। 7 घंटे 12 मिनट के लिए 712 दबाएँ।',
+  },
+  badRunTime: 'पहले घंटे, फिर 59 तक मिनट लिखें: 712 यानी 7 घंटे 12 मिनट',
+  enteredBy: '{{name}} ने {{time}} पर {{amount}} लिखे',
+  sameCount: 'यह वही गिनती है',
+  addMine: 'मेरी भी जोड़ें',
+  shared: 'चलने के समय के हिसाब से बँटेगा',
+  countFirst: 'पहले इन लूम की गिनती करें',
 };
 
 export const shiftEnd = {
@@ -81,6 +92,8 @@ export const shiftEnd = {
   allCounted: 'हर लूम की गिनती हो गई',
   empty: 'अभी गिनने को कुछ नहीं',
   emptyHint: 'बिना गेटवे के लूम शिफ़्ट के दौरान और उसके एक घंटे बाद तक यहाँ दिखते हैं।',
+  progress: '{{total}} में से {{done}}',
+  someRefused: 'कुछ गिनती नामंज़ूर हुईं। हर लाल पंक्ति को दबाएँ।',
 };
 
 export const quality = {
@@ -89,24 +102,38 @@ export const quality = {
   changeType: 'दोष का प्रकार बदलें',
   metres: 'कितने मीटर खराब',
   raise: 'समस्या दर्ज करें',
+  sureMessage: '{{amount}} उससे ज़्यादा है जितना {{code}} एक शिफ़्ट में बुन सकता है, यानी {{most}} मी।',
 };
 
 export const entries = {
   title: 'गिनती और रुकावटें',
-  counts: 'गिनती',
   gateway: 'गेटवे',
   late: 'देर से पहुँची, {{time}}',
   changeWaiting: 'एक बदलाव भेजना बाकी है',
   voided: '{{name}} ने रद्द की, {{time}}: {{note}}',
-  void: 'इसे रद्द करें',
+  void: 'रद्द करें',
   voidHint: 'यह सूची में कटी हुई दिखेगी और किसी कुल में नहीं गिनी जाएगी।',
   why: 'यह गलत क्यों है?',
-  replace: 'फिर सही एंट्री लिखें',
   noCounts: 'कोई गिनती नहीं लिखी',
   noCountsHint: '“उत्पादन लिखें” से गिनती दर्ज करें।',
   gatewayCounts: 'इस लूम के पिक गेटवे गिनता है।',
   noStoppages: 'कोई रुकावट नहीं',
   noStoppagesHint: 'यह लूम अब तक नहीं रुका।',
+  list: { counts: 'गिनती', stoppages: 'रुकावटें', idle: 'खाली समय', defects: 'दोष' },
+  correct: 'सुधारें',
+  voidIt: 'इसे रद्द करें',
+  correctAll: 'इसके सभी लूम पर सुधारें',
+  voidAll: 'इसके सभी लूम पर रद्द करें',
+  correctCount: 'गिनती सुधारें',
+  correctStoppage: 'रुकावट सुधारें',
+  correctIdle: 'खाली समय सुधारें',
+  corrected: '{{name}} ने सुधारी, {{time}}',
+  endGuessed: 'खत्म होने का समय अंदाज़ा है',
+  covered: 'एक लंबी रुकावट के भीतर',
+  noIdle: 'कोई खाली समय नहीं',
+  noIdleHint: 'यह लूम कभी खाली दर्ज नहीं हुआ।',
+  noDefects: 'कोई दोष नहीं',
+  noDefectsHint: 'इस लूम पर क्वालिटी की कोई समस्या दर्ज नहीं हुई।',
 };
 
 export const outbox = {
@@ -139,5 +166,9 @@ export const outbox = {
     beam: 'नया बीम',
     stopFloor: 'कई लूम रोके',
     resumeFloor: 'कई लूम फिर चालू',
+    voidIdle: 'खाली समय रद्द करें',
+    voidQuality: 'क्वालिटी की समस्या रद्द करें',
+    voidFloorStop: 'कई लूम की रुकावट रद्द करें',
   },
+  waitingForAnswer: 'भेज दी, जवाब का इंतज़ार',
 };

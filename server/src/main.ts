@@ -26,6 +26,7 @@ const main = async () => {
     clock: { now: Date.now, uptime: () => performance.now() },
     log: createLog(settings.LOG_LEVEL),
     tokenSecret: settings.TOKEN_SECRET,
+    publicUrl: settings.PUBLIC_URL,
     mailer: smtpMailer({ url: settings.SMTP_URL, from: settings.MAIL_FROM }),
     push: relayUrl
       ? relaySender({
@@ -37,6 +38,8 @@ const main = async () => {
   };
   const { db, log, push } = services;
   if (!push) log.warn('PUSH_RELAY_URL is not set: alerts show in the app, but no push is sent');
+
+  if (!settings.PUBLIC_URL) log.warn('PUBLIC_URL is not set: many mail apps will not link invites');
 
   const server = await startServer(services, {
     host: settings.HOST,

@@ -17,6 +17,8 @@ export interface Services {
   clock: Clock;
   log: Logger;
   tokenSecret: string;
+  /** The server's own address, for links in mail. Without one, they lead straight to the app. */
+  publicUrl?: string;
   mailer: Mailer;
   /** `null` when no push relay is set up. */
   push: PushSender | null;

@@ -25,6 +25,10 @@ const fields = z.object({
     .refine((secret) => secret.length >= 32 && new Set(secret).size >= 10, NEEDS_SECRET),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'needs smtp://user:password@host:587' }),
   MAIL_FROM: z.string('needs the address that mail is sent from').includes('@'),
+  PUBLIC_URL: z
+    .url({ protocol: /^https$/, error: 'needs this server’s https address' })
+    .transform((url) => url.replace(/\/+$/, ''))
+    .optional(),
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number('needs a port number').int().min(0).max(65535).default(8443),
   TLS_CERT_FILE: file.optional(),

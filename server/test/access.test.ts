@@ -59,7 +59,7 @@ describe("another factory's manager", () => {
     ...(ours.id ? [{ ...theirs, id: ours.id }] : []),
     ...['query', 'body'].flatMap((part) =>
       Object.keys(ours[part] ?? {})
-        .filter((field) => /Ids?$/.test(field))
+        .filter((field) => /Ids?$|^shifts$/.test(field))
         .map((field) => ({ ...theirs, [part]: { ...theirs[part], [field]: ours[part][field] } })),
     ),
   ];

@@ -27,8 +27,12 @@ export const aFullMill = async (backend) => {
   await ok(manager.start(cutLoom));
   const floorStop = await ok(manager.write('/floor-stops', { reasonId: reason.id, ...earlier }));
 
+  const defectType = await ok(manager.post('/defect-types', { label: 'Slub' }));
+
   return {
     ...mill,
+    defectType,
+    idlePeriod: await ok(manager.idle(cutLoom, { at: at('06:05'), endAt: at('06:10') })),
     floorStop,
     wiredLoom,
     gateway: await mill.addGateway([wiredLoom]),
@@ -36,7 +40,13 @@ export const aFullMill = async (backend) => {
     beam: await ok(operator.write(`/looms/${loom.id}/beams`, { lengthMetres: 900, ...earlier })),
     stoppage: await ok(operator.startStoppage(brokenLoom, { kind: 'breakdown', ...earlier })),
     alert: (await manager.alerts())[0],
-    defectType: await ok(manager.post('/defect-types', { label: 'Slub' })),
+    issue: await ok(
+      operator.write('/quality-issues', {
+        loomId: loom.id,
+        defectTypeId: defectType.id,
+        metres: 2,
+      }),
+    ),
     dayOff: await ok(manager.post('/days-off', { date: '2027-01-14', label: 'Uttarayan' })),
     pendingInvite: await ok(manager.post('/invites', { email: anEmail(), role: 'operator' })),
     inviteToken: await mill.invite('operator'),

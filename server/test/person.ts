@@ -64,6 +64,8 @@ export const personWith = (backend, firstTokens) => {
     },
     endStoppage: (stoppage, more?) => person.write(`/stoppages/${stoppage.id}/end`, more),
 
+    void: (records, { id }) => person.write(`/${records}/${id}/void`, { note: 'Mistake' }),
+    checks: async () => (await ok(person.get('/checks'))).items,
     floor: () => ok(person.get('/floor')),
     detail: (loom) => ok(person.get(`/looms/${loom.id}`)),
     stoppages: async (loom) => (await ok(person.get(`/stoppages?loomId=${loom.id}`))).items,

@@ -29,12 +29,15 @@ const table = {
     'POST /auth/logout': (mill) => ({ body: { refreshToken: mill.leaver.refreshToken } }),
     'POST /auth/forgot': () => ({ body: { email: anEmail() } }),
     'POST /auth/reset': (mill) => ({ body: { ...mill.forgotten, password: PASSWORD } }),
+    'POST /auth/read-invite': (mill) => ({ body: { token: mill.inviteToken } }),
+    'GET /invite': (mill) => ({ query: { token: mill.inviteToken } }),
     'POST /auth/accept-invite': (mill) => ({
       body: { token: mill.inviteToken, name: 'Asha', password: PASSWORD },
     }),
   },
   user: {
     'GET /time-zones': nothing,
+    'GET /membership': nothing,
     'POST /factory': () => ({ body: { name: 'Mill', timeZone: 'UTC', targetEfficiencyPct: 85 } }),
     'POST /me/password': () => ({ body: { currentPassword: PASSWORD, password: PASSWORD } }),
   },
@@ -81,6 +84,13 @@ const table = {
     'GET /stoppages': (mill) => ({
       query: { loomId: mill.unexplained.loomId, unassigned: true, cursor },
     }),
+    'GET /stoppages/:id': (mill) => ({ id: mill.stoppage.id }),
+    'GET /idle-periods': (mill) => ({ query: { loomId: mill.idlePeriod.loomId, cursor } }),
+    'GET /quality-issues': (mill) => ({ query: { loomId: mill.loom.id, cursor } }),
+    'POST /quality-issues/:id/void': (mill) => ({
+      id: mill.issue.id,
+      body: write({ note: 'Typo' }),
+    }),
     'PATCH /stoppages/:id': (mill) => ({
       id: mill.unexplained.id,
       body: write({ reasonId: mill.reason.id, note: 'Knot' }),
@@ -101,6 +111,11 @@ const table = {
     'GET /members': nothing,
     'GET /invites': nothing,
     'GET /gateways': nothing,
+    'GET /gateways/:id/looms': (mill) => ({ id: mill.gateway.id }),
+    'GET /checks': () => ({ query: { cursor: `0_${randomUUID()}` } }),
+    'POST /checks/confirm': (mill) => ({
+      body: { kind: 'over_capacity', loomId: mill.loom.id, picks: 500, ...run(mill) },
+    }),
     'GET /alert-rules': nothing,
     'GET /days-off': nothing,
     'GET /beams': nothing,
@@ -123,7 +138,16 @@ const table = {
     'POST /floor-stops': ({ reason }) => ({
       body: write({ reasonId: reason.id, hall: '', at: at('06:01'), endAt: at('06:02') }),
     }),
+    'GET /floor-stops/:id': (mill) => ({ id: mill.floorStop.id }),
     'POST /floor-stops/:id/end': (mill) => ({ id: mill.floorStop.id, body: write() }),
+    'POST /floor-stops/:id/void': (mill) => ({
+      id: mill.floorStop.id,
+      body: write({ note: 'Typo' }),
+    }),
+    'POST /idle-periods/:id/void': (mill) => ({
+      id: mill.idlePeriod.id,
+      body: write({ note: 'Typo' }),
+    }),
   },
   manager: {
     'PATCH /factory': () => ({ body: { name: 'Renamed', targetEfficiencyPct: 90 } }),
@@ -140,9 +164,12 @@ const table = {
     'POST /looms/batch': (mill) => ({ body: { codes: ['N2', 'N3'], ...loomSettings(mill) } }),
     'PATCH /looms/:id': (mill) => ({ id: mill.wiredLoom.id, body: loomSettings(mill) }),
     'POST /shifts': () => ({ body: { name: 'D', ...shiftTimes, retired: true } }),
+    'PATCH /shifts': (mill) => ({ body: { shifts: [{ id: mill.shifts.B.id, ...shiftTimes }] } }),
     'PATCH /shifts/:id': (mill) => ({ id: mill.shifts.B.id, body: shiftTimes }),
     'POST /days-off': () => ({ body: { date: '2027-01-26', label: 'Republic Day' } }),
     'DELETE /days-off/:id': (mill) => ({ id: mill.dayOff.id }),
+    'PATCH /halls': () => ({ body: { hall: 'North', name: 'NORTH' } }),
+    'POST /starter-lists': () => ({ body: { list: 'stopReasons', language: 'hi' } }),
     'POST /stop-reasons': () => ({ body: { label: 'Power', kind: 'stop', code: '7' } }),
     'PATCH /stop-reasons/:id': (mill) => ({ id: mill.reason.id, body: { code: 8, active: true } }),
     'POST /defect-types': () => ({ body: { label: 'Float' } }),

@@ -4,6 +4,7 @@ import type { Member } from '@weftwatch/domain/contracts/members';
 import type { AppServices } from '../appServices';
 import type { AccountState } from '../redux/account';
 import { readValue, saveValue, warnNotSaved } from '../storage/savedValues';
+import { readSecret } from '../storage/stores';
 import { createHttp, type Send } from './http';
 import { requestTo, type ApiRequest } from './requestTo';
 import { Session } from './Session';
@@ -30,7 +31,7 @@ export class Account {
 
   async restore() {
     const { secrets, storage } = this.services;
-    const tokens: SavedTokens | null = JSON.parse((await secrets.getItemAsync(TOKENS)) ?? 'null');
+    const tokens: SavedTokens | null = JSON.parse((await readSecret(secrets, TOKENS)) ?? 'null');
     const saved = await readValue(storage, 'account');
     // The keychain outlives an uninstall, and a phone can die between the two saves. One person's
     // tokens must never open another's outbox.
@@ -39,7 +40,10 @@ export class Account {
     else await this.onChange({ status: 'signedOut', member: null });
   }
 
+  /** Whoever was signed in to a factory is signed out first. */
   async signIn(tokens: Tokens) {
+    if ((await readValue(this.services.storage, 'account'))?.member && this.session)
+      await this.signOut();
     await this.save(tokens);
     await this.begin(tokens);
   }
@@ -56,7 +60,7 @@ export class Account {
   /** Until the server hears of a sign-out, it goes on pushing to this phone. */
   async sendSignOut() {
     const { secrets } = this.services;
-    const refreshToken = await secrets.getItemAsync(UNSENT_SIGN_OUT);
+    const refreshToken = await readSecret(secrets, UNSENT_SIGN_OUT);
     if (!refreshToken) return;
     const [sent] = await Promise.allSettled([
       this.http(requestTo('POST /auth/logout', { refreshToken })),

@@ -42,7 +42,7 @@ export const settingsTags = [
 /** What is fetched on demand. Each feature adds its endpoints in its own `services/api.ts`. */
 export const api = createApi({
   baseQuery,
-  tagTypes: [...settingsTags, 'Reports'],
+  tagTypes: [...settingsTags, 'Reports', 'Checks'],
   refetchOnMountOrArgChange: true,
   refetchOnFocus: true,
   refetchOnReconnect: true,

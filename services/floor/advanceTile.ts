@@ -5,25 +5,38 @@ import { toIso } from '@weftwatch/domain/time';
 
 import { runsAt, type FloorRun } from './runs';
 
-export const NO_COUNT: RunCount = { picks: 0, capacity: 0, lastCountAt: null, counts: [] };
+export const NO_COUNT: RunCount = {
+  picks: 0,
+  capacity: 0,
+  uncountedCapacity: 0,
+  lastCountAt: null,
+  counts: [],
+};
 
 /** A tile at a later time if nothing else happens, across a change of shift too. */
 export const advanceTile = (tile: Tile, runs: readonly FloorRun[], to: number): Tile => {
   const from = Date.parse(tile.asOf);
   if (to <= from) return tile;
-
+  const { byHand } = tile;
+  const isRunning = tile.baseStatus === 'running';
   // A running gateway loom is weaving picks that we have yet to hear of, so its figure stands.
-  const isStandingStill =
-    tile.baseStatus === 'idle' || (tile.gatewayId !== null && tile.status === 'running');
+  const isStandingStill = tile.baseStatus === 'idle' || (!byHand && tile.status === 'running');
+  const workedIn = (run?: FloorRun) =>
+    run && !isStandingStill ? overlap(run, { startAt: from, endAt: to }) : 0;
+
   const countIn = (run: FloorRun): RunCount => {
     if (run.endAt <= from) return tile.endedRun ?? NO_COUNT;
-    const { picks, capacity, lastCountAt, counts } = contains(run, from) ? tile : NO_COUNT;
-    const worked = isStandingStill ? 0 : overlap(run, { startAt: from, endAt: to });
+    const { picks, capacity, uncountedCapacity, lastCountAt, counts } = contains(run, from)
+      ? tile
+      : NO_COUNT;
+    const added = capacityOf(tile.ratedPicksPerMin, workedIn(run));
+    const awaitsCount = byHand && contains(run, to) && (isRunning || uncountedCapacity > 0);
     return {
       picks,
       lastCountAt,
       counts,
-      capacity: capacity + capacityOf(tile.ratedPicksPerMin, worked),
+      capacity: capacity + added,
+      uncountedCapacity: awaitsCount ? uncountedCapacity + added : 0,
     };
   };
 
@@ -34,7 +47,12 @@ export const advanceTile = (tile: Tile, runs: readonly FloorRun[], to: number): 
     ...(current ? countIn(current) : NO_COUNT),
     asOf: toIso(to),
     metres: isSameRun ? tile.metres : 0,
-    picksPerMin: isSameRun || tile.gatewayId ? tile.picksPerMin : 0,
-    endedRun: ended && !tile.gatewayId ? countIn(ended) : null,
+    picksPerMin: isSameRun || !byHand ? tile.picksPerMin : 0,
+    endedRun: ended && byHand ? countIn(ended) : null,
+    byHand: byHand && {
+      ...byHand,
+      picksPerMin: isSameRun ? byHand.picksPerMin : 0,
+      runningMs: (isSameRun ? byHand.runningMs : 0) + (isRunning ? workedIn(current) : 0),
+    },
   };
 };

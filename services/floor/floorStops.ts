@@ -4,7 +4,7 @@ import { difference } from 'es-toolkit';
 
 import type { QueuedWrite } from '../outbox/writes';
 
-export type OpenFloorStop = Omit<FloorStop, 'reasonLabel' | 'endAt'>;
+export type OpenFloorStop = Pick<FloorStop, 'id' | 'hall' | 'reasonId' | 'startAt' | 'openLoomIds'>;
 
 const idsOf = (tiles: Tile[]) => tiles.map(({ id }) => id);
 

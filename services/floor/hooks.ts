@@ -1,5 +1,8 @@
 import { shallowEqual } from 'react-redux';
 
+import { starterIconOf } from '@/components/common/icons';
+import { localName } from '@/locales';
+
 import { useAppSelector, usePlan } from '../redux/hooks';
 import { selectHalls, selectLoom } from './selectors';
 
@@ -12,7 +15,7 @@ export const useHalls = () => useAppSelector(selectHalls, shallowEqual);
 export const useChoices = (list: 'stopReasons' | 'defectTypes') =>
   (usePlan()?.[list] ?? [])
     .filter(({ active }) => active)
-    .map(({ id, label }) => ({ value: id, label }));
+    .map(({ id, label }) => ({ value: id, label: localName(label), icon: starterIconOf(label) }));
 
 export const useTarget = () =>
   useAppSelector((state) => state.snapshot.plan?.factory.targetEfficiencyPct ?? 0);

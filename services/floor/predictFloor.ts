@@ -24,7 +24,7 @@ export const predictFloor = (
   const tilesOf = (ids: string[] = []) => ids.flatMap((id) => tiles[id] ?? known[id] ?? []);
 
   const touchedBy = ({ kind, loomId, targetId, body }: QueuedWrite) => {
-    if (kind === 'resumeFloor')
+    if (kind === 'resumeFloor' || kind === 'voidFloorStop')
       return tilesOf(floorStops.find(({ id }) => id === targetId)?.openLoomIds);
     if (kind !== 'stopFloor') return tilesOf([loomId]);
     return tilesOf(Object.keys(known))

@@ -1,9 +1,11 @@
 import type { PlannedRun } from '@weftwatch/domain/contracts/floor';
 import type { RunName, ShiftRun } from '@weftwatch/domain/contracts/shifts';
-import type { OperatorPeriod } from '@weftwatch/domain/operatorPeriods';
 import { COUNT_GRACE } from '@weftwatch/domain/limits';
+import type { OperatorPeriod } from '@weftwatch/domain/operatorPeriods';
 import { parseSpan, spanAt, type Span } from '@weftwatch/domain/spans';
 import { groupBy } from 'es-toolkit';
+
+import { localName } from '@/locales';
 
 /** A run in the form that the calculations take. */
 export interface FloorRun extends Span, RunName {
@@ -25,7 +27,7 @@ export const toFloorRun = (run: ShiftRun & Partial<PlannedRun>): FloorRun => {
     ...parseSpan(run),
     shiftId: run.id,
     date: run.date,
-    name: run.name,
+    name: localName(run.name),
     operatorPeriods: groupBy(operatorPeriods, ({ loomId }) => loomId),
   };
 };

@@ -1,11 +1,12 @@
 import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import type { Tile } from '@weftwatch/domain/contracts/floor';
-import { efficiencyPct, sumOutput } from '@weftwatch/domain/efficiency';
+import { countedEfficiencyPct, efficiencyPct, sumOutput } from '@weftwatch/domain/efficiency';
 import { sortByCode } from '@weftwatch/domain/loomCodes';
 import { contains } from '@weftwatch/domain/spans';
 import { mapValues, uniq } from 'es-toolkit';
 import { shallowEqual } from 'react-redux';
 
+import { currentLanguage } from '../language';
 import { sortQueue } from '../outbox/sortQueue';
 import type { AppState } from '../redux/store';
 import { advanceTile } from './advanceTile';
@@ -21,7 +22,11 @@ const selectTiles = (state: AppState) => state.snapshot.tiles;
 const selectPlan = (state: AppState) => state.snapshot.plan;
 const selectClock = (state: AppState) => state.clock;
 
-export const selectRuns = createSelector([selectPlan], (plan) => plan?.runs.map(toFloorRun) ?? []);
+// A starter shift's name follows the language.
+export const selectRuns = createSelector(
+  [selectPlan, currentLanguage],
+  (plan) => plan?.runs.map(toFloorRun) ?? [],
+);
 
 export const selectCurrentRun = (state: AppState) =>
   runsAt(selectRuns(state), state.clock.now).current;
@@ -81,7 +86,7 @@ export const selectHalls = createSelector([selectLooms], (looms) => {
 export const selectFloorEfficiency = createSelector(
   [selectViews, selectCurrentRun, (state: AppState) => state.snapshot.retired],
   (views, run, retired) =>
-    efficiencyPct(
+    countedEfficiencyPct(
       sumOutput([
         ...Object.values(views),
         ...(run && contains(run, retired.asOf) ? [retired] : []),

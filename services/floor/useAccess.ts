@@ -1,4 +1,14 @@
-import { canCountRun, canSupervise, canWriteToLoom } from '@weftwatch/domain/permissions';
+import type { Audit } from '@weftwatch/domain/contracts/corrections';
+import type { Stoppage } from '@weftwatch/domain/contracts/stoppages';
+import {
+  canCorrect,
+  canExplain,
+  canSetReason,
+  canSupervise,
+  canWriteToLoom,
+  countTimeIn,
+  recentPeriodOf,
+} from '@weftwatch/domain/permissions';
 import { compact } from 'es-toolkit';
 
 import { useAppSelector, useMember, useNow } from '../redux/hooks';
@@ -16,9 +26,7 @@ export const useAccess = () => {
   const countIn = (loom: LoomView, run: FloorRun) => (run === current ? loom : loom.endedRun);
 
   const takesCounts = (loom: LoomView) =>
-    member !== null &&
-    !loom.retired &&
-    (!loom.gatewayId || (loom.status === 'offline' && canSupervise(member)));
+    member !== null && !loom.retired && (!loom.gatewayId || canSupervise(member));
 
   const satOut = (loom: LoomView, run: FloorRun) =>
     !loom.isNew &&
@@ -32,10 +40,27 @@ export const useAccess = () => {
         member &&
         takesCounts(loom) &&
         !satOut(loom, run) &&
-        canCountRun(member, run, run.operatorPeriods[loom.id] ?? [], now),
+        countTimeIn(member, run, run.operatorPeriods[loom.id] ?? [], now) !== null,
     );
 
+  const recentPeriodsOn = (loomId: string) =>
+    compact([ended, current]).flatMap((run) => run.operatorPeriods[loomId] ?? []);
+
   return {
+    canCorrect: ({ loomId, enteredBy, at }: Audit & { loomId: string; at: string }) => {
+      const periods = recentPeriodsOn(loomId).filter(({ startAt }) => startAt <= Date.parse(at));
+      return (
+        member !== null &&
+        canCorrect(member, { enteredBy: enteredBy?.userId ?? null }, periods, now)
+      );
+    },
+    /** It is theirs, or was within the hour. */
+    hadLoom: (loom: LoomView) =>
+      member !== null && recentPeriodOf(member, recentPeriodsOn(loom.id), now) !== undefined,
+    canExplain: (stoppage: Stoppage) =>
+      member !== null &&
+      canSetReason(member, stoppage) &&
+      canExplain(member, Date.parse(stoppage.startAt), recentPeriodsOn(stoppage.loomId), now),
     countIn,
     runsToCount,
     // A supervisor can always name an earlier run.

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { i18n } from '@/locales';
 import { factoryTime, type Instant } from '@/utils/factoryTime';
 import { describeDay } from '@/utils/words';
 
@@ -12,12 +13,21 @@ export const useFactoryTime = () => {
   const today = useAppSelector((state) => clock.dateOf(state.clock.now));
   const { dateOf, timeOf } = clock;
 
+  const withDay = (at: Instant) => `${describeDay(dateOf(at))}, ${timeOf(at)}`;
+  /** The time, with the day in front unless it is today. */
+  const whenOf = (at: Instant) => (dateOf(at) === today ? timeOf(at) : withDay(at));
+
   return {
     ...clock,
     today,
-    /** The time, with the day in front unless it is today. */
-    whenOf: (at: Instant) =>
-      dateOf(at) === today ? timeOf(at) : `${describeDay(dateOf(at))}, ${timeOf(at)}`,
+    whenOf,
+    /** From when until when. One that ends on another day shows both days. */
+    periodOf: ({ startAt, endAt }: { startAt: Instant; endAt: Instant | null }) => {
+      if (!endAt) return i18n.t('stoppages.since', { time: whenOf(startAt) });
+      return dateOf(startAt) === dateOf(endAt)
+        ? `${whenOf(startAt)}–${timeOf(endAt)}`
+        : `${withDay(startAt)} – ${withDay(endAt)}`;
+    },
     hoursOf: (span: { startAt: Instant; endAt: Instant }) =>
       `${timeOf(span.startAt)}–${timeOf(span.endAt)}`,
   };

@@ -1,6 +1,7 @@
 import type { Tile } from '@weftwatch/domain/contracts/floor';
 import type { LiveMessage } from '@weftwatch/domain/contracts/live';
 import { MINUTE, SECOND } from '@weftwatch/domain/time';
+import { clamp } from 'es-toolkit';
 
 import { api, settingsTags } from '../api/api';
 import { requestTo } from '../api/requestTo';
@@ -10,7 +11,7 @@ import { predictFloor } from '../floor/predictFloor';
 import { selectRuns } from '../floor/selectors';
 import type { QueuedWrite, WriteReply } from '../outbox/writes';
 import { ticked } from '../redux/clock';
-import { reachChanged } from '../redux/connection';
+import { floorChanged, reachChanged } from '../redux/connection';
 import { writeSent } from '../redux/outbox';
 import { alertsArrived, floorFetched, stillCurrent, tilesArrived } from '../redux/snapshot';
 import type { AppStore } from '../redux/store';
@@ -18,7 +19,9 @@ import type { ServerClock } from '../ServerClock';
 import { LiveSocket } from './LiveSocket';
 
 const POLL_EVERY = 10 * SECOND;
-// Even with a good socket: the plan must always reach a day ahead.
+// Open lists and reports cost more to fetch the more looms there are.
+const followPaceFor = (looms: number) => clamp(looms * 30, SECOND, 30 * SECOND);
+// Even with a good socket: the plan must always reach a week ahead.
 const REFETCH_EVERY = 10 * MINUTE;
 
 export interface SyncParts {
@@ -32,6 +35,7 @@ export interface SyncParts {
 export class FloorSync {
   private readonly socket: LiveSocket;
   private timer?: ReturnType<typeof setInterval>;
+  private followTimer?: ReturnType<typeof setTimeout>;
   private fetching: Promise<void> | null = null;
   private isWanted = false;
   private isClosed = false;
@@ -57,6 +61,7 @@ export class FloorSync {
   close() {
     this.isClosed = true;
     clearInterval(this.timer);
+    clearTimeout(this.followTimer);
     this.socket.close();
   }
 
@@ -86,6 +91,7 @@ export class FloorSync {
       selectRuns(state),
     );
     store.dispatch(writeSent({ id: write.id, tiles, floorStops }));
+    store.dispatch(api.util.invalidateTags(['Checks']));
     this.outdateDetails(tiles);
   }
 
@@ -96,6 +102,7 @@ export class FloorSync {
   private tick() {
     const now = this.parts.clock.now();
     this.parts.store.dispatch(ticked(now));
+    this.followSoon();
     const isLive = this.socket.isReady && this.isReached;
     if (!isLive || Math.abs(now - this.fetchedAt) > REFETCH_EVERY) void this.fetch();
   }
@@ -144,6 +151,17 @@ export class FloorSync {
   private outdateDetails(tiles: Tile[]) {
     const tags = tiles.map(({ id }) => ({ type: 'Loom' as const, id }));
     this.parts.store.dispatch(api.util.invalidateTags(tags));
+    this.followSoon();
+  }
+
+  private followSoon() {
+    if (this.followTimer) return;
+    const { store } = this.parts;
+    const pace = followPaceFor(Object.keys(store.getState().snapshot.tiles).length);
+    this.followTimer = setTimeout(() => {
+      this.followTimer = undefined;
+      store.dispatch(floorChanged());
+    }, pace);
   }
 
   private handleMessage(message: LiveMessage) {

@@ -26,6 +26,8 @@ const anOutbox = async (faults = {}, storage = memoryStorage()) => {
   const outbox = new Outbox({
     disk: savedWrites(storage, 'author'),
     send: createHttp({ apiUrl: '', httpAdapter }),
+    isReached: () => true,
+    onStall: () => {},
     onChange: (writes) => {
       const { waiting, stuck } = sortQueue(writes);
       Object.assign(seen, { waiting: idsOf(waiting), stuck: idsOf(stuck) });

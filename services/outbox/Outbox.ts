@@ -1,4 +1,5 @@
 import type { Write } from '@weftwatch/domain/contracts/fields';
+import { SECOND, toIso } from '@weftwatch/domain/time';
 import { Mutex } from 'es-toolkit';
 
 import type { Failure } from '../api/failure';
@@ -6,17 +7,23 @@ import type { Send } from '../api/http';
 import { Backoff } from '../Backoff';
 import { warnNotSaved } from '../storage/savedValues';
 import type { savedWrites } from './savedWrites';
-import { sendWrite, type Attempt } from './sendWrite';
+import { isHealthy, sendWrite, type Attempt } from './sendWrite';
 import { sortQueue } from './sortQueue';
 import type { Draft, QueuedWrite } from './writes';
 
 // After this many, a write is set aside so that it cannot jam the queue.
 const MOST_CRASHES = 5;
 
+const STALLED_AFTER = 3 * SECOND;
+
 interface OutboxParts {
   disk: ReturnType<typeof savedWrites>;
   send: Send;
+  /** Whether the server answered when it was last asked for anything. */
+  isReached(): boolean;
   onChange(writes: QueuedWrite[]): void;
+  /** Writes have begun or ceased to get no answer. */
+  onStall(isStalled: boolean): void;
   onAttempt(write: QueuedWrite, attempt: Attempt): void;
   /** Sending has stopped: nothing is waiting any more, or the rest must wait for another try. */
   onPause(isAnyWaiting: boolean): void;
@@ -28,6 +35,7 @@ export class Outbox {
   private lastPosition = 0;
   private isSending = false;
   private isClosed = false;
+  private heldId: string | null = null;
   private readonly sentIds: string[] = [];
   private readonly crashes = new Map<string, number>();
   private readonly backoff = new Backoff();
@@ -56,17 +64,16 @@ export class Outbox {
     if (this.sentIds.length > 0) this.parts.disk.remove(this.sentIds.splice(0)).catch(warnNotSaved);
   }
 
-  /** Resolves once the disk has the write. With a refused write's id, it takes that one's place. */
+  /** Resolves once the disk has the write. With a queued write's id, it takes that one's place. */
   async put(write: Draft & Required<Write>) {
     // In turn, or a slow save could let a later write be sent first.
     await this.saving.acquire();
     try {
       const position =
         this.writes.find(({ id }) => id === write.id)?.position ?? ++this.lastPosition;
-      const queued = { ...write, position, refusal: undefined };
-      await this.parts.disk.save(queued);
+      const mustWait = !this.parts.isReached() || this.without([write.id]).length > 0;
+      await this.store({ ...write, position, refusal: undefined, isUnsent: mustWait });
       this.crashes.delete(write.id);
-      this.show([...this.without([write.id]), queued]);
     } finally {
       this.saving.release();
     }
@@ -75,11 +82,27 @@ export class Outbox {
 
   /** The writes that act on its record go with it. */
   async discard(id: string) {
-    const dependants = this.writes.filter((write) => write.targetId === id);
-    const ids = [id, ...dependants.map((write) => write.id)];
+    const ids = this.withDependants(id).map((write) => write.id);
     await this.parts.disk.remove(ids);
     this.show(this.without(ids));
     void this.drain();
+  }
+
+  /** Moves a write from a fast clock, and those that act on its record, so that the last is at `now`. */
+  async moveBackTo(now: number, id: string) {
+    const writes = this.withDependants(id);
+    const lead = Math.max(...writes.map(({ at }) => Date.parse(at))) - now;
+    for (const write of writes)
+      await this.store({ ...write, at: toIso(Date.parse(write.at) - lead) });
+  }
+
+  /** Keeps a write from being sent while its author has it open. Returns how to let it go. */
+  hold(id: string) {
+    this.heldId = id;
+    return () => {
+      this.heldId = null;
+      void this.drain();
+    };
   }
 
   /** Sends what is waiting, in order, until nothing is or the server cannot be reached. */
@@ -100,12 +123,16 @@ export class Outbox {
   }
 
   private next() {
-    return this.isClosed ? undefined : sortQueue(this.writes).waiting[0];
+    const [first] = sortQueue(this.writes).waiting;
+    return this.isClosed || first?.id === this.heldId ? undefined : first;
   }
 
   /** Tries one write, and says whether the queue can move on. */
   private async settle(write: QueuedWrite) {
-    const attempt = this.afterCrashes(write, await sendWrite(this.parts.send, write));
+    const stall = setTimeout(() => this.parts.onStall(true), STALLED_AFTER);
+    const attempt = this.afterCrashes(write, await this.send(write));
+    clearTimeout(stall);
+    this.parts.onStall(attempt.outcome === 'waiting');
     if (attempt.outcome === 'sent') this.sentIds.push(write.id);
     if (this.isClosed) return false;
 
@@ -113,6 +140,29 @@ export class Outbox {
     if (attempt.outcome === 'sent') this.show(this.without([write.id]));
     if (attempt.outcome === 'refused') await this.setAside(write, attempt.failure);
     return attempt.outcome !== 'waiting';
+  }
+
+  /** A write that got no answer may be on the server. So with no connection, it is not even tried. */
+  private async send(write: QueuedWrite): Promise<Attempt> {
+    const { send, isReached, disk } = this.parts;
+    if (write.isUnsent) {
+      const isWorthTrying = isReached() || (await isHealthy(send));
+      // Its author may have opened or changed it meanwhile.
+      if (!isWorthTrying || this.next() !== write) return { outcome: 'waiting' };
+      const tried = { ...write, isUnsent: false };
+      this.show([...this.without([write.id]), tried]);
+      await disk.save(tried).catch(warnNotSaved);
+    }
+    return sendWrite(send, write);
+  }
+
+  private async store(write: QueuedWrite) {
+    await this.parts.disk.save(write);
+    this.show([...this.without([write.id]), write]);
+  }
+
+  private withDependants(id: string) {
+    return this.writes.filter((write) => write.id === id || write.targetId === id);
   }
 
   private afterCrashes(write: QueuedWrite, attempt: Attempt): Attempt {

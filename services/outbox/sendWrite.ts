@@ -12,7 +12,7 @@ export type Attempt =
 
 const WORTH_ANOTHER_TRY = [401, 408, 429];
 
-const isHealthy = (send: Send) =>
+export const isHealthy = (send: Send) =>
   send(requestTo('GET /health')).then(
     () => true,
     () => false,

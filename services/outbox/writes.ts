@@ -7,6 +7,7 @@ import { requestTo, type ApiRequest } from '../api/requestTo';
 /** Each kind of write from the floor, and its endpoint. The kinds are saved, so they never change. */
 const routes = {
   status: 'POST /looms/:id/status',
+  voidIdle: 'POST /idle-periods/:id/void',
   startStoppage: 'POST /looms/:id/stoppages',
   endStoppage: 'POST /stoppages/:id/end',
   reason: 'PATCH /stoppages/:id',
@@ -14,9 +15,11 @@ const routes = {
   count: 'POST /production',
   voidCount: 'POST /production/:id/void',
   quality: 'POST /quality-issues',
+  voidQuality: 'POST /quality-issues/:id/void',
   beam: 'POST /looms/:id/beams',
   stopFloor: 'POST /floor-stops',
   resumeFloor: 'POST /floor-stops/:id/end',
+  voidFloorStop: 'POST /floor-stops/:id/void',
 } satisfies Record<string, Route>;
 
 type Routes = typeof routes;
@@ -38,15 +41,13 @@ export type QueuedWrite = Draft &
   Required<Write> & {
     /** Its place in the queue. */
     position: number;
+    /** It has never left the phone, so it can still be changed. */
+    isUnsent?: boolean;
     /** Once refused, it waits for its author. `queueEnd` was the last position at that moment. */
     refusal?: Failure & { queueEnd: number };
   };
 
 export type WriteOf<Kind extends Draft['kind']> = Extract<QueuedWrite, { kind: Kind }>;
-
-/** The time that a refused write keeps when it is sent again. One from a fast clock is no use. */
-export const timeToKeep = (refused?: QueuedWrite) =>
-  refused?.refusal?.code === 'time_ahead' ? undefined : refused?.at;
 
 export const requestFor = ({
   kind,

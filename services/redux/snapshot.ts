@@ -25,7 +25,7 @@ const initialState: Snapshot = {
   plan: null,
   tiles: {},
   floorStops: [],
-  retired: { picks: 0, capacity: 0, asOf: 0 },
+  retired: { picks: 0, capacity: 0, uncountedCapacity: 0, asOf: 0 },
   alerts: { items: [], nextCursor: null },
   updatedAt: 0,
 };

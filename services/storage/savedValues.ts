@@ -6,8 +6,7 @@ export interface CountDraft {
   runEndAt: number;
   unit: 'picks' | 'metres';
   /** By loom. */
-  typed: Record<string, string>;
-  savedLoomIds: string[];
+  entries: Record<string, { typed: Record<string, string>; seenPicks: number }>;
 }
 
 interface SavedValues {
@@ -16,7 +15,7 @@ interface SavedValues {
   clockOffset: number;
   language: Language;
   /** By member and run. */
-  countDrafts: Record<string, CountDraft>;
+  countRounds: Record<string, CountDraft>;
 }
 
 export const readValue = async <Key extends keyof SavedValues>(store: KeyValueStore, key: Key) =>

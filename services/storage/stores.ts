@@ -19,3 +19,7 @@ export const readAllUnder = async <Value>(store: KeyValueStore, prefix: string) 
   const pairs = await store.multiGet(await keysUnder(store, prefix));
   return pairs.flatMap(([, text]) => (text ? [JSON.parse(text) as Value] : []));
 };
+
+/** The keychain throws when it cannot decrypt, as after a restore. That secret is then as good as gone. */
+export const readSecret = (secrets: SecretStore, key: string) =>
+  secrets.getItemAsync(key).catch(() => null);

@@ -138,7 +138,7 @@ describe('members', () => {
   it('the last manager cannot step down', async () => {
     await openAs(server, (await server.aMill()).manager);
 
-    await tap('Settings', 'Users', /^Manager · /, 'Operator', 'Save');
+    await tap('Settings', 'Users', /^Manager · /, 'Operator', 'Save', 'Yes, step down');
 
     expect(await shown('At least one manager must remain')).toBeOnTheScreen();
   });

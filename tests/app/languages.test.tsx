@@ -1,7 +1,7 @@
 import { getLocales } from 'expo-localization';
 
 import { fill, openAs, serverForFile, shown, startApp, tap } from './support/app';
-import { phoneFor } from './support/phone';
+import { phoneFor, phoneOf } from './support/phone';
 
 const server = serverForFile();
 const { anEmail, ok } = backend;
@@ -37,5 +37,31 @@ describe('the language', () => {
     await tap('એલર્ટ, 1 ખુલ્લા');
 
     expect(await shown('L01 માં ખરાબી')).toBeOnTheScreen();
+  });
+});
+
+describe('a starter name that a mill took in English', () => {
+  const readInGujarati = async (label) => {
+    const { manager, reason } = await server.aMill({
+      shifts: [{ name: 'Morning', start: '06:00', end: '14:00' }],
+    });
+    await ok(manager.patch(`/stop-reasons/${reason.id}`, { label }));
+    await ok(manager.startStoppage((await manager.floor()).looms[0]));
+    const phone = await phoneOf(server, manager);
+    await phone.storage.setItem('language', '"gu"');
+    startApp(phone);
+  };
+
+  it('is in Gujarati for a reader in Gujarati', async () => {
+    await readInGujarati('Warp break');
+
+    expect(await shown('તાણો તૂટ્યો')).toBeOnTheScreen();
+    expect(await shown('સવાર')).toBeOnTheScreen();
+  });
+
+  it('stays as a manager renamed it', async () => {
+    await readInGujarati('End break');
+
+    expect(await shown('End break')).toBeOnTheScreen();
   });
 });

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { keysUnder } from '@/services/storage/stores';
 
-import { gone, logPicks, openAs, shown, tap } from './support/app';
+import { fill, gone, logPicks, openAs, shown, tap, tile } from './support/app';
 import { answerWith } from './support/network';
 import { aWorkingMill, serverForFile } from './support/server';
 
@@ -147,7 +147,7 @@ describe('a refused stop', () => {
     await gone('Save');
     mill.phone.goOnline();
     await tap('2 not sent');
-    await gone('Waiting for a connection');
+    await gone(/^(Waiting for a connection|Sent, and waiting)/);
     return { ...mill, other };
   };
 
@@ -168,4 +168,38 @@ describe('a refused stop', () => {
     await outboxEmpties();
     expect(await supervisor.report()).toMatchObject({ stoppageCount: 1, downtimeMinutes: 5 });
   });
+});
+
+it('a stop from a clock that jumped ahead keeps its length when it is sent again', async () => {
+  const { phone, supervisor, outboxEmpties } = await anOperator();
+  phone.now = () => Date.parse(backend.at('07:30'));
+  phone.goOffline();
+  await tap('Stop: L01', 'Warp break', 'Confirm stop');
+  await gone('Confirm stop');
+  phone.now = () => Date.parse(backend.at('07:40'));
+  await tap('End stop: L01');
+  await shown('Stop: L01');
+  phone.goOnline();
+  await shown(/7 h 0 min left/);
+
+  await tap('2 not sent', 'L01 · Stoppage · Warp break', 'Send again');
+  await outboxEmpties();
+
+  expect((await supervisor.report()).downtimeMinutes).toBe(10);
+});
+
+it('a refused stop for an earlier time opens on that time', async () => {
+  const { manager, supervisor, loom } = await aWorkingMill(server);
+  const { phone } = await openAs(server, supervisor);
+  phone.goOffline();
+  await ok(manager.idle(loom, { at: backend.at('06:10') }));
+  await tap(tile('L01'), 'Start stoppage', 'Warp break', 'Earlier');
+  await fill({ From: '640' });
+  await tap('Confirm stop');
+  await gone('Confirm stop');
+  phone.goOnline();
+
+  await tap('1 not sent', 'L01 · Stoppage · Warp break', 'Edit');
+
+  expect(await screen.findByDisplayValue('06:40')).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { gone, logPicks, openAs, shown, startApp, tap, tile } from './support/app';
 import { drop, loseReply } from './support/network';
@@ -157,4 +157,58 @@ it('a count that the disk refused stays in its form, to be saved again', async (
 
   await gone(/^(Save|Waiting)$/);
   expect(await storedCounts()).toMatchObject([{ picks: 500 }]);
+});
+
+it('shows an operator their looms after six days without contact', async () => {
+  const { operator, loom, assign } = await aWorkingMill(server);
+  await assign(operator, [loom], { repeat: true });
+  const { phone, app } = await openAs(server, operator);
+  app.unmount();
+  phone.goOffline();
+  server.setTime(at('08:00', '2027-01-17'));
+
+  startApp(phone);
+
+  expect(await shown('Stop: L01')).toBeOnTheScreen();
+});
+
+it('shows the banner while reads work and writes get no answer', async () => {
+  const { phone } = await openAs(server, (await aWorkingMill(server)).operator);
+  phone.disturb('POST /production', drop);
+
+  await logPicks('500');
+  await tap('1 waiting');
+
+  expect(await shown('L01 · Count · 500 picks')).toBeOnTheScreen();
+});
+
+describe('an entry that has never left the phone', () => {
+  const aWaitingCount = async () => {
+    const { operator, storedCounts } = await aWorkingMill(server);
+    const { phone } = await openAs(server, operator);
+    phone.goOffline();
+    await shown(/^Last updated/);
+    await logPicks('5000');
+    await tap(/1 waiting$/, 'L01 · Count · 5,000 picks');
+    return { phone, storedCounts };
+  };
+
+  it('can be changed, even if the connection returns meanwhile', async () => {
+    const { phone, storedCounts } = await aWaitingCount();
+    await tap('Edit');
+    phone.goOnline();
+
+    await tap('Delete last digit', 'Save');
+
+    await waitFor(async () => expect(await storedCounts()).toMatchObject([{ picks: 500 }]));
+  });
+
+  it('can be cancelled', async () => {
+    const { phone } = await aWaitingCount();
+
+    await tap('Discard', 'Yes, discard it');
+    await shown('Everything is sent');
+
+    expect(phone.callsTo('POST /production')).toBe(0);
+  });
 });

@@ -9,6 +9,7 @@ import {
   tap,
   tile,
 } from './support/app';
+import { loseReply } from './support/network';
 
 const server = serverForFile();
 const { anEmail, call, ok } = backend;
@@ -85,7 +86,7 @@ describe('settings', () => {
 
     await save({ Name: 'Extra', Starts: '9', Ends: '17.30' });
 
-    expect(await shown('Shifts may not overlap')).toBeOnTheScreen();
+    expect(await shown(/^Shifts may not overlap: Extra, [AB]$/)).toBeOnTheScreen();
   });
 
   it('give a shift its weekdays', async () => {
@@ -152,9 +153,108 @@ describe('settings', () => {
     const { addGateway, loom } = await openSettings();
     const gateway = await addGateway([loom]);
 
-    await tap('Gateways', 'Hall gateway', 'Revoke', 'Revoke');
-    await shown('Revoked');
+    await tap('Gateways', 'Hall gateway', 'Edit', 'Revoke', 'Revoke');
+    await gone('Revoke');
 
     expect((await gateway.send([])).status).toBe(401);
+  });
+});
+
+describe('an edit is kept', () => {
+  const openLoom = async (settings) => {
+    const mill = await server.aMill();
+    await mill.addLooms(2, settings);
+    await openAs(server, mill.manager);
+    await tap('Settings', 'Looms');
+    return async () => (await ok(mill.manager.get('/looms'))).slice(1);
+  };
+
+  it('that only mends the case of a hall', async () => {
+    const looms = await openLoom({ hall: 'hall b' });
+
+    await tap('M1');
+    await fill({ 'Hall (optional)': 'Hall B' });
+    await tap('Save');
+    await gone('Save');
+
+    expect(await looms()).toMatchObject([{ hall: 'Hall B' }, { hall: 'Hall B' }]);
+  });
+
+  it('that renames a hall', async () => {
+    const looms = await openLoom({ hall: 'Hall B' });
+
+    await tap('Rename a hall');
+    await fill({ 'New name': 'North' });
+    await tap('Save');
+    await gone('Save');
+
+    expect(await looms()).toMatchObject([{ hall: 'North' }, { hall: 'North' }]);
+  });
+
+  it('on a retired loom that is then brought back', async () => {
+    const looms = await openLoom({ retired: true });
+
+    await tap('M1');
+    await fill({ 'Rated picks/min': '720' });
+    await tap('Bring back');
+    await gone('Save');
+
+    expect((await looms())[0]).toMatchObject({ retired: false, ratedPicksPerMin: 720 });
+  });
+});
+
+it('names the code in a range that is taken', async () => {
+  await openAs(server, (await server.aMill()).manager);
+  await tap('Settings', 'Looms', 'Add looms');
+
+  await fill({
+    Code: 'L00',
+    'Up to (optional)': 'L05',
+    'Rated picks/min': '600',
+    'Pick density': '60',
+  });
+  await tap('Save');
+
+  expect(await shown('A loom with this code already exists: L01')).toBeOnTheScreen();
+});
+
+it('adds all of a starter list although the network drops', async () => {
+  const { manager } = await server.aMill();
+  const { phone } = await openAs(server, manager);
+  phone.disturb(/^POST/, loseReply);
+
+  await tap('Settings', 'Defect types', 'Add the usual weaving defects');
+  await shown(/^The server cannot be reached/);
+
+  expect(await ok(manager.get('/defect-types'))).toHaveLength(10);
+});
+
+describe('a question comes before', () => {
+  it('a manager steps down', async () => {
+    await openAs(server, (await server.aMill()).manager);
+
+    await tap('Settings', 'Users', /^Manager · /, 'Operator', 'Save');
+
+    expect(await shown('Stop being a manager?')).toBeOnTheScreen();
+  });
+
+  it('a gateway’s credential is closed', async () => {
+    await openAs(server, (await server.aMill()).manager);
+    await tap('Settings', 'Gateways', 'Add gateway');
+    await fill({ Name: 'Hall A' });
+    await tap('Create credential');
+    await shown(/^wwg_/);
+
+    await tap('Close');
+
+    expect(await shown('Have you copied the credential?')).toBeOnTheScreen();
+  });
+
+  it('ticked looms are left behind', async () => {
+    await openAs(server, (await server.aMill()).manager);
+
+    await tap('Assign looms', 'L01, No operator', 'Back');
+
+    expect(await shown('Discard what you entered?')).toBeOnTheScreen();
   });
 });

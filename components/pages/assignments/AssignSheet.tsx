@@ -9,13 +9,14 @@ import { toast } from '@/components/common/toast';
 import { FormSheet } from '@/components/layout/FormSheet';
 import { useSaveForm } from '@/components/layout/useSaveForm';
 import { useRunsQuery } from '@/components/pages/shifts/services/api';
+import { localName } from '@/locales';
 import { runKey } from '@/services/floor/runs';
 import { selectCurrentRun } from '@/services/floor/selectors';
 import { useAppSelector, useNow } from '@/services/redux/hooks';
 import { useRuntime } from '@/services/useRuntime';
 import { describeDay, joinFacts } from '@/utils/words';
 
-import { HandoverCounts } from './HandoverCounts';
+import { CountFirst } from '../production/CountFirst';
 import { useAssignMutation } from './services/api';
 import type { OperatorOption } from './useOperatorOptions';
 
@@ -45,8 +46,14 @@ export const AssignSheet = ({
   const now = useNow();
   const current = useAppSelector(selectCurrentRun);
   const dated = useRunsQuery({ date: run.date }).data?.find(({ id }) => id === run.shiftId);
+  const isUnderWay = current !== undefined && runKey(current) === runKey(run);
+  // "Whole shift" would take the work so far from whoever has had one of these looms in it.
   const canHandOver =
-    takenIds.length > 0 && current !== undefined && runKey(current) === runKey(run);
+    isUnderWay &&
+    (takenIds.length > 0 ||
+      loomIds.some((id) =>
+        current.operatorPeriods[id]?.some(({ operatorId }) => operatorId !== operator.value),
+      ));
 
   const form = useSaveForm(
     schema,
@@ -74,7 +81,7 @@ export const AssignSheet = ({
       title={operator.label}
       subtitle={joinFacts(
         t('units.looms', { count: loomIds.length }),
-        dated?.name,
+        dated && localName(dated.name),
         describeDay(run.date),
       )}
       form={{ ...form, isDirty: false }}
@@ -101,10 +108,12 @@ export const AssignSheet = ({
           }))}
         />
       )}
-      {isHandover && <HandoverCounts loomIds={takenIds} run={run} />}
+      {isHandover && (
+        <CountFirst loomIds={takenIds} run={run} message={t('assignments.countFirst')} />
+      )}
       {reachesBack && (
         <Notice
-          tone={takenIds.length > 0 ? 'warning' : 'info'}
+          tone={canHandOver || takenIds.length > 0 ? 'warning' : 'info'}
           message={t('assignments.reachesBack')}
         />
       )}

@@ -9,6 +9,7 @@ import { PickerField } from '@/components/common/PickerField';
 import { PickerSheet } from '@/components/common/PickerSheet';
 import { Columns } from '@/components/layout/Columns';
 import { ErrorNotice } from '@/components/layout/ErrorNotice';
+import { LeaveGuard } from '@/components/layout/LeaveGuard';
 import { LiveScreen } from '@/components/layout/LiveScreen';
 import { LoomPicker } from '@/components/pages/looms/LoomPicker';
 import { RunPicker } from '@/components/pages/shifts/RunPicker';
@@ -115,6 +116,7 @@ export const AssignmentBoard = ({ firstRun }: AssignmentBoardProps) => {
         onChange={setLoomIds}
         captionOf={captionOf}
       />
+      <LeaveGuard isDirty={loomIds.length > 0} />
       {sheet === 'operator' && (
         <PickerSheet
           title={t('assignments.giveTo')}

@@ -4,7 +4,6 @@ import { z } from 'zod';
 
 import { FormField } from '@/components/common/FormField';
 import { FormNumber } from '@/components/common/FormNumber';
-import { Notice } from '@/components/common/Notice';
 import { FormSheet } from '@/components/layout/FormSheet';
 import { useSaveForm } from '@/components/layout/useSaveForm';
 import type { LoomSheetProps } from '@/components/pages/outbox/loomSheetProps';
@@ -18,18 +17,17 @@ const schema = z.object({
   lengthMetres: unlessBlank(typedDecimal.pipe(metres)),
 });
 
-export const BeamSheet = ({ loom, refused, onClose }: LoomSheetProps<'beam'>) => {
+export const BeamSheet = ({ loom, queued, onClose }: LoomSheetProps<'beam'>) => {
   const { t } = useTranslation();
-  const write = useFloorWrite(refused);
+  const write = useFloorWrite(queued);
   const form = useSaveForm(
     schema,
-    { style: refused?.body.style ?? '', lengthMetres: toTyped(refused?.body.lengthMetres) },
+    { style: queued?.body.style ?? '', lengthMetres: toTyped(queued?.body.lengthMetres) },
     (body) => write({ kind: 'beam', loomId: loom.id, body }).then(toastSaved).then(onClose),
   );
 
   return (
     <FormSheet title={t('beams.load')} subtitle={loom.code} form={form} onClose={onClose}>
-      {!loom.gatewayId && loom.capacity > 0 && <Notice message={t('beams.countFirst')} />}
       <FormField control={form.control} name="style" label={t('beams.optionalStyle')} />
       <FormNumber
         decimal

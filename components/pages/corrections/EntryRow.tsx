@@ -13,13 +13,16 @@ interface EntryRowProps extends RowContentProps {
   onPress?: () => void;
 }
 
-/** A count or a stoppage, with who entered it. A voided one stays, struck through. */
+/** A record, with who entered it. A voided one stays, struck through. */
 export const EntryRow = ({ record, onPress, ...row }: EntryRowProps) => {
   const { t } = useTranslation();
   const { whenOf } = useFactoryTime();
   const { enteredBy, late, receivedAt, voided } = record;
   const isChanging = useAppSelector((state) =>
-    state.outbox.some((write) => write.targetId === record.id),
+    state.outbox.some(
+      ({ targetId, body }) =>
+        targetId === record.id || ('replaces' in body && body.replaces === record.id),
+    ),
   );
   const trail = joinFacts(
     enteredBy?.name ?? t('entries.gateway'),
@@ -30,11 +33,10 @@ export const EntryRow = ({ record, onPress, ...row }: EntryRowProps) => {
   const facts = `${row.subtitle}\n${trail}`;
 
   if (!voided) return <ListRow {...row} subtitle={facts} onPress={onPress} />;
-  const why = t('entries.voided', {
-    name: voided.by.name,
-    time: whenOf(voided.at),
-    note: voided.note,
-  });
+  const who = { name: voided.by.name, time: whenOf(voided.at) };
+  const why = voided.replacedBy
+    ? t('entries.corrected', who)
+    : t('entries.voided', { ...who, note: voided.note });
   return (
     <ListRow {...row} struck icon="cancel" iconTone={tones.neutral} subtitle={`${facts}\n${why}`} />
   );

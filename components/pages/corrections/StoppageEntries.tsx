@@ -1,103 +1,82 @@
 import type { Stoppage } from '@weftwatch/domain/contracts/stoppages';
-import { canSetReason, canSupervise } from '@weftwatch/domain/permissions';
-import { useState } from 'react';
+import { canSupervise } from '@weftwatch/domain/permissions';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
-import { PagedList } from '@/components/layout/PagedList';
-import { ReasonSheet } from '@/components/pages/stoppages/ReasonSheet';
-import { useStoppagesInfiniteQuery } from '@/components/pages/stoppages/services/api';
-import { StartStoppageSheet } from '@/components/pages/stoppages/StartStoppageSheet';
-import { useStoppageWords } from '@/components/pages/stoppages/useStoppageWords';
-import { kindLook } from '@/components/pages/stopReasons/kinds';
-import { useLoom } from '@/services/floor/hooks';
+import { localName } from '@/locales';
+import type { LoomView } from '@/services/floor/selectors';
 import { useAccess } from '@/services/floor/useAccess';
-import { useMember, usePermission } from '@/services/redux/hooks';
-import { joinFacts } from '@/utils/words';
+import { useFactoryTime } from '@/services/floor/useFactoryTime';
+import { useNow, usePermission } from '@/services/redux/hooks';
+import { describeLength, joinFacts } from '@/utils/words';
 
-import { EntryRow } from './EntryRow';
-import { VoidSheet } from './VoidSheet';
-
-const toReplace = ({ kind, note, reasonId, startAt, endAt }: Stoppage) => ({
-  kind,
-  note,
-  reasonId: reasonId ?? undefined,
-  at: startAt,
-  endAt: endAt ?? undefined,
-});
+import { CorrectFloorStopSheet } from '../powerCuts/CorrectFloorStopSheet';
+import { ReasonSheet } from '../stoppages/ReasonSheet';
+import { useStoppagesInfiniteQuery } from '../stoppages/services/api';
+import { StartStoppageSheet } from '../stoppages/StartStoppageSheet';
+import { kindLook } from '../stopReasons/kinds';
+import { RecordList, voidBy, type Correction } from './RecordList';
 
 interface StoppageEntriesProps {
-  loomId: string;
+  loom: LoomView;
 }
 
-export const StoppageEntries = ({ loomId }: StoppageEntriesProps) => {
+export const StoppageEntries = ({ loom }: StoppageEntriesProps) => {
   const { t } = useTranslation();
-  const words = useStoppageWords();
-  const query = useStoppagesInfiniteQuery({ loomId });
-  const loom = useLoom(loomId);
-  const member = useMember();
+  const { periodOf } = useFactoryTime();
+  const { canExplain } = useAccess();
   const isSupervisor = usePermission(canSupervise);
-  const { canWrite } = useAccess();
-  const [open, setOpen] = useState<{
-    stoppage: Stoppage;
-    step: 'reason' | 'void' | 'replace';
-  } | null>(null);
-  const close = () => setOpen(null);
+  const now = useNow();
 
-  const mayOpen = (stoppage: Stoppage) =>
-    isSupervisor || (member && loom && canWrite(loom) && canSetReason(member, stoppage));
+  const onAllLooms = (id: string): Correction[] => [
+    {
+      label: t('entries.correctAll'),
+      render: ({ onClose }) => <CorrectFloorStopSheet id={id} onClose={onClose} />,
+    },
+    voidBy({ kind: 'voidFloorStop', loomId: null, targetId: id }, t('entries.voidAll')),
+  ];
+
+  const correctionsOf = (stoppage: Stoppage): Correction[] => {
+    const giveReason: Correction = {
+      label: t(stoppage.reasonId ? 'stoppages.changeReason' : 'stoppages.giveReason'),
+      render: (sheet) => <ReasonSheet {...sheet} stoppage={stoppage} />,
+    };
+    if (!isSupervisor) return canExplain(stoppage) ? [giveReason] : [];
+    return [
+      {
+        label: t('entries.correct'),
+        render: ({ onClose }) => (
+          <StartStoppageSheet loom={loom} original={stoppage} onClose={onClose} />
+        ),
+      },
+      giveReason,
+      voidBy({ kind: 'voidStoppage', loomId: loom.id, targetId: stoppage.id }),
+      ...(stoppage.floorStopId ? onAllLooms(stoppage.floorStopId) : []),
+    ];
+  };
 
   return (
-    <>
-      <PagedList
-        query={query}
-        renderRow={(stoppage) => (
-          <EntryRow
-            {...kindLook(stoppage.kind)}
-            record={stoppage}
-            title={stoppage.reasonLabel ?? t('stoppages.unassigned')}
-            subtitle={joinFacts(words.period(stoppage), stoppage.note)}
-            value={words.length(stoppage)}
-            onPress={mayOpen(stoppage) ? () => setOpen({ stoppage, step: 'reason' }) : undefined}
-          />
-        )}
-        empty={
-          <EmptyState
-            icon="check-all"
-            title={t('entries.noStoppages')}
-            message={t('entries.noStoppagesHint')}
-          />
-        }
-      />
-      {open?.step === 'reason' && (
-        <ReasonSheet
-          stoppage={open.stoppage}
-          subtitle={words.period(open.stoppage)}
-          footer={
-            isSupervisor && (
-              <Button
-                label={t('outbox.kind.voidStoppage')}
-                variant="caution"
-                onPress={() => setOpen({ ...open, step: 'void' })}
-              />
-            )
-          }
-          onClose={close}
+    <RecordList
+      query={useStoppagesInfiniteQuery({ loomId: loom.id })}
+      describe={(stoppage) => ({
+        ...kindLook(stoppage.kind),
+        title: stoppage.reasonLabel ? localName(stoppage.reasonLabel) : t('stoppages.unassigned'),
+        subtitle: joinFacts(
+          periodOf(stoppage),
+          stoppage.note,
+          stoppage.endGuessed && t('entries.endGuessed'),
+          stoppage.covered && t('entries.covered'),
+        ),
+        value: describeLength(stoppage, now),
+      })}
+      correctionsOf={correctionsOf}
+      empty={
+        <EmptyState
+          icon="check-all"
+          title={t('entries.noStoppages')}
+          message={t('entries.noStoppagesHint')}
         />
-      )}
-      {open?.step === 'void' && (
-        <VoidSheet
-          kind="voidStoppage"
-          record={open.stoppage}
-          subtitle={words.period(open.stoppage)}
-          onReplace={() => setOpen({ ...open, step: 'replace' })}
-          onClose={close}
-        />
-      )}
-      {open?.step === 'replace' && loom && (
-        <StartStoppageSheet loom={loom} replaces={toReplace(open.stoppage)} onClose={close} />
-      )}
-    </>
+      }
+    />
   );
 };

@@ -1,52 +1,48 @@
 import { voidSchema } from '@weftwatch/domain/contracts/corrections';
-import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { NoteField } from '@/components/common/NoteField';
-import { SwitchRow } from '@/components/common/SwitchRow';
 import { Text } from '@/components/common/Text';
 import { FormSheet } from '@/components/layout/FormSheet';
 import { useSaveForm } from '@/components/layout/useSaveForm';
-import { toastSaved, useFloorWrite } from '@/components/pages/outbox/useFloorWrite';
+import type { Draft } from '@/services/outbox/writes';
 
-const schema = voidSchema.pick({ note: true }).extend({ replace: z.boolean() });
+import { toastSaved, useFloorWrite } from '../outbox/useFloorWrite';
+
+const schema = voidSchema.pick({ note: true });
+
+type WithoutBody<Write> = Write extends Draft ? Omit<Write, 'body'> : never;
+
+/** The write that voids a record, before it has its note. */
+export type Voiding = WithoutBody<Extract<Draft, { kind: `void${string}` }>>;
 
 interface VoidSheetProps {
-  kind: 'voidCount' | 'voidStoppage';
-  record: { id: string; loomId: string };
+  voiding: Voiding;
   subtitle: string;
-  onReplace: () => void;
   onClose: () => void;
 }
 
-export const VoidSheet = ({ kind, record, subtitle, onReplace, onClose }: VoidSheetProps) => {
+export const VoidSheet = ({ voiding, subtitle, onClose }: VoidSheetProps) => {
   const { t } = useTranslation();
   const write = useFloorWrite();
-  const form = useSaveForm(schema, { note: '', replace: false }, async ({ note, replace }) => {
-    toastSaved(await write({ kind, loomId: record.loomId, targetId: record.id, body: { note } }));
-    (replace ? onReplace : onClose)();
-  });
+  const form = useSaveForm(schema, { note: '' }, (body) =>
+    write({ ...voiding, body })
+      .then(toastSaved)
+      .then(onClose),
+  );
 
   return (
     <FormSheet
-      title={t(`outbox.kind.${kind}`)}
+      title={t(`outbox.kind.${voiding.kind}`)}
       subtitle={subtitle}
       form={form}
-      saveLabel={t('entries.void')}
+      saveLabel={t('entries.voidIt')}
       onClose={onClose}
     >
       <Text variant="small" tone="muted">
         {t('entries.voidHint')}
       </Text>
       <NoteField control={form.control} name="note" label={t('entries.why')} />
-      <Controller
-        control={form.control}
-        name="replace"
-        render={({ field }) => (
-          <SwitchRow title={t('entries.replace')} value={field.value} onChange={field.onChange} />
-        )}
-      />
     </FormSheet>
   );
 };

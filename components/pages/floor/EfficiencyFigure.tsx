@@ -7,11 +7,22 @@ interface EfficiencyFigureProps {
   label?: string;
   percent: number | null;
   target: number;
+  /** Takes the target's place under the figure. */
+  note?: string | false;
+  /** It is not to be judged by the target. */
+  isStale?: boolean;
   large?: boolean;
 }
 
 /** An efficiency, coloured by how it stands to the target. */
-export const EfficiencyFigure = ({ label, percent, target, large }: EfficiencyFigureProps) => {
+export const EfficiencyFigure = ({
+  label,
+  percent,
+  target,
+  note,
+  isStale,
+  large,
+}: EfficiencyFigureProps) => {
   const { t } = useTranslation();
   const tone = Number(percent) < target ? 'warning' : 'success';
   return (
@@ -19,8 +30,8 @@ export const EfficiencyFigure = ({ label, percent, target, large }: EfficiencyFi
       large={large}
       label={label ?? t('figures.efficiency')}
       value={formatPercent(percent)}
-      hint={t('figures.target', { target: formatPercent(target) })}
-      tone={percent === null ? 'muted' : tone}
+      hint={note || t('figures.target', { target: formatPercent(target) })}
+      tone={percent === null || isStale ? 'muted' : tone}
     />
   );
 };

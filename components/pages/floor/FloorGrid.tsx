@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { awaitsFirstCount } from '@weftwatch/domain/counts';
 import { canManage } from '@weftwatch/domain/permissions';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +11,7 @@ import { Columns } from '@/components/layout/Columns';
 import { FloorStopNotices } from '@/components/pages/powerCuts/FloorStopNotices';
 import { widths } from '@/constants/theme';
 import { useTarget } from '@/services/floor/hooks';
-import { selectFloorEfficiency, selectLooms } from '@/services/floor/selectors';
+import { selectCurrentRun, selectFloorEfficiency, selectLooms } from '@/services/floor/selectors';
 import { useAppSelector, usePermission } from '@/services/redux/hooks';
 
 import { EfficiencyFigure } from './EfficiencyFigure';
@@ -19,18 +20,25 @@ import { LoomTile } from './LoomTile';
 import { SetupCards } from './SetupCards';
 import { ShiftStrip } from './ShiftStrip';
 import { Shortcuts } from './Shortcuts';
-import { awaitsCount } from './useLoomWords';
 
 const EVERYTHING: FloorFilter = { status: null, hall: null };
 
 const FloorEfficiency = () => {
   const { t } = useTranslation();
-  const percent = useAppSelector((state) =>
-    selectLooms(state).every((loom) => loom.capacity === 0 || awaitsCount(loom))
-      ? null
-      : selectFloorEfficiency(state),
+  const percent = useAppSelector(selectFloorEfficiency);
+  const total = useAppSelector((state) =>
+    selectCurrentRun(state) ? selectLooms(state).filter(awaitsFirstCount).length : 0,
   );
-  return <EfficiencyFigure label={t('floor.efficiency')} percent={percent} target={useTarget()} />;
+  const note = total > 0 && t('floor.notCounted', { total });
+
+  return (
+    <EfficiencyFigure
+      label={t('floor.efficiency')}
+      percent={percent}
+      target={useTarget()}
+      note={note}
+    />
+  );
 };
 
 export const FloorGrid = () => {

@@ -24,7 +24,8 @@ const Tile = ({ loomId }: LoomTileProps) => {
   if (!loom) return null;
 
   const reason = words.reason(loom);
-  const counted = loom.lastCountAt && words.lastCounted(loom);
+  const atLastCount = words.atLastCount(loom);
+  const counted = atLastCount || (loom.lastCountAt && words.lastCounted(loom));
   return (
     <StatusCard loom={loom}>
       <Touchable
@@ -42,7 +43,10 @@ const Tile = ({ loomId }: LoomTileProps) => {
         <CodeLine loom={loom} />
         <StatusLine loom={loom} />
         <View style={styles.figure}>
-          <Text variant={awaitsCount(loom) ? 'bodyStrong' : 'figure'}>
+          <Text
+            variant={awaitsCount(loom) ? 'bodyStrong' : 'figure'}
+            tone={atLastCount ? 'muted' : 'default'}
+          >
             {words.efficiency(loom)}
           </Text>
         </View>

@@ -3,11 +3,11 @@ import { canManage } from '@weftwatch/domain/permissions';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/common/Card';
-import { DefectStarter } from '@/components/pages/quality/DefectStarter';
 import { ShiftStarters } from '@/components/pages/shifts/ShiftStarters';
-import { ReasonStarter } from '@/components/pages/stopReasons/ReasonStarter';
 import { useChoices } from '@/services/floor/hooks';
 import { usePermission, usePlan } from '@/services/redux/hooks';
+
+import { StarterButton } from '../settings/StarterButton';
 
 /** What a manager has left to set up before the floor can be worked. */
 export const SetupCards = () => {
@@ -41,7 +41,7 @@ export const SetupCards = () => {
           subtitle={t('defectTypes.emptyHint')}
           action={ownChoice('DefectTypes')}
         >
-          <DefectStarter />
+          <StarterButton list="defectTypes" />
         </Card>
       )}
       {!hasReasons && (
@@ -50,7 +50,7 @@ export const SetupCards = () => {
           subtitle={t('stopReasons.emptyHint')}
           action={ownChoice('StopReasons')}
         >
-          <ReasonStarter />
+          <StarterButton list="stopReasons" />
         </Card>
       )}
     </>

@@ -40,6 +40,11 @@ export const Shortcuts = ({ hall }: ShortcutsProps) => {
       label: t('floor.assignLooms'),
       onPress: () => navigate('Assignments'),
     },
+    {
+      icon: 'clipboard-alert-outline',
+      label: t('checks.title'),
+      onPress: () => navigate('ToCheck'),
+    },
     { icon: 'timer-sand', label: t('beams.runningOut'), onPress: () => navigate('RunningOut') },
     {
       icon: 'power-plug-off-outline',

@@ -1,17 +1,24 @@
 import type { Tile } from '@weftwatch/domain/contracts/floor';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
 import { radii, sizes, statusTones, type Tone } from '@/constants/theme';
 
-const Ground = ({ tint, edge }: Tone) => {
-  const colors = useAnimatedStyle(() => ({
-    backgroundColor: withTiming(tint),
-    borderColor: withTiming(edge),
-  }));
-  return <Animated.View style={[styles.ground, colors]} />;
-};
+// The colours are a plain style, so that a tile is right even if its animation is dropped.
+const Ground = ({ tint, edge }: Tone) => (
+  <Animated.View
+    style={[
+      styles.ground,
+      {
+        backgroundColor: tint,
+        borderColor: edge,
+        transitionProperty: ['backgroundColor', 'borderColor'],
+        transitionDuration: 300,
+      },
+    ]}
+  />
+);
 
 interface StatusCardProps {
   loom: Pick<Tile, 'id' | 'status'>;

@@ -1,20 +1,45 @@
+import type { IdlePeriod } from '@weftwatch/domain/contracts/looms';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 
-import { ConfirmAction } from '@/components/layout/ConfirmAction';
-import type { LoomSheetProps } from '@/components/pages/outbox/loomSheetProps';
-import { useFloorWrite } from '@/components/pages/outbox/useFloorWrite';
+import { Text } from '@/components/common/Text';
+import { FormSheet } from '@/components/layout/FormSheet';
+import { useSaveForm } from '@/components/layout/useSaveForm';
 
-export const IdleSheet = ({ loom, glove, onClose }: LoomSheetProps<'status'>) => {
+import type { LoomSheetProps } from '../outbox/loomSheetProps';
+import { toastSaved, useFloorWrite } from '../outbox/useFloorWrite';
+import { PeriodFields } from '../periods/PeriodFields';
+import { usePeriod } from '../periods/usePeriod';
+
+const noFields = z.object({});
+
+export const IdleSheet = ({
+  loom,
+  glove,
+  original,
+  onClose,
+}: LoomSheetProps<'status', IdlePeriod>) => {
   const { t } = useTranslation();
   const write = useFloorWrite();
+  const period = usePeriod({ at: original?.startAt, endAt: original?.endAt });
+  const form = useSaveForm(noFields, {}, async () => {
+    const times = period.check();
+    if (!times) return;
+    const body = { status: 'idle', endAt: times.endAt, replaces: original?.id } as const;
+    toastSaved(await write({ kind: 'status', loomId: loom.id, body }, times.at));
+    onClose();
+  });
+
   return (
-    <ConfirmAction
+    <FormSheet
+      title={original ? t('entries.correctIdle') : t('loom.idleTitle', { code: loom.code })}
+      form={{ ...form, isDirty: period.isDirty }}
+      saveLabel={t(original ? 'common.save' : 'loom.idleConfirm')}
       glove={glove}
-      title={t('loom.idleTitle', { code: loom.code })}
-      message={t('loom.idleMessage')}
-      confirmLabel={t('loom.idleConfirm')}
-      action={() => write({ kind: 'status', loomId: loom.id, body: { status: 'idle' } })}
       onClose={onClose}
-    />
+    >
+      <Text tone="muted">{t('loom.idleMessage')}</Text>
+      <PeriodFields hasEnd period={period} />
+    </FormSheet>
   );
 };

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { canSupervise } from '@weftwatch/domain/permissions';
-import { SECOND } from '@weftwatch/domain/time';
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
@@ -11,7 +10,6 @@ import { SideBySide } from '@/components/common/SideBySide';
 import { Columns } from '@/components/layout/Columns';
 import { Fetched } from '@/components/layout/Fetched';
 import { LiveScreen } from '@/components/layout/LiveScreen';
-import { useLoom } from '@/services/floor/hooks';
 import { usePermission } from '@/services/redux/hooks';
 import { joinFacts } from '@/utils/words';
 
@@ -19,10 +17,8 @@ import { LoomCharts } from './LoomCharts';
 import { LoomStatusCard } from './LoomStatusCard';
 import { useLoomDetailQuery } from './services/api';
 import { ShiftTotals } from './ShiftTotals';
+import { useAnyLoom } from './useAnyLoom';
 import { useLoomActions } from './useLoomActions';
-
-// News of the loom fetches it at once. This keeps an open stoppage's minutes moving in between.
-const POLLING = { pollingInterval: 30 * SECOND };
 
 interface LoomDetailProps {
   loomId: string;
@@ -32,15 +28,18 @@ export const LoomDetail = ({ loomId }: LoomDetailProps) => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { actionsFor, sheet } = useLoomActions({ glove: !usePermission(canSupervise) });
-  const query = useLoomDetailQuery({ id: loomId }, POLLING);
+  const query = useLoomDetailQuery({ id: loomId });
   const detail = query.currentData;
-  // A retired loom is not on the floor, but a report can still lead to it.
-  const loom = useLoom(loomId) ?? (detail && { ...detail, isWaiting: false });
+  const loom = useAnyLoom(loomId);
   const charts = <Fetched query={query}>{(fetched) => <LoomCharts detail={fetched} />}</Fetched>;
   if (!loom) return <LiveScreen title={t('loom.title')}>{charts}</LiveScreen>;
 
   const { end, start, stop, count, reason, quality, beam, idle } = actionsFor(loom);
-  const [main, second, ...others] = compact([end, start, stop, reason, count, quality, beam, idle]);
+  const isCountedByGateway = loom.gatewayId !== null && loom.status !== 'offline';
+  const lessUrgent = isCountedByGateway
+    ? [quality, beam, idle, count]
+    : [count, quality, beam, idle];
+  const [main, second, ...others] = compact([end, start, stop, reason, ...lessUrgent]);
 
   return (
     <LiveScreen

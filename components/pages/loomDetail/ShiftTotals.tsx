@@ -13,6 +13,8 @@ import { useAppSelector } from '@/services/redux/hooks';
 import { formatTenths, formatWhole, NO_FIGURE } from '@/utils/numbers';
 import { joinFacts } from '@/utils/words';
 
+import { useLoomWords } from '../floor/useLoomWords';
+
 interface ShiftTotalsProps {
   loom: LoomView;
   detail?: LoomDetail;
@@ -23,6 +25,7 @@ export const ShiftTotals = ({ loom, detail }: ShiftTotalsProps) => {
   const { hoursOf } = useFactoryTime();
   const run = useAppSelector(selectCurrentRun);
   const target = useTarget();
+  const atLastCount = useLoomWords().atLastCount(loom);
 
   return (
     <Card
@@ -34,7 +37,12 @@ export const ShiftTotals = ({ loom, detail }: ShiftTotalsProps) => {
       )}
     >
       <FigureGrid>
-        <EfficiencyFigure percent={awaitsCount(loom) ? null : loom.efficiencyPct} target={target} />
+        <EfficiencyFigure
+          percent={awaitsCount(loom) ? null : loom.efficiencyPct}
+          target={target}
+          note={atLastCount}
+          isStale={!!atLastCount}
+        />
         <Figure label={t('figures.picks')} value={formatWhole(loom.picks)} />
         <Figure label={t('figures.metres')} value={formatTenths(loom.metres)} />
         <Figure

@@ -1,4 +1,5 @@
-import { counterMultipliers, type Loom, type LoomChange } from '@weftwatch/domain/contracts/looms';
+import { counterMultipliers, type Loom } from '@weftwatch/domain/contracts/looms';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormChoice } from '@/components/common/FormChoice';
@@ -8,7 +9,7 @@ import { FormSheet } from '@/components/layout/FormSheet';
 import { useSaveForm } from '@/components/layout/useSaveForm';
 import { RetireButton } from '@/components/pages/settings/RetireButton';
 
-import { densityUnits, loomFormSchema, loomFormValues } from './loomForm';
+import { countingWays, densityUnits, loomFormSchema, loomFormValues } from './loomForm';
 import { useAddLoomsMutation, useEditLoomMutation } from './services/api';
 
 const codeInput = { autoCapitalize: 'characters', autoCorrect: false } as const;
@@ -22,18 +23,18 @@ export const LoomSheet = ({ loom, onClose }: LoomSheetProps) => {
   const { t } = useTranslation();
   const [addLooms] = useAddLoomsMutation();
   const [editLoom] = useEditLoomMutation();
-  const edit = (id: string, change: LoomChange) =>
-    editLoom({ id, ...change })
-      .unwrap()
-      .then(onClose);
-  const form = useSaveForm(loomFormSchema, loomFormValues(loom), ({ codes, ...settings }) =>
-    loom
-      ? edit(loom.id, { ...settings, code: codes[0] })
-      : addLooms({ ...settings, codes })
-          .unwrap()
-          .then(onClose),
+  const form = useSaveForm(
+    loomFormSchema,
+    loomFormValues(loom),
+    async (values, { codes, ...changed }) => {
+      await (
+        loom ? editLoom({ id: loom.id, code: codes?.[0], ...changed }) : addLooms(values)
+      ).unwrap();
+      onClose();
+    },
   );
   const { control } = form;
+  const countedBy = useWatch({ control, name: 'countedBy' });
 
   return (
     <FormSheet
@@ -77,13 +78,18 @@ export const LoomSheet = ({ loom, onClose }: LoomSheetProps) => {
       {!loom?.gatewayId && (
         <FormChoice
           control={control}
-          name="counterMultiplier"
-          label={t('looms.counter')}
-          hint={t('looms.counterHint')}
-          options={[
-            { value: null, label: t('looms.noCounter') },
-            ...counterMultipliers.map((value) => ({ value, label: `×${value}` })),
-          ]}
+          name="countedBy"
+          label={t('looms.countedBy')}
+          hint={t(`looms.wayHint.${countedBy}`)}
+          options={countingWays.map((value) => ({ value, label: t(`looms.way.${value}`) }))}
+        />
+      )}
+      {!loom?.gatewayId && countedBy === 'dial' && (
+        <FormChoice
+          control={control}
+          name="multiplier"
+          label={t('looms.multiplier')}
+          options={counterMultipliers.map((value) => ({ value, label: `×${value}` }))}
         />
       )}
       {loom && (
@@ -91,7 +97,7 @@ export const LoomSheet = ({ loom, onClose }: LoomSheetProps) => {
           name={loom.code}
           isRetired={loom.retired}
           message={t('looms.retireMessage')}
-          onChange={(retired) => edit(loom.id, { retired })}
+          onChange={(retired) => form.submitWith({ retired })}
         />
       )}
     </FormSheet>

@@ -26,13 +26,13 @@ interface MyLoomCardProps extends MyLoom {
   actions: LoomActions;
 }
 
-export const MyLoomCard = ({ loom, startsAt, actions }: MyLoomCardProps) => {
+export const MyLoomCard = ({ loom, startsAt, isAfterShift, actions }: MyLoomCardProps) => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { timeOf } = useFactoryTime();
   const words = useLoomWords();
   // After the bell, what matters to this operator is the run that they worked.
-  const endedRun = actions.count && !actions.quality ? loom.endedRun : null;
+  const endedRun = isAfterShift ? loom.endedRun : null;
   const facts = endedRun
     ? joinFacts(
         words.lastCounted(endedRun),
@@ -40,7 +40,9 @@ export const MyLoomCard = ({ loom, startsAt, actions }: MyLoomCardProps) => {
       )
     : joinFacts(
         words.efficiency(loom),
-        words.reason(loom) || (loom.lastCountAt && words.lastCounted(loom)),
+        words.reason(loom) ||
+          words.atLastCount(loom) ||
+          (loom.lastCountAt && words.lastCounted(loom)),
       );
 
   const renderButton = (

@@ -9,9 +9,11 @@ import { CardGrid } from '@/components/layout/CardGrid';
 import { ShiftStrip } from '@/components/pages/floor/ShiftStrip';
 import { useLoomActions } from '@/components/pages/loomDetail/useLoomActions';
 import { sizes, widths } from '@/constants/theme';
+import { localName } from '@/locales';
+import { selectLooms } from '@/services/floor/selectors';
 import { useAccess } from '@/services/floor/useAccess';
 import { useFactoryTime } from '@/services/floor/useFactoryTime';
-import { useNow, usePlan } from '@/services/redux/hooks';
+import { useAppSelector, useNow, usePlan } from '@/services/redux/hooks';
 
 import { MyLoomCard } from './MyLoomCard';
 import { useMyLooms } from './useMyLooms';
@@ -22,7 +24,10 @@ export const MyLoomsGrid = () => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { whenOf } = useFactoryTime();
-  const { canCount, canWrite } = useAccess();
+  const { canCount, hadLoom } = useAccess();
+  const hasGatewayLooms = useAppSelector(selectLooms).some(
+    (loom) => loom.gatewayId && hadLoom(loom),
+  );
   const { actionsFor, sheet } = useLoomActions({ glove: true });
   const now = useNow();
   const next = usePlan()?.nextAssignedRun;
@@ -31,7 +36,7 @@ export const MyLoomsGrid = () => {
 
   const emptyHint =
     next && Date.parse(next.startAt) > now
-      ? t('myLooms.nextShift', { name: next.name, time: whenOf(next.startAt) })
+      ? t('myLooms.nextShift', { name: localName(next.name), time: whenOf(next.startAt) })
       : t('myLooms.askSupervisor');
 
   return (
@@ -56,7 +61,7 @@ export const MyLoomsGrid = () => {
                   onPress={() => navigate('ShiftEndCounts', { hall: null })}
                 />
               )}
-              {mine.some(({ loom }) => loom.gatewayId && canWrite(loom)) && (
+              {hasGatewayLooms && (
                 <Button
                   {...shortcut}
                   label={t('stoppages.needsReason')}

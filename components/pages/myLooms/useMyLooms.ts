@@ -7,11 +7,13 @@ export interface MyLoom {
   loom: LoomView;
   /** On a loom that is not theirs yet: when it will be, later today. */
   startsAt?: number;
+  /** It is theirs only for the count of the run that just ended. */
+  isAfterShift?: boolean;
 }
 
 /** An operator's looms: those to work or count now, in a steady order, then those of later today. */
 export const useMyLooms = (): MyLoom[] => {
-  const { canWrite, canCount } = useAccess();
+  const { canWrite, canCount, runsToCount } = useAccess();
   const { dateOf, today } = useFactoryTime();
   const userId = useMember()?.userId;
   const now = useNow();
@@ -28,5 +30,11 @@ export const useMyLooms = (): MyLoom[] => {
       );
     return period && !isMine(loom) ? { loom, startsAt: period.startAt } : [];
   });
-  return [...looms.filter(isMine).map((loom) => ({ loom })), ...later];
+  const isAfterShift = (loom: LoomView) =>
+    !canWrite(loom) && runsToCount(loom).every(({ endAt }) => endAt <= now);
+
+  return [
+    ...looms.filter(isMine).map((loom) => ({ loom, isAfterShift: isAfterShift(loom) })),
+    ...later,
+  ];
 };

@@ -13,7 +13,7 @@ import { useAppSelector } from '@/services/redux/hooks';
 import { describeWrite } from './describeWrite';
 
 interface QueueListProps {
-  onOpen: (refused: QueuedWrite) => void;
+  onOpen: (write: QueuedWrite) => void;
 }
 
 const QueueRow = ({ write, onOpen }: QueueListProps & { write: QueuedWrite }) => {
@@ -36,7 +36,12 @@ const QueueRow = ({ write, onOpen }: QueueListProps & { write: QueuedWrite }) =>
       {...row}
       icon="clock-outline"
       iconTone={tones.neutral}
-      subtitle={t(isHeld ? 'outbox.held' : 'outbox.waitingToSend')}
+      subtitle={
+        isHeld
+          ? t('outbox.held')
+          : t(write.isUnsent ? 'outbox.waitingToSend' : 'outbox.waitingForAnswer')
+      }
+      onPress={write.isUnsent ? () => onOpen(write) : undefined}
     />
   );
 };

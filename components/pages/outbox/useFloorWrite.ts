@@ -4,9 +4,9 @@ import uuid from 'react-native-uuid';
 import { toast } from '@/components/common/toast';
 import { toastError } from '@/components/layout/toastError';
 import { i18n } from '@/locales';
-import { ApiError } from '@/services/api/failure';
+import { ApiError, type Failure } from '@/services/api/failure';
 import type { Attempt } from '@/services/outbox/sendWrite';
-import { timeToKeep, type Draft, type QueuedWrite } from '@/services/outbox/writes';
+import type { Draft, QueuedWrite } from '@/services/outbox/writes';
 import { useRuntime } from '@/services/useRuntime';
 
 export const toastSaved = ({ outcome }: Attempt) => {
@@ -14,41 +14,64 @@ export const toastSaved = ({ outcome }: Attempt) => {
   else toast.success(i18n.t('outbox.savedHere'), i18n.t('outbox.sentLater'));
 };
 
-/** A write made by one tap, with no sheet. A refusal shows as a toast and waits under "Not sent". */
-export const useQuickWrite = () => {
+/** A write that nobody waits for. It resolves once it is on disk, and a refusal goes to "Not sent". */
+export const useQueueWrite = () => {
   const runtime = useRuntime();
   return (draft: Draft) =>
-    runtime.outbox.put({ ...draft, id: uuid.v4(), at: runtime.clock.stamp() }).catch(toastError);
+    runtime.outbox.put({ ...draft, id: uuid.v4(), at: runtime.clock.stamp() });
 };
+
+/** The same for one tap, which has no place to show that the disk failed. */
+export const useQuickWrite = () => {
+  const queue = useQueueWrite();
+  return (draft: Draft) => queue(draft).catch(toastError);
+};
+
+export class WriteRefused extends ApiError {
+  constructor(
+    readonly writeId: string,
+    failure: Failure,
+  ) {
+    super(failure);
+  }
+}
 
 /** Where a form's latest write is. A refused one stays in the outbox until it is replaced. */
 type FormWrite =
   { state: 'none' } | { state: 'sending'; id: string } | { state: 'refused'; id: string };
 
 /**
- * A write made in a form, or the edit of a `refused` one. It resolves once the write is safe.
+ * A write made in a form, or the edit of a `queued` one. It resolves once the write is safe.
  * It rejects if the disk fails, or the server refuses while the form is still waiting.
  */
-export const useFloorWrite = (refused?: QueuedWrite) => {
+export const useFloorWrite = (queued?: QueuedWrite) => {
   const runtime = useRuntime();
   const latest = useRef<FormWrite>({ state: 'none' });
+
+  const isEdit = queued !== undefined;
 
   useEffect(
     () => () => {
       const write = latest.current;
       if (write.state === 'sending') runtime.outcomes.stopWaitingFor(write.id);
       // Its author read the refusal in the form, and chose to leave.
-      if (write.state === 'refused' && !refused) {
+      const isUnanswered = ({ id, refusal }: QueuedWrite) =>
+        write.state === 'refused' && id === write.id && refusal;
+      if (
+        write.state === 'refused' &&
+        !isEdit &&
+        runtime.store.getState().outbox.some(isUnanswered)
+      ) {
         runtime.ofMember?.outbox.discard(write.id).catch(toastError);
       }
     },
-    [runtime, refused],
+    [runtime, isEdit],
   );
 
-  return async (draft: Draft, at = timeToKeep(refused) ?? runtime.clock.stamp()) => {
+  return async (draft: Draft, at = queued?.at ?? runtime.clock.stamp()) => {
     const previous = latest.current;
     // A second try takes the place of the refused first, or both could end up counted.
-    const id = refused?.id ?? (previous.state === 'refused' ? previous.id : uuid.v4());
+    const id = queued?.id ?? (previous.state === 'refused' ? previous.id : uuid.v4());
     latest.current = { state: 'sending', id };
 
     const answer = runtime.outcomes.waitFor(id, draft.kind);
@@ -64,7 +87,7 @@ export const useFloorWrite = (refused?: QueuedWrite) => {
     const attempt = await answer;
     if (attempt.outcome === 'refused') {
       latest.current = { state: 'refused', id };
-      throw new ApiError(attempt.failure);
+      throw new WriteRefused(id, attempt.failure);
     }
     latest.current = { state: 'none' };
     return attempt;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/common/Notice';
 import { isStopped } from '@/components/pages/floor/useLoomWords';
 import { useQuickWrite } from '@/components/pages/outbox/useFloorWrite';
+import { localName } from '@/locales';
 import type { OpenFloorStop } from '@/services/floor/floorStops';
 import { selectFloorStops, selectLoom } from '@/services/floor/selectors';
 import { useFactoryTime } from '@/services/floor/useFactoryTime';
@@ -24,7 +25,7 @@ const FloorStopNotice = ({ stop }: { stop: OpenFloorStop }) => {
     <Notice
       tone="warning"
       icon="power-plug-off-outline"
-      title={joinFacts(reason?.label, stop.hall)}
+      title={joinFacts(reason && localName(reason.label), stop.hall)}
       message={joinFacts(
         t('powerCuts.stopped', { count }),
         t('stoppages.since', { time: whenOf(stop.startAt) }),

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { Sheet } from '@/components/common/Sheet';
+import { localName } from '@/locales';
 
 interface FloorStopResultSheetProps {
   result: FloorStopResult;
@@ -14,7 +15,7 @@ export const FloorStopResultSheet = ({ result, onClose }: FloorStopResultSheetPr
   const { t } = useTranslation();
   return (
     <Sheet
-      title={result.reasonLabel}
+      title={localName(result.reasonLabel)}
       onClose={onClose}
       footer={<Button label={t('common.done')} onPress={onClose} />}
     >

@@ -1,5 +1,6 @@
 import {
   floorStopResultSchema,
+  type FloorStop,
   type FloorStopResult,
 } from '@weftwatch/domain/contracts/floorStops';
 import { useState } from 'react';
@@ -7,22 +8,29 @@ import { useTranslation } from 'react-i18next';
 
 import { HallChips } from '@/components/pages/floor/HallChips';
 import { toastSaved, useFloorWrite } from '@/components/pages/outbox/useFloorWrite';
-import { reopened, type EnteredStoppage } from '@/components/pages/stoppages/stoppageForm';
 import { StoppageSheet } from '@/components/pages/stoppages/StoppageSheet';
 import type { WriteOf } from '@/services/outbox/writes';
 
+import { toCorrect, type EnteredStoppage } from '../stoppages/StoppageSheet';
 import { FloorStopResultSheet } from './FloorStopResultSheet';
 
 interface FloorStopSheetProps {
   firstHall?: string | null;
-  refused?: WriteOf<'stopFloor'>;
+  queued?: WriteOf<'stopFloor'>;
+  /** The floor stop to correct. */
+  original?: FloorStop;
   onClose: () => void;
 }
 
-export const FloorStopSheet = ({ firstHall = null, refused, onClose }: FloorStopSheetProps) => {
+export const FloorStopSheet = ({
+  firstHall = null,
+  queued,
+  original,
+  onClose,
+}: FloorStopSheetProps) => {
   const { t } = useTranslation();
-  const write = useFloorWrite(refused);
-  const [hall, setHall] = useState(refused?.body.hall ?? firstHall);
+  const write = useFloorWrite(queued);
+  const [hall, setHall] = useState(original?.hall ?? queued?.body.hall ?? firstHall);
   const [result, setResult] = useState<FloorStopResult | null>(null);
 
   const stop = async ({ at, ...stoppage }: EnteredStoppage) => {
@@ -45,7 +53,7 @@ export const FloorStopSheet = ({ firstHall = null, refused, onClose }: FloorStop
           ? t('powerCuts.stopFloor')
           : t('powerCuts.stopHall', { hall: hall || t('looms.noHall') })
       }
-      initial={reopened(refused)}
+      initial={original ? toCorrect(original) : { ...queued?.body, at: queued?.at }}
       onSave={stop}
       onClose={onClose}
     >

@@ -1,58 +1,83 @@
-import { useController, type Control } from 'react-hook-form';
+import { Controller, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { FieldNote } from '@/components/common/FieldNote';
 import { FormNumber } from '@/components/common/FormNumber';
-import { Segments } from '@/components/common/Segments';
+import { Keypad } from '@/components/common/Keypad';
+import { Notice } from '@/components/common/Notice';
 import { Text } from '@/components/common/Text';
 import type { LoomView } from '@/services/floor/selectors';
 
-import { describePrevious, readAmount, unitOptions, type Unit } from './amounts';
-import { reviewCount, type RunTotals } from './reviewCount';
+import { amountSchemas, describePrevious, type Amount, type Typed, type Unit } from './amounts';
+import type { CountBasis } from './countBasis';
+import { PanelReadouts } from './PanelReadouts';
+import { describeShares, reviewCount } from './reviewCount';
 
-interface AmountEntryProps<Parsed> {
-  control: Control<{ unit: Unit; typed: string }, unknown, Parsed>;
+interface AmountEntryProps {
+  control: Control<Typed, unknown, Amount>;
   loom: LoomView;
-  totals: RunTotals | undefined;
+  basis: CountBasis | undefined;
+  unit: Unit;
+  /** The panel's number that is being typed. */
+  field: keyof Typed;
+  onField: (field: keyof Typed) => void;
+  /** An operator's own picks or metres are not shared out. */
+  isOwn: boolean;
   glove?: boolean;
 }
 
 /** Takes a count, and shows it back as it was understood. */
-export const AmountEntry = <Parsed,>({
+export const AmountEntry = ({
   control,
   loom,
-  totals,
+  basis,
+  unit,
+  field,
+  onField,
+  isOwn,
   glove,
-}: AmountEntryProps<Parsed>) => {
+}: AmountEntryProps) => {
   const { t } = useTranslation();
-  const unit = useController({ control, name: 'unit' }).field;
-
-  const hintFor = (typed: string) => {
-    const { amount } = readAmount(unit.value, typed);
-    if (amount) return reviewCount(loom, amount, totals).summary;
-    return t(unit.value === 'reading' ? 'production.readingHint' : 'production.countHint');
-  };
+  const typed = useWatch({ control }) as Typed;
+  const amount = amountSchemas[unit].safeParse(typed).data;
+  const review = amount && reviewCount(loom, amount, basis);
+  const hint = review?.summary ?? t(`production.hint.${unit}`);
+  const isShared = !isOwn || unit === 'reading' || unit === 'panel';
+  const shares = isShared && basis && !!review?.picks && describeShares(review.picks, basis);
 
   return (
     <>
-      {unit.value === 'reading' ? (
-        <Text variant="smallStrong">{describePrevious(loom)}</Text>
+      {unit === 'reading' && basis && <Text variant="smallStrong">{describePrevious(basis)}</Text>}
+      {unit === 'panel' ? (
+        <Controller
+          key={field}
+          control={control}
+          name={field}
+          render={({ field: { onChange }, formState }) => (
+            <>
+              <PanelReadouts typed={typed} field={field} onChoose={onField} />
+              <FieldNote
+                label={t('production.unit.panel')}
+                hint={hint}
+                error={Object.values(formState.errors)[0]?.message}
+              />
+              <Keypad value={typed[field]} maxLength={4} onChange={onChange} />
+            </>
+          )}
+        />
       ) : (
-        <Segments
+        <FormNumber
+          control={control}
+          name="amount"
           glove={glove}
-          label={t('production.countIn')}
-          options={unitOptions()}
-          value={unit.value}
-          onChange={unit.onChange}
+          decimal={unit === 'metres'}
+          label={t(`production.label.${unit}`)}
+          hintFor={() => hint}
         />
       )}
-      <FormNumber
-        control={control}
-        name="typed"
-        glove={glove}
-        decimal={unit.value === 'metres'}
-        label={t(`production.label.${unit.value}`)}
-        hintFor={hintFor}
-      />
+      {shares && (
+        <Notice icon="account-multiple-outline" title={t('production.shared')} message={shares} />
+      )}
     </>
   );
 };

@@ -1,87 +1,141 @@
+import type { ProductionEntry } from '@weftwatch/domain/contracts/production';
 import type { RunName } from '@weftwatch/domain/contracts/shifts';
 import { canSupervise } from '@weftwatch/domain/permissions';
+import { uniq } from 'es-toolkit';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { Button } from '@/components/common/Button';
+import { Segments } from '@/components/common/Segments';
+import { useIsShort } from '@/components/common/useIsShort';
 import { FormSheet } from '@/components/layout/FormSheet';
 import { useSaveForm } from '@/components/layout/useSaveForm';
-import type { LoomSheetProps } from '@/components/pages/outbox/loomSheetProps';
-import { toastSaved } from '@/components/pages/outbox/useFloorWrite';
-import { RunPicker } from '@/components/pages/shifts/RunPicker';
 import { runKey } from '@/services/floor/runs';
-import { useAccess } from '@/services/floor/useAccess';
 import { useFactoryTime } from '@/services/floor/useFactoryTime';
 import { usePermission } from '@/services/redux/hooks';
-import { toTyped } from '@/utils/numbers';
 import { describeDay, joinFacts } from '@/utils/words';
 
+import type { LoomSheetProps } from '../outbox/loomSheetProps';
+import { RefusalQuestion } from '../outbox/RefusalQuestion';
+import { toastSaved, useFloorWrite } from '../outbox/useFloorWrite';
+import { RunPicker } from '../shifts/RunPicker';
 import { AmountEntry } from './AmountEntry';
-import { readAmount, unitFor } from './amounts';
+import {
+  amountOf,
+  amountSchemas,
+  blankFor,
+  nextFieldOf,
+  typedOf,
+  unitOf,
+  unitOptions,
+  type Typed,
+} from './amounts';
+import { basisWithout, unitsFor } from './countBasis';
 import { RunChoice } from './RunChoice';
-import { useRecentTotals, useRunTotals } from './useRunTotals';
-import { useSaveCount } from './useSaveCount';
+import { useConfirmCount } from './useConfirmCount';
+import { useCountBasis } from './useCountBasis';
+import { useLikelyRun } from './useLikelyRun';
 
-const schema = z
-  .object({ unit: z.enum(['picks', 'metres', 'reading']), typed: z.string() })
-  .transform(({ unit, typed }, context) => {
-    const { amount, problem } = readAmount(unit, typed);
-    if (!amount) context.addIssue({ code: 'custom', path: ['typed'], message: problem });
-    return amount ?? z.NEVER;
-  });
-
-interface CountSheetProps extends LoomSheetProps<'count'> {
-  /** Settles which run is counted. With `at`, the count takes the place of one that was voided. */
+interface CountSheetProps extends LoomSheetProps<'count', ProductionEntry> {
+  /** Settles which run is counted, and with `at` up to when. */
   run?: RunName & { at?: string };
 }
 
-export const CountSheet = ({ loom, glove, refused, run: givenRun, onClose }: CountSheetProps) => {
+export const CountSheet = ({
+  loom,
+  glove,
+  queued,
+  original,
+  run: givenRun = original,
+  onClose,
+}: CountSheetProps) => {
   const { t } = useTranslation();
   const { today } = useFactoryTime();
-  const { awaitsClosingCount } = useRecentTotals();
-  const { save, questionSheet } = useSaveCount(refused);
-  const recentRuns = useAccess().runsToCount(loom);
-  const canNameAnyRun = usePermission(canSupervise) && !givenRun;
+  const write = useFloorWrite(queued);
+  const { confirm, questionSheet } = useConfirmCount();
+  const isSupervisor = usePermission(canSupervise);
+  const isRoomy = !useIsShort();
+  const { runs: recentRuns, likely } = useLikelyRun([loom]);
 
   const [run, setRun] = useState<RunName>(() => {
-    const likely =
-      recentRuns.find((recent) => awaitsClosingCount(loom, recent)) ?? recentRuns.at(-1);
-    const { shiftId = '', date = today } = givenRun ?? refused?.body ?? likely ?? {};
+    const { shiftId = '', date = today } = givenRun ?? queued?.body ?? likely ?? {};
     return { shiftId, date };
   });
   const recent = recentRuns.find((other) => runKey(other) === runKey(run));
+  const canNameAnyRun = isSupervisor && !givenRun;
   const [isNaming, setIsNaming] = useState(canNameAnyRun && !recent);
-  const totals = useRunTotals(loom, run);
 
-  const { picks, metres, reading } = refused?.body ?? {};
-  const unit = unitFor(loom, metres ? 'metres' : 'picks');
+  const replaces = original?.id ?? queued?.body.replaces;
+  const at = givenRun?.at ?? queued?.at;
+  const stored = useCountBasis(loom, run, original?.countedAt ?? at);
+  const basis = stored && basisWithout(stored, [replaces, queued?.id]);
+  // A count that arrives while the sheet is open has not been seen.
+  const [seen, setSeen] = useState(
+    queued && { key: runKey(queued.body), picks: queued.body.seenPicks },
+  );
+  if (basis && seen?.key !== runKey(run)) setSeen({ key: runKey(run), picks: basis.picks });
+
+  const entered = original ? amountOf(original) : queued?.body;
+  const units = uniq([...unitsFor(loom, basis), ...(original ? [original.enteredAs] : [])]);
+  const [chosenUnit, setUnit] = useState(entered && unitOf(entered));
+  const unit = units.find((offered) => offered === chosenUnit) ?? units[0] ?? 'picks';
+  const [field, setField] = useState<keyof Typed>('runTime');
+
   const form = useSaveForm(
-    schema,
-    { unit, typed: toTyped({ picks, metres, reading }[unit]) },
+    amountSchemas[unit],
+    entered ? typedOf(entered) : blankFor(loom),
     async (amount) => {
-      const attempt = await save({ loom, run, totals, amount, at: givenRun?.at });
-      if (!attempt) return;
-      toastSaved(attempt);
+      const draft = await confirm({
+        loom,
+        run,
+        basis,
+        amount,
+        seenPicks: seen?.picks ?? 0,
+        isCorrection: !!entered,
+      });
+      if (!draft) return;
+      toastSaved(await write({ ...draft, body: { ...draft.body, replaces } }, at));
       onClose();
     },
   );
+  const typed = useWatch({ control: form.control }) as Typed;
+  const nextField = unit === 'panel' && nextFieldOf(unit, typed, field);
 
   return (
     <>
       <FormSheet
-        title={t('production.title')}
+        title={t(original ? 'entries.correctCount' : 'production.title')}
         subtitle={joinFacts(loom.code, recent?.name ?? describeDay(run.date))}
-        form={form}
+        form={nextField ? { ...form, submit: async () => setField(nextField) } : form}
+        saveLabel={nextField ? t('common.next') : undefined}
         canSave={run.shiftId !== ''}
         glove={glove}
         onClose={onClose}
       >
         {isNaming && <RunPicker pastOnly value={run} onChange={setRun} />}
         {!isNaming && !givenRun && (
-          <RunChoice glove={glove} runs={recentRuns} value={run} onChange={setRun} />
+          <RunChoice glove={glove && isRoomy} runs={recentRuns} value={run} onChange={setRun} />
         )}
-        <AmountEntry control={form.control} loom={loom} totals={totals} glove={glove} />
+        {units.length > 1 && (
+          <Segments
+            glove={glove && isRoomy}
+            label={t('production.countIn')}
+            options={unitOptions(units)}
+            value={unit}
+            onChange={setUnit}
+          />
+        )}
+        <AmountEntry
+          control={form.control}
+          loom={loom}
+          basis={basis}
+          unit={unit}
+          field={field}
+          onField={setField}
+          isOwn={original ? original.enteredBy?.userId === original.operatorId : !isSupervisor}
+          glove={glove}
+        />
         {canNameAnyRun && !isNaming && (
           <Button
             label={t('production.earlierShift')}
@@ -92,6 +146,7 @@ export const CountSheet = ({ loom, glove, refused, run: givenRun, onClose }: Cou
         )}
       </FormSheet>
       {questionSheet}
+      <RefusalQuestion error={form.error} onAnswered={onClose} />
     </>
   );
 };

@@ -1,52 +1,142 @@
 import { metres } from '@weftwatch/domain/contracts/fields';
-import { picks, reading } from '@weftwatch/domain/contracts/production';
-import { dialStepOf } from '@weftwatch/domain/dialReadings';
+import {
+  panelSpeed,
+  picks,
+  reading,
+  runMinutes,
+  stops,
+  type NewCount,
+  type ProductionEntry,
+} from '@weftwatch/domain/contracts/production';
+import { neighboursAt } from '@weftwatch/domain/dialReadings';
+import { MAX_METRES } from '@weftwatch/domain/limits';
+import { problem } from '@weftwatch/domain/messages/catalogue';
+import { MINUTE } from '@weftwatch/domain/time';
+import { z } from 'zod';
 
 import { i18n } from '@/locales';
-import type { Amount } from '@/services/floor/applyWrite';
 import type { LoomView } from '@/services/floor/selectors';
-import { formatExact, formatWhole } from '@/utils/numbers';
+import { formatExact, formatWhole, toTyped } from '@/utils/numbers';
 import { typedDecimal, typedWhole } from '@/utils/typedFields';
+import { describeDuration } from '@/utils/words';
 
-export type Unit = keyof Amount;
+import type { CountBasis } from './countBasis';
 
-/** A loom that is counted by its dial takes nothing else. */
-export const unitFor = (loom: LoomView, chosen: Unit): Unit =>
-  dialStepOf(loom) ? 'reading' : chosen;
+export type Unit = 'picks' | 'metres' | 'reading' | 'panel';
+export type Amount = Pick<
+  NewCount,
+  'picks' | 'metres' | 'reading' | 'runMinutes' | 'stops' | 'picksPerMin'
+>;
 
-export const unitOptions = () =>
-  (['picks', 'metres'] as const).map((value) => ({
+/** What was typed for a count. A panel has the last three, and any other unit the first. */
+export type Typed = Record<'amount' | 'runTime' | 'stops' | 'speed', string>;
+
+export const fieldsOf = (unit: Unit): (keyof Typed)[] =>
+  unit === 'panel' ? ['runTime', 'stops', 'speed'] : ['amount'];
+
+/** The field that the keypad moves on to, if any is still empty. */
+export const nextFieldOf = (unit: Unit, typed: Typed, field: keyof Typed) =>
+  typed[field] === '' ? undefined : fieldsOf(unit).find((other) => typed[other] === '');
+
+export const unitOptions = <Some extends Unit>(units: readonly Some[]) =>
+  units.map((value) => ({
     value,
-    label: i18n.t(`production.unit.${value}`),
+    label: i18n.t(`production.unit.${value satisfies Unit as Unit}`),
   }));
 
-const schemas = {
-  picks: typedWhole.pipe(picks.min(1, { error: () => i18n.t('units.problem.zero') })),
-  metres: typedDecimal.pipe(metres),
-  reading: typedWhole.pipe(reading),
+/** The last two digits are the minutes, as on an oven's timer: 712 is 7:12. */
+export const showRunTime = (digits: string) =>
+  digits && digits.padStart(3, '0').replace(/\d\d$/, ':$&');
+
+const runTime = typedWhole
+  .refine((digits) => digits % 100 < 60, { error: () => i18n.t('production.badRunTime') })
+  .transform((digits) => Math.floor(digits / 100) * 60 + (digits % 100))
+  .pipe(runMinutes);
+
+const typed = z.object({
+  amount: z.string(),
+  runTime: z.string(),
+  stops: z.string(),
+  speed: z.string(),
+});
+
+export const amountSchemas: Record<Unit, z.ZodType<Amount, Typed>> = {
+  picks: typed
+    .extend({ amount: typedWhole.pipe(picks) })
+    .transform(({ amount }) => ({ picks: amount })),
+  // A loom that wove nothing is counted as 0 picks.
+  metres: typed
+    .extend({ amount: typedDecimal.pipe(z.number().max(MAX_METRES, problem('bad_metres'))) })
+    .transform(({ amount }) => (amount > 0 ? { metres: amount } : { picks: 0 })),
+  reading: typed
+    .extend({ amount: typedWhole.pipe(reading) })
+    .transform(({ amount }) => ({ reading: amount })),
+  panel: typed
+    .extend({ runTime, stops: typedWhole.pipe(stops), speed: typedWhole.pipe(panelSpeed) })
+    .transform((panel) => ({
+      runMinutes: panel.runTime,
+      stops: panel.stops,
+      picksPerMin: panel.speed,
+    })),
 };
 
-export const readAmount = (unit: Unit, typed: string): { amount?: Amount; problem?: string } => {
-  const { data, error } = schemas[unit].safeParse(typed);
-  return error ? { problem: error.issues[0]?.message } : { amount: { [unit]: data } };
+/** An amount as it would have been typed. */
+export const typedOf = (amount: Amount): Typed => {
+  const minutes = Math.round(amount.runMinutes ?? 0);
+  return {
+    amount: toTyped(amount.picks ?? amount.metres ?? amount.reading),
+    runTime:
+      amount.runMinutes === undefined
+        ? ''
+        : String(Math.floor(minutes / 60) * 100 + (minutes % 60)),
+    stops: toTyped(amount.stops),
+    speed: toTyped(amount.picksPerMin),
+  };
 };
+
+/** Nothing, but for the speed that the loom's panel showed last time. */
+export const blankFor = ({ byHand }: LoomView) =>
+  typedOf({ picksPerMin: byHand?.panelSpeed ?? undefined });
+
+export const unitOf = (amount: Amount): Unit =>
+  (['picks', 'metres', 'reading'] as const).find((unit) => amount[unit] !== undefined) ?? 'panel';
+
+/** What was entered for a stored count. */
+export const amountOf = (entry: ProductionEntry): Amount =>
+  ({
+    picks: { picks: entry.picks },
+    metres: { metres: entry.enteredMetres ?? entry.metres },
+    reading: { reading: entry.reading ?? 0 },
+    panel: {
+      runMinutes: entry.runMinutes ?? 0,
+      stops: entry.stops ?? 0,
+      picksPerMin: entry.picksPerMin ?? 0,
+    },
+  })[entry.enteredAs];
 
 export const describeAmount = (amount: Amount) => {
-  if (amount.reading !== undefined)
-    return i18n.t('production.readingOf', { value: amount.reading });
-  if (amount.metres !== undefined)
-    return i18n.t('units.metres', { value: formatExact(amount.metres) });
-  return i18n.t('units.picks', { value: formatWhole(amount.picks ?? 0) });
+  switch (unitOf(amount)) {
+    case 'picks':
+      return i18n.t('units.picks', { value: formatWhole(amount.picks ?? 0) });
+    case 'metres':
+      return i18n.t('units.metres', { value: formatExact(amount.metres ?? 0) });
+    case 'reading':
+      return i18n.t('production.readingOf', { value: amount.reading });
+    case 'panel':
+      return `${describeDuration((amount.runMinutes ?? 0) * MINUTE)} × ${amount.picksPerMin}`;
+  }
 };
 
 /** For a loom that takes readings: what the new one will be compared with. */
-export const describePrevious = (loom: LoomView) =>
-  loom.lastReading === null
-    ? i18n.t('production.noPrevious')
-    : i18n.t('production.previous', { value: loom.lastReading, step: loom.counterMultiplier });
+export const describePrevious = ({ readings, at, multiplier }: CountBasis) => {
+  const { previous } = neighboursAt(readings, at);
+  return previous
+    ? i18n.t('production.previous', { value: previous.reading, step: multiplier })
+    : i18n.t('production.noPrevious');
+};
 
 /** Shows typed metres back, since "1,250" means different things in different regions. */
-export const metresUnderstood = (typed: string) => {
-  const { amount } = readAmount('metres', typed);
-  return amount && describeAmount(amount);
+export const metresUnderstood = (text: string) => {
+  const { data } = typedDecimal.pipe(metres).safeParse(text);
+  return data === undefined ? undefined : describeAmount({ metres: data });
 };

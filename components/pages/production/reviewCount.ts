@@ -1,88 +1,150 @@
-import type { RunCount } from '@weftwatch/domain/contracts/floor';
+import { mostPicksIn } from '@weftwatch/domain/counts';
+import { neighboursAt, placeDialReading } from '@weftwatch/domain/dialReadings';
 import { capacityOf, impliedPct } from '@weftwatch/domain/efficiency';
+import { piecesOf, sharesOf, spanOfNextCount } from '@weftwatch/domain/figures/layCounts';
+import { shareOut } from '@weftwatch/domain/figures/shareOut';
+import { Refusal } from '@weftwatch/domain/refusal';
+import { intersect, lengthOf, type Span } from '@weftwatch/domain/spans';
+import { MINUTE } from '@weftwatch/domain/time';
+import { attempt, compact } from 'es-toolkit';
 
+import type { Question } from '@/components/layout/useQuestion';
 import { i18n } from '@/locales';
-import { picksOf, type Amount } from '@/services/floor/applyWrite';
+import { picksAddedBy } from '@/services/floor/predictCounts';
 import type { LoomView } from '@/services/floor/selectors';
-import { formatPercent, formatTenths } from '@/utils/numbers';
+import { formatPercent, formatTenths, formatWhole } from '@/utils/numbers';
 import { joinFacts } from '@/utils/words';
 
-import { describeAmount } from './amounts';
+import { describeAmount, unitOf, type Amount } from './amounts';
+import type { CountBasis } from './countBasis';
 
-/** What a loom has on record in the run being counted. */
-export interface RunTotals extends RunCount {
-  /** Known for a recent run: how much of it has passed, and how long it is. */
-  elapsed?: number;
-  length?: number;
-  /** A count so soon after the last is more likely the same one again. */
-  isJustCounted?: boolean;
+/** Without a connection, the server's own refusal would come hours later. */
+const refusalOf = (picks: number, runMinutes: number, run: Span) => {
+  if (runMinutes * MINUTE > lengthOf(run)) return new Refusal('run_time_too_long');
+  return picks > mostPicksIn(lengthOf(run)) ? new Refusal('count_too_high') : undefined;
+};
+
+/** What a count says was woven, and what that adds to its run. It throws on an impossible reading. */
+const workOut = (loom: LoomView, amount: Amount, basis: CountBasis) => {
+  const { reading, runMinutes = 0 } = amount;
+  const { at, readings, run } = basis;
+
+  if (reading === undefined) {
+    const picks = picksAddedBy(amount, loom.picksPerMetre, basis.picks);
+    return {
+      picks,
+      added: picks,
+      baseline: false,
+      isReset: false,
+      refusal: refusalOf(picks, runMinutes, run),
+    };
+  }
+
+  const isReset = reading < (neighboursAt(readings, at).previous?.reading ?? 0);
+  const dial = { multiplier: basis.multiplier ?? 1, runLength: lengthOf(run) };
+  const { picks, baseline, next } = placeDialReading(
+    { reading, at, counterReset: isReset },
+    readings,
+    dial,
+  );
+  const nextInRun = basis.counts.find(({ id }) => id === next?.id);
+  return {
+    picks,
+    baseline,
+    isReset,
+    added: next && nextInRun ? picks + next.picks - nextInRun.picks : picks,
+  };
+};
+
+interface Review {
+  summary: string;
+  percent: number | null;
+  picks: number;
+  isReset: boolean;
+  questions: Question[];
+  refusal?: unknown;
 }
-
-export interface Question {
-  title: string;
-  message: string;
-  confirmLabel: string;
-}
-
-export const resetQuestion = (): Question => ({
-  title: i18n.t('production.resetTitle'),
-  message: i18n.t('production.resetMessage'),
-  confirmLabel: i18n.t('production.resetConfirm'),
-});
-
-export const againQuestion = (loom: LoomView, { picks }: RunTotals): Question => ({
-  title: i18n.t('production.againTitle'),
-  message: i18n.t('production.againMessage', {
-    code: loom.code,
-    amount: describeAmount({ picks }),
-  }),
-  confirmLabel: i18n.t('production.againConfirm'),
-});
 
 /** A count as it was understood, what it implies, and what to ask before saving it. */
-export const reviewCount = (loom: LoomView, amount: Amount, totals: RunTotals | undefined) => {
-  const { reading } = amount;
-  if (reading !== undefined && (loom.lastReading === null || !totals)) {
-    const summary = joinFacts(
-      describeAmount(amount),
-      loom.lastReading === null && i18n.t('production.baseline'),
-    );
-    return { summary, percent: null, isReset: false, questions: [] };
-  }
+export const reviewCount = (
+  loom: LoomView,
+  amount: Amount,
+  basis: CountBasis | undefined,
+): Review => {
+  const { t } = i18n;
+  const unchecked = {
+    summary: describeAmount(amount),
+    percent: null,
+    picks: 0,
+    isReset: false,
+    questions: [],
+  };
+  if (!basis) return unchecked;
+  const [refusal, result] = attempt(() => workOut(loom, amount, basis));
+  if (!result) return { ...unchecked, refusal };
+  if (result.baseline)
+    return { ...unchecked, summary: joinFacts(unchecked.summary, t('production.baseline')) };
 
-  const picks = picksOf(loom, amount);
+  const { picks, added, isReset } = result;
+  const unit = unitOf(amount);
   // A count wakes a new loom, which then has had capacity since the run began.
-  const percent = totals
-    ? impliedPct({
-        picks: totals.picks + picks,
-        capacity: totals.capacity || capacityOf(loom.ratedPicksPerMin, totals.elapsed ?? 0),
-      })
-    : null;
+  const capacity =
+    basis.capacity || capacityOf(loom.ratedPicksPerMin, basis.at - basis.run.startAt);
+  const percent = impliedPct({ picks: basis.picks + added, capacity });
+  const inPicks = describeAmount({ picks: unit === 'panel' ? basis.picks + added : picks });
   const equivalent =
-    amount.picks === undefined
-      ? describeAmount({ picks })
-      : i18n.t('units.metres', { value: formatTenths(picks / loom.picksPerMetre) });
+    unit === 'picks'
+      ? t('units.metres', { value: formatTenths(picks / loom.picksPerMetre) })
+      : inPicks;
 
-  const isReset = Number(reading) < Number(loom.lastReading);
-  const questions = isReset ? [resetQuestion()] : [];
-  if (Number(percent) > 100) {
-    questions.push({
-      title: i18n.t('production.sureTitle'),
-      message: i18n.t('production.sureMessage', {
-        amount: describeAmount({ picks }),
-        code: loom.code,
-        percent: formatPercent(percent),
-      }),
-      confirmLabel: i18n.t('production.sureConfirm'),
-    });
-  }
-
-  const implied =
-    percent !== null && i18n.t('production.implies', { percent: formatPercent(percent) });
+  const questions = compact([
+    isReset && {
+      title: t('production.resetTitle'),
+      message: t('production.resetMessage'),
+      confirmLabel: t('production.resetConfirm'),
+    },
+    percent !== null &&
+      percent > 100 && {
+        title: t('production.sureTitle'),
+        message: t('production.sureMessage', {
+          amount: inPicks,
+          code: loom.code,
+          percent: formatPercent(percent),
+        }),
+        confirmLabel: t('production.sureConfirm'),
+      },
+  ]);
+  const implied = percent !== null && t('production.implies', { percent: formatPercent(percent) });
   return {
-    summary: joinFacts(`${describeAmount(amount)} = ${equivalent}`, implied),
+    summary: joinFacts(`${unchecked.summary} = ${equivalent}`, implied),
     percent,
+    picks,
     isReset,
     questions,
+    refusal: result.refusal,
   };
+};
+
+/** How picks will be shared out, if more than one operator had the loom in the time that they cover. */
+export const describeShares = (
+  picks: number,
+  { run, at, counts, running, operators }: CountBasis,
+) => {
+  const span = spanOfNextCount(
+    run,
+    counts.map((count) => Date.parse(count.at)),
+    at,
+    operators,
+  );
+  const runningInSpan = running
+    .map((part) => intersect(part, span))
+    .filter((part) => lengthOf(part) > 0);
+  const parts = shareOut(picks, piecesOf(span, runningInSpan, operators), lengthOf).map(
+    ({ item, ...share }) => ({ ...item, ...share }),
+  );
+  const shares = sharesOf(parts, operators, null).map((share) => {
+    const name = operators.find(({ operatorId }) => operatorId === share.operatorId)?.operatorName;
+    return `${name ?? i18n.t('assignments.noOperator')} ${formatWhole(share.picks)}`;
+  });
+  return shares.length > 1 && joinFacts(...shares);
 };

@@ -1,14 +1,11 @@
-import {
-  newDefectTypeSchema,
-  type DefectType,
-  type DefectTypeChange,
-} from '@weftwatch/domain/contracts/quality';
+import { newDefectTypeSchema, type DefectType } from '@weftwatch/domain/contracts/quality';
 import { useTranslation } from 'react-i18next';
 
 import { FormField } from '@/components/common/FormField';
 import { FormSheet } from '@/components/layout/FormSheet';
 import { useSaveForm } from '@/components/layout/useSaveForm';
 import { RetireButton } from '@/components/pages/settings/RetireButton';
+import { localName } from '@/locales';
 
 import { useSaveDefectTypeMutation } from './services/api';
 
@@ -20,21 +17,22 @@ interface DefectTypeSheetProps {
 export const DefectTypeSheet = ({ type, onClose }: DefectTypeSheetProps) => {
   const { t } = useTranslation();
   const [saveType] = useSaveDefectTypeMutation();
-  const save = (change: DefectTypeChange) =>
-    saveType({ id: type?.id, ...change })
+  const label = localName(type?.label ?? '');
+  const form = useSaveForm(newDefectTypeSchema, { label }, (values, changed) =>
+    saveType(type ? { id: type.id, ...changed } : values)
       .unwrap()
-      .then(onClose);
-  const form = useSaveForm(newDefectTypeSchema, { label: type?.label ?? '' }, save);
+      .then(onClose),
+  );
 
   return (
-    <FormSheet title={type?.label ?? t('defectTypes.add')} form={form} onClose={onClose}>
+    <FormSheet title={label || t('defectTypes.add')} form={form} onClose={onClose}>
       <FormField control={form.control} name="label" label={t('settings.name')} />
       {type && (
         <RetireButton
-          name={type.label}
+          name={label}
           isRetired={!type.active}
           message={t('settings.retireChoice')}
-          onChange={(retired) => save({ active: !retired })}
+          onChange={(retired) => form.submitWith({ active: !retired })}
         />
       )}
     </FormSheet>

@@ -1,4 +1,3 @@
-import type { Report } from '@weftwatch/domain/contracts/reports';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,25 +7,24 @@ import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
 import { ErrorNotice } from '@/components/layout/ErrorNotice';
 import { useFactoryTime } from '@/services/floor/useFactoryTime';
-import { useNow, usePlan } from '@/services/redux/hooks';
+import { usePlan } from '@/services/redux/hooks';
 import { useRuntime } from '@/services/useRuntime';
 import { joinFacts } from '@/utils/words';
 
 import { reportHtml } from './pdf/reportHtml';
-import { downloadCsv, useLazyRankingQuery } from './services/api';
+import { downloadCsv, useLazyRankingQuery, useLazyReportQuery } from './services/api';
 import type { Filters } from './useReportFilters';
 
 interface ExportSheetProps {
-  report: Report;
   filters: Filters;
   onClose: () => void;
 }
 
-export const ExportSheet = ({ report, filters, onClose }: ExportSheetProps) => {
+export const ExportSheet = ({ filters, onClose }: ExportSheetProps) => {
   const { t, i18n } = useTranslation();
-  const { account, services } = useRuntime();
-  const { today, timeOf } = useFactoryTime();
-  const now = useNow();
+  const { account, services, clock } = useRuntime();
+  const { dateOf, timeOf } = useFactoryTime();
+  const [fetchReport] = useLazyReportQuery();
   const factoryName = usePlan()?.factory.name ?? '';
   const [fetchRanking] = useLazyRankingQuery();
   const [error, setError] = useState<unknown>(null);
@@ -36,8 +34,12 @@ export const ExportSheet = ({ report, filters, onClose }: ExportSheetProps) => {
   const fileName = `weftwatch-${query.from}-${query.to}`;
 
   const sharePdf = async () => {
-    const ranking = await fetchRanking(query, true).unwrap();
-    const printedAt = `${describeDate(today, i18n.language)}, ${timeOf(now)}`;
+    const now = clock.now();
+    const [report, ranking] = await Promise.all([
+      fetchReport(query).unwrap(),
+      fetchRanking(query).unwrap(),
+    ]);
+    const printedAt = `${describeDate(dateOf(now), i18n.language)}, ${timeOf(now)}`;
     await services.sharing.sharePdf(
       `${fileName}.pdf`,
       reportHtml({ factoryName, selection, printedAt, report, ranking }),

@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/common/EmptyState';
 import { GroupedList } from '@/components/common/GroupedList';
 import { Segments } from '@/components/common/Segments';
+import { AgeNotice } from '@/components/layout/AgeNotice';
 import { Fetched, type Query } from '@/components/layout/Fetched';
 import { useColumnCount } from '@/components/layout/useColumnCount';
 import { spacing, widths } from '@/constants/theme';
@@ -36,6 +37,8 @@ export const RankingView = ({ filters, query }: RankingViewProps) => {
     />
   );
 
+  const instead = showsLooms ? nothing : reasons;
+
   return (
     <View style={styles.across}>
       <View style={styles.half}>
@@ -43,11 +46,12 @@ export const RankingView = ({ filters, query }: RankingViewProps) => {
           items={showsLooms ? (ranking?.looms ?? []) : []}
           keyOf={({ loomId }) => loomId}
           renderRow={(loom) => <RankedLoomRow loom={loom} />}
-          empty={<Fetched query={query}>{() => (showsLooms ? nothing : reasons)}</Fetched>}
+          empty={reasons ? instead : <Fetched query={query}>{() => null}</Fetched>}
           onRefresh={query.refetch}
           header={
             <>
               <ReportFilters filters={filters} />
+              <AgeNotice query={query} />
               {!isWide && (
                 <Segments
                   label={t('analytics.title')}

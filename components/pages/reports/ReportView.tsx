@@ -11,6 +11,7 @@ import { FigureGrid } from '@/components/common/FigureGrid';
 import { Notice } from '@/components/common/Notice';
 import { Columns } from '@/components/layout/Columns';
 import { EfficiencyFigure } from '@/components/pages/floor/EfficiencyFigure';
+import { localName } from '@/locales';
 import { formatPercent } from '@/utils/numbers';
 
 import { DayChart } from './DayChart';
@@ -28,7 +29,7 @@ interface ReportViewProps {
 export const ReportView = ({ report, query }: ReportViewProps) => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { missingCounts, outsideShifts } = noticesOf(report);
+  const { missingCounts, notCounted, outsideShifts } = noticesOf(report);
   const notices = (
     <>
       {missingCounts && (
@@ -36,11 +37,12 @@ export const ReportView = ({ report, query }: ReportViewProps) => {
           tone="warning"
           message={missingCounts}
           action={{
-            label: t('missingCounts.show'),
-            onPress: () => navigate('MissingCounts', query),
+            label: t('checks.title'),
+            onPress: () => navigate('ToCheck'),
           }}
         />
       )}
+      {notCounted && <Notice message={notCounted} />}
       {outsideShifts && <Notice tone="warning" message={outsideShifts} />}
     </>
   );
@@ -95,7 +97,7 @@ export const ReportView = ({ report, query }: ReportViewProps) => {
         <Card title={t('reports.defects')}>
           <BarList
             bars={report.defects.map(({ label, metres, count }) => ({
-              label,
+              label: localName(label),
               value: metres,
               detail: t('units.issues', { count }),
             }))}

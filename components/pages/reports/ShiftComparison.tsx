@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/common/Card';
 import { BarList } from '@/components/common/charts/BarList';
+import { localName } from '@/locales';
 import { formatPercent } from '@/utils/numbers';
 
 import { colorAgainst, describeMetres } from './reportWords';
@@ -17,7 +18,12 @@ export const ShiftComparison = ({ shifts, target }: ShiftComparisonProps) => {
   const bars = shifts.flatMap(({ name, efficiencyPct: value, metres }) =>
     value === null
       ? []
-      : { label: name, value, detail: describeMetres(metres), color: colorAgainst(target, value) },
+      : {
+          label: localName(name),
+          value,
+          detail: describeMetres(metres),
+          color: colorAgainst(target, value),
+        },
   );
   if (bars.length < 2) return null;
 

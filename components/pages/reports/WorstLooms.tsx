@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '@/components/common/ListGroup';
 import { ListRow } from '@/components/common/ListRow';
+import { useFollowFloor } from '@/components/layout/useFollowFloor';
 
 import { RankedLoomRow } from './RankedLoomRow';
 import { useRankingQuery } from './services/api';
@@ -18,7 +19,9 @@ interface WorstLoomsProps {
 export const WorstLooms = ({ query }: WorstLoomsProps) => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const bottlenecks = useRankingQuery(query).currentData?.looms.filter((loom) => loom.bottleneck);
+  const ranking = useRankingQuery(query);
+  useFollowFloor(ranking);
+  const bottlenecks = ranking.currentData?.looms.filter((loom) => loom.bottleneck);
 
   return (
     <ListGroup>

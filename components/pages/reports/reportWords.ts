@@ -2,13 +2,13 @@ import type { ReasonTotal } from '@weftwatch/domain/contracts/floor';
 import type { RankedLoom, Report } from '@weftwatch/domain/contracts/reports';
 
 import { palette, seriesColors, statusTones, tones } from '@/constants/theme';
-import { i18n } from '@/locales';
+import { i18n, localName } from '@/locales';
 import { formatTenths, formatWhole } from '@/utils/numbers';
 
 // What the screens and the PDF say alike.
 
 export const reasonName = ({ reasonId, label }: ReasonTotal) =>
-  reasonId ? label : i18n.t('stoppages.unassigned');
+  reasonId ? localName(label) : i18n.t('stoppages.unassigned');
 
 export const operatorName = ({ operatorId, name }: Report['operators'][number]) =>
   operatorId ? name : i18n.t('assignments.noOperator');
@@ -60,12 +60,14 @@ export const capacityParts = ({ capacity, reasons }: Report) =>
       value: capacity.unexplained,
       color: statusTones.idle.edge,
     },
+    { label: i18n.t('reports.notCountedYet'), value: capacity.notCounted, color: palette.outline },
   ].filter(({ value }) => value > 0);
 
 export const isEmpty = (report: Report) =>
   report.picks + report.downtimeMinutes + report.stoppageCount + report.defects.length === 0;
 
-export const noticesOf = ({ missingCounts, picksOutsideShifts }: Report) => ({
+export const noticesOf = ({ missingCounts, uncountedLooms, picksOutsideShifts }: Report) => ({
+  notCounted: uncountedLooms > 0 && i18n.t('reports.notCounted', { count: uncountedLooms }),
   missingCounts: missingCounts > 0 && i18n.t('reports.missingCounts', { count: missingCounts }),
   outsideShifts:
     picksOutsideShifts > 0 &&

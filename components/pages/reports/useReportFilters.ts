@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { describeRange } from '@/components/common/calendarDates';
+import { localName } from '@/locales';
 import { selectCurrentRun } from '@/services/floor/selectors';
 import { useFactoryTime } from '@/services/floor/useFactoryTime';
 import { useAppSelector } from '@/services/redux/hooks';
@@ -31,7 +32,10 @@ export const useReportFilters = (initial?: ReportQuery) => {
 
   const range = rangeOf(period, today);
   const choices = useReportChoicesQuery(range).data;
-  const shifts = (choices?.shifts ?? []).map(({ id, name }) => ({ value: id, label: name }));
+  const shifts = (choices?.shifts ?? []).map(({ id, name }) => ({
+    value: id,
+    label: localName(name),
+  }));
   const operators = (choices?.operators ?? []).map(({ userId, name }) => ({
     value: userId,
     label: name,

@@ -30,7 +30,7 @@ export const AlertRulesSheet = ({ rules, onClose }: AlertRulesSheetProps) => {
       stopMinutes: String(rules.stopMinutes),
       offlineMinutes: String(rules.offlineMinutes),
     },
-    (change) => edit(change).unwrap().then(onClose),
+    (_values, changed) => edit(changed).unwrap().then(onClose),
   );
 
   return (

@@ -24,7 +24,7 @@ export const FactorySheet = ({ factory, onClose }: FactorySheetProps) => {
   const form = useSaveForm(
     schema,
     { name: factory.name, targetEfficiencyPct: toTyped(factory.targetEfficiencyPct) },
-    (change) => edit(change).unwrap().then(onClose),
+    (_values, changed) => edit(changed).unwrap().then(onClose),
   );
 
   return (

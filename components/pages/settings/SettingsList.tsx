@@ -28,6 +28,8 @@ interface SettingsListProps<Item> {
   describe: (item: Item) => SettingsRow;
   /** Shown to a manager below the list, such as one-tap starters. */
   renderExtra?: (items: Item[]) => ReactNode;
+  /** For entries that have a screen of their own, which supervisors may open too. */
+  onOpen?: (item: Item) => void;
   /** The sheet that edits an entry or, given none, adds one. */
   renderSheet: (item: Item | undefined, onClose: () => void) => ReactNode;
 }
@@ -41,10 +43,13 @@ export const SettingsList = <Item extends { id: string }>({
   query,
   describe,
   renderExtra,
+  onOpen,
   renderSheet,
 }: SettingsListProps<Item>) => {
   const isManager = usePermission(canManage);
   const [editing, setEditing] = useState<{ item?: Item } | null>(null);
+
+  const open = onOpen ?? (isManager ? (item: Item) => setEditing({ item }) : undefined);
 
   const renderRow = (item: Item) => {
     const { outOfUse, ...row } = describe(item);
@@ -56,7 +61,7 @@ export const SettingsList = <Item extends { id: string }>({
           iconTone: tones.neutral,
           right: <Tag label={outOfUse} tone={tones.neutral} />,
         })}
-        onPress={isManager ? () => setEditing({ item }) : undefined}
+        onPress={open && (() => open(item))}
       />
     );
   };

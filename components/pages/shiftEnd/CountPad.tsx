@@ -9,6 +9,8 @@ import { Notice } from '@/components/common/Notice';
 import { Readout } from '@/components/common/Readout';
 import { spacing } from '@/constants/theme';
 
+import { showRunTime } from '../production/amounts';
+import { PanelReadouts } from '../production/PanelReadouts';
 import type { Round } from './useCountRound';
 
 interface CountPadProps {
@@ -18,32 +20,60 @@ interface CountPadProps {
 export const CountPad = ({ round }: CountPadProps) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { active, problem } = round;
+  const { rows, active, field, nextField, problem } = round;
 
   if (!active) {
+    const isAnyRefused = rows.some(({ refused }) => refused);
     return (
       <>
-        <Notice tone="success" message={t('shiftEnd.allCounted')} />
+        <Notice
+          tone={isAnyRefused ? 'warning' : 'success'}
+          message={t(isAnyRefused ? 'shiftEnd.someRefused' : 'shiftEnd.allCounted')}
+        />
         <Button label={t('common.done')} size="glove" onPress={() => navigation.goBack()} />
       </>
     );
   }
 
-  const label = t(`production.unit.${active.unit}`);
+  const { loom, unit, typed } = active;
+  const label = field === 'amount' ? t(`production.unit.${unit}`) : t(`production.panel.${field}`);
+  const progress = t('shiftEnd.progress', {
+    done: rows.filter(({ isDone }) => isDone).length,
+    total: rows.length,
+  });
+
   return (
     <>
       {!!problem && <FieldNote label={label} error={problem} />}
+      {unit === 'panel' && (
+        <PanelReadouts
+          typed={typed}
+          field={field}
+          onChoose={(chosen) => round.moveTo(loom.id, chosen)}
+        />
+      )}
       <View style={styles.entry}>
-        <Readout title={active.loom.code} label={label} value={active.typed} invalid={!!problem} />
+        <Readout
+          title={loom.code}
+          aside={progress}
+          label={label}
+          value={field === 'runTime' ? showRunTime(typed[field]) : typed[field]}
+          invalid={!!problem}
+        />
         <Button
-          label={t('common.save')}
-          accessibilityLabel={t('shiftEnd.saveAndNext')}
+          label={t(nextField ? 'common.next' : 'common.save')}
+          accessibilityLabel={t(nextField ? 'common.next' : 'shiftEnd.saveAndNext')}
           size="glove"
-          onPress={round.saveAndGoOn}
+          onPress={round.goOn}
           style={styles.save}
         />
       </View>
-      <Keypad value={active.typed} decimal={active.unit === 'metres'} onChange={round.type} />
+      <Keypad
+        value={typed[field]}
+        decimal={unit === 'metres'}
+        maxLength={unit === 'panel' ? 4 : undefined}
+        onChange={round.type}
+      />
     </>
   );
 };

@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -11,7 +11,9 @@ import { unitOptions } from '@/components/pages/production/amounts';
 import { palette, radii, shadows, spacing, widths } from '@/constants/theme';
 import type { FloorRun } from '@/services/floor/runs';
 import type { LoomView } from '@/services/floor/selectors';
+import type { QueuedWrite } from '@/services/outbox/writes';
 
+import { QueuedSheet } from '../outbox/QueuedSheet';
 import { CountPad } from './CountPad';
 import { CountRow } from './CountRow';
 import { useCountRound, type RoundRow } from './useCountRound';
@@ -31,11 +33,14 @@ export const CountRound = ({ run, looms, children }: CountRoundProps) => {
   const list = useRef<FlashListRef<RoundRow>>(null);
 
   const index = round?.active ? round.rows.indexOf(round.active) : 0;
-  const isTyping = !!round?.active?.typed;
-  useEffect(() => {
-    if (index > 0 || isTyping)
-      void list.current?.scrollToIndex({ index, viewPosition: 0.5, animated: true });
-  }, [index, isTyping]);
+  const [refused, setRefused] = useState<QueuedWrite>();
+
+  // On a small phone, the choices above the list would push even its first row out of view.
+  const showActiveRow = useCallback(
+    () => void list.current?.scrollToIndex({ index, viewPosition: 0.7, animated: true }),
+    [index],
+  );
+  useEffect(showActiveRow, [showActiveRow]);
 
   if (!round) return <Loading />;
   return (
@@ -43,26 +48,27 @@ export const CountRound = ({ run, looms, children }: CountRoundProps) => {
       <View style={styles.fill}>
         <GroupedList
           ref={list}
+          onLoad={showActiveRow}
           items={round.rows}
           keyOf={({ loom }) => loom.id}
           renderRow={(row) => (
             <CountRow
               row={row}
               isActive={row === round.active}
-              onPress={() => round.choose(row.loom.id)}
+              onPress={() => (row.refused ? setRefused(row.refused) : round.moveTo(row.loom.id))}
             />
           )}
           header={
             <>
-              {children}
-              {round.rows.some(({ unit }) => unit !== 'reading') && (
+              {round.rows.some(({ unit }) => unit === round.unit) && (
                 <Segments
                   label={t('production.countIn')}
-                  options={unitOptions()}
+                  options={unitOptions(['picks', 'metres'])}
                   value={round.unit}
                   onChange={round.setUnit}
                 />
               )}
+              {children}
             </>
           }
         />
@@ -71,6 +77,7 @@ export const CountRound = ({ run, looms, children }: CountRoundProps) => {
         <CountPad round={round} />
       </ScrollView>
       {round.questionSheet}
+      {refused && <QueuedSheet opened={refused} onClose={() => setRefused(undefined)} />}
     </View>
   );
 };

@@ -2,13 +2,13 @@ import { efficiencyPct } from '@weftwatch/domain/efficiency';
 
 import { ListRow } from '@/components/common/ListRow';
 import { Tag } from '@/components/common/Tag';
-import { useLoomWords } from '@/components/pages/floor/useLoomWords';
-import { describeAmount, describePrevious } from '@/components/pages/production/amounts';
 import { tones } from '@/constants/theme';
-import { NO_COUNT } from '@/services/floor/advanceTile';
+import { describeError } from '@/services/api/failure';
 import { formatPercent } from '@/utils/numbers';
 import { joinFacts } from '@/utils/words';
 
+import { useLoomWords } from '../floor/useLoomWords';
+import { describeAmount, describePrevious } from '../production/amounts';
 import type { RoundRow } from './useCountRound';
 
 interface CountRowProps {
@@ -20,25 +20,34 @@ interface CountRowProps {
 /** A loom with the efficiency that its typed count implies, or else the one that it has. */
 export const CountRow = ({ row, isActive, onPress }: CountRowProps) => {
   const { lastCounted } = useLoomWords();
-  const { loom, unit, review, isSaved, totals = NO_COUNT } = row;
-  const stored = totals.lastCountAt ? efficiencyPct(totals) : null;
+  const { loom, unit, review, isClosed, isDone, basis, refused } = row;
+  if (refused) {
+    return (
+      <ListRow
+        icon="alert-circle-outline"
+        iconTone={tones.error}
+        title={loom.code}
+        subtitle={describeError(refused.refusal)}
+        onPress={onPress}
+      />
+    );
+  }
+
+  const stored = basis.lastCountAt ? efficiencyPct(basis) : null;
   const percent = review ? review.percent : stored;
-  const impliedTone = Number(percent) > 100 ? tones.error : tones.warning;
-  const savedIcon = loom.isWaiting ? 'cloud-upload-outline' : 'check';
+  const impliedTone = percent !== null && percent > 100 ? tones.error : tones.warning;
+  const closedIcon = loom.isWaiting ? 'cloud-upload-outline' : 'check';
 
   return (
     <ListRow
       selected={isActive}
-      icon={isSaved ? savedIcon : 'counter'}
-      iconTone={isSaved ? tones.success : tones.neutral}
+      icon={isClosed ? closedIcon : 'counter'}
+      iconTone={isClosed ? tones.success : tones.neutral}
       title={loom.code}
       subtitle={
-        unit === 'reading' && !(isSaved && totals.lastCountAt)
-          ? describePrevious(loom)
-          : joinFacts(
-              totals.picks > 0 && describeAmount({ picks: totals.picks }),
-              lastCounted(totals),
-            )
+        unit === 'reading' && !(isDone && basis.lastCountAt)
+          ? describePrevious(basis)
+          : joinFacts(basis.picks > 0 && describeAmount({ picks: basis.picks }), lastCounted(basis))
       }
       right={
         percent !== null && (

@@ -17,17 +17,17 @@ export const useCountDraft = (run: FloorRun) => {
   const [drafts, setDrafts] = useState<Record<string, CountDraft>>();
 
   useEffect(() => {
-    readValue(storage, 'countDrafts').then(
+    readValue(storage, 'countRounds').then(
       (saved) => setDrafts(saved ?? {}),
       () => setDrafts({}),
     );
   }, [storage]);
 
   useEffect(() => {
-    if (drafts) saveValue(storage, 'countDrafts', drafts).catch(warnNotSaved);
+    if (drafts) saveValue(storage, 'countRounds', drafts).catch(warnNotSaved);
   }, [storage, drafts]);
 
-  const blank: CountDraft = { runEndAt: run.endAt, unit: 'picks', typed: {}, savedLoomIds: [] };
+  const blank: CountDraft = { runEndAt: run.endAt, unit: 'picks', entries: {} };
   const change = (changed: (draft: CountDraft) => Partial<CountDraft>) =>
     setDrafts((all = {}) => {
       const draft = all[key] ?? blank;

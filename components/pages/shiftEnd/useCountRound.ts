@@ -1,75 +1,110 @@
+import { isClosingTime } from '@weftwatch/domain/counts';
 import { omit } from 'es-toolkit';
 import { useState } from 'react';
 
-import { readAmount, unitFor } from '@/components/pages/production/amounts';
-import { reviewCount } from '@/components/pages/production/reviewCount';
-import { useSaveCount } from '@/components/pages/production/useSaveCount';
 import { describeError } from '@/services/api/failure';
-import type { FloorRun } from '@/services/floor/runs';
-import type { LoomView } from '@/services/floor/selectors';
+import { NO_COUNT } from '@/services/floor/advanceTile';
+import { runKey, type FloorRun } from '@/services/floor/runs';
+import { selectQueue, type LoomView } from '@/services/floor/selectors';
+import { useAccess } from '@/services/floor/useAccess';
+import { useAppSelector, useNow } from '@/services/redux/hooks';
 import type { CountDraft } from '@/services/storage/savedValues';
 
-import { useRecentTotals } from '../production/useRunTotals';
+import { useQueueWrite } from '../outbox/useFloorWrite';
+import { amountSchemas, blankFor, fieldsOf, nextFieldOf, type Typed } from '../production/amounts';
+import { basisFromTile, hasClosingCount, unitsFor, wasJustCounted } from '../production/countBasis';
+import { reviewCount } from '../production/reviewCount';
+import { useConfirmCount } from '../production/useConfirmCount';
 import { useCountDraft } from './useCountDraft';
 
-// Every loom of a round is counted, also one that wove nothing.
-const readCount: typeof readAmount = (unit, typed) =>
-  typed === '0' && unit !== 'reading' ? { amount: { picks: 0 } } : readAmount(unit, typed);
-
-/** Walks some looms in order. Each count is saved as it is entered, so none waits on a last step. */
+/** Walks some looms in order. Each count is queued as it is entered, and none waits for the server. */
 export const useCountRound = (run: FloorRun, looms: LoomView[]) => {
-  const { totalsIn } = useRecentTotals();
-  const { save, questionSheet } = useSaveCount();
+  const { countIn } = useAccess();
+  const { confirm, questionSheet } = useConfirmCount();
+  const queue = useQueueWrite();
   const { draft, change } = useCountDraft(run);
-  const [tappedId, setTappedId] = useState<string>();
+  const { stuck } = useAppSelector(selectQueue);
+  const now = useNow();
+  const [openedAt] = useState(now);
+  const [place, setPlace] = useState<{ loomId?: string; field?: keyof Typed }>({});
   const [problem, setProblem] = useState<string>();
   if (!draft) return null;
 
   const rows = looms.map((loom) => {
-    const unit = unitFor(loom, draft.unit);
-    const typed = draft.typed[loom.id] ?? '';
-    const totals = totalsIn(loom, run);
-    const { amount } = typed ? readCount(unit, typed) : {};
-    const review = amount && reviewCount(loom, amount, totals);
-    // Someone else may have counted it already.
-    const isSaved = draft.savedLoomIds.includes(loom.id) || totals?.isJustCounted === true;
-    return { loom, unit, typed, totals, review, isSaved };
+    const basis = basisFromTile(loom, run, countIn(loom, run) ?? NO_COUNT, Date.parse(loom.asOf));
+    const [usualUnit = 'picks'] = unitsFor(loom, basis);
+    const unit = usualUnit === 'picks' ? draft.unit : usualUnit;
+    const entry = draft.entries[loom.id];
+    const typed = { ...blankFor(loom), ...entry?.typed };
+    const amount = entry && amountSchemas[unit].safeParse(typed).data;
+    const isClosed = hasClosingCount(run, basis);
+    return {
+      loom,
+      basis,
+      unit,
+      typed,
+      isClosed,
+      // In the middle of a run, the round passes over the looms that were counted just now.
+      isDone: isClosingTime(run, now) ? isClosed : wasJustCounted(basis, openedAt),
+      seenPicks: entry?.seenPicks ?? basis.picks,
+      review: amount && reviewCount(loom, amount, basis),
+      refused: stuck.find(
+        (write) =>
+          write.kind === 'count' && write.loomId === loom.id && runKey(write.body) === runKey(run),
+      ),
+    };
   });
-  const active =
-    rows.find(({ loom }) => loom.id === tappedId) ?? rows.find(({ isSaved }) => !isSaved);
+  type Row = (typeof rows)[number];
 
-  const choose = (loomId?: string) => {
-    setTappedId(loomId);
+  const isLeft = ({ isDone, refused }: Row) => !isDone && !refused;
+  const active = rows.find(({ loom }) => loom.id === place.loomId) ?? rows.find(isLeft);
+  const fields = fieldsOf(active?.unit ?? 'picks');
+  const field = fields.find((name) => name === place.field) ?? fields[0] ?? 'amount';
+  const nextField = active && nextFieldOf(active.unit, active.typed, field);
+
+  const moveTo = (loomId?: string, toField?: keyof Typed) => {
+    setPlace({ loomId, field: toField });
     setProblem(undefined);
   };
 
-  const saveRow = async (row: (typeof rows)[number]) => {
-    const { loom, unit, totals } = row;
-    const { amount, problem: unreadable } = readCount(unit, row.typed);
-    if (!amount) return setProblem(unreadable);
-    if (!(await save({ loom, run, totals, amount }))) return;
+  const save = async (row: Row) => {
+    const { data: amount, error } = amountSchemas[row.unit].safeParse(row.typed);
+    if (error) return setProblem(error.issues[0]?.message);
+    try {
+      const write = await confirm({ ...row, run, amount });
+      if (!write) return;
+      // It moves on at once, so that the next number's first digit goes to the next loom.
+      moveTo(rows.slice(rows.indexOf(row) + 1).find(isLeft)?.loom.id);
+      await queue(write);
+      change(({ entries }) => ({ entries: omit(entries, [row.loom.id]) }));
+    } catch (failed) {
+      moveTo(row.loom.id);
+      setProblem(describeError(failed));
+    }
+  };
 
-    change(({ typed, savedLoomIds }) => ({
-      typed: omit(typed, [loom.id]),
-      savedLoomIds: [...savedLoomIds, loom.id],
+  const type = (text: string) => {
+    if (!active) return;
+    const { loom, typed, seenPicks } = active;
+    // Once typing has begun, someone else's count must not move the round to another loom.
+    moveTo(loom.id, field);
+    change(({ entries }) => ({
+      entries: { ...entries, [loom.id]: { typed: { ...typed, [field]: text }, seenPicks } },
     }));
-    choose(rows.slice(rows.indexOf(row) + 1).find(({ isSaved }) => !isSaved)?.loom.id);
   };
 
   return {
     rows,
     active,
+    field,
+    nextField,
     problem,
     questionSheet,
-    choose,
+    moveTo,
+    type,
     unit: draft.unit,
     setUnit: (unit: CountDraft['unit']) => change(() => ({ unit })),
-    type: (text: string) => {
-      setProblem(undefined);
-      if (active) change(({ typed }) => ({ typed: { ...typed, [active.loom.id]: text } }));
-    },
-    saveAndGoOn: () =>
-      active && saveRow(active).catch((error: unknown) => setProblem(describeError(error))),
+    goOn: () => active && (nextField ? moveTo(active.loom.id, nextField) : save(active)),
   };
 };
 

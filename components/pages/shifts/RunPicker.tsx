@@ -1,11 +1,12 @@
+import type { RunName } from '@weftwatch/domain/contracts/shifts';
 import { MAX_RANGE_DAYS } from '@weftwatch/domain/limits';
 import { addToDate } from '@weftwatch/domain/time';
-import type { RunName } from '@weftwatch/domain/contracts/shifts';
 import { useTranslation } from 'react-i18next';
 
 import { DateField } from '@/components/common/DateField';
 import { PickerField } from '@/components/common/PickerField';
 import { SideBySide } from '@/components/common/SideBySide';
+import { localName } from '@/locales';
 import { useFactoryTime } from '@/services/floor/useFactoryTime';
 
 import { useShiftsQuery } from './services/api';
@@ -38,7 +39,7 @@ export const RunPicker = ({ value, onChange, pastOnly }: RunPickerProps) => {
         label={t('common.shift')}
         options={shifts.map(({ id, name, start, end }) => ({
           value: id,
-          label: name,
+          label: localName(name),
           subtitle: `${start}–${end}`,
         }))}
         value={value.shiftId}

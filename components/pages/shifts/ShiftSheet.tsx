@@ -1,9 +1,4 @@
-import {
-  EVERY_WEEKDAY,
-  shiftSchema,
-  type Shift,
-  type ShiftChange,
-} from '@weftwatch/domain/contracts/shifts';
+import { EVERY_WEEKDAY, shiftSchema, type Shift } from '@weftwatch/domain/contracts/shifts';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -14,6 +9,7 @@ import { Toggles } from '@/components/common/Toggles';
 import { FormSheet } from '@/components/layout/FormSheet';
 import { useSaveForm } from '@/components/layout/useSaveForm';
 import { RetireButton } from '@/components/pages/settings/RetireButton';
+import { localName } from '@/locales';
 import { timeInput, typedTime } from '@/utils/typedFields';
 
 import { useSaveShiftMutation } from './services/api';
@@ -33,15 +29,18 @@ interface ShiftSheetProps {
 export const ShiftSheet = ({ shift, onClose }: ShiftSheetProps) => {
   const { t } = useTranslation();
   const [saveShift] = useSaveShiftMutation();
-  const save = (change: ShiftChange) =>
-    saveShift({ id: shift?.id, ...change })
-      .unwrap()
-      .then(onClose);
-  const form = useSaveForm(schema, shift ?? BLANK, save);
+  const form = useSaveForm(
+    schema,
+    shift ? { ...shift, name: localName(shift.name) } : BLANK,
+    (values, changed) =>
+      saveShift(shift ? { id: shift.id, ...changed } : values)
+        .unwrap()
+        .then(onClose),
+  );
 
   return (
     <FormSheet
-      title={shift?.name ?? t('shifts.add')}
+      title={shift ? localName(shift.name) : t('shifts.add')}
       subtitle={t(shift ? 'shifts.editHint' : 'shifts.addHint')}
       form={form}
       onClose={onClose}
@@ -67,10 +66,10 @@ export const ShiftSheet = ({ shift, onClose }: ShiftSheetProps) => {
       />
       {shift && (
         <RetireButton
-          name={shift.name}
+          name={localName(shift.name)}
           isRetired={shift.retired}
           message={t('shifts.retireMessage')}
-          onChange={(retired) => save({ retired })}
+          onChange={(retired) => form.submitWith({ retired })}
         />
       )}
     </FormSheet>

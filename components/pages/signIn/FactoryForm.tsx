@@ -13,6 +13,7 @@ import { PickerField } from '@/components/common/PickerField';
 import { ErrorNotice } from '@/components/layout/ErrorNotice';
 import { useSaveForm } from '@/components/layout/useSaveForm';
 import { typedDecimal } from '@/utils/typedFields';
+import { joinFacts } from '@/utils/words';
 
 import { factoryNameField, targetField } from './fields';
 import { FormScreen } from './FormScreen';
@@ -28,10 +29,10 @@ const describeOffset = (minutes: number) => {
 };
 
 const optionsFor = (zones: TimeZone[], phoneZone: string) => {
-  const options = zones.map(({ id, offsetMinutes }) => ({
+  const options = zones.map(({ id, offsetMinutes, otherNames }) => ({
     value: id,
     label: id.replace(/_/g, ' '),
-    subtitle: describeOffset(offsetMinutes),
+    subtitle: joinFacts(describeOffset(offsetMinutes), otherNames.join(', ')),
   }));
   // A phone may know its zone by a former name, which the server takes too.
   return zones.some(({ id }) => id === phoneZone)
@@ -41,10 +42,12 @@ const optionsFor = (zones: TimeZone[], phoneZone: string) => {
 
 interface FactoryFormProps {
   onSave: (factory: NewFactory) => Promise<void>;
+  /** Shown above the fields. */
+  notice: ReactNode;
   children: ReactNode;
 }
 
-export const FactoryForm = ({ onSave, children }: FactoryFormProps) => {
+export const FactoryForm = ({ onSave, notice, children }: FactoryFormProps) => {
   const { t } = useTranslation();
   const zones = useTimeZonesQuery();
   const phoneZone = getCalendars()[0].timeZone ?? 'UTC';
@@ -61,6 +64,7 @@ export const FactoryForm = ({ onSave, children }: FactoryFormProps) => {
       form={form}
       submitLabel={t('factory.create')}
     >
+      {notice}
       <FormField control={form.control} name="name" {...factoryNameField()} />
       <Controller
         control={form.control}

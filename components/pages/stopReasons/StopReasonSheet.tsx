@@ -1,9 +1,5 @@
 import { optionalCode } from '@weftwatch/domain/contracts/fields';
-import {
-  stopReasonSchema,
-  type StopReason,
-  type StopReasonChange,
-} from '@weftwatch/domain/contracts/stopReasons';
+import { stopReasonSchema, type StopReason } from '@weftwatch/domain/contracts/stopReasons';
 import { useTranslation } from 'react-i18next';
 
 import { FormChoice } from '@/components/common/FormChoice';
@@ -11,6 +7,7 @@ import { FormField } from '@/components/common/FormField';
 import { FormSheet } from '@/components/layout/FormSheet';
 import { useSaveForm } from '@/components/layout/useSaveForm';
 import { RetireButton } from '@/components/pages/settings/RetireButton';
+import { localName } from '@/locales';
 
 import { kindOptions } from './kinds';
 import { useSaveStopReasonMutation } from './services/api';
@@ -25,18 +22,18 @@ interface StopReasonSheetProps {
 export const StopReasonSheet = ({ reason, onClose }: StopReasonSheetProps) => {
   const { t } = useTranslation();
   const [saveReason] = useSaveStopReasonMutation();
-  const save = (change: StopReasonChange) =>
-    saveReason({ id: reason?.id, ...change })
-      .unwrap()
-      .then(onClose);
+  const label = localName(reason?.label ?? '');
   const form = useSaveForm(
     schema,
-    { label: reason?.label ?? '', kind: reason?.kind ?? 'stop', code: reason?.code ?? '' },
-    save,
+    { label, kind: reason?.kind ?? 'stop', code: reason?.code ?? '' },
+    (values, changed) =>
+      saveReason(reason ? { id: reason.id, ...changed } : values)
+        .unwrap()
+        .then(onClose),
   );
 
   return (
-    <FormSheet title={reason?.label ?? t('stopReasons.add')} form={form} onClose={onClose}>
+    <FormSheet title={label || t('stopReasons.add')} form={form} onClose={onClose}>
       <FormField control={form.control} name="label" label={t('settings.name')} />
       <FormChoice
         control={form.control}
@@ -54,10 +51,10 @@ export const StopReasonSheet = ({ reason, onClose }: StopReasonSheetProps) => {
       />
       {reason && (
         <RetireButton
-          name={reason.label}
+          name={label}
           isRetired={!reason.active}
           message={t('settings.retireChoice')}
-          onChange={(retired) => save({ active: !retired })}
+          onChange={(retired) => form.submitWith({ active: !retired })}
         />
       )}
     </FormSheet>

@@ -6,20 +6,21 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { ListRow } from '@/components/common/ListRow';
 import { PagedList } from '@/components/layout/PagedList';
 import { kindLook } from '@/components/pages/stopReasons/kinds';
-import { useAppSelector } from '@/services/redux/hooks';
-import { joinFacts } from '@/utils/words';
+import { useFactoryTime } from '@/services/floor/useFactoryTime';
+import { useAppSelector, useNow } from '@/services/redux/hooks';
+import { describeLength, joinFacts } from '@/utils/words';
 
 import { ReasonSheet } from './ReasonSheet';
 import { useStoppagesInfiniteQuery } from './services/api';
-import { useStoppageWords } from './useStoppageWords';
 
 export const NeedsReasonList = () => {
   const { t } = useTranslation();
-  const words = useStoppageWords();
+  const { periodOf } = useFactoryTime();
+  const now = useNow();
   const query = useStoppagesInfiniteQuery({ unassigned: true });
   const queued = useAppSelector((state) => state.outbox);
   const [asked, setAsked] = useState<Stoppage | null>(null);
-  // The list is not fetched again after each answer, so that rows do not move under a finger.
+  // An answered row leaves at once, without waiting for the list to be fetched again.
   const [answeredIds, setAnsweredIds] = useState(() => queued.map((write) => write.targetId));
 
   return (
@@ -31,8 +32,8 @@ export const NeedsReasonList = () => {
           <ListRow
             {...kindLook(stoppage.kind)}
             title={stoppage.loomCode}
-            subtitle={words.period(stoppage)}
-            value={words.length(stoppage)}
+            subtitle={periodOf(stoppage)}
+            value={describeLength(stoppage, now)}
             onPress={() => setAsked(stoppage)}
           />
         )}
@@ -47,7 +48,7 @@ export const NeedsReasonList = () => {
       {asked && (
         <ReasonSheet
           stoppage={asked}
-          subtitle={joinFacts(asked.loomCode, words.period(asked))}
+          subtitle={joinFacts(asked.loomCode, periodOf(asked))}
           onGiven={() => setAnsweredIds([...answeredIds, asked.id])}
           onClose={() => setAsked(null)}
         />

@@ -1,32 +1,28 @@
+import type { Stoppage } from '@weftwatch/domain/contracts/stoppages';
 import { useTranslation } from 'react-i18next';
 
-import type { LoomSheetProps } from '@/components/pages/outbox/loomSheetProps';
-import { toastSaved, useFloorWrite } from '@/components/pages/outbox/useFloorWrite';
-
-import { reopened, type EnteredStoppage } from './stoppageForm';
-import { StoppageSheet } from './StoppageSheet';
-
-interface StartStoppageSheetProps extends LoomSheetProps<'startStoppage'> {
-  /** The voided stoppage that this one replaces. */
-  replaces?: Partial<EnteredStoppage>;
-}
+import type { LoomSheetProps } from '../outbox/loomSheetProps';
+import { toastSaved, useFloorWrite } from '../outbox/useFloorWrite';
+import { StoppageSheet, toCorrect } from './StoppageSheet';
 
 export const StartStoppageSheet = ({
   loom,
   glove,
-  refused,
-  replaces,
+  queued,
+  original,
   onClose,
-}: StartStoppageSheetProps) => {
+}: LoomSheetProps<'startStoppage', Stoppage>) => {
   const { t } = useTranslation();
-  const write = useFloorWrite(refused);
+  const write = useFloorWrite(queued);
+
   return (
     <StoppageSheet
-      title={t('stoppages.start')}
+      title={t(original ? 'entries.correctStoppage' : 'stoppages.start')}
       subtitle={loom.code}
-      saveLabel={t('stoppages.confirm')}
+      saveLabel={t(original ? 'common.save' : 'stoppages.confirm')}
       glove={glove}
-      initial={replaces ?? reopened(refused)}
+      loomId={loom.id}
+      initial={original ? toCorrect(original) : { ...queued?.body, at: queued?.at }}
       onSave={({ at, ...body }) =>
         write({ kind: 'startStoppage', loomId: loom.id, body }, at).then(toastSaved).then(onClose)
       }

@@ -18,6 +18,7 @@ export const usePeople = (): Query<MemberOrInvite[]> => {
         ...members.data.map((member) => ({ ...member, id: member.userId })),
       ],
     error: members.error ?? invites.error,
+    fulfilledTimeStamp: members.fulfilledTimeStamp,
     isFetching: members.isFetching || invites.isFetching,
     refetch: () => Promise.all([members.refetch(), invites.refetch()]),
   };

@@ -1,5 +1,6 @@
 import type { Alert } from '../contracts/alerts';
 import type { Language } from '../contracts/members';
+import { translateStarter } from '../starterLists';
 
 // Here rather than in the app's locales, because the server words pushes with them too.
 
@@ -70,7 +71,10 @@ type Subject = Pick<Alert, 'type' | 'loomCode' | 'cause'>;
 
 export const describeAlert = (language: Language, { type, loomCode, cause }: Subject) => {
   const { one, noReason, noSignal } = wordings[language];
-  return { title: one[type](loomCode), body: cause ?? (type === 'offline' ? noSignal : noReason) };
+  return {
+    title: one[type](loomCode),
+    body: translateStarter(language, cause ?? (type === 'offline' ? noSignal : noReason)),
+  };
 };
 
 export const describeAlerts = (language: Language, alerts: readonly Subject[]) => {
@@ -81,6 +85,7 @@ export const describeAlerts = (language: Language, alerts: readonly Subject[]) =
   const [cause, ...otherCauses] = new Set(alerts.map((alert) => alert.cause));
   return {
     title: wordings[language].many[otherType ? 'mixed' : type](alerts.length),
-    body: cause && otherCauses.length === 0 ? `${cause}: ${looms}` : looms,
+    body:
+      cause && otherCauses.length === 0 ? `${translateStarter(language, cause)}: ${looms}` : looms,
   };
 };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { toLatinDigits } from '../digits';
 import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH, RESET_CODE_DIGITS } from '../limits';
 import { problem } from '../messages/catalogue';
 import { flag, id, instant, name, text } from './fields';
@@ -36,7 +37,7 @@ export const resetSchema = z.object({
   email,
   code: z
     .string(problem('bad_reset_code'))
-    .overwrite((code) => code.replace(/[\s-]/g, ''))
+    .overwrite((code) => toLatinDigits(code).replace(/[\s-]/g, ''))
     .length(RESET_CODE_DIGITS),
   password: newPassword,
 });
@@ -55,6 +56,22 @@ export const acceptInviteSchema = z.object({
   password: newPassword,
 });
 export type AcceptInvite = z.infer<typeof acceptInviteSchema>;
+
+export const inviteTokenSchema = acceptInviteSchema.pick({ token: true });
+export const invitePreviewSchema = z.object({
+  factoryName: name,
+  role: roleSchema,
+  email: z.string(),
+  used: flag,
+});
+export type InvitePreview = z.infer<typeof invitePreviewSchema>;
+
+export const membershipSchema = z.object({
+  member: memberSchema.nullable(),
+  /** With no membership: the name of a factory that they were removed from. */
+  removedFrom: name.nullable(),
+});
+export type Membership = z.infer<typeof membershipSchema>;
 
 export const tokensSchema = z.object({
   accessToken: z.string(),

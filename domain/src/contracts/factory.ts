@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { problem } from '../messages/catalogue';
 import { id, instant, name } from './fields';
+import { languageSchema } from './members';
 
 export const newFactorySchema = z.object({
   name,
@@ -17,5 +18,18 @@ export type FactoryChange = z.infer<typeof factoryChangeSchema>;
 export const factorySchema = newFactorySchema.extend({ id, createdAt: instant });
 export type Factory = z.infer<typeof factorySchema>;
 
-export const timeZoneSchema = z.object({ id: z.string(), offsetMinutes: z.number() });
+export const timeZoneSchema = z.object({
+  id: z.string(),
+  offsetMinutes: z.number(),
+  /** Its country, cities and abbreviation, by which people search for it. */
+  otherNames: z.array(z.string()),
+});
 export type TimeZone = z.infer<typeof timeZoneSchema>;
+
+export const starterRequestSchema = z.object({
+  list: z.enum(['stopReasons', 'defectTypes', 'twoShifts', 'threeShifts'], problem('bad_choice')),
+  /** The language in which the names are stored, and so exported. English unless given. */
+  language: languageSchema.optional(),
+});
+export type StarterRequest = z.infer<typeof starterRequestSchema>;
+export type StarterList = StarterRequest['list'];

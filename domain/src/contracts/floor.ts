@@ -6,18 +6,40 @@ import { flag, id, instant, personSchema } from './fields';
 import { floorStopSchema } from './floorStops';
 import { loomSchema, loomStatusSchema } from './looms';
 import { defectTypeSchema } from './quality';
-import { shiftRunSchema } from './shifts';
+import { runNameSchema, shiftRunSchema } from './shifts';
 import { stopReasonSchema } from './stopReasons';
 
 /** One loom's count in one run. `capacity` is in picks, unrounded, so that groups can be summed. */
 export const runCountSchema = z.object({
   picks: z.number(),
   capacity: z.number(),
+  /** The part of it that is not counted yet. It is 0 once the run has ended. */
+  uncountedCapacity: z.number(),
   lastCountAt: instant.nullable(),
   /** The standing counts that people entered, oldest first. */
   counts: z.array(z.object({ id, at: instant, picks: z.number() })),
 });
 export type RunCount = z.infer<typeof runCountSchema>;
+
+/** A dial's standing readings in time order, with the one before them and any one after. */
+const dialReadings = z.array(z.object({ id, at: instant, reading: z.number() }));
+
+const span = z.object({ startAt: instant, endAt: instant });
+
+export const runCountQuerySchema = runNameSchema.extend({ at: instant.optional() });
+
+/** What a phone needs to check a count for any run before it is saved. */
+export const countSettingSchema = runCountSchema.extend({
+  loom: loomSchema,
+  run: span,
+  /** The dial that the loom had at `at`, or else at the end of the run. */
+  counterMultiplier: z.number().nullable(),
+  dialReadings,
+  /** When it ran, and will run if its status stays as it is. */
+  running: z.array(span),
+  operators: z.array(span.extend({ operatorId: id, operatorName: z.string() })),
+});
+export type CountSetting = z.infer<typeof countSettingSchema>;
 
 export const tileSchema = loomSchema
   .extend(runCountSchema.shape)
@@ -36,6 +58,18 @@ export const tileSchema = loomSchema
     openStoppageId: id.nullable(),
     openReasonId: id.nullable(),
     lastReading: z.number().nullable(),
+    /** Only on a loom that people count. */
+    byHand: z
+      .object({
+        /** Its speed by its counts, whether or not it is running now. */
+        picksPerMin: z.number(),
+        /** How long it has run in this run, or since its dial's first reading. */
+        runningMs: z.number(),
+        /** The speed in its last count from the panel. */
+        panelSpeed: z.number().nullable(),
+        dialReadings,
+      })
+      .optional(),
     /** On a manual loom, for the hour in which the run that just ended still takes counts. */
     endedRun: runCountSchema.nullable(),
   })
@@ -54,15 +88,17 @@ export const floorSchema = z.object({
   serverTime: instant,
   shift: shiftRunSchema.nullable(),
   efficiencyPct: z.number().nullable(),
+  /** How many working manual looms have no count in this run. */
+  uncountedLooms: z.number(),
   /** In the natural order of their codes. Retired looms are left out. */
   looms: z.array(tileSchema),
   /** What looms retired during this run add to the floor's figure. */
-  retired: runCountSchema.pick({ picks: true, capacity: true }),
+  retired: runCountSchema.pick({ picks: true, capacity: true, uncountedCapacity: true }),
 });
 export type Floor = z.infer<typeof floorSchema>;
 
 export const plannedRunSchema = shiftRunSchema.extend({
-  /** Who has which looms, and when. An operator gets only their own. */
+  /** Who has which looms, and when. An operator gets their own, and others the coming 24 hours'. */
   crew: z.array(
     z.object({
       operatorId: id,
@@ -75,12 +111,12 @@ export const plannedRunSchema = shiftRunSchema.extend({
 });
 export type PlannedRun = z.infer<typeof plannedRunSchema>;
 
-/** What a phone needs, beside the tiles, to work for a day without a connection. */
+/** What a phone needs, beside the tiles, to work for a week without a connection. */
 export const floorPlanSchema = z.object({
   factory: factorySchema,
   /** Oldest first, from a year back to a year ahead. */
   utcOffsets: z.array(utcOffsetSchema),
-  /** In time order, from those that ended in the last hour to those of the coming 24 hours. */
+  /** In time order, from those that ended in the last hour to those of the coming 7 days. */
   runs: z.array(plannedRunSchema),
   /** An operator's next run with looms that has not begun, up to 14 days ahead. */
   nextAssignedRun: shiftRunSchema.nullable(),

@@ -1,12 +1,11 @@
 import { z } from 'zod';
 
-import { code, id, instant, name, optionalName } from './fields';
+import { code, flag, id, instant, name, note, optionalName } from './fields';
 import { newStoppageSchema } from './stoppages';
+import { stoppageKindSchema } from './stopReasons';
 
-/** Stops one hall, or without `hall` the whole floor. The kind defaults to the reason's. */
-export const newFloorStopSchema = newStoppageSchema
-  .partial({ kind: true })
-  .extend({ hall: optionalName.optional() });
+/** Stops one hall, or without `hall` the whole floor. */
+export const newFloorStopSchema = newStoppageSchema.extend({ hall: optionalName.optional() });
 export type NewFloorStop = z.infer<typeof newFloorStopSchema>;
 
 export const floorStopSchema = z.object({
@@ -16,7 +15,10 @@ export const floorStopSchema = z.object({
   reasonLabel: name,
   startAt: instant,
   endAt: instant.nullable(),
-  /** The looms that it still holds stopped. */
+  kind: stoppageKindSchema,
+  note,
+  voided: flag,
+  /** The looms that it still keeps stopped. */
   openLoomIds: z.array(id),
 });
 export type FloorStop = z.infer<typeof floorStopSchema>;

@@ -7,7 +7,8 @@ import {
   MIN_PICKS_PER_MIN,
 } from '../limits';
 import { problem } from '../messages/catalogue';
-import { code, flag, id, instant, optionalName, writeSchema } from './fields';
+import { auditSchema, replaces } from './corrections';
+import { code, flag, id, instant, name, optionalName, writeSchema } from './fields';
 
 export const loomStatusSchema = z.enum(['running', 'stopped', 'breakdown', 'idle', 'offline']);
 export type LoomStatus = z.infer<typeof loomStatusSchema>;
@@ -22,6 +23,8 @@ export const newLoomSchema = z.object({
   gatewayId: id.nullable().optional(),
   /** Set on a loom that is counted by reading its counter: the picks in one step of the dial. */
   counterMultiplier: z.literal(counterMultipliers, problem('bad_choice')).nullable().optional(),
+  /** Its closing count is copied from its panel: run time, stops and speed. */
+  countedByPanel: flag.optional(),
   retired: flag.optional(),
 });
 export type NewLoom = z.infer<typeof newLoomSchema>;
@@ -45,8 +48,25 @@ export type Loom = z.infer<typeof loomSchema>;
 
 export const newStatusSchema = writeSchema.extend({
   status: z.enum(['idle', 'running'], problem('bad_choice')),
+  /** Given for idle time that is already over. A replacement keeps its end unless this is `null`. */
+  endAt: instant.nullish(),
+  replaces,
 });
 export type NewStatus = z.infer<typeof newStatusSchema>;
 
-export const statusChangeSchema = newStatusSchema.required().extend({ loomId: id });
+export const statusChangeSchema = newStatusSchema
+  .pick({ id: true, at: true, status: true })
+  .required()
+  .extend({ loomId: id });
 export type StatusChange = z.infer<typeof statusChangeSchema>;
+
+export const idlePeriodSchema = auditSchema.extend({
+  id,
+  loomId: id,
+  startAt: instant,
+  endAt: instant.nullable(),
+});
+export type IdlePeriod = z.infer<typeof idlePeriodSchema>;
+
+export const hallChangeSchema = z.object({ hall: name, name });
+export type HallChange = z.infer<typeof hallChangeSchema>;

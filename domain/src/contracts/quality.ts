@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { auditSchema, replaces } from './corrections';
 import { flag, id, instant, metres, name, note, writeSchema } from './fields';
 
 export const newDefectTypeSchema = z.object({ label: name, active: flag.optional() });
@@ -16,8 +17,11 @@ export const newQualityIssueSchema = writeSchema.extend({
   defectTypeId: id,
   metres,
   note: note.optional(),
+  replaces,
 });
 export type NewQualityIssue = z.infer<typeof newQualityIssueSchema>;
 
-export const qualityIssueSchema = newQualityIssueSchema.extend({ note, at: instant, by: id });
+export const qualityIssueSchema = newQualityIssueSchema
+  .omit({ replaces: true })
+  .extend({ ...auditSchema.shape, note, at: instant, by: id, defectLabel: name });
 export type QualityIssue = z.infer<typeof qualityIssueSchema>;

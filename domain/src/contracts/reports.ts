@@ -29,7 +29,12 @@ export const reportSchema = summarySchema.extend({
   targetEfficiencyPct: z.number(),
   picksOutsideShifts: z.number(),
   /** In picks. With each reason's `lostPicks`, the parts add up to `total`. */
-  capacity: z.object({ total: z.number(), woven: z.number(), unexplained: z.number() }),
+  capacity: z.object({
+    total: z.number(),
+    woven: z.number(),
+    notCounted: z.number(),
+    unexplained: z.number(),
+  }),
   reasons: z.array(reasonTotalSchema.extend({ lostPicks: z.number() })),
   /** Work with no operator is a row whose `operatorId` is `null`. */
   operators: z.array(summarySchema.extend({ operatorId: id.nullable(), name })),
@@ -38,7 +43,9 @@ export const reportSchema = summarySchema.extend({
   defects: z.array(
     z.object({ defectTypeId: id, label: name, count: z.number(), metres: z.number() }),
   ),
-  /** How often a manual loom worked a finished run for which nobody counted it. */
+  /** How many working manual looms have no count in the run under way. */
+  uncountedLooms: z.number(),
+  /** How often a loom ran in a finished run without being counted for that time. */
   missingCounts: z.number(),
 });
 export type Report = z.infer<typeof reportSchema>;

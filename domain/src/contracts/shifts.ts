@@ -28,6 +28,12 @@ export type NewShift = z.infer<typeof newShiftSchema>;
 export const shiftChangeSchema = newShiftSchema.partial();
 export type ShiftChange = z.infer<typeof shiftChangeSchema>;
 
+/** Several shifts changed together, so that they need not fit one another in between. */
+export const shiftChangesSchema = z.object({
+  shifts: z.array(shiftChangeSchema.extend({ id }), problem('required')).min(1).max(100),
+});
+export type ShiftChanges = z.infer<typeof shiftChangesSchema>;
+
 export const shiftSchema = newShiftSchema.required().extend({ id });
 export type Shift = z.infer<typeof shiftSchema>;
 

@@ -1,21 +1,31 @@
 import { z } from 'zod';
 
 import { problem } from '../messages/catalogue';
-import { auditSchema, sourceSchema } from './corrections';
-import { code, cursor, id, instant, name, note, writeSchema } from './fields';
+import { auditSchema, replaces, sourceSchema } from './corrections';
+import { code, cursor, flag, id, instant, name, note, writeSchema } from './fields';
 import { stoppageKindSchema } from './stopReasons';
 
 export const newStoppageSchema = writeSchema.extend({
-  kind: stoppageKindSchema,
+  /** By default, the reason's. */
+  kind: stoppageKindSchema.optional(),
   reasonId: id,
   note: note.optional(),
-  /** Given for a stoppage that is already over. */
-  endAt: instant.optional(),
+  /** Given for a stoppage that is already over. A replacement keeps its end unless this is `null`. */
+  endAt: instant.nullish(),
+  replaces,
 });
 export type NewStoppage = z.infer<typeof newStoppageSchema>;
 
 /** With `id` and `at`, it is a floor write like any other and can wait in a queue. */
-export const stoppageChangeSchema = writeSchema.extend({ reasonId: id, note }).partial();
+export const stoppageChangeSchema = writeSchema
+  .extend({
+    reasonId: id,
+    kind: stoppageKindSchema,
+    note,
+    /** The reason that its author saw. If someone has given another since, the change is refused. */
+    seenReasonId: id.nullable(),
+  })
+  .partial();
 export type StoppageChange = z.infer<typeof stoppageChangeSchema>;
 
 export const stoppagesQuerySchema = z.object({
@@ -24,6 +34,8 @@ export const stoppagesQuerySchema = z.object({
   unassigned: z
     .stringbool({ truthy: ['true', '1', ''], falsy: ['false', '0'], error: problem('bad_choice') })
     .optional(),
+  /** Only those that began before this instant. */
+  before: instant.optional(),
   cursor: cursor.optional(),
 });
 export type StoppagesQuery = z.infer<typeof stoppagesQuerySchema>;
@@ -42,5 +54,10 @@ export const stoppageSchema = auditSchema.extend({
   startAt: instant,
   endAt: instant.nullable(),
   source: sourceSchema,
+  floorStopId: id.nullable(),
+  /** Nobody said when it ended. */
+  endGuessed: flag,
+  /** It lies inside a longer stoppage, and so adds nothing to the totals. */
+  covered: flag,
 });
 export type Stoppage = z.infer<typeof stoppageSchema>;

@@ -3,6 +3,7 @@ export type * from './accounts';
 export type * from './alerts';
 export type * from './assignments';
 export type * from './beams';
+export type * from './checks';
 export type * from './corrections';
 export type * from './factory';
 export type * from './fields';

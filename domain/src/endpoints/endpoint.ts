@@ -8,7 +8,7 @@ export interface Endpoint {
   summary: string;
   /** The query of a GET, or the body of any other method. */
   input?: ZodType;
-  /** What clients should send, where `input` takes more than that. */
+  /** In place of `input`, on an endpoint whose handler reads the body's text itself. */
   documentedInput?: ZodType;
   /** 200 unless given. */
   status?: number;

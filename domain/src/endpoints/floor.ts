@@ -6,9 +6,14 @@ import {
   alertSchema,
   alertsQuerySchema,
 } from '../contracts/alerts';
-import { floorPlanSchema, floorSchema, loomDetailSchema, runCountSchema } from '../contracts/floor';
-import { batchResultSchema, batchSchema, gatewayReadingSchema } from '../contracts/gateways';
-import { runNameSchema } from '../contracts/shifts';
+import {
+  countSettingSchema,
+  floorPlanSchema,
+  floorSchema,
+  loomDetailSchema,
+  runCountQuerySchema,
+} from '../contracts/floor';
+import { batchResultSchema, gatewayReadingSchema } from '../contracts/gateways';
 import { MAX_READINGS } from '../limits';
 import type { Endpoints } from './endpoint';
 
@@ -21,7 +26,7 @@ export const floorEndpoints = {
   'GET /floor': { caller: 'operator', summary: 'Read every tile', output: floorSchema },
   'GET /floor/plan': {
     caller: 'operator',
-    summary: 'Read what a phone needs for a day offline',
+    summary: 'Read what a phone needs for a week offline',
     output: floorPlanSchema,
   },
   'GET /looms/:id': {
@@ -32,13 +37,12 @@ export const floorEndpoints = {
   'GET /looms/:id/count': {
     caller: 'operator',
     summary: 'Read the picks and capacity of a loom in any run',
-    input: runNameSchema,
-    output: runCountSchema,
+    input: runCountQuerySchema,
+    output: countSettingSchema,
   },
   'POST /gateway/readings': {
     caller: 'gateway',
     summary: 'Send readings. Each is accepted, skipped or rejected on its own',
-    input: batchSchema,
     documentedInput: z.object({ readings: gatewayReadingSchema.array().max(MAX_READINGS) }),
     output: batchResultSchema,
   },

@@ -1,5 +1,5 @@
 import { beamSchema, loadedBeamSchema, newBeamSchema } from '../contracts/beams';
-import { voidSchema } from '../contracts/corrections';
+import { loomRecordsQuerySchema, voidSchema } from '../contracts/corrections';
 import { pageOf, writeSchema } from '../contracts/fields';
 import { withTiles } from '../contracts/floor';
 import {
@@ -7,12 +7,8 @@ import {
   floorStopSchema,
   newFloorStopSchema,
 } from '../contracts/floorStops';
-import { newStatusSchema, statusChangeSchema } from '../contracts/looms';
-import {
-  newCountSchema,
-  productionEntrySchema,
-  productionQuerySchema,
-} from '../contracts/production';
+import { idlePeriodSchema, newStatusSchema, statusChangeSchema } from '../contracts/looms';
+import { newCountSchema, productionEntrySchema } from '../contracts/production';
 import { newQualityIssueSchema, qualityIssueSchema } from '../contracts/quality';
 import {
   newStoppageSchema,
@@ -25,9 +21,21 @@ import type { Endpoints } from './endpoint';
 export const recordEndpoints = {
   'POST /looms/:id/status': {
     caller: 'operator',
-    summary: 'Start a loom or set it idle',
+    summary: 'Start a loom, set it idle, or enter past idle time',
     input: newStatusSchema,
     output: withTiles(statusChangeSchema),
+  },
+  'GET /idle-periods': {
+    caller: 'operator',
+    summary: 'List the idle periods of a loom',
+    input: loomRecordsQuerySchema,
+    output: pageOf(idlePeriodSchema),
+  },
+  'POST /idle-periods/:id/void': {
+    caller: 'supervisor',
+    summary: 'Void an idle period',
+    input: voidSchema,
+    output: withTiles(idlePeriodSchema),
   },
   'POST /looms/:id/beams': {
     caller: 'operator',
@@ -54,6 +62,7 @@ export const recordEndpoints = {
     input: stoppagesQuerySchema,
     output: pageOf(stoppageSchema),
   },
+  'GET /stoppages/:id': { caller: 'operator', summary: 'Read a stoppage', output: stoppageSchema },
   'PATCH /stoppages/:id': {
     caller: 'operator',
     summary: 'Give or change a reason',
@@ -85,15 +94,26 @@ export const recordEndpoints = {
     input: writeSchema,
     output: withTiles(floorStopSchema),
   },
+  'GET /floor-stops/:id': {
+    caller: 'supervisor',
+    summary: 'Read a floor stop',
+    output: floorStopSchema,
+  },
+  'POST /floor-stops/:id/void': {
+    caller: 'supervisor',
+    summary: 'Void a floor stop on all of its looms',
+    input: voidSchema,
+    output: withTiles(floorStopSchema),
+  },
   'GET /production': {
     caller: 'operator',
     summary: 'List the manual counts of a loom',
-    input: productionQuerySchema,
+    input: loomRecordsQuerySchema,
     output: pageOf(productionEntrySchema),
   },
   'POST /production': {
     caller: 'operator',
-    summary: 'Log one of picks, metres and a counter reading',
+    summary: 'Log or correct a count: picks, metres, a counter reading, or the loom’s panel',
     input: newCountSchema,
     status: 201,
     output: withTiles(productionEntrySchema),
@@ -109,6 +129,18 @@ export const recordEndpoints = {
     summary: 'Raise a quality issue',
     input: newQualityIssueSchema,
     status: 201,
+    output: withTiles(qualityIssueSchema),
+  },
+  'GET /quality-issues': {
+    caller: 'operator',
+    summary: 'List the quality issues of a loom',
+    input: loomRecordsQuerySchema,
+    output: pageOf(qualityIssueSchema),
+  },
+  'POST /quality-issues/:id/void': {
+    caller: 'operator',
+    summary: 'Void a quality issue',
+    input: voidSchema,
     output: withTiles(qualityIssueSchema),
   },
 } satisfies Endpoints;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { checkPageSchema, checksQuerySchema, confirmationSchema } from '../contracts/checks';
 import {
   missingCountSchema,
   rankingSchema,
@@ -41,5 +42,17 @@ export const reportEndpoints = {
     input: reportQuerySchema,
     output: z.string(),
     mediaType: 'text/csv',
+  },
+  'GET /checks': {
+    caller: 'supervisor',
+    summary: 'List what makes a figure doubtful, the latest first',
+    input: checksQuerySchema,
+    output: checkPageSchema,
+  },
+  'POST /checks/confirm': {
+    caller: 'supervisor',
+    summary: 'Say that a doubted figure is right',
+    input: confirmationSchema,
+    status: 204,
   },
 } satisfies Endpoints;

@@ -6,6 +6,7 @@ import {
   runNameSchema,
   runsQuerySchema,
   shiftChangeSchema,
+  shiftChangesSchema,
   shiftRunSchema,
   shiftSchema,
 } from '../contracts/shifts';
@@ -19,6 +20,12 @@ export const scheduleEndpoints = {
     input: newShiftSchema,
     status: 201,
     output: shiftSchema,
+  },
+  'PATCH /shifts': {
+    caller: 'manager',
+    summary: 'Edit several shifts together: all of them, or none',
+    input: shiftChangesSchema,
+    output: shiftSchema.array(),
   },
   'PATCH /shifts/:id': {
     caller: 'manager',

@@ -4,15 +4,23 @@ import {
   factoryChangeSchema,
   factorySchema,
   newFactorySchema,
+  starterRequestSchema,
   timeZoneSchema,
 } from '../contracts/factory';
 import {
   createdGatewaySchema,
   gatewayChangeSchema,
+  gatewayLoomSchema,
   gatewaySchema,
   newGatewaySchema,
 } from '../contracts/gateways';
-import { loomChangeSchema, loomSchema, newLoomSchema, newLoomsSchema } from '../contracts/looms';
+import {
+  hallChangeSchema,
+  loomChangeSchema,
+  loomSchema,
+  newLoomSchema,
+  newLoomsSchema,
+} from '../contracts/looms';
 import {
   defectTypeChangeSchema,
   defectTypeSchema,
@@ -66,6 +74,18 @@ export const settingsEndpoints = {
     input: loomChangeSchema,
     output: loomSchema,
   },
+  'PATCH /halls': {
+    caller: 'manager',
+    summary: 'Rename a hall',
+    input: hallChangeSchema,
+    status: 204,
+  },
+  'POST /starter-lists': {
+    caller: 'manager',
+    summary: 'Add the usual stop reasons, defect types or shifts: all of them, or none',
+    input: starterRequestSchema,
+    status: 204,
+  },
   'GET /stop-reasons': {
     caller: 'operator',
     summary: 'List stop reasons',
@@ -117,6 +137,11 @@ export const settingsEndpoints = {
     caller: 'supervisor',
     summary: 'List gateways',
     output: gatewaySchema.array(),
+  },
+  'GET /gateways/:id/looms': {
+    caller: 'supervisor',
+    summary: 'List the last reading of each of a gateway’s looms, and what is not believed',
+    output: gatewayLoomSchema.array(),
   },
   'POST /gateways': {
     caller: 'manager',

@@ -25,12 +25,23 @@ export interface Woven {
   metres: number;
 }
 
-export interface Count extends Woven {
+export interface Count {
   id: string;
   /** Inside its run: a count made after the bell stands at the bell. */
   at: number;
-  /** Set on an operator's own entry. */
+  /** Set on picks or metres that an operator entered, which stay wholly theirs. */
   operatorId: string | null;
+  /** One of these two, as entered. With neither, its picks come from the panel's values. */
+  picks: number | null;
+  metres: number | null;
+  /** A dial's first reading. It counts nothing, and the next reading counts from it. */
+  baseline: boolean;
+  /** What the loom's own panel showed for the run. */
+  runMinutes: number | null;
+  stops: number | null;
+  picksPerMin: number | null;
+  /** Set where a gateway had counted the loom until then. */
+  coversFrom: number | null;
 }
 
 /** A gateway's picks, woven evenly over the span. */
@@ -45,4 +56,13 @@ export interface RunRecords {
   /** Oldest first. */
   counts: readonly Count[];
   buckets: readonly Bucket[];
+  /** People count the loom until this instant, and its gateway after it. */
+  handCountedUntil: number;
 }
+
+/** Whatever changes who or what is credited with a loom's work: operators, beams and rates. */
+export const creditChangesOf = ({ operatorPeriods, beams, rates }: RunRecords): Span[] => [
+  ...operatorPeriods,
+  ...beams,
+  ...rateChangesOf(rates),
+];

@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { span, time } from '../../test/clock';
 import { efficiencyPct } from '../efficiency';
+import { OPEN } from '../spans';
 import { HOUR, MINUTE } from '../time';
 import { splitCapacity } from './capacitySplit';
 import { runFigures } from './runFigures';
@@ -16,10 +17,19 @@ const records = ({ stoppages = [], periods = [], ...more }) => ({
   beams: [],
   counts: [],
   buckets: [],
+  handCountedUntil: OPEN,
   ...more,
 });
-const figuresOf = (given) => runFigures(run, records(given), time('20:00'));
-const count = (clock, picks) => ({ at: time(clock), picks, metres: 0, operatorId: null });
+const figuresOf = (given) => runFigures(run, records(given), time('20:00')).rows;
+const noPanel = { runMinutes: null, stops: null, picksPerMin: null };
+const count = (clock, picks) => ({
+  id: clock,
+  at: time(clock),
+  picks,
+  metres: null,
+  operatorId: null,
+  ...noPanel,
+});
 const operatorPeriods = [
   { operatorId: 'asha', ...span('06:00', '10:05') },
   { operatorId: 'ravi', ...span('10:05', '14:00') },
@@ -51,11 +61,23 @@ describe('the figures of a run', () => {
     ]);
   });
 
-  it('credit a count at the bell to whoever had the loom last', () => {
-    expect(figuresOf({ operatorPeriods, counts: [count('14:00', 500)] })).toMatchObject([
-      { operatorId: 'asha', picks: 0 },
-      { operatorId: 'ravi', picks: 500 },
+  it('share a count at the bell between those who had the loom', () => {
+    expect(figuresOf({ operatorPeriods, counts: [count('14:00', 480)] })).toMatchObject([
+      { operatorId: 'asha', picks: 245 },
+      { operatorId: 'ravi', picks: 235 },
     ]);
+  });
+
+  it('take two counts within 10 minutes as parts of one', () => {
+    const counts = [count('13:55', 480), count('14:00', 480)];
+
+    expect(figuresOf({ operatorPeriods, counts })).toMatchObject([{ picks: 490 }, { picks: 470 }]);
+  });
+
+  it('keep them apart where a handover lies between', () => {
+    const counts = [count('10:05', 480), count('10:10', 50)];
+
+    expect(figuresOf({ operatorPeriods, counts })).toMatchObject([{ picks: 480 }, { picks: 50 }]);
   });
 });
 
@@ -71,11 +93,15 @@ describe('efficiency', () => {
 
 describe('the speed chart', () => {
   it('spreads each count back to the one before it', () => {
-    const counts = [count('06:30', 15_000), count('06:45', 9000)];
+    const counted = records({ counts: [count('06:30', 15_000), count('06:45', 9000)] });
 
-    const chart = speedChart(span('06:00', '07:00'), records({ counts }));
+    const chart = speedChart(
+      span('06:00', '07:00'),
+      counted,
+      runFigures(run, counted, time('07:00')),
+    );
 
-    expect(chart.map(({ picksPerMin }) => picksPerMin)).toEqual([500, 500, 600, 0]);
+    expect(chart.map(({ picksPerMin }) => picksPerMin)).toEqual([500, 500, 600]);
   });
 });
 
@@ -83,7 +109,7 @@ describe('the split of capacity', () => {
   it('leaves unexplained what was neither woven nor lost to a reason', () => {
     const { capacity } = splitCapacity({ picks: 700, capacity: 1000 }, [{ lostPicks: 200 }]);
 
-    expect(capacity).toEqual({ total: 1000, woven: 700, unexplained: 100 });
+    expect(capacity).toEqual({ total: 1000, woven: 700, notCounted: 0, unexplained: 100 });
   });
 
   it('shrinks the losses of a loom that ran above its rated speed', () => {

@@ -1,19 +1,23 @@
-import { capacityOf } from '../efficiency';
-import { operatorAt } from '../operatorPeriods';
-import { cutAtEdges, lengthOf, overlap, spanAt, type Span } from '../spans';
-import { timeOffOf, periodAt } from '../status/history';
-import { rateAt, rateChangesOf, type RunRecords } from './records';
-import { shareOut } from './shareOut';
+import { sumBy } from 'es-toolkit';
 
-export interface Totals {
-  picks: number;
-  metres: number;
-  /** In picks. */
-  capacity: number;
-  downtimeMs: number;
-  idleMs: number;
-  stoppageCount: number;
-}
+import { capacityOf } from '../efficiency';
+import { creditedOperatorAt } from '../operatorPeriods';
+import { cutAtEdges, lengthOf, overlap, spanAt, totalLength, without, type Span } from '../spans';
+import {
+  ownTimeOf,
+  periodAt,
+  runningTimeIn,
+  timeOffOf,
+  workingTimeIn,
+  type History,
+  type StoppageSpan,
+} from '../status/history';
+import { MINUTE } from '../time';
+import { gapsIn } from './gaps';
+import { layCounts, panelCountOf, piecesOf, type LaidCount } from './layCounts';
+import { creditChangesOf, rateAt, type Rate, type RunRecords } from './records';
+import { shareOut } from './shareOut';
+import { noTotals, type Totals } from './totals';
 
 export interface ReasonFigures {
   downtimeMs: number;
@@ -22,11 +26,15 @@ export interface ReasonFigures {
   lostPicks: number;
 }
 
-/** One loom's unrounded figures in one run, for one operator and beam. */
-export interface Figures extends Totals {
+/** One loom's unrounded figures in one run, for one operator and beam. Capacity is in picks. */
+export interface Figures extends Required<Totals> {
   operatorId: string | null;
   beamId: string | null;
   reasons: Map<string | null, ReasonFigures>;
+  /** The capacity of the run's gaps. While the run is under way, it is `uncountedCapacity` too. */
+  gapCapacity: number;
+  /** The part of that in which the loom ran. */
+  gapRunningCapacity: number;
 }
 
 export interface RunWindow extends Span {
@@ -34,27 +42,8 @@ export interface RunWindow extends Span {
   previousEndAt: number | null;
 }
 
-const noTotals = (): Totals => ({
-  picks: 0,
-  metres: 0,
-  capacity: 0,
-  downtimeMs: 0,
-  idleMs: 0,
-  stoppageCount: 0,
-});
-
-export const sumTotals = (rows: readonly Totals[]) => {
-  const total = noTotals();
-  for (const row of rows) {
-    total.picks += row.picks;
-    total.metres += row.metres;
-    total.capacity += row.capacity;
-    total.downtimeMs += row.downtimeMs;
-    total.idleMs += row.idleMs;
-    total.stoppageCount += row.stoppageCount;
-  }
-  return total;
-};
+/** The row that is credited with what happened at an instant. */
+type RowAt = (at: number, operatorId?: string | null) => Figures;
 
 const reasonIn = (row: Figures, reasonId: string | null) => {
   const reason = row.reasons.get(reasonId) ?? { downtimeMs: 0, count: 0, lostPicks: 0 };
@@ -62,17 +51,34 @@ const reasonIn = (row: Figures, reasonId: string | null) => {
   return reason;
 };
 
-/** The row that is credited with what happened at an instant. */
-type RowAt = (at: number, operatorId?: string | null) => Figures;
+const addDowntime = (row: Figures, reasonId: string | null, downtimeMs: number, rate: Rate) => {
+  if (downtimeMs === 0) return;
+  const reason = reasonIn(row, reasonId);
+  row.downtimeMs += downtimeMs;
+  reason.downtimeMs += downtimeMs;
+  reason.lostPicks += capacityOf(rate.ratedPicksPerMin, downtimeMs);
+};
+
+const addStops = (row: Figures, reasonId: string | null, count: number) => {
+  row.stoppageCount += count;
+  reasonIn(row, reasonId).count += count;
+};
 
 const addTime = (
   rowAt: RowAt,
-  worked: Span,
-  { history, rates, operatorPeriods, beams }: RunRecords,
+  elapsed: Span,
+  records: RunRecords,
+  stoppages: StoppageSpan[],
+  gaps: Span[],
 ) => {
-  const changes = [...timeOffOf(history), ...rateChangesOf(rates), ...operatorPeriods, ...beams];
+  const { history } = records;
+  const awake = { startAt: Math.max(elapsed.startAt, history.wokeAt), endAt: elapsed.endAt };
 
-  for (const piece of cutAtEdges(worked, changes)) {
+  for (const piece of cutAtEdges(awake, [
+    ...timeOffOf(history),
+    ...creditChangesOf(records),
+    ...gaps,
+  ])) {
     if (periodAt(history, 'retired', piece.startAt)) continue;
     const row = rowAt(piece.startAt);
     if (periodAt(history, 'idle', piece.startAt)) {
@@ -80,39 +86,79 @@ const addTime = (
       continue;
     }
 
-    const { ratedPicksPerMin } = rateAt(rates, piece.startAt);
-    row.capacity += capacityOf(ratedPicksPerMin, lengthOf(piece));
-    for (const stoppage of history.stoppages) {
-      const downtimeMs = overlap(stoppage, piece);
-      if (downtimeMs === 0) continue;
-      const reason = reasonIn(row, stoppage.reasonId);
-      row.downtimeMs += downtimeMs;
-      reason.downtimeMs += downtimeMs;
-      reason.lostPicks += capacityOf(ratedPicksPerMin, downtimeMs);
+    const rate = rateAt(records.rates, piece.startAt);
+    const capacity = capacityOf(rate.ratedPicksPerMin, lengthOf(piece));
+    row.capacity += capacity;
+    for (const stoppage of stoppages)
+      addDowntime(row, stoppage.reasonId, overlap(stoppage, piece), rate);
+    if (spanAt(gaps, piece.startAt)) {
+      row.gapCapacity += capacity;
+      row.gapRunningCapacity += capacityOf(
+        rate.ratedPicksPerMin,
+        totalLength(without(piece, stoppages)),
+      );
     }
   }
 };
 
-const countStoppages = (rowAt: RowAt, run: RunWindow, { history }: RunRecords) => {
-  for (const stoppage of history.stoppages) {
-    const wasCounted = run.previousEndAt !== null && stoppage.startAt < run.previousEndAt;
-    if (wasCounted || overlap(stoppage, run) === 0) continue;
-    const row = rowAt(Math.max(stoppage.startAt, run.startAt));
-    row.stoppageCount += 1;
-    reasonIn(row, stoppage.reasonId).count += 1;
+const countStoppages = (
+  rowAt: RowAt,
+  run: RunWindow,
+  history: History,
+  stoppages: StoppageSpan[],
+) => {
+  const working = workingTimeIn(history, run);
+  for (const stoppage of stoppages) {
+    const beforeThisRun = {
+      startAt: stoppage.startAt,
+      endAt: run.previousEndAt ?? stoppage.startAt,
+    };
+    const wasCounted =
+      lengthOf(beforeThisRun) > 0 && workingTimeIn(history, beforeThisRun).length > 0;
+    const first = working.find((span) => overlap(span, stoppage) > 0);
+    if (first && !wasCounted)
+      addStops(rowAt(Math.max(stoppage.startAt, first.startAt)), stoppage.reasonId, 1);
   }
 };
 
-const addProduction = (rowAt: RowAt, { counts, buckets, operatorPeriods, beams }: RunRecords) => {
-  for (const count of counts) {
-    const row = rowAt(count.at, count.operatorId);
-    row.picks += count.picks;
-    row.metres += count.metres;
+/** What the loom's panel shows beyond the logged stops is "Unassigned", spread over the run. */
+const addUnloggedStops = (rowAt: RowAt, run: Span, records: RunRecords, loggedStops: number) => {
+  const panel = panelCountOf(records.counts);
+  if (!panel) return;
+  const span = { startAt: run.startAt, endAt: panel.at };
+  const running = runningTimeIn(records.history, span);
+  const pieces = piecesOf(span, running, creditChangesOf(records));
+
+  if (panel.runMinutes !== null) {
+    const unloggedMs = Math.max(0, totalLength(running) - panel.runMinutes * MINUTE);
+    for (const { item: piece, picks: ms } of shareOut(unloggedMs, pieces, lengthOf)) {
+      addDowntime(rowAt(piece.startAt), null, ms, rateAt(records.rates, piece.startAt));
+    }
   }
-  for (const bucket of buckets) {
+  if (panel.stops !== null) {
+    const unloggedStops = Math.max(0, panel.stops - loggedStops);
+    for (const { item: piece, picks: stops } of shareOut(unloggedStops, pieces, lengthOf)) {
+      addStops(rowAt(piece.startAt), null, stops);
+    }
+  }
+};
+
+const addProduction = (rowAt: RowAt, counts: LaidCount[], records: RunRecords) => {
+  for (const { count, parts } of counts) {
+    for (const part of parts) {
+      const row = rowAt(part.startAt, count.operatorId);
+      row.picks += part.picks;
+      row.metres += part.metres;
+    }
+  }
+  const changes = [...records.operatorPeriods, ...records.beams];
+  for (const bucket of records.buckets) {
     // A handover or a new beam in the middle of a bucket divides it.
-    const pieces = cutAtEdges(bucket, [...operatorPeriods, ...beams]);
-    for (const { item: piece, picks } of shareOut(bucket.picks, pieces, lengthOf)) {
+    for (const { item: piece, picks } of shareOut(
+      bucket.picks,
+      cutAtEdges(bucket, changes),
+      lengthOf,
+    )) {
       const row = rowAt(piece.startAt);
       row.picks += picks;
       row.metres += bucket.metres * (picks / bucket.picks);
@@ -121,21 +167,51 @@ const addProduction = (rowAt: RowAt, { counts, buckets, operatorPeriods, beams }
 };
 
 /** The one calculation behind every tile, detail, report and export. */
-export const runFigures = (run: RunWindow, records: RunRecords, now: number): Figures[] => {
+export const runFigures = (run: RunWindow, records: RunRecords, now: number) => {
+  const { history, operatorPeriods, beams, buckets, handCountedUntil } = records;
   const rows: Figures[] = [];
   const rowAt: RowAt = (at, ownOperatorId) => {
-    const operatorId = ownOperatorId ?? operatorAt(run, records.operatorPeriods, at);
-    const beamId = spanAt(records.beams, Math.min(at, run.endAt - 1))?.id ?? null;
+    const operatorId = creditedOperatorAt(operatorPeriods, at, ownOperatorId);
+    const beamId = spanAt(beams, at)?.id ?? null;
     const known = rows.find((row) => row.operatorId === operatorId && row.beamId === beamId);
     if (known) return known;
-    const added: Figures = { operatorId, beamId, reasons: new Map(), ...noTotals() };
+    const added: Figures = {
+      operatorId,
+      beamId,
+      reasons: new Map(),
+      gapCapacity: 0,
+      gapRunningCapacity: 0,
+      ...noTotals(),
+    };
     rows.push(added);
     return added;
   };
 
-  const startAt = Math.max(run.startAt, records.history.wokeAt);
-  addTime(rowAt, { startAt, endAt: Math.min(run.endAt, now) }, records);
-  countStoppages(rowAt, run, records);
-  addProduction(rowAt, records);
-  return rows;
+  const isUnderWay = now < run.endAt;
+  const stoppages = ownTimeOf(history.stoppages);
+  const counts = layCounts(run, records);
+  // A gateway may yet send its picks, so its gaps are looked for only once the run has ended.
+  const knownUntil = isUnderWay ? Math.min(now + 1, handCountedUntil) : run.endAt;
+  const accountedFor = [...counts.map(({ span }) => span), ...buckets];
+  const gaps = gapsIn({ startAt: run.startAt, endAt: knownUntil }, history, accountedFor, now);
+
+  addTime(
+    rowAt,
+    { startAt: run.startAt, endAt: Math.min(run.endAt, now) },
+    records,
+    stoppages,
+    gaps,
+  );
+  countStoppages(rowAt, run, history, stoppages);
+  addUnloggedStops(
+    rowAt,
+    run,
+    records,
+    sumBy(rows, (row) => row.stoppageCount),
+  );
+  addProduction(rowAt, counts, records);
+  if (isUnderWay) for (const row of rows) row.uncountedCapacity = row.gapCapacity;
+  return { rows, counts, gaps };
 };
+
+export type RunFigures = ReturnType<typeof runFigures>;

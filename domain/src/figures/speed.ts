@@ -1,30 +1,35 @@
-import { lengthOf, overlap, type Span } from '../spans';
+import { sumBy, uniqBy } from 'es-toolkit';
+
+import { lengthOf, overlap, totalLength, without, type Span } from '../spans';
+import { runningTimeIn, type History } from '../status/history';
 import { MINUTE } from '../time';
+import type { LaidCount } from './layCounts';
 import { quartersOf } from './quarters';
-import type { Count, RunRecords } from './records';
+import type { RunRecords } from './records';
+import type { RunFigures } from './runFigures';
 
-export const picksPerMinute = (picks: number, span: Span) =>
-  lengthOf(span) > 0 ? Math.round((picks * MINUTE) / lengthOf(span)) : 0;
+export const picksPerMinute = (picks: number, milliseconds: number) =>
+  milliseconds > 0 ? Math.round((picks * MINUTE) / milliseconds) : 0;
 
-/** Each count was woven since the one before it. Counts made at one instant are one stretch. */
-const stretchesOf = (run: Span, counts: readonly Count[]) => {
-  const stretches: (Span & { picks: number })[] = [];
-  for (const { at, picks } of counts) {
-    const previous = stretches[stretches.length - 1];
-    if (previous?.endAt === at) previous.picks += picks;
-    else stretches.push({ startAt: previous?.endAt ?? run.startAt, endAt: at, picks });
-  }
-  return stretches.filter((stretch) => lengthOf(stretch) > 0);
+/** A manual loom's speed: its counted picks over the running time that they cover. */
+export const countedSpeed = (counts: readonly LaidCount[], history: History) => {
+  const running = uniqBy(counts, ({ span }) => span.endAt).flatMap(({ span }) =>
+    runningTimeIn(history, span),
+  );
+  return picksPerMinute(
+    sumBy(counts, ({ picks }) => picks),
+    totalLength(running),
+  );
 };
 
-/** Picks per minute in each quarter of an hour of the run so far. */
-export const speedChart = (elapsed: Span, { counts, buckets }: RunRecords) => {
-  const stretches = [...stretchesOf(elapsed, counts), ...buckets];
-  return quartersOf(elapsed, elapsed.startAt).map((quarter) => {
-    const picks = stretches.reduce(
-      (sum, stretch) => sum + (stretch.picks * overlap(stretch, quarter)) / lengthOf(stretch),
-      0,
-    );
-    return { startAt: quarter.startAt, picksPerMin: picksPerMinute(picks, quarter) };
+/** Picks per minute in each quarter of an hour, as far as the run's picks are known. */
+export const speedChart = (elapsed: Span, records: RunRecords, { counts, gaps }: RunFigures) => {
+  const woven = [...counts.flatMap(({ parts }) => parts), ...records.buckets];
+  return quartersOf(elapsed, elapsed.startAt).flatMap((quarter) => {
+    const knownMs = totalLength(without(quarter, gaps));
+    const picks = sumBy(woven, (part) => (part.picks * overlap(part, quarter)) / lengthOf(part));
+    return knownMs > 0
+      ? [{ startAt: quarter.startAt, picksPerMin: picksPerMinute(picks, knownMs) }]
+      : [];
   });
 };

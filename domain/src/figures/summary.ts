@@ -1,12 +1,12 @@
 import type { Summary } from '../contracts/reports';
-import { efficiencyPct, roundTenth, toMinutes } from '../efficiency';
-import { sumTotals, type Totals } from './runFigures';
+import { countedEfficiencyPct, roundTenth, toMinutes } from '../efficiency';
+import { sumTotals, type Totals } from './totals';
 
 /** Sums some figures and rounds them, once, for people to read. */
 export const summarise = (rows: readonly Totals[]): Summary => {
   const total = sumTotals(rows);
   return {
-    efficiencyPct: efficiencyPct(total),
+    efficiencyPct: countedEfficiencyPct(total),
     picks: total.picks,
     metres: roundTenth(total.metres),
     downtimeMinutes: toMinutes(total.downtimeMs),

@@ -3,26 +3,38 @@ import { describe, expect, it } from 'vitest';
 import { span, time } from '../../test/clock';
 import { applyChanges } from '../status/changes';
 import { NEVER } from '../status/history';
-import { applyReadings, freshReadings } from './applyReadings';
+import { applyCounters, applyStatuses, freshReadings } from './applyReadings';
 
 const rates = { current: { ratedPicksPerMin: 600, picksPerMetre: 2000 }, past: [] };
-const counter = { good: null, suspect: null };
-const state = { readingAt: null, runningAt: null, picksPerMin: 0, counter };
-const reading = (status, clock, more?) => ({
-  status,
-  at: time(clock),
-  counter: null,
-  reasonId: null,
-  ...more,
-});
+const state = {
+  readingAt: null,
+  picksPerMin: 0,
+  counter: { good: null, suspect: null, last: null },
+};
+
+const reading = (status, clock, more?) => ({ status, at: time(clock), counter: null, ...more });
+
 const apply = (readings, records?) => {
   const history = { wokeAt: time('06:00'), stoppages: [], periods: [], ...records };
-  const result = applyReadings({ history, state, rates }, readings, () => 'new');
-  return { ...result, history: applyChanges(history, result.changes) };
+  return {
+    ...applyCounters(state, readings, { rates, runs: [], now: time('08:00') }),
+    history: applyChanges(
+      history,
+      applyStatuses(history, readings, () => 'new'),
+    ),
+  };
 };
+
 const stopped = {
   stoppages: [
-    { id: 'old', kind: 'stoppage', ...span('07:00'), breakdownAt: null, reasonId: 'warp' },
+    {
+      id: 'old',
+      kind: 'stoppage',
+      ...span('07:00'),
+      breakdownAt: null,
+      reasonId: 'warp',
+      enteredBy: 'asha',
+    },
   ],
 };
 const idle = { periods: [{ kind: 'idle', ...span('07:00') }] };
@@ -63,7 +75,10 @@ describe('a stopped reading', () => {
   });
 
   it('keeps the reason that a person gave', () => {
-    const { history } = apply([reading('stopped', '07:05', { reasonId: 'weft' })], stopped);
+    const { history } = apply(
+      [reading('stopped', '07:05', { reason: { id: 'weft', kind: 'stop' } })],
+      stopped,
+    );
 
     expect(history).toMatchObject(stopped);
   });
@@ -86,6 +101,14 @@ describe('readings', () => {
     ];
 
     expect(apply(readings).state.picksPerMin).toBe(550);
+  });
+
+  it('give the rate between the last two different values of a counter that is slow to move', () => {
+    const readings = [0, 0, 0, 1800].map((counter, minute) =>
+      reading('running', `07:0${minute}`, { counter }),
+    );
+
+    expect(apply(readings).state.picksPerMin).toBe(600);
   });
 
   it('count across a failed read', () => {

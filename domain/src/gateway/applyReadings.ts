@@ -1,104 +1,125 @@
 import { uniqBy } from 'es-toolkit';
 
 import type { GatewayReading } from '../contracts/gateways';
+import type { StopReason } from '../contracts/stopReasons';
 import { rateAt, type Rates } from '../figures/records';
 import { picksPerMinute } from '../figures/speed';
-import { OPEN, spanAt } from '../spans';
-import { applyChanges, combine, type Changes, type FullHistory } from '../status/changes';
-import { baseStatusAt } from '../status/history';
-import { addStoppage, endPeriod, endStoppageAt, wake } from '../status/steps';
-import { advanceCounter, type Counter, type Rise } from './counter';
+import { MAX_PICKS_PER_MIN } from '../limits';
+import { lengthOf, type Span } from '../spans';
+import {
+  applyChanges,
+  combine,
+  hasChanges,
+  type Changes,
+  type FullHistory,
+} from '../status/changes';
+import { withSharedReasons } from '../status/reasons';
+import { advanceCounter, type Counter, type CounterBreak, type Rise } from './counter';
+import { reportRunning, reportStopped } from './reportStatus';
 
-export interface TimedReading extends Pick<GatewayReading, 'status' | 'counter' | 'wrapsAt'> {
+export interface TimedReading extends Pick<
+  GatewayReading,
+  'status' | 'counter' | 'wrapsAt' | 'perShift'
+> {
   at: number;
   /** The reason that its `stopCode` names. */
-  reasonId: string | null;
+  reason?: Pick<StopReason, 'id' | 'kind'>;
 }
 
-/** What a loom's next reading is compared with. */
+/** What a loom's earlier readings left behind. */
 export interface ReadingState {
   readingAt: number | null;
+  status: TimedReading['status'];
+  /** The last reading's counter, believed or not. `null` after a failed read. */
+  value: number | null;
+  /** When it last reported running. */
   runningAt: number | null;
+  /** Since when it has reported running with no believed pick. */
+  picklessSince: number | null;
+  /** The speed between its last two different values, and when the second was read. */
   picksPerMin: number;
+  speedAt: number | null;
   counter: Counter;
+  /** The latest one that nobody has looked into. */
+  counterBreak: CounterBreak | null;
 }
 
 /** In time order, without those that are not newer than the last. So resending is safe. */
-export const freshReadings = ({ readingAt }: ReadingState, readings: readonly TimedReading[]) =>
+export const freshReadings = <Sent extends TimedReading>(
+  { readingAt }: ReadingState,
+  readings: readonly Sent[],
+) =>
   uniqBy(readings, ({ at }) => at)
     .filter(({ at }) => readingAt === null || at > readingAt)
     .sort((a, b) => a.at - b.at);
 
-const reportRunning = (history: FullHistory, at: number): Changes => {
-  if (baseStatusAt(history, at) === 'running') return {};
-  const stoppage = spanAt(history.stoppages, at);
-  return combine([
-    endPeriod(history, 'idle', at),
-    wake(history, at),
-    stoppage && stoppage.startAt < at ? endStoppageAt(history, at) : {},
-  ]);
-};
-
-const reportStopped = (
-  history: FullHistory,
-  reading: TimedReading,
-  newId: () => string,
-): Changes => {
-  const { at, reasonId } = reading;
-  if (baseStatusAt(history, at) === 'idle') return {};
-
-  const breakdownAt = reading.status === 'breakdown' ? at : null;
-  const open = spanAt(history.stoppages, at);
-  if (!open) {
-    return addStoppage(history, {
-      id: newId(),
-      kind: 'stoppage',
-      startAt: at,
-      endAt: OPEN,
-      breakdownAt,
-      reasonId,
-      note: '',
-      enteredBy: null,
-      floorStopId: null,
-    });
-  }
-
-  const known = {
-    breakdownAt: open.breakdownAt ?? breakdownAt,
-    reasonId: open.reasonId ?? reasonId,
-  };
-  const hasChanged = known.breakdownAt !== open.breakdownAt || known.reasonId !== open.reasonId;
-  return hasChanged ? { changed: [{ ...open, ...known }] } : {};
-};
-
-/** What one loom's fresh readings do to its history, and what its counter says that it wove. */
-export const applyReadings = (
-  loom: { history: FullHistory; state: ReadingState; rates: Rates },
+/** What one loom's fresh readings do to its history. */
+export const applyStatuses = (
+  before: FullHistory,
   readings: readonly TimedReading[],
   newId: () => string,
-) => {
-  let { history } = loom;
-  const state = { ...loom.state };
+): Changes => {
+  let history = before;
   const steps: Changes[] = [];
+  for (const { at, status, reason } of readings) {
+    if (status === null) continue;
+    const isBreakdown = status === 'breakdown' || reason?.kind === 'breakdown';
+    const changes =
+      status === 'running'
+        ? reportRunning(history, at)
+        : reportStopped(
+            history,
+            at,
+            { reasonId: reason?.id ?? null, breakdownAt: isBreakdown ? at : null },
+            newId,
+          );
+    if (hasChanges(changes)) steps.push(changes);
+    history = applyChanges(history, changes);
+  }
+  return steps.length > 0 ? withSharedReasons(before, combine(steps)) : {};
+};
+
+interface Surroundings {
+  rates: Rates;
+  runs: readonly Span[];
+  now: number;
+}
+
+/** What their counters say that it wove. */
+export const applyCounters = (
+  before: ReadingState,
+  readings: readonly TimedReading[],
+  { rates, runs, now }: Surroundings,
+) => {
+  const state = { ...before };
   const rises: Rise[] = [];
 
-  for (const reading of readings) {
-    const { at, counter: value, wrapsAt } = reading;
-    const isRunning = reading.status === 'running';
-    const changes = isRunning ? reportRunning(history, at) : reportStopped(history, reading, newId);
-    steps.push(changes);
-    history = applyChanges(history, changes);
+  for (const { at, status, counter: value, wrapsAt, perShift } of readings) {
+    const isRunning = status === 'running';
     state.readingAt = at;
+    state.status = status;
+    state.value = value;
+    state.picklessSince = isRunning ? (state.picklessSince ?? at) : null;
     if (isRunning) state.runningAt = at;
-
     if (value === null) continue;
-    const { ratedPicksPerMin } = rateAt(loom.rates, at);
-    const step = advanceCounter(state.counter, { value, at }, { ratedPicksPerMin, wrapsAt });
+
+    const step = advanceCounter(
+      state.counter,
+      { value, at, heardAt: now, isStopped: status !== null && !isRunning },
+      {
+        ratedPicksPerMin: rateAt(rates, at).ratedPicksPerMin,
+        wrapsAt,
+        bellAt: perShift ? runs.filter((run) => run.startAt < at).pop()?.startAt : null,
+      },
+    );
     state.counter = step.counter;
-    for (const rise of step.rises) {
+    state.counterBreak = step.broke ?? state.counterBreak;
+    for (const rise of step.rises.filter(({ picks }) => picks > 0)) {
       rises.push(rise);
-      state.picksPerMin = picksPerMinute(rise.picks, rise);
+      state.picksPerMin = Math.min(picksPerMinute(rise.picks, lengthOf(rise)), MAX_PICKS_PER_MIN);
+      state.speedAt = at;
+      state.picklessSince = isRunning ? at : null;
     }
   }
-  return { changes: combine(steps), state, rises };
+  return { state, rises };
 };

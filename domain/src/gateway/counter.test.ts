@@ -4,10 +4,11 @@ import { MINUTE } from '../time';
 import { advanceCounter } from './counter';
 
 const picksFrom = (values, { wrapsAt = null, minutesApart = 1 } = {}) => {
-  let counter = { good: null, suspect: null };
+  let counter = { good: null, suspect: null, last: null };
   let picks = 0;
   values.forEach((value, index) => {
-    const next = { value, at: index * minutesApart * MINUTE };
+    const at = index * minutesApart * MINUTE;
+    const next = { value, at, heardAt: at, isStopped: false };
     const step = advanceCounter(counter, next, { ratedPicksPerMin: 600, wrapsAt });
     counter = step.counter;
     for (const rise of step.rises) picks += rise.picks;

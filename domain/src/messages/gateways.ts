@@ -11,7 +11,7 @@ export const refusals = {
 export const problems = {
   bad_readings: 'Send a list of readings',
   bad_signal: 'Use running, stopped or breakdown',
-  bad_counter: 'Use a whole number, 0 or more, or null for a failed read',
+  bad_counter: 'Use a number, 0 or more, or null for a failed read',
   bad_wrap: 'Use a whole number above 1, such as 65536',
   bad_reading_time: 'Use a time with its zone, or epoch seconds or milliseconds',
 };

@@ -1,15 +1,25 @@
 import type { History, StatusSpan, StoppageSpan } from './history';
 
+export type Cause = Pick<StoppageSpan, 'reasonId' | 'breakdownAt'>;
+
 export interface StoppageRecord extends StoppageSpan {
   kind: 'stoppage';
   note: string;
   /** `null` when a gateway reported it. */
   enteredBy: string | null;
   floorStopId: string | null;
+  /** Set when nobody said that the loom ran again: the end is a guess, or the loom was set idle. */
+  endedBy: 'guess' | 'idle' | null;
+  /** What a gateway said, kept once a person's reason or kind has taken its place. */
+  reported: Cause | null;
+  /** Where that reason came from: a person's stoppage, a floor stop, or this stoppage itself. */
+  explainedBy: string | null;
 }
 
 export interface PeriodRecord extends StatusSpan {
   id: string;
+  /** Set on idle time that a person entered. */
+  enteredBy?: string;
 }
 
 export type HistoryRecord = StoppageRecord | PeriodRecord;
@@ -26,6 +36,8 @@ export interface Changes {
   changed?: HistoryRecord[];
   voided?: HistoryRecord[];
   wokeAt?: number;
+  /** When it was started, by hand or by its gateway. Unlike a count or a stop, that cannot be voided. */
+  startedAt?: number;
 }
 
 export const recordsIn = ({ added = [], changed = [], voided = [] }: Changes) => [
@@ -35,22 +47,24 @@ export const recordsIn = ({ added = [], changed = [], voided = [] }: Changes) =>
 ];
 
 export const hasChanges = (changes: Changes) =>
-  recordsIn(changes).length > 0 || changes.wokeAt !== undefined;
+  recordsIn(changes).length > 0 || changes.wokeAt !== undefined || changes.startedAt !== undefined;
 
 /** Several steps as one. A record that more than one of them touched appears once, as it ended up. */
 export const combine = (steps: readonly Changes[]): Changes => {
   const added = new Map<string, HistoryRecord>();
   const changed = new Map<string, HistoryRecord>();
   let wokeAt: number | undefined;
+  let startedAt: number | undefined;
   for (const step of steps) {
     for (const record of step.added ?? []) added.set(record.id, record);
     for (const record of step.changed ?? []) {
       (added.has(record.id) ? added : changed).set(record.id, record);
     }
     wokeAt = step.wokeAt ?? wokeAt;
+    startedAt = step.startedAt ?? startedAt;
   }
   const voided = steps.flatMap((step) => step.voided ?? []);
-  return { added: [...added.values()], changed: [...changed.values()], voided, wokeAt };
+  return { added: [...added.values()], changed: [...changed.values()], voided, wokeAt, startedAt };
 };
 
 export const applyChanges = (history: FullHistory, changes: Changes): FullHistory => {
@@ -65,3 +79,10 @@ export const applyChanges = (history: FullHistory, changes: Changes): FullHistor
     periods: records.filter((record) => record.kind !== 'stoppage'),
   };
 };
+
+/** Applies a second rule to the history as some changes leave it. */
+export const andThen = (
+  history: FullHistory,
+  first: Changes,
+  rule: (history: FullHistory) => Changes,
+) => combine([first, rule(applyChanges(history, first))]);

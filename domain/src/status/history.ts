@@ -1,5 +1,5 @@
 import type { LoomStatus } from '../contracts/looms';
-import { contains, cutAtEdges, OPEN, spanAt, type Span } from '../spans';
+import { contains, cutAtEdges, OPEN, spanAt, without, type Span } from '../spans';
 
 export interface StoppageSpan extends Span {
   id: string;
@@ -39,9 +39,43 @@ export const timeOffOf = (history: History) =>
 /** The status that a loom would have if it were not offline. */
 export const baseStatusAt = (history: History, at: number): Exclude<LoomStatus, 'offline'> => {
   if (at < history.wokeAt || spanAt(timeOffOf(history), at)) return 'idle';
-  const stoppage = spanAt(history.stoppages, at);
-  if (!stoppage) return 'running';
-  return stoppage.breakdownAt !== null && stoppage.breakdownAt <= at ? 'breakdown' : 'stopped';
+  const stoppages = history.stoppages.filter((stoppage) => contains(stoppage, at));
+  if (stoppages.length === 0) return 'running';
+  const isBroken = stoppages.some(({ breakdownAt }) => breakdownAt !== null && breakdownAt <= at);
+  return isBroken ? 'breakdown' : 'stopped';
+};
+
+/** The parts of a span in which a loom has capacity. */
+export const workingTimeIn = (history: History, span: Span) =>
+  without(
+    { startAt: Math.max(span.startAt, history.wokeAt), endAt: span.endAt },
+    timeOffOf(history),
+  );
+
+/** The parts of a span in which it ran. */
+export const runningTimeIn = (history: History, span: Span) =>
+  workingTimeIn(history, span).flatMap((working) => without(working, history.stoppages));
+
+/** Earliest first and then longest, with a fixed order for equals. */
+export const inOrderOfStart = <Stop extends StoppageSpan>(stoppages: readonly Stop[]) =>
+  [...stoppages].sort((a, b) => {
+    if (a.startAt !== b.startAt) return a.startAt - b.startAt;
+    if (a.endAt !== b.endAt) return b.endAt - a.endAt;
+    return `${b.reasonId ?? ''} ${b.id}`.localeCompare(`${a.reasonId ?? ''} ${a.id}`);
+  });
+
+/**
+ * Stoppages may overlap, and a minute counts once: for the one that began first.
+ * This gives each its own minutes, and leaves out those that lie inside a longer one.
+ */
+export const ownTimeOf = <Stop extends StoppageSpan>(stoppages: readonly Stop[]) => {
+  const own: Stop[] = [];
+  for (const stoppage of inOrderOfStart(stoppages)) {
+    const coveredUntil = own[own.length - 1]?.endAt ?? stoppage.startAt;
+    if (coveredUntil <= stoppage.startAt) own.push(stoppage);
+    else if (coveredUntil < stoppage.endAt) own.push({ ...stoppage, startAt: coveredUntil });
+  }
+  return own;
 };
 
 export const statusAt = (history: History, at: number): LoomStatus =>

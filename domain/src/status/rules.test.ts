@@ -12,6 +12,7 @@ import { MINUTE } from '../time';
 import { applyChanges } from './changes';
 import { NEVER, timelineOf } from './history';
 import * as rules from './rules';
+import * as stoppageRules from './stoppageRules';
 
 const running = { wokeAt: time('06:00'), stoppages: [], periods: [] };
 const aStop = (start, end?) => ({
@@ -19,19 +20,26 @@ const aStop = (start, end?) => ({
   kind: 'stoppage',
   ...span(start, end),
   breakdownAt: null,
+  enteredBy: 'asha',
+  endedBy: null,
 });
 const stopped = (start, end?) => ({ ...running, stoppages: [aStop(start, end)] });
 const idle = (start) => ({ ...running, periods: [{ id: 'idle', kind: 'idle', ...span(start) }] });
 
 // Each of these gives the history as its rule leaves it.
 const { countLoom, idleLoom, resumeLoom, retireLoom, startLoom, stopLoom } = mapValues(
-  { ...rules },
+  { ...rules, ...stoppageRules },
   (rule) =>
     (history, ...more) =>
       applyChanges(history, rule(history, ...more)),
 );
 
-const moment = (clock) => ({ at: time(clock), wakeFrom: time('06:00'), runningAt: null });
+const moment = (clock) => ({
+  at: time(clock),
+  wakeFrom: time('06:00'),
+  runEndAt: time('14:00'),
+  weavingAgainBy: null,
+});
 const stop = (history, clock) => stopLoom(history, moment(clock), aStop(clock));
 
 describe('a stoppage', () => {
@@ -56,7 +64,7 @@ describe('a stoppage', () => {
   });
 
   it('that arrives late does not stop a loom that has since reported running', () => {
-    const late = { ...moment('07:00'), runningAt: time('07:05') };
+    const late = { ...moment('07:00'), weavingAgainBy: time('07:05') };
 
     expect(stopLoom(running, late, aStop('07:00')).stoppages[0].endAt).toBe(time('07:05'));
   });
@@ -75,7 +83,9 @@ describe('a stoppage', () => {
   });
 
   it('ends when the loom is set idle', () => {
-    expect(idleLoom(stopped('07:00'), moment('07:20')).stoppages[0].endAt).toBe(time('07:20'));
+    expect(
+      idleLoom(stopped('07:00'), moment('07:20'), idle('07:20').periods[0]).stoppages[0].endAt,
+    ).toBe(time('07:20'));
   });
 
   it('ends when the loom is retired', () => {
@@ -109,9 +119,13 @@ describe('the history', () => {
     expect(statuses).toEqual(['running', 'stopped', 'offline', 'stopped', 'running']);
   });
 
-  it('never holds overlapping records, in whatever order moves arrive', () => {
-    const moves = fc.constantFrom(startLoom, idleLoom, (history, when, id) =>
-      stopLoom(history, when, { id, kind: 'stoppage', startAt: when.at, endAt: OPEN }),
+  it('never holds overlapping records, in whatever order starts with no end arrive', () => {
+    const moves = fc.constantFrom(
+      startLoom,
+      (history, when, id) =>
+        idleLoom(history, when, { id, kind: 'idle', startAt: when.at, endAt: OPEN }),
+      (history, when, id) =>
+        stopLoom(history, when, { id, kind: 'stoppage', startAt: when.at, endAt: OPEN }),
     );
     const property = fc.property(fc.array(fc.tuple(moves, fc.nat(20))), (steps) => {
       let history = running;

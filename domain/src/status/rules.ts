@@ -1,63 +1,61 @@
 import { Refusal } from '../refusal';
-import { cutAtEdges, OPEN, spanAt, type Span } from '../spans';
-import { combine, type FullHistory, type StoppageRecord } from './changes';
-import { LATEST, periodAt, timeOffOf, type History } from './history';
-import { addStoppage, beginPeriod, endPeriod, endStoppageAt, wake } from './steps';
+import { contains, isOpen, OPEN, spanAt, without, type Span } from '../spans';
+import { andThen, combine, type Changes, type FullHistory, type PeriodRecord } from './changes';
+import { baseStatusAt, periodAt, timeOffOf, type History } from './history';
+import {
+  beginPeriod,
+  endOfLateStop,
+  endPeriod,
+  nextStartOf,
+  refuseIfRetired,
+  wake,
+  type Moment,
+} from './steps';
 
-// What may be done to a loom's status, and when it is refused.
+// What may be done to a loom's status besides stopping it, and when it is refused.
 
-export interface Moment {
-  at: number;
-  /** Where a new loom's capacity starts, if this wakes it. */
-  wakeFrom: number;
-  /** When its gateway last reported it running. */
-  runningAt: number | null;
-}
-
-/** What is entered late cannot outlast a later "running" from the loom's gateway. */
-const reportedRunningAt = ({ at, runningAt }: Moment) =>
-  runningAt !== null && runningAt > at ? runningAt : OPEN;
-
-const wakeIfNew = (history: History, moment: Moment) =>
-  moment.at < history.wokeAt ? wake(history, moment.wakeFrom) : {};
-
-export const refuseIfRetired = (history: History, at: number) => {
-  if (periodAt(history, 'retired', at)) throw new Refusal('loom_retired');
-};
-
-export const stopLoom = (history: FullHistory, moment: Moment, stoppage: StoppageRecord) => {
-  refuseIfRetired(history, moment.at);
-  if (periodAt(history, 'idle', moment.at)) throw new Refusal('loom_idle');
-  if (spanAt(history.stoppages, moment.at)) throw new Refusal('loom_already_stopped');
-  const endAt = Math.min(stoppage.endAt, reportedRunningAt(moment));
-  return combine([wakeIfNew(history, moment), addStoppage(history, { ...stoppage, endAt })]);
-};
-
-/** Ends a stoppage. Ending one that has ended succeeds, and the earlier end stands. */
-export const resumeLoom = (history: FullHistory, id: string, at: number) =>
-  spanAt(history.stoppages, at)?.id === id ? endStoppageAt(history, at) : {};
-
-export const startLoom = (history: FullHistory, moment: Moment) => {
-  refuseIfRetired(history, moment.at);
-  if (spanAt(history.stoppages, moment.at)) throw new Refusal('loom_stopped');
-  return combine([endPeriod(history, 'idle', moment.at), wakeIfNew(history, moment)]);
-};
-
-export const idleLoom = (history: FullHistory, moment: Moment, id: string, until = OPEN) => {
-  refuseIfRetired(history, moment.at);
-  const endAt = Math.min(until, reportedRunningAt(moment));
+export const startLoom = (history: FullHistory, { at, wakeFrom }: Moment) => {
+  refuseIfRetired(history, at);
+  if (spanAt(history.stoppages, at) && !periodAt(history, 'idle', at))
+    throw new Refusal('loom_stopped');
   return combine([
-    endStoppageAt(history, moment.at),
-    beginPeriod(history, { id, kind: 'idle', startAt: moment.at, endAt }),
+    endPeriod(history, 'idle', at),
+    wake(history, wakeFrom),
+    { startedAt: wakeFrom },
   ]);
 };
 
+/** A loom that goes idle is no longer stopped. A stoppage that was given an end keeps it. */
+const endStoppageByIdling = (history: FullHistory, at: number): Changes => ({
+  changed: history.stoppages
+    .filter((stoppage) => contains(stoppage, at) && (isOpen(stoppage) || stoppage.endedBy))
+    .map((stoppage) => ({ ...stoppage, endAt: at, endedBy: 'idle' })),
+});
+
+export const idleLoom = (history: FullHistory, moment: Moment, period: PeriodRecord): Changes => {
+  const { at, weavingAgainBy } = moment;
+  refuseIfRetired(history, at);
+  if (!isOpen(period)) return { added: [period] };
+
+  const nextRecordAt = nextStartOf([...history.stoppages, ...timeOffOf(history)], at);
+  const endAt = Math.min(nextRecordAt, weavingAgainBy ?? OPEN);
+  return combine([endStoppageByIdling(history, at), beginPeriod(history, { ...period, endAt })]);
+};
+
+/** A stoppage that the idle period ended goes on. `moment` is the period's start. */
+export const removeIdlePeriod = (history: FullHistory, moment: Moment, period: PeriodRecord) =>
+  andThen(history, { voided: [period] }, (rest) => ({
+    changed: rest.stoppages
+      .filter(
+        ({ endAt, endedBy }) =>
+          endedBy === 'idle' && endAt === period.startAt && baseStatusAt(rest, endAt) === 'running',
+      )
+      .map((stoppage) => ({ ...stoppage, ...endOfLateStop(rest, moment) })),
+  }));
+
 /** `elapsed` is the counted run, up to now. */
 export const countLoom = (history: History, elapsed: Span) => {
-  const timeOff = timeOffOf(history);
-  if (cutAtEdges(elapsed, timeOff).every((piece) => spanAt(timeOff, piece.startAt))) {
-    throw new Refusal('loom_sat_out');
-  }
+  if (without(elapsed, timeOffOf(history)).length === 0) throw new Refusal('loom_sat_out');
   return wake(history, elapsed.startAt);
 };
 
@@ -66,9 +64,9 @@ export const setOffline = (history: History, now: number, id: string) =>
 
 export const retireLoom = (history: FullHistory, now: number, id: string) => {
   // An open stoppage may have come from a clock that runs a little ahead.
-  const endAt = Math.max(now, spanAt(history.stoppages, LATEST)?.startAt ?? now);
+  const endAt = Math.max(now, history.stoppages.find(isOpen)?.startAt ?? now);
   return combine([
-    endStoppageAt(history, endAt),
+    endStoppageByIdling(history, endAt),
     endPeriod(history, 'offline', now),
     beginPeriod(history, { id, kind: 'retired', startAt: now, endAt: OPEN }),
   ]);

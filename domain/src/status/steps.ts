@@ -1,38 +1,54 @@
-import { spanAt, type Span } from '../spans';
+import { Refusal } from '../refusal';
+import { contains, OPEN, type Span } from '../spans';
 import type { Changes, FullHistory, PeriodRecord, StoppageRecord } from './changes';
 import { periodAt, timeOffOf, type History, type StatusSpan } from './history';
 
 // The steps from which the rules for people and for gateways are both built.
 // Records may arrive in any order, so each step applies at its own time.
 
+export interface Moment {
+  at: number;
+  /** Where a new loom's capacity starts, if this wakes it. */
+  wakeFrom: number;
+  /** When its run ends, unless it is between runs. */
+  runEndAt: number | null;
+  /** By when the loom was weaving again, if a later count or its gateway says that it was. */
+  weavingAgainBy: number | null;
+}
+
 export const wake = (history: History, from: number): Changes =>
   from < history.wokeAt ? { wokeAt: from } : {};
 
-/** A late record ends where the next stored one starts, so none ever overlap. */
-const untilNextRecord = <T extends Span>(history: History, record: T): T => {
-  const laterStarts = [...history.stoppages, ...timeOffOf(history)]
-    .map((other) => other.startAt)
-    .filter((startAt) => startAt > record.startAt);
-  return { ...record, endAt: Math.min(record.endAt, ...laterStarts) };
+export const refuseIfRetired = (history: History, at: number) => {
+  if (periodAt(history, 'retired', at)) throw new Refusal('loom_retired');
 };
 
-export const addStoppage = (history: History, stoppage: StoppageRecord): Changes => ({
-  added: [untilNextRecord(history, stoppage)],
+/** When the first of these records after an instant begins, or `OPEN` if none does. */
+export const nextStartOf = (records: readonly Span[], after: number) =>
+  Math.min(OPEN, ...records.map(({ startAt }) => startAt).filter((startAt) => startAt > after));
+
+/** The end of a stoppage that was given none: when the loom went idle, or else at the guess. */
+export const endWithoutWord = (
+  history: History,
+  startAt: number,
+  guess: number,
+): Pick<StoppageRecord, 'endAt' | 'endedBy'> => {
+  const idleAt = nextStartOf(timeOffOf(history), startAt);
+  if (guess < idleAt) return { endAt: guess, endedBy: 'guess' };
+  return { endAt: idleAt, endedBy: idleAt === OPEN ? null : 'idle' };
+};
+
+/** A stop that arrives late with no end cannot run on through later stops or production. */
+export const endOfLateStop = (history: History, { at, runEndAt, weavingAgainBy }: Moment) => {
+  const byProduction = weavingAgainBy === null ? OPEN : Math.min(weavingAgainBy, runEndAt ?? OPEN);
+  return endWithoutWord(history, at, Math.min(nextStartOf(history.stoppages, at), byProduction));
+};
+
+export const beginPeriod = (history: History, period: PeriodRecord): Changes =>
+  periodAt(history, period.kind, period.startAt) ? {} : { added: [period] };
+
+export const endPeriod = (history: FullHistory, kind: StatusSpan['kind'], at: number): Changes => ({
+  changed: history.periods
+    .filter((period) => period.kind === kind && contains(period, at))
+    .map((period) => ({ ...period, endAt: at })),
 });
-
-/** Ends the stoppage that is under way at that time. So of two ends, the earlier stands. */
-export const endStoppageAt = (history: FullHistory, at: number): Changes => {
-  const stoppage = spanAt(history.stoppages, at);
-  return stoppage ? { changed: [{ ...stoppage, endAt: at }] } : {};
-};
-
-export const beginPeriod = (history: History, period: PeriodRecord): Changes => {
-  if (periodAt(history, period.kind, period.startAt)) return {};
-  // Only idle time is entered late. The server itself says when a loom is offline or retired.
-  return { added: [period.kind === 'idle' ? untilNextRecord(history, period) : period] };
-};
-
-export const endPeriod = (history: FullHistory, kind: StatusSpan['kind'], at: number): Changes => {
-  const period = periodAt(history, kind, at);
-  return period ? { changed: [{ ...period, endAt: at }] } : {};
-};

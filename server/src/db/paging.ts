@@ -1,5 +1,6 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
 import { PAGE_SIZE } from '@weftwatch/domain/limits';
+import { Op, type FindOptions } from 'sequelize';
 
 /** Lists are read in falling order of a number, then of id. */
 export interface Position {
@@ -15,6 +16,23 @@ export const PAGE_LIMIT = PAGE_SIZE + 1;
 export const readCursor = (cursor: string | undefined): Position => {
   const [value, id] = cursor?.split('_') ?? [];
   return id ? { value: Number(value), id } : TOP;
+};
+
+/** Model options for one page of a list that is read by a time, newest first. */
+export const pageByTime = (attribute: string, where: object, after: Position): FindOptions => {
+  const time = new Date(after.value);
+  return {
+    where: {
+      ...where,
+      [attribute]: { [Op.lte]: time },
+      [Op.or]: [{ [attribute]: { [Op.lt]: time } }, { id: { [Op.lt]: after.id } }],
+    },
+    order: [
+      [attribute, 'DESC'],
+      ['id', 'DESC'],
+    ],
+    limit: PAGE_LIMIT,
+  };
 };
 
 export const toPage = <Item extends { id: string }>(

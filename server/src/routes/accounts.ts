@@ -8,8 +8,9 @@ import { acceptInvite } from '../commands/members/acceptInvite';
 import { editMember } from '../commands/members/editMember';
 import { editProfile, presentProfile } from '../commands/members/editProfile';
 import { editInvite, sendInvite } from '../commands/members/sendInvite';
-import { listInvites, presentInvite } from '../queries/accounts/listInvites';
-import { listMembers, presentMember } from '../queries/accounts/listMembers';
+import { invitePage } from '../http/invitePage';
+import { listInvites, presentInvite, previewInvite } from '../queries/accounts/listInvites';
+import { listMembers, presentMember, readMembership } from '../queries/accounts/listMembers';
 import { command, inFactory, type Handlers } from './handlers';
 
 export const accountRoutes: Handlers<typeof accountEndpoints> = {
@@ -24,6 +25,13 @@ export const accountRoutes: Handlers<typeof accountEndpoints> = {
   'POST /auth/reset': ({ services, input, address }) => resetPassword(services, input, address),
   'POST /auth/accept-invite': ({ services, input }) => acceptInvite(services, input),
 
+  'POST /auth/read-invite': ({ services, input }) => previewInvite(services, input.token),
+  'GET /invite':
+    ({ input }) =>
+    async (response) =>
+      response.type('html').send(invitePage(input.token)),
+
+  'GET /membership': ({ caller }) => readMembership(caller.userId),
   'GET /me': ({ services, member }) => presentProfile(services, member),
   'PATCH /me': async ({ services, member, caller, input }) =>
     presentProfile(services, await editProfile(services, member, caller.sessionId, input)),

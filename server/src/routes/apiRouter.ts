@@ -2,7 +2,7 @@ import { allRoutes, endpoints } from '@weftwatch/domain/endpoints/all';
 import { splitRoute, type Endpoint } from '@weftwatch/domain/endpoints/endpoint';
 import { Router } from 'express';
 
-import { addressOf, idOf } from '../http/params';
+import { addressOf, idOf, parseJson } from '../http/params';
 import type { Services } from '../services';
 import { accountRoutes } from './accounts';
 import { floorRoutes } from './floor';
@@ -32,11 +32,13 @@ export const apiRouter = (services: Services) => {
     const { method, path } = splitRoute(route);
 
     router[method](path, async (request, response) => {
+      const body: string = request.body ?? '';
       const call = {
+        body,
         services,
         address: addressOf(request),
         ...(await identifyCaller(services, request, endpoint.caller)),
-        input: endpoint.input?.parse(method === 'get' ? request.query : request.body),
+        input: endpoint.input?.parse(method === 'get' ? request.query : parseJson(body || '{}')),
         id: path.includes(':id') ? idOf(request) : undefined,
       };
       // The call was built from this route's endpoint, which TypeScript cannot see in a loop.

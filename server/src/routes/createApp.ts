@@ -29,8 +29,8 @@ export const createApp = (services: Services, transport: Transport, front: Reque
       next();
     })
     .use(floodLimit(), compression({ level: 1 }))
-    // Some gateways label their JSON as plain text.
-    .use(express.json({ limit: MAX_BODY_BYTES, type: () => true }))
+    // Read as text, since gateways label their JSON with any type and charset.
+    .use(express.text({ limit: MAX_BODY_BYTES, type: () => true }))
     .use(apiRouter(services))
     .use(() => {
       throw new Refusal('not_found');

@@ -34,8 +34,8 @@ export const floorRoutes = (
     }),
     'GET /looms/:id/count': inFactory((context, { id, input }) => readRunCount(context, id, input)),
 
-    'POST /gateway/readings': async ({ gateway, input }) =>
-      takeReadings(await catchUpFactory(services, gateway), gateway, input.readings),
+    'POST /gateway/readings': async ({ gateway, body }) =>
+      takeReadings(await catchUpFactory(services, gateway), gateway, body),
 
     'GET /alerts': inFactory((context, { input }) => listAlerts(context, input)),
     'GET /alerts/:id': inFactory((context, { id }) => findAlert(context, id)),

@@ -15,6 +15,8 @@ import type { Identities } from './identifyCaller';
 type Call<R extends Route> = {
   services: Services;
   address: string;
+  /** The body's text, for the one endpoint that reads it itself. */
+  body: string;
   input: InputOf<R>;
 } & Identities[CallerOf<R>] &
   PathIdOf<R>;
@@ -60,13 +62,17 @@ export const command =
  * `action` is stored with the write, so it never changes.
  */
 export const floorWrite =
-  <Given extends MemberCall & { input: Partial<Api.Write> }, Result extends object>(
+  <
+    Given extends MemberCall & { id?: string; input: Partial<Api.Write> & { loomId?: string } },
+    Result extends object,
+  >(
     action: string,
     handle: (context: WriteContext, call: Given) => Promise<Written<Result>>,
   ) =>
   async (call: Given) => {
     const { id = randomUUID(), at } = call.input;
-    return writeOnce(await contextOf(call), { action, id, at }, async (context) => {
+    const subjectId = call.id ?? call.input.loomId;
+    return writeOnce(await contextOf(call), { action, id, at, subjectId }, async (context) => {
       const { record, loomIds } = await handle(context, call);
       return { ...record, tiles: (await loadTiles(context, loomIds)).tiles };
     });

@@ -2,15 +2,20 @@ import { pipeline } from 'node:stream/promises';
 
 import type * as Api from '@weftwatch/domain/contracts/types';
 import type { reportEndpoints } from '@weftwatch/domain/endpoints/reports';
+import { MAX_RANGE_DAYS } from '@weftwatch/domain/limits';
+import { dateAt } from '@weftwatch/domain/schedule/zones';
+import { addToDate } from '@weftwatch/domain/time';
 
 import { fillFigures } from '../commands/figures/fillFigures';
+import { confirmCheck } from '../commands/looms/confirmCheck';
 import type { Context } from '../db/context';
 import { exportCsv } from '../queries/reports/exportCsv';
+import { listChecks } from '../queries/reports/listChecks';
 import { listChoices } from '../queries/reports/listChoices';
 import { listMissingCounts } from '../queries/reports/missingCounts';
 import { rankLooms } from '../queries/reports/rankLooms';
 import { readReport } from '../queries/reports/readReport';
-import { inFactory, type Handlers, type MemberCall, type Respond } from './handlers';
+import { command, inFactory, type Handlers, type MemberCall, type Respond } from './handlers';
 
 /** A report reads cached figures, so those of its dates are brought up to date first. */
 const withFreshFigures = <Result>(
@@ -33,4 +38,11 @@ export const reportRoutes: Handlers<typeof reportEndpoints> = {
   'GET /reports/missing-counts': withFreshFigures(listMissingCounts),
   'GET /reports/export.csv': withFreshFigures(downloadCsv),
   'GET /reports/choices': inFactory((context, { input }) => listChoices(context, input)),
+
+  'GET /checks': inFactory(async (context, { input }) => {
+    const today = dateAt(context.factory.timeZone, context.now);
+    await fillFigures(context, { from: addToDate(today, -MAX_RANGE_DAYS - 1), to: today });
+    return listChecks(context, input.cursor);
+  }),
+  'POST /checks/confirm': command((context, { input }) => confirmCheck(context, input)),
 };

@@ -3,11 +3,14 @@ import type { settingsEndpoints } from '@weftwatch/domain/endpoints/settings';
 import { addGateway, editGateway } from '../commands/gateways/saveGateway';
 import { addLoom, addLooms } from '../commands/looms/addLooms';
 import { editLoom } from '../commands/looms/editLoom';
+import { renameHall } from '../commands/looms/renameHall';
+import { addStarterList } from '../commands/settings/addStarterList';
 import { createFactory } from '../commands/settings/createFactory';
 import { editFactory } from '../commands/settings/editFactory';
 import { addDefectType, editDefectType } from '../commands/settings/saveDefectType';
 import { addStopReason, editStopReason } from '../commands/settings/saveStopReason';
 import { listGateways } from '../queries/gateways/listGateways';
+import { listGatewayLooms } from '../queries/gateways/loadGatewayStates';
 import { listLooms, presentLoom } from '../queries/looms/listLooms';
 import { listDefectTypes, presentDefectType } from '../queries/settings/listDefectTypes';
 import { listStopReasons, presentStopReason } from '../queries/settings/listStopReasons';
@@ -27,6 +30,9 @@ export const settingsRoutes: Handlers<typeof settingsEndpoints> = {
   'POST /looms': command((context, { input }) => addLoom(context, input)),
   'POST /looms/batch': command((context, { input }) => addLooms(context, input)),
   'PATCH /looms/:id': command((context, { id, input }) => editLoom(context, id, input)),
+
+  'PATCH /halls': command((context, { input }) => renameHall(context, input)),
+  'POST /starter-lists': command((context, { input }) => addStarterList(context, input)),
 
   'GET /stop-reasons': inFactory(async (context) =>
     (await listStopReasons(context)).map(presentStopReason),
@@ -50,6 +56,7 @@ export const settingsRoutes: Handlers<typeof settingsEndpoints> = {
   ),
 
   'GET /gateways': inFactory((context) => listGateways(context)),
+  'GET /gateways/:id/looms': inFactory((context, { id }) => listGatewayLooms(context, id)),
   'POST /gateways': command((context, { input }) => addGateway(context, input.name)),
   'PATCH /gateways/:id': command((context, { id, input }) => editGateway(context, id, input)),
 };

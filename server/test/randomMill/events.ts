@@ -1,14 +1,14 @@
+import { range } from 'es-toolkit';
 import { expect } from 'vitest';
 
 import { ok } from '../backend';
-import { OPENING, operatorOf } from './ledger';
+import { OPENING, operatorOf, stoppageAt, wokeAtOf } from './ledger';
 
 // Each event is sent to the server and written into the ledger.
 
 const GATEWAY_SPEED = 400;
 
 const oneOf = (items, dice) => items[dice % items.length];
-const between = (from, to) => Array.from({ length: to - from }, (_, index) => from + index);
 
 /** The server must take the call exactly when the ledger would. */
 const takenIf = async (isAllowed, pending) => {
@@ -18,41 +18,67 @@ const takenIf = async (isAllowed, pending) => {
 };
 
 /** Replaces the state of a minute for as long as it lasts. */
-const overwrite = ({ state }, from, next, until = state.length) => {
+const overwrite = ({ state }, from, next) => {
   const old = state[from];
-  for (let minute = from; minute < until && state[minute] === old; minute += 1)
-    state[minute] = next;
+  for (let minute = from; state[minute] === old; minute += 1) state[minute] = next;
 };
 
-const wake = (loom, run, minute) => {
-  if (minute < loom.wokeAt) loom.wokeAt = run?.minutes[0] ?? minute;
+const isOff = (loom, minute) => loom.state[minute] !== 'running';
+
+/** A manual loom that wakes in a run has capacity from the start of it. */
+const wakesAt = (ledger, minute) => ledger.runAt(minute)?.minutes[0] ?? minute;
+
+/** A late stop with no end lasts until the next stop, the next idle time, or the end of its run. */
+const guessedEnd = (ledger, loom, start) => {
+  const laterRunStarts = loom.counts
+    .map(({ run }) => run.minutes[0])
+    .filter((minute) => minute > start);
+  const ownRunEnd = (ledger.runAt(start)?.minutes.at(-1) ?? Infinity) + 1;
+  return Math.min(
+    ...loom.stoppages.map((other) => other.start).filter((minute) => minute > start),
+    range(start, ledger.now + 1).find((minute) => isOff(loom, minute)) ?? Infinity,
+    ...laterRunStarts,
+    laterRunStarts.length > 0 ? ownRunEnd : Infinity,
+  );
 };
 
 const stop = async ({ ledger, loom, manager, reasons }, { then, dice }, end?) => {
-  const { id: reasonId, label } = oneOf(reasons, dice);
+  const { id: reasonId, label: reason } = oneOf(reasons, dice);
   const times = { at: ledger.iso(then), endAt: end && ledger.iso(end) };
-  const call = manager.startStoppage(loom, { reasonId, ...times });
-  const stored = await takenIf(loom.state[then] === 'running', call);
+  const isAllowed = end
+    ? loom.state[then] !== 'retired' && range(then, end).some((minute) => !isOff(loom, minute))
+    : !isOff(loom, then) && !stoppageAt(loom, then);
+  const stored = await takenIf(isAllowed, manager.startStoppage(loom, { reasonId, ...times }));
   if (!stored) return;
-  const stoppage = { id: stored.id, start: then, reason: label };
-  loom.stoppages.push(stoppage);
-  overwrite(loom, then, stoppage, end);
-  wake(loom, ledger.runAt(then), then);
+  loom.stoppages.push({
+    id: stored.id,
+    start: then,
+    end: end ?? guessedEnd(ledger, loom, then),
+    wasGivenEnd: end !== undefined,
+    reasonId,
+    reason,
+    wakesAt: wakesAt(ledger, then),
+  });
+};
+
+const endStoppagesAt = ({ stoppages }, now) => {
+  for (const stoppage of stoppages) stoppage.end = Math.min(stoppage.end, now);
 };
 
 const count = async ({ ledger, loom, manager, shifts }, { then, dice }, { by, namesRun }) => {
   const run = ledger.runAt(then);
   const elapsed = run?.minutes.filter((minute) => minute <= ledger.now) ?? [];
-  const hasWorked = elapsed.some((minute) => !['idle', 'retired'].includes(loom.state[minute]));
-  const isRetired = loom.state[namesRun ? elapsed[0] : then] === 'retired';
+  const hasWorked = elapsed.some((minute) => !isOff(loom, minute));
+  const minute = run && namesRun ? Math.min(ledger.now, run.minutes.at(-1) + 1) : then;
+  const isRetired = [minute, namesRun ? elapsed[0] : minute].every(
+    (one) => loom.state[one] === 'retired',
+  );
   const picks = 1 + dice * 37;
   const when =
     run && namesRun ? { shiftId: shifts[run.shift].id, date: run.date } : { at: ledger.iso(then) };
   const stored = await takenIf(hasWorked && !isRetired, (by ?? manager).count(loom, picks, when));
   if (!stored) return;
-  const minute = namesRun ? Math.min(ledger.now, run.minutes.at(-1) + 1) : then;
-  loom.counts.push({ id: stored.id, run, minute, by, picks, density: loom.density[minute] });
-  wake(loom, run, run.minutes[0]);
+  loom.counts.push({ id: stored.id, run, minute, by, picks, wakesAt: run.minutes[0] });
 };
 
 const assignment =
@@ -78,43 +104,49 @@ export const events = {
     if (!stoppage) return;
     const call = manager.endStoppage(stoppage, { at: ledger.iso(then) });
     const isTaken = await takenIf(then > stoppage.start, call);
-    if (isTaken && loom.state[then] === stoppage) overwrite(loom, then, 'running');
+    const wasEndedByIdling = stoppage.end <= ledger.now && isOff(loom, stoppage.end);
+    const hasTrueEnd = stoppage.wasGivenEnd || wasEndedByIdling;
+    if (isTaken && (then <= stoppage.end || !hasTrueEnd))
+      Object.assign(stoppage, { end: then, wasGivenEnd: true });
   },
 
   changeReason: async ({ loom, manager, reasons }, { dice }) => {
     const stoppage = oneOf(loom.stoppages, dice);
     if (!stoppage) return;
     await ok(manager.patch(`/stoppages/${stoppage.id}`, { reasonId: reasons[0].id }));
-    stoppage.reason = reasons[0].label;
+    Object.assign(stoppage, { reasonId: reasons[0].id, reason: reasons[0].label });
   },
 
   voidStop: async ({ loom, manager }, { dice }) => {
     const [stoppage] = loom.stoppages.splice(dice % loom.stoppages.length, 1);
-    if (!stoppage) return;
-    await ok(manager.write(`/stoppages/${stoppage.id}/void`, { note: 'Mistake' }));
-    overwrite(loom, stoppage.start, 'running');
+    if (stoppage) await ok(manager.void('stoppages', stoppage));
   },
 
   idle: async ({ ledger: { now }, loom, manager }) => {
-    const isTaken = await takenIf(loom.state[now] !== 'retired', manager.idle(loom));
-    if (isTaken) overwrite(loom, now, 'idle');
+    if (!(await takenIf(loom.state[now] !== 'retired', manager.idle(loom)))) return;
+    overwrite(loom, now, 'idle');
+    endStoppagesAt(loom, now);
   },
 
-  start: async ({ ledger: { now, runAt }, loom, manager }) => {
-    if (!(await takenIf(['running', 'idle'].includes(loom.state[now]), manager.start(loom))))
+  start: async ({ ledger, loom, manager }) => {
+    const { now } = ledger;
+    if (
+      !(await takenIf(loom.state[now] !== 'retired' && !stoppageAt(loom, now), manager.start(loom)))
+    )
       return;
     overwrite(loom, now, 'running');
-    wake(loom, runAt(now), now);
+    loom.starts.push({ wakesAt: wakesAt(ledger, now) });
   },
 
   retireOrBringBack: async ({ ledger: { now }, loom, manager }, { dice }) => {
     const retired = loom.state[now] !== 'retired';
     if (retired && dice % 3 > 0) return;
     await ok(manager.patch(`/looms/${loom.id}`, { retired }));
-    // A loom that never worked comes back new, which `wokeAt` already says.
-    const back = loom.wokeAt > now && !loom.wasIdle ? 'running' : 'idle';
+    // A loom that never worked comes back new, which its lack of records already says.
+    const back = wokeAtOf(loom) > now && !loom.wasIdle ? 'running' : 'idle';
     if (retired) loom.wasIdle = loom.state[now] === 'idle';
     overwrite(loom, now, retired ? 'retired' : back);
+    endStoppagesAt(loom, now);
   },
 
   changeRates: async ({ ledger: { now, looms }, manager }, { dice }) => {
@@ -134,7 +166,14 @@ export const events = {
 
   voidCount: async ({ loom, manager }, { dice }) => {
     const [entry] = loom.counts.splice(dice % loom.counts.length, 1);
-    if (entry) await ok(manager.write(`/production/${entry.id}/void`, { note: 'Mistake' }));
+    if (entry) await ok(manager.void('production', entry));
+  },
+
+  correctCount: async ({ loom, manager }, { dice }) => {
+    const entry = oneOf(loom.counts, dice);
+    if (!entry) return;
+    entry.picks = 1 + dice * 41;
+    entry.id = (await ok(manager.count(loom, entry.picks, { replaces: entry.id }))).id;
   },
 
   assignOnce: assignment(
@@ -161,18 +200,16 @@ export const events = {
       ledger.daysOff.delete(date);
       return;
     }
-    const hasPicks = ledger.looms.some(
-      ({ counts, gatewayPicks }) =>
-        counts.some(({ run }) => run.date === date) ||
-        gatewayPicks.some((picks, minute) => picks && ledger.runAt(minute)?.date === date),
+    const hasCounts = ledger.looms.some(({ counts }) =>
+      counts.some(({ run }) => run.date === date),
     );
-    const stored = await takenIf(!hasPicks, manager.post('/days-off', { date, label: 'Closed' }));
+    const stored = await takenIf(!hasCounts, manager.post('/days-off', { date, label: 'Closed' }));
     if (stored) ledger.daysOff.set(date, stored.id);
   },
 
   reading: async ({ ledger, wired: loom, gateway }, { then, dice }) => {
     if (then <= (loom.readAt ?? OPENING)) return;
-    const gap = between(loom.readAt ?? then, then);
+    const gap = range(loom.readAt ?? then, then);
     const inRuns = gap.filter(ledger.runAt);
     for (const minute of inRuns.length > 0 ? inRuns : gap)
       loom.gatewayPicks[minute] = GATEWAY_SPEED;
@@ -181,8 +218,9 @@ export const events = {
     await ok(gateway.send([{ loom: loom.code, status, counter, at: ledger.iso(then) }]));
 
     loom.readAt = then;
-    wake(loom, undefined, then);
-    if (status === 'running') overwrite(loom, then, 'running');
-    else if (loom.state[then] === 'running') overwrite(loom, then, { reason: 'Unassigned' });
+    loom.starts.push({ wakesAt: then });
+    if (status === 'running') endStoppagesAt(loom, then);
+    else if (!stoppageAt(loom, then))
+      loom.stoppages.push({ start: then, end: Infinity, reason: 'Unassigned' });
   },
 };

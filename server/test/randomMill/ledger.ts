@@ -1,3 +1,5 @@
+import { range, sortBy } from 'es-toolkit';
+
 // A mill as a clerk would keep it: one line for each loom and minute.
 // It shares no code with the server, so that it can be the judge of the server's figures.
 
@@ -43,8 +45,9 @@ export const aLedger = ({ timeZone, opensAt, shifts }) => {
 export const aLoomPage = ({ id, code }) => ({
   id,
   code,
-  wokeAt: Infinity,
-  /** Each minute holds 'running', 'idle', 'retired' or a stoppage. */
+  /** When it was started, by hand or by its gateway. */
+  starts: [],
+  /** Each minute holds 'running', 'idle' or 'retired'. Stoppages are kept apart, as they were entered. */
   state: MINUTES.map(() => 'running'),
   rate: MINUTES.map(() => 600),
   density: MINUTES.map(() => 2000),
@@ -64,46 +67,121 @@ export const operatorOf = (loom, run, minute) =>
         .toSorted((a, b) => a.date.localeCompare(b.date))
         .at(-1)?.operator;
 
+export const wokeAtOf = ({ starts, counts, stoppages }) =>
+  Math.min(...[...starts, ...counts, ...stoppages].map(({ wakesAt }) => wakesAt ?? Infinity));
+
+/** Of the stoppages that hold a minute, the one that began first. */
+export const stoppageAt = ({ stoppages }, minute) =>
+  stoppages
+    .filter(({ start, end }) => start <= minute && minute < end)
+    .sort(
+      (a, b) =>
+        a.start - b.start ||
+        b.end - a.end ||
+        `${b.reasonId} ${b.id}`.localeCompare(`${a.reasonId} ${a.id}`),
+    )[0];
+
+const isRunning = (loom, minute) =>
+  minute >= wokeAtOf(loom) && loom.state[minute] === 'running' && !stoppageAt(loom, minute);
+
+/** A run's counts, with those that are parts of one count together. */
+const countGroupsOf = (loom, run) => {
+  const creditAt = (minute) =>
+    [operatorOf(loom, run, minute)?.userId, loom.rate[minute], loom.density[minute]].join();
+  const changesBetween = (from, to) =>
+    range(from, to).some((minute) => creditAt(minute) !== creditAt(minute - 1));
+  const groups = [];
+  for (const count of sortBy(
+    loom.counts.filter((other) => other.run === run),
+    ['minute'],
+  )) {
+    const last = groups.at(-1);
+    if (
+      last &&
+      count.minute - last.counts[0].minute <= 10 &&
+      !changesBetween(last.end, count.minute)
+    ) {
+      last.end = count.minute;
+      last.counts.push(count);
+    } else {
+      groups.push({ start: last?.end ?? run.minutes[0], end: count.minute, counts: [count] });
+    }
+  }
+  return groups;
+};
+
+const minutesWovenIn = (loom, run, { start, end }) => {
+  if (start === end) return [Math.min(end, run.minutes.at(-1))];
+  const running = range(start, end).filter((minute) => isRunning(loom, minute));
+  return running.length > 0 ? running : range(start, end);
+};
+
+/** The first minute of the run under way that is not counted yet. */
+const uncountedFrom = (ledger, loom) => {
+  const run = ledger.runAt(ledger.now);
+  if (!run || loom.isWired) return Infinity;
+  const from = countGroupsOf(loom, run).at(-1)?.end ?? run.minutes[0];
+  return range(from, ledger.now + 1).some((minute) => isRunning(loom, minute)) ? from : Infinity;
+};
+
 const linesOfLoom = (ledger, loom) => {
   const lines = [];
   const add = (run, operator, figures) =>
     lines.push({ run, code: loom.code, operatorId: operator?.userId ?? null, ...figures });
   const counted = new Set();
+  const firstUncounted = uncountedFrom(ledger, loom);
 
-  for (const minute of MINUTES.slice(loom.wokeAt, ledger.now + 1)) {
+  for (const minute of MINUTES.slice(wokeAtOf(loom), ledger.now + 1)) {
     const [run, state] = [ledger.runAt(minute), loom.state[minute]];
     if (!run || state === 'retired') continue;
     const operator = operatorOf(loom, run, minute);
-    if (state.reason && !counted.has(state)) add(run, operator, { stops: 1, reason: state.reason });
-    counted.add(state);
+    const stoppage = state === 'running' && stoppageAt(loom, minute);
+    if (stoppage && !counted.has(stoppage))
+      add(run, operator, { stops: 1, reason: stoppage.reason });
+    counted.add(stoppage);
     if (minute === ledger.now) break;
 
-    add(run, operator, state === 'idle' ? { idle: 1 } : { capacity: loom.rate[minute] });
-    if (state.reason) add(run, operator, { down: 1, reason: state.reason });
+    const capacity = loom.rate[minute];
+    add(
+      run,
+      operator,
+      state === 'idle'
+        ? { idle: 1 }
+        : { capacity, uncounted: minute >= firstUncounted && capacity },
+    );
+    if (stoppage) add(run, operator, { down: 1, reason: stoppage.reason });
     const picks = loom.gatewayPicks[minute];
     if (picks) add(run, operator, { picks, density: loom.density[minute] });
   }
 
-  for (const { run, minute, by, picks, density } of loom.counts) {
-    const moments = run.minutes.includes(minute) ? [minute] : run.minutes;
-    const holder = moments.map((moment) => operatorOf(loom, run, moment)).findLast(Boolean);
-    add(run, by ?? holder, { picks, density });
+  for (const run of new Set(loom.counts.map((count) => count.run))) {
+    for (const group of countGroupsOf(loom, run)) {
+      const minutes = minutesWovenIn(loom, run, group);
+      for (const { by, picks } of group.counts) {
+        for (const minute of minutes) {
+          add(run, by ?? operatorOf(loom, run, minute), {
+            picks: picks / minutes.length,
+            density: loom.density[minute],
+          });
+        }
+      }
+    }
   }
   return lines;
 };
 
 export const linesOf = (ledger) => ledger.looms.flatMap((loom) => linesOfLoom(ledger, loom));
 
-/** In whole numbers throughout, so that halves round exactly. Every density divides 10,000. */
+/** Unrounded. The ledger splits picks into fractions, where the server keeps them whole. */
 export const totalOf = (lines) => {
   const sum = (valueOf) => lines.reduce((total, line) => total + (valueOf(line) || 0), 0);
-  const tenths = (over, under) => Math.floor((20 * over + under) / (2 * under)) / 10;
-  const [picks, capacity] = [sum((line) => line.picks), sum((line) => line.capacity)];
-  const tenThousandths = sum((line) => (line.picks * 10_000) / line.density);
+  const [picks, uncounted] = [sum((line) => line.picks), sum((line) => line.uncounted)];
+  const capacity = sum((line) => line.capacity) - uncounted;
+  const isUnknown = capacity === 0 || (picks === 0 && uncounted > 0);
   return {
     picks,
-    metres: tenths(tenThousandths, 10_000),
-    efficiencyPct: capacity ? Math.min(100, tenths(100 * picks, capacity)) : null,
+    metres: sum((line) => line.picks / line.density),
+    efficiencyPct: isUnknown ? null : Math.min(100, (100 * picks) / capacity),
     downtimeMinutes: sum((line) => line.down),
     idleMinutes: sum((line) => line.idle),
     stoppageCount: sum((line) => line.stops),

@@ -1,6 +1,6 @@
 import type { Ranking, Report, Summary } from '@weftwatch/domain/contracts/reports';
 
-import { i18n } from '@/locales';
+import { i18n, localName } from '@/locales';
 import { formatPercent, formatTenths, formatWhole, NO_FIGURE } from '@/utils/numbers';
 import { joinFacts } from '@/utils/words';
 
@@ -65,7 +65,7 @@ export const reportTables = (report: Report, ranking: Ranking) => {
 
   return [
     table(t('reports.byShift'), report.shifts, [
-      { head: t('common.shift'), cell: (row) => row.name, isWords: true },
+      { head: t('common.shift'), cell: (row) => localName(row.name), isWords: true },
       ...figures,
     ]),
     table(t('reports.byReason'), report.reasons, [
@@ -78,7 +78,7 @@ export const reportTables = (report: Report, ranking: Ranking) => {
       ...figures,
     ]),
     table(t('reports.defects'), report.defects, [
-      { head: t('quality.defectType'), cell: (row) => row.label, isWords: true },
+      { head: t('quality.defectType'), cell: (row) => localName(row.label), isWords: true },
       { head: t('reports.issues'), cell: (row) => formatWhole(row.count) },
       metres,
     ]),

@@ -12,15 +12,11 @@ export const {
   useRankingQuery,
   useLazyRankingQuery,
   useReportChoicesQuery,
-  useMissingCountsQuery,
+  useLazyReportQuery,
 } = api.injectEndpoints({
   endpoints: (build) => ({
     report: build.query({ ...call('GET /reports'), providesTags: ['Reports'] }),
     ranking: build.query({ ...call('GET /reports/looms'), providesTags: ['Reports'] }),
-    missingCounts: build.query({
-      ...call('GET /reports/missing-counts'),
-      providesTags: (counts = []) => counts.map(({ loomId }) => ({ type: 'Loom', id: loomId })),
-    }),
     reportChoices: build.query({ ...call('GET /reports/choices'), providesTags: ['Reports'] }),
   }),
 });

@@ -23,6 +23,12 @@ export const askForResetCode = (account: Account, email: string) =>
 export const createFactory = async (account: Account, factory: NewFactory) =>
   account.signIn(await account.send(requestTo('POST /factory', factory)));
 
-export const { useTimeZonesQuery } = api.injectEndpoints({
-  endpoints: (build) => ({ timeZones: build.query(call('GET /time-zones')) }),
+export const readInvite = (account: Account, token: string) =>
+  account.http(requestTo('POST /auth/read-invite', { token }));
+
+export const { useTimeZonesQuery, useMembershipQuery } = api.injectEndpoints({
+  endpoints: (build) => ({
+    timeZones: build.query(call('GET /time-zones')),
+    membership: build.query(call('GET /membership')),
+  }),
 });

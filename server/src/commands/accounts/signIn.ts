@@ -22,15 +22,18 @@ export const signUp = async (
   });
 };
 
-export const userWithPassword = (
+export const userWithPassword = async (
   services: Services,
   { email, password }: Api.SignIn,
   address: string,
-) =>
-  checkWithinLimits(services, { account: email, address }, async () => {
-    const user = await User.findOne({ where: { email } });
-    return (await isPasswordOf(user, password)) ? user : null;
-  });
+) => {
+  const user = await User.findOne({ where: { email } });
+  // Wrong tries count against one password, so a reset lets its owner in again.
+  const account = `${email} ${user?.passwordHash ?? ''}`;
+  return checkWithinLimits(services, { account, address }, async () =>
+    (await isPasswordOf(user, password)) ? user : null,
+  );
+};
 
 export const signIn = async (services: Services, input: Api.SignIn, address: string) => {
   const user = await userWithPassword(services, input, address);

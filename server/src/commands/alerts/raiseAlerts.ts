@@ -39,7 +39,9 @@ export const findStoppagesDue = async (
     attributes: ['id', 'loomId', 'breakdownAt'],
     include: { association: 'alert', attributes: ['id', 'type'] },
   });
-  return stoppages.filter((stoppage) => stoppage.alert?.type !== alertTypeOf(stoppage));
+  return stoppages.filter(
+    ({ alert, breakdownAt }) => !alert || (breakdownAt && alert.type !== 'breakdown'),
+  );
 };
 
 type AlertCause = Omit<CreationAttributes<Alert>, 'factoryId' | 'createdAt'>;
@@ -60,7 +62,15 @@ export const createAlerts = async (
 export const raiseStoppageAlerts = async (context: Context, due: Stoppage[]) => {
   const upgradedIds = due.flatMap(({ alert }) => alert?.id ?? []);
   if (upgradedIds.length > 0) {
-    await Alert.update({ type: 'breakdown' }, within(context, { id: upgradedIds }));
+    // A breakdown is news, even to someone who has dealt with the stop.
+    const reopened = {
+      state: 'open',
+      ackBy: null,
+      ackAt: null,
+      resolvedBy: null,
+      resolvedAt: null,
+    } as const;
+    await Alert.update({ type: 'breakdown', ...reopened }, within(context, { id: upgradedIds }));
   }
   const raisedIds = await createAlerts(
     context,

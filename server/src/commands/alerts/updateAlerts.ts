@@ -39,6 +39,7 @@ const endedCausesOf = (updates: LoomChanges[]) => {
 
 /** Call it after `saveChanges`. An end resolves its alert, and a breakdown raises one. */
 export const updateAlerts = async (context: Context, updates: LoomChanges[]) => {
+  await handOnAlerts(context, updates);
   await resolveAlerts(context, endedCausesOf(updates));
 
   const brokenIds = updates
@@ -52,7 +53,24 @@ export const updateAlerts = async (context: Context, updates: LoomChanges[]) => 
   await publishAlerts(context, await raiseStoppageAlerts(context, due));
 };
 
-/** An alert shows its stoppage's reason and note, so it changes when they do. */
-export const publishAlertOf = async (context: Context, stoppageId: string) => {
-  await publish(context, 'alerts', idsOf(await Alert.findAll(within(context, { stoppageId }))));
+/** An alert shows its stoppage's reason, kind and note, so it changes when they do. */
+export const refreshAlertOf = async (context: Context, stoppageId: string) => {
+  const alert = await Alert.findOne({ ...within(context, { stoppageId }), include: 'stoppage' });
+  if (!alert) return;
+  if (!alert.stoppage?.breakdownAt)
+    await alert.update({ type: 'stoppage' }, { transaction: context.transaction });
+  await publish(context, 'alerts', [alert.id]);
+};
+
+/** A stoppage that is corrected while it lasts keeps its alert, so that nobody is told twice. */
+const handOnAlerts = async (context: Context, updates: LoomChanges[]) => {
+  for (const { changes } of updates) {
+    const [original, replacement] = [changes.voided?.find(isOpen), changes.added?.find(isOpen)];
+    if (!original || !replacement) continue;
+    await Alert.update(
+      { stoppageId: replacement.id },
+      within(context, { stoppageId: original.id }),
+    );
+    await refreshAlertOf(context, replacement.id);
+  }
 };

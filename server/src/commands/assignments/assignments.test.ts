@@ -106,8 +106,25 @@ describe('a handover', () => {
   it('moves the right to write at its instant', async () => {
     const { asha, ravi, loom } = await aHandoverAtTen();
 
-    expect(await asha.count(loom, 500, { at: at('10:00') })).toMatchObject(NOT_THEIRS);
+    expect(await asha.startStoppage(loom, { at: at('10:00') })).toMatchObject(NOT_THEIRS);
     expect(await ravi.count(loom, 500, { at: at('09:59') })).toMatchObject(NOT_THEIRS);
+  });
+
+  it('leaves the outgoing operator an hour for a count, which stands at the handover', async () => {
+    const { asha, loom } = await aHandoverAtTen();
+    backend.setTime(at('10:59'));
+
+    expect(await ok(asha.count(loom, 500))).toMatchObject({
+      operatorId: asha.userId,
+      countedAt: at('10:00'),
+    });
+  });
+
+  it('refuses their count after that hour', async () => {
+    const { asha, loom } = await aHandoverAtTen();
+    backend.setTime(at('11:00'));
+
+    expect(await asha.count(loom, 500)).toMatchObject(NOT_THEIRS);
   });
 
   it.each([

@@ -1,74 +1,39 @@
-import type { DialReading } from '@weftwatch/domain/dialReadings';
-import { literal, Op, type WhereOptions } from 'sequelize';
+import { pick } from 'es-toolkit';
+import { literal } from 'sequelize';
 
 import { within, type Context } from '../../db/context';
-import { Loom, type LoomRow } from '../../db/models/Loom';
+import { Loom } from '../../db/models/Loom';
+import { PastCounting } from '../../db/models/PastCounting';
 import { ProductionEntry } from '../../db/models/ProductionEntry';
+import type { StoredDialReading } from '../../db/sql/read/searches';
+import { listLooms } from '../../queries/looms/listLooms';
 import { markEntryStale } from '../figures/markStale';
 
 // On a loom that is counted by its dial, each entry's picks depend on the reading before it.
 
-/** After a change to how looms are counted, their next reading is a baseline. */
-export const startNewSeries = (context: Context, loomIds: string[]) =>
-  Loom.update(
-    { counterSeries: literal('counter_series + 1'), lastReading: null },
+/** Call it before a change to how some locked looms are counted. Their next reading is a baseline. */
+export const startNewSeries = async (context: Context, loomIds: string[]) => {
+  const past = (await listLooms(context, { id: loomIds })).map((loom) => ({
+    ...pick(loom, ['counterSeries', 'counterMultiplier', 'gatewayId']),
+    loomId: loom.id,
+    endAt: new Date(context.now),
+  }));
+  await PastCounting.bulkCreate(past, { transaction: context.transaction, returning: false });
+  await Loom.update(
+    { counterSeries: literal('counter_series + 1') },
     within(context, { id: loomIds }),
   );
-
-type Series = Pick<ProductionEntry, 'loomId' | 'counterSeries'>;
-
-const firstInSeries = (
-  { transaction }: Context,
-  { loomId, counterSeries }: Series,
-  direction: 'ASC' | 'DESC',
-  where: WhereOptions = {},
-) =>
-  ProductionEntry.findOne({
-    where: { loomId, counterSeries, voidedAt: null, ...where },
-    order: [
-      ['countedAt', direction],
-      ['position', direction],
-    ],
-    transaction,
-  });
-
-/** The standing readings around one. A new one has no position yet, and follows any of its instant. */
-export const findNeighbours = async (
-  context: Context,
-  reading: Series & { countedAt: Date; position?: string },
-) => {
-  const { countedAt, position = Number.MAX_SAFE_INTEGER } = reading;
-  const onSide = (beyond: symbol) => ({
-    [Op.or]: [
-      { countedAt: { [beyond]: countedAt } },
-      { countedAt, position: { [beyond]: position } },
-    ],
-  });
-  return {
-    previous: await firstInSeries(context, reading, 'DESC', onSide(Op.lt)),
-    next: await firstInSeries(context, reading, 'ASC', onSide(Op.gt)),
-  };
 };
-
-export const dialReadingOf = (entry: ProductionEntry): DialReading => ({
-  reading: Number(entry.reading),
-  at: entry.countedAt.getTime(),
-});
 
 /** Stores what a reading counts now that the one before it has changed. */
 export const recount = async (
   context: Context,
-  entry: ProductionEntry,
-  { picks, baseline }: { picks: number; baseline: boolean },
+  next: StoredDialReading & { picks: number; baseline: boolean },
 ) => {
-  await entry.update(
-    { picks, baseline, metres: picks / entry.picksPerMetre },
-    { transaction: context.transaction },
+  const { id, picks, baseline } = next;
+  await ProductionEntry.update(
+    { picks, baseline },
+    { where: { id }, transaction: context.transaction },
   );
-  await markEntryStale(context, entry);
-};
-
-export const refreshLastReading = async (context: Context, { id, counterSeries }: LoomRow) => {
-  const last = await firstInSeries(context, { loomId: id, counterSeries }, 'DESC');
-  await Loom.update({ lastReading: last?.reading ?? null }, within(context, { id }));
+  await markEntryStale(context, next);
 };

@@ -1,132 +1,156 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
-import { mostPicksIn } from '@weftwatch/domain/counts';
-import { dialStepOf, placeDialReading } from '@weftwatch/domain/dialReadings';
+import { isClosingTime, mostPicksIn } from '@weftwatch/domain/counts';
+import { placeDialReading, takesAmountAt } from '@weftwatch/domain/dialReadings';
 import { picksFromMetres } from '@weftwatch/domain/efficiency';
-import { rateAt } from '@weftwatch/domain/figures/records';
-import { canCountRun, canSupervise } from '@weftwatch/domain/permissions';
-import { fieldRefusal, Refusal } from '@weftwatch/domain/refusal';
-import { lengthOf } from '@weftwatch/domain/spans';
-import { NEVER } from '@weftwatch/domain/status/history';
-import { countLoom, refuseIfRetired } from '@weftwatch/domain/status/rules';
-import { wake } from '@weftwatch/domain/status/steps';
-import { clamp } from 'es-toolkit';
+import { canSupervise } from '@weftwatch/domain/permissions';
+import { fieldRefusal, orNotFound, Refusal } from '@weftwatch/domain/refusal';
+import { lengthOf, spanAt } from '@weftwatch/domain/spans';
+import { NEVER, periodAt } from '@weftwatch/domain/status/history';
+import { countLoom } from '@weftwatch/domain/status/rules';
+import { refuseIfRetired, wake } from '@weftwatch/domain/status/steps';
+import { MINUTE } from '@weftwatch/domain/time';
+import { uniq } from 'es-toolkit';
 
-import type { Context } from '../../db/context';
+import { within, type Context, type MemberContext } from '../../db/context';
 import { lockLoom } from '../../db/locks';
-import type { LoomRow } from '../../db/models/Loom';
+import { Loom, type LoomRow } from '../../db/models/Loom';
 import { ProductionEntry } from '../../db/models/ProductionEntry';
+import { findDialReadings } from '../../db/sql/read/searches';
+import { dialAt, loadCountings, type Counting } from '../../queries/looms/loadCountings';
 import { loadHistory } from '../../queries/looms/loadHistories';
-import { loadPastRates, ratesOf } from '../../queries/looms/loadRates';
 import { readEntry } from '../../queries/records/presentEntries';
-import { checkShiftsExist } from '../../queries/schedule/listShifts';
-import { loadOperatorPeriods } from '../../queries/schedule/loadOperatorPeriods';
-import { runAt, runById, runNamed, type StoredRun } from '../../queries/schedule/storedRuns';
+import { runById } from '../../queries/schedule/storedRuns';
 import { markEntryStale } from '../figures/markStale';
 import { saveChanges } from '../history/saveChanges';
 import { publishLooms } from '../notices/publish';
-import { madeAtOrNow } from '../writes/lockOwnLoom';
 import { checkWriteTime, type WriteContext } from '../writes/writeOnce';
-import { dialReadingOf, findNeighbours, recount, refreshLastReading } from './dialReadings';
-import { standInForGateway } from './standInForGateway';
+import { recount } from './dialReadings';
+import { placeCount, type CountPlace } from './placeCount';
+import { refuseSecondCount } from './refuseSecondCount';
+import { voidOriginal } from './voidCount';
 
-/** A count belongs to the run that contains its time, unless it names another. */
-const findCountedRun = async (context: Context, { shiftId, date }: Api.NewCount, at: number) => {
-  if (shiftId) await checkShiftsExist(context, [shiftId]);
-  const run =
-    shiftId && date ? await runNamed(context, { shiftId, date }) : await runAt(context, at);
-  if (!run) throw new Refusal('no_shift_running');
-  return run;
-};
-
-interface Setting {
-  loom: LoomRow;
-  run: StoredRun;
-  countedAt: number;
-  picksPerMetre: number;
-}
-
-const decideAmount = (input: Api.NewCount, { run, picksPerMetre }: Setting) => {
-  if (input.reading !== undefined) throw new Refusal('reading_not_taken');
-  const picks = input.picks ?? picksFromMetres(Number(input.metres), picksPerMetre);
-  if (picks > mostPicksIn(lengthOf(run))) {
-    throw fieldRefusal('count_too_high', input.metres ? 'metres' : 'picks');
-  }
-  return { counted: { picks, baseline: false }, later: null };
-};
+const readingsAround = (context: Context, counting: Counting, at: number) =>
+  findDialReadings(context, [counting], { startAt: at, endAt: at });
 
 const decideDialReading = async (
   context: Context,
-  { reading, counterReset }: Api.NewCount,
-  { loom, run, countedAt }: Setting,
-  multiplier: number,
+  reading: number,
+  input: Api.NewCount,
+  { run, countedAt }: CountPlace,
+  countings: Counting[],
 ) => {
-  if (reading === undefined) throw new Refusal('reading_required');
-  const { id: loomId, counterSeries } = loom;
-  const { previous, next } = await findNeighbours(context, {
-    loomId,
-    counterSeries,
-    countedAt: new Date(countedAt),
-  });
-  const placed = placeDialReading(
-    { reading, at: countedAt, counterReset },
-    { previous: previous && dialReadingOf(previous), next: next && dialReadingOf(next) },
+  const dial = dialAt(countings, countedAt);
+  if (!dial?.multiplier) throw new Refusal('reading_not_taken');
+  const { multiplier, counterSeries } = dial;
+  const { next, ...counted } = placeDialReading(
+    { reading, at: countedAt, counterReset: input.counterReset },
+    await readingsAround(context, dial, countedAt),
     { multiplier, runLength: lengthOf(run) },
   );
-  return {
-    counted: { ...placed.added, reading, counterMultiplier: multiplier, counterSeries },
-    later: next && placed.next && { entry: next, counted: placed.next },
-  };
+  return { amount: { ...counted, reading, counterMultiplier: multiplier, counterSeries }, next };
+};
+
+const decideAmount = async (
+  context: Context,
+  loom: LoomRow,
+  { picks, metres }: Api.NewCount,
+  { run, countedAt }: CountPlace,
+  countings: Counting[],
+) => {
+  const counting = orNotFound(spanAt(countings, countedAt));
+  if (
+    counting.multiplier &&
+    !takesAmountAt(
+      await readingsAround(context, counting, countedAt),
+      countedAt,
+      run.endAt <= context.now,
+    )
+  ) {
+    throw new Refusal('reading_required');
+  }
+  if ((picks ?? picksFromMetres(metres ?? 0, loom.picksPerMetre)) > mostPicksIn(lengthOf(run))) {
+    throw fieldRefusal('count_too_high', metres ? 'metres' : 'picks');
+  }
+  return { amount: { picks, metres, baseline: false }, next: null };
+};
+
+const checkPanel = (
+  { runMinutes, stops, picksPerMin }: Api.NewCount,
+  { run, countedAt }: CountPlace,
+) => {
+  if (runMinutes !== undefined && runMinutes * MINUTE > lengthOf(run))
+    throw fieldRefusal('run_time_too_long', 'runMinutes');
+  if ((runMinutes ?? stops) !== undefined && !isClosingTime(run, countedAt))
+    throw new Refusal('panel_too_early');
+  return { runMinutes, stops, picksPerMin };
+};
+
+/** Picks or metres that an operator enters are theirs, and a correction leaves them so. */
+const ownerOf = (
+  { member }: MemberContext,
+  { picks, metres }: Api.NewCount,
+  original: ProductionEntry | null,
+) => {
+  if ((picks ?? metres) === undefined) return null;
+  if (original) return original.operatorId;
+  return canSupervise(member) ? null : member.userId;
 };
 
 export const logProduction = async (context: WriteContext, input: Api.NewCount) => {
   const { member, now, transaction } = context;
-  const at = madeAtOrNow(context);
+  const original = input.replaces ? await voidOriginal(context, input.replaces, input) : null;
   const loom = await lockLoom(context, input.loomId);
-  const run = await findCountedRun(context, input, at);
-  if (!canCountRun(member, run, await loadOperatorPeriods(context, run, [loom.id]), at)) {
-    throw new Refusal('not_your_loom');
-  }
-  const countedAt = clamp(at, run.startAt, run.endAt);
+  const countings = await loadCountings(context, loom);
+  const place = await placeCount(context, input, { loom, countings, original });
+  const { run, countedAt, coversFrom } = place;
   checkWriteTime(context, countedAt, 'date');
-  if (loom.gatewayId) await standInForGateway(context, loom, run, countedAt);
 
-  const pastRates = await loadPastRates(context, [loom.id], countedAt);
-  const { picksPerMetre } = rateAt(ratesOf(loom, pastRates), countedAt);
-  const setting = { loom, run, countedAt, picksPerMetre };
-  const multiplier = dialStepOf(loom);
-  const { counted, later } = multiplier
-    ? await decideDialReading(context, input, setting, multiplier)
-    : decideAmount(input, setting);
+  const panel = checkPanel(input, place);
+  const { amount, next } =
+    input.reading === undefined
+      ? await decideAmount(context, loom, input, place, countings)
+      : await decideDialReading(context, input.reading, input, place, countings);
+  // Neither a dial nor a panel can count the same picks twice.
+  if (input.seenPicks !== undefined && (input.picks ?? input.metres) !== undefined) {
+    await refuseSecondCount(context, loom, run, input.seenPicks);
+  }
 
   const history = await loadHistory(context, loom, run.startAt);
   // Naming the run is how a retired loom's last picks are counted.
-  refuseIfRetired(history, input.shiftId ? run.startAt : countedAt);
-  // A baseline is no sign that the loom worked, but it makes a later baseline count.
-  const laterRun = later?.entry.baseline ? await runById(context, later.entry.runId) : undefined;
-  const changes = counted.baseline
-    ? wake(history, laterRun?.startAt ?? NEVER)
-    : countLoom(history, { startAt: run.startAt, endAt: Math.min(run.endAt, now + 1) });
+  if (!(input.shiftId ?? original) || periodAt(history, 'retired', run.startAt))
+    refuseIfRetired(history, countedAt);
+  // A baseline is no sign that the loom worked, but it makes the reading after it count.
+  const nextRun = amount.baseline && next ? await runById(context, next.runId) : undefined;
+  const changes = amount.baseline
+    ? wake(history, nextRun?.startAt ?? NEVER)
+    : countLoom(history, {
+        startAt: coversFrom ?? run.startAt,
+        endAt: Math.min(run.endAt, now + 1),
+      });
 
   const entry = await ProductionEntry.create(
     {
-      ...counted,
+      ...amount,
+      ...panel,
       id: input.id,
       loomId: loom.id,
       runId: run.id,
-      operatorId: canSupervise(member) ? null : member.userId,
-      metres: input.metres ?? counted.picks / picksPerMetre,
-      picksPerMetre,
-      at: new Date(context.madeAt),
+      operatorId: ownerOf(context, input, original),
+      at: new Date(place.at),
       countedAt: new Date(countedAt),
+      coversFrom: coversFrom === null ? null : new Date(coversFrom),
       enteredBy: member.userId,
       receivedAt: new Date(now),
     },
     { transaction },
   );
-  if (later) await recount(context, later.entry, later.counted);
-  if (multiplier) await refreshLastReading(context, loom);
+  if (next) await recount(context, next);
+  if (panel.picksPerMin)
+    await Loom.update({ panelSpeed: panel.picksPerMin }, within(context, { id: loom.id }));
   await saveChanges(context, [{ loom, history, at: run.startAt, changes }]);
   await markEntryStale(context, entry);
-  await publishLooms(context, [loom.id]);
-  return { record: await readEntry(context, entry.id), loomIds: [loom.id] };
+
+  const loomIds = uniq([loom.id, original?.loomId ?? loom.id]);
+  await publishLooms(context, loomIds);
+  return { record: await readEntry(context, entry.id), loomIds };
 };

@@ -96,7 +96,8 @@ describe('voiding a count', () => {
   };
 
   it('takes it out of a run that has ended', async () => {
-    const { supervisor, voidAs } = await aCountBy('operator');
+    const { supervisor, loom, voidAs } = await aCountBy('operator');
+    await ok(supervisor.start(loom));
     backend.setTime(at('16:00'));
     await supervisor.report();
 

@@ -1,55 +1,76 @@
+import type * as Api from '@weftwatch/domain/contracts/types';
 import { countDialReading } from '@weftwatch/domain/dialReadings';
-import { canSupervise, canVoidCount } from '@weftwatch/domain/permissions';
 import { orNotFound, Refusal } from '@weftwatch/domain/refusal';
 
 import type { Context } from '../../db/context';
-import { lockLoom } from '../../db/locks';
+import { lockLooms } from '../../db/locks';
 import { ProductionEntry } from '../../db/models/ProductionEntry';
+import { findDialReadings } from '../../db/sql/read/searches';
+import { findWokeAt } from '../../queries/looms/findWokeAt';
+import { findLoom } from '../../queries/looms/listLooms';
+import { loadHistory } from '../../queries/looms/loadHistories';
 import { readEntry } from '../../queries/records/presentEntries';
-import { loadOperatorPeriods } from '../../queries/schedule/loadOperatorPeriods';
-import { runById } from '../../queries/schedule/storedRuns';
 import { markEntryStale } from '../figures/markStale';
+import { saveChanges } from '../history/saveChanges';
 import { publishLooms } from '../notices/publish';
-import { voidFields, type WriteContext } from '../writes/writeOnce';
-import { dialReadingOf, findNeighbours, recount, refreshLastReading } from './dialReadings';
-
-const mayVoid = async (context: WriteContext, entry: ProductionEntry) => {
-  const { member, madeAt } = context;
-  const run = await runById(context, entry.runId);
-  if (!run) return canSupervise(member);
-  const periods = await loadOperatorPeriods(context, run, [entry.loomId]);
-  return canVoidCount(member, { enteredBy: entry.enteredBy, run }, periods, madeAt);
-};
+import { refuseUnlessMayCorrect } from '../writes/lockOwnLoom';
+import { replacementBy, voidingOf, type Voiding } from '../writes/voiding';
+import type { WriteContext } from '../writes/writeOnce';
+import { recount } from './dialReadings';
 
 /** The reading after a voided one counts from the one before it. */
-const recountNextReading = async (context: Context, voided: ProductionEntry) => {
-  const { previous, next } = await findNeighbours(context, voided);
+const recountNextReading = async (context: Context, entry: ProductionEntry) => {
+  const at = entry.countedAt.getTime();
+  const readings = await findDialReadings(context, [entry], { startAt: at, endAt: at });
+  const place = readings.findIndex(({ id }) => id === entry.id);
+  const [previous, next] = [readings[place - 1] ?? null, readings[place + 1]];
   if (!next) return;
-  const dial = { multiplier: Number(next.counterMultiplier) };
-  await recount(
-    context,
-    next,
-    countDialReading(dialReadingOf(next), previous && dialReadingOf(previous), dial),
-  );
+  await recount(context, {
+    ...next,
+    ...countDialReading(next, previous, { multiplier: Number(entry.counterMultiplier) }),
+  });
+};
+
+const removeCount = async (context: WriteContext, entry: ProductionEntry, voiding: Voiding) => {
+  if (entry.reading !== null) await recountNextReading(context, entry);
+  await entry.update(voiding, { transaction: context.transaction });
+  await markEntryStale(context, entry);
+
+  // It may have been this count that woke the loom.
+  const loom = await findLoom(context, entry.loomId);
+  const wokeAt = await findWokeAt(context, loom);
+  const history = await loadHistory(context, loom, context.now);
+  if (wokeAt !== history.wokeAt)
+    await saveChanges(context, [{ loom, history, at: context.now, changes: { wokeAt } }]);
+};
+
+const lockEntry = async (context: WriteContext, id: string, otherLoomIds: string[] = []) => {
+  const { transaction } = context;
+  const entry = orNotFound(await ProductionEntry.findByPk(id, { transaction }));
+  // This also refuses another factory's entry.
+  await lockLooms(context, [entry.loomId, ...otherLoomIds]);
+  await refuseUnlessMayCorrect(context, entry, entry.at);
+  return entry.reload({ transaction });
+};
+
+/** The first half of a correction. If the replacement is refused, this is rolled back with it. */
+export const voidOriginal = async (
+  context: WriteContext,
+  id: string,
+  replacement: Api.NewCount,
+) => {
+  const entry = await lockEntry(context, id, [replacement.loomId]);
+  if (entry.voidedAt) throw new Refusal('record_voided');
+  await removeCount(context, entry, replacementBy(context, replacement.id));
+  return entry;
 };
 
 /** Voiding one that is already void succeeds, and the first note stands. */
 export const voidCount = async (context: WriteContext, id: string, note: string) => {
-  const { transaction } = context;
-  const entry = orNotFound(await ProductionEntry.findByPk(id, { transaction }));
-  // This also refuses another factory's entry.
-  const loom = await lockLoom(context, entry.loomId);
-  if (!(await mayVoid(context, entry))) throw new Refusal('not_your_count');
-
-  await entry.reload({ transaction });
+  const entry = await lockEntry(context, id);
   if (!entry.voidedAt) {
-    await entry.update(voidFields(context, note), { transaction });
-    if (entry.reading !== null) {
-      await recountNextReading(context, entry);
-      await refreshLastReading(context, loom);
-    }
-    await markEntryStale(context, entry);
-    await publishLooms(context, [loom.id]);
+    await removeCount(context, entry, voidingOf(context, note));
+    await publishLooms(context, [entry.loomId]);
   }
-  return { record: await readEntry(context, id), loomIds: [loom.id] };
+  return { record: await readEntry(context, id), loomIds: [entry.loomId] };
 };

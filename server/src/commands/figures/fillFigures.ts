@@ -1,18 +1,23 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
+import type { RunFigures } from '@weftwatch/domain/figures/runFigures';
 import { chunk } from 'es-toolkit';
 import { Op } from 'sequelize';
 
 import { inTransaction, within, type Context } from '../../db/context';
 import { lock, lockLooms } from '../../db/locks';
+import type { LoomRow } from '../../db/models/Loom';
 import { OperatorFigure } from '../../db/models/OperatorFigure';
 import { Run } from '../../db/models/Run';
+import { RunDoubt } from '../../db/models/RunDoubt';
 import { RunFigure } from '../../db/models/RunFigure';
 import { StaleFigure } from '../../db/models/StaleFigure';
-import { insertOperatorFigures } from '../../db/sql/read/figureSums';
-import { insertRunFigures } from '../../db/sql/write/figureCache';
-import { calculateRows } from '../../queries/figures/calculateRows';
+import { sumRunByOperator } from '../../db/sql/read/figureSums';
+import { insertOperatorFigures, insertRunFigures } from '../../db/sql/write/figureCache';
+import { calculateRun, figureRowsOf } from '../../queries/figures/calculateRows';
+import { loadConfirmations, openDoubtsOf } from '../../queries/figures/findDoubts';
+import type { LoomRun } from '../../queries/figures/loadRunRecords';
 import { loadReasonSlots } from '../../queries/figures/reasonSlots';
-import { runById } from '../../queries/schedule/storedRuns';
+import { runById, type StoredRun } from '../../queries/schedule/storedRuns';
 
 // Writes to these looms wait while their rows are made.
 const LOOMS_PER_TRANSACTION = 250;
@@ -23,7 +28,7 @@ const sumByOperator = async (context: Context, runId: number) => {
   await Run.findByPk(runId, { lock, transaction });
   const slots = await loadReasonSlots(context);
   await OperatorFigure.destroy({ where: { runId }, transaction });
-  await insertOperatorFigures(context, runId, slots.length);
+  await insertOperatorFigures(context, await sumRunByOperator(context, runId, slots.length));
 };
 
 const findStaleLoomIds = async ({ transaction }: Context, runId: number, among?: string[]) => {
@@ -33,6 +38,21 @@ const findStaleLoomIds = async ({ transaction }: Context, runId: number, among?:
     transaction,
   });
   return stale.map(({ loomId }) => loomId);
+};
+
+const calculateForCache = async (context: Context, run: StoredRun, looms: LoomRow[]) => {
+  const slots = await loadReasonSlots(context);
+  const confirmations = await loadConfirmations(context, run);
+  const take = (figures: RunFigures, records: LoomRun) => {
+    const doubts = openDoubtsOf(figures, records, confirmations, context.now);
+    const isMissing = doubts.some(({ kind }) => kind === 'missing_count');
+    const rows = figureRowsOf(figures, records, slots).map((row) => ({
+      missingCapacity: isMissing ? row.gapCapacity : 0,
+      ...row,
+    }));
+    return [{ rows, doubts }];
+  };
+  return calculateRun(context, run, looms, take, { everyBucket: true });
 };
 
 const fillRun = async (context: Context, runId: number, loomIds: string[]) => {
@@ -45,8 +65,17 @@ const fillRun = async (context: Context, runId: number, loomIds: string[]) => {
   if (!run || staleIds.length === 0) return;
 
   const looms = locked.filter((loom) => staleIds.includes(loom.id));
+  const calculated = await calculateForCache(context, run, looms);
   await RunFigure.destroy(ofStaleLooms);
-  await insertRunFigures(context, await calculateRows(context, run, looms));
+  await insertRunFigures(
+    context,
+    calculated.flatMap(({ rows }) => rows),
+  );
+  await RunDoubt.destroy(ofStaleLooms);
+  await RunDoubt.bulkCreate(
+    calculated.flatMap(({ doubts }) => doubts),
+    { transaction: context.transaction, returning: false },
+  );
   await sumByOperator(context, runId);
 };
 
@@ -67,7 +96,8 @@ export const fillFigures = async (
     include: { association: 'run', where, attributes: [] },
     attributes: ['runId'],
     group: ['runId'],
-    order: ['runId'],
+    // The latest runs are the likeliest to be asked for.
+    order: [['runId', 'DESC']],
     raw: true,
   });
 

@@ -1,5 +1,6 @@
 import type { Connection } from '../../db/context';
 import { OperatorFigure } from '../../db/models/OperatorFigure';
+import { RunDoubt } from '../../db/models/RunDoubt';
 import { RunFigure } from '../../db/models/RunFigure';
 import { StaleFigure } from '../../db/models/StaleFigure';
 
@@ -7,6 +8,7 @@ export const forgetRuns = async ({ transaction }: Connection, runIds: number[]) 
   const ofRuns = { where: { runId: runIds }, transaction };
   await StaleFigure.destroy(ofRuns);
   await RunFigure.destroy(ofRuns);
+  await RunDoubt.destroy(ofRuns);
   await OperatorFigure.destroy(ofRuns);
 };
 

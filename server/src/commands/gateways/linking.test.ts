@@ -21,6 +21,9 @@ describe('a gateway', () => {
         revoked: false,
         loomIds: [loom.id],
         lastSeen: at('07:00'),
+        problem: expect.objectContaining({ kind: 'bad_field' }),
+        silent: false,
+        doubtfulLooms: 0,
         lastRejection: expect.objectContaining({ code: 'invalid_input', at: at('07:00') }),
       },
     ]);
@@ -90,7 +93,7 @@ describe('a manual count on a gateway loom', () => {
 
     await send(reading('07:20', 12_000), reading('07:31', 18_600), reading('07:32', 19_200));
 
-    expect((await detail()).picks).toBe(18_000 + 600);
+    expect((await detail()).picks).toBe(19_200);
   });
 
   it('during an outage may not name a run that the gateway counted to its end', async () => {

@@ -1,5 +1,6 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
 import { freshReadings, type TimedReading } from '@weftwatch/domain/gateway/applyReadings';
+import { rejection, type NumberedReading } from '@weftwatch/domain/gateway/readBatch';
 import { codeKey } from '@weftwatch/domain/loomCodes';
 import { uniq } from 'es-toolkit';
 
@@ -7,13 +8,14 @@ import type { Context } from '../../db/context';
 import { lockLoomsByCode } from '../../db/sql/write/ingest';
 import type { PostingGateway } from '../../queries/gateways/findByCredential';
 import { listStopReasons } from '../../queries/settings/listStopReasons';
-import { rejection, type NumberedReading } from './readBatch';
 
-/** The stop reasons' ids by their gateway codes. Most batches name none, and need no query. */
-const loadReasonIds = async (context: Context, readings: NumberedReading[]) => {
+/** The stop reasons by their gateway codes. Most batches name none, and need no query. */
+const loadCodedReasons = async (context: Context, readings: NumberedReading[]) => {
   const reasons = readings.some(({ stopCode }) => stopCode) ? await listStopReasons(context) : [];
   return new Map(
-    reasons.flatMap(({ id, code, active }) => (active && code ? [[codeKey(code), id]] : [])),
+    reasons.flatMap((reason) =>
+      reason.active && reason.code ? [[codeKey(reason.code), reason]] : [],
+    ),
   );
 };
 
@@ -28,7 +30,7 @@ export const lockReportingLooms = async (
     gateway.id,
     uniq(readings.map((reading) => reading.loom)),
   );
-  const reasonIds = await loadReasonIds(context, readings);
+  const reasons = await loadCodedReasons(context, readings);
 
   const sent = new Map(
     looms.map((loom) => [codeKey(loom.code), { loom, own: [] as NumberedReading[] }]),
@@ -43,12 +45,14 @@ export const lockReportingLooms = async (
       );
   }
 
-  const timed = ({ status, counter, wrapsAt, at, stopCode }: NumberedReading): TimedReading => ({
-    status,
-    counter,
-    wrapsAt,
-    at: at ?? context.now,
-    reasonId: reasonIds.get(codeKey(stopCode ?? '')) ?? null,
+  const timed = (reading: NumberedReading): TimedReading & { index: number } => ({
+    status: reading.status,
+    counter: reading.counter,
+    wrapsAt: reading.wrapsAt,
+    perShift: reading.perShift,
+    at: reading.at ?? context.now,
+    reason: reading.stopCode ? reasons.get(codeKey(reading.stopCode)) : undefined,
+    index: reading.index,
   });
 
   const reports = [...sent.values()].flatMap(({ loom, own }) => {
@@ -60,3 +64,6 @@ export const lockReportingLooms = async (
   });
   return { reports, rejected };
 };
+
+/** One loom's fresh readings, and the time of the first. */
+export type LoomReport = Awaited<ReturnType<typeof lockReportingLooms>>['reports'][number];

@@ -1,25 +1,21 @@
-import { randomUUID } from 'node:crypto';
-
 import type * as Api from '@weftwatch/domain/contracts/types';
-import { applyReadings } from '@weftwatch/domain/gateway/applyReadings';
-import { combine, hasChanges } from '@weftwatch/domain/status/changes';
-import { endPeriod } from '@weftwatch/domain/status/steps';
+import {
+  problemOfBatch,
+  readBatch,
+  type NumberedReading,
+} from '@weftwatch/domain/gateway/readBatch';
+import { Refusal } from '@weftwatch/domain/refusal';
 import { SECOND, toIso } from '@weftwatch/domain/time';
-import { sumBy } from 'es-toolkit';
+import { difference, isEqual, uniqBy } from 'es-toolkit';
 
 import { inTransaction, type Context } from '../../db/context';
 import { Gateway } from '../../db/models/Gateway';
-import { selectFullHistories } from '../../db/sql/read/selectHistories';
-import { updateGatewayStates } from '../../db/sql/write/ingest';
+import { parseJson } from '../../http/params';
 import type { PostingGateway } from '../../queries/gateways/findByCredential';
-import { historyOf } from '../../queries/looms/loadHistories';
-import { loadPastRates, ratesOf } from '../../queries/looms/loadRates';
-import { updateAlerts } from '../alerts/updateAlerts';
-import { saveChanges } from '../history/saveChanges';
-import { publish, publishLooms } from '../notices/publish';
+import { publish } from '../notices/publish';
 import { lockReportingLooms } from './lockReportingLooms';
-import { readBatch, type NumberedReading } from './readBatch';
-import { saveBuckets } from './saveBuckets';
+import { storeCounters } from './storeCounters';
+import { storeStatuses } from './storeStatuses';
 
 const storeReadings = async (
   context: Context,
@@ -27,71 +23,87 @@ const storeReadings = async (
   readings: NumberedReading[],
 ) => {
   const { reports, rejected } = await lockReportingLooms(context, gateway, readings);
-  if (reports.length === 0) return { accepted: 0, rejected };
-
-  const loomIds = reports.map(({ loom }) => loom.id);
-  const earliest = Math.min(...reports.map(({ loom, at }) => loom.state.counter.good?.at ?? at));
-  const pastRates = await loadPastRates(context, loomIds, earliest);
-  const histories = await selectFullHistories(
-    context,
-    reports.map(({ loom, at }) => ({ loomId: loom.id, from: at })),
-  );
-
-  const results = reports.map(({ loom, at, readings: ofLoom }) => {
-    const history = historyOf(loom, histories);
-    const rates = ratesOf(loom, pastRates);
-    const { changes, state, rises } = applyReadings(
-      { history, state: loom.state, rates },
-      ofLoom,
-      randomUUID,
+  if (reports.length > 0) {
+    await storeCounters(context, reports);
+    await storeStatuses(context, reports);
+    await publish(
+      context,
+      'counts',
+      reports.map(({ loom }) => loom.id),
     );
-    const backOnline = endPeriod(history, 'offline', context.now);
-    return { loom, history, at, changes: combine([changes, backOnline]), state, rises, rates };
-  });
-  const updates = results.filter(({ changes }) => hasChanges(changes));
-
-  await updateGatewayStates(
-    context,
-    results.map(({ loom, state }) => ({ loomId: loom.id, ...state })),
-  );
-  await saveBuckets(context, results);
-  await saveChanges(context, updates);
-  await updateAlerts(context, updates);
-  await publishLooms(
-    context,
-    updates.map(({ loom }) => loom.id),
-  );
-  await publish(context, 'counts', loomIds);
-  return { accepted: sumBy(reports, (report) => report.readings.length), rejected };
+  }
+  return {
+    usedIndexes: reports.flatMap((report) => report.readings.map(({ index }) => index)),
+    rejected,
+  };
 };
+
+interface Contact {
+  rejection: Api.Rejection | undefined;
+  problem: Api.GatewayProblem | null;
+  isAllRefused: boolean;
+}
 
 /** Kept out of the batch's transaction, so that one gateway's batches do not queue on its row. */
 const noteContact = async (
-  { id, lastSeen }: PostingGateway,
+  gateway: PostingGateway,
   now: number,
-  rejection: Api.Rejection | undefined,
+  { rejection, problem, isAllRefused }: Contact,
 ) => {
-  const wasJustSeen = lastSeen !== null && Math.abs(now - lastSeen.getTime()) < SECOND;
-  if (wasJustSeen && !rejection) return;
+  const wasJustSeen =
+    gateway.lastSeen !== null && Math.abs(now - gateway.lastSeen.getTime()) < SECOND;
+  if (wasJustSeen && !rejection && isEqual(problem, gateway.problem)) return;
   await Gateway.update(
-    { lastSeen: new Date(now), lastRejection: rejection && { ...rejection, at: toIso(now) } },
-    { where: { id } },
+    {
+      lastSeen: new Date(now),
+      lastRejection: rejection && { ...rejection, at: toIso(now) },
+      problem,
+      refusedSince: isAllRefused ? (gateway.refusedSince ?? new Date(now)) : null,
+    },
+    { where: { id: gateway.id } },
   );
 };
 
-/** Takes one batch, in one transaction. */
+/** Nobody reads a gateway's answers, so a body that is refused is noted where a manager sees it. */
+const readOrNote = async (gateway: PostingGateway, text: string, now: number) => {
+  try {
+    return readBatch(parseJson(text), now);
+  } catch (error) {
+    if (error instanceof Refusal) {
+      const { code, message } = error;
+      const kind = code === 'too_many_readings' ? 'too_large' : 'unreadable';
+      await noteContact(gateway, now, {
+        rejection: { index: 0, code, message },
+        problem: { kind, message },
+        isAllRefused: true,
+      });
+    }
+    throw error;
+  }
+};
+
+/** Takes one request's readings, in one transaction. */
 export const takeReadings = async (
   context: Context,
   gateway: PostingGateway,
-  sent: unknown[],
+  text: string,
 ): Promise<Api.BatchResult> => {
-  const batch = readBatch(sent, context.now);
+  const batch = await readOrNote(gateway, text, context.now);
   const stored = await inTransaction(context, (inner) =>
     storeReadings(inner, gateway, batch.readings),
   );
 
-  const { accepted } = stored;
-  const rejected = [...batch.rejected, ...stored.rejected].sort((a, b) => a.index - b.index);
-  await noteContact(gateway, context.now, rejected.at(-1));
-  return { accepted, skipped: sent.length - accepted - rejected.length, rejected };
+  const rejected = uniqBy([...stored.rejected, ...batch.rejected], ({ index }) => index).sort(
+    (a, b) => a.index - b.index,
+  );
+  const accepted = difference(
+    stored.usedIndexes,
+    rejected.map(({ index }) => index),
+  ).length;
+  await noteContact(gateway, context.now, {
+    rejection: rejected.at(-1),
+    problem: problemOfBatch(batch.clockLead, rejected.at(-1)),
+    isAllRefused: batch.size > 0 && rejected.length === batch.size,
+  });
+  return { accepted, skipped: batch.size - accepted - rejected.length, rejected };
 };

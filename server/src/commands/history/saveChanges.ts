@@ -1,4 +1,4 @@
-import { OPEN, type Span } from '@weftwatch/domain/spans';
+import { overlap, spanAround, type Span } from '@weftwatch/domain/spans';
 import {
   applyChanges,
   hasChanges,
@@ -59,30 +59,37 @@ const newStatusOf = ({ loom, history, at, changes }: LoomChanges) => {
   const after = applyChanges(history, changes);
   const status = statusAt(after, LATEST);
   // A batch may wake a new loom later than its first reading.
-  const changedAt = Math.max(at, changes.wokeAt ?? at);
+  const changedAt = after.wokeAt < history.wokeAt ? Math.max(at, after.wokeAt) : at;
   const withoutRecords = status === loom.status ? loom.statusSince.getTime() : changedAt;
   return {
     id: loom.id,
     status,
     since: latestStatusSince(after) ?? withoutRecords,
     wokeAt: after.wokeAt,
+    startedAt: changes.startedAt,
   };
 };
 
-/** The time whose figures the changes affect: that of each record, before and after. */
-const affectedTimeOf = ({ loom, history, changes }: LoomChanges): LoomSpan => {
+/** The time whose figures change: each record's, before and after, and that of stoppages it meets. */
+const affectedTimeOf = ({ loom, history, changes }: LoomChanges): LoomSpan[] => {
   const records = recordsIn(changes);
   const ids = new Set(idsOf(records));
   const spans: Span[] = [
     ...records,
     ...[...history.stoppages, ...history.periods].filter(({ id }) => ids.has(id)),
   ];
-  if (changes.wokeAt !== undefined) spans.push({ startAt: changes.wokeAt, endAt: OPEN });
-  return {
-    loomId: loom.id,
-    startAt: Math.min(...spans.map((span) => span.startAt)),
-    endAt: Math.max(...spans.map((span) => span.endAt)),
-  };
+  const { wokeAt = history.wokeAt } = changes;
+  if (wokeAt !== history.wokeAt) {
+    spans.push({
+      startAt: Math.min(wokeAt, history.wokeAt),
+      endAt: Math.max(wokeAt, history.wokeAt),
+    });
+  }
+  if (spans.length === 0) return [];
+
+  const own = spanAround(spans);
+  const met = history.stoppages.filter((stoppage) => overlap(stoppage, own) > 0);
+  return [{ loomId: loom.id, ...spanAround([own, ...met]) }];
 };
 
 /** Stores the added and changed records and each loom's status, and marks their figures stale. */
@@ -90,5 +97,5 @@ export const saveChanges = async (context: Context, allUpdates: LoomChanges[]) =
   const updates = allUpdates.filter(({ changes }) => hasChanges(changes));
   await saveRecords(context, updates);
   await updateLoomStatuses(context, updates.map(newStatusOf));
-  await markStale(context, updates.map(affectedTimeOf));
+  await markStale(context, updates.flatMap(affectedTimeOf));
 };

@@ -1,7 +1,8 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
-import { orNotFound } from '@weftwatch/domain/refusal';
+import { codeKey, sortByCode } from '@weftwatch/domain/loomCodes';
+import { namingRefusal, orNotFound } from '@weftwatch/domain/refusal';
 
-import type { Context } from '../../db/context';
+import { within, type Context } from '../../db/context';
 import { lockFactory } from '../../db/locks';
 import { Loom } from '../../db/models/Loom';
 import { idsOf } from '../../db/rows';
@@ -11,10 +12,23 @@ import { linkLooms } from '../gateways/linkLooms';
 import { publishLooms } from '../notices/publish';
 import { setRetired } from './retireLooms';
 
+const MOST_CODES_NAMED = 10;
+
+const refuseTakenCodes = async (context: Context, codes: string[]) => {
+  const wanted = new Set(codes.map(codeKey));
+  const looms = await Loom.findAll({ ...within(context), attributes: ['code'], raw: true });
+  const taken = sortByCode(looms.filter(({ code }) => wanted.has(codeKey(code)))).map(
+    ({ code }) => code,
+  );
+  if (taken.length > 0)
+    throw namingRefusal('duplicate_loom_code', taken.slice(0, MOST_CODES_NAMED), 'code');
+};
+
 export const addLooms = async (context: Context, input: Api.NewLooms) => {
   const { factory, now, transaction } = context;
   const { codes, gatewayId, ...settings } = input;
   await lockFactory(context, factory.id);
+  if (codes.length > 1) await refuseTakenCodes(context, codes);
   const shared = {
     ...settings,
     factoryId: factory.id,

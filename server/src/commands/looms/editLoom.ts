@@ -4,12 +4,12 @@ import { within, type Context } from '../../db/context';
 import { lockFactory, lockLoom } from '../../db/locks';
 import { Loom, type LoomRow } from '../../db/models/Loom';
 import { PastRate } from '../../db/models/PastRate';
-import { restartGatewayStates } from '../../db/sql/write/ingest';
 import { knownHall } from '../../queries/looms/knownHall';
 import { findLoom, presentLoom } from '../../queries/looms/listLooms';
 import { startNewSeries } from '../counts/dialReadings';
-import { linkLooms } from '../gateways/linkLooms';
+import { linkLooms, restartGatewayStates } from '../gateways/linkLooms';
 import { publishLooms } from '../notices/publish';
+import { renameHall } from './renameHall';
 import { setRetired } from './retireLooms';
 
 /** A change applies from this moment, so the time before it keeps the old rate. */
@@ -35,7 +35,11 @@ export const editLoom = async (context: Context, id: string, change: Api.LoomCha
     if (next.gatewayId) await restartGatewayStates(context, [id]);
   }
 
-  const hall = await knownHall(context, next.hall, id);
+  // Halls ignore letter case, so mending the case on one loom mends it for its whole hall.
+  if (changes('hall') && (await knownHall(context, next.hall)) === loom.hall) {
+    await renameHall(context, { hall: loom.hall, name: next.hall });
+  }
+  const hall = await knownHall(context, next.hall);
   await Loom.update({ ...change, hall }, within(context, { id }));
   await publishLooms(context, [id]);
   return presentLoom(await findLoom(context, id));

@@ -85,7 +85,8 @@ describe('a new density', () => {
     await ok(manager.count(loom, 2000, { at: at('06:30') }));
 
     await edit(manager, loom, { picksPerMetre: 1000 });
-    await ok(manager.count(loom, 2000, { at: at('06:45') }));
+    backend.setTime(at('07:30'));
+    await ok(manager.count(loom, 2000, { at: at('07:00') }));
     await ok(manager.count(loom, 2000));
 
     expect((await manager.detail(loom)).metres).toBe(1 + 1 + 2);

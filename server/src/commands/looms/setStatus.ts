@@ -1,45 +1,87 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
+import { canSupervise } from '@weftwatch/domain/permissions';
+import { orNotFound, Refusal } from '@weftwatch/domain/refusal';
 import { OPEN } from '@weftwatch/domain/spans';
-import { idleLoom, startLoom } from '@weftwatch/domain/status/rules';
+import { idleLoom, removeIdlePeriod, startLoom } from '@weftwatch/domain/status/rules';
 import { toIso } from '@weftwatch/domain/time';
-import { Op } from 'sequelize';
 
 import type { Context } from '../../db/context';
-import { ProductionEntry } from '../../db/models/ProductionEntry';
+import { lockLoom } from '../../db/locks';
+import type { LoomRow } from '../../db/models/Loom';
+import { StatusPeriod } from '../../db/models/StatusPeriod';
+import { spanOf } from '../../db/rows';
 import { loadMoment } from '../../queries/looms/loadMoments';
+import { presentIdlePeriods } from '../../queries/records/listIdlePeriods';
 import { updateAlerts } from '../alerts/updateAlerts';
 import { saveChanges } from '../history/saveChanges';
 import { publishLooms } from '../notices/publish';
 import { lockOwnLoom } from '../writes/lockOwnLoom';
 import { timeOfChange } from '../writes/timeOfChange';
+import { orVoided, replacementBy, spanOfInput, voidingOf, type Voiding } from '../writes/voiding';
 import type { WriteContext } from '../writes/writeOnce';
 
-/** "Idle" that arrives late must not swallow a later run in which the loom was counted. */
-const nextCountedRunStart = async ({ transaction }: Context, loomId: string, at: number) => {
-  const later = { [Op.gt]: new Date(at) };
-  const entry = await ProductionEntry.findOne({
-    where: { loomId, countedAt: later, picks: { [Op.gt]: 0 }, voidedAt: null },
-    include: { association: 'run', where: { startAt: later } },
-    order: [['run', 'startAt', 'ASC']],
-    transaction,
-  });
-  return entry?.run?.startAt.getTime() ?? OPEN;
+const findIdlePeriod = async ({ transaction }: Context, id: string, loomId?: string) =>
+  orNotFound(
+    await StatusPeriod.findOne({
+      where: { id, kind: 'idle', ...(loomId && { loomId }) },
+      transaction,
+    }),
+  );
+
+const removeIdle = async (
+  context: WriteContext,
+  loom: LoomRow,
+  period: StatusPeriod,
+  voiding: Voiding,
+) => {
+  const { history, moment } = await loadMoment(context, loom, period.startAt.getTime());
+  const standing = orVoided(history.periods.find(({ id }) => id === period.id));
+
+  const updates = [
+    { loom, history, at: moment.at, changes: removeIdlePeriod(history, moment, standing) },
+  ];
+
+  await period.update(voiding, { transaction: context.transaction });
+  await saveChanges(context, updates);
 };
 
+/** Starts a loom or sets it idle. Idle time may be already over, and may replace other idle time. */
 export const setStatus = async (context: WriteContext, loomId: string, input: Api.NewStatus) => {
-  const { id, status } = input;
+  const { id, status, replaces } = input;
   const loom = await lockOwnLoom(context, loomId);
-  const at = timeOfChange(context, input, loom);
-  const { history, moment } = await loadMoment(context, loom, at);
+  if (replaces && !canSupervise(context.member)) throw new Refusal('not_allowed');
+  const original = replaces ? await findIdlePeriod(context, replaces, loomId) : null;
+  const span = spanOfInput(
+    context,
+    input,
+    original ? spanOf(original) : { startAt: timeOfChange(context, loom), endAt: OPEN },
+  );
+  if (original) await removeIdle(context, loom, original, replacementBy(context, id));
+  const { history, moment } = await loadMoment(context, loom, span.startAt);
 
   const changes =
     status === 'running'
       ? startLoom(history, moment)
-      : idleLoom(history, moment, id, await nextCountedRunStart(context, loomId, at));
-  const updates = [{ loom, history, at, changes }];
+      : idleLoom(history, moment, { id, kind: 'idle', enteredBy: context.member.userId, ...span });
+  const updates = [{ loom, history, at: span.startAt, changes }];
 
   await saveChanges(context, updates);
   await updateAlerts(context, updates);
   await publishLooms(context, [loomId]);
-  return { record: { id, loomId, status, at: toIso(at) }, loomIds: [loomId] };
+  return { record: { id, loomId, status, at: toIso(span.startAt) }, loomIds: [loomId] };
+};
+
+/** Voiding one that is already void succeeds, and the first note stands. */
+export const voidIdlePeriod = async (context: WriteContext, id: string, note: string) => {
+  const period = await findIdlePeriod(context, id);
+  // This also refuses another factory's period.
+  const loom = await lockLoom(context, period.loomId);
+  await period.reload({ transaction: context.transaction });
+
+  if (!period.voidedAt) {
+    await removeIdle(context, loom, period, voidingOf(context, note));
+    await publishLooms(context, [loom.id]);
+  }
+  const [record] = await presentIdlePeriods(context, [period]);
+  return { record: orNotFound(record), loomIds: [loom.id] };
 };

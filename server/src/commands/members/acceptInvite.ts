@@ -11,6 +11,7 @@ import { hashSecret } from '../../secrets';
 import type { Services } from '../../services';
 import { hashPassword } from '../accounts/passwords';
 import { endSessions, findMembership, openSession } from '../accounts/sessions';
+import { publishResync } from '../notices/publish';
 
 /** Someone who created a factory by mistake may leave it, if nothing else is in it. */
 const leaveEmptyFactory = async (services: Services, transaction: Transaction, userId: string) => {
@@ -54,5 +55,6 @@ export const acceptInvite = (services: Services, { token, name, password }: Api.
       { factoryId, userId: user.id, name, email, role, active: true, shiftIds: [] },
       { transaction },
     );
+    await publishResync({ db: services.db, transaction, factory: { id: factoryId } });
     return openSession(services, transaction, user.id);
   });

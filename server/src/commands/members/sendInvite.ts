@@ -1,16 +1,19 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
 import { fieldRefusal, orNotFound } from '@weftwatch/domain/refusal';
 import { DAY } from '@weftwatch/domain/time';
+import { compact } from 'es-toolkit';
 
 import { inTransaction, within, type Context, type MemberContext } from '../../db/context';
 import { lock, lockFactory } from '../../db/locks';
 import { Invite } from '../../db/models/Invite';
 import { Member } from '../../db/models/Member';
+import { appLinkOf } from '../../http/invitePage';
 import { presentInvite } from '../../queries/accounts/listInvites';
 import { hashSecret, newSecret } from '../../secrets';
 import type { Services } from '../../services';
 import { limitOn } from '../accounts/limits';
 import { queueMail } from '../notices/mailQueue';
+import { publishResync } from '../notices/publish';
 
 const INVITE_DAYS = 7;
 
@@ -32,12 +35,17 @@ export const sendInvite = async (
     }
 
     const token = newSecret();
+    const links = compact([
+      services.publicUrl && `${services.publicUrl}/invite?token=${token}`,
+      appLinkOf(token),
+    ]);
+    await publishResync(context);
     await queueMail(services, transaction, {
       to: email,
       subject: `Join ${factory.name} on Weftwatch`,
       text: [
         `${member.name} has invited you to ${factory.name} on Weftwatch. Your role: ${role}.`,
-        `Open this link on a phone that has Weftwatch:\nweftwatch://invite?token=${token}`,
+        `Open this link on a phone that has Weftwatch:\n${links.join('\nor ')}`,
         `Or tap "I have an invite" in the app, and paste this token:\n${token}`,
         `The invite works once, for ${INVITE_DAYS} days.`,
       ].join('\n\n'),
@@ -58,5 +66,6 @@ export const editInvite = async (context: Context, id: string, change: Api.Invit
   const invite = orNotFound(await Invite.findOne({ ...unused, lock }));
   const state = change.revoked ? 'revoked' : invite.state;
   await invite.update({ role: change.role, state }, { transaction: context.transaction });
+  await publishResync(context);
   return presentInvite(invite);
 };

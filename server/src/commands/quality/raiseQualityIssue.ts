@@ -1,29 +1,57 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
 import { operatorAt } from '@weftwatch/domain/operatorPeriods';
+import { Refusal } from '@weftwatch/domain/refusal';
 import { dateAt } from '@weftwatch/domain/schedule/zones';
-import { toIso } from '@weftwatch/domain/time';
 
 import { within } from '../../db/context';
+import { lockLoom } from '../../db/locks';
+import { Alert } from '../../db/models/Alert';
 import { DefectType } from '../../db/models/DefectType';
 import { QualityIssue } from '../../db/models/QualityIssue';
+import { idsOf } from '../../db/rows';
+import { readQualityIssue } from '../../queries/records/listQualityIssues';
 import { loadOperatorPeriods } from '../../queries/schedule/loadOperatorPeriods';
 import { runAt } from '../../queries/schedule/storedRuns';
 import { createAlerts, publishAlerts } from '../alerts/raiseAlerts';
+import { publish, publishLooms } from '../notices/publish';
 import { checkOffered } from '../writes/choices';
-import { lockOwnLoom, madeAtOrNow } from '../writes/lockOwnLoom';
+import { lockOwnLoom } from '../writes/lockOwnLoom';
+import { replacementBy } from '../writes/voiding';
 import type { WriteContext } from '../writes/writeOnce';
+import { lockQualityIssue } from './voidQualityIssue';
+
+/** A replacement takes over the alert of the issue that it corrects, so that nobody is told twice. */
+const replaceIssue = async (
+  context: WriteContext,
+  original: QualityIssue,
+  { id, loomId }: QualityIssue,
+) => {
+  await original.update(replacementBy(context, id), { transaction: context.transaction });
+  const [, alerts] = await Alert.update(
+    { qualityIssueId: id, loomId },
+    { ...within(context, { qualityIssueId: original.id }), returning: ['id'] },
+  );
+  await publish(context, 'alerts', idsOf(alerts));
+};
 
 export const raiseQualityIssue = async (context: WriteContext, input: Api.NewQualityIssue) => {
-  const { factory, member, madeAt: at, now, transaction } = context;
+  const { factory, member, now, transaction } = context;
   const { id, loomId, defectTypeId, metres, note = '' } = input;
-  await lockOwnLoom(context, loomId);
-  checkOffered(await DefectType.findOne(within(context, { id: defectTypeId })), at, 'defectTypeId');
-  const run = await runAt(context, madeAtOrNow(context));
+  const original = input.replaces ? await lockQualityIssue(context, input.replaces) : null;
+  if (original?.voidedAt) throw new Refusal('record_voided');
+  await (original?.loomId === loomId ? lockLoom : lockOwnLoom)(context, loomId);
 
-  const issue = { id, loomId, defectTypeId, metres, note };
-  await QualityIssue.create(
+  const at = original && !input.at ? original.at.getTime() : context.madeAt;
+  checkOffered(await DefectType.findOne(within(context, { id: defectTypeId })), at, 'defectTypeId');
+  const run = await runAt(context, Math.min(at, now));
+
+  const issue = await QualityIssue.create(
     {
-      ...issue,
+      id,
+      loomId,
+      defectTypeId,
+      metres,
+      note,
       factoryId: factory.id,
       at: new Date(at),
       date: run?.date ?? dateAt(factory.timeZone, at),
@@ -36,7 +64,12 @@ export const raiseQualityIssue = async (context: WriteContext, input: Api.NewQua
     },
     { transaction },
   );
-  const alertIds = await createAlerts(context, [{ loomId, type: 'quality', qualityIssueId: id }]);
-  await publishAlerts(context, alertIds);
-  return { record: { ...issue, at: toIso(at), by: member.userId }, loomIds: [loomId] };
+  if (original) {
+    await replaceIssue(context, original, issue);
+  } else {
+    const alertIds = await createAlerts(context, [{ loomId, type: 'quality', qualityIssueId: id }]);
+    await publishAlerts(context, alertIds);
+  }
+  await publishLooms(context, [loomId]);
+  return { record: await readQualityIssue(context, id), loomIds: [loomId] };
 };

@@ -26,18 +26,25 @@ const flagRuns = async (context: Context, date: string, dayOff: boolean) => {
   return runs;
 };
 
-const hasPicks = async ({ transaction }: Context, runIds: number[]) => {
-  const counted = { runId: runIds, picks: { [Op.gt]: 0 }, voidedAt: null };
-  const record =
-    (await ProductionEntry.findOne({ where: counted, transaction })) ??
-    (await GatewayBucket.findOne({ where: { runId: runIds }, transaction }));
-  return record !== null;
+const hasCounts = async ({ transaction }: Context, runIds: number[]) => {
+  const some = { [Op.gt]: 0 };
+  const where = {
+    runId: runIds,
+    voidedAt: null,
+    [Op.or]: [{ picks: some }, { metres: some }, { runMinutes: some }],
+  };
+  return (await ProductionEntry.findOne({ where, transaction })) !== null;
 };
 
 export const markDayOff = async (context: Context, { date, label }: Api.NewDayOff) => {
   await lockSchedule(context);
   const runIds = idsOf(await flagRuns(context, date, true));
-  if (await hasPicks(context, runIds)) throw fieldRefusal('day_has_counts', 'date');
+  if (await hasCounts(context, runIds)) throw fieldRefusal('day_has_counts', 'date');
+  // A gateway's picks become "Outside shifts". `openRuns` brings them back if this is undone.
+  await GatewayBucket.update(
+    { runId: null },
+    { where: { runId: runIds }, transaction: context.transaction },
+  );
   await forgetRuns(context, runIds);
 
   const [dayOff] = await DayOff.findOrBuild(within(context, { date }));

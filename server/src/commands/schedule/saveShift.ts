@@ -1,6 +1,6 @@
 import { EVERY_WEEKDAY } from '@weftwatch/domain/contracts/shifts';
 import type * as Api from '@weftwatch/domain/contracts/types';
-import { fieldRefusal, orNotFound, Refusal } from '@weftwatch/domain/refusal';
+import { fieldRefusal, namingRefusal, orNotFound } from '@weftwatch/domain/refusal';
 import { shiftsOverlap } from '@weftwatch/domain/schedule/shifts';
 import { Op } from 'sequelize';
 
@@ -10,30 +10,44 @@ import { presentShift } from '../../queries/schedule/listShifts';
 import { lockSchedule, planAgain } from './changeSchedule';
 import { dropUnusedRun } from './dropUnusedRun';
 
-const saveUnlessClashing = async (context: Context, shift: Shift) => {
-  const others = shift.retired
-    ? []
-    : await Shift.findAll(within(context, { retired: false, id: { [Op.ne]: shift.id } }));
-  if (others.some((other) => shiftsOverlap(shift, other))) throw new Refusal('shifts_overlap');
+/** Call it once every change is saved. A refusal rolls them all back. */
+const refuseClashes = async (context: Context, shift: Shift) => {
+  if (shift.retired) return;
+  const others = await Shift.findAll(
+    within(context, { retired: false, id: { [Op.ne]: shift.id } }),
+  );
+  const overlapped = others.find((other) => shiftsOverlap(shift, other));
+  if (overlapped) throw namingRefusal('shifts_overlap', [shift.name, overlapped.name]);
   if (others.some((other) => other.name.toLowerCase() === shift.name.toLowerCase())) {
     throw fieldRefusal('duplicate_name', 'name');
   }
-  return shift.save({ transaction: context.transaction });
 };
 
 export const addShift = async (context: Context, input: Api.NewShift) => {
   await lockSchedule(context);
-  const shift = Shift.build({ weekdays: EVERY_WEEKDAY, ...input, factoryId: context.factory.id });
-  await saveUnlessClashing(context, shift);
+  const shift = await Shift.create(
+    { weekdays: EVERY_WEEKDAY, ...input, factoryId: context.factory.id },
+    { transaction: context.transaction },
+  );
+  await refuseClashes(context, shift);
   await planAgain(context);
   return presentShift(shift);
 };
 
-export const editShift = async (context: Context, id: string, change: Api.ShiftChange) => {
+export const editShifts = async (context: Context, changes: Api.ShiftChanges['shifts']) => {
   await lockSchedule(context);
-  const shift = orNotFound(await Shift.findOne(within(context, { id })));
-  await saveUnlessClashing(context, shift.set(change));
-  await dropUnusedRun(context, shift.id);
+  const shifts: Shift[] = [];
+  for (const { id, ...change } of changes) {
+    const shift = orNotFound(await Shift.findOne(within(context, { id })));
+    shifts.push(await shift.update(change, { transaction: context.transaction }));
+  }
+  for (const shift of shifts) {
+    await refuseClashes(context, shift);
+    await dropUnusedRun(context, shift.id);
+  }
   await planAgain(context);
-  return presentShift(shift);
+  return shifts.map(presentShift);
 };
+
+export const editShift = async (context: Context, id: string, change: Api.ShiftChange) =>
+  orNotFound((await editShifts(context, [{ ...change, id }])).at(0));

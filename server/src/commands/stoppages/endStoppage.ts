@@ -1,6 +1,7 @@
 import { fieldRefusal } from '@weftwatch/domain/refusal';
-import { resumeLoom } from '@weftwatch/domain/status/rules';
+import { resumeLoom } from '@weftwatch/domain/status/stoppageRules';
 
+import { lockLoom } from '../../db/locks';
 import { loadHistory } from '../../queries/looms/loadHistories';
 import { findStoppage, readStoppage } from '../../queries/records/presentStoppages';
 import { updateAlerts } from '../alerts/updateAlerts';
@@ -12,9 +13,11 @@ import type { WriteContext } from '../writes/writeOnce';
 export const endStoppage = async (context: WriteContext, id: string) => {
   const at = context.madeAt;
   const stoppage = await findStoppage(context, id);
-  const loom = await lockOwnLoom(context, stoppage.loomId);
+  // Whoever started a stop may end it, even when the loom is no longer theirs.
+  const isAuthor = stoppage.enteredBy === context.member.userId;
+  const loom = await (isAuthor ? lockLoom : lockOwnLoom)(context, stoppage.loomId);
   if (at <= stoppage.startAt.getTime()) throw fieldRefusal('end_before_start', 'at');
-  const history = await loadHistory(context, loom, at);
+  const history = await loadHistory(context, loom, stoppage.startAt.getTime());
 
   const updates = [{ loom, history, at, changes: resumeLoom(history, id, at) }];
 

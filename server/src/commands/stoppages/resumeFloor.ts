@@ -1,9 +1,8 @@
 import { fieldRefusal, orNotFound } from '@weftwatch/domain/refusal';
-import { resumeLoom } from '@weftwatch/domain/status/rules';
+import { resumeLoom } from '@weftwatch/domain/status/stoppageRules';
 
 import { within } from '../../db/context';
-import { lock, lockLooms } from '../../db/locks';
-import { FloorStop } from '../../db/models/FloorStop';
+import { lockLooms } from '../../db/locks';
 import { Stoppage } from '../../db/models/Stoppage';
 import { idsOf, spanOf } from '../../db/rows';
 import { loadHistories } from '../../queries/looms/loadHistories';
@@ -12,22 +11,31 @@ import { updateAlerts } from '../alerts/updateAlerts';
 import { saveChanges } from '../history/saveChanges';
 import { publishLooms, publishResync } from '../notices/publish';
 import type { WriteContext } from '../writes/writeOnce';
+import { lockFloorStop } from './voidFloorStop';
 
 /** Ends the stoppages that a floor stop began, and no others. */
 export const resumeFloor = async (context: WriteContext, id: string) => {
   const { madeAt: at, transaction } = context;
-  const stop = orNotFound(await FloorStop.findOne({ ...within(context, { id }), lock }));
+  const stop = await lockFloorStop(context, id);
   if (at <= stop.startAt.getTime()) throw fieldRefusal('end_before_start', 'at');
 
   const stoppages = await Stoppage.findAll({ ...within(context, { floorStopId: id }), raw: true });
-  const stoppageIds = new Map(stoppages.map((stoppage) => [stoppage.loomId, stoppage.id]));
-  const looms = await lockLooms(context, [...stoppageIds.keys()]);
-  const updates = (await loadHistories(context, looms, at)).map(({ loom, history }) => ({
-    loom,
-    history,
-    at,
-    changes: resumeLoom(history, orNotFound(stoppageIds.get(loom.id)), at),
-  }));
+  const stoppageByLoom = new Map(stoppages.map((stoppage) => [stoppage.loomId, stoppage]));
+  const looms = await lockLooms(context, [...stoppageByLoom.keys()]);
+  const updates = (await loadHistories(context, looms, stop.startAt.getTime())).map(
+    ({ loom, history }) => {
+      const stoppage = orNotFound(stoppageByLoom.get(loom.id));
+      // Looms are restarted one by one, and a gateway that reported the stop will report that too.
+      const isLeftToGateway =
+        stoppage.enteredBy === null && loom.gatewayId !== null && loom.status !== 'offline';
+      return {
+        loom,
+        history,
+        at,
+        changes: isLeftToGateway ? {} : resumeLoom(history, stoppage.id, at),
+      };
+    },
+  );
 
   await stop.update({ endAt: new Date(Math.min(at, spanOf(stop).endAt)) }, { transaction });
   await saveChanges(context, updates);

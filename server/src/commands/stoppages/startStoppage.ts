@@ -1,8 +1,7 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
-import { fieldRefusal } from '@weftwatch/domain/refusal';
-import { OPEN } from '@weftwatch/domain/spans';
+import { OPEN, type Span } from '@weftwatch/domain/spans';
 import type { StoppageRecord } from '@weftwatch/domain/status/changes';
-import { stopLoom } from '@weftwatch/domain/status/rules';
+import { stopLoom } from '@weftwatch/domain/status/stoppageRules';
 
 import type { MemberContext } from '../../db/context';
 import { loadMoment } from '../../queries/looms/loadMoments';
@@ -13,28 +12,28 @@ import { publishLooms } from '../notices/publish';
 import { findOfferedReason } from '../writes/choices';
 import { lockOwnLoom } from '../writes/lockOwnLoom';
 import { timeOfChange } from '../writes/timeOfChange';
-import { checkWriteTime, type WriteContext } from '../writes/writeOnce';
+import { spanOfInput } from '../writes/voiding';
+import type { WriteContext } from '../writes/writeOnce';
 
 /** Checks what a person entered, and gives it the form that the rules take. */
 export const checkStoppage = async (
   context: MemberContext,
-  input: Api.NewFloorStop,
-  at: number,
+  input: Api.NewStoppage,
+  span: Span,
 ): Promise<StoppageRecord> => {
-  const reason = await findOfferedReason(context, input.reasonId, at);
-  const endAt = input.endAt ? Date.parse(input.endAt) : OPEN;
-  if (endAt <= at) throw fieldRefusal('end_before_start', 'endAt');
-  if (input.endAt) checkWriteTime(context, endAt, 'endAt');
+  const reason = await findOfferedReason(context, input.reasonId, span.startAt);
   return {
     id: input.id,
     kind: 'stoppage',
-    startAt: at,
-    endAt,
-    breakdownAt: (input.kind ?? reason.kind) === 'breakdown' ? at : null,
+    ...span,
+    breakdownAt: (input.kind ?? reason.kind) === 'breakdown' ? span.startAt : null,
     reasonId: reason.id,
     note: input.note ?? '',
     enteredBy: context.member.userId,
     floorStopId: null,
+    endedBy: null,
+    reported: null,
+    explainedBy: null,
   };
 };
 
@@ -44,11 +43,13 @@ export const startStoppage = async (
   input: Api.NewStoppage,
 ) => {
   const loom = await lockOwnLoom(context, loomId);
-  const at = timeOfChange(context, input, loom);
-  const stoppage = await checkStoppage(context, input, at);
-  const { history, moment } = await loadMoment(context, loom, at);
+  const span = spanOfInput(context, input, { startAt: timeOfChange(context, loom), endAt: OPEN });
+  const stoppage = await checkStoppage(context, input, span);
+  const { history, moment } = await loadMoment(context, loom, span.startAt);
 
-  const updates = [{ loom, history, at, changes: stopLoom(history, moment, stoppage) }];
+  const updates = [
+    { loom, history, at: span.startAt, changes: stopLoom(history, moment, stoppage) },
+  ];
 
   await saveChanges(context, updates);
   await updateAlerts(context, updates);

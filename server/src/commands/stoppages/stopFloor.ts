@@ -2,66 +2,93 @@ import { randomUUID } from 'node:crypto';
 
 import type * as Api from '@weftwatch/domain/contracts/types';
 import { sortByCode } from '@weftwatch/domain/loomCodes';
-import { fieldRefusal } from '@weftwatch/domain/refusal';
-import { baseStatusAt } from '@weftwatch/domain/status/history';
-import { stopLoom } from '@weftwatch/domain/status/rules';
-import { partition } from 'es-toolkit';
+import { fieldRefusal, Refusal } from '@weftwatch/domain/refusal';
+import { isOpen, OPEN } from '@weftwatch/domain/spans';
+import { applyChanges, combine, hasChanges } from '@weftwatch/domain/status/changes';
+import { removeFloorStop, stopWithFloor } from '@weftwatch/domain/status/stoppageRules';
 
 import { lockLoomsWhere } from '../../db/locks';
 import { FloorStop } from '../../db/models/FloorStop';
+import type { LoomRow } from '../../db/models/Loom';
+import { spanOf } from '../../db/rows';
 import { knownHall } from '../../queries/looms/knownHall';
 import { loadMoments } from '../../queries/looms/loadMoments';
 import { readFloorStop } from '../../queries/records/listFloorStops';
 import { updateAlerts } from '../alerts/updateAlerts';
 import { saveChanges } from '../history/saveChanges';
 import { publishLooms, publishResync } from '../notices/publish';
+import { replacementBy, spanOfInput } from '../writes/voiding';
 import type { WriteContext, Written } from '../writes/writeOnce';
 import { checkStoppage } from './startStoppage';
+import { lockFloorStop, markFloorStopVoid } from './voidFloorStop';
 
-/** Stops every running loom of a hall, or of the floor, as a power cut does. */
+/** Stops the looms of a hall, or of the floor, as a power cut does. It may replace an earlier one. */
 export const stopFloor = async (
   context: WriteContext,
   input: Api.NewFloorStop,
 ): Promise<Written<Api.FloorStopResult>> => {
-  const { madeAt: at, factory, transaction } = context;
   const { id, reasonId } = input;
-  const hall = input.hall === undefined ? null : await knownHall(context, input.hall);
-  const looms = await lockLoomsWhere(context, { retired: false, ...(hall !== null && { hall }) });
-  if (looms.length === 0) throw fieldRefusal('not_found', 'hall');
-  const stoppage = await checkStoppage(context, input, at);
-
-  const [running, others] = partition(
-    await loadMoments(context, sortByCode(looms), at),
-    ({ history }) => baseStatusAt(history, at) === 'running',
+  const original = input.replaces ? await lockFloorStop(context, input.replaces) : null;
+  if (original?.voidedAt) throw new Refusal('record_voided');
+  const span = spanOfInput(
+    context,
+    input,
+    original ? spanOf(original) : { startAt: context.madeAt, endAt: OPEN },
   );
-  const updates = running.map(({ loom, history, moment }) => ({
-    loom,
-    history,
-    at,
-    changes: stopLoom(history, moment, { ...stoppage, id: randomUUID(), floorStopId: id }),
-  }));
+  const stoppage = await checkStoppage(context, input, span);
 
-  const endAt = input.endAt ? new Date(input.endAt) : null;
+  const hall = input.hall === undefined ? null : await knownHall(context, input.hall);
+  const isChosen = (loom: LoomRow) => !loom.retired && (hall === null || loom.hall === hall);
+  // The original may have been of another hall.
+  const looms = await lockLoomsWhere(context, hall === null || original ? {} : { hall });
+  if (!looms.some(isChosen)) throw fieldRefusal('not_found', 'hall');
+
+  const moments = await loadMoments(
+    context,
+    sortByCode(looms),
+    span.startAt,
+    original?.startAt.getTime(),
+  );
+  const updates = moments.map(({ loom, history, moment }) => {
+    const removal = original ? removeFloorStop(history, original.id) : {};
+    const own = { ...stoppage, id: randomUUID(), floorStopId: id };
+    const result = isChosen(loom)
+      ? stopWithFloor(applyChanges(history, removal), moment, own)
+      : null;
+    return {
+      loom,
+      history,
+      at: span.startAt,
+      changes: combine([removal, result?.changes ?? {}]),
+      result,
+    };
+  });
+
+  if (original) await markFloorStopVoid(context, original, updates, replacementBy(context, id));
   await FloorStop.create(
-    { id, factoryId: factory.id, hall, reasonId, startAt: new Date(at), endAt },
-    { transaction },
+    {
+      id,
+      factoryId: context.factory.id,
+      hall,
+      reasonId,
+      kind: stoppage.breakdownAt === null ? 'stop' : 'breakdown',
+      note: stoppage.note,
+      startAt: new Date(span.startAt),
+      endAt: isOpen(span) ? null : new Date(span.endAt),
+    },
+    { transaction: context.transaction },
   );
   await saveChanges(context, updates);
   await updateAlerts(context, updates);
-  const loomIds = running.map(({ loom }) => loom.id);
+  const loomIds = updates.filter(({ changes }) => hasChanges(changes)).map(({ loom }) => loom.id);
   await publishLooms(context, loomIds);
   await publishResync(context);
 
-  return {
-    loomIds,
-    record: {
-      ...(await readFloorStop(context, id)),
-      stopped: running.map(({ loom }) => ({ loomId: loom.id, code: loom.code })),
-      skipped: others.map(({ loom, history }) => ({
-        loomId: loom.id,
-        code: loom.code,
-        status: baseStatusAt(history, at) === 'idle' ? 'idle' : 'stopped',
-      })),
-    },
-  };
+  const stopped: Api.FloorStopResult['stopped'] = [];
+  const skipped: Api.FloorStopResult['skipped'] = [];
+  for (const { loom, result } of updates) {
+    if (result?.skipped) skipped.push({ loomId: loom.id, code: loom.code, status: result.skipped });
+    else if (result) stopped.push({ loomId: loom.id, code: loom.code });
+  }
+  return { loomIds, record: { ...(await readFloorStop(context, id)), stopped, skipped } };
 };

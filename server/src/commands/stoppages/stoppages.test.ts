@@ -158,7 +158,10 @@ describe('voiding a stoppage', () => {
   };
 
   it('restarts the loom and takes back the downtime', async () => {
-    const { supervisor, loom } = await aVoidedBreakdown();
+    const { supervisor, loom, stoppage } = await aStoppedLoom();
+    await ok(supervisor.count(loom, 500));
+
+    await ok(supervisor.void('stoppages', stoppage));
 
     expect(await supervisor.detail(loom)).toMatchObject({
       status: 'running',

@@ -1,15 +1,13 @@
-import type * as Api from '@weftwatch/domain/contracts/types';
 import { MAX_CLOCK_LEAD } from '@weftwatch/domain/limits';
 
+import type { Context } from '../../db/context';
 import type { LoomRow } from '../../db/models/Loom';
-import type { WriteContext } from './writeOnce';
 
 /**
- * When a change of status applies. One with no time of its own comes after the loom's latest, which
- * can be a little ahead of it: that one got the lock first, or came from a fast clock.
+ * The time of a change of status that gives none. It comes after the loom's latest change, which
+ * can be a little ahead of now: that one got the lock first, or came from a fast clock.
  */
-export const timeOfChange = ({ madeAt }: WriteContext, write: Api.Write, loom: LoomRow) => {
+export const timeOfChange = ({ now }: Context, loom: LoomRow) => {
   const latest = loom.statusSince.getTime();
-  const isJustAhead = madeAt < latest && latest <= madeAt + MAX_CLOCK_LEAD;
-  return !write.at && isJustAhead ? latest : madeAt;
+  return now < latest && latest <= now + MAX_CLOCK_LEAD ? latest : now;
 };

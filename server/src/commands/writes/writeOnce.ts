@@ -30,13 +30,16 @@ export const checkWriteTime = ({ now, member }: MemberContext, at: number, field
  */
 export const writeOnce = <Result extends object>(
   outer: MemberContext,
-  { action, id, at }: Api.Write & { action: string },
+  { action, id, at, subjectId = null }: Api.Write & { action: string; subjectId?: string | null },
   perform: (context: WriteContext) => Promise<Result>,
 ) =>
   inTransaction(outer, async (context) => {
-    if (!(await claimWriteId(context, id, action))) {
-      const first = await Write.findOne(within(context, { id, action }));
-      if (!first) throw new Refusal('id_in_use');
+    if (!(await claimWriteId(context, { id, action, subjectId }))) {
+      const first = await Write.findOne(
+        within(context, { id, action, enteredBy: context.member.userId }),
+      );
+      if (!first || (first.subjectId && first.subjectId !== subjectId))
+        throw new Refusal('id_in_use');
       return first.result as Result;
     }
 
@@ -46,9 +49,3 @@ export const writeOnce = <Result extends object>(
     await Write.update({ result }, within(context, { id }));
     return result;
   });
-
-export const voidFields = ({ member, madeAt }: WriteContext, note: string) => ({
-  voidedBy: member.userId,
-  voidedAt: new Date(madeAt),
-  voidNote: note,
-});

@@ -7,6 +7,8 @@ import { figures } from './006-figures';
 import { alerts } from './007-alerts';
 import { credentials } from './008-credentials';
 import { revisions } from './009-revisions';
+import { keptRecords } from './010-kept-records';
+import { gatewayStates } from './011-gateway-states';
 
 /** In order. A released migration never changes: add another. */
 export const migrations = {
@@ -19,4 +21,6 @@ export const migrations = {
   '007-alerts': alerts,
   '008-credentials': credentials,
   '009-revisions': revisions,
+  '010-kept-records': keptRecords,
+  '011-gateway-states': gatewayStates,
 };

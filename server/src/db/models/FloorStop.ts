@@ -1,3 +1,4 @@
+import type * as Api from '@weftwatch/domain/contracts/types';
 import {
   DataTypes,
   Model,
@@ -25,6 +26,9 @@ export class FloorStop extends Model<
   declare reasonId: ForeignKey<StopReason['id']>;
   declare startAt: Date;
   declare endAt: Date | null;
+  declare kind: Api.StoppageKind;
+  declare note: string;
+  declare voidedAt: Date | null;
 
   declare reason?: NonAttribute<StopReason>;
   declare stoppages?: NonAttribute<Stoppage[]>;
@@ -38,6 +42,9 @@ export class FloorStop extends Model<
         reasonId: { type: DataTypes.UUID, allowNull: false },
         startAt: { type: DataTypes.DATE, allowNull: false },
         endAt: { type: DataTypes.DATE, allowNull: true },
+        kind: { type: DataTypes.TEXT, allowNull: false },
+        note: { type: DataTypes.TEXT, allowNull: false },
+        voidedAt: { type: DataTypes.DATE, allowNull: true },
       },
       { sequelize, tableName: 'floor_stops' },
     );

@@ -23,6 +23,10 @@ export class Gateway extends Model<InferAttributes<Gateway>, InferCreationAttrib
   declare lastRejection: Api.Gateway['lastRejection'];
   declare revoked: CreationOptional<boolean>;
   declare createdAt: Date;
+  /** What was wrong with its latest request. */
+  declare problem: Api.GatewayProblem | null;
+  /** Since when none of its readings has been of any use. */
+  declare refusedSince: Date | null;
 
   declare looms?: NonAttribute<Loom[]>;
 
@@ -37,6 +41,8 @@ export class Gateway extends Model<InferAttributes<Gateway>, InferCreationAttrib
         lastRejection: { type: DataTypes.JSONB, allowNull: true },
         revoked: { type: DataTypes.BOOLEAN, allowNull: false, defaultValue: false },
         createdAt: { type: DataTypes.DATE, allowNull: false },
+        problem: { type: DataTypes.JSONB, allowNull: true },
+        refusedSince: { type: DataTypes.DATE, allowNull: true },
       },
       { sequelize, tableName: 'gateways' },
     );

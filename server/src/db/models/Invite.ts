@@ -6,6 +6,7 @@ import {
   type ForeignKey,
   type InferAttributes,
   type InferCreationAttributes,
+  type NonAttribute,
   type Sequelize,
 } from 'sequelize';
 
@@ -20,6 +21,8 @@ export class Invite extends Model<InferAttributes<Invite>, InferCreationAttribut
   declare tokenHash: string;
   declare state: 'pending' | 'accepted' | 'revoked';
   declare expiresAt: Date;
+
+  declare factory?: NonAttribute<Factory>;
 
   static bindTo(sequelize: Sequelize) {
     Invite.init(

@@ -26,7 +26,6 @@ export class Loom extends Model<InferAttributes<Loom>, InferCreationAttributes<L
   declare counterMultiplier: Api.Loom['counterMultiplier'];
   /** Dial readings are compared within one series. A change to how it is counted starts another. */
   declare counterSeries: CreationOptional<number>;
-  declare lastReading: number | null;
   declare gatewayId: ForeignKey<Gateway['id']> | null;
   declare retired: CreationOptional<boolean>;
   /** Capacity counts from here. `null` on a new loom. */
@@ -37,6 +36,13 @@ export class Loom extends Model<InferAttributes<Loom>, InferCreationAttributes<L
   /** Rises with each write to the loom, so that a phone can tell the newer of two tiles. */
   declare revision: CreationOptional<number>;
   declare createdAt: Date;
+  declare countedByPanel: CreationOptional<boolean>;
+  /** The speed in its last count from the panel. */
+  declare panelSpeed: number | null;
+  /** When a working loom was given its gateway. */
+  declare handCountedUntil: Date | null;
+  /** When it was first started, by hand or by a gateway. Voiding a record never undoes that. */
+  declare startedAt: Date | null;
 
   declare gatewayState?: NonAttribute<GatewayState | null>;
 
@@ -51,7 +57,6 @@ export class Loom extends Model<InferAttributes<Loom>, InferCreationAttributes<L
         picksPerMetre: { type: DataTypes.DOUBLE, allowNull: false },
         counterMultiplier: { type: DataTypes.INTEGER, allowNull: true },
         counterSeries: { type: DataTypes.INTEGER, allowNull: false, defaultValue: 0 },
-        lastReading: { type: DataTypes.DOUBLE, allowNull: true },
         gatewayId: { type: DataTypes.UUID, allowNull: true },
         retired: { type: DataTypes.BOOLEAN, allowNull: false, defaultValue: false },
         wokeAt: { type: DataTypes.DATE, allowNull: true },
@@ -59,6 +64,10 @@ export class Loom extends Model<InferAttributes<Loom>, InferCreationAttributes<L
         statusSince: { type: DataTypes.DATE, allowNull: false },
         revision: { type: DataTypes.INTEGER, allowNull: false, defaultValue: 0 },
         createdAt: { type: DataTypes.DATE, allowNull: false },
+        countedByPanel: { type: DataTypes.BOOLEAN, allowNull: false, defaultValue: false },
+        panelSpeed: { type: DataTypes.INTEGER, allowNull: true },
+        handCountedUntil: { type: DataTypes.DATE, allowNull: true },
+        startedAt: { type: DataTypes.DATE, allowNull: true },
       },
       { sequelize, tableName: 'looms' },
     );

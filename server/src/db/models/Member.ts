@@ -6,6 +6,7 @@ import {
   type ForeignKey,
   type InferAttributes,
   type InferCreationAttributes,
+  type NonAttribute,
   type Sequelize,
 } from 'sequelize';
 
@@ -27,6 +28,8 @@ export class Member extends Model<InferAttributes<Member>, InferCreationAttribut
   /** The sign-in that gave the token. Ending it clears the token. */
   declare pushSessionId: string | null;
   declare pushPlatform: 'ios' | 'android' | null;
+
+  declare factory?: NonAttribute<Factory>;
 
   static bindTo(sequelize: Sequelize) {
     Member.init(

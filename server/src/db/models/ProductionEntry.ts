@@ -25,9 +25,6 @@ export class ProductionEntry extends Model<
   declare runId: ForeignKey<Run['id']>;
   /** Set on an operator's own entry. Anyone else's is credited by the assignments. */
   declare operatorId: ForeignKey<User['id']> | null;
-  declare picks: number;
-  declare metres: number;
-  declare picksPerMetre: number;
   declare reading: number | null;
   declare counterMultiplier: number | null;
   declare counterSeries: number | null;
@@ -40,6 +37,17 @@ export class ProductionEntry extends Model<
   declare voidedBy: ForeignKey<User['id']> | null;
   declare voidedAt: Date | null;
   declare voidNote: string | null;
+  declare replacedBy: string | null;
+  /** As entered, or as its dial reading gives. The metres follow from it. */
+  declare picks: number | null;
+  /** Set in place of `picks` on a count that was entered in metres. */
+  declare metres: number | null;
+  /** These three are what the loom's panel showed for the run. */
+  declare runMinutes: number | null;
+  declare stops: number | null;
+  declare picksPerMin: number | null;
+  /** Set where a gateway had counted the loom until then. */
+  declare coversFrom: Date | null;
 
   declare run?: NonAttribute<Run>;
 
@@ -51,9 +59,6 @@ export class ProductionEntry extends Model<
         loomId: { type: DataTypes.UUID, allowNull: false },
         runId: { type: DataTypes.INTEGER, allowNull: false },
         operatorId: { type: DataTypes.UUID, allowNull: true },
-        picks: { type: DataTypes.INTEGER, allowNull: false },
-        metres: { type: DataTypes.DOUBLE, allowNull: false },
-        picksPerMetre: { type: DataTypes.DOUBLE, allowNull: false },
         reading: { type: DataTypes.DOUBLE, allowNull: true },
         counterMultiplier: { type: DataTypes.INTEGER, allowNull: true },
         counterSeries: { type: DataTypes.INTEGER, allowNull: true },
@@ -65,6 +70,13 @@ export class ProductionEntry extends Model<
         voidedBy: { type: DataTypes.UUID, allowNull: true },
         voidedAt: { type: DataTypes.DATE, allowNull: true },
         voidNote: { type: DataTypes.TEXT, allowNull: true },
+        replacedBy: { type: DataTypes.UUID, allowNull: true },
+        picks: { type: DataTypes.INTEGER, allowNull: true },
+        metres: { type: DataTypes.DOUBLE, allowNull: true },
+        runMinutes: { type: DataTypes.DOUBLE, allowNull: true },
+        stops: { type: DataTypes.INTEGER, allowNull: true },
+        picksPerMin: { type: DataTypes.INTEGER, allowNull: true },
+        coversFrom: { type: DataTypes.DATE, allowNull: true },
       },
       { sequelize, tableName: 'production_entries' },
     );

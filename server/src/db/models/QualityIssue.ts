@@ -33,6 +33,10 @@ export class QualityIssue extends Model<
   declare operatorId: ForeignKey<User['id']> | null;
   declare enteredBy: ForeignKey<User['id']>;
   declare receivedAt: Date;
+  declare voidedBy: ForeignKey<User['id']> | null;
+  declare voidedAt: Date | null;
+  declare voidNote: string | null;
+  declare replacedBy: string | null;
 
   declare defectType?: NonAttribute<DefectType>;
 
@@ -51,6 +55,10 @@ export class QualityIssue extends Model<
         operatorId: { type: DataTypes.UUID, allowNull: true },
         enteredBy: { type: DataTypes.UUID, allowNull: false },
         receivedAt: { type: DataTypes.DATE, allowNull: false },
+        voidedBy: { type: DataTypes.UUID, allowNull: true },
+        voidedAt: { type: DataTypes.DATE, allowNull: true },
+        voidNote: { type: DataTypes.TEXT, allowNull: true },
+        replacedBy: { type: DataTypes.UUID, allowNull: true },
       },
       { sequelize, tableName: 'quality_issues' },
     );

@@ -10,6 +10,7 @@ import {
 } from 'sequelize';
 
 import type { Loom } from './Loom';
+import type { User } from './User';
 import { uuidKey } from './uuidKey';
 
 /** A time for which a loom was idle, offline or retired. */
@@ -22,6 +23,13 @@ export class StatusPeriod extends Model<
   declare kind: StatusSpan['kind'];
   declare startAt: Date;
   declare endAt: Date | null;
+  /** Set on idle time that a person entered. */
+  declare enteredBy: ForeignKey<User['id']> | null;
+  declare receivedAt: Date | null;
+  declare voidedBy: ForeignKey<User['id']> | null;
+  declare voidedAt: Date | null;
+  declare voidNote: string | null;
+  declare replacedBy: string | null;
 
   static bindTo(sequelize: Sequelize) {
     StatusPeriod.init(
@@ -31,6 +39,12 @@ export class StatusPeriod extends Model<
         kind: { type: DataTypes.TEXT, allowNull: false },
         startAt: { type: DataTypes.DATE, allowNull: false },
         endAt: { type: DataTypes.DATE, allowNull: true },
+        enteredBy: { type: DataTypes.UUID, allowNull: true },
+        receivedAt: { type: DataTypes.DATE, allowNull: true },
+        voidedBy: { type: DataTypes.UUID, allowNull: true },
+        voidedAt: { type: DataTypes.DATE, allowNull: true },
+        voidNote: { type: DataTypes.TEXT, allowNull: true },
+        replacedBy: { type: DataTypes.UUID, allowNull: true },
       },
       { sequelize, tableName: 'status_periods' },
     );

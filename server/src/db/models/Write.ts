@@ -20,6 +20,8 @@ export class Write extends Model<InferAttributes<Write>, InferCreationAttributes
   declare enteredBy: ForeignKey<User['id']>;
   declare receivedAt: Date;
   declare result: object | null;
+  /** The loom or record that it acted on. */
+  declare subjectId: string | null;
 
   static bindTo(sequelize: Sequelize) {
     Write.init(
@@ -30,6 +32,7 @@ export class Write extends Model<InferAttributes<Write>, InferCreationAttributes
         enteredBy: { type: DataTypes.UUID, allowNull: false },
         receivedAt: { type: DataTypes.DATE, allowNull: false },
         result: { type: DataTypes.JSON, allowNull: true },
+        subjectId: { type: DataTypes.UUID, allowNull: true },
       },
       { sequelize, tableName: 'writes' },
     );

@@ -3,18 +3,21 @@ import type { Sequelize } from 'sequelize';
 import { Alert } from './Alert';
 import { Assignment } from './Assignment';
 import { Beam } from './Beam';
+import { Confirmation } from './Confirmation';
 import { DayOff } from './DayOff';
 import { DefectType } from './DefectType';
 import { Factory } from './Factory';
 import { FloorStop } from './FloorStop';
 import { Gateway } from './Gateway';
 import { GatewayBucket } from './GatewayBucket';
+import { GatewaySilence } from './GatewaySilence';
 import { GatewayState } from './GatewayState';
 import { Invite } from './Invite';
 import { Loom } from './Loom';
 import { Member } from './Member';
 import { Migration } from './Migration';
 import { OperatorFigure } from './OperatorFigure';
+import { PastCounting } from './PastCounting';
 import { PastRate } from './PastRate';
 import { PendingPush } from './PendingPush';
 import { ProductionEntry } from './ProductionEntry';
@@ -23,6 +26,7 @@ import { RateLimit } from './RateLimit';
 import { RefreshToken } from './RefreshToken';
 import { ResetCode } from './ResetCode';
 import { Run } from './Run';
+import { RunDoubt } from './RunDoubt';
 import { RunFigure } from './RunFigure';
 import { Session } from './Session';
 import { Shift } from './Shift';
@@ -37,18 +41,21 @@ const models = [
   Alert,
   Assignment,
   Beam,
+  Confirmation,
   DayOff,
   DefectType,
   Factory,
   FloorStop,
   Gateway,
   GatewayBucket,
+  GatewaySilence,
   GatewayState,
   Invite,
   Loom,
   Member,
   Migration,
   OperatorFigure,
+  PastCounting,
   PastRate,
   PendingPush,
   ProductionEntry,
@@ -57,6 +64,7 @@ const models = [
   RefreshToken,
   ResetCode,
   Run,
+  RunDoubt,
   RunFigure,
   Session,
   Shift,
@@ -71,11 +79,14 @@ const models = [
 const associate = () => {
   Session.hasMany(RefreshToken, { as: 'refreshTokens', foreignKey: 'sessionId' });
 
+  Member.belongsTo(Factory, { as: 'factory' });
+  Invite.belongsTo(Factory, { as: 'factory' });
   Run.belongsTo(Shift, { as: 'shift' });
   Run.hasMany(StaleFigure, { as: 'staleFigures', foreignKey: 'runId' });
 
   Gateway.hasMany(Loom, { as: 'looms', foreignKey: 'gatewayId' });
   Loom.hasOne(GatewayState, { as: 'gatewayState', foreignKey: 'loomId' });
+  GatewayState.belongsTo(Loom, { as: 'loom' });
 
   Stoppage.belongsTo(Loom, { as: 'loom' });
   Stoppage.belongsTo(StopReason, { as: 'reason' });
@@ -85,8 +96,8 @@ const associate = () => {
   ProductionEntry.belongsTo(Run, { as: 'run' });
   QualityIssue.belongsTo(DefectType, { as: 'defectType' });
 
-  RunFigure.belongsTo(Loom, { as: 'loom' });
-  RunFigure.belongsTo(Run, { as: 'run' });
+  RunDoubt.belongsTo(Loom, { as: 'loom' });
+  RunDoubt.belongsTo(Run, { as: 'run' });
   StaleFigure.belongsTo(Run, { as: 'run' });
 
   Alert.belongsTo(Loom, { as: 'loom' });

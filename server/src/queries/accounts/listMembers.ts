@@ -19,3 +19,13 @@ export const presentMember = (member: Api.Member): Api.Member => ({
   shiftIds: member.shiftIds,
   language: member.language,
 });
+
+export const readMembership = async (userId: string): Promise<Api.Membership> => {
+  const member = await Member.findOne({
+    where: { userId },
+    include: 'factory',
+    order: [['active', 'DESC']],
+  });
+  if (member?.active) return { member: presentMember(member), removedFrom: null };
+  return { member: null, removedFrom: member?.factory?.name ?? null };
+};

@@ -1,5 +1,5 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
-import { capacityOf, roundTenth, sumOutput, type Output } from '@weftwatch/domain/efficiency';
+import { capacityOf, roundTenth, sumOutput, type GroupOutput } from '@weftwatch/domain/efficiency';
 import { runOutAt } from '@weftwatch/domain/figures/runOut';
 import { MAX_RANGE_DAYS } from '@weftwatch/domain/limits';
 import { spanAt } from '@weftwatch/domain/spans';
@@ -18,8 +18,8 @@ import { runsAround } from '../schedule/plannedRuns';
 import { presentBeam } from './presentBeam';
 
 /** The share of its rated speed at which a loom wove, over the time that its counts cover. */
-const paceOf = (outputs: Output[], uncountedCapacity = 0) => {
-  const { picks, capacity } = sumOutput(outputs);
+const paceOf = (outputs: GroupOutput[]) => {
+  const { picks, capacity, uncountedCapacity } = sumOutput(outputs);
   return capacity > uncountedCapacity ? picks / (capacity - uncountedCapacity) : 0;
 };
 
@@ -57,10 +57,8 @@ export const listBeams = async (
       ? now
       : Math.max(runStart, beam.startAt.getTime(), beam.lastCountAt ?? runStart);
     const picksPerMs = loom.status === 'idle' ? 0 : capacityOf(loom.ratedPicksPerMin, 1);
-    const idleMs = sumBy(currentRows, (row) => row.idleMs);
-    const uncountedCapacity = picksPerMs * Math.max(0, now - from - idleMs);
     // By the counted runs of the last days, or else by this one.
-    const pace = paceOf(endedByLoom.get(loom.id) ?? []) || paceOf(currentRows, uncountedCapacity);
+    const pace = paceOf(endedByLoom.get(loom.id) ?? []) || paceOf(currentRows);
     const metresPerMs = (pace * picksPerMs) / loom.picksPerMetre;
     const runOut =
       left !== null && metresPerMs > 0 ? runOutAt(left / metresPerMs, from, runs) : null;

@@ -1,36 +1,56 @@
+import type { Count } from '@weftwatch/domain/figures/records';
+import type { Attributes } from 'sequelize';
+
 import type { Context } from '../../db/context';
 import { ProductionEntry } from '../../db/models/ProductionEntry';
-import { groupByLoom } from '../../db/rows';
+import { groupByLoom, idsOf } from '../../db/rows';
 import { sumBuckets } from '../../db/sql/read/recordSums';
+import type { StoredRun } from '../schedule/storedRuns';
 
-/** The standing counts of a run, oldest first: of some looms, or with `null` of all. */
+export const countOf = (
+  entry: Attributes<ProductionEntry>,
+): Count & { loomId: string; runId: number } => ({
+  id: entry.id,
+  loomId: entry.loomId,
+  runId: entry.runId,
+  at: entry.countedAt.getTime(),
+  operatorId: entry.operatorId,
+  picks: entry.picks,
+  metres: entry.metres,
+  baseline: entry.baseline,
+  runMinutes: entry.runMinutes,
+  stops: entry.stops,
+  picksPerMin: entry.picksPerMin,
+  coversFrom: entry.coversFrom?.getTime() ?? null,
+});
+
+/** The standing counts of some runs, oldest first: of some looms, or with `null` of all. */
 export const loadCounts = async (
   { transaction }: Context,
-  runId: number,
+  runs: readonly StoredRun[],
   loomIds: string[] | null,
 ) => {
   const entries = await ProductionEntry.findAll({
-    where: { runId, voidedAt: null, baseline: false, ...(loomIds && { loomId: loomIds }) },
-    attributes: ['id', 'loomId', 'countedAt', 'operatorId', 'picks', 'metres'],
-    order: ['countedAt'],
+    where: { runId: idsOf(runs), voidedAt: null, ...(loomIds && { loomId: loomIds }) },
+    attributes: { exclude: ['at', 'receivedAt', 'enteredBy'] },
+    order: ['countedAt', 'at', 'position'],
     raw: true,
     transaction,
   });
-  return groupByLoom(
-    entries.map(({ id, loomId, countedAt, operatorId, picks, metres }) => ({
-      id,
-      loomId,
-      at: countedAt.getTime(),
-      operatorId,
-      picks,
-      metres,
-    })),
-  );
+  return groupByLoom(entries.map(countOf));
 };
 
 export const loadBuckets = async (
   context: Context,
-  runId: number,
+  runs: readonly StoredRun[],
   loomIds: string[] | null,
-  apartIds: string[] = [],
-) => groupByLoom(await sumBuckets(context, runId, loomIds, apartIds));
+  apartIds: string[],
+) =>
+  groupByLoom(runs.length === 0 ? [] : await sumBuckets(context, idsOf(runs), loomIds, apartIds));
+
+/** One loom's counts or buckets in one run. */
+export const inRun = <Row extends { runId: number }>(
+  rows: Map<string, Row[]>,
+  loom: { id: string },
+  run: StoredRun,
+) => rows.get(loom.id)?.filter(({ runId }) => runId === run.id) ?? [];

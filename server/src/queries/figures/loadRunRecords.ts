@@ -1,5 +1,8 @@
-import type { RunRecords } from '@weftwatch/domain/figures/records';
-import { cutAtEdges, type Span } from '@weftwatch/domain/spans';
+import { creditChangesOf, type RunRecords } from '@weftwatch/domain/figures/records';
+import { operatorPeriodsIn } from '@weftwatch/domain/operatorPeriods';
+import { orNotFound } from '@weftwatch/domain/refusal';
+import { cutAtEdges, spanAround, type Span } from '@weftwatch/domain/spans';
+import { partition, uniq } from 'es-toolkit';
 import { Op } from 'sequelize';
 
 import type { Context } from '../../db/context';
@@ -7,11 +10,12 @@ import { Beam } from '../../db/models/Beam';
 import type { LoomRow } from '../../db/models/Loom';
 import { groupByLoom, idsOf, spanOf } from '../../db/rows';
 import { selectHistories } from '../../db/sql/read/selectHistories';
+import { handCountedUntilIn, loadPastCountings } from '../looms/loadCountings';
 import { historyOf } from '../looms/loadHistories';
 import { loadPastRates, ratesOf } from '../looms/loadRates';
-import { loadOperatorPeriods } from '../schedule/loadOperatorPeriods';
+import { loadAssignments } from '../schedule/loadOperatorPeriods';
 import type { StoredRun } from '../schedule/storedRuns';
-import { loadBuckets, loadCounts } from './loadProduction';
+import { inRun, loadBuckets, loadCounts } from './loadProduction';
 
 const loadBeams = async ({ transaction }: Context, run: Span, loomIds: string[]) => {
   const beams = await Beam.findAll({
@@ -27,39 +31,80 @@ const loadBeams = async ({ transaction }: Context, run: Span, loomIds: string[])
   return groupByLoom(beams.map((beam) => ({ id: beam.id, loomId: beam.loomId, ...spanOf(beam) })));
 };
 
-export interface RecordOptions {
-  /** Neither picks nor capacity depends on the ended stoppages, which are the slowest to load. */
-  withoutDowntime?: boolean;
+export interface LoomRun extends RunRecords {
+  loomId: string;
+  run: StoredRun;
 }
 
-/** Everything that the calculation needs about each of some looms in one run. */
+export interface RecordOptions {
+  /** How far back the history is wanted, if further than the first run's start. */
+  since?: number | null;
+  /** A gateway loom's picks do not depend on its ended stoppages, which are the slowest to load. */
+  withoutDowntime?: boolean;
+  /** Otherwise a loom's buckets come summed into one, wherever that gives the same figures. */
+  everyBucket?: boolean;
+}
+
+/** Everything that the calculation needs about each of some looms, in each of some runs. */
 export const loadRunRecords = async (
   context: Context,
-  run: StoredRun,
+  runs: readonly StoredRun[],
   looms: readonly LoomRow[],
-  { withoutDowntime = false }: RecordOptions = {},
+  { since, withoutDowntime = false, everyBucket = false }: RecordOptions = {},
 ) => {
+  if (runs.length === 0) return [];
   const loomIds = idsOf(looms);
-  const histories = await selectHistories(context, run, {
-    wholeIds: withoutDowntime ? [] : loomIds,
-    briefIds: withoutDowntime ? loomIds : [],
-  });
-  const pastRates = await loadPastRates(context, loomIds, run.startAt);
-  const operatorPeriods = groupByLoom(await loadOperatorPeriods(context, run, loomIds));
-  const beams = await loadBeams(context, run, loomIds);
-  const counts = await loadCounts(context, run.id, loomIds);
+  const span = spanAround(runs);
+  const counts = await loadCounts(context, runs, loomIds);
+  const [brief, whole] = partition(
+    looms,
+    ({ id, gatewayId }) => withoutDowntime && gatewayId !== null && !counts.has(id),
+  );
+  const histories = await selectHistories(
+    context,
+    { ...span, startAt: since ?? span.startAt },
+    { wholeIds: idsOf(whole), briefIds: idsOf(brief) },
+  );
+  const pastRates = await loadPastRates(context, loomIds, span.startAt);
+  const assignments = await loadAssignments(context, runs, loomIds);
+  const beams = await loadBeams(context, span, loomIds);
+  const countings = await loadPastCountings(
+    context,
+    loomIds,
+    Math.min(...runs.map(({ endAt }) => endAt)),
+  );
 
-  const isDivided = (id: string) =>
-    cutAtEdges(run, [...(operatorPeriods.get(id) ?? []), ...(beams.get(id) ?? [])]).length > 1;
-  const buckets = await loadBuckets(context, run.id, loomIds, loomIds.filter(isDivided));
+  const records = runs.flatMap((run) =>
+    looms.map((loom): LoomRun => ({
+      run,
+      loomId: loom.id,
+      history: historyOf(loom, histories),
+      rates: ratesOf(loom, pastRates),
+      operatorPeriods: operatorPeriodsIn(run, assignments.get(loom.id) ?? []),
+      beams: beams.get(loom.id) ?? [],
+      counts: inRun(counts, loom, run),
+      buckets: [],
+      handCountedUntil: handCountedUntilIn(run, loom, countings.get(loom.id)),
+    })),
+  );
 
-  return looms.map((loom): RunRecords & { loomId: string } => ({
-    loomId: loom.id,
-    history: historyOf(loom, histories),
-    rates: ratesOf(loom, pastRates),
-    operatorPeriods: operatorPeriods.get(loom.id) ?? [],
-    beams: beams.get(loom.id) ?? [],
-    counts: counts.get(loom.id) ?? [],
-    buckets: buckets.get(loom.id) ?? [],
-  }));
+  const divided = records.filter(
+    (one) =>
+      everyBucket || one.counts.length > 0 || cutAtEdges(one.run, creditChangesOf(one)).length > 1,
+  );
+  const buckets = await loadBuckets(
+    context,
+    runs,
+    loomIds,
+    uniq(divided.map(({ loomId }) => loomId)),
+  );
+  for (const one of records) one.buckets = inRun(buckets, { id: one.loomId }, one.run);
+  return records;
 };
+
+export const loadLoomRun = async (
+  context: Context,
+  run: StoredRun,
+  loom: LoomRow,
+  options?: RecordOptions,
+) => orNotFound((await loadRunRecords(context, [run], [loom], options)).at(0));

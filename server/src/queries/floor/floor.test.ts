@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 
 import { at, ok, TODAY } from '../../../test/backend';
@@ -85,20 +86,23 @@ describe('loom detail', () => {
 describe('the plan', () => {
   const planOf = (person) => ok(person.get('/floor/plan'));
 
-  it('holds the run that just ended and those of the coming day', async () => {
+  it('holds the run that just ended and those of the coming week', async () => {
     const { manager } = await backend.aMill();
 
     backend.setTime(at('14:30'));
 
-    expect((await planOf(manager)).runs.map(({ name }) => name).join('')).toBe('ABCAB');
+    expect((await planOf(manager)).runs.map(({ name }) => name).join('')).toBe(
+      'ABC'.repeat(7) + 'AB',
+    );
   });
 
   it('leaves out a coming day off', async () => {
     const { manager } = await backend.aMill();
-
     await ok(manager.post('/days-off', { date: '2027-01-12', label: 'Holiday' }));
 
-    expect((await planOf(manager)).runs.map(({ date }) => date)).toEqual([TODAY, TODAY, TODAY]);
+    const { runs } = await ok(manager.get('/floor/plan'));
+
+    expect(uniq(runs.map(({ date }) => date)).slice(0, 2)).toEqual([TODAY, '2027-01-13']);
   });
 
   it('shows an operator only their own part of a run', async () => {

@@ -1,82 +1,89 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
 import { efficiencyPct, roundTenth } from '@weftwatch/domain/efficiency';
-import { picksPerMinute } from '@weftwatch/domain/figures/speed';
-import { COUNT_GRACE } from '@weftwatch/domain/limits';
-import { isOpen, spanAt } from '@weftwatch/domain/spans';
-import { baseStatusAt, LATEST, NEVER, timeOffOf } from '@weftwatch/domain/status/history';
+import { runFigures } from '@weftwatch/domain/figures/runFigures';
+import { countedSpeed } from '@weftwatch/domain/figures/speed';
+import { isOpen, totalLength } from '@weftwatch/domain/spans';
+import {
+  baseStatusAt,
+  LATEST,
+  NEVER,
+  runningTimeIn,
+  timeOffOf,
+} from '@weftwatch/domain/status/history';
 import { toIso } from '@weftwatch/domain/time';
-import { partition } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 
 import type { Context } from '../../db/context';
-import { GatewayState } from '../../db/models/GatewayState';
-import { idsOf } from '../../db/rows';
-import { listLooms, presentLoom } from '../looms/listLooms';
-import { runsOverlapping } from '../schedule/storedRuns';
-import {
-  loadLoomFacts,
-  loadRunProduction,
-  NO_OUTPUT,
-  outputOf,
-  presentRunCount,
-} from './loadOutputs';
+import type { LoomRow } from '../../db/models/Loom';
+import { inRun } from '../figures/loadProduction';
+import { presentLoom } from '../looms/listLooms';
+import { handCountedUntilOf } from '../looms/loadCountings';
+import { historyOf } from '../looms/loadHistories';
+import { ratesOf } from '../looms/loadRates';
+import { loadTileRecords, type TileRecords } from './loadTileRecords';
+import { NO_FIGURES, presentDialReading, presentRunCount } from './presentRunCount';
 
-/** Each gateway loom's picks per minute between its last two readings. */
-const loadSpeeds = async ({ transaction }: Context, loomIds: string[]) => {
-  const states = await GatewayState.findAll({
-    where: { loomId: loomIds },
-    attributes: ['loomId', 'picksPerMin'],
-    raw: true,
-    transaction,
-  });
-  return new Map(states.map(({ loomId, picksPerMin }) => [loomId, picksPerMin]));
+const NONE: never[] = [];
+
+const tileOf = (loom: LoomRow, records: TileRecords, now: number, asOf: string): Api.Tile => {
+  const history = historyOf(loom, records.histories);
+  const calculate = (production: TileRecords['current']) => {
+    if (!production) return { figures: NO_FIGURES, counts: NONE };
+    const { startAt, endAt } = production.run;
+    const counts = inRun(records.counts, loom, production.run);
+    const ofLoom = {
+      history,
+      counts,
+      buckets: production.buckets.get(loom.id) ?? NONE,
+      rates: ratesOf(loom, records.pastRates),
+      handCountedUntil: handCountedUntilOf(loom),
+      operatorPeriods: NONE,
+      beams: NONE,
+    };
+    return { figures: runFigures({ startAt, endAt, previousEndAt: null }, ofLoom, now), counts };
+  };
+
+  const { figures, counts } = calculate(records.current);
+  const runCount = presentRunCount(figures, counts);
+  const ended = records.ended && !loom.gatewayId ? calculate(records.ended) : null;
+  const countedFrom =
+    counts.findLast(({ baseline }) => baseline)?.at ?? records.current?.run.startAt ?? now;
+  const byHand = loom.gatewayId
+    ? undefined
+    : {
+        picksPerMin: countedSpeed(figures.counts, history),
+        runningMs: totalLength(runningTimeIn(history, { startAt: countedFrom, endAt: now })),
+        panelSpeed: loom.panelSpeed,
+        dialReadings: (records.dialReadings.get(loom.id) ?? []).map(presentDialReading),
+      };
+  const openStoppage = history.stoppages.find(isOpen);
+
+  return {
+    revision: loom.revision,
+    asOf,
+    baseStatus: baseStatusAt(history, LATEST),
+    isNew: history.wokeAt === NEVER && !timeOffOf(history).some(isOpen),
+    efficiencyPct: efficiencyPct(runCount),
+    picksPerMin:
+      loom.status === 'running' ? (byHand?.picksPerMin ?? records.speeds.get(loom.id) ?? 0) : 0,
+    metres: roundTenth(sumBy(figures.rows, (row) => row.metres)),
+    openStoppageId: openStoppage?.id ?? null,
+    openReasonId: openStoppage?.reasonId ?? null,
+    lastReading: byHand?.dialReadings.at(-1)?.reading ?? null,
+    byHand,
+    endedRun: ended && presentRunCount(ended.figures, ended.counts),
+    // The spreads come last: Node 20 is many times slower at adding fields after one.
+    ...presentLoom(loom),
+    ...runCount,
+  };
 };
 
 /** All looms, or some, as the Floor shows them, and the run that their figures belong to. */
 export const loadTiles = async (context: Context, loomIds?: string[]) => {
-  const { now } = context;
-  // The looms are read before their records, so that a tile holds all that its revision promises.
-  const [looms, runs] = await Promise.all([
-    listLooms(context, loomIds && { id: loomIds }),
-    runsOverlapping(context, { startAt: now - COUNT_GRACE, endAt: now + 1 }),
-  ]);
-  const run = spanAt(runs, now);
-  const endedRun = runs.findLast(({ endAt }) => endAt <= now);
-  const [linked, manual] = partition(looms, (loom) => loom.gatewayId !== null);
-  const [facts, speeds, production, endedProduction] = await Promise.all([
-    loadLoomFacts(context, looms, runs[0]?.startAt ?? now),
-    loadSpeeds(context, idsOf(linked)),
-    run && loadRunProduction(context, run, loomIds ?? null),
-    endedRun && loadRunProduction(context, endedRun, idsOf(manual)),
-  ]);
-
-  const asOf = toIso(now);
-  const tiles = facts.map((ofLoom): Api.Tile => {
-    const { loom, history } = ofLoom;
-    const openStoppage = history.stoppages.find(isOpen);
-    const output = production ? outputOf(ofLoom, production, now) : NO_OUTPUT;
-    const ended = endedProduction && !loom.gatewayId && outputOf(ofLoom, endedProduction, now);
-    const countedSpeed =
-      run && output.lastCountAt !== null
-        ? picksPerMinute(output.picks, { startAt: run.startAt, endAt: output.lastCountAt })
-        : 0;
-    const speed = speeds.get(loom.id) ?? countedSpeed;
-
-    return {
-      revision: loom.revision,
-      asOf,
-      baseStatus: baseStatusAt(history, LATEST),
-      isNew: history.wokeAt === NEVER && !timeOffOf(history).some(isOpen),
-      efficiencyPct: efficiencyPct(output),
-      picksPerMin: loom.status === 'running' ? speed : 0,
-      metres: roundTenth(output.metres),
-      openStoppageId: openStoppage?.id ?? null,
-      openReasonId: openStoppage?.reasonId ?? null,
-      lastReading: loom.lastReading,
-      endedRun: ended ? presentRunCount(ended) : null,
-      // The spreads come last: Node 20 is many times slower at adding fields after one.
-      ...presentLoom(loom),
-      ...presentRunCount(output),
-    };
-  });
-  return { run, tiles };
+  const records = await loadTileRecords(context, loomIds);
+  const asOf = toIso(context.now);
+  return {
+    run: records.current?.run,
+    tiles: records.looms.map((loom) => tileOf(loom, records, context.now, asOf)),
+  };
 };

@@ -1,5 +1,6 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
-import { efficiencyPct, sumOutput } from '@weftwatch/domain/efficiency';
+import { awaitsFirstCount } from '@weftwatch/domain/counts';
+import { countedEfficiencyPct, sumOutput } from '@weftwatch/domain/efficiency';
 import { toIso } from '@weftwatch/domain/time';
 import { partition } from 'es-toolkit';
 
@@ -13,7 +14,8 @@ export const readFloor = async (context: Context): Promise<Api.Floor> => {
   return {
     serverTime: toIso(context.now),
     shift: run ? presentRun(run) : null,
-    efficiencyPct: efficiencyPct(sumOutput(tiles)),
+    efficiencyPct: countedEfficiencyPct(sumOutput(tiles)),
+    uncountedLooms: run ? looms.filter(awaitsFirstCount).length : 0,
     looms,
     retired: sumOutput(retired),
   };

@@ -1,4 +1,5 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
+import { runFigures } from '@weftwatch/domain/figures/runFigures';
 import { speedChart } from '@weftwatch/domain/figures/speed';
 import { summarise } from '@weftwatch/domain/figures/summary';
 import { operatorAt } from '@weftwatch/domain/operatorPeriods';
@@ -9,11 +10,10 @@ import { toIso } from '@weftwatch/domain/time';
 import type { Context } from '../../db/context';
 import type { LoomRow } from '../../db/models/Loom';
 import { sumFiguresByLoom } from '../../db/sql/read/figureSums';
-import { sumBuckets } from '../../db/sql/read/recordSums';
 import { loadNames, presentPerson } from '../accounts/loadNames';
 import { listBeams } from '../beams/listBeams';
-import { rowsFromRecords } from '../figures/calculateRows';
-import { loadRunRecords } from '../figures/loadRunRecords';
+import { figureRowsOf } from '../figures/calculateRows';
+import { loadLoomRun } from '../figures/loadRunRecords';
 import { loadReasonSlots, type ReasonSlot } from '../figures/reasonSlots';
 import { reasonTotals } from '../figures/reasonTotals';
 import { selectRecentFigures } from '../figures/selectFigures';
@@ -32,13 +32,16 @@ const describeRun = async (
   slots: ReasonSlot[],
 ) => {
   const { now } = context;
-  const records = orNotFound((await loadRunRecords(context, run, [loom])).at(0));
-  const buckets = await sumBuckets(context, run.id, [loom.id], [loom.id]);
   const previousEndAt = await previousRunEnd(context, run);
+  const records = await loadLoomRun(context, run, loom, {
+    since: previousEndAt,
+    everyBucket: true,
+  });
+  const figures = runFigures({ ...run, previousEndAt }, records, now);
   const operatorId = operatorAt(run, records.operatorPeriods, now);
   const names = await loadNames(context, [operatorId]);
   const elapsed = { startAt: run.startAt, endAt: now };
-  const rows = rowsFromRecords({ run: { ...run, previousEndAt }, slots, now }, records);
+  const rows = figureRowsOf(figures, records, slots);
 
   const ofRun = {
     shift: presentRun(run),
@@ -48,7 +51,7 @@ const describeRun = async (
       startAt: toIso(startAt),
       endAt: toIso(endAt),
     })),
-    speed: speedChart(elapsed, { ...records, buckets }).map(({ startAt, picksPerMin }) => ({
+    speed: speedChart(elapsed, records, figures).map(({ startAt, picksPerMin }) => ({
       startAt: toIso(startAt),
       picksPerMin,
     })),
@@ -69,8 +72,8 @@ export const readLoomDetail = async (context: Context, loomId: string): Promise<
   ]);
   const [beam] = await listBeams(context, [loom], recent, async () => rows);
   return {
-    ...orNotFound(tiles[0]),
     ...summarise(rows),
+    ...orNotFound(tiles[0]),
     ...ofRun,
     topReasons: reasonTotals(slots, [...ended, ...rows], TOP_REASONS),
     beam: beam ?? null,

@@ -1,5 +1,5 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
-import { COUNT_GRACE } from '@weftwatch/domain/limits';
+import { COUNT_GRACE, MAX_OPERATOR_WRITE_AGE } from '@weftwatch/domain/limits';
 import { operatorPeriodsIn, type AssignmentRecord } from '@weftwatch/domain/operatorPeriods';
 import { canSupervise } from '@weftwatch/domain/permissions';
 import type { ScheduledRun } from '@weftwatch/domain/schedule/runs';
@@ -17,7 +17,9 @@ import { listDefectTypes, presentDefectType } from '../settings/listDefectTypes'
 import { listStopReasons, presentStopReason } from '../settings/listStopReasons';
 import { presentFactory } from '../settings/presentFactory';
 
-const OFFLINE_REACH = DAY;
+const OFFLINE_REACH = MAX_OPERATOR_WRITE_AGE;
+// A week of a large floor's assignments would not fit on a phone, and a supervisor can do without them.
+const WHOLE_CREW_REACH = DAY;
 const NEXT_SHIFT_REACH = 14 * DAY;
 
 type AssignmentsByLoom = Map<string, AssignmentRecord[]>;
@@ -25,7 +27,12 @@ type AssignmentsByLoom = Map<string, AssignmentRecord[]>;
 /** For an operator, only the looms that are assigned to them. */
 const assignmentsFor = async (context: Context, member: Api.Member, runs: ScheduledRun[]) => {
   const [firstRun] = runs;
-  if (canSupervise(member) || !firstRun) return loadAssignments(context, runs);
+  if (canSupervise(member) || !firstRun) {
+    return loadAssignments(
+      context,
+      runs.filter((run) => run.startAt < context.now + WHOLE_CREW_REACH),
+    );
+  }
   return loadAssignments(
     context,
     runs,
@@ -64,11 +71,11 @@ export const readPlan = async (context: MemberContext): Promise<Api.FloorPlan> =
     rows.map((row) => row.operatorId),
   );
   const names = await loadNames(context, operatorIds);
-  const visibleCrew = (run: ScheduledRun) =>
-    crewOf(run, assignments, names).filter(
-      (post) => !isOperator || post.operatorId === member.userId,
-    );
-
+  const visibleCrew = (run: ScheduledRun) => {
+    if (isOperator)
+      return crewOf(run, assignments, names).filter((post) => post.operatorId === member.userId);
+    return run.startAt < now + WHOLE_CREW_REACH ? crewOf(run, assignments, names) : [];
+  };
   const nextAssigned =
     isOperator && runs.find((run) => run.startAt > now && visibleCrew(run).length > 0);
   return {

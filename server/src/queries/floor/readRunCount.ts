@@ -1,20 +1,55 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
+import { runFigures } from '@weftwatch/domain/figures/runFigures';
 import { orNotFound } from '@weftwatch/domain/refusal';
+import { spanAt, type Span } from '@weftwatch/domain/spans';
+import { runningTimeIn } from '@weftwatch/domain/status/history';
+import { toIso } from '@weftwatch/domain/time';
+import { clamp } from 'es-toolkit';
 
 import type { Context } from '../../db/context';
-import { findLoom } from '../looms/listLooms';
+import { findDialReadings } from '../../db/sql/read/searches';
+import { loadNames, presentPerson } from '../accounts/loadNames';
+import { loadLoomRun } from '../figures/loadRunRecords';
+import { findLoom, presentLoom } from '../looms/listLooms';
+import { loadCountings } from '../looms/loadCountings';
 import { runNamed } from '../schedule/storedRuns';
-import { loadLoomFacts, loadRunProduction, outputOf, presentRunCount } from './loadOutputs';
+import { presentDialReading, presentRunCount } from './presentRunCount';
+
+const presentSpan = ({ startAt, endAt }: Span) => ({
+  startAt: toIso(startAt),
+  endAt: toIso(endAt),
+});
 
 /** What a loom has on record in any run, so that a count for it can be checked before saving. */
 export const readRunCount = async (
   context: Context,
   loomId: string,
-  name: Api.RunName,
-): Promise<Api.RunCount> => {
+  { at, ...name }: Api.RunName & { at?: string },
+): Promise<Api.CountSetting> => {
   const loom = await findLoom(context, loomId);
   const run = orNotFound(await runNamed(context, name));
-  const [facts] = await loadLoomFacts(context, [loom], run.startAt);
-  const production = await loadRunProduction(context, run, [loomId]);
-  return presentRunCount(outputOf(orNotFound(facts), production, context.now));
+  const records = await loadLoomRun(context, run, loom);
+  const figures = runFigures({ ...run, previousEndAt: null }, records, context.now);
+  const names = await loadNames(
+    context,
+    records.operatorPeriods.map(({ operatorId }) => operatorId),
+  );
+
+  const countedAt = clamp(at ? Date.parse(at) : context.now, run.startAt, run.endAt);
+  const counting = orNotFound(spanAt(await loadCountings(context, loom), countedAt));
+  const readings = await findDialReadings(context, counting.multiplier ? [counting] : [], run);
+
+  return {
+    ...presentRunCount(figures, records.counts),
+    loom: presentLoom(loom),
+    run: presentSpan(run),
+    counterMultiplier: counting.multiplier,
+    dialReadings: readings.map(presentDialReading),
+    running: runningTimeIn(records.history, run).map(presentSpan),
+    operators: records.operatorPeriods.map((period) => ({
+      ...presentSpan(period),
+      operatorId: period.operatorId,
+      operatorName: presentPerson(names, period.operatorId).name,
+    })),
+  };
 };

@@ -4,6 +4,7 @@ import { orNotFound } from '@weftwatch/domain/refusal';
 import { within, type Context } from '../../db/context';
 import { Gateway } from '../../db/models/Gateway';
 import { idsOf, included } from '../../db/rows';
+import { isSilentSince, loadGatewayStates } from './loadGatewayStates';
 
 export const listGateways = async (context: Context, where?: { id: string }) => {
   const gateways = await Gateway.findAll({
@@ -11,14 +12,22 @@ export const listGateways = async (context: Context, where?: { id: string }) => 
     include: { association: 'looms', attributes: ['id'] },
     order: ['revoked', 'name', ['looms', 'id', 'ASC']],
   });
-  return gateways.map(({ id, name, revoked, lastSeen, lastRejection, looms }): Api.Gateway => ({
-    id,
-    name,
-    revoked,
-    lastSeen: lastSeen?.toISOString() ?? null,
-    lastRejection,
-    loomIds: idsOf(included(looms)),
-  }));
+  const doubtful = await loadGatewayStates(context, { onlyDoubtful: true });
+  return gateways.map((gateway): Api.Gateway => {
+    const { id, name, revoked, lastSeen, lastRejection, problem } = gateway;
+    const loomIds = idsOf(included(gateway.looms));
+    return {
+      id,
+      name,
+      revoked,
+      loomIds,
+      lastSeen: lastSeen?.toISOString() ?? null,
+      lastRejection,
+      problem,
+      silent: loomIds.length > 0 && isSilentSince(context, lastSeen ?? gateway.createdAt),
+      doubtfulLooms: doubtful.filter(({ loom }) => loom?.gatewayId === id).length,
+    };
+  });
 };
 
 export const readGateway = async (context: Context, id: string) =>

@@ -22,6 +22,7 @@ export const presentLoom = (loom: LoomRow): Api.Loom => ({
   ratedPicksPerMin: loom.ratedPicksPerMin,
   picksPerMetre: loom.picksPerMetre,
   counterMultiplier: loom.counterMultiplier,
+  countedByPanel: loom.countedByPanel,
   gatewayId: loom.gatewayId,
   retired: loom.retired,
   status: loom.status,

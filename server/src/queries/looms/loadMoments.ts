@@ -1,33 +1,38 @@
 import { orNotFound } from '@weftwatch/domain/refusal';
-import type { Moment } from '@weftwatch/domain/status/rules';
+import type { Moment } from '@weftwatch/domain/status/steps';
+import { keyBy } from 'es-toolkit';
 
 import type { Context } from '../../db/context';
-import { GatewayState } from '../../db/models/GatewayState';
 import type { LoomRow } from '../../db/models/Loom';
 import { idsOf } from '../../db/rows';
+import { findWeavingAfter } from '../../db/sql/read/searches';
 import { runAt } from '../schedule/storedRuns';
+import { wakeTimeOf } from './findWokeAt';
 import { loadHistories } from './loadHistories';
 
-/** Each loom with its history, and what else a rule must know about a person's change at that time. */
-export const loadMoments = async (context: Context, looms: readonly LoomRow[], at: number) => {
+/**
+ * Each loom with its history, and what else a rule must know about a person's change at that time.
+ * A correction gives `from`, so that the history includes the record that it replaces.
+ */
+export const loadMoments = async (
+  context: Context,
+  looms: readonly LoomRow[],
+  at: number,
+  from = at,
+) => {
   const run = await runAt(context, at);
-  const states = await GatewayState.findAll({
-    where: { loomId: idsOf(looms.filter((loom) => loom.gatewayId)) },
-    raw: true,
-    transaction: context.transaction,
-  });
-  const stateByLoom = new Map(states.map((state) => [state.loomId, state]));
+  const weaving = keyBy(await findWeavingAfter(context, idsOf(looms), at), ({ loomId }) => loomId);
 
-  return (await loadHistories(context, looms, at)).map(({ loom, history }) => {
+  return (await loadHistories(context, looms, Math.min(at, from))).map(({ loom, history }) => {
     const moment: Moment = {
       at,
-      // A manual loom's first count covers its whole run. A gateway knows nothing of the time before.
-      wakeFrom: run && !loom.gatewayId ? run.startAt : at,
-      runningAt: stateByLoom.get(loom.id)?.runningAt?.getTime() ?? null,
+      wakeFrom: wakeTimeOf(loom, run, at),
+      runEndAt: run?.endAt ?? null,
+      weavingAgainBy: weaving[loom.id]?.weavingAgainBy ?? null,
     };
     return { loom, history, moment };
   });
 };
 
-export const loadMoment = async (context: Context, loom: LoomRow, at: number) =>
-  orNotFound((await loadMoments(context, [loom], at)).at(0));
+export const loadMoment = async (context: Context, loom: LoomRow, at: number, from = at) =>
+  orNotFound((await loadMoments(context, [loom], at, from)).at(0));

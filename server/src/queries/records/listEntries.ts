@@ -7,13 +7,13 @@ import { findLoom } from '../looms/listLooms';
 import { loadEntries, presentEntries } from './presentEntries';
 
 /** A loom's counts, the last to arrive first, voided ones included. */
-export const listEntries = async (context: Context, { loomId, cursor }: Api.ProductionQuery) => {
-  await findLoom(context, loomId);
+export const listEntries = async (context: Context, { loomId, cursor }: Api.LoomRecordsQuery) => {
+  const loom = await findLoom(context, loomId);
   const entries = await loadEntries({
     where: { loomId, position: { [Op.lt]: readCursor(cursor).value } },
     order: [['position', 'DESC']],
     limit: PAGE_LIMIT,
   });
   const { items, nextCursor } = toPage(entries, (entry) => Number(entry.position));
-  return { items: await presentEntries(context, items), nextCursor };
+  return { items: await presentEntries(context, loom, items), nextCursor };
 };

@@ -22,6 +22,9 @@ const findFloorStops = async (context: Context, where: WhereOptions<FloorStop>) 
     reasonLabel: included(stop.reason).label,
     startAt: stop.startAt.toISOString(),
     endAt: stop.endAt?.toISOString() ?? null,
+    kind: stop.kind,
+    note: stop.note,
+    voided: stop.voidedAt !== null,
     openLoomIds: included(stop.stoppages).map((stoppage) => stoppage.loomId),
   }));
 };
@@ -31,4 +34,6 @@ export const readFloorStop = async (context: Context, id: string) =>
 
 /** The floor stops that still keep a loom stopped. */
 export const listOpenFloorStops = async (context: Context) =>
-  (await findFloorStops(context, { endAt: null })).filter((stop) => stop.openLoomIds.length > 0);
+  (await findFloorStops(context, { endAt: null, voidedAt: null })).filter(
+    (stop) => stop.openLoomIds.length > 0,
+  );

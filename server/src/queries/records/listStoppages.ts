@@ -1,30 +1,20 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
+import { canExplain, canSupervise } from '@weftwatch/domain/permissions';
 import { sortBy } from 'es-toolkit';
-import { Op } from 'sequelize';
 
 import type { Context, MemberContext } from '../../db/context';
-import { PAGE_LIMIT, readCursor, toPage, type Position } from '../../db/paging';
-import { idsOf } from '../../db/rows';
+import type { Stoppage } from '../../db/models/Stoppage';
+import { pageByTime, readCursor, toPage, type Position } from '../../db/paging';
+import { groupByLoom, idsOf } from '../../db/rows';
 import { findLongestWithoutReason } from '../../db/sql/read/searches';
 import { findLoom } from '../looms/listLooms';
-import { visibleLoomIds } from '../schedule/visibleLooms';
-import { loadStoppages, presentStoppages } from './presentStoppages';
+import { loadRecentPeriods } from '../schedule/loadOperatorPeriods';
+import { loadStoppages, presentStoppageList } from './presentStoppages';
 
 const newestFirst = async (context: Context, loomIds: string[] | null, after: Position) => {
-  const startAt = new Date(after.value);
-  const stoppages = await loadStoppages({
-    where: {
-      // Naming the factory beside its looms can draw in its far larger index.
-      ...(loomIds ? { loomId: loomIds } : { factoryId: context.factory.id }),
-      startAt: { [Op.lte]: startAt },
-      [Op.or]: [{ startAt: { [Op.lt]: startAt } }, { id: { [Op.lt]: after.id } }],
-    },
-    order: [
-      ['startAt', 'DESC'],
-      ['id', 'DESC'],
-    ],
-    limit: PAGE_LIMIT,
-  });
+  // Naming the factory beside its looms can draw in its far larger index.
+  const where = loomIds ? { loomId: loomIds } : { factoryId: context.factory.id };
+  const stoppages = await loadStoppages(pageByTime('startAt', where, after));
   return toPage(stoppages, (stoppage) => stoppage.startAt.getTime());
 };
 
@@ -42,11 +32,28 @@ const longestWithoutReason = async (
   return { ...page, items: sortBy(stoppages, [({ id }) => ids.indexOf(id)]) };
 };
 
+const readPage = async (context: Context, loomIds: string[] | null, query: Api.StoppagesQuery) => {
+  const after = readCursor(query.cursor);
+  if (query.unassigned) return longestWithoutReason(context, loomIds, after);
+  const value = query.before ? Math.min(after.value, Date.parse(query.before) - 1) : after.value;
+  return newestFirst(context, loomIds, { ...after, value });
+};
+
+/** An operator's looms are those that they have now, or had within the hour. */
+const readOwnPage = async (context: MemberContext, query: Api.StoppagesQuery) => {
+  const { member, now } = context;
+  const periods = groupByLoom(await loadRecentPeriods(context, member.userId, now));
+  const page = await readPage(context, [...periods.keys()], query);
+  const isTheirs = ({ loomId, startAt }: Stoppage) =>
+    canExplain(member, startAt.getTime(), periods.get(loomId) ?? [], now);
+  return { ...page, items: page.items.filter(isTheirs) };
+};
+
 export const listStoppages = async (context: MemberContext, query: Api.StoppagesQuery) => {
-  const loomIds = query.loomId
-    ? [(await findLoom(context, query.loomId)).id]
-    : await visibleLoomIds(context);
-  const readPage = query.unassigned ? longestWithoutReason : newestFirst;
-  const { items, nextCursor } = await readPage(context, loomIds, readCursor(query.cursor));
-  return { items: await presentStoppages(context, items), nextCursor };
+  const loomIds = query.loomId ? [(await findLoom(context, query.loomId)).id] : null;
+  const { items, nextCursor } =
+    loomIds || canSupervise(context.member)
+      ? await readPage(context, loomIds, query)
+      : await readOwnPage(context, query);
+  return { items: await presentStoppageList(context, items), nextCursor };
 };

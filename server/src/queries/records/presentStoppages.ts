@@ -1,18 +1,20 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
 import { operatorPeriodsIn } from '@weftwatch/domain/operatorPeriods';
 import { orNotFound } from '@weftwatch/domain/refusal';
-import { spanAt } from '@weftwatch/domain/spans';
-import { uniq } from 'es-toolkit';
+import { covers, spanAt } from '@weftwatch/domain/spans';
+import { ownTimeOf, type StoppageSpan } from '@weftwatch/domain/status/history';
+import { groupBy, uniq } from 'es-toolkit';
 import type { Attributes, FindOptions } from 'sequelize';
 
 import { within, type Context } from '../../db/context';
 import { Stoppage } from '../../db/models/Stoppage';
-import { included } from '../../db/rows';
+import { idsOf, included, spanOf } from '../../db/rows';
+import { findCoveringStoppages } from '../../db/sql/read/searches';
 import { loadAssignments } from '../schedule/loadOperatorPeriods';
 import { runsContaining } from '../schedule/storedRuns';
 import { loadAuditNames, presentAudit } from './presentAudit';
 
-/** Stoppages with what `presentStoppages` needs. */
+/** Stoppages with the associations that are needed to present them. */
 export const loadStoppages = (options: FindOptions<Attributes<Stoppage>>) =>
   Stoppage.findAll({
     ...options,
@@ -22,8 +24,28 @@ export const loadStoppages = (options: FindOptions<Attributes<Stoppage>>) =>
     ],
   });
 
+const loadCovering = async (context: Context, rows: readonly Stoppage[]) =>
+  groupBy(await findCoveringStoppages(context, idsOf(rows)), ({ coveredId }) => coveredId);
+
+type Covering = Awaited<ReturnType<typeof loadCovering>>;
+
+/** A person's stop inside one that a gateway reported is the same stop, and is listed as that one. */
+const isListed = (row: Stoppage, covering: Covering) =>
+  !covering[row.id]?.some(({ explainedBy }) => explainedBy === row.id);
+
+const isCovered = (row: Stoppage, covering: Covering) => {
+  const own = { id: row.id, reasonId: row.reasonId, breakdownAt: null, ...spanOf(row) };
+  const isItsTwin = (other: StoppageSpan) => other.id === row.explainedBy && covers(own, other);
+  const others = (covering[row.id] ?? []).filter((other) => !isItsTwin(other));
+  return !ownTimeOf([own, ...others]).some(({ id }) => id === row.id);
+};
+
 /** The shift and operator are those of the stoppage's start, by the schedule as it is now. */
-export const presentStoppages = async (context: Context, rows: readonly Stoppage[]) => {
+const presentStoppages = async (
+  context: Context,
+  rows: readonly Stoppage[],
+  covering: Covering,
+) => {
   const names = await loadAuditNames(context, rows);
   const runs = await runsContaining(
     context,
@@ -48,15 +70,28 @@ export const presentStoppages = async (context: Context, rows: readonly Stoppage
       startAt: row.startAt.toISOString(),
       endAt: row.endAt?.toISOString() ?? null,
       source: row.enteredBy ? 'manual' : 'gateway',
+      floorStopId: row.floorStopId,
+      endGuessed: row.endedBy === 'guess',
+      covered: isCovered(row, covering),
       ...presentAudit(row, row.startAt, names),
     };
   });
+};
+
+export const presentStoppageList = async (context: Context, rows: readonly Stoppage[]) => {
+  const covering = await loadCovering(context, rows);
+  return presentStoppages(
+    context,
+    rows.filter((row) => isListed(row, covering)),
+    covering,
+  );
 };
 
 export const findStoppage = async (context: Context, id: string) =>
   orNotFound(await Stoppage.findOne(within(context, { id })));
 
 export const readStoppage = async (context: Context, id: string) => {
-  const [stoppage] = await presentStoppages(context, await loadStoppages(within(context, { id })));
+  const rows = await loadStoppages(within(context, { id }));
+  const [stoppage] = await presentStoppages(context, rows, await loadCovering(context, rows));
   return orNotFound(stoppage);
 };

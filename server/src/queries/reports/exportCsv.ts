@@ -2,6 +2,7 @@ import { Readable } from 'node:stream';
 
 import type * as Api from '@weftwatch/domain/contracts/types';
 import { summarise } from '@weftwatch/domain/figures/summary';
+import type { Totals } from '@weftwatch/domain/figures/totals';
 import { stringify } from 'csv-stringify/sync';
 import { sortBy, uniqBy } from 'es-toolkit';
 
@@ -41,6 +42,8 @@ const format = {
   escape_formulas: true,
 };
 
+type CsvFigures = Totals & Pick<FigureRow, 'loomId' | 'operatorId' | 'beamId'>;
+
 const figuresOfRun = (context: Context, selection: Selection, run: StoredRun) => {
   if (run === selection.currentRun) return currentFigures(context, selection);
   const { operatorId } = selection;
@@ -69,13 +72,13 @@ const loadLabels = async (context: Context) => {
 
 const rowsOfRun = (
   run: StoredRun,
-  figures: FigureRow[],
+  figures: CsvFigures[],
   { looms, styles, members }: Awaited<ReturnType<typeof loadLabels>>,
 ) => {
   const figuresByLoom = groupByLoom(figures);
   return looms.flatMap(({ id, code, hall }) => {
     const ofLoom = figuresByLoom.get(id) ?? [];
-    const keyOf = ({ operatorId, beamId }: FigureRow) =>
+    const keyOf = ({ operatorId, beamId }: CsvFigures) =>
       `${operatorId} ${styles.get(beamId) ?? ''}`;
     const rows = uniqBy(ofLoom, keyOf).map((first) => ({
       date: run.date,

@@ -1,53 +1,38 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
 import { MAX_MISSING_COUNTS } from '@weftwatch/domain/limits';
-import { sortByCode } from '@weftwatch/domain/loomCodes';
-import { groupBy } from 'es-toolkit';
 
 import type { Context } from '../../db/context';
-import { RunFigure } from '../../db/models/RunFigure';
+import { RunDoubt } from '../../db/models/RunDoubt';
 import { included } from '../../db/rows';
+import { loadRunDoubts } from '../figures/findDoubts';
 import type { Selection } from '../figures/selectFigures';
+import { storedRunOf } from '../schedule/storedRuns';
 import { selectReport } from './selectReport';
 
 const missingIn = ({ endedRunIds, operatorId }: Selection) => ({
   runId: endedRunIds,
-  uncounted: true,
+  kind: 'missing_count',
   ...(operatorId && { operatorId }),
 });
 
-const MANUAL_LOOM = { association: 'loom', where: { gatewayId: null } };
-
 export const countMissing = (selection: Selection) =>
-  RunFigure.count({ where: missingIn(selection), include: [MANUAL_LOOM], col: 'loom_id' });
+  RunDoubt.count({ where: missingIn(selection) });
+
+export const countMissingByLoom = async (selection: Selection) => {
+  const counts = await RunDoubt.count({
+    where: missingIn(selection),
+    attributes: ['loomId'],
+    group: ['loomId'],
+  });
+  return new Map(counts.map(({ loomId, count }) => [loomId, count]));
+};
 
 export const listMissingCounts = async (context: Context, query: Api.ReportQuery) => {
-  const { runs, selection } = await selectReport(context, query);
-  const missing = await RunFigure.findAll({
-    where: missingIn(selection),
-    attributes: ['runId'],
-    include: [
-      { ...MANUAL_LOOM, attributes: ['id', 'code', 'hall'] },
-      { association: 'run', attributes: [] },
-    ],
-    order: [
-      ['run', 'endAt', 'DESC'],
-      ['loom', 'code', 'ASC'],
-    ],
-    limit: MAX_MISSING_COUNTS,
-    raw: true,
-    nest: true,
-  });
-  const missingByRun = groupBy(missing, ({ runId }) => runId);
-
-  return runs.toReversed().flatMap(({ id: runId, shiftId, shiftName, date }) => {
-    const looms = (missingByRun[runId] ?? []).map(({ loom }) => included(loom));
-    return sortByCode(looms).map(({ id, code, hall }): Api.MissingCount => ({
-      loomId: id,
-      code,
-      hall,
-      shiftId,
-      shiftName,
-      date,
-    }));
+  const { selection } = await selectReport(context, query);
+  const doubts = await loadRunDoubts(missingIn(selection), { limit: MAX_MISSING_COUNTS });
+  return doubts.map((doubt): Api.MissingCount => {
+    const { code, hall } = included(doubt.loom);
+    const { shiftId, shiftName, date } = storedRunOf(included(doubt.run));
+    return { loomId: doubt.loomId, code, hall, shiftId, shiftName, date };
   });
 };

@@ -1,7 +1,7 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
-import { efficiencyPct, roundTenth, sumOutput } from '@weftwatch/domain/efficiency';
-import type { Totals } from '@weftwatch/domain/figures/runFigures';
+import { countedEfficiencyPct, roundTenth, sumOutput } from '@weftwatch/domain/efficiency';
 import { summarise } from '@weftwatch/domain/figures/summary';
+import type { Totals } from '@weftwatch/domain/figures/totals';
 import { sortByCode } from '@weftwatch/domain/loomCodes';
 import { sortBy, sumBy } from 'es-toolkit';
 
@@ -12,15 +12,17 @@ import { sumFiguresByLoom } from '../../db/sql/read/figureSums';
 import { loadReasonSlots } from '../figures/reasonSlots';
 import { reasonTotals } from '../figures/reasonTotals';
 import { currentFigures } from '../figures/selectFigures';
+import { countMissingByLoom } from './missingCounts';
 import { selectReport } from './selectReport';
 
 export const rankLooms = async (context: Context, query: Api.ReportQuery): Promise<Api.Ranking> => {
   const { targetEfficiencyPct } = context.factory;
   const { selection } = await selectReport(context, query);
   const slots = await loadReasonSlots(context);
-  const [ended, current, looms] = await Promise.all([
+  const [ended, current, missingByLoom, looms] = await Promise.all([
     sumFiguresByLoom(context, selection, slots.length),
     currentFigures(context, selection),
+    countMissingByLoom(selection),
     Loom.findAll({
       ...within(context),
       attributes: ['id', 'code', 'hall', 'gatewayId'],
@@ -30,8 +32,13 @@ export const rankLooms = async (context: Context, query: Api.ReportQuery): Promi
 
   const endedByLoom = groupByLoom(ended);
   const currentByLoom = groupByLoom(current);
-  const isBelowTarget = (rows: Totals[]) => {
-    const percent = efficiencyPct(sumOutput(rows));
+  const isBelowTarget = (rows: Totals[], missingCapacity: number) => {
+    const total = sumOutput(rows);
+    // Missing counts alone never make a bottleneck.
+    const percent = countedEfficiencyPct({
+      ...total,
+      uncountedCapacity: total.uncountedCapacity + missingCapacity,
+    });
     return percent !== null && percent < targetEfficiencyPct;
   };
   const ranked = sortByCode(looms).flatMap(({ id, code, hall, gatewayId }): Api.RankedLoom[] => {
@@ -40,16 +47,19 @@ export const rankLooms = async (context: Context, query: Api.ReportQuery): Promi
     if (own.length === 0) return [];
     const summary = summarise(own);
     const { picks, stoppageCount } = summary;
+    const missingCapacity = sumBy(inEndedRuns, (sums) => sums.missingCapacity);
     return [
       {
         loomId: id,
         code,
         hall,
-        // A manual loom's figure sinks between counts, so a run under way cannot make it one.
-        bottleneck: isBelowTarget(own) && (gatewayId !== null || isBelowTarget(inEndedRuns)),
+        // A manual loom's counts in a run under way may be parts of one, so they cannot make it one.
+        bottleneck:
+          isBelowTarget(own, missingCapacity) &&
+          (gatewayId !== null || isBelowTarget(inEndedRuns, missingCapacity)),
         topReason: reasonTotals(slots, own, 1).at(0) ?? null,
         stopsPer100kPicks: picks > 0 ? roundTenth((stoppageCount * 100_000) / picks) : null,
-        missingCounts: gatewayId ? 0 : sumBy(inEndedRuns, (sums) => sums.missingCounts),
+        missingCounts: missingByLoom.get(id) ?? 0,
         ...summary,
       },
     ];

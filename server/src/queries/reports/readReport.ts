@@ -1,10 +1,11 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
 import { splitCapacity } from '@weftwatch/domain/figures/capacitySplit';
-import { sumTotals, type Totals } from '@weftwatch/domain/figures/runFigures';
 import { summarise } from '@weftwatch/domain/figures/summary';
+import { sumTotals, type Totals } from '@weftwatch/domain/figures/totals';
 import { groupBy, sortBy, sumBy, uniqBy } from 'es-toolkit';
 
 import type { Context } from '../../db/context';
+import { groupByLoom } from '../../db/rows';
 import { sumFiguresByOperator, sumFiguresByRun } from '../../db/sql/read/figureSums';
 import { loadNames, presentPerson } from '../accounts/loadNames';
 import { loadReasonSlots } from '../figures/reasonSlots';
@@ -58,7 +59,13 @@ export const readReport = async (context: Context, query: Api.ReportQuery): Prom
 
   return {
     ...summarise(sums),
-    ...splitCapacity(sumTotals(sums), reasonTotals(slotsWithLosses, sums)),
+    ...splitCapacity(
+      sumTotals(sums),
+      reasonTotals(slotsWithLosses, sums),
+      sumBy(current, (row) => row.gapRunningCapacity),
+    ),
+    uncountedLooms: groupByLoom(current.filter((row) => row.uncountedCapacity > 0 && !row.hasCount))
+      .size,
     targetEfficiencyPct: context.factory.targetEfficiencyPct,
     picksOutsideShifts: outside,
     operators: await operatorsTable(context, [...byOperator, ...current]),

@@ -1,4 +1,5 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
+import { COUNT_GRACE } from '@weftwatch/domain/limits';
 import { operatorPeriodsIn, type AssignmentRecord } from '@weftwatch/domain/operatorPeriods';
 import { contains, type Span } from '@weftwatch/domain/spans';
 import { uniq } from 'es-toolkit';
@@ -7,7 +8,7 @@ import { Op } from 'sequelize';
 import type { Context } from '../../db/context';
 import { Assignment } from '../../db/models/Assignment';
 import { groupByLoom } from '../../db/rows';
-import { runAt } from './storedRuns';
+import { runAt, runsOverlapping } from './storedRuns';
 
 /** By loom, the assignments that may apply to these runs: for all looms, or some. */
 export const loadAssignments = async (
@@ -73,3 +74,12 @@ export const loadLoomIdsByOperator = async (context: Context, onlyUserId?: strin
 
 export const loadOwnLoomIds = async (context: Context, userId: string) =>
   (await loadLoomIdsByOperator(context, userId)).get(userId) ?? [];
+
+/** One operator's periods in the runs of the hour up to an instant. */
+export const loadRecentPeriods = async (context: Context, userId: string, at: number) => {
+  const runs = await runsOverlapping(context, { startAt: at - COUNT_GRACE, endAt: at + 1 });
+  const loomIds = runs[0] ? await loomsAssignedTo(context, userId, runs[0].date) : [];
+  const periods = [];
+  for (const run of runs) periods.push(...(await loadOperatorPeriods(context, run, loomIds)));
+  return periods.filter(({ operatorId }) => operatorId === userId);
+};

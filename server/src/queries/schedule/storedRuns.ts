@@ -18,6 +18,13 @@ export const timesOf = (run: Attributes<Run>) => ({
   ...spanOf(run),
 });
 
+/** The run must have been read with its shift. */
+export const storedRunOf = (run: Run): StoredRun => ({
+  id: run.id,
+  shiftName: included(run.shift).name,
+  ...timesOf(run),
+});
+
 /** The working runs that meet a condition, in time order. */
 const findRuns = async (context: Context, where: WhereOptions<Run>) => {
   const runs = await Run.findAll({
@@ -27,11 +34,7 @@ const findRuns = async (context: Context, where: WhereOptions<Run>) => {
     raw: true,
     nest: true,
   });
-  return runs.map((run): StoredRun => ({
-    id: run.id,
-    shiftName: included(run.shift).name,
-    ...timesOf(run),
-  }));
+  return runs.map(storedRunOf);
 };
 
 const overlapping = ({ startAt, endAt }: Span) => ({

@@ -2,6 +2,8 @@ import type * as Api from '@weftwatch/domain/contracts/types';
 import { fieldRefusal } from '@weftwatch/domain/refusal';
 import { offsetMinutesAt } from '@weftwatch/domain/schedule/zones';
 
+import { rawTimeZones } from '@vvo/tzdb';
+
 // Node lists these zones under their former names.
 const renamed: Record<string, string> = {
   'America/Buenos_Aires': 'America/Argentina/Buenos_Aires',
@@ -16,8 +18,17 @@ const zoneIds = [
   ...new Set([...Intl.supportedValuesOf('timeZone').map((id) => renamed[id] ?? id), 'UTC']),
 ].sort();
 
+const otherNamesOf = (id: string) => {
+  const zone = rawTimeZones.find(({ name }) => name === id);
+  return zone ? [zone.countryName, zone.abbreviation, ...zone.mainCities] : [];
+};
+
 export const listTimeZones = (now: number): Api.TimeZone[] =>
-  zoneIds.map((id) => ({ id, offsetMinutes: offsetMinutesAt(id, now) }));
+  zoneIds.map((id) => ({
+    id,
+    offsetMinutes: offsetMinutesAt(id, now),
+    otherNames: otherNamesOf(id),
+  }));
 
 const isZone = (timeZone: string) => {
   try {

@@ -1,8 +1,10 @@
 import type { Output } from '@weftwatch/domain/efficiency';
-import type { Totals } from '@weftwatch/domain/figures/runFigures';
+import type { Totals } from '@weftwatch/domain/figures/totals';
 import { range } from 'es-toolkit';
+import type { Attributes } from 'sequelize';
 
 import type { Connection } from '../../context';
+import type { OperatorFigure } from '../../models/OperatorFigure';
 import { sql } from '../query';
 
 // Sums of the cached figures of ended runs.
@@ -59,31 +61,30 @@ export const sumFiguresByOperator = (connection: Connection, filter: FigureFilte
   );
 
 export const sumFiguresByLoom = (connection: Connection, filter: FigureFilter, slotCount: number) =>
-  sql<Totals & ReasonSums & { loomId: string; missingCounts: number }>(
+  sql<Totals & ReasonSums & { loomId: string; missingCapacity: number }>(
     connection,
     `SELECT loom_id AS "loomId", ${TOTALS}, ${reasonSums(slotCount)},
-            (count(*) FILTER (WHERE uncounted))::float8 AS "missingCounts"
+            sum(missing_capacity) AS "missingCapacity"
      FROM run_figures WHERE ${OF_RUNS_AND_OPERATOR} AND ${OF_LOOM} GROUP BY loom_id`,
     { ...filter },
   );
 
-/** It leaves out the runs for which a loom has no count. */
+/** It leaves out the time whose count is missing. */
 export const sumCountedOutputByLoom = (connection: Connection, filter: FigureFilter) =>
   sql<Output & { loomId: string }>(
     connection,
-    `SELECT loom_id AS "loomId", sum(picks) AS picks, sum(capacity) AS capacity
-     FROM run_figures WHERE ${OF_RUNS_AND_OPERATOR} AND ${OF_LOOM} AND NOT uncounted
+    `SELECT loom_id AS "loomId", sum(picks) AS picks, sum(capacity - missing_capacity) AS capacity
+     FROM run_figures WHERE ${OF_RUNS_AND_OPERATOR} AND ${OF_LOOM}
      GROUP BY loom_id`,
     { ...filter },
   );
 
-export const insertOperatorFigures = (connection: Connection, runId: number, slotCount: number) =>
-  sql(
+/** A run's rows summed for each operator, in the form that `OperatorFigure` stores. */
+export const sumRunByOperator = (connection: Connection, runId: number, slotCount: number) =>
+  sql<Attributes<OperatorFigure>>(
     connection,
-    `INSERT INTO operator_figures (run_id, operator_id, picks, metres, capacity, downtime_ms, idle_ms,
-                                   stoppage_count, reason_ms, reason_counts, reason_lost_picks)
-     SELECT run_id, operator_id, ${TOTALS}, ${perReason('reason_ms', slotCount)},
-            ${perReason('reason_counts', slotCount)}, ${perReason('reason_lost_picks', slotCount)}
+    `SELECT run_id AS "runId", operator_id AS "operatorId", ${TOTALS}, ${reasonSums(slotCount)},
+            to_json(${perReason('reason_lost_picks', slotCount)}) AS "reasonLostPicks"
      FROM run_figures WHERE run_id = $runId GROUP BY run_id, operator_id`,
     { runId },
   );

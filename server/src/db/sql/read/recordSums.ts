@@ -12,19 +12,19 @@ import { sql } from '../query';
  */
 export const sumBuckets = (
   connection: Connection,
-  runId: number,
+  runIds: number[],
   loomIds: string[] | null,
   apartIds: string[],
 ) =>
-  sql<Bucket & { loomId: string }>(
+  sql<Bucket & { loomId: string; runId: number }>(
     connection,
-    `SELECT loom_id AS "loomId", to_ms(min(start_at)) AS "startAt", to_ms(max(end_at)) AS "endAt",
-            sum(picks)::float8 AS picks, sum(metres) AS metres
+    `SELECT run_id AS "runId", loom_id AS "loomId", to_ms(min(start_at)) AS "startAt",
+            to_ms(max(end_at)) AS "endAt", sum(picks)::float8 AS picks, sum(metres) AS metres
      FROM gateway_buckets
-     WHERE run_id = $runId AND ($loomIds::uuid[] IS NULL OR loom_id = ANY($loomIds))
-     GROUP BY loom_id, CASE WHEN cardinality($apartIds::uuid[]) > 0 AND loom_id = ANY($apartIds)
-                            THEN bucket_at END`,
-    { runId, loomIds, apartIds },
+     WHERE run_id = ANY($runIds) AND ($loomIds::uuid[] IS NULL OR loom_id = ANY($loomIds))
+     GROUP BY run_id, loom_id,
+              CASE WHEN cardinality($apartIds::uuid[]) > 0 AND loom_id = ANY($apartIds) THEN bucket_at END`,
+    { runIds, loomIds, apartIds },
   );
 
 export const sumPicksOutsideShifts = async (context: Context, { startAt, endAt }: Span) => {
@@ -46,7 +46,7 @@ export const sumDefectsByType = (
     context,
     `SELECT type.id AS "defectTypeId", type.label, count(*)::float8 AS count, sum(metres) AS metres
      FROM quality_issues AS issue JOIN defect_types AS type ON type.id = defect_type_id
-     WHERE issue.factory_id = $factoryId AND date BETWEEN $from AND $to
+     WHERE issue.factory_id = $factoryId AND date BETWEEN $from AND $to AND voided_at IS NULL
        AND ($shiftId::uuid IS NULL OR shift_id = $shiftId)
        AND ($operatorId::uuid IS NULL OR operator_id = $operatorId)
      GROUP BY type.id ORDER BY metres DESC, type.label`,

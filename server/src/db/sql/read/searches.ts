@@ -1,3 +1,7 @@
+import type { DialReading } from '@weftwatch/domain/dialReadings';
+import type { Span } from '@weftwatch/domain/spans';
+import type { StoppageSpan } from '@weftwatch/domain/status/history';
+
 import type { Connection, Context } from '../../context';
 import { PAGE_LIMIT, type Position } from '../../paging';
 import { sql } from '../query';
@@ -19,7 +23,7 @@ export const findFactoriesWithRulesDue = (connection: Connection, now: number) =
        AND heard_at <= from_ms($now) - offline_minutes * interval '1 minute'
        AND NOT EXISTS (
          SELECT FROM alerts
-         WHERE loom_id = looms.id AND offline_since = status_since AND status = 'offline')`,
+         WHERE loom_id = looms.id AND offline_since = status_since AND looms.status = 'offline')`,
     { now },
   );
 
@@ -46,4 +50,71 @@ export const findLongestWithoutReason = (
      WHERE (length, id) < ($value * interval '1 millisecond', $id)
      ORDER BY length DESC, id DESC LIMIT $limit`,
     { ...after, factoryId: context.factory.id, loomIds, now: context.now, limit: PAGE_LIMIT },
+  );
+
+/** By when each loom was weaving again after an instant, going by its counts and its gateway. */
+export const findWeavingAfter = (connection: Connection, loomIds: string[], at: number) =>
+  sql<{ loomId: string; weavingAgainBy: number | null }>(
+    connection,
+    `SELECT loom AS "loomId", to_ms(least(
+       (SELECT min(start_at) FROM production_entries JOIN runs ON runs.id = run_id
+        WHERE loom_id = loom AND counted_at > from_ms($at) AND start_at > from_ms($at)
+          AND voided_at IS NULL AND coalesce(picks, metres, run_minutes) > 0),
+       (SELECT start_at FROM gateway_buckets
+        WHERE loom_id = loom AND bucket_at > from_ms($at) ORDER BY bucket_at LIMIT 1),
+       (SELECT running_at FROM gateway_states WHERE loom_id = loom AND running_at > from_ms($at))
+     )) AS "weavingAgainBy"
+     FROM unnest($loomIds::uuid[]) AS loom`,
+    { loomIds, at },
+  );
+
+export interface StoredDialReading extends DialReading {
+  id: string;
+  loomId: string;
+  runId: number;
+}
+
+/** Each series' standing readings in a span, with the one before it and the one after, in order. */
+export const findDialReadings = async (
+  connection: Connection,
+  series: { loomId: string; counterSeries: number | null }[],
+  { startAt, endAt }: Span,
+) => {
+  if (series.length === 0) return [];
+  return sql<StoredDialReading>(
+    connection,
+    `SELECT id, loom AS "loomId", run_id AS "runId", reading, to_ms(counted_at) AS at
+     FROM unnest($loomIds::uuid[], $numbers::integer[]) AS series (loom, number), LATERAL (
+       WITH standing AS NOT MATERIALIZED (
+         SELECT id, run_id, reading, counted_at, position FROM production_entries
+         WHERE loom_id = loom AND counter_series = number AND voided_at IS NULL)
+       (SELECT * FROM standing WHERE counted_at < from_ms($startAt)
+        ORDER BY counted_at DESC, position DESC LIMIT 1)
+       UNION ALL
+       SELECT * FROM standing WHERE counted_at BETWEEN from_ms($startAt) AND from_ms($endAt)
+       UNION ALL
+       (SELECT * FROM standing WHERE counted_at > from_ms($endAt) ORDER BY counted_at, position LIMIT 1)
+     ) AS found
+     ORDER BY counted_at, position`,
+    {
+      loomIds: series.map(({ loomId }) => loomId),
+      numbers: series.map(({ counterSeries }) => counterSeries),
+      startAt,
+      endAt,
+    },
+  );
+};
+
+/** Each of these standing stoppages, paired with every other one that covers all of its time. */
+export const findCoveringStoppages = (connection: Connection, ids: string[]) =>
+  sql<StoppageSpan & { coveredId: string; explainedBy: string | null }>(
+    connection,
+    `SELECT own.id AS "coveredId", other.id, to_ms(other.start_at) AS "startAt",
+            to_ms(coalesce(other.end_at, 'infinity')) AS "endAt", other.reason_id AS "reasonId",
+            to_ms(other.breakdown_at) AS "breakdownAt", other.explained_by AS "explainedBy"
+     FROM stoppages AS own JOIN stoppages AS other
+       ON other.loom_id = own.loom_id AND other.id <> own.id AND other.start_at <= own.start_at
+      AND coalesce(other.end_at, 'infinity') >= coalesce(own.end_at, 'infinity')
+     WHERE own.id = ANY($ids) AND own.voided_at IS NULL AND other.voided_at IS NULL`,
+    { ids },
   );

@@ -44,7 +44,7 @@ export const selectHistories = async (
          ORDER BY coalesce(end_at, 'infinity')) AS stoppage) AS stopped,
        LATERAL (SELECT json_agg(period) AS periods FROM (
          SELECT kind, to_ms(start_at) AS "startAt", to_ms(end_at) AS "endAt"
-         FROM status_periods WHERE loom_id = wanted.id
+         FROM status_periods WHERE loom_id = wanted.id AND voided_at IS NULL
            AND coalesce(end_at, 'infinity') >= from_ms($startAt) AND start_at < from_ms($endAt)
          ORDER BY start_at) AS period) AS rested
        WHERE stoppages IS NOT NULL OR periods IS NOT NULL`,
@@ -65,13 +65,14 @@ export const selectFullHistories = async (
        LATERAL (SELECT json_agg(stoppage) AS stoppages FROM (
          SELECT id, 'stoppage' AS kind, to_ms(start_at) AS "startAt", to_ms(end_at) AS "endAt",
                 to_ms(breakdown_at) AS "breakdownAt", reason_id AS "reasonId", note,
-                entered_by AS "enteredBy", floor_stop_id AS "floorStopId"
+                entered_by AS "enteredBy", floor_stop_id AS "floorStopId",
+                ended_by AS "endedBy", reported, explained_by AS "explainedBy"
          FROM stoppages WHERE loom_id = wanted.id AND voided_at IS NULL
            AND coalesce(end_at, 'infinity') >= from_ms(ms)
          ORDER BY coalesce(end_at, 'infinity')) AS stoppage) AS stopped,
        LATERAL (SELECT json_agg(period) AS periods FROM (
          SELECT id, kind, to_ms(start_at) AS "startAt", to_ms(end_at) AS "endAt"
-         FROM status_periods WHERE loom_id = wanted.id
+         FROM status_periods WHERE loom_id = wanted.id AND voided_at IS NULL
            AND coalesce(end_at, 'infinity') >= from_ms(ms)
          ORDER BY start_at) AS period) AS rested
        WHERE stoppages IS NOT NULL OR periods IS NOT NULL`,

@@ -1,6 +1,7 @@
 import type { Attributes } from 'sequelize';
 
 import type { Connection, Context } from '../../context';
+import type { OperatorFigure } from '../../models/OperatorFigure';
 import type { RunFigure } from '../../models/RunFigure';
 import { sql, writeRows } from '../query';
 import type { LoomSpan } from '../read/selectHistories';
@@ -9,14 +10,26 @@ import type { LoomSpan } from '../read/selectHistories';
 export const insertRunFigures = (connection: Connection, rows: Attributes<RunFigure>[]) =>
   writeRows(
     connection,
-    `INSERT INTO run_figures (run_id, loom_id, operator_id, beam_id, uncounted, picks, metres, capacity,
-                              downtime_ms, idle_ms, stoppage_count,
+    `INSERT INTO run_figures (run_id, loom_id, operator_id, beam_id, picks, metres, capacity,
+                              missing_capacity, downtime_ms, idle_ms, stoppage_count,
                               reason_ms, reason_counts, reason_lost_picks)
      SELECT * FROM json_to_recordset($rows) AS figures (
-       "runId" integer, "loomId" uuid, "operatorId" uuid, "beamId" uuid, uncounted boolean,
-       picks float8, metres float8, capacity float8, "downtimeMs" integer, "idleMs" integer,
+       "runId" integer, "loomId" uuid, "operatorId" uuid, "beamId" uuid, picks float8, metres float8,
+       capacity float8, "missingCapacity" float8, "downtimeMs" integer, "idleMs" integer,
        "stoppageCount" integer, "reasonMs" integer[], "reasonCounts" integer[],
        "reasonLostPicks" float8[])`,
+    rows,
+  );
+
+export const insertOperatorFigures = (connection: Connection, rows: Attributes<OperatorFigure>[]) =>
+  writeRows(
+    connection,
+    `INSERT INTO operator_figures (run_id, operator_id, picks, metres, capacity, downtime_ms, idle_ms,
+                                   stoppage_count, reason_ms, reason_counts, reason_lost_picks)
+     SELECT * FROM json_to_recordset($rows) AS figures (
+       "runId" integer, "operatorId" uuid, picks float8, metres float8, capacity float8,
+       "downtimeMs" float8, "idleMs" float8, "stoppageCount" integer, "reasonMs" float8[],
+       "reasonCounts" float8[], "reasonLostPicks" float8[])`,
     rows,
   );
 

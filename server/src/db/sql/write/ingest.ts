@@ -7,27 +7,38 @@ import { sql, writeRows } from '../query';
 
 // Every gateway batch runs these, so each is one statement for all of the batch's looms.
 
-export interface ReportingLoom
-  extends Pick<LoomRow, 'id' | 'code' | 'retired' | 'status' | 'statusSince' | 'wokeAt'>, Rate {
+export interface ReportingLoom extends Pick<LoomRow, 'id' | 'code' | 'retired' | 'status'>, Rate {
+  statusSince: number;
+  wokeAt: number | null;
+  heardAt: number;
   state: ReadingState;
 }
 
 // Locked in id order, so that two batches cannot deadlock. The state is locked with its loom,
 // since after a wait PostgreSQL reads afresh only the rows that it locks.
-export const lockLoomsByCode = (connection: Connection, gatewayId: string, codes: string[]) =>
-  sql<ReportingLoom>(
+export const lockLoomsByCode = async (
+  connection: Connection,
+  gatewayId: string,
+  codes: string[],
+) => {
+  const [found] = await sql<{ looms: ReportingLoom[] | null }>(
     connection,
-    `SELECT id, code, retired, status, status_since AS "statusSince", woke_at AS "wokeAt",
-            rated_picks_per_min AS "ratedPicksPerMin", picks_per_metre AS "picksPerMetre",
-            json_build_object(
-              'readingAt', to_ms(reading_at), 'runningAt', to_ms(running_at),
-              'picksPerMin', picks_per_min,
-              'counter', json_build_object('good', good, 'suspect', suspect)) AS state
-     FROM looms JOIN gateway_states ON loom_id = id
-     WHERE gateway_id = $gatewayId AND lower(code) IN (SELECT lower(unnest($codes::text[])))
-     ORDER BY id FOR NO KEY UPDATE OF looms, gateway_states`,
+    `SELECT json_agg(loom) AS looms FROM (
+       SELECT id, code, retired, looms.status, to_ms(status_since) AS "statusSince",
+              to_ms(woke_at) AS "wokeAt", to_ms(heard_at) AS "heardAt",
+              rated_picks_per_min AS "ratedPicksPerMin", picks_per_metre AS "picksPerMetre",
+              json_build_object(
+                'readingAt', to_ms(reading_at), 'status', state.status, 'value', value,
+                'runningAt', to_ms(running_at), 'picklessSince', to_ms(pickless_since),
+                'picksPerMin', picks_per_min, 'speedAt', to_ms(speed_at),
+                'counter', counter, 'counterBreak', counter_break) AS state
+       FROM looms JOIN gateway_states AS state ON loom_id = id
+       WHERE gateway_id = $gatewayId AND lower(code) IN (SELECT lower(unnest($codes::text[])))
+       ORDER BY id FOR NO KEY UPDATE OF looms, state) AS loom`,
     { gatewayId, codes },
   );
+  return found?.looms ?? [];
+};
 
 export const updateGatewayStates = (
   context: Context,
@@ -36,11 +47,14 @@ export const updateGatewayStates = (
   writeRows(
     context,
     `UPDATE gateway_states
-     SET heard_at = from_ms($now), reading_at = from_ms("readingAt"),
-         running_at = from_ms("runningAt"), picks_per_min = "picksPerMin",
-         good = counter -> 'good', suspect = counter -> 'suspect'
+     SET heard_at = from_ms($now), reading_at = from_ms("readingAt"), status = state.status,
+         value = state.value, running_at = from_ms("runningAt"),
+         pickless_since = from_ms("picklessSince"), picks_per_min = "picksPerMin",
+         speed_at = from_ms("speedAt"), counter = state.counter, counter_break = "counterBreak"
      FROM json_to_recordset($rows) AS state (
-       "loomId" uuid, "readingAt" float8, "runningAt" float8, "picksPerMin" float8, counter json)
+       "loomId" uuid, "readingAt" float8, status text, value float8, "runningAt" float8,
+       "picklessSince" float8, "picksPerMin" float8, "speedAt" float8, counter json,
+       "counterBreak" json)
      WHERE loom_id = "loomId"`,
     states,
     { now: context.now },
@@ -69,19 +83,4 @@ export const addToBuckets = (connection: Connection, additions: BucketAddition[]
      INSERT INTO stale_figures SELECT DISTINCT run_id, loom_id FROM saved WHERE run_id IS NOT NULL
      ON CONFLICT DO NOTHING`,
     additions,
-  );
-
-/** Silence counts from now, and the next reading after each loom's last manual count is a baseline. */
-export const restartGatewayStates = (context: Context, loomIds: string[]) =>
-  sql(
-    context,
-    `INSERT INTO gateway_states AS state (loom_id, linked_at, heard_at, reading_at)
-     SELECT loom, from_ms($now), from_ms($now),
-            (SELECT max(counted_at) FROM production_entries WHERE loom_id = loom AND voided_at IS NULL)
-     FROM unnest($loomIds::uuid[]) AS loom
-     ON CONFLICT (loom_id) DO UPDATE
-     SET linked_at = excluded.linked_at, heard_at = excluded.heard_at,
-         reading_at = greatest(state.reading_at, excluded.reading_at),
-         running_at = NULL, picks_per_min = 0, good = NULL, suspect = NULL`,
-    { loomIds, now: context.now },
   );

@@ -1,4 +1,5 @@
 import type { Context, MemberContext } from '../../context';
+import type { Write } from '../../models/Write';
 import { sql } from '../query';
 
 /** One for each person and alert, which after a power cut can be tens of thousands. */
@@ -12,13 +13,23 @@ export const insertPendingPushes = (context: Context, userIds: string[], alertId
   );
 
 /** Whether the id was free. While another transaction has it, this waits to see how that one ends. */
-export const claimWriteId = async (context: MemberContext, id: string, action: string) => {
+export const claimWriteId = async (
+  context: MemberContext,
+  { id, action, subjectId }: Pick<Write, 'action' | 'subjectId'> & { id: string },
+) => {
   const claimed = await sql(
     context,
-    `INSERT INTO writes (id, factory_id, action, entered_by, received_at)
-     VALUES ($id, $factoryId, $action, $userId, from_ms($now))
+    `INSERT INTO writes (id, factory_id, action, subject_id, entered_by, received_at)
+     VALUES ($id, $factoryId, $action, $subjectId, $userId, from_ms($now))
      ON CONFLICT DO NOTHING RETURNING id`,
-    { id, action, factoryId: context.factory.id, userId: context.member.userId, now: context.now },
+    {
+      id,
+      action,
+      subjectId,
+      factoryId: context.factory.id,
+      userId: context.member.userId,
+      now: context.now,
+    },
   );
   return claimed.length > 0;
 };

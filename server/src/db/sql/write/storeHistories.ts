@@ -12,12 +12,15 @@ export const insertStoppages = (context: Context, stoppages: OfLoom<StoppageReco
   writeRows(
     context,
     `INSERT INTO stoppages (id, factory_id, loom_id, start_at, end_at, breakdown_at, reason_id,
-                            note, floor_stop_id, entered_by, received_at)
+                            note, floor_stop_id, entered_by, ended_by, reported, explained_by,
+                            received_at)
      SELECT id, $factoryId, "loomId", from_ms("startAt"), from_ms("endAt"), from_ms("breakdownAt"),
-            "reasonId", note, "floorStopId", "enteredBy", from_ms($now)
+            "reasonId", note, "floorStopId", "enteredBy", "endedBy", reported, "explainedBy",
+            from_ms($now)
      FROM json_to_recordset($rows) AS added (
        id uuid, "loomId" uuid, "startAt" float8, "endAt" float8, "breakdownAt" float8,
-       "reasonId" uuid, note text, "floorStopId" uuid, "enteredBy" uuid)`,
+       "reasonId" uuid, note text, "floorStopId" uuid, "enteredBy" uuid,
+       "endedBy" text, reported jsonb, "explainedBy" uuid)`,
     stoppages,
     { factoryId: context.factory.id, now: context.now },
   );
@@ -26,9 +29,12 @@ export const updateStoppages = (context: Context, stoppages: StoppageRecord[]) =
   writeRows(
     context,
     `UPDATE stoppages
-     SET end_at = from_ms("endAt"), breakdown_at = from_ms("breakdownAt"), reason_id = "reasonId"
-     FROM json_to_recordset($rows)
-       AS changed (id uuid, "endAt" float8, "breakdownAt" float8, "reasonId" uuid)
+     SET end_at = from_ms("endAt"), breakdown_at = from_ms("breakdownAt"), reason_id = "reasonId",
+         note = changed.note, floor_stop_id = "floorStopId", ended_by = "endedBy",
+         reported = changed.reported, explained_by = "explainedBy"
+     FROM json_to_recordset($rows) AS changed (
+       id uuid, "endAt" float8, "breakdownAt" float8, "reasonId" uuid, note text,
+       "floorStopId" uuid, "endedBy" text, reported jsonb, "explainedBy" uuid)
      WHERE stoppages.id = changed.id`,
     stoppages,
   );
@@ -36,11 +42,12 @@ export const updateStoppages = (context: Context, stoppages: StoppageRecord[]) =
 export const insertPeriods = (context: Context, periods: OfLoom<PeriodRecord>[]) =>
   writeRows(
     context,
-    `INSERT INTO status_periods (id, loom_id, kind, start_at, end_at)
-     SELECT id, "loomId", kind, from_ms("startAt"), from_ms("endAt")
-     FROM json_to_recordset($rows)
-       AS added (id uuid, "loomId" uuid, kind text, "startAt" float8, "endAt" float8)`,
+    `INSERT INTO status_periods (id, loom_id, kind, start_at, end_at, entered_by, received_at)
+     SELECT id, "loomId", kind, from_ms("startAt"), from_ms("endAt"), "enteredBy", from_ms($now)
+     FROM json_to_recordset($rows) AS added (
+       id uuid, "loomId" uuid, kind text, "startAt" float8, "endAt" float8, "enteredBy" uuid)`,
     periods,
+    { now: context.now },
   );
 
 export const updatePeriods = (context: Context, periods: PeriodRecord[]) =>
@@ -54,13 +61,21 @@ export const updatePeriods = (context: Context, periods: PeriodRecord[]) =>
 
 export const updateLoomStatuses = (
   context: Context,
-  statuses: { id: string; status: Api.LoomStatus; since: number; wokeAt: number }[],
+  statuses: {
+    id: string;
+    status: Api.LoomStatus;
+    since: number;
+    wokeAt: number;
+    startedAt?: number;
+  }[],
 ) =>
   writeRows(
     context,
     `UPDATE looms
-     SET status = changed.status, status_since = from_ms(since), woke_at = from_ms("wokeAt")
-     FROM json_to_recordset($rows) AS changed (id uuid, status text, since float8, "wokeAt" float8)
+     SET status = changed.status, status_since = from_ms(since), woke_at = from_ms("wokeAt"),
+         started_at = least(started_at, from_ms("startedAt"))
+     FROM json_to_recordset($rows)
+       AS changed (id uuid, status text, since float8, "wokeAt" float8, "startedAt" float8)
      WHERE looms.id = changed.id`,
     statuses,
   );

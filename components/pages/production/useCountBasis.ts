@@ -1,0 +1,33 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import type { RunName } from '@weftwatch/domain/contracts/shifts';
+
+import { runKey } from '@/services/floor/runs';
+import type { LoomView } from '@/services/floor/selectors';
+import { useAccess } from '@/services/floor/useAccess';
+
+import { basisFromServer, basisFromTile, type CountBasis } from './countBasis';
+import { useRunCountQuery } from './services/api';
+
+/**
+ * A loom's records in any run, for a count at `at` or else now. The tile has those of the two recent
+ * runs, with what is waiting on this phone. Older ones are fetched.
+ */
+export const useCountBasis = (
+  loom: LoomView,
+  { shiftId, date }: RunName,
+  at?: string,
+): CountBasis | undefined => {
+  const { countIn, runsToCount } = useAccess();
+  const time = Date.parse(at ?? loom.asOf);
+  const run = runsToCount(loom).find((other) => runKey(other) === runKey({ shiftId, date }));
+  const count = run && !loom.gatewayId && countIn(loom, run);
+  const known = run && count ? basisFromTile(loom, run, count, time) : undefined;
+
+  // Sharing a count between operators needs the times at which the loom stood.
+  const isNeeded = shiftId !== '' && (!known || known.operators.length > 1);
+  const { currentData: setting } = useRunCountQuery(
+    isNeeded ? { id: loom.id, shiftId, date, at } : skipToken,
+  );
+  const fetched = setting && basisFromServer(setting, time);
+  return known ? { ...known, running: fetched?.running ?? known.running } : fetched;
+};

@@ -1,0 +1,92 @@
+import { Refusal } from '../refusal';
+import { isOpen, spanAt, without, type Span } from '../spans';
+import { toIso, toIsoOrNull } from '../time';
+import { combine, type Changes, type FullHistory, type StoppageRecord } from './changes';
+import { inOrderOfStart, timeOffOf, type History } from './history';
+import {
+  asReported,
+  explained,
+  explanationOf,
+  isFromGateway,
+  withSharedReasons,
+  type Explanation,
+} from './reasons';
+import { endOfLateStop, refuseIfRetired, wake, type Moment } from './steps';
+
+// What a person may do to a loom's stoppages. No rule cuts another stoppage short, so the order of
+// arrival does not matter, and voiding one puts everything back.
+
+const refuseIfStopped = (history: History, at: number) => {
+  const stoppage = spanAt(inOrderOfStart(history.stoppages), at);
+  if (!stoppage) return;
+  const { id, startAt, endAt } = stoppage;
+  throw new Refusal('loom_already_stopped', {
+    details: { stoppage: { id, startAt: toIso(startAt), endAt: toIsoOrNull(endAt) } },
+  });
+};
+
+/** A stop with no end needs a loom that works at its start, and a past period one that works in it. */
+const isIdleFor = (history: History, stoppage: Span) =>
+  isOpen(stoppage)
+    ? spanAt(timeOffOf(history), stoppage.startAt) !== undefined
+    : without(stoppage, timeOffOf(history)).length === 0;
+
+const addStoppage = (history: FullHistory, moment: Moment, stoppage: StoppageRecord) =>
+  withSharedReasons(history, {
+    added: [isOpen(stoppage) ? { ...stoppage, ...endOfLateStop(history, moment) } : stoppage],
+  });
+
+export const stopLoom = (history: FullHistory, moment: Moment, stoppage: StoppageRecord) => {
+  refuseIfRetired(history, moment.at);
+  if (isIdleFor(history, stoppage)) throw new Refusal('loom_idle');
+  if (isOpen(stoppage)) refuseIfStopped(history, moment.at);
+  return combine([wake(history, moment.wakeFrom), addStoppage(history, moment, stoppage)]);
+};
+
+/** What a floor stop does to one loom: stops it, or leaves it alone because it is idle or stopped. */
+export const stopWithFloor = (
+  history: FullHistory,
+  moment: Moment,
+  stoppage: StoppageRecord & { floorStopId: string },
+): { changes: Changes; skipped?: 'idle' | 'stopped' } => {
+  const { floorStopId } = stoppage;
+  const isNew = history.wokeAt >= stoppage.endAt;
+  if (isNew || isIdleFor(history, stoppage)) return { changes: {}, skipped: 'idle' };
+
+  const open = history.stoppages.find(isOpen);
+  if (!open || !isOpen(stoppage)) return { changes: addStoppage(history, moment, stoppage) };
+  if (open.reasonId === null) {
+    return {
+      changes: {
+        changed: [{ ...explained(open, explanationOf(stoppage), floorStopId), floorStopId }],
+      },
+    };
+  }
+  if (open.startAt <= moment.at) return { changes: {}, skipped: 'stopped' };
+  return { changes: addStoppage(history, moment, stoppage) };
+};
+
+/** Ends a stoppage. Of two ends the earlier stands, but any end takes the place of a guess. */
+export const resumeLoom = (history: FullHistory, id: string, at: number): Changes => {
+  const stoppage = history.stoppages.find((other) => other.id === id);
+  if (!stoppage || at < stoppage.startAt) return {};
+  if (stoppage.endAt < at && stoppage.endedBy !== 'guess') return {};
+  return withSharedReasons(history, { changed: [{ ...stoppage, endAt: at, endedBy: null }] });
+};
+
+export const giveReason = (
+  history: FullHistory,
+  stoppage: StoppageRecord,
+  explanation: Explanation,
+) => withSharedReasons(history, { changed: [explained(stoppage, explanation, stoppage.id)] });
+
+export const removeStoppage = (history: FullHistory, stoppage: StoppageRecord) =>
+  withSharedReasons(history, { voided: [stoppage] });
+
+/** Takes back a floor stop from one loom. A stop that its gateway reported only loses the reason. */
+export const removeFloorStop = (history: FullHistory, floorStopId: string): Changes => {
+  const stoppage = history.stoppages.find((other) => other.floorStopId === floorStopId);
+  if (!stoppage) return {};
+  if (!isFromGateway(stoppage)) return removeStoppage(history, stoppage);
+  return withSharedReasons(history, { changed: [asReported(stoppage)] });
+};

@@ -1,0 +1,37 @@
+import { describe, expect, it } from 'vitest';
+
+import { at, ok } from '../../../test/backend';
+import { backendForFile } from '../../../test/backendForFile';
+
+const backend = backendForFile();
+
+const aDial = async (counterMultiplier) => {
+  const { manager, addLoom } = await backend.aMill();
+  const loom = await addLoom('D01', { counterMultiplier });
+  const read = (reading, more?) =>
+    ok(manager.write('/production', { loomId: loom.id, reading, ...more }));
+  return { manager, loom, read };
+};
+
+describe('a dial reading is compared with its neighbours at its own time', () => {
+  it('when it replaces the middle one of three', async () => {
+    const { manager, loom, read } = await aDial(1);
+    await read(100_000, { at: at('06:00') });
+    const { id } = await read(112_700, { at: at('06:45') });
+    backend.setTime(at('07:30'));
+    await read(154_000);
+
+    const replacement = await read(127_000, { replaces: id });
+
+    expect(replacement.picks).toBe(27_000);
+    expect((await manager.detail(loom)).picks).toBe(54_000);
+  });
+
+  it('with the multiplier that the loom had then', async () => {
+    const { manager, loom, read } = await aDial(100);
+    await read(5300, { at: at('06:00') });
+    await ok(manager.patch(`/looms/${loom.id}`, { counterMultiplier: 1000 }));
+
+    expect((await read(5600, { at: at('06:55') })).picks).toBe(30_000);
+  });
+});

@@ -1,0 +1,140 @@
+import { describe, expect, it } from 'vitest';
+
+import { at, ok } from '../../../test/backend';
+import { backendForFile } from '../../../test/backendForFile';
+import { aGatewayLoom, reading } from '../../../test/readings';
+
+const backend = backendForFile();
+
+/** Its gateway was last heard at 06:10, with 5,000 picks woven. */
+const silentUntil = async (time) => {
+  backend.setTime(at('06:00'));
+  const mill = await aGatewayLoom(backend);
+  backend.setTime(at('06:10'));
+  await mill.send(reading('06:00', 0), reading('06:10', 5000));
+  backend.setTime(at(time));
+  await backend.runRules();
+  return mill;
+};
+
+it('keeps the morning’s backlog and its stops after the evening was counted by hand', async () => {
+  const { manager, loom, shifts, send } = await silentUntil('14:30');
+  await ok(manager.count(loom, 15_000));
+
+  await send(
+    reading('09:00', 95_000, 'stopped'),
+    reading('09:10', 95_000),
+    reading('14:00', 240_000),
+    reading('14:30', 255_000),
+  );
+
+  expect(await manager.report({ shiftId: shifts.A.id })).toMatchObject({
+    picks: 240_000,
+    stoppageCount: 1,
+  });
+  expect((await manager.report({ shiftId: shifts.B.id })).picks).toBe(15_000);
+});
+
+describe('a hand count for an outage whose backlog then arrives', () => {
+  const countedAs = async (picks) => {
+    const mill = await silentUntil('06:48:24');
+    const entry = await ok(mill.manager.count(mill.loom, picks));
+    await mill.send(reading('06:48:24', 24_200));
+    return { ...mill, entry, total: async () => (await mill.detail()).picks };
+  };
+
+  it('adds nothing if it was too low', async () => {
+    const { total } = await countedAs(1920);
+
+    expect(await total()).toBe(24_200);
+  });
+
+  it('adds nothing once that is corrected', async () => {
+    const { manager, loom, entry, total } = await countedAs(1920);
+
+    await ok(manager.count(loom, 19_200, { replaces: entry.id }));
+
+    expect(await total()).toBe(24_200);
+  });
+
+  it('adds nothing if it was right, though the loom stopped just after it', async () => {
+    const { send, total } = await countedAs(19_200);
+    backend.setTime(at('07:00'));
+
+    await send(
+      reading('06:49', 24_500, 'stopped'),
+      reading('06:59', 24_500),
+      reading('07:00', 25_000),
+    );
+
+    expect(await total()).toBe(25_000);
+  });
+
+  it('adds what exceeds the gateway’s picks', async () => {
+    const { total } = await countedAs(20_000);
+
+    expect(await total()).toBe(25_000);
+  });
+
+  it('leaves the gateway’s own figure when it is voided', async () => {
+    const { manager, entry, total } = await countedAs(20_000);
+
+    await ok(manager.void('production', entry));
+
+    expect(await total()).toBe(24_200);
+  });
+
+  it('gives the same if it waited on a phone until after the backlog', async () => {
+    const { manager, loom, send, detail } = await silentUntil('06:50');
+    await send(reading('06:48:24', 24_200));
+
+    await ok(manager.count(loom, 20_000, { at: at('06:48:24') }));
+
+    expect((await detail()).picks).toBe(25_000);
+  });
+});
+
+describe('an operator’s stop inside one that the gateway reports', () => {
+  const backlog = ({ send }) =>
+    send(
+      reading('06:20', 10_000, 'stopped'),
+      reading('06:25', 10_000, 'stopped'),
+      reading('06:30', 10_000),
+    );
+  const byHand = async ({ operator, loom }) => {
+    const stoppage = await ok(operator.startStoppage(loom, { at: at('06:21'), note: 'Knot' }));
+    await ok(operator.endStoppage(stoppage, { at: at('06:29') }));
+  };
+  const asOnePeriod = ({ operator, loom }) =>
+    ok(operator.startStoppage(loom, { at: at('06:21'), endAt: at('06:29'), note: 'Knot' }));
+
+  it.each([
+    ['before', [byHand, backlog]],
+    ['after', [backlog, asOnePeriod]],
+  ])('is the same stop when it arrives %s the backlog', async (_order, steps) => {
+    const mill = await silentUntil('06:40');
+    await mill.assign(mill.operator, [mill.loom]);
+
+    for (const step of steps) await step(mill);
+
+    expect(await mill.manager.stoppages(mill.loom)).toMatchObject([
+      { startAt: at('06:20'), endAt: at('06:30'), note: 'Knot' },
+    ]);
+    expect((await mill.manager.report()).reasons).toMatchObject([
+      { label: 'Warp break', minutes: 10, count: 1 },
+    ]);
+  });
+});
+
+it('takes a count for the time before a running loom was linked', async () => {
+  const { manager, loom, addGateway } = await backend.aMill();
+  await ok(manager.start(loom));
+  backend.setTime(at('10:00'));
+  const gateway = await addGateway([loom]);
+  backend.setTime(at('10:05'));
+  await ok(gateway.send([reading('10:00', 0), reading('10:05', 3000)]));
+
+  await ok(manager.count(loom, 120_000));
+
+  expect((await manager.detail(loom)).picks).toBe(123_000);
+});

@@ -1,0 +1,31 @@
+import type * as Api from '@weftwatch/domain/contracts/types';
+import { sumOutput } from '@weftwatch/domain/efficiency';
+import { addedPicksOf } from '@weftwatch/domain/figures/layCounts';
+import type { Count } from '@weftwatch/domain/figures/records';
+import type { RunFigures } from '@weftwatch/domain/figures/runFigures';
+import { toIso, toIsoOrNull } from '@weftwatch/domain/time';
+
+import type { StoredDialReading } from '../../db/sql/read/searches';
+
+export const NO_FIGURES: RunFigures = { rows: [], counts: [], gaps: [] };
+
+/** `counts` are the run's, with any baseline among them. */
+export const presentRunCount = (figures: RunFigures, counts: readonly Count[]): Api.RunCount => {
+  const { picks, capacity, uncountedCapacity } = sumOutput(figures.rows);
+  return {
+    picks,
+    capacity,
+    uncountedCapacity,
+    lastCountAt: toIsoOrNull(figures.counts.at(-1)?.count.at ?? null),
+    counts: counts.map(({ id, at }) => {
+      const laid = figures.counts.find(({ count }) => count.id === id);
+      return { id, at: toIso(at), picks: laid ? addedPicksOf(laid) : 0 };
+    }),
+  };
+};
+
+export const presentDialReading = ({ id, at, reading }: StoredDialReading) => ({
+  id,
+  at: toIso(at),
+  reading,
+});
