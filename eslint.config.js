@@ -28,6 +28,7 @@ const upwardImports = APP_LAYERS.slice(1).map((layer, index) => ({
 const SERVER_FOLDERS = [
   ...['routes', 'live', 'jobs'],
   ...[
+    'crew',
     'settings',
     'members',
     'looms',
@@ -45,6 +46,7 @@ const SERVER_FOLDERS = [
     'notices',
   ].map((area) => `commands/${area}`),
   ...[
+    'crew',
     'reports',
     'floor',
     'alerts',

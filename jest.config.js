@@ -1,5 +1,5 @@
 // These ship only ES modules to React Native, so Babel must see them too.
-const UNTRANSPILED = ['immer', 'react-redux', 'color'].join('|');
+const UNTRANSPILED = ['immer', 'react-redux', 'color', '@noble'].join('|');
 
 const projectFor = (platform) => {
   const preset = require(`jest-expo/${platform}/jest-preset`);

@@ -13,6 +13,7 @@ export type TabRoutes = {
 
 export type Routes = {
   SignIn: { email: string } | undefined;
+  Names: undefined;
   SignUp: undefined;
   ForgotPassword: { email: string };
   ResetPassword: { email: string };
@@ -38,6 +39,7 @@ export type Routes = {
   StopReasons: undefined;
   DefectTypes: undefined;
   Users: undefined;
+  Devices: undefined;
   Gateways: undefined;
   Gateway: { gatewayId: string };
   GatewayLooms: { gatewayId: string };

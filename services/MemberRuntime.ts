@@ -5,22 +5,15 @@ import { throttle } from 'es-toolkit';
 import { api } from './api/api';
 import { FloorSync, type SyncParts } from './live/FloorSync';
 import { Outbox } from './outbox/Outbox';
-import { savedWrites } from './outbox/savedWrites';
-import type { Attempt } from './outbox/sendWrite';
-import type { QueuedWrite } from './outbox/writes';
-import { reachChanged, stallChanged } from './redux/connection';
-import { outboxChanged } from './redux/outbox';
+import { reachChanged } from './redux/connection';
 import { snapshotRestored, type Snapshot } from './redux/snapshot';
 import { readSnapshot, saveSnapshot } from './storage/savedSnapshot';
 import { warnNotSaved } from './storage/savedValues';
 
 const SAVE_EVERY = 20 * SECOND;
 
-type AttemptListener = (write: QueuedWrite, attempt: Attempt) => void;
-
-/** What runs while one member is signed in: their outbox, and their copy of the floor. */
+/** One member's copy of the floor: kept current, and kept on disk. */
 export class MemberRuntime {
-  readonly outbox: Outbox;
   readonly sync: FloorSync;
   private phase: 'opening' | 'open' | 'closed' = 'opening';
   private saved: Snapshot | null = null;
@@ -30,28 +23,10 @@ export class MemberRuntime {
   constructor(
     readonly parts: SyncParts,
     private readonly member: Member,
-    onAttempt: AttemptListener,
+    private readonly outbox: Outbox,
   ) {
-    const { services, store, session } = parts;
-    this.outbox = new Outbox({
-      disk: savedWrites(services.storage, member.userId),
-      send: session.send,
-      isReached: () => store.getState().connection.isReached === true,
-      onStall: (isStalled) => store.dispatch(stallChanged(isStalled)),
-      onChange: (writes) => store.dispatch(outboxChanged(writes)),
-      onAttempt: (write, attempt) => {
-        if (attempt.outcome === 'sent') this.sync.takeReply(write, attempt.result);
-        onAttempt(write, attempt);
-      },
-      onPause: (isAnyWaiting) => {
-        this.save();
-        // If sending went otherwise than the banner says, a fetch finds out which is right.
-        const wentThrough = !isAnyWaiting;
-        if (wentThrough !== Boolean(store.getState().connection.isReached)) void this.sync.fetch();
-      },
-    });
     this.sync = new FloorSync(parts, () => {
-      store.dispatch(api.internalActions.onOnline());
+      parts.store.dispatch(api.internalActions.onOnline());
       void this.outbox.drain();
     });
   }
@@ -62,21 +37,23 @@ export class MemberRuntime {
     this.saved = await readSnapshot(services.storage, this.member).catch(() => null);
     if (this.isClosed) return;
     store.dispatch(snapshotRestored(this.saved));
-    await this.outbox.open();
-    if (this.isClosed) return;
 
     this.phase = 'open';
     this.stopWatching = store.subscribe(() => {
       if (this.isUnsaved) this.saveSoon();
     });
     this.sync.open();
-    void this.outbox.drain();
   }
 
   wake() {
-    if (this.phase !== 'open') return;
-    this.sync.wake();
-    void this.outbox.drain();
+    if (this.phase === 'open') this.sync.wake();
+  }
+
+  afterSending({ wentThrough }: { wentThrough: boolean }) {
+    this.save();
+    // If sending went otherwise than the banner says, a fetch finds out which is right.
+    if (wentThrough !== Boolean(this.parts.store.getState().connection.isReached))
+      void this.sync.fetch();
   }
 
   close() {
@@ -85,9 +62,7 @@ export class MemberRuntime {
     this.stopWatching?.();
     this.saveSoon.cancel();
     this.sync.close();
-    this.outbox.close();
     dispatch(snapshotRestored(null));
-    dispatch(outboxChanged([]));
     dispatch(reachChanged(null));
     dispatch(api.util.resetApiState());
   }

@@ -1,23 +1,33 @@
+import { Refusal } from '@weftwatch/domain/refusal';
+import { pick } from 'es-toolkit';
 import { AppState } from 'react-native';
 
 import { Account } from './api/Account';
 import { api } from './api/api';
 import type { AppServices } from './appServices';
 import { restoreLanguage } from './language';
+import { MemberRuntime } from './MemberRuntime';
+import { Outbox } from './outbox/Outbox';
+import { savedWrites } from './outbox/savedWrites';
 import { WriteOutcomes } from './outbox/WriteOutcomes';
 import { accountChanged, type AccountState } from './redux/account';
+import { stallChanged } from './redux/connection';
+import { crewChanged } from './redux/crew';
+import { outboxChanged } from './redux/outbox';
 import { createStore, type AppStore } from './redux/store';
 import { ServerClock } from './ServerClock';
+import { SharedDevice } from './sharedDevice/SharedDevice';
 import { clearSnapshots } from './storage/savedSnapshot';
-import { MemberRuntime } from './MemberRuntime';
 
 /** The running app below its screens, built once from the services that were handed in. */
 export class Runtime {
   readonly account: Account;
+  readonly device: SharedDevice;
   readonly store: AppStore;
   readonly clock: ServerClock;
+  readonly outbox: Outbox;
   readonly outcomes = new WriteOutcomes();
-  /** `null` unless a member is signed in. */
+  /** That of the member who is using the phone or, on a shared device, who used it last. */
   ofMember: MemberRuntime | null = null;
   private isStopped = false;
 
@@ -27,18 +37,19 @@ export class Runtime {
       send: this.account.send,
       onChanged: () => void this.ofMember?.sync.fetch(),
     });
+    this.device = new SharedDevice(services, this.account, (crew) =>
+      this.store.dispatch(crewChanged(crew)),
+    );
     this.clock = new ServerClock(services);
-  }
-
-  get outbox() {
-    if (!this.ofMember) throw new Error('Only a signed-in member has an outbox');
-    return this.ofMember.outbox;
+    this.outbox = this.createOutbox();
   }
 
   /** Opens what is on disk. It needs no network. */
   async restore() {
     await restoreLanguage(this.services.storage);
     await this.clock.restore();
+    await this.outbox.open();
+    await this.device.restore();
     await this.account.restore();
   }
 
@@ -47,7 +58,7 @@ export class Runtime {
     this.isStopped = false;
     const wake = () => {
       this.ofMember?.wake();
-      void this.account.sendSignOut();
+      this.sendWhatWaits();
     };
     const stopWatchingNetwork = this.services.network.onChange(wake);
     const appState = AppState.addEventListener('change', (state) => {
@@ -61,7 +72,47 @@ export class Runtime {
       stopWatchingNetwork();
       appState.remove();
       this.closeMemberRuntime();
+      this.outbox.close();
     };
+  }
+
+  private createOutbox() {
+    const { account, store } = this;
+    return new Outbox({
+      disk: savedWrites(this.services.storage),
+      author: () => {
+        if (!account.member) throw new Refusal('not_signed_in');
+        return pick(account.member, ['userId', 'shownName', 'role']);
+      },
+      senderFor: (userId) => account.sessionOf(userId)?.send,
+      isReached: () => store.getState().connection.isReached === true,
+      onStall: (isStalled) => store.dispatch(stallChanged(isStalled)),
+      onChange: (writes) => store.dispatch(outboxChanged(writes)),
+      onAttempt: (write, attempt) => {
+        if (attempt.outcome === 'sent') this.ofMember?.sync.takeReply(write, attempt.result);
+        const isOwn = write.author.userId === account.member?.userId;
+        if (isOwn || attempt.outcome === 'waiting') this.outcomes.report(write, attempt);
+      },
+      onPause: (isAnyWaiting) => {
+        if (this.ofMember) this.ofMember.afterSending({ wentThrough: !isAnyWaiting });
+        else this.outbox.forgetSent();
+        this.sendSignOuts();
+      },
+    });
+  }
+
+  private sendWhatWaits() {
+    if (this.isStopped || this.store.getState().account.status === 'loading') return;
+    this.outbox.resume();
+    this.sendSignOuts();
+  }
+
+  /** A session stays for a write that is only held back, since that may yet be sent. */
+  private sendSignOuts() {
+    const { outbox } = this.store.getState();
+    void this.account.kept.sendSignOuts((userId) =>
+      outbox.some(({ author, refusal }) => author.userId === userId && !refusal),
+    );
   }
 
   private closeMemberRuntime() {
@@ -70,20 +121,28 @@ export class Runtime {
   }
 
   private async handleAccountChange(state: AccountState) {
-    const { services, store, clock } = this;
-    const { session } = this.account;
-    if (this.ofMember?.parts.session !== session || !state.member) this.closeMemberRuntime();
+    const { services, store, clock, device } = this;
+    const { session, kept } = this.account;
+
+    // Between two operators, a shared device keeps its floor current for whoever comes next.
+    const running = this.ofMember?.parts.session ?? null;
+    const goesOn = session ? running === session && state.member : kept.isStaying(running);
+    if (device.isShared) this.ofMember?.save();
+    if (!goesOn) this.closeMemberRuntime();
 
     if (session && state.member && !this.ofMember && !this.isStopped) {
       this.ofMember = new MemberRuntime(
         { services, store, clock, session },
         state.member,
-        this.outcomes.report,
+        this.outbox,
       );
       await this.ofMember.open();
       if (this.account.session !== session) return;
     }
+
     store.dispatch(accountChanged(state));
-    if (!state.member) await clearSnapshots(services.storage);
+    this.sendWhatWaits();
+    if (!session) store.dispatch(api.util.resetApiState());
+    if (!state.member && !device.isShared) await clearSnapshots(services.storage);
   }
 }

@@ -30,3 +30,6 @@ export const formatPercent = (value: number | null) =>
 /** A number as it stands in a field, ready to be read again. */
 export const toTyped = (value: number | null | undefined) =>
   String(value ?? '').replace('.', decimalMark());
+
+/** A code in fives, which are easy to read out. */
+export const inGroups = (digits: string) => digits.replace(/\d{5}(?=\d)/g, '$& ');

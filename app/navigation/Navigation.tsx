@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { SheetHost } from '@/components/common/SheetHost';
 import { useRefusalToasts } from '@/components/pages/outbox/useRefusalToasts';
+import { IdleGuard } from '@/components/pages/sharedDevices/IdleGuard';
 import { navigationTheme } from '@/constants/navigationTheme';
 import type { Routes } from '@/constants/routes';
 import { useAppSelector } from '@/services/redux/hooks';
@@ -33,9 +34,11 @@ export const Navigation = () => {
       onReady={followRequest}
       onStateChange={followRequest}
     >
-      <SheetHost>
-        <RootStack />
-      </SheetHost>
+      <IdleGuard>
+        <SheetHost>
+          <RootStack />
+        </SheetHost>
+      </IdleGuard>
     </NavigationContainer>
   );
 };

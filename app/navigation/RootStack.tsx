@@ -3,7 +3,7 @@ import { canSupervise } from '@weftwatch/domain/permissions';
 
 import { isTablet } from '@/components/layout/isTablet';
 import type { Routes } from '@/constants/routes';
-import { useAppSelector } from '@/services/redux/hooks';
+import { useAppSelector, useIsSharedDevice } from '@/services/redux/hooks';
 
 import { AcceptInviteScreen } from '../screens/AcceptInviteScreen';
 import { AlertScreen } from '../screens/AlertScreen';
@@ -12,6 +12,7 @@ import { AssignmentsScreen } from '../screens/AssignmentsScreen';
 import { CreateFactoryScreen } from '../screens/CreateFactoryScreen';
 import { DaysOffScreen } from '../screens/DaysOffScreen';
 import { DefectTypesScreen } from '../screens/DefectTypesScreen';
+import { DevicesScreen } from '../screens/DevicesScreen';
 import { ForgotPasswordScreen } from '../screens/ForgotPasswordScreen';
 import { GatewayLoomsScreen } from '../screens/GatewayLoomsScreen';
 import { GatewayScreen } from '../screens/GatewayScreen';
@@ -19,6 +20,7 @@ import { GatewaysScreen } from '../screens/GatewaysScreen';
 import { LoomDetailScreen } from '../screens/LoomDetailScreen';
 import { LoomEntriesScreen } from '../screens/LoomEntriesScreen';
 import { LoomsScreen } from '../screens/LoomsScreen';
+import { NamesScreen } from '../screens/NamesScreen';
 import { NeedsReasonScreen } from '../screens/NeedsReasonScreen';
 import { NotSentScreen } from '../screens/NotSentScreen';
 import { ProfileScreen } from '../screens/ProfileScreen';
@@ -39,6 +41,7 @@ const Stack = createNativeStackNavigator<Routes>();
 /** Only the screens that the person may use exist, so no link or push can lead to another. */
 export const RootStack = () => {
   const { status, member } = useAppSelector((state) => state.account);
+  const isShared = useIsSharedDevice();
   useLoomsSetup();
 
   return (
@@ -53,7 +56,10 @@ export const RootStack = () => {
     >
       {/* With this key, no screen outlasts the person or the role that it was opened for. */}
       <Stack.Group navigationKey={[status, member?.factoryId, member?.userId, member?.role].join()}>
-        {status === 'signedOut' && (
+        {status === 'signedOut' && isShared && (
+          <Stack.Screen name="Names" component={NamesScreen} />
+        )}
+        {status === 'signedOut' && !isShared && (
           <>
             <Stack.Screen name="SignIn" component={SignInScreen} />
             <Stack.Screen name="SignUp" component={SignUpScreen} />
@@ -88,16 +94,19 @@ export const RootStack = () => {
             <Stack.Screen name="StopReasons" component={StopReasonsScreen} />
             <Stack.Screen name="DefectTypes" component={DefectTypesScreen} />
             <Stack.Screen name="Users" component={UsersScreen} />
+            <Stack.Screen name="Devices" component={DevicesScreen} />
             <Stack.Screen name="Gateways" component={GatewaysScreen} />
             <Stack.Screen name="Gateway" component={GatewayScreen} />
             <Stack.Screen name="GatewayLooms" component={GatewayLoomsScreen} />
           </>
         )}
-        <Stack.Screen
-          name="AcceptInvite"
-          component={AcceptInviteScreen}
-          getId={({ params }) => params.token}
-        />
+        {!isShared && (
+          <Stack.Screen
+            name="AcceptInvite"
+            component={AcceptInviteScreen}
+            getId={({ params }) => params.token}
+          />
+        )}
       </Stack.Group>
     </Stack.Navigator>
   );

@@ -12,8 +12,12 @@ import { LiveScreen } from '@/components/layout/LiveScreen';
 import { useFollowFloor } from '@/components/layout/useFollowFloor';
 import { describeProblem } from '@/components/pages/gateways/describeProblem';
 import { GatewayLoomRow } from '@/components/pages/gateways/GatewayLoomRow';
-import { GatewaySheet } from '@/components/pages/gateways/GatewaySheet';
-import { useGatewayLoomsQuery, useGatewaysQuery } from '@/components/pages/gateways/services/api';
+import {
+  useEditGatewayMutation,
+  useGatewayLoomsQuery,
+  useGatewaysQuery,
+} from '@/components/pages/gateways/services/api';
+import { RevocableSheet } from '@/components/pages/settings/RevocableSheet';
 import type { ScreenProps } from '@/constants/routes';
 import { useFactoryTime } from '@/services/floor/useFactoryTime';
 import { usePermission } from '@/services/redux/hooks';
@@ -24,6 +28,7 @@ export const GatewayScreen = ({ navigation, route }: ScreenProps<'Gateway'>) => 
   const { gatewayId } = route.params;
   const gateways = useGatewaysQuery();
   const query = useGatewayLoomsQuery({ id: gatewayId });
+  const [edit] = useEditGatewayMutation();
   const [isEditing, setIsEditing] = useState(false);
   useFollowFloor(gateways);
 
@@ -89,7 +94,12 @@ export const GatewayScreen = ({ navigation, route }: ScreenProps<'Gateway'>) => 
         )}
       </Fetched>
       {isEditing && gateway && (
-        <GatewaySheet gateway={gateway} onClose={() => setIsEditing(false)} />
+        <RevocableSheet
+          name={gateway.name}
+          message={t('gateways.revokeMessage')}
+          onSave={(change) => edit({ id: gatewayId, ...change }).unwrap()}
+          onClose={() => setIsEditing(false)}
+        />
       )}
     </LiveScreen>
   );

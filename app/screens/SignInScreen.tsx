@@ -1,24 +1,31 @@
 import { signInSchema } from '@weftwatch/domain/contracts/accounts';
-import { useEffect } from 'react';
+import { joinSchema } from '@weftwatch/domain/contracts/crew';
+import { JOIN_CODE_DIGITS } from '@weftwatch/domain/limits';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
 import { FormField } from '@/components/common/FormField';
 import { SideBySide } from '@/components/common/SideBySide';
+import { DigitsSheet } from '@/components/layout/DigitsSheet';
 import { useSaveForm } from '@/components/layout/useSaveForm';
+import { UnsentNotices } from '@/components/pages/outbox/UnsentNotices';
 import { emailField, passwordField } from '@/components/pages/signIn/fields';
 import { FormScreen } from '@/components/pages/signIn/FormScreen';
 import { signInBy } from '@/components/pages/signIn/services/api';
 import { Welcome } from '@/components/pages/signIn/Welcome';
 import type { ScreenProps } from '@/constants/routes';
 import { useRuntime } from '@/services/useRuntime';
+import { inGroups } from '@/utils/numbers';
 
 export const SignInScreen = ({ navigation, route }: ScreenProps<'SignIn'>) => {
   const { t } = useTranslation();
+  const { account } = useRuntime();
+  const [isJoining, setIsJoining] = useState(false);
   const form = useSaveForm(
     signInSchema,
     { email: '', password: '' },
-    signInBy(useRuntime().account, 'POST /auth/login'),
+    signInBy(account, 'POST /auth/login'),
   );
 
   const { setValue } = form;
@@ -31,6 +38,13 @@ export const SignInScreen = ({ navigation, route }: ScreenProps<'SignIn'>) => {
   return (
     <FormScreen form={form} submitLabel={t('signIn.title')}>
       <Welcome />
+      <UnsentNotices />
+      <Button
+        label={t('signIn.haveCode')}
+        icon="dialpad"
+        variant="secondary"
+        onPress={() => setIsJoining(true)}
+      />
       <FormField control={form.control} name="email" {...emailField()} />
       <FormField
         control={form.control}
@@ -59,6 +73,19 @@ export const SignInScreen = ({ navigation, route }: ScreenProps<'SignIn'>) => {
           onPress={() => navigation.navigate('SignUp')}
         />
       </SideBySide>
+      {isJoining && (
+        <DigitsSheet
+          title={t('users.joinCode')}
+          subtitle={t('signIn.codeHint')}
+          label={t('users.joinCode')}
+          saveLabel={t('signIn.join')}
+          field={joinSchema.shape.code}
+          maxLength={JOIN_CODE_DIGITS}
+          show={inGroups}
+          onSave={(code) => signInBy(account, 'POST /auth/join')({ code })}
+          onClose={() => setIsJoining(false)}
+        />
+      )}
     </FormScreen>
   );
 };

@@ -29,11 +29,19 @@ interface KeypadProps {
   value: string;
   onChange: (value: string) => void;
   decimal?: boolean;
+  /** Its digits are no number, so zeros in front stay. */
+  isCode?: boolean;
   maxLength?: number;
 }
 
 /** Digits for a gloved hand. Holding backspace clears the number. */
-export const Keypad = ({ value, onChange, decimal = false, maxLength = 12 }: KeypadProps) => {
+export const Keypad = ({
+  value,
+  onChange,
+  decimal = false,
+  isCode = false,
+  maxLength = 12,
+}: KeypadProps) => {
   const { t } = useTranslation();
   const isShort = useIsShort();
   const spokenNames: Record<string, string> = {
@@ -42,7 +50,7 @@ export const Keypad = ({ value, onChange, decimal = false, maxLength = 12 }: Key
   };
 
   const press = (key: string) => {
-    const entry = entryAfter(value.replace(decimalMark(), DECIMAL_KEY), key, maxLength);
+    const entry = entryAfter(value.replace(decimalMark(), DECIMAL_KEY), key, maxLength, isCode);
     onChange(entry.replace(DECIMAL_KEY, decimalMark()));
   };
 

@@ -3,9 +3,10 @@ import type { Language, Role } from '@weftwatch/domain/contracts/members';
 import { codes, shifts } from './layout';
 import { demoLogins } from './logins';
 
-export interface CrewMember {
+export interface DemoPerson {
   name: string;
-  email: string;
+  /** Without one, they are added by name. */
+  email?: string;
   role: Role;
   language?: Language;
   /** An operator's repeating assignment. */
@@ -21,15 +22,14 @@ const hallA = codes('A', 5, 18);
 const hallB = codes('B', 1, 18);
 const hallC = [...codes('C', 1, 4), ...codes('C', 9, 12)];
 
-const operator = (name: string, shiftName: string, loomCodes: string[]): CrewMember => ({
+const operator = (name: string, shiftName: string, loomCodes: string[]): DemoPerson => ({
   name,
-  email: `${name.toLowerCase().replace(' ', '.')}@demo.test`,
   role: 'operator',
   works: { shiftNames: [shiftName], codes: loomCodes },
 });
 
-/** Everyone whom the manager invites. */
-export const crew: CrewMember[] = [
+/** Everyone whom the manager invites or adds. */
+export const crew: DemoPerson[] = [
   { ...demoLogins.supervisor, role: 'supervisor' },
   { ...demoLogins.operator, role: 'operator', works: testOperatorWorks },
   operator('Anita Rathod', 'Morning', hallA),

@@ -1,21 +1,23 @@
 import { acceptInviteSchema } from '@weftwatch/domain/contracts/accounts';
-import type { Member } from '@weftwatch/domain/contracts/members';
 import { orNotFound } from '@weftwatch/domain/refusal';
+import { differenceBy } from 'es-toolkit';
 import { runOnce } from 'graphile-worker';
 
 import { signIn, signUp } from '../../server/src/commands/accounts/signIn';
+import { setPin } from '../../server/src/commands/crew/pins';
 import { acceptInvite } from '../../server/src/commands/members/acceptInvite';
-import { editProfile } from '../../server/src/commands/members/editProfile';
+import { addOperator } from '../../server/src/commands/members/addOperators';
 import { sendInvite } from '../../server/src/commands/members/sendInvite';
-import { catchUpFactory } from '../../server/src/commands/schedule/catchUpFactory';
 import { createFactory } from '../../server/src/commands/settings/createFactory';
+import { inTransaction, type MemberContext } from '../../server/src/db/context';
 import { User } from '../../server/src/db/models/User';
 import { deliveryOptions } from '../../server/src/jobs/deliveries';
 import { callerWith } from '../../server/src/queries/accounts/accessTokens';
+import { listMembers, listOperators } from '../../server/src/queries/accounts/listMembers';
 import type { StandInServices } from '../server/standIns';
-import { crew, type CrewMember } from './crew';
+import { crew, type DemoPerson } from './crew';
 import { factory } from './layout';
-import { DEMO_PASSWORD, demoLogins } from './logins';
+import { DEMO_PASSWORD, DEMO_PIN, demoLogins } from './logins';
 
 // Sign-in limits count by address, and the demo must not use up the developer's.
 const ADDRESS = 'demo';
@@ -35,23 +37,25 @@ export const foundFactory = async (services: StandInServices) => {
   return caller.member ?? orNotFound((await createFactory(services, caller, factory)).member);
 };
 
-const join = async (services: StandInServices, manager: Member, person: CrewMember) => {
-  const context = await catchUpFactory(services, manager);
-  await sendInvite(services, { ...context, member: manager }, person);
+const join = async (
+  services: StandInServices,
+  context: MemberContext,
+  { name, role }: DemoPerson,
+  email: string,
+) => {
+  await sendInvite(services, context, { email, role });
   await runOnce({ ...deliveryOptions(services), concurrency: 1 });
-  const token = services.mailer.caught.findLast(({ to }) => to === person.email)?.text;
-  const acceptance = { token, name: person.name, password: DEMO_PASSWORD };
-  await acceptInvite(services, acceptInviteSchema.parse(acceptance));
+  const token = services.mailer.caught.findLast(({ to }) => to === email)?.text;
+  await acceptInvite(services, acceptInviteSchema.parse({ token, name, password: DEMO_PASSWORD }));
 };
 
-/** Invites whoever has not joined yet. */
-export const hireCrew = async (services: StandInServices, manager: Member) => {
-  for (const person of crew) {
-    const { email, language } = person;
-    if (!(await hasAccount(email))) await join(services, manager, person);
-    if (language) {
-      const { member, sessionId } = await signInAs(services, email);
-      await editProfile(services, orNotFound(member), sessionId, { language });
-    }
+/** Invites or adds whoever has not joined yet, and gives every operator the demo's PIN. */
+export const hireCrew = async (services: StandInServices, context: MemberContext) => {
+  for (const person of differenceBy(crew, await listMembers(context), ({ name }) => name)) {
+    if (person.email) await join(services, context, person, person.email);
+    else await inTransaction(context, (inner) => addOperator(inner, person));
+  }
+  for (const { userId } of await listOperators(context)) {
+    await inTransaction(context, (inner) => setPin(services, inner, userId, DEMO_PIN));
   }
 };

@@ -4,7 +4,7 @@ import { orNotFound, Refusal } from '@weftwatch/domain/refusal';
 import { catchUpFactory } from '../../server/src/commands/schedule/catchUpFactory';
 import { writeOnce, type WriteContext } from '../../server/src/commands/writes/writeOnce';
 import { inTransaction, type MemberContext } from '../../server/src/db/context';
-import { listMembers } from '../../server/src/queries/accounts/listMembers';
+import { listMembers, presentMember } from '../../server/src/queries/accounts/listMembers';
 import { listLooms } from '../../server/src/queries/looms/listLooms';
 import { listDefectTypes } from '../../server/src/queries/settings/listDefectTypes';
 import { listStopReasons } from '../../server/src/queries/settings/listStopReasons';
@@ -35,7 +35,7 @@ export const openMill = async (services: Services, diary: Required<Diary>) => {
   });
 
   const context = await contextAt(diary.livedUntil);
-  const members = await listMembers(context);
+  const members = (await listMembers(context)).map(presentMember);
   const reasons = await listStopReasons(context);
   const memberWith = (login: { email: string }) =>
     orNotFound(members.find(({ email }) => email === login.email));

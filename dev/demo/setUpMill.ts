@@ -1,16 +1,21 @@
+import { orNotFound } from '@weftwatch/domain/refusal';
 import { dateAt } from '@weftwatch/domain/schedule/zones';
+import { addToDate } from '@weftwatch/domain/time';
 import { differenceBy, omit } from 'es-toolkit';
 
 import { assignLooms } from '../../server/src/commands/assignments/assignLooms';
+import { setRotation } from '../../server/src/commands/assignments/saveRotation';
+import { shareDevice } from '../../server/src/commands/crew/saveDevice';
 import { addGateway, editGateway } from '../../server/src/commands/gateways/saveGateway';
 import { addLooms } from '../../server/src/commands/looms/addLooms';
 import { catchUpFactory } from '../../server/src/commands/schedule/catchUpFactory';
 import { addShift } from '../../server/src/commands/schedule/saveShift';
 import { addDefectType } from '../../server/src/commands/settings/saveDefectType';
 import { addStopReason } from '../../server/src/commands/settings/saveStopReason';
-import { inTransaction, type MemberContext } from '../../server/src/db/context';
-import { User } from '../../server/src/db/models/User';
+import { inTransaction, within, type MemberContext } from '../../server/src/db/context';
+import { Member } from '../../server/src/db/models/Member';
 import { idsOf } from '../../server/src/db/rows';
+import { listDevices } from '../../server/src/queries/crew/listDevices';
 import { listGateways } from '../../server/src/queries/gateways/listGateways';
 import { listLooms } from '../../server/src/queries/looms/listLooms';
 import { listShifts } from '../../server/src/queries/schedule/listShifts';
@@ -41,15 +46,18 @@ const addSettings = async (context: MemberContext) => {
 const assignCrew = async (context: MemberContext) => {
   const date = dateAt(context.factory.timeZone, context.now);
   const stored = await listShifts(context);
-  for (const { email, works } of crew) {
+  for (const { name, works } of crew) {
     if (!works) continue;
-    const user = await User.findOne({ where: { email }, rejectOnEmpty: true });
+    const { userId } = orNotFound(await Member.findOne(within(context, { name })));
     const loomIds = idsOf(await listLooms(context, { code: works.codes }));
-    for (const shift of stored.filter(({ name }) => works.shiftNames.includes(name))) {
-      const assignment = { shiftId: shift.id, date, loomIds, operatorId: user.id, repeat: true };
+    for (const shift of stored.filter((one) => works.shiftNames.includes(one.name))) {
+      const assignment = { shiftId: shift.id, date, loomIds, operatorId: userId, repeat: true };
       await assignLooms(context, assignment);
     }
   }
+  await setRotation(context, { shiftIds: idsOf(stored), from: addToDate(date, 7), everyDays: 7 });
+  if ((await listDevices(context)).length === 0)
+    await shareDevice(context, 'Hall C tablet (simulated)');
 };
 
 const installGateways = async (context: MemberContext) => {
@@ -73,7 +81,7 @@ export const setUpMill = async (services: StandInServices) => {
   const manager = await foundFactory(services);
   const context = { ...(await catchUpFactory(services, manager)), member: manager };
   await inTransaction(context, addSettings);
-  await hireCrew(services, manager);
+  await hireCrew(services, context);
   await inTransaction(context, assignCrew);
   return {
     factoryId: manager.factoryId,

@@ -1,4 +1,4 @@
-import { DEMO_PASSWORD, demoLogins } from '../demo/logins';
+import { DEMO_PASSWORD, DEMO_PIN, demoLogins } from '../demo/logins';
 import { lanAddress } from '../server/addresses';
 
 interface Addresses {
@@ -24,6 +24,7 @@ export const welcome = (addresses: Addresses) =>
     '',
     `Test logins (password: ${DEMO_PASSWORD})`,
     ...Object.entries(demoLogins).map(([role, { email }]) => `  ${role.padEnd(12)}${email}`),
+    `  On a shared device (Settings, Shared devices), every operator's PIN is ${DEMO_PIN}.`,
     '',
     'On a phone',
     ...phoneAdvice(addresses),

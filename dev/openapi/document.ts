@@ -8,6 +8,7 @@ import {
 import { id } from '@weftwatch/domain/contracts/fields';
 import { accountEndpoints } from '@weftwatch/domain/endpoints/accounts';
 import { allRoutes, endpoints, type Route } from '@weftwatch/domain/endpoints/all';
+import { crewEndpoints } from '@weftwatch/domain/endpoints/crew';
 import { splitRoute, type CallerKind, type Endpoint } from '@weftwatch/domain/endpoints/endpoint';
 import { floorEndpoints } from '@weftwatch/domain/endpoints/floor';
 import { recordEndpoints } from '@weftwatch/domain/endpoints/records';
@@ -23,6 +24,7 @@ export const DOCUMENT_PATH = join(__dirname, '../../docs/openapi.json');
 const JSON_TYPE = 'application/json';
 const groups = {
   accounts: accountEndpoints,
+  crew: crewEndpoints,
   settings: settingsEndpoints,
   schedule: scheduleEndpoints,
   floor: { ...floorEndpoints, ...recordEndpoints },
@@ -38,6 +40,7 @@ const callers: Record<CallerKind, Pick<RouteConfig, 'description' | 'security'>>
   supervisor: withToken('For supervisors and managers.'),
   manager: withToken('For managers.'),
   gateway: { security: [{ gatewayCredential: [] }] },
+  device: { security: [{ deviceCredential: [] }] },
 };
 
 const pathOf = (route: Route): RouteConfig => {
@@ -66,7 +69,7 @@ const pathOf = (route: Route): RouteConfig => {
 
 export const buildDocument = () => {
   const registry = new OpenAPIRegistry();
-  for (const name of ['accessToken', 'gatewayCredential']) {
+  for (const name of ['accessToken', 'gatewayCredential', 'deviceCredential']) {
     registry.registerComponent('securitySchemes', name, { type: 'http', scheme: 'bearer' });
   }
   registry.registerComponent('responses', 'Refusal', {
@@ -96,6 +99,6 @@ export const buildDocument = () => {
 
   return new OpenApiGeneratorV31(registry.definitions).generateDocument({
     openapi: '3.1.0',
-    info: { title: 'Weftwatch', version: '1.0.0', description: 'The conventions are in api.md.' },
+    info: { title: 'Weftwatch', version: '1.1.0', description: 'The conventions are in api.md.' },
   });
 };

@@ -1,6 +1,7 @@
 import type { Role } from '@weftwatch/domain/contracts/members';
 
 import type { Translation } from '../../locales/en';
+import { DEMO_PIN } from '../demo/logins';
 import type { Hand } from './hand';
 
 /** A newcomer has signed up, and a founder has also created an empty factory. */
@@ -19,6 +20,13 @@ const goOffline = (hand: Hand) => hand.goOffline();
 export const tour = (t: Translation): Record<Visitor, Record<string, Step[]>> => {
   const manualHall = (hand: Hand) => hand.tapIn(t.floor.filterByHall, 'Hall C');
   const settings = t.settings.title;
+  const share = [
+    settings,
+    t.devices.title,
+    t.devices.share,
+    type(t.settings.name, 'Hall A tablet'),
+    t.devices.shareConfirm,
+  ];
   const week = [t.reports.title, t.reports.period.week];
 
   return {
@@ -37,6 +45,7 @@ export const tour = (t: Translation): Record<Visitor, Record<string, Step[]>> =>
         t.signIn.sendCode,
       ],
       'accept-invite': [t.signIn.haveInvite],
+      'join-by-code': [t.signIn.haveCode, key('0471193')],
     },
     newcomer: {
       'create-factory': [],
@@ -132,6 +141,23 @@ export const tour = (t: Translation): Record<Visitor, Record<string, Step[]>> =>
       'defect-types': [settings, t.defectTypes.title],
       users: [settings, t.users.title],
       member: [settings, t.users.title, 'Imran Shaikh'],
+      'add-operators': [
+        settings,
+        t.users.title,
+        t.users.addByName,
+        type(t.users.names, 'Asha Vasava\nAnita Rathod\nMohan Das, 104'),
+      ],
+      operator: [settings, t.users.title, 'Anita Rathod'],
+      'join-code': [settings, t.users.title, 'Anita Rathod', t.users.showCode],
+      devices: [settings, t.devices.title],
+      names: share,
+      pin: [...share, 'Ravi Patel', key('12')],
+      'shared-my-looms': [...share, 'Ravi Patel', key(DEMO_PIN), t.devices.open],
+      rotation: [
+        settings,
+        t.assignments.title,
+        new RegExp(t.rotation.next.replace('{{day}}', '.*')),
+      ],
       invite: [settings, t.users.title, t.users.invite],
       gateway: [settings, t.gateways.title, 'Hall B (simulated)', scroll(900)],
       'gateway-looms': [settings, t.gateways.title, /Hall A/, t.gateways.chooseLooms],

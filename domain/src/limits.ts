@@ -39,5 +39,10 @@ export const MAX_BODY_BYTES = 1024 * 1024;
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 128;
 export const RESET_CODE_DIGITS = 8;
+export const JOIN_CODE_DIGITS = 10;
+export const JOIN_CODE_LIFE = 15 * MINUTE;
+export const MIN_PIN_DIGITS = 4;
+export const MAX_PIN_DIGITS = 6;
+export const MAX_OPERATORS_AT_ONCE = 500;
 
 export const MAX_ALERT_MINUTES = 1440;

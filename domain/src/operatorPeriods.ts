@@ -1,6 +1,6 @@
 import { spanAt, type Span } from './spans';
 
-/** A stored assignment of one loom. */
+/** An assignment of one loom. */
 export interface AssignmentRecord {
   id: string;
   loomId: string;
@@ -11,6 +11,8 @@ export interface AssignmentRecord {
   repeats: boolean;
   /** Set on a handover. */
   fromAt: number | null;
+  /** Set on one that a coming swap will store. Until then it has the id of the one that it follows. */
+  isUnstored?: boolean;
 }
 
 /** The part of a run for which one operator has a loom. */

@@ -78,3 +78,7 @@ export const canSetReason = (actor: Actor, stoppage: { reasonId: string | null }
 /** How old a write may be when it arrives. */
 export const maxWriteAge = (actor: HasRole) =>
   canSupervise(actor) ? MAX_WRITE_AGE : MAX_OPERATOR_WRITE_AGE;
+
+/** Only these can be given looms, a join code or a PIN. */
+export const worksLooms = ({ role, active }: Pick<Member, 'role' | 'active'>) =>
+  role === 'operator' && active;

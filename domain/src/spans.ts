@@ -1,5 +1,7 @@
 import { sumBy } from 'es-toolkit';
 
+import { toIso } from './time';
+
 /** A half-open stretch of time in epoch milliseconds: it holds its start but not its end. */
 export interface Span {
   startAt: number;
@@ -45,6 +47,11 @@ export const cutAtEdges = (whole: Span, others: readonly Span[]): Span[] => {
 export const parseSpan = (span: { startAt: string; endAt: string | null }): Span => ({
   startAt: Date.parse(span.startAt),
   endAt: span.endAt === null ? OPEN : Date.parse(span.endAt),
+});
+
+export const presentSpan = ({ startAt, endAt }: Span) => ({
+  startAt: toIso(startAt),
+  endAt: toIso(endAt),
 });
 
 export const covers = (outer: Span, inner: Span) =>

@@ -70,6 +70,8 @@ export const units = {
     notWhole: 'Use a whole number, with no decimals',
     zero: 'Enter a number above 0',
   },
+  days_one: '{{count}} day',
+  days_other: '{{count}} days',
 };
 
 export const figures = {

@@ -29,6 +29,8 @@ export const signIn = {
   switchConfirm: 'Sign out and join',
   inviteUsed:
     'This invite has been accepted. Sign in as {{email}}, with the password that you chose.',
+  haveCode: 'I have a join code',
+  codeHint: 'Your supervisor shows it to you.',
 };
 
 export const factory = {
@@ -63,16 +65,13 @@ export const profile = {
   signOut: 'Sign out',
   signOutTitle: 'Sign out?',
   signOutMessage: 'You will need a connection to sign in again.',
-  signOutUnsent_one:
-    '{{count}} entry has not been sent. It will wait on this phone until you sign in here again.',
-  signOutUnsent_other:
-    '{{count}} entries have not been sent. They will wait on this phone until you sign in here again.',
+  signOutNeedsCode: 'You will need a new join code to sign in again.',
 };
 
 export const users = {
   title: 'Users',
   empty: 'No users yet',
-  emptyHint: 'Invite your supervisors and operators.',
+  emptyHint: 'Add your operators by name, and invite your supervisors.',
   role: { manager: 'Manager', supervisor: 'Supervisor', operator: 'Operator' },
   roleLabel: 'Role',
   roleHint:
@@ -97,13 +96,32 @@ export const users = {
   stepDownMessage:
     'You will no longer be able to change settings. Only another manager can undo this.',
   stepDownConfirm: 'Yes, step down',
+  addByName: 'Add operators',
+  addCount_one: 'Add {{count}} operator',
+  addCount_other: 'Add {{count}} operators',
+  names: 'Names',
+  namesHint: 'Type or paste one on each line. A staff number may follow a comma.',
+  namesakes: 'Already in the list. They will be added as other people',
+  staffNumber: 'Staff number',
+  numbered: 'No. {{number}}',
+  joinCode: 'Join code',
+  showCode: 'Show join code',
+  codeHint: 'On their own phone they tap “I have a join code”. It works once, until {{time}}.',
+  pin: 'PIN',
+  newPin: 'New PIN',
+  setPin: 'Set PIN',
+  resetPin: 'Reset PIN',
+  pinHint: '4 to 6 digits, for shared devices',
+  pinSet: 'PIN set',
+  addEmail: 'Add an e-mail',
+  accessHistory: 'Who gave access',
 };
 
 export const assignments = {
   title: 'Assignments',
   needsShifts: 'Looms are assigned per shift, so a shift comes first.',
   noOperator: 'No operator',
-  noOperators: 'A manager invites operators under Settings, Users.',
+  noOperators: 'A manager adds operators under Settings, Users.',
   oneDay: 'this day',
   unassigned_one: '{{count}} loom has no operator',
   unassigned_other: '{{count}} looms have no operator',
@@ -124,4 +142,44 @@ export const assignments = {
     'Then each operator gets exactly their own picks. A later count is shared by running time.',
   handOver: 'Hand over',
   confirm: 'Assign',
+};
+
+export const devices = {
+  title: 'Shared devices',
+  empty: 'No shared devices',
+  emptyHint:
+    'Operators can take turns on one phone or tablet, each with a PIN. Sign in on that device and share it.',
+  share: 'Share this device',
+  shareMessage:
+    'You will be signed out of it. It will then show the operators’ names, and ask each for their PIN.',
+  shareConfirm: 'Share it and sign out',
+  nameHint: 'Where it is kept, such as “Hall A tablet”',
+  sharedBy: 'Shared by {{name}}, {{time}}',
+  revokeMessage:
+    'Everyone is signed out of it. Entries that it has not sent stay on it until their authors sign in there.',
+  stop: 'Stop sharing',
+  stopHint: 'A supervisor or manager signs in to take this device back.',
+  whoAreYou: 'Who are you?',
+  otherShifts: 'Not on this shift',
+  noNames: 'No operators yet',
+  offline: 'No connection. Those who have used this device before can go on.',
+  askForPin: 'Ask your supervisor for a PIN.',
+  open: 'Open',
+  switch: 'Switch',
+};
+
+export const rotation = {
+  title: 'Swap crews',
+  hint: 'Operators keep their looms, and move to another shift.',
+  next: 'Next swap: {{day}}',
+  direction: 'Each crew moves to',
+  forward: 'The later shift',
+  backward: 'The earlier shift',
+  from: 'First swap',
+  every: 'Then every',
+  thenOn: 'Then on {{days}} and so on',
+  nobody: 'Nobody repeats yet',
+  stop: 'Stop swapping',
+  stopTitle: 'Stop swapping crews?',
+  stopMessage: 'Each crew stays on the shift that it has now.',
 };

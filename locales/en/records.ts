@@ -172,4 +172,11 @@ export const outbox = {
     voidFloorStop: 'Void stop of many looms',
   },
   waitingForAnswer: 'Sent, and waiting for an answer',
+  someone: 'An earlier user',
+  entriesWaiting_one: '{{count}} entry waiting',
+  entriesWaiting_other: '{{count}} entries waiting',
+  entriesRefused_one: '{{count}} entry refused',
+  entriesRefused_other: '{{count}} entries refused',
+  needsAuthor: 'Entries stay on this phone until their author signs in here.',
+  sentInTheirName: 'Entries are sent in their author’s name as soon as there is a connection.',
 };

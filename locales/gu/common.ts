@@ -64,6 +64,8 @@ export const units = {
     notWhole: 'દશાંશ વગરની પૂર્ણ સંખ્યા લખો',
     zero: '0 થી મોટી સંખ્યા લખો',
   },
+  days_one: '{{count}} દિવસ',
+  days_other: '{{count}} દિવસ',
 };
 
 export const figures = {

@@ -171,4 +171,11 @@ export const outbox = {
     voidFloorStop: 'ઘણી લૂમની રુકાવટ રદ કરો',
   },
   waitingForAnswer: 'મોકલી, જવાબની રાહ',
+  someone: 'અગાઉના વપરાશકર્તા',
+  entriesWaiting_one: '{{count}} એન્ટ્રી બાકી',
+  entriesWaiting_other: '{{count}} એન્ટ્રી બાકી',
+  entriesRefused_one: '{{count}} એન્ટ્રી નામંજૂર',
+  entriesRefused_other: '{{count}} એન્ટ્રી નામંજૂર',
+  needsAuthor: 'એન્ટ્રી કરનાર અહીં સાઇન ઇન કરે ત્યાં સુધી તે આ ફોન પર રહેશે.',
+  sentInTheirName: 'કનેક્શન મળતાં જ એન્ટ્રી તે કરનારના નામે મોકલાશે.',
 };

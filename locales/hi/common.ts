@@ -64,6 +64,8 @@ export const units = {
     notWhole: 'बिना दशमलव की पूरी संख्या लिखें',
     zero: '0 से बड़ी संख्या लिखें',
   },
+  days_one: '{{count}} दिन',
+  days_other: '{{count}} दिन',
 };
 
 export const figures = {

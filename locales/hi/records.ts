@@ -171,4 +171,11 @@ export const outbox = {
     voidFloorStop: 'कई लूम की रुकावट रद्द करें',
   },
   waitingForAnswer: 'भेज दी, जवाब का इंतज़ार',
+  someone: 'पिछला उपयोगकर्ता',
+  entriesWaiting_one: '{{count}} एंट्री बाकी',
+  entriesWaiting_other: '{{count}} एंट्री बाकी',
+  entriesRefused_one: '{{count}} एंट्री नामंज़ूर',
+  entriesRefused_other: '{{count}} एंट्री नामंज़ूर',
+  needsAuthor: 'एंट्री इस फ़ोन पर रहेंगी, जब तक उन्हें करने वाले यहाँ साइन इन न करें।',
+  sentInTheirName: 'कनेक्शन मिलते ही एंट्री उन्हें करने वाले के नाम से भेज दी जाएँगी।',
 };

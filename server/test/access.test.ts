@@ -10,13 +10,16 @@ import { callRoute, routeTable } from './routeTable';
 const backend = backendForFile();
 
 // From the least trusted caller up. Anyone who is not named here is let in.
+const NO_USER = { nobody: 401, gateway: 401, device: 401 };
+const ANY_USER = { nobody: 401, user: 401, operator: 401, supervisor: 401, manager: 401 };
 const REFUSED = {
   anyone: {},
-  user: { nobody: 401, gateway: 401 },
-  operator: { nobody: 401, gateway: 401, user: 403 },
-  supervisor: { nobody: 401, gateway: 401, user: 403, operator: 403 },
-  manager: { nobody: 401, gateway: 401, user: 403, operator: 403, supervisor: 403 },
-  gateway: { nobody: 401, user: 401, operator: 401, supervisor: 401, manager: 401 },
+  user: NO_USER,
+  operator: { ...NO_USER, user: 403 },
+  supervisor: { ...NO_USER, user: 403, operator: 403 },
+  manager: { ...NO_USER, user: 403, operator: 403, supervisor: 403 },
+  gateway: { ...ANY_USER, device: 401 },
+  device: { ...ANY_USER, gateway: 401 },
 };
 
 let mill;
@@ -29,6 +32,7 @@ beforeAll(async () => {
   tokens = {
     nobody: undefined,
     gateway: mill.gateway.credential,
+    device: mill.device.credential,
     user: (await signUp(backend)).accessToken,
     operator: mill.operator.tokens.accessToken,
     supervisor: mill.supervisor.tokens.accessToken,

@@ -29,9 +29,24 @@ export const aFullMill = async (backend) => {
 
   const defectType = await ok(manager.post('/defect-types', { label: 'Slub' }));
 
+  const [weaver, joiner] = await ok(
+    manager.post('/members/batch', { operators: [{ name: 'Weaver' }, { name: 'Joiner' }] }),
+  );
+  await ok(manager.put(`/members/${weaver.userId}/pin`, { pin: '1234' }));
+
   return {
     ...mill,
     defectType,
+    weaver,
+    joinCode: await ok(manager.post(`/members/${joiner.userId}/join-code`)),
+    device: await ok(manager.post('/devices', { name: 'Wall tablet' })),
+    rotation: await ok(
+      manager.post('/rotations', {
+        shiftIds: [mill.shifts.A.id, mill.shifts.C.id],
+        from: '2027-01-18',
+        everyDays: 7,
+      }),
+    ),
     idlePeriod: await ok(manager.idle(cutLoom, { at: at('06:05'), endAt: at('06:10') })),
     floorStop,
     wiredLoom,

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { pick } from 'es-toolkit';
+
 import { anEmail, at, call, PASSWORD, TODAY } from './backend';
 
 const nothing = () => ({});
@@ -30,6 +32,10 @@ const table = {
     'POST /auth/forgot': () => ({ body: { email: anEmail() } }),
     'POST /auth/reset': (mill) => ({ body: { ...mill.forgotten, password: PASSWORD } }),
     'POST /auth/read-invite': (mill) => ({ body: { token: mill.inviteToken } }),
+    'POST /auth/join': (mill) => ({ body: { code: mill.joinCode.code } }),
+    'POST /auth/pin': ({ device, weaver }) => ({
+      body: { credential: device.credential, userId: weaver.userId, pin: '1234' },
+    }),
     'GET /invite': (mill) => ({ query: { token: mill.inviteToken } }),
     'POST /auth/accept-invite': (mill) => ({
       body: { token: mill.inviteToken, name: 'Asha', password: PASSWORD },
@@ -50,8 +56,10 @@ const table = {
       },
     }),
   },
+  device: { 'GET /crew': nothing },
   operator: {
     'GET /me': nothing,
+    'GET /members/:id/access': (mill) => ({ id: mill.operator.userId }),
     'PATCH /me': () => ({
       body: {
         name: 'Asha',
@@ -110,6 +118,19 @@ const table = {
   supervisor: {
     'GET /members': nothing,
     'GET /invites': nothing,
+    'POST /members/:id/join-code': (mill) => ({ id: mill.weaver.userId }),
+    'PUT /members/:id/pin': (mill) => ({ id: mill.weaver.userId, body: { pin: '1234' } }),
+    'GET /devices': nothing,
+    'POST /devices': () => ({ body: { name: 'Phone' } }),
+    'PATCH /devices/:id': (mill) => ({
+      id: mill.device.id,
+      body: { name: 'Tablet', revoked: false },
+    }),
+    'GET /rotations': nothing,
+    'DELETE /rotations/:id': (mill) => ({ id: mill.rotation.id }),
+    'POST /rotations': ({ rotation }) => ({
+      body: pick(rotation, ['shiftIds', 'from', 'everyDays']),
+    }),
     'GET /gateways': nothing,
     'GET /gateways/:id/looms': (mill) => ({ id: mill.gateway.id }),
     'GET /checks': () => ({ query: { cursor: `0_${randomUUID()}` } }),
@@ -158,6 +179,10 @@ const table = {
       id: mill.supervisor.userId,
       body: { role: 'supervisor', active: true, shiftIds: [mill.shifts.A.id] },
     }),
+    'POST /members': () => ({
+      body: { id: randomUUID(), name: 'Asha', staffNumber: 'W1', language: 'gu' },
+    }),
+    'POST /members/batch': () => ({ body: { operators: [{ name: 'Bina' }] } }),
     'POST /invites': () => ({ body: { email: anEmail(), role: 'operator' } }),
     'PATCH /invites/:id': (mill) => ({ id: mill.pendingInvite.id, body: { revoked: true } }),
     'POST /looms': (mill) => ({ body: { code: 'N1', ...loomSettings(mill) } }),

@@ -6,17 +6,19 @@ import type { AccountState } from '../redux/account';
 import { readValue, saveValue, warnNotSaved } from '../storage/savedValues';
 import { readSecret } from '../storage/stores';
 import { createHttp, type Send } from './http';
-import { requestTo, type ApiRequest } from './requestTo';
+import { KeptSessions } from './KeptSessions';
+import type { ApiRequest } from './requestTo';
 import { Session } from './Session';
 
 const TOKENS = 'tokens';
-const UNSENT_SIGN_OUT = 'unsentSignOut';
 
 type SavedTokens = Omit<Tokens, 'member'> & { userId?: string };
 
-/** Who is signed in on this phone. */
+/** Who is using this phone. */
 export class Account {
   session: Session | null = null;
+  member: Member | null = null;
+  readonly kept: KeptSessions;
   /** For the calls that need nobody to be signed in. */
   readonly http: Send;
 
@@ -25,6 +27,25 @@ export class Account {
     private readonly onChange: (state: AccountState) => Promise<void>,
   ) {
     this.http = createHttp(services);
+    this.kept = new KeptSessions(services, this.http, {
+      onRenewed: ({ session, member }) =>
+        void (session === this.session && this.use(session, member)),
+      onEnded: ({ session }) =>
+        void (session === this.session
+          ? this.use(null, null)
+          : this.use(this.session, this.member)),
+    });
+  }
+
+  sessionOf(userId: string) {
+    return this.member?.userId === userId ? this.session : this.kept.of(userId)?.session;
+  }
+
+  /** Hands the phone to someone, or to nobody. Nothing is saved, so it lasts until the app ends. */
+  use(session: Session | null, member: Member | null) {
+    this.session = session;
+    this.member = member;
+    return this.onChange({ status: session ? 'signedIn' : 'signedOut', member });
   }
 
   readonly send: Send = (request) => (this.session?.send ?? this.http)(request);
@@ -33,39 +54,26 @@ export class Account {
     const { secrets, storage } = this.services;
     const tokens: SavedTokens | null = JSON.parse((await readSecret(secrets, TOKENS)) ?? 'null');
     const saved = await readValue(storage, 'account');
+    await this.kept.restore();
     // The keychain outlives an uninstall, and a phone can die between the two saves. One person's
     // tokens must never open another's outbox.
     if (tokens && saved && tokens.userId === saved.member?.userId)
       await this.begin({ ...tokens, ...saved });
-    else await this.onChange({ status: 'signedOut', member: null });
+    else await this.use(null, null);
   }
 
   /** Whoever was signed in to a factory is signed out first. */
   async signIn(tokens: Tokens) {
-    if ((await readValue(this.services.storage, 'account'))?.member && this.session)
-      await this.signOut();
+    if (this.member) await this.signOut();
     await this.save(tokens);
     await this.begin(tokens);
   }
 
-  /** Takes effect at once, with or without a connection. */
+  /** Takes effect at once, with or without a connection. Their waiting writes are still sent. */
   async signOut() {
-    const refreshToken = this.session?.tokens.refreshToken;
-    if (refreshToken)
-      await this.services.secrets.setItemAsync(UNSENT_SIGN_OUT, refreshToken).catch(warnNotSaved);
+    const { session, member } = this;
+    if (session) await this.kept.keep({ ...session.tokens, member }, { isLeaving: true });
     await this.end();
-    void this.sendSignOut();
-  }
-
-  /** Until the server hears of a sign-out, it goes on pushing to this phone. */
-  async sendSignOut() {
-    const { secrets } = this.services;
-    const refreshToken = await readSecret(secrets, UNSENT_SIGN_OUT);
-    if (!refreshToken) return;
-    const [sent] = await Promise.allSettled([
-      this.http(requestTo('POST /auth/logout', { refreshToken })),
-    ]);
-    if (sent.status === 'fulfilled') await secrets.deleteItemAsync(UNSENT_SIGN_OUT);
   }
 
   /** Makes a call that changes the member, and keeps the member that it returns. */
@@ -73,8 +81,9 @@ export class Account {
     const { session } = this;
     const member = await this.send(request);
     if (this.session !== session) return;
-    await this.onChange({ status: 'signedIn', member });
-    await saveValue(this.services.storage, 'account', { member }).catch(warnNotSaved);
+    await this.use(session, member);
+    if (!this.kept.isStaying(session))
+      await saveValue(this.services.storage, 'account', { member }).catch(warnNotSaved);
   }
 
   private async save({ accessToken, refreshToken, member }: Tokens) {
@@ -90,7 +99,7 @@ export class Account {
         if (this.session !== session) return false;
         const [saved] = await Promise.allSettled([
           this.save(renewed),
-          this.onChange({ status: 'signedIn', member: renewed.member }),
+          this.use(session, renewed.member),
         ]);
         return saved.status === 'fulfilled';
       },
@@ -98,16 +107,14 @@ export class Account {
         if (this.session === session) this.end().catch(warnNotSaved);
       },
     });
-    this.session = session;
-    return this.onChange({ status: 'signedIn', member: tokens.member });
+    return this.use(session, tokens.member);
   }
 
   private async end() {
-    this.session = null;
     await Promise.all([
       this.services.secrets.deleteItemAsync(TOKENS),
       this.services.storage.removeItem('account'),
-      this.onChange({ status: 'signedOut', member: null }),
+      this.use(null, null),
     ]);
   }
 }

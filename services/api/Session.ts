@@ -3,7 +3,7 @@ import type { AxiosRequestConfig } from 'axios';
 
 import { failureOf } from './failure';
 import type { Send } from './http';
-import { requestTo } from './requestTo';
+import { requestTo, withBearer } from './requestTo';
 
 interface SessionEvents {
   /** Resolves to whether the tokens are safely on disk. */
@@ -43,10 +43,7 @@ export class Session {
   }
 
   private sendOnce<Body>(request: AxiosRequestConfig) {
-    return this.http<Body>({
-      ...request,
-      headers: { Authorization: `Bearer ${this.tokens.accessToken}` },
-    });
+    return this.http<Body>(withBearer(request, this.tokens.accessToken));
   }
 
   private async refresh() {

@@ -34,6 +34,7 @@ export const settingsTags = [
   'Members',
   'Invites',
   'Gateways',
+  'Devices',
   'AlertRules',
   'Alerts',
   'Assignments',

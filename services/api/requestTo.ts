@@ -18,3 +18,11 @@ export const requestTo = <R extends Route>(
     [method === 'get' ? 'params' : 'data']: input,
   };
 };
+
+export const withBearer = <Answer>(
+  request: ApiRequest<Answer>,
+  token: string,
+): ApiRequest<Answer> => ({
+  ...request,
+  headers: { Authorization: `Bearer ${token}` },
+});

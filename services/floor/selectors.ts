@@ -35,13 +35,20 @@ export const selectEndedRun = (state: AppState) => runsAt(selectRuns(state), sta
 export const selectNextRun = (state: AppState) =>
   selectRuns(state).find((run) => run.startAt > state.clock.now);
 
-export const selectQueue = createSelector([(state: AppState) => state.outbox], sortQueue);
+export const selectWholeQueue = createSelector([(state: AppState) => state.outbox], sortQueue);
+
+/** The writes of whoever is using the phone. */
+export const selectQueue = createSelector(
+  [selectWholeQueue, (state: AppState) => state.account.member?.userId],
+  (queue, userId) =>
+    mapValues(queue, (writes) => writes.filter(({ author }) => author.userId === userId)),
+);
 
 const selectKnownStops = (state: AppState) => state.snapshot.floorStops;
 
 /** The floor as the waiting writes will leave it. */
 export const selectPrediction = createSelector(
-  [selectTiles, selectKnownStops, (state: AppState) => selectQueue(state).waiting, selectRuns],
+  [selectTiles, selectKnownStops, (state: AppState) => selectWholeQueue(state).waiting, selectRuns],
   predictFloor,
 );
 

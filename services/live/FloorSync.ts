@@ -84,6 +84,9 @@ export class FloorSync {
     const { store } = this.parts;
     const state = store.getState();
     const { snapshot } = state;
+    // Whoever used this phone before may work in another factory.
+    if (tiles.some(({ factoryId }) => factoryId !== snapshot.plan?.factory.id)) return;
+
     const { floorStops } = predictFloor(
       snapshot.tiles,
       snapshot.floorStops,

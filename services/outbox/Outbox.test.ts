@@ -24,8 +24,9 @@ const anOutbox = async (faults = {}, storage = memoryStorage()) => {
     return (faults[id] ?? answerWith(200, { id }))(request);
   };
   const outbox = new Outbox({
-    disk: savedWrites(storage, 'author'),
-    send: createHttp({ apiUrl: '', httpAdapter }),
+    disk: savedWrites(storage),
+    author: () => ({ userId: 'author' }),
+    senderFor: () => createHttp({ apiUrl: '', httpAdapter }),
     isReached: () => true,
     onStall: () => {},
     onChange: (writes) => {

@@ -9,7 +9,7 @@ import { warnNotSaved } from '../storage/savedValues';
 import type { savedWrites } from './savedWrites';
 import { isHealthy, sendWrite, type Attempt } from './sendWrite';
 import { sortQueue } from './sortQueue';
-import type { Draft, QueuedWrite } from './writes';
+import type { Author, Draft, QueuedWrite } from './writes';
 
 // After this many, a write is set aside so that it cannot jam the queue.
 const MOST_CRASHES = 5;
@@ -18,7 +18,10 @@ const STALLED_AFTER = 3 * SECOND;
 
 interface OutboxParts {
   disk: ReturnType<typeof savedWrites>;
-  send: Send;
+  /** Whoever is using the phone. */
+  author(): Author;
+  /** Sends in someone's name, if the phone has a session of theirs. */
+  senderFor(userId: string): Send | undefined;
   /** Whether the server answered when it was last asked for anything. */
   isReached(): boolean;
   onChange(writes: QueuedWrite[]): void;
@@ -29,14 +32,17 @@ interface OutboxParts {
   onPause(isAnyWaiting: boolean): void;
 }
 
-/** The one path of one member's writes from the floor: to disk, to the screen, then to the server. */
+/**
+ * The one path of every write from the floor: to disk, to the screen, then to the server.
+ * All who use the phone share one queue, since one of them may end the stop that another began.
+ */
 export class Outbox {
   private writes: QueuedWrite[] = [];
   private lastPosition = 0;
   private isSending = false;
   private isClosed = false;
   private heldId: string | null = null;
-  private readonly sentIds: string[] = [];
+  private readonly sent: QueuedWrite[] = [];
   private readonly crashes = new Map<string, number>();
   private readonly backoff = new Backoff();
   private readonly saving = new Mutex();
@@ -52,7 +58,14 @@ export class Outbox {
     this.show(saved);
   }
 
-  /** What is still unsent stays on disk for its author. */
+  /** Call it whenever the phone gains or loses a session. */
+  resume() {
+    this.isClosed = false;
+    this.show(this.writes);
+    void this.drain();
+  }
+
+  /** What is still unsent stays on disk. */
   close() {
     this.isClosed = true;
     this.backoff.reset();
@@ -61,18 +74,19 @@ export class Outbox {
 
   /** Takes sent writes off the disk. Until then a restart sends them again, which is safe. */
   forgetSent() {
-    if (this.sentIds.length > 0) this.parts.disk.remove(this.sentIds.splice(0)).catch(warnNotSaved);
+    if (this.sent.length > 0) this.parts.disk.remove(this.sent.splice(0)).catch(warnNotSaved);
   }
 
   /** Resolves once the disk has the write. With a queued write's id, it takes that one's place. */
   async put(write: Draft & Required<Write>) {
+    const author = this.parts.author();
     // In turn, or a slow save could let a later write be sent first.
     await this.saving.acquire();
     try {
       const position =
         this.writes.find(({ id }) => id === write.id)?.position ?? ++this.lastPosition;
       const mustWait = !this.parts.isReached() || this.without([write.id]).length > 0;
-      await this.store({ ...write, position, refusal: undefined, isUnsent: mustWait });
+      await this.store({ ...write, author, position, refusal: undefined, isUnsent: mustWait });
       this.crashes.delete(write.id);
     } finally {
       this.saving.release();
@@ -82,9 +96,9 @@ export class Outbox {
 
   /** The writes that act on its record go with it. */
   async discard(id: string) {
-    const ids = this.withDependants(id).map((write) => write.id);
-    await this.parts.disk.remove(ids);
-    this.show(this.without(ids));
+    const writes = this.withDependants(id);
+    await this.parts.disk.remove(writes);
+    this.show(this.without(writes.map((write) => write.id)));
     void this.drain();
   }
 
@@ -123,7 +137,7 @@ export class Outbox {
   }
 
   private next() {
-    const [first] = sortQueue(this.writes).waiting;
+    const [first] = sortQueue(this.markedWrites()).waiting;
     return this.isClosed || first?.id === this.heldId ? undefined : first;
   }
 
@@ -133,7 +147,7 @@ export class Outbox {
     const attempt = this.afterCrashes(write, await this.send(write));
     clearTimeout(stall);
     this.parts.onStall(attempt.outcome === 'waiting');
-    if (attempt.outcome === 'sent') this.sentIds.push(write.id);
+    if (attempt.outcome === 'sent') this.sent.push(write);
     if (this.isClosed) return false;
 
     this.parts.onAttempt(write, attempt);
@@ -144,7 +158,9 @@ export class Outbox {
 
   /** A write that got no answer may be on the server. So with no connection, it is not even tried. */
   private async send(write: QueuedWrite): Promise<Attempt> {
-    const { send, isReached, disk } = this.parts;
+    const { senderFor, isReached, disk } = this.parts;
+    const send = senderFor(write.author.userId);
+    if (!send) return { outcome: 'waiting' };
     if (write.isUnsent) {
       const isWorthTrying = isReached() || (await isHealthy(send));
       // Its author may have opened or changed it meanwhile.
@@ -179,12 +195,18 @@ export class Outbox {
     await this.parts.disk.save(refused).catch(warnNotSaved);
   }
 
+  private markedWrites() {
+    return this.writes.map((write) =>
+      this.parts.senderFor(write.author.userId) ? write : { ...write, needsSignIn: true },
+    );
+  }
+
   private without(ids: string[]) {
     return this.writes.filter((write) => !ids.includes(write.id));
   }
 
   private show(writes: QueuedWrite[]) {
     this.writes = writes.sort((a, b) => a.position - b.position);
-    if (!this.isClosed) this.parts.onChange(this.writes);
+    if (!this.isClosed) this.parts.onChange(this.markedWrites());
   }
 }

@@ -11,12 +11,13 @@ const dependsOn = (write: QueuedWrite, stuck: QueuedWrite) =>
     getsLoomRunning(stuck) &&
     write.position <= (stuck.refusal?.queueEnd ?? 0));
 
-/** A refused write holds back only the writes that depend on it. The rest wait to be sent. */
+/** A write that cannot be sent holds back only the writes that depend on it. The rest wait to be sent. */
 export const sortQueue = (writes: readonly QueuedWrite[]) => {
   const waiting: QueuedWrite[] = [];
   const stuck: QueuedWrite[] = [];
   for (const write of writes) {
-    const isStuck = write.refusal || stuck.some((earlier) => dependsOn(write, earlier));
+    const isStuck =
+      write.refusal || write.needsSignIn || stuck.some((earlier) => dependsOn(write, earlier));
     (isStuck ? stuck : waiting).push(write);
   }
   return { waiting, stuck };

@@ -1,28 +1,12 @@
 import type { Write } from '@weftwatch/domain/contracts/fields';
-import type { InputOf, OutputOf, Route } from '@weftwatch/domain/endpoints/all';
+import type { Member } from '@weftwatch/domain/contracts/members';
+import type { InputOf, OutputOf } from '@weftwatch/domain/endpoints/all';
+import { floorWriteRoutes } from '@weftwatch/domain/endpoints/floorWrites';
 
 import type { Failure } from '../api/failure';
 import { requestTo, type ApiRequest } from '../api/requestTo';
 
-/** Each kind of write from the floor, and its endpoint. The kinds are saved, so they never change. */
-const routes = {
-  status: 'POST /looms/:id/status',
-  voidIdle: 'POST /idle-periods/:id/void',
-  startStoppage: 'POST /looms/:id/stoppages',
-  endStoppage: 'POST /stoppages/:id/end',
-  reason: 'PATCH /stoppages/:id',
-  voidStoppage: 'POST /stoppages/:id/void',
-  count: 'POST /production',
-  voidCount: 'POST /production/:id/void',
-  quality: 'POST /quality-issues',
-  voidQuality: 'POST /quality-issues/:id/void',
-  beam: 'POST /looms/:id/beams',
-  stopFloor: 'POST /floor-stops',
-  resumeFloor: 'POST /floor-stops/:id/end',
-  voidFloorStop: 'POST /floor-stops/:id/void',
-} satisfies Record<string, Route>;
-
-type Routes = typeof routes;
+type Routes = typeof floorWriteRoutes;
 
 interface DraftOf<Kind extends keyof Routes> {
   kind: Kind;
@@ -37,12 +21,19 @@ export type Draft = { [Kind in keyof Routes]: DraftOf<Kind> }[keyof Routes];
 
 export type WriteReply = OutputOf<Routes[keyof Routes]>;
 
+/** A write that release 1.0.0 saved has only the id. */
+export type Author = Pick<Member, 'userId'> & Partial<Pick<Member, 'shownName' | 'role'>>;
+
 export type QueuedWrite = Draft &
   Required<Write> & {
+    /** Whose write it is. It is only ever sent in their name. */
+    author: Author;
     /** Its place in the queue. */
     position: number;
     /** It has never left the phone, so it can still be changed. */
     isUnsent?: boolean;
+    /** Its author has no session on this phone. This is never saved. */
+    needsSignIn?: boolean;
     /** Once refused, it waits for its author. `queueEnd` was the last position at that moment. */
     refusal?: Failure & { queueEnd: number };
   };
@@ -57,6 +48,6 @@ export const requestFor = ({
   targetId,
   body,
 }: QueuedWrite): ApiRequest<WriteReply> => ({
-  ...requestTo(routes[kind], undefined, targetId ?? loomId ?? ''),
+  ...requestTo(floorWriteRoutes[kind], undefined, targetId ?? loomId ?? ''),
   data: { ...body, id, at, loomId },
 });

@@ -17,3 +17,5 @@ export const usePermission = (isAllowed: (member: Member) => boolean) => {
 export const usePlan = () => useAppSelector((state) => state.snapshot.plan);
 
 export const useNow = () => useAppSelector((state) => state.clock.now);
+
+export const useIsSharedDevice = () => useAppSelector((state) => state.crew !== null);

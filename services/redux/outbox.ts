@@ -9,7 +9,7 @@ export const writeSent = createAction<{ id: string; tiles: Tile[]; floorStops: O
   'outbox/writeSent',
 );
 
-/** The signed-in member's writes that the server does not have yet, in order. */
+/** Everyone's writes on this phone that the server does not have yet, in order. */
 export const outboxSlice = createSlice({
   name: 'outbox',
   initialState: (): QueuedWrite[] => [],

@@ -4,6 +4,7 @@ import { api, type ThunkExtra } from '../api/api';
 import { accountSlice } from './account';
 import { clockSlice } from './clock';
 import { connectionSlice } from './connection';
+import { crewSlice } from './crew';
 import { outboxSlice } from './outbox';
 import { snapshotSlice } from './snapshot';
 
@@ -11,6 +12,7 @@ const reducer = combineSlices(
   accountSlice,
   clockSlice,
   connectionSlice,
+  crewSlice,
   outboxSlice,
   snapshotSlice,
   api,

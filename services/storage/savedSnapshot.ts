@@ -7,11 +7,12 @@ import { keysUnder, readAllUnder, type KeyValueStore } from './stores';
 
 // The snapshot is only a copy. To change its shape, change the number, and the old one is dropped.
 const ALL = 'snapshot/';
-const prefixOf = ({ factoryId, userId }: Member) => `${ALL}3/${factoryId}/${userId}/`;
+const prefixOf = ({ factoryId }: Member) => `${ALL}4/${factoryId}/`;
 
 // Android cannot read back a value of more than about 2 MB.
 const TILES_PER_KEY = 500;
 
+/** The operators of a shared device have one copy of the tiles between them, and the rest each their own. */
 export const saveSnapshot = async (store: KeyValueStore, member: Member, snapshot: Snapshot) => {
   const { tiles, ...rest } = snapshot;
   const prefix = prefixOf(member);
@@ -19,22 +20,24 @@ export const saveSnapshot = async (store: KeyValueStore, member: Member, snapsho
     `${prefix}tiles/${index}`,
     JSON.stringify(some),
   ]);
-  pairs.push([`${prefix}rest`, JSON.stringify(rest)]);
+  pairs.push([`${prefix}of/${member.userId}`, JSON.stringify(rest)]);
 
   await store.multiSet(pairs);
-  await store.multiRemove(
-    difference(
-      await keysUnder(store, ALL),
-      pairs.map(([key]) => key),
-    ),
+  const unsaved = difference(
+    await keysUnder(store, ALL),
+    pairs.map(([key]) => key),
   );
+  await store.multiRemove(unsaved.filter((key) => !key.startsWith(`${prefix}of/`)));
 };
 
 export const readSnapshot = async (
   store: KeyValueStore,
   member: Member,
 ): Promise<Snapshot | null> => {
-  const [rest] = await readAllUnder<Omit<Snapshot, 'tiles'>>(store, `${prefixOf(member)}rest`);
+  const [rest] = await readAllUnder<Omit<Snapshot, 'tiles'>>(
+    store,
+    `${prefixOf(member)}of/${member.userId}`,
+  );
   const tiles = await readAllUnder<Tile[]>(store, `${prefixOf(member)}tiles/`);
   return rest ? { ...rest, tiles: keyBy(tiles.flat(), (tile) => tile.id) } : null;
 };

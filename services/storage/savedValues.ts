@@ -1,3 +1,4 @@
+import type { Crew } from '@weftwatch/domain/contracts/crew';
 import type { Language, Member } from '@weftwatch/domain/contracts/members';
 
 import type { KeyValueStore } from './stores';
@@ -9,8 +10,18 @@ export interface CountDraft {
   entries: Record<string, { typed: Record<string, string>; seenPicks: number }>;
 }
 
+export interface SavedSession {
+  id: string;
+  member: Member | null;
+  /** It ends once its waiting writes are sent. */
+  isLeaving: boolean;
+}
+
 interface SavedValues {
   account: { member: Member | null };
+  keptSessions: SavedSession[];
+  /** On a shared device. */
+  crew: Crew;
   /** The server's clock less the phone's, in milliseconds. */
   clockOffset: number;
   language: Language;

@@ -1,7 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 
 import { fill, gone, logPicks, openAs, shown, startApp, tap } from './support/app';
-import { answerWith, loseReply } from './support/network';
+import { answerWith, drop, loseReply } from './support/network';
 import { tokensOf } from './support/phone';
 import { runAs, startRuntime } from './support/runtime';
 import { aWorkingMill, serverForFile } from './support/server';
@@ -38,26 +38,53 @@ const withCountWaiting = async () => {
 describe('with a count waiting', () => {
   it('signing out says so first', async () => {
     await withCountWaiting();
-
     await tap('Profile', 'Sign out');
 
-    expect(await shown(/^1 entry has not been sent/)).toBeOnTheScreen();
+    expect(await shown(/^1 entry waiting/)).toBeOnTheScreen();
   });
 
-  it('it waits for its author while another operator uses the phone', async () => {
-    const { phone, operator, addMember, expectCountToArrive } = await withCountWaiting();
-    const colleague = await addMember('operator', 'Other Operator');
+  it('the sign-in screen says whose it is', async () => {
+    await withCountWaiting();
     await signOut();
-    const tries = phone.callsTo('POST /production');
+
+    expect(await shown('Test Operator · 1 entry waiting')).toBeOnTheScreen();
+  });
+
+  it('the sign-in screen says when it has been refused', async () => {
+    const { phone, assign, loom } = await withCountWaiting();
+    await signOut();
+    await assign(null, [loom]);
     phone.goOnline();
 
+    expect(await shown('Test Operator · 1 entry refused')).toBeOnTheScreen();
+  });
+
+  it('its author’s session ends once it has been sent, even after a restart', async () => {
+    const { phone, app, expectCountToArrive } = await withCountWaiting();
+    const { accessToken } = JSON.parse(await phone.secrets.getItemAsync('tokens'));
+    await signOut();
+    app.unmount();
+    phone.goOnline();
+    startApp(phone);
+
+    await expectCountToArrive();
+    await waitFor(async () =>
+      expect((await backend.call(server, 'POST', '/production', {}, accessToken)).status).toBe(401),
+    );
+  });
+
+  it('it is sent in its author’s name while another operator uses the phone', async () => {
+    const { phone, addMember, expectCountToArrive } = await withCountWaiting();
+    const colleague = await addMember('operator', 'Other Operator');
+    const mend = phone.disturb('POST /production', drop);
+    await signOut();
+    phone.goOnline();
     await signIn(colleague);
     await shown('No looms assigned to you now');
-    expect(screen.queryByText(/waiting|not sent/i)).toBeNull();
-    await signOut();
-    expect(phone.callsTo('POST /production')).toBe(tries);
 
-    await signIn(operator);
+    mend();
+    phone.goOnline();
+
     await expectCountToArrive();
   });
 

@@ -19,6 +19,7 @@ import { useAppSelector } from '@/services/redux/hooks';
 import { joinFacts } from '@/utils/words';
 
 import { AssignSheet } from './AssignSheet';
+import { RotationRow } from './RotationRow';
 import { useAssignmentsQuery } from './services/api';
 import { useOperatorOptions } from './useOperatorOptions';
 
@@ -70,6 +71,7 @@ export const AssignmentBoard = ({ firstRun }: AssignmentBoardProps) => {
           />
         }
       />
+      <RotationRow />
       {operator && ownIds.length > 0 && (
         <Button
           label={t('assignments.moveAll', { name: operator.label })}

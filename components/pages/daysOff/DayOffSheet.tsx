@@ -1,9 +1,8 @@
 import { newDayOffSchema } from '@weftwatch/domain/contracts/shifts';
 import { addToDate } from '@weftwatch/domain/time';
-import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { DateField } from '@/components/common/DateField';
+import { FormDate } from '@/components/common/FormDate';
 import { FormField } from '@/components/common/FormField';
 import { FormSheet } from '@/components/layout/FormSheet';
 import { useQuestion } from '@/components/layout/useQuestion';
@@ -49,18 +48,7 @@ export const DayOffSheet = ({ onClose }: DayOffSheetProps) => {
         form={form}
         onClose={onClose}
       >
-        <Controller
-          control={form.control}
-          name="date"
-          render={({ field, fieldState }) => (
-            <DateField
-              label={t('common.date')}
-              error={fieldState.error?.message}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          )}
-        />
+        <FormDate control={form.control} name="date" label={t('common.date')} />
         <FormField
           control={form.control}
           name="label"

@@ -5,7 +5,6 @@ import { Card } from '@/components/common/Card';
 import { Figure } from '@/components/common/Figure';
 import { FigureGrid } from '@/components/common/FigureGrid';
 import { EfficiencyFigure } from '@/components/pages/floor/EfficiencyFigure';
-import { awaitsCount } from '@/components/pages/floor/useLoomWords';
 import { useTarget } from '@/services/floor/hooks';
 import { selectCurrentRun, type LoomView } from '@/services/floor/selectors';
 import { useFactoryTime } from '@/services/floor/useFactoryTime';
@@ -13,7 +12,7 @@ import { useAppSelector } from '@/services/redux/hooks';
 import { formatTenths, formatWhole, NO_FIGURE } from '@/utils/numbers';
 import { joinFacts } from '@/utils/words';
 
-import { useLoomWords } from '../floor/useLoomWords';
+import { awaitsCount, useLoomWords } from '../floor/useLoomWords';
 
 interface ShiftTotalsProps {
   loom: LoomView;

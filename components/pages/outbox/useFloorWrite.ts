@@ -62,7 +62,7 @@ export const useFloorWrite = (queued?: QueuedWrite) => {
         !isEdit &&
         runtime.store.getState().outbox.some(isUnanswered)
       ) {
-        runtime.ofMember?.outbox.discard(write.id).catch(toastError);
+        runtime.outbox.discard(write.id).catch(toastError);
       }
     },
     [runtime, isEdit],

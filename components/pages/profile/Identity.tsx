@@ -23,7 +23,7 @@ export const Identity = ({ member }: IdentityProps) => {
       <View style={styles.words}>
         <Text variant="title">{member.name}</Text>
         <Text variant="small" tone="muted">
-          {member.email}
+          {member.email ?? t('users.numbered', { number: member.staffNumber })}
         </Text>
         <Tag label={t(`users.role.${member.role}`)} />
       </View>

@@ -1,4 +1,5 @@
 import type { Member } from '@weftwatch/domain/contracts/members';
+import { compact } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,9 +7,10 @@ import { ListGroup } from '@/components/common/ListGroup';
 import { ListRow } from '@/components/common/ListRow';
 import { ConfirmAction } from '@/components/layout/ConfirmAction';
 import { currentLanguage } from '@/services/language';
-import { useAppSelector } from '@/services/redux/hooks';
+import { useIsSharedDevice } from '@/services/redux/hooks';
 import { useRuntime } from '@/services/useRuntime';
 
+import { useUnsentByAuthor } from '../outbox/useUnsentByAuthor';
 import { languageNames, LanguageSheet } from './LanguageSheet';
 import { NameSheet } from './NameSheet';
 import { PasswordSheet } from './PasswordSheet';
@@ -19,8 +21,9 @@ interface ProfileMenuProps {
 
 export const ProfileMenu = ({ member }: ProfileMenuProps) => {
   const { t } = useTranslation();
-  const { account } = useRuntime();
-  const unsent = useAppSelector((state) => state.outbox.length);
+  const { account, device } = useRuntime();
+  const isShared = useIsSharedDevice();
+  const unsent = useUnsentByAuthor()[member.userId];
   const [sheet, setSheet] = useState<'name' | 'language' | 'password' | 'signOut' | null>(null);
   const close = () => setSheet(null);
 
@@ -38,19 +41,29 @@ export const ProfileMenu = ({ member }: ProfileMenuProps) => {
           title={t('profile.changeName')}
           onPress={() => setSheet('name')}
         />
-        <ListRow
-          icon="lock-outline"
-          title={t('profile.changePassword')}
-          onPress={() => setSheet('password')}
-        />
+        {member.email && !isShared && (
+          <ListRow
+            icon="lock-outline"
+            title={t('profile.changePassword')}
+            onPress={() => setSheet('password')}
+          />
+        )}
       </ListGroup>
       <ListGroup>
-        <ListRow
-          destructive
-          icon="logout"
-          title={t('profile.signOut')}
-          onPress={() => setSheet('signOut')}
-        />
+        {isShared ? (
+          <ListRow
+            icon="account-switch-outline"
+            title={t('devices.switch')}
+            onPress={() => void device.switchOut()}
+          />
+        ) : (
+          <ListRow
+            destructive
+            icon="logout"
+            title={t('profile.signOut')}
+            onPress={() => setSheet('signOut')}
+          />
+        )}
       </ListGroup>
 
       {sheet === 'name' && <NameSheet name={member.name} onClose={close} />}
@@ -60,9 +73,11 @@ export const ProfileMenu = ({ member }: ProfileMenuProps) => {
         <ConfirmAction
           destructive
           title={t('profile.signOutTitle')}
-          message={
-            unsent > 0 ? t('profile.signOutUnsent', { count: unsent }) : t('profile.signOutMessage')
-          }
+          message={compact([
+            unsent &&
+              `${unsent.summary}. ${t(unsent.needsAuthor ? 'outbox.needsAuthor' : 'outbox.sentInTheirName')}`,
+            t(member.email ? 'profile.signOutMessage' : 'profile.signOutNeedsCode'),
+          ]).join('\n\n')}
           confirmLabel={t('profile.signOut')}
           action={() => account.signOut()}
           onClose={close}

@@ -17,7 +17,6 @@ import { useQuestion } from '@/components/layout/useQuestion';
 import { useSaveForm } from '@/components/layout/useSaveForm';
 import type { LoomSheetProps } from '@/components/pages/outbox/loomSheetProps';
 import { toastSaved, useFloorWrite } from '@/components/pages/outbox/useFloorWrite';
-import { metresUnderstood } from '@/components/pages/production/amounts';
 import { EmptyListNotice } from '@/components/pages/settings/EmptyListNotice';
 import { useChoices } from '@/services/floor/hooks';
 import { selectCurrentRun } from '@/services/floor/selectors';
@@ -28,7 +27,7 @@ import { joinFacts } from '@/utils/words';
 
 import { PeriodFields } from '../periods/PeriodFields';
 import { usePeriod } from '../periods/usePeriod';
-import { describeAmount } from '../production/amounts';
+import { describeAmount, metresUnderstood } from '../production/amounts';
 import { StarterButton } from '../settings/StarterButton';
 
 const schema = z.object({ defectTypeId: id, metres: typedDecimal.pipe(metres), note });

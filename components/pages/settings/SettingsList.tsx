@@ -1,3 +1,4 @@
+import type { Member } from '@weftwatch/domain/contracts/members';
 import { canManage } from '@weftwatch/domain/permissions';
 import { partition } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
@@ -26,6 +27,12 @@ interface SettingsListProps<Item> {
   empty: { title: string; message: string };
   query: Query<Item[]>;
   describe: (item: Item) => SettingsRow;
+  /** Who may add and edit. Managers, unless given. */
+  mayEdit?: (member: Member) => boolean;
+  /** Which entries open their sheet. By default, all of them for those who may edit. */
+  mayOpen?: (item: Item) => boolean;
+  /** Shown above the list. */
+  header?: ReactNode;
   /** Shown to a manager below the list, such as one-tap starters. */
   renderExtra?: (items: Item[]) => ReactNode;
   /** For entries that have a screen of their own, which supervisors may open too. */
@@ -42,14 +49,18 @@ export const SettingsList = <Item extends { id: string }>({
   empty,
   query,
   describe,
+  mayEdit = canManage,
+  mayOpen,
+  header,
   renderExtra,
   onOpen,
   renderSheet,
 }: SettingsListProps<Item>) => {
-  const isManager = usePermission(canManage);
+  const isEditor = usePermission(mayEdit);
   const [editing, setEditing] = useState<{ item?: Item } | null>(null);
 
-  const open = onOpen ?? (isManager ? (item: Item) => setEditing({ item }) : undefined);
+  const open = onOpen ?? ((item: Item) => setEditing({ item }));
+  const opens = mayOpen ?? (() => isEditor || onOpen !== undefined);
 
   const renderRow = (item: Item) => {
     const { outOfUse, ...row } = describe(item);
@@ -61,7 +72,7 @@ export const SettingsList = <Item extends { id: string }>({
           iconTone: tones.neutral,
           right: <Tag label={outOfUse} tone={tones.neutral} />,
         })}
-        onPress={open && (() => open(item))}
+        onPress={opens(item) ? () => open(item) : undefined}
       />
     );
   };
@@ -70,7 +81,7 @@ export const SettingsList = <Item extends { id: string }>({
     <LiveScreen
       title={title}
       scroll={false}
-      footer={isManager && <Button label={addLabel} icon="plus" onPress={() => setEditing({})} />}
+      footer={isEditor && <Button label={addLabel} icon="plus" onPress={() => setEditing({})} />}
     >
       <Fetched query={query}>
         {(items) => (
@@ -79,7 +90,8 @@ export const SettingsList = <Item extends { id: string }>({
             keyOf={({ id }) => id}
             renderRow={renderRow}
             empty={<EmptyState icon={icon} {...empty} />}
-            footer={isManager && renderExtra?.(items)}
+            header={header}
+            footer={isEditor && renderExtra?.(items)}
             onRefresh={query.refetch}
           />
         )}

@@ -56,6 +56,11 @@ export const SettingsMenu = () => {
           onPress={() => navigate('Users')}
         />
         <ListRow
+          icon="tablet-cellphone"
+          title={t('devices.title')}
+          onPress={() => navigate('Devices')}
+        />
+        <ListRow
           icon="clock-outline"
           title={t('shifts.title')}
           onPress={() => navigate('Shifts')}

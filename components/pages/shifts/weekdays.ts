@@ -1,4 +1,7 @@
+import { weekdayOf } from '@weftwatch/domain/time';
+
 import { i18n } from '@/locales';
+import { describeDay } from '@/utils/words';
 
 const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0] as const;
 
@@ -11,3 +14,7 @@ export const describeWeekdays = (weekdays: number[]) => {
     ? i18n.t('shifts.everyDay')
     : chosen.map(({ label }) => label).join(', ');
 };
+
+/** "Mon, 18 Jan". */
+export const describeWeekday = (date: string) =>
+  `${weekdayOptions().find(({ value }) => value === weekdayOf(date))?.label}, ${describeDay(date)}`;

@@ -15,16 +15,18 @@ import { useEditInviteMutation, useSendInviteMutation } from './services/api';
 interface InviteSheetProps {
   /** A pending invite, to resend or revoke. */
   invite?: Invite;
+  /** An operator who was added by name, and is to get an e-mail. */
+  userId?: string;
   onClose: () => void;
 }
 
-export const InviteSheet = ({ invite, onClose }: InviteSheetProps) => {
+export const InviteSheet = ({ invite, userId = invite?.userId, onClose }: InviteSheetProps) => {
   const { t } = useTranslation();
   const [send] = useSendInviteMutation();
   const [edit] = useEditInviteMutation();
   const form = useSaveForm(
     newInviteSchema,
-    invite ?? { email: '', role: 'operator' },
+    invite ?? { email: '', role: 'operator', userId },
     async (input) => {
       await send(input).unwrap();
       toast.success(t('users.inviteSent'), input.email);
@@ -43,13 +45,15 @@ export const InviteSheet = ({ invite, onClose }: InviteSheetProps) => {
       {!invite && (
         <FormField control={form.control} name="email" {...emailField()} autoComplete="off" />
       )}
-      <FormChoice
-        control={form.control}
-        name="role"
-        label={t('users.roleLabel')}
-        hint={t('users.roleHint')}
-        options={roleOptions()}
-      />
+      {!userId && (
+        <FormChoice
+          control={form.control}
+          name="role"
+          label={t('users.roleLabel')}
+          hint={t('users.roleHint')}
+          options={roleOptions()}
+        />
+      )}
       {invite && (
         <DestructiveButton
           label={t('users.revoke')}

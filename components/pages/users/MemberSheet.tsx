@@ -1,9 +1,12 @@
 import { memberSchema, type Member } from '@weftwatch/domain/contracts/members';
+import { worksLooms } from '@weftwatch/domain/permissions';
 import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Field } from '@/components/common/Field';
 import { FormChoice } from '@/components/common/FormChoice';
+import { FormField } from '@/components/common/FormField';
+import { SideBySide } from '@/components/common/SideBySide';
 import { Toggles } from '@/components/common/Toggles';
 import { FormSheet } from '@/components/layout/FormSheet';
 import { useQuestion } from '@/components/layout/useQuestion';
@@ -13,10 +16,18 @@ import { useShiftsQuery } from '@/components/pages/shifts/services/api';
 import { localName } from '@/locales';
 import { useMember } from '@/services/redux/hooks';
 
+import { languageOptions } from '../profile/LanguageSheet';
+import { OperatorAccess } from './OperatorAccess';
 import { roleOptions } from './roles';
 import { useEditMemberMutation } from './services/api';
 
-const schema = memberSchema.pick({ role: true, shiftIds: true });
+const schema = memberSchema.pick({
+  name: true,
+  staffNumber: true,
+  language: true,
+  role: true,
+  shiftIds: true,
+});
 
 interface MemberSheetProps {
   member: Member;
@@ -48,19 +59,44 @@ export const MemberSheet = ({ member, onClose }: MemberSheetProps) => {
   return (
     <>
       <FormSheet
-        title={member.name}
-        subtitle={member.email}
+        title={member.shownName}
+        subtitle={member.email ?? undefined}
         form={form}
         saveLabel={member.active ? undefined : t('settings.bringBack')}
         onClose={onClose}
       >
-        <FormChoice
-          control={form.control}
-          name="role"
-          label={t('users.roleLabel')}
-          hint={t('users.roleHint')}
-          options={roleOptions()}
-        />
+        {worksLooms(member) && <OperatorAccess member={member} />}
+        <SideBySide>
+          <FormField
+            control={form.control}
+            name="name"
+            label={t('settings.name')}
+            autoCapitalize="words"
+          />
+          <FormField
+            control={form.control}
+            name="staffNumber"
+            label={t('users.staffNumber')}
+            autoCorrect={false}
+          />
+        </SideBySide>
+        {worksLooms(member) && (
+          <FormChoice
+            control={form.control}
+            name="language"
+            label={t('profile.language')}
+            options={languageOptions}
+          />
+        )}
+        {member.email && (
+          <FormChoice
+            control={form.control}
+            name="role"
+            label={t('users.roleLabel')}
+            hint={t('users.roleHint')}
+            options={roleOptions()}
+          />
+        )}
         {role === 'supervisor' && shifts.length > 0 && (
           <Controller
             control={form.control}

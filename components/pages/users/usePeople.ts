@@ -5,7 +5,9 @@ import type { Query } from '@/components/layout/Fetched';
 
 import { useInvitesQuery, useMembersQuery } from './services/api';
 
-type MemberOrInvite = (Member & { id: string }) | Invite;
+export type MemberOrInvite = (Member & { id: string }) | Invite;
+
+export const isMember = (person: MemberOrInvite) => 'staffNumber' in person;
 
 /** Pending invites, then members, as one list. */
 export const usePeople = (): Query<MemberOrInvite[]> => {

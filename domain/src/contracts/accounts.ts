@@ -1,9 +1,8 @@
 import { z } from 'zod';
 
-import { toLatinDigits } from '../digits';
 import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH, RESET_CODE_DIGITS } from '../limits';
 import { problem } from '../messages/catalogue';
-import { flag, id, instant, name, text } from './fields';
+import { flag, id, instant, name, text, typedDigits } from './fields';
 import { memberSchema, roleSchema } from './members';
 
 const email = z
@@ -31,14 +30,17 @@ export type SignIn = z.infer<typeof signInSchema>;
 
 export const refreshSchema = z.object({ refreshToken: secret });
 
+export const signOutSchema = refreshSchema.extend({
+  /** The session may still send writes from the floor, and nothing else, until it is signed out again. */
+  keepSending: flag.optional(),
+});
+export type SignOut = z.infer<typeof signOutSchema>;
+
 export const forgotSchema = z.object({ email });
 
 export const resetSchema = z.object({
   email,
-  code: z
-    .string(problem('bad_reset_code'))
-    .overwrite((code) => toLatinDigits(code).replace(/[\s-]/g, ''))
-    .length(RESET_CODE_DIGITS),
+  code: typedDigits('bad_reset_code', RESET_CODE_DIGITS),
   password: newPassword,
 });
 export type Reset = z.infer<typeof resetSchema>;
@@ -80,7 +82,12 @@ export const tokensSchema = z.object({
 });
 export type Tokens = z.infer<typeof tokensSchema>;
 
-export const newInviteSchema = z.object({ email, role: roleSchema });
+export const newInviteSchema = z.object({
+  email,
+  role: roleSchema,
+  /** An operator who was added by name, and is to get this e-mail. They stay an operator. */
+  userId: id.optional(),
+});
 export type NewInvite = z.infer<typeof newInviteSchema>;
 
 export const inviteChangeSchema = z.object({ role: roleSchema, revoked: flag }).partial();

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
+import { toLatinDigits } from '../digits';
 import { MAX_CODE_LENGTH, MAX_METRES, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../limits';
-import { problem } from '../messages/catalogue';
+import { problem, type ProblemCode } from '../messages/catalogue';
 
 // PostgreSQL stores neither a NUL nor half of a surrogate pair.
 const isStorable = (value: string) => !value.includes('\0') && !/\p{Surrogate}/u.test(value);
@@ -16,6 +17,13 @@ export const note = text.max(MAX_NOTE_LENGTH, problem('note_too_long'));
 // A phone and a gateway may compose the same accented letter in different ways.
 export const optionalCode = text.normalize().max(MAX_CODE_LENGTH, problem('code_too_long'));
 export const code = optionalCode.min(1, problem('required'));
+
+/** A code or a PIN as people type it: in any script, with or without spaces and dashes. */
+export const typedDigits = (ifWrong: ProblemCode, least: number, most = least) =>
+  z
+    .string(ifWrong)
+    .overwrite((typed) => toLatinDigits(typed).replace(/[\s-]/g, ''))
+    .regex(new RegExp(`^\\d{${least},${most}}$`));
 
 export const id = z.guid(problem('bad_id')).toLowerCase();
 export const flag = z.boolean(problem('bad_choice'));
@@ -40,5 +48,6 @@ export interface Page<Item> {
   nextCursor: string | null;
 }
 
-export const personSchema = z.object({ userId: id, name });
+/** A namesake's name is followed by their staff number. */
+export const personSchema = z.object({ userId: id, name: z.string() });
 export type Person = z.infer<typeof personSchema>;

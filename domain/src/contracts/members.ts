@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { problem } from '../messages/catalogue';
-import { flag, id, name, text } from './fields';
+import { code, flag, id, name, text } from './fields';
 
 export const roleSchema = z.enum(['manager', 'supervisor', 'operator'], problem('bad_choice'));
 export type Role = z.infer<typeof roleSchema>;
@@ -13,7 +13,12 @@ export const memberSchema = z.object({
   userId: id,
   factoryId: id,
   name,
-  email: z.string(),
+  /** `null` on an operator who was added by name. They have no password either. */
+  email: z.string().nullable(),
+  staffNumber: code,
+  /** Their name, with their staff number if a namesake needs telling apart. */
+  shownName: z.string(),
+  hasPin: flag,
   role: roleSchema,
   active: flag,
   pushEnabled: flag,
@@ -24,7 +29,14 @@ export const memberSchema = z.object({
 export type Member = z.infer<typeof memberSchema>;
 
 export const memberChangeSchema = z
-  .object({ role: roleSchema, active: flag, shiftIds: z.array(id, problem('bad_choice')).max(100) })
+  .object({
+    name,
+    staffNumber: code,
+    language: languageSchema,
+    role: roleSchema,
+    active: flag,
+    shiftIds: z.array(id, problem('bad_choice')).max(100),
+  })
   .partial();
 export type MemberChange = z.infer<typeof memberChangeSchema>;
 

@@ -5,6 +5,7 @@ export type * from './assignments';
 export type * from './beams';
 export type * from './checks';
 export type * from './corrections';
+export type * from './crew';
 export type * from './factory';
 export type * from './fields';
 export type * from './floor';

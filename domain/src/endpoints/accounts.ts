@@ -13,6 +13,7 @@ import {
   refreshSchema,
   resetSchema,
   signInSchema,
+  signOutSchema,
   signUpSchema,
   tokensSchema,
 } from '../contracts/accounts';
@@ -44,7 +45,7 @@ export const accountEndpoints = {
     input: refreshSchema,
     output: tokensSchema,
   },
-  'POST /auth/logout': { caller: 'anyone', summary: 'Sign out', input: refreshSchema, status: 204 },
+  'POST /auth/logout': { caller: 'anyone', summary: 'Sign out', input: signOutSchema, status: 204 },
   'POST /auth/forgot': {
     caller: 'anyone',
     summary: 'Mail a reset code, if the address has an account',

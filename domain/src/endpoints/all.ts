@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 
 import { accountEndpoints } from './accounts';
+import { crewEndpoints } from './crew';
 import { floorEndpoints } from './floor';
 import { recordEndpoints } from './records';
 import { reportEndpoints } from './reports';
@@ -10,6 +11,7 @@ import { settingsEndpoints } from './settings';
 /** The whole API. The server's routes, the OpenAPI document and the app's calls follow from it. */
 export const endpoints = {
   ...accountEndpoints,
+  ...crewEndpoints,
   ...settingsEndpoints,
   ...scheduleEndpoints,
   ...floorEndpoints,

@@ -1,7 +1,8 @@
 import type { ZodType } from 'zod';
 
 /** Who may call. A role includes those above it, and a `user` need not have a factory. */
-export type CallerKind = 'anyone' | 'user' | 'operator' | 'supervisor' | 'manager' | 'gateway';
+export type CallerKind =
+  'anyone' | 'user' | 'operator' | 'supervisor' | 'manager' | 'gateway' | 'device';
 
 export interface Endpoint {
   caller: CallerKind;

@@ -1,5 +1,6 @@
 import * as accounts from './accounts';
 import * as alerts from './alerts';
+import * as crew from './crew';
 import * as floor from './floor';
 import * as gateways from './gateways';
 import * as general from './general';
@@ -8,6 +9,7 @@ import * as general from './general';
 export const refusals = {
   ...general.refusals,
   ...accounts.refusals,
+  ...crew.refusals,
   ...floor.refusals,
   ...gateways.refusals,
   ...alerts.refusals,
@@ -17,6 +19,7 @@ export const refusals = {
 export const problems = {
   ...general.problems,
   ...accounts.problems,
+  ...crew.problems,
   ...floor.problems,
   ...gateways.problems,
   ...alerts.problems,

@@ -6,6 +6,8 @@ import { ConnectionError, DatabaseError, UniqueConstraintError } from 'sequelize
 const duplicates: Record<string, () => Refusal> = {
   users_email_key: () => fieldRefusal('email_taken', 'email'),
   members_one_factory: () => new Refusal('already_in_factory'),
+  members_unique_staff_number: () => fieldRefusal('duplicate_staff_number', 'staffNumber'),
+  users_pkey: () => new Refusal('id_in_use'),
   looms_unique_code: () => fieldRefusal('duplicate_loom_code', 'code'),
   stop_reasons_unique_label: () => fieldRefusal('duplicate_name', 'label'),
   stop_reasons_unique_code: () => fieldRefusal('duplicate_stop_code', 'code'),

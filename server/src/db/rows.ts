@@ -27,7 +27,7 @@ export const included = <Row>(association: Row | undefined) => {
 /** Includes a person as this factory knows them. */
 export const includeMember = (association: string, factoryId: string) => ({
   association,
-  attributes: ['userId', 'name'],
+  attributes: ['userId', 'shownName'],
   where: { factoryId },
   required: false,
 });

@@ -11,7 +11,7 @@ import type { Services } from '../services';
 const ABANDONED_AFTER = 2 * MINUTE;
 
 const mailJob = z.object({ sealed: z.string() });
-const pushJob = z.object({ userId: z.string() });
+const pushJob = z.object({ sessionId: z.string() });
 
 /** The queue of mail and pushes. Any server may take a job, and a failed one is tried again. */
 export const deliveryOptions = (services: Services): RunnerOptions => ({
@@ -25,7 +25,7 @@ export const deliveryOptions = (services: Services): RunnerOptions => ({
   }),
   taskList: {
     sendMail: (payload) => sendQueuedMail(services, mailJob.parse(payload).sealed),
-    sendPushes: (payload) => sendPushes(services, pushJob.parse(payload).userId),
+    pushToSession: (payload) => sendPushes(services, pushJob.parse(payload).sessionId),
   },
 });
 

@@ -17,7 +17,7 @@ export const accountRoutes: Handlers<typeof accountEndpoints> = {
   'POST /auth/register': ({ services, input, address }) => signUp(services, input, address),
   'POST /auth/login': ({ services, input, address }) => signIn(services, input, address),
   'POST /auth/refresh': ({ services, input }) => refresh(services, input.refreshToken),
-  'POST /auth/logout': ({ services, input }) => signOut(services, input.refreshToken),
+  'POST /auth/logout': ({ services, input }) => signOut(services, input),
   'POST /auth/forgot': async ({ services, input, address }) => {
     await sendResetCode(services, input.email, address);
     return {};
@@ -33,8 +33,9 @@ export const accountRoutes: Handlers<typeof accountEndpoints> = {
 
   'GET /membership': ({ caller }) => readMembership(caller.userId),
   'GET /me': ({ services, member }) => presentProfile(services, member),
-  'PATCH /me': async ({ services, member, caller, input }) =>
-    presentProfile(services, await editProfile(services, member, caller.sessionId, input)),
+  'PATCH /me': command(async (context, { services, caller, input }) =>
+    presentProfile(services, await editProfile(context, caller.sessionId, input)),
+  ),
   'POST /me/password': ({ services, caller, input, address }) =>
     changePassword(services, caller, input, address),
 

@@ -5,6 +5,7 @@ import { Router } from 'express';
 import { addressOf, idOf, parseJson } from '../http/params';
 import type { Services } from '../services';
 import { accountRoutes } from './accounts';
+import { crewRoutes } from './crew';
 import { floorRoutes } from './floor';
 import type { Handlers } from './handlers';
 import { identifyCaller } from './identifyCaller';
@@ -17,6 +18,7 @@ import { settingsRoutes } from './settings';
 export const apiRouter = (services: Services) => {
   const handlers: Omit<Handlers<typeof endpoints>, 'GET /health'> = {
     ...accountRoutes,
+    ...crewRoutes,
     ...settingsRoutes,
     ...scheduleRoutes,
     ...floorRoutes(services),
@@ -37,7 +39,7 @@ export const apiRouter = (services: Services) => {
         body,
         services,
         address: addressOf(request),
-        ...(await identifyCaller(services, request, endpoint.caller)),
+        ...(await identifyCaller(services, request, route)),
         input: endpoint.input?.parse(method === 'get' ? request.query : parseJson(body || '{}')),
         id: path.includes(':id') ? idOf(request) : undefined,
       };

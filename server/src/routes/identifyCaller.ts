@@ -1,11 +1,15 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
+import { endpoints, type Route } from '@weftwatch/domain/endpoints/all';
 import type { CallerKind } from '@weftwatch/domain/endpoints/endpoint';
+import { floorWriteRoutes } from '@weftwatch/domain/endpoints/floorWrites';
 import { canManage, canSupervise } from '@weftwatch/domain/permissions';
 import { Refusal } from '@weftwatch/domain/refusal';
 import type { Request } from 'express';
 
+import type { Device } from '../db/models/Device';
 import { bearerOf } from '../http/params';
 import { callerWith, type Caller } from '../queries/accounts/accessTokens';
+import { findDevice } from '../queries/crew/listDevices';
 import { findByCredential, type PostingGateway } from '../queries/gateways/findByCredential';
 import type { Services } from '../services';
 
@@ -13,6 +17,7 @@ import type { Services } from '../services';
 export interface Identities {
   anyone: object;
   gateway: { gateway: PostingGateway };
+  device: { device: Device };
   user: { caller: Caller };
   operator: { caller: Caller; member: Api.Member };
   supervisor: Identities['operator'];
@@ -25,12 +30,16 @@ const mayCallAs = { operator: () => true, supervisor: canSupervise, manager: can
 export const identifyCaller = async (
   services: Services,
   request: Request,
-  kind: CallerKind,
+  route: Route,
 ): Promise<Identities[CallerKind]> => {
+  const kind = endpoints[route].caller;
   if (kind === 'anyone') return {};
   if (kind === 'gateway') return { gateway: await findByCredential(bearerOf(request)) };
 
-  const caller = await callerWith(services, bearerOf(request));
+  if (kind === 'device') return { device: await findDevice(bearerOf(request)) };
+
+  const isFloorWrite = Object.values<Route>(floorWriteRoutes).includes(route);
+  const caller = await callerWith(services, bearerOf(request), { isFloorWrite });
   if (!caller) throw new Refusal('not_signed_in');
   if (kind === 'user') return { caller };
 

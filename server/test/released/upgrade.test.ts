@@ -18,6 +18,12 @@ let backend;
 const get = (path) =>
   ok(call(backend, 'GET', path, undefined, released.tokens.manager.accessToken));
 
+/** A CSV may gain columns at its end, as JSON may gain fields. */
+const byCell = (answer) =>
+  typeof answer === 'string'
+    ? answer.split('\r\n').map((line) => ({ ...line.split(',') }))
+    : answer;
+
 beforeAll(async () => {
   const databaseUrl = await aDatabase();
   const client = new pg.Client(databaseUrl);
@@ -41,7 +47,7 @@ describe('the migrations of release 1.0.0', () => {
 
 describe('a mill from release 1.0.0', () => {
   it.each(Object.entries(released.answers))('gives the same answer to %s', async (path, answer) => {
-    expect({ answer: await get(path) }).toMatchObject({ answer });
+    expect({ answer: byCell(await get(path)) }).toMatchObject({ answer: byCell(answer) });
   });
 
   it('keeps the picks, capacity and downtime of counts that span a change', async () => {

@@ -59,7 +59,7 @@ export const tile = (code, status = '') => new RegExp(`^${code} · ${status}`);
 export const pushIsRegistered = (server, { push }) =>
   waitFor(async () => {
     expect(
-      await server.services.db.sequelize.models.Member.count({ where: { pushToken: push.token } }),
+      await server.services.db.sequelize.models.Session.count({ where: { pushToken: push.token } }),
     ).toBe(1);
   });
 

@@ -8,7 +8,7 @@ import { requestTo, type ApiRequest } from '@/services/api/requestTo';
 
 // These go round the store, so that no password or token is ever held in it.
 
-type SignInRoute = `POST /auth/${'login' | 'register' | 'reset' | 'accept-invite'}`;
+type SignInRoute = `POST /auth/${'login' | 'join' | 'register' | 'reset' | 'accept-invite'}`;
 
 export const signInBy =
   <R extends SignInRoute>(account: Account, route: R) =>

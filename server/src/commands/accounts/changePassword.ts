@@ -17,11 +17,9 @@ export const changePassword = async (
   address: string,
 ) => {
   const { email } = orNotFound(await User.findByPk(userId));
-  const user = await userWithPassword(
-    services,
-    { email, password: change.currentPassword },
-    address,
-  );
+  const user =
+    email &&
+    (await userWithPassword(services, { email, password: change.currentPassword }, address));
   if (!user) throw fieldRefusal('wrong_password', 'currentPassword');
 
   const passwordHash = await hashPassword(change.password);

@@ -1,5 +1,6 @@
 import { Op } from 'sequelize';
 
+import { JoinCode } from '../../db/models/JoinCode';
 import { RateLimit } from '../../db/models/RateLimit';
 import { RefreshToken } from '../../db/models/RefreshToken';
 import { ResetCode } from '../../db/models/ResetCode';
@@ -12,6 +13,7 @@ export const forgetExpired = async ({ clock }: Services) => {
   const expired = { where: { expiresAt: { [Op.lt]: new Date(clock.now()) } } };
   await RefreshToken.destroy(expired);
   await ResetCode.destroy(expired);
+  await JoinCode.destroy(expired);
   await RateLimit.destroy({ where: { expire: { [Op.lt]: clock.now() } } });
 
   const withoutTokens = await Session.findAll({

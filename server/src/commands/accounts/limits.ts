@@ -10,6 +10,7 @@ const limits = {
   failuresOfAccountAtAddress: { most: 10, per: 15 * MINUTE },
   failuresOfAccount: { most: 100, per: 15 * MINUTE },
   failuresAtAddress: { most: 1000, per: 15 * MINUTE },
+  wrongJoinCodesAtAddress: { most: 100, per: 15 * MINUTE },
   signUpsAtAddress: { most: 1000, per: HOUR },
   resetCodesOfAccount: { most: 5, per: HOUR },
   resetCodesAtAddress: { most: 1000, per: HOUR },
@@ -45,17 +46,11 @@ export const limitOn = ({ db, clock }: Services, name: keyof typeof limits, subj
   };
 };
 
-/** Checks a password within the limits. Only wrong passwords count against them. */
+/** Checks a password or a code within some limits. Only wrong ones count against them. */
 export const checkWithinLimits = async <Found>(
-  services: Services,
-  { account, address }: { account: string; address: string },
+  failures: ReturnType<typeof limitOn>[],
   check: () => Promise<Found | null>,
 ) => {
-  const failures = [
-    limitOn(services, 'failuresOfAccountAtAddress', `${account} ${address}`),
-    limitOn(services, 'failuresOfAccount', account),
-    limitOn(services, 'failuresAtAddress', address),
-  ];
   const refuseIfReached = () => Promise.all(failures.map((limit) => limit.refuseIfReached()));
 
   await refuseIfReached();

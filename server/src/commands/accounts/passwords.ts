@@ -12,5 +12,7 @@ export const hashPassword = (password: string) => hash(normalised(password));
 const decoyHash = once(() => hashPassword(newSecret()));
 
 /** Takes as long with no user, so that the delay does not tell which accounts exist. */
-export const isPasswordOf = async (user: { passwordHash: string } | null, password: string) =>
-  verify(user?.passwordHash ?? (await decoyHash()), normalised(password));
+export const isPasswordOf = async (
+  user: { passwordHash: string | null } | null,
+  password: string,
+) => verify(user?.passwordHash ?? (await decoyHash()), normalised(password));

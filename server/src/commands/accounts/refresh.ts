@@ -1,3 +1,4 @@
+import type * as Api from '@weftwatch/domain/contracts/types';
 import { Refusal } from '@weftwatch/domain/refusal';
 import type { Transaction } from 'sequelize';
 
@@ -6,7 +7,7 @@ import { RefreshToken } from '../../db/models/RefreshToken';
 import { Session } from '../../db/models/Session';
 import { hashSecret } from '../../secrets';
 import type { Services } from '../../services';
-import { endSessions, issueTokens } from './sessions';
+import { endSessions, issueTokens, recheckSockets } from './sessions';
 
 const findChain = async (transaction: Transaction, refreshToken: string) => {
   const token = await RefreshToken.findByPk(hashSecret(refreshToken), { transaction });
@@ -36,8 +37,11 @@ export const refresh = async (services: Services, refreshToken: string) => {
   return tokens;
 };
 
-export const signOut = (services: Services, refreshToken: string) =>
+export const signOut = (services: Services, { refreshToken, keepSending }: Api.SignOut) =>
   services.db.sequelize.transaction(async (transaction) => {
     const session = (await findChain(transaction, refreshToken))?.session;
-    if (session) await endSessions(services, transaction, session.userId, { id: session.id });
+    if (!session) return;
+    if (keepSending) await session.update({ sendsOnly: true, pushToken: null }, { transaction });
+    else await session.destroy({ transaction });
+    await recheckSockets(services, transaction, session.userId);
   });

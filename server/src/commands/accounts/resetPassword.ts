@@ -1,5 +1,3 @@
-import { randomInt } from 'node:crypto';
-
 import type * as Api from '@weftwatch/domain/contracts/types';
 import { RESET_CODE_DIGITS } from '@weftwatch/domain/limits';
 import { fieldRefusal } from '@weftwatch/domain/refusal';
@@ -8,7 +6,7 @@ import { MINUTE } from '@weftwatch/domain/time';
 import { lock } from '../../db/locks';
 import { ResetCode } from '../../db/models/ResetCode';
 import { User } from '../../db/models/User';
-import { keyedHash } from '../../secrets';
+import { hashDigits, newDigits } from '../../secrets';
 import type { Services } from '../../services';
 import { queueMail } from '../notices/mailQueue';
 import { limitOn } from './limits';
@@ -18,9 +16,8 @@ import { endSessions, openSession } from './sessions';
 const CODE_MINUTES = 10;
 const MOST_TRIES = 5;
 
-// A plain hash of eight digits could be reversed by trying them all.
 const hashCode = ({ tokenSecret }: Services, code: string) =>
-  keyedHash(tokenSecret, `reset code ${code}`).toString('hex');
+  hashDigits(tokenSecret, `reset code ${code}`);
 
 /** Does nothing for an address with no account, and says so to nobody. */
 export const sendResetCode = async (services: Services, email: string, address: string) => {
@@ -30,7 +27,7 @@ export const sendResetCode = async (services: Services, email: string, address: 
   const user = await User.findOne({ where: { email } });
   if (!user) return;
 
-  const code = String(randomInt(10 ** RESET_CODE_DIGITS)).padStart(RESET_CODE_DIGITS, '0');
+  const code = newDigits(RESET_CODE_DIGITS);
   const expiresAt = new Date(clock.now() + CODE_MINUTES * MINUTE);
   await db.sequelize.transaction(async (transaction) => {
     const hash = hashCode(services, code);

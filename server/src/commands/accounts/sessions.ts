@@ -1,11 +1,10 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
 import { DAY } from '@weftwatch/domain/time';
-import type { Transaction, WhereOptions } from 'sequelize';
+import type { Attributes, Transaction, WhereOptions } from 'sequelize';
 
 import { Member } from '../../db/models/Member';
 import { RefreshToken } from '../../db/models/RefreshToken';
 import { Session } from '../../db/models/Session';
-import { idsOf } from '../../db/rows';
 import { signAccessToken } from '../../queries/accounts/accessTokens';
 import { presentMember } from '../../queries/accounts/listMembers';
 import { hashSecret, newSecret } from '../../secrets';
@@ -14,7 +13,7 @@ import { publish } from '../notices/publish';
 
 const REFRESH_TOKEN_LIFE = 90 * DAY;
 
-export const findMembership = (transaction: Transaction, userId: string) =>
+export const findMembership = (transaction: Transaction | undefined, userId: string) =>
   Member.findOne({ where: { userId, active: true }, transaction });
 
 /** The next generation of a session's tokens, for the user's membership as it now stands. */
@@ -43,24 +42,34 @@ export const issueTokens = async (
   return { accessToken, refreshToken, member: member && presentMember(member) };
 };
 
-export const openSession = async (services: Services, transaction: Transaction, userId: string) => {
-  const session = await Session.create({ userId, usedGeneration: 0 }, { transaction });
+export const openSession = async (
+  services: Services,
+  transaction: Transaction,
+  userId: string,
+  how: Partial<Pick<Attributes<Session>, 'madeWith' | 'deviceId'>> = {},
+) => {
+  const session = await Session.create({ userId, usedGeneration: 0, ...how }, { transaction });
   return issueTokens(services, transaction, session);
 };
 
-/** Signs a user out of some sessions, or all: their tokens, sockets and push token go too. */
+/** Closes those of a user's sockets whose tokens are no longer good. */
+export const recheckSockets = async (
+  { db }: Pick<Services, 'db'>,
+  transaction: Transaction | undefined,
+  userId: string,
+) => {
+  const member = await findMembership(transaction, userId);
+  if (member)
+    await publish({ db, transaction, factory: { id: member.factoryId } }, 'members', [userId]);
+};
+
+/** Signs a user out of some sessions, or all: their tokens, sockets and push tokens go too. */
 export const endSessions = async (
   services: Services,
   transaction: Transaction,
   userId: string,
   which: WhereOptions = {},
 ) => {
-  const { db } = services;
-  const ids = idsOf(await Session.findAll({ where: { ...which, userId }, transaction }));
-  await Session.destroy({ where: { id: ids }, transaction });
-  await Member.update({ pushToken: null }, { where: { userId, pushSessionId: ids }, transaction });
-
-  const member = await findMembership(transaction, userId);
-  if (member)
-    await publish({ db, transaction, factory: { id: member.factoryId } }, 'members', [userId]);
+  await Session.destroy({ where: { ...which, userId }, transaction });
+  await recheckSockets(services, transaction, userId);
 };

@@ -30,7 +30,12 @@ export const userWithPassword = async (
   const user = await User.findOne({ where: { email } });
   // Wrong tries count against one password, so a reset lets its owner in again.
   const account = `${email} ${user?.passwordHash ?? ''}`;
-  return checkWithinLimits(services, { account, address }, async () =>
+  const failures = [
+    limitOn(services, 'failuresOfAccountAtAddress', `${account} ${address}`),
+    limitOn(services, 'failuresOfAccount', account),
+    limitOn(services, 'failuresAtAddress', address),
+  ];
+  return checkWithinLimits(failures, async () =>
     (await isPasswordOf(user, password)) ? user : null,
   );
 };

@@ -1,9 +1,11 @@
 import { MINUTE, SECOND } from '@weftwatch/domain/time';
-import { Op } from 'sequelize';
+import { Op, Transaction } from 'sequelize';
 
 import { within, type Context } from '../../db/context';
 import { Member } from '../../db/models/Member';
 import { PendingPush } from '../../db/models/PendingPush';
+import { Session } from '../../db/models/Session';
+import { idsOf } from '../../db/rows';
 import { insertPendingPushes } from '../../db/sql/write/inserts';
 import { addPushJobs } from '../../db/sql/write/jobQueue';
 import { runAt } from '../../queries/schedule/storedRuns';
@@ -22,7 +24,6 @@ const findRecipients = async (context: Context) => {
       role: ['manager', 'supervisor'],
       active: true,
       pushEnabled: true,
-      pushToken: { [Op.ne]: null },
     }),
     raw: true,
   });
@@ -39,19 +40,26 @@ export const queuePushes = async (
   { hold }: { hold: boolean },
 ) => {
   const userIds = (await findRecipients(context)).map(({ userId }) => userId);
-  await insertPendingPushes(context, userIds, alertIds);
-  if (!hold) await addPushJobs(context, userIds);
+  const sessions = await Session.findAll({
+    where: { userId: userIds, pushToken: { [Op.ne]: null } },
+    attributes: ['id'],
+    // Or a sign-out at this moment would fail the write that raised the alert.
+    lock: Transaction.LOCK.KEY_SHARE,
+    transaction: context.transaction,
+  });
+  await insertPendingPushes(context, idsOf(sessions), alertIds);
+  if (!hold) await addPushJobs(context, idsOf(sessions));
 };
 
 /** Sends on the pushes that were held, that the relay refused, or whose server died. */
 export const requeueWaitingPushes = async ({ db, clock }: Services) => {
   const waiting = await PendingPush.findAll({
     where: { queuedAt: { [Op.lte]: new Date(clock.now() - PUSH_HOLD) } },
-    attributes: ['userId'],
-    group: ['userId'],
+    attributes: ['sessionId'],
+    group: ['sessionId'],
   });
   await addPushJobs(
     { db },
-    waiting.map(({ userId }) => userId),
+    waiting.map(({ sessionId }) => sessionId),
   );
 };

@@ -4,11 +4,12 @@ import { sortByCode } from '@weftwatch/domain/loomCodes';
 import { Transaction } from 'sequelize';
 
 import type { Connection } from '../../db/context';
-import { Member } from '../../db/models/Member';
 import { PendingPush } from '../../db/models/PendingPush';
+import { Session } from '../../db/models/Session';
 import { idsOf } from '../../db/rows';
 import { loadAlerts } from '../../queries/alerts/listAlerts';
 import type { Services } from '../../services';
+import { findMembership } from '../accounts/sessions';
 
 const MOST_SINGLE_PUSHES = 3;
 
@@ -35,34 +36,34 @@ const word = (language: Api.Language, alerts: Api.Alert[]) => {
 const sendTo = async (
   { push }: Services,
   connection: Connection,
-  userId: string,
+  sessionId: string,
   alertIds: string[],
 ) => {
   const { transaction } = connection;
-  const where = { userId, active: true, pushEnabled: true };
-  const member = await Member.findOne({ where, transaction });
-  if (!push || !member?.pushToken) return;
+  const session = await Session.findByPk(sessionId, { transaction });
+  const member = session && (await findMembership(transaction, session.userId));
+  if (!push || !session?.pushToken || !member?.pushEnabled) return;
   const alerts = await loadAlerts(connection, member.factoryId, { id: alertIds });
   if (alerts.length === 0) return;
 
-  const { pushToken: token, pushPlatform, language } = member;
+  const { pushToken: token, pushPlatform } = session;
   const outcome = await push.send({
     token,
     platform: pushPlatform ?? 'android',
-    ...word(language, alerts),
+    ...word(member.language, alerts),
   });
   if (outcome === 'unregistered') {
-    await Member.update({ pushToken: null }, { where: { pushToken: token }, transaction });
+    await Session.update({ pushToken: null }, { where: { pushToken: token }, transaction });
   }
 };
 
 /** One push a transaction, so that a failure neither loses it nor repeats an earlier one. */
-const sendNext = (services: Services, userId: string) =>
+const sendNext = (services: Services, sessionId: string) =>
   services.db.sequelize.transaction(async (transaction) => {
     const connection = { db: services.db, transaction };
     const together = nextTogether(
       await PendingPush.findAll({
-        where: { userId },
+        where: { sessionId },
         include: { association: 'alert', include: ['stoppage'] },
         order: ['id'],
         lock: { level: Transaction.LOCK.UPDATE, of: PendingPush },
@@ -75,14 +76,14 @@ const sendNext = (services: Services, userId: string) =>
     await sendTo(
       services,
       connection,
-      userId,
+      sessionId,
       together.map(({ alertId }) => alertId),
     );
     await PendingPush.destroy({ where: { id: idsOf(together) }, transaction });
     return true;
   });
 
-export const sendPushes = async (services: Services, userId: string) => {
+export const sendPushes = async (services: Services, sessionId: string) => {
   let hasSent = true;
-  while (hasSent) hasSent = await sendNext(services, userId);
+  while (hasSent) hasSent = await sendNext(services, sessionId);
 };

@@ -1,37 +1,53 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
 import { orNotFound } from '@weftwatch/domain/refusal';
 
-import type { Connection } from '../../db/context';
+import { within, type Connection, type MemberContext } from '../../db/context';
+import { lockFactory } from '../../db/locks';
 import { Member } from '../../db/models/Member';
+import { Session } from '../../db/models/Session';
 import { User } from '../../db/models/User';
 import { lockName } from '../../db/sql/write/postgres';
 import { presentMember } from '../../queries/accounts/listMembers';
 import type { Services } from '../../services';
+import { publishResync } from '../notices/publish';
+import { tellNamesakesApart } from './staffNumbers';
 
 export const presentProfile = ({ push }: Services, member: Api.Member): Api.Profile => ({
-  ...presentMember(member),
+  ...member,
   pushAvailable: push !== null,
 });
 
-/** Phones are shared. A token belongs to whoever gave it last, so claims on it take turns. */
+/** Phones change hands. A token belongs to the sign-in that gave it last, so claims on it take turns. */
 const freePushToken = async (connection: Connection, pushToken: string) => {
-  const { transaction } = connection;
   await lockName(connection, pushToken);
-  await Member.update({ pushToken: null }, { where: { pushToken }, transaction });
+  await Session.update(
+    { pushToken: null },
+    { where: { pushToken }, transaction: connection.transaction },
+  );
 };
 
-export const editProfile = (
-  { db }: Services,
-  { userId, factoryId }: Api.Member,
+export const editProfile = async (
+  context: MemberContext,
   sessionId: string,
-  change: Api.ProfileChange,
-) =>
-  db.sequelize.transaction(async (transaction) => {
-    const { name, pushToken } = change;
-    if (pushToken) await freePushToken({ db, transaction }, pushToken);
-    if (name) await User.update({ name }, { where: { id: userId }, transaction });
+  { pushToken, pushPlatform, ...change }: Api.ProfileChange,
+) => {
+  const {
+    transaction,
+    member: { userId },
+  } = context;
+  if (change.name) await lockFactory(context, context.factory.id);
+  const member = orNotFound(await Member.findOne(within(context, { userId })));
+  await member.update(change, { transaction });
+  if (change.name) {
+    await User.update({ name: change.name }, { where: { id: userId }, transaction });
+    await tellNamesakesApart(context);
+    await publishResync(context);
+  }
 
-    const member = orNotFound(await Member.findOne({ where: { userId, factoryId }, transaction }));
-    if (pushToken) member.set({ pushSessionId: sessionId });
-    return member.set(change).save({ transaction });
-  });
+  if (pushToken) await freePushToken(context, pushToken);
+  await Session.update(
+    { pushToken, pushPlatform },
+    { where: { id: sessionId, sendsOnly: false }, transaction },
+  );
+  return presentMember(await member.reload({ transaction }));
+};

@@ -1,5 +1,6 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
-import { fieldRefusal, orNotFound } from '@weftwatch/domain/refusal';
+import { worksLooms } from '@weftwatch/domain/permissions';
+import { fieldRefusal, orNotFound, Refusal } from '@weftwatch/domain/refusal';
 import { DAY } from '@weftwatch/domain/time';
 import { compact } from 'es-toolkit';
 
@@ -17,11 +18,19 @@ import { publishResync } from '../notices/publish';
 
 const INVITE_DAYS = 7;
 
+/** An operator who was added by name gets one e-mail, so any earlier invite for them is revoked. */
+const makeWayForEmail = async (context: Context, userId: string, role: Api.Role) => {
+  const operator = orNotFound(await Member.findOne(within(context, { userId })));
+  if (operator.email) throw new Refusal('has_password');
+  if (!worksLooms({ role, active: operator.active })) throw fieldRefusal('needs_password', 'role');
+  await Invite.update({ state: 'revoked' }, within(context, { userId, state: 'pending' }));
+};
+
 /** Inviting an address again is how an invite is resent: the new token replaces the old. */
 export const sendInvite = async (
   services: Services,
   outer: MemberContext,
-  { email, role }: Api.NewInvite,
+  { email, role, userId }: Api.NewInvite,
 ) => {
   const { member } = outer;
   await limitOn(services, 'invitesOfFactory', member.factoryId).spend();
@@ -33,6 +42,8 @@ export const sendInvite = async (
     if (await Member.findOne(within(context, { email, active: true }))) {
       throw fieldRefusal('already_member', 'email');
     }
+
+    if (userId) await makeWayForEmail(context, userId, role);
 
     const token = newSecret();
     const links = compact([
@@ -53,6 +64,8 @@ export const sendInvite = async (
 
     const fields = {
       role,
+      userId: userId ?? null,
+      sentBy: member.userId,
       tokenHash: hashSecret(token),
       expiresAt: new Date(now + INVITE_DAYS * DAY),
     };
@@ -64,6 +77,8 @@ export const sendInvite = async (
 export const editInvite = async (context: Context, id: string, change: Api.InviteChange) => {
   const unused = within(context, { id, state: ['pending', 'revoked'] });
   const invite = orNotFound(await Invite.findOne({ ...unused, lock }));
+  if (invite.userId && change.role && change.role !== invite.role)
+    throw fieldRefusal('needs_password', 'role');
   const state = change.revoked ? 'revoked' : invite.state;
   await invite.update({ role: change.role, state }, { transaction: context.transaction });
   await publishResync(context);

@@ -5,6 +5,7 @@ import { shiftsOverlap } from '@weftwatch/domain/schedule/shifts';
 import { Op } from 'sequelize';
 
 import { within, type Context } from '../../db/context';
+import { lockFactory } from '../../db/locks';
 import { Shift } from '../../db/models/Shift';
 import { presentShift } from '../../queries/schedule/listShifts';
 import { lockSchedule, planAgain } from './changeSchedule';
@@ -21,6 +22,13 @@ const refuseClashes = async (context: Context, shift: Shift) => {
   if (others.some((other) => other.name.toLowerCase() === shift.name.toLowerCase())) {
     throw fieldRefusal('duplicate_name', 'name');
   }
+};
+
+/** Or the next swap would move a crew to a shift that no longer runs. */
+const stopRotationOf = async (context: Context, shift: Shift) => {
+  const factory = await lockFactory(context, context.factory.id);
+  if (factory.rotation?.shiftIds.includes(shift.id))
+    await factory.update({ rotation: null }, { transaction: context.transaction });
 };
 
 export const addShift = async (context: Context, input: Api.NewShift) => {
@@ -44,6 +52,7 @@ export const editShifts = async (context: Context, changes: Api.ShiftChanges['sh
   for (const shift of shifts) {
     await refuseClashes(context, shift);
     await dropUnusedRun(context, shift.id);
+    if (shift.retired) await stopRotationOf(context, shift);
   }
   await planAgain(context);
   return shifts.map(presentShift);

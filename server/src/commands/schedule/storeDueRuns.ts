@@ -10,6 +10,7 @@ import { markRunsStale } from '../../db/sql/write/figureCache';
 import { listLooms } from '../../queries/looms/listLooms';
 import { unstoredRuns } from '../../queries/schedule/plannedRuns';
 import { publishResync } from '../notices/publish';
+import { storeDueSwaps } from './storeDueSwaps';
 
 // Every shift runs at least weekly, so its next run lies within this.
 const LOOKAHEAD = 15 * DAY;
@@ -57,6 +58,8 @@ export const storeDueRuns = async (context: Context) => {
     context,
     stored.filter((run) => !run.dayOff),
   );
+  const latest = stored.findLast((run) => factory.rotation?.shiftIds.includes(run.shiftId));
+  if (latest) await storeDueSwaps(context, factory, latest.date);
   await publishResync(context);
 
   const next = runs.find((run) => run.startAt > now);

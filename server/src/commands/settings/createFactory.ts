@@ -24,7 +24,15 @@ export const createFactory = (
       { transaction },
     );
     await Member.create(
-      { factoryId: factory.id, userId, name, email, role: 'manager' },
+      {
+        factoryId: factory.id,
+        userId,
+        name,
+        shownName: name,
+        staffNumber: '1',
+        email,
+        role: 'manager',
+      },
       { transaction },
     );
     const session = orNotFound(await Session.findByPk(sessionId, { transaction }));

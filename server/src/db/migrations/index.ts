@@ -9,6 +9,7 @@ import { credentials } from './008-credentials';
 import { revisions } from './009-revisions';
 import { keptRecords } from './010-kept-records';
 import { gatewayStates } from './011-gateway-states';
+import { crew } from './012-crew';
 
 /** In order. A released migration never changes: add another. */
 export const migrations = {
@@ -23,4 +24,5 @@ export const migrations = {
   '009-revisions': revisions,
   '010-kept-records': keptRecords,
   '011-gateway-states': gatewayStates,
+  '012-crew': crew,
 };

@@ -1,3 +1,4 @@
+import type * as Api from '@weftwatch/domain/contracts/types';
 import {
   DataTypes,
   Model,
@@ -20,6 +21,7 @@ export class Factory extends Model<InferAttributes<Factory>, InferCreationAttrib
   declare breakdownImmediate: CreationOptional<boolean>;
   declare offlineMinutes: CreationOptional<number>;
   declare createdAt: Date;
+  declare rotation: Api.Rotation | null;
 
   static bindTo(sequelize: Sequelize) {
     Factory.init(
@@ -33,6 +35,7 @@ export class Factory extends Model<InferAttributes<Factory>, InferCreationAttrib
         breakdownImmediate: { type: DataTypes.BOOLEAN, allowNull: false, defaultValue: true },
         offlineMinutes: { type: DataTypes.INTEGER, allowNull: false, defaultValue: 10 },
         createdAt: { type: DataTypes.DATE, allowNull: false },
+        rotation: { type: DataTypes.JSONB, allowNull: true },
       },
       { sequelize, tableName: 'factories' },
     );

@@ -11,6 +11,7 @@ import {
 } from 'sequelize';
 
 import type { Factory } from './Factory';
+import type { User } from './User';
 import { uuidKey } from './uuidKey';
 
 export class Invite extends Model<InferAttributes<Invite>, InferCreationAttributes<Invite>> {
@@ -21,6 +22,9 @@ export class Invite extends Model<InferAttributes<Invite>, InferCreationAttribut
   declare tokenHash: string;
   declare state: 'pending' | 'accepted' | 'revoked';
   declare expiresAt: Date;
+  /** Set when it gives an e-mail to an operator who was added by name. */
+  declare userId: ForeignKey<User['id']> | null;
+  declare sentBy: ForeignKey<User['id']> | null;
 
   declare factory?: NonAttribute<Factory>;
 
@@ -34,6 +38,8 @@ export class Invite extends Model<InferAttributes<Invite>, InferCreationAttribut
         tokenHash: { type: DataTypes.TEXT, allowNull: false },
         state: { type: DataTypes.TEXT, allowNull: false },
         expiresAt: { type: DataTypes.DATE, allowNull: false },
+        userId: { type: DataTypes.UUID, allowNull: true },
+        sentBy: { type: DataTypes.UUID, allowNull: true },
       },
       { sequelize, tableName: 'invites' },
     );

@@ -1,4 +1,5 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
+import type { PinTries } from '@weftwatch/domain/pinTries';
 import {
   DataTypes,
   Model,
@@ -18,16 +19,16 @@ export class Member extends Model<InferAttributes<Member>, InferCreationAttribut
   declare factoryId: ForeignKey<Factory['id']>;
   declare userId: ForeignKey<User['id']>;
   declare name: string;
-  declare email: string;
   declare role: Api.Role;
   declare active: CreationOptional<boolean>;
   declare shiftIds: CreationOptional<string[]>;
   declare language: CreationOptional<Api.Language>;
   declare pushEnabled: CreationOptional<boolean>;
-  declare pushToken: string | null;
-  /** The sign-in that gave the token. Ending it clears the token. */
-  declare pushSessionId: string | null;
-  declare pushPlatform: 'ios' | 'android' | null;
+  declare email: string | null;
+  declare staffNumber: string;
+  /** Their name, with their staff number if they have a namesake. */
+  declare shownName: string;
+  declare pin: { hash: string; setAt: number; tries: PinTries } | null;
 
   declare factory?: NonAttribute<Factory>;
 
@@ -37,15 +38,15 @@ export class Member extends Model<InferAttributes<Member>, InferCreationAttribut
         factoryId: { type: DataTypes.UUID, allowNull: false, primaryKey: true },
         userId: { type: DataTypes.UUID, allowNull: false, primaryKey: true },
         name: { type: DataTypes.TEXT, allowNull: false },
-        email: { type: DataTypes.TEXT, allowNull: false },
         role: { type: DataTypes.TEXT, allowNull: false },
         active: { type: DataTypes.BOOLEAN, allowNull: false, defaultValue: true },
         shiftIds: { type: DataTypes.ARRAY(DataTypes.UUID), allowNull: false, defaultValue: [] },
         language: { type: DataTypes.TEXT, allowNull: false, defaultValue: 'en' },
         pushEnabled: { type: DataTypes.BOOLEAN, allowNull: false, defaultValue: true },
-        pushToken: { type: DataTypes.TEXT, allowNull: true },
-        pushSessionId: { type: DataTypes.UUID, allowNull: true },
-        pushPlatform: { type: DataTypes.TEXT, allowNull: true },
+        email: { type: DataTypes.TEXT, allowNull: true },
+        staffNumber: { type: DataTypes.TEXT, allowNull: false },
+        shownName: { type: DataTypes.TEXT, allowNull: false },
+        pin: { type: DataTypes.JSONB, allowNull: true },
       },
       { sequelize, tableName: 'members' },
     );

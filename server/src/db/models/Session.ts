@@ -9,6 +9,7 @@ import {
   type Sequelize,
 } from 'sequelize';
 
+import type { Device } from './Device';
 import type { RefreshToken } from './RefreshToken';
 import type { User } from './User';
 import { uuidKey } from './uuidKey';
@@ -19,6 +20,12 @@ export class Session extends Model<InferAttributes<Session>, InferCreationAttrib
   declare userId: ForeignKey<User['id']>;
   /** The newest generation that has been used. A token of an older one revokes the chain. */
   declare usedGeneration: number;
+  declare madeWith: CreationOptional<'password' | 'code' | 'pin'>;
+  declare deviceId: ForeignKey<Device['id']> | null;
+  /** It was signed out, and lasts only to send the writes that were waiting. */
+  declare sendsOnly: CreationOptional<boolean>;
+  declare pushToken: string | null;
+  declare pushPlatform: 'ios' | 'android' | null;
 
   declare refreshTokens?: NonAttribute<RefreshToken[]>;
 
@@ -28,6 +35,11 @@ export class Session extends Model<InferAttributes<Session>, InferCreationAttrib
         id: uuidKey(),
         userId: { type: DataTypes.UUID, allowNull: false },
         usedGeneration: { type: DataTypes.INTEGER, allowNull: false },
+        madeWith: { type: DataTypes.TEXT, allowNull: false, defaultValue: 'password' },
+        deviceId: { type: DataTypes.UUID, allowNull: true },
+        sendsOnly: { type: DataTypes.BOOLEAN, allowNull: false, defaultValue: false },
+        pushToken: { type: DataTypes.TEXT, allowNull: true },
+        pushPlatform: { type: DataTypes.TEXT, allowNull: true },
       },
       { sequelize, tableName: 'sessions' },
     );

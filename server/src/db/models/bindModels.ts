@@ -1,11 +1,13 @@
 import type { Sequelize } from 'sequelize';
 
+import { AccessGrant } from './AccessGrant';
 import { Alert } from './Alert';
 import { Assignment } from './Assignment';
 import { Beam } from './Beam';
 import { Confirmation } from './Confirmation';
 import { DayOff } from './DayOff';
 import { DefectType } from './DefectType';
+import { Device } from './Device';
 import { Factory } from './Factory';
 import { FloorStop } from './FloorStop';
 import { Gateway } from './Gateway';
@@ -13,6 +15,7 @@ import { GatewayBucket } from './GatewayBucket';
 import { GatewaySilence } from './GatewaySilence';
 import { GatewayState } from './GatewayState';
 import { Invite } from './Invite';
+import { JoinCode } from './JoinCode';
 import { Loom } from './Loom';
 import { Member } from './Member';
 import { Migration } from './Migration';
@@ -38,12 +41,14 @@ import { User } from './User';
 import { Write } from './Write';
 
 const models = [
+  AccessGrant,
   Alert,
   Assignment,
   Beam,
   Confirmation,
   DayOff,
   DefectType,
+  Device,
   Factory,
   FloorStop,
   Gateway,
@@ -51,6 +56,7 @@ const models = [
   GatewaySilence,
   GatewayState,
   Invite,
+  JoinCode,
   Loom,
   Member,
   Migration,

@@ -43,7 +43,11 @@ const readClaims = async (services: Services, token: string) => {
 };
 
 /** Whose token this is. `null` once it has expired, or they signed out, left or changed role. */
-export const callerWith = async (services: Services, token: string): Promise<Caller | null> => {
+export const callerWith = async (
+  services: Services,
+  token: string,
+  { isFloorWrite = false } = {},
+): Promise<Caller | null> => {
   const claims = await readClaims(services, token);
   if (!claims) return null;
 
@@ -52,7 +56,7 @@ export const callerWith = async (services: Services, token: string): Promise<Cal
     Session.findByPk(sessionId, { raw: true }),
     factoryId && Member.findOne({ where: { userId, factoryId, role, active: true }, raw: true }),
   ]);
-  if (!session || (factoryId && !member)) return null;
+  if (!session || (session.sendsOnly && !isFloorWrite) || (factoryId && !member)) return null;
   return {
     userId,
     sessionId,

@@ -12,10 +12,18 @@ import type { Services } from '../../services';
 export const listInvites = (context: Context) =>
   Invite.findAll({ ...within(context, { state: 'pending' }), order: ['email'] });
 
-export const presentInvite = ({ id, email, role, state, expiresAt }: Invite): Api.Invite => ({
+export const presentInvite = ({
   id,
   email,
   role,
+  userId,
+  state,
+  expiresAt,
+}: Invite): Api.Invite => ({
+  id,
+  email,
+  role,
+  userId: userId ?? undefined,
   revoked: state === 'revoked',
   expiresAt: expiresAt.toISOString(),
 });

@@ -1,18 +1,29 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
+import type { Attributes } from 'sequelize';
 
 import { within, type Context } from '../../db/context';
 import { Member } from '../../db/models/Member';
 
 /** Removed members too. */
 export const listMembers = (context: Context) =>
-  Member.findAll({ ...within(context), order: ['name', 'email'], raw: true });
+  Member.findAll({ ...within(context), order: ['name', 'staffNumber'], raw: true });
 
-/** It leaves out the push token. */
-export const presentMember = (member: Api.Member): Api.Member => ({
+export const listOperators = (context: Context) =>
+  Member.findAll({
+    ...within(context, { role: 'operator', active: true }),
+    order: ['name', 'staffNumber'],
+    raw: true,
+  });
+
+/** It leaves out the PIN. */
+export const presentMember = (member: Attributes<Member>): Api.Member => ({
   userId: member.userId,
   factoryId: member.factoryId,
   name: member.name,
   email: member.email,
+  staffNumber: member.staffNumber,
+  shownName: member.shownName,
+  hasPin: !!member.pin,
   role: member.role,
   active: member.active,
   pushEnabled: member.pushEnabled,

@@ -11,10 +11,10 @@ export type Names = Map<string, string>;
 export const loadNames = async (context: Context, userIds: (string | null)[]): Promise<Names> => {
   const members = await Member.findAll({
     ...within(context, { userId: uniq(compact(userIds)) }),
-    attributes: ['userId', 'name'],
+    attributes: ['userId', 'shownName'],
     raw: true,
   });
-  return new Map(members.map(({ userId, name }) => [userId, name]));
+  return new Map(members.map(({ userId, shownName }) => [userId, shownName]));
 };
 
 export const presentPerson = (names: Names, userId: string): Api.Person => ({

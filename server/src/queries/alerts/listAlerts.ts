@@ -27,9 +27,9 @@ const presentAlert = (alert: Alert): Api.Alert => {
     metres: qualityIssue?.metres ?? null,
     createdAt: alert.createdAt.toISOString(),
     ackBy: alert.ackBy,
-    ackByName: alert.acknowledger?.name ?? null,
+    ackByName: alert.acknowledger?.shownName ?? null,
     ackAt: alert.ackAt?.toISOString() ?? null,
-    resolvedByName: alert.resolver?.name ?? null,
+    resolvedByName: alert.resolver?.shownName ?? null,
     resolvedAt: alert.resolvedAt?.toISOString() ?? null,
   };
 };

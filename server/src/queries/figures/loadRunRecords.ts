@@ -13,7 +13,7 @@ import { selectHistories } from '../../db/sql/read/selectHistories';
 import { handCountedUntilIn, loadPastCountings } from '../looms/loadCountings';
 import { historyOf } from '../looms/loadHistories';
 import { loadPastRates, ratesOf } from '../looms/loadRates';
-import { loadAssignments } from '../schedule/loadOperatorPeriods';
+import { loadAssignments } from '../schedule/loadAssignments';
 import type { StoredRun } from '../schedule/storedRuns';
 import { inRun, loadBuckets, loadCounts } from './loadProduction';
 

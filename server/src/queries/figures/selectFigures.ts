@@ -7,7 +7,7 @@ import { ProductionEntry } from '../../db/models/ProductionEntry';
 import { idsOf } from '../../db/rows';
 import type { FigureFilter } from '../../db/sql/read/figureSums';
 import { listLooms } from '../looms/listLooms';
-import { loomsAssignedTo } from '../schedule/loadOperatorPeriods';
+import { loomsAssignedTo } from '../schedule/loadAssignments';
 import { runsOnDates, type StoredRun } from '../schedule/storedRuns';
 import { calculateRows } from './calculateRows';
 

@@ -10,7 +10,7 @@ import type { Context, MemberContext } from '../../db/context';
 import { loadNames, presentPerson, type Names } from '../accounts/loadNames';
 import { listOpenFloorStops } from '../records/listFloorStops';
 import { hasShifts } from '../schedule/listShifts';
-import { loadAssignments, loomsAssignedTo } from '../schedule/loadOperatorPeriods';
+import { loadAssignments, loomsAssignedTo } from '../schedule/loadAssignments';
 import { runsAround } from '../schedule/plannedRuns';
 import { presentRun } from '../schedule/storedRuns';
 import { listDefectTypes, presentDefectType } from '../settings/listDefectTypes';

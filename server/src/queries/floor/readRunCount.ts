@@ -1,9 +1,8 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
 import { runFigures } from '@weftwatch/domain/figures/runFigures';
 import { orNotFound } from '@weftwatch/domain/refusal';
-import { spanAt, type Span } from '@weftwatch/domain/spans';
+import { presentSpan, spanAt } from '@weftwatch/domain/spans';
 import { runningTimeIn } from '@weftwatch/domain/status/history';
-import { toIso } from '@weftwatch/domain/time';
 import { clamp } from 'es-toolkit';
 
 import type { Context } from '../../db/context';
@@ -14,11 +13,6 @@ import { findLoom, presentLoom } from '../looms/listLooms';
 import { loadCountings } from '../looms/loadCountings';
 import { runNamed } from '../schedule/storedRuns';
 import { presentDialReading, presentRunCount } from './presentRunCount';
-
-const presentSpan = ({ startAt, endAt }: Span) => ({
-  startAt: toIso(startAt),
-  endAt: toIso(endAt),
-});
 
 /** What a loom has on record in any run, so that a count for it can be checked before saving. */
 export const readRunCount = async (

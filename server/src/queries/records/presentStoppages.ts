@@ -10,7 +10,7 @@ import { within, type Context } from '../../db/context';
 import { Stoppage } from '../../db/models/Stoppage';
 import { idsOf, included, spanOf } from '../../db/rows';
 import { findCoveringStoppages } from '../../db/sql/read/searches';
-import { loadAssignments } from '../schedule/loadOperatorPeriods';
+import { loadAssignments } from '../schedule/loadAssignments';
 import { runsContaining } from '../schedule/storedRuns';
 import { loadAuditNames, presentAudit } from './presentAudit';
 

@@ -5,9 +5,11 @@ import { summarise } from '@weftwatch/domain/figures/summary';
 import type { Totals } from '@weftwatch/domain/figures/totals';
 import { stringify } from 'csv-stringify/sync';
 import { sortBy, uniqBy } from 'es-toolkit';
+import type { Attributes } from 'sequelize';
 
 import type { Context } from '../../db/context';
 import { Beam } from '../../db/models/Beam';
+import type { Member } from '../../db/models/Member';
 import { RunFigure } from '../../db/models/RunFigure';
 import { groupByLoom, idsOf } from '../../db/rows';
 import { listMembers } from '../accounts/listMembers';
@@ -32,6 +34,7 @@ const columns = {
   downtimeMinutes: 'Downtime minutes',
   idleMinutes: 'Idle minutes',
   stoppageCount: 'Stoppages',
+  staffNumber: 'Staff number',
 };
 
 // A name that starts with "=" must stay a name in a spreadsheet.
@@ -66,7 +69,9 @@ const loadLabels = async (context: Context) => {
   return {
     looms,
     styles: new Map<string | null, string>(beams.map(({ id, style }) => [id, style])),
-    members: new Map<string | null, Api.Member>(members.map((member) => [member.userId, member])),
+    members: new Map<string | null, Attributes<Member>>(
+      members.map((member) => [member.userId, member]),
+    ),
   };
 };
 
@@ -87,6 +92,7 @@ const rowsOfRun = (
       hall,
       operator: members.get(first.operatorId)?.name ?? NO_OPERATOR,
       email: members.get(first.operatorId)?.email,
+      staffNumber: members.get(first.operatorId)?.staffNumber,
       style: styles.get(first.beamId) ?? '',
       ...summarise(ofLoom.filter((row) => keyOf(row) === keyOf(first))),
     }));

@@ -35,7 +35,7 @@ export const listChoices = async (
   const workedIds = new Set([...assigned, ...counted].map(({ operatorId }) => operatorId));
   const operators = (await listMembers(context))
     .filter(({ userId, role, active }) => (role === 'operator' && active) || workedIds.has(userId))
-    .map(({ userId, name }) => ({ userId, name }));
+    .map(({ userId, shownName }) => ({ userId, name: shownName }));
 
   return {
     shifts: (await listShifts(context))

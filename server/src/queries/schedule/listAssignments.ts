@@ -6,7 +6,7 @@ import { toIsoOrNull } from '@weftwatch/domain/time';
 import type { MemberContext } from '../../db/context';
 import { loadNames, presentPerson } from '../accounts/loadNames';
 import { checkShiftsExist } from './listShifts';
-import { loadAssignments } from './loadOperatorPeriods';
+import { loadAssignments } from './loadAssignments';
 
 /** Who has each loom in a run, after any handover. An operator sees only their own. */
 export const listAssignments = async (context: MemberContext, run: Api.RunName) => {

@@ -1,37 +1,11 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
 import { COUNT_GRACE } from '@weftwatch/domain/limits';
-import { operatorPeriodsIn, type AssignmentRecord } from '@weftwatch/domain/operatorPeriods';
+import { operatorPeriodsIn } from '@weftwatch/domain/operatorPeriods';
 import { contains, type Span } from '@weftwatch/domain/spans';
-import { uniq } from 'es-toolkit';
-import { Op } from 'sequelize';
 
 import type { Context } from '../../db/context';
-import { Assignment } from '../../db/models/Assignment';
-import { groupByLoom } from '../../db/rows';
+import { loadAssignments, loomsAssignedTo } from './loadAssignments';
 import { runAt, runsOverlapping } from './storedRuns';
-
-/** By loom, the assignments that may apply to these runs: for all looms, or some. */
-export const loadAssignments = async (
-  context: Context,
-  runs: readonly Api.RunName[],
-  loomIds?: string[],
-): Promise<Map<string, AssignmentRecord[]>> => {
-  const dates = runs.map((run) => run.date).sort();
-  if (dates.length === 0) return new Map();
-
-  const rows = await Assignment.findAll({
-    where: {
-      shiftId: uniq(runs.map((run) => run.shiftId)),
-      lastDate: { [Op.gte]: dates.at(0) },
-      date: { [Op.lte]: dates.at(-1) },
-      ...(loomIds && { loomId: loomIds }),
-    },
-    order: ['loomId'],
-    raw: true,
-    transaction: context.transaction,
-  });
-  return groupByLoom(rows.map((row) => ({ ...row, fromAt: row.fromAt?.getTime() ?? null })));
-};
 
 /** Who has each loom in a run, and from when to when: for all looms, or some. */
 export const loadOperatorPeriods = async (
@@ -42,21 +16,6 @@ export const loadOperatorPeriods = async (
   [...(await loadAssignments(context, [run], loomIds))].flatMap(([loomId, assignments]) =>
     operatorPeriodsIn(run, assignments).map((period) => ({ loomId, ...period })),
   );
-
-/** The looms that are assigned to an operator on a date or later. */
-export const loomsAssignedTo = async (
-  { transaction }: Context,
-  operatorId: string,
-  date: string,
-) => {
-  const assignments = await Assignment.findAll({
-    where: { operatorId, lastDate: { [Op.gte]: date } },
-    attributes: ['loomId'],
-    raw: true,
-    transaction,
-  });
-  return uniq(assignments.map(({ loomId }) => loomId));
-};
 
 /** By operator, the looms that they have at this moment. It is quicker for one operator alone. */
 export const loadLoomIdsByOperator = async (context: Context, onlyUserId?: string) => {

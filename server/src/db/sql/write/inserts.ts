@@ -2,14 +2,14 @@ import type { Context, MemberContext } from '../../context';
 import type { Write } from '../../models/Write';
 import { sql } from '../query';
 
-/** One for each person and alert, which after a power cut can be tens of thousands. */
-export const insertPendingPushes = (context: Context, userIds: string[], alertIds: string[]) =>
+/** One for each device and alert, which after a power cut can be tens of thousands. */
+export const insertPendingPushes = (context: Context, sessionIds: string[], alertIds: string[]) =>
   sql(
     context,
-    `INSERT INTO pending_pushes (user_id, alert_id, queued_at)
-     SELECT user_id, alert_id, from_ms($now)
-     FROM unnest($userIds::uuid[]) AS user_id, unnest($alertIds::uuid[]) AS alert_id`,
-    { userIds, alertIds, now: context.now },
+    `INSERT INTO pending_pushes (session_id, alert_id, queued_at)
+     SELECT session_id, alert_id, from_ms($now)
+     FROM unnest($sessionIds::uuid[]) AS session_id, unnest($alertIds::uuid[]) AS alert_id`,
+    { sessionIds, alertIds, now: context.now },
   );
 
 /** Whether the id was free. While another transaction has it, this waits to see how that one ends. */

@@ -12,14 +12,14 @@ export const addMailJob = (connection: Connection, sealed: string) =>
     { sealed },
   );
 
-export const addPushJobs = (connection: Connection, userIds: string[]) =>
+export const addPushJobs = (connection: Connection, sessionIds: string[]) =>
   sql(
     connection,
     `SELECT graphile_worker.add_job(
-       'sendPushes', json_build_object('userId', user_id), job_key => 'pushes for ' || user_id)
-     FROM unnest($userIds::uuid[]) AS user_id`,
+       'pushToSession', json_build_object('sessionId', id), job_key => 'pushes for ' || id)
+     FROM unnest($sessionIds::uuid[]) AS id`,
     // In one order, so that two transactions cannot deadlock on the jobs' keys.
-    { userIds: uniq(userIds).sort() },
+    { sessionIds: uniq(sessionIds).sort() },
   );
 
 export const unlockJobsTakenBefore = (connection: Connection, before: number) =>
