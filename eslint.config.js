@@ -28,10 +28,12 @@ const upwardImports = APP_LAYERS.slice(1).map((layer, index) => ({
 const SERVER_FOLDERS = [
   ...['routes', 'live', 'jobs'],
   ...[
+    'earnings',
     'crew',
     'settings',
     'members',
     'looms',
+    'styles',
     'gateways',
     'quality',
     'stoppages',
@@ -46,6 +48,7 @@ const SERVER_FOLDERS = [
     'notices',
   ].map((area) => `commands/${area}`),
   ...[
+    'earnings',
     'crew',
     'reports',
     'floor',

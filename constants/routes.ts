@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { EarningsQuery } from '@weftwatch/domain/contracts/earnings';
 import type { ReportQuery } from '@weftwatch/domain/contracts/reports';
+import type { RunName } from '@weftwatch/domain/contracts/shifts';
 
 export type TabRoutes = {
   Floor: undefined;
@@ -22,15 +24,22 @@ export type Routes = {
 
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   LoomDetail: { loomId: string };
-  LoomEntries: { loomId: string; list?: 'counts' | 'stoppages' };
+  LoomEntries: { loomId: string; list?: 'counts' | 'stoppages' | 'beams' };
   NeedsReason: undefined;
   ShiftEndCounts: { hall: string | null };
   NotSent: undefined;
   Alert: { alertId: string };
 
   Analytics: ReportQuery;
+  StyleReport: ReportQuery;
+  Earnings: undefined;
+  Slip: Required<EarningsQuery>;
+  MyEarnings: undefined;
+  PieceRates: undefined;
+  Styles: undefined;
+  ChangeStyle: { loomId?: string };
   ToCheck: undefined;
-  Assignments: undefined;
+  Assignments: RunName | undefined;
   RunningOut: undefined;
   Profile: undefined;
   Looms: undefined;

@@ -18,6 +18,7 @@ import { createStore, type AppStore } from './redux/store';
 import { ServerClock } from './ServerClock';
 import { SharedDevice } from './sharedDevice/SharedDevice';
 import { clearSnapshots } from './storage/savedSnapshot';
+import { warnNotSaved } from './storage/savedValues';
 
 /** The running app below its screens, built once from the services that were handed in. */
 export class Runtime {
@@ -142,7 +143,10 @@ export class Runtime {
 
     store.dispatch(accountChanged(state));
     this.sendWhatWaits();
-    if (!session) store.dispatch(api.util.resetApiState());
+    if (!session) {
+      store.dispatch(api.util.resetApiState());
+      services.sharing.removeFiles().catch(warnNotSaved);
+    }
     if (!state.member && !device.isShared) await clearSnapshots(services.storage);
   }
 }

@@ -9,8 +9,11 @@ export interface NetworkWatcher {
 }
 
 export interface Sharing {
+  /** Shared files can hold wages, so none outlasts its author's sign-in. */
+  removeFiles(): Promise<void>;
   sharePdf(name: string, html: string): Promise<void>;
   shareCsv(name: string, bytes: Uint8Array): Promise<void>;
+  shareWorkbook(name: string, bytes: Uint8Array): Promise<void>;
 }
 
 /** Everything outside the app's own code. An entry point builds these and hands them in. */

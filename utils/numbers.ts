@@ -33,3 +33,13 @@ export const toTyped = (value: number | null | undefined) =>
 
 /** A code in fives, which are easy to read out. */
 export const inGroups = (digits: string) => digits.replace(/\d{5}(?=\d)/g, '$& ');
+
+/** One of the server's decimal strings, with exactly the decimals that it has. With a currency, it is money. */
+export const formatDecimal = (decimal: string, currency?: string) => {
+  const decimals = decimal.split('.')[1]?.length ?? 0;
+  return Number(decimal).toLocaleString(getLocales()[0].languageTag, {
+    ...(currency && { style: 'currency', currency }),
+    minimumFractionDigits: decimals,
+    maximumFractionDigits: decimals,
+  });
+};

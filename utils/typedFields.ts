@@ -37,3 +37,10 @@ export const unlessBlank = <Value>(field: z.ZodType<Value, string>) =>
     .string()
     .transform((typed): string | undefined => typed.trim() || undefined)
     .pipe(field.optional());
+
+/** As a decimal string. "₹ 1,500" and "Rs. 1500/-" are both read. */
+export const typedMoney = z
+  .string()
+  .transform((typed) => typed.replace(/^\s*(rs\.?|\p{Sc})|\/-\s*$/giu, ''))
+  .pipe(typedDecimal)
+  .transform(String);

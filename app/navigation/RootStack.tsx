@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { canSupervise } from '@weftwatch/domain/permissions';
+import { canManage, canSupervise, worksLooms } from '@weftwatch/domain/permissions';
 
 import { isTablet } from '@/components/layout/isTablet';
 import type { Routes } from '@/constants/routes';
@@ -9,10 +9,12 @@ import { AcceptInviteScreen } from '../screens/AcceptInviteScreen';
 import { AlertScreen } from '../screens/AlertScreen';
 import { AnalyticsScreen } from '../screens/AnalyticsScreen';
 import { AssignmentsScreen } from '../screens/AssignmentsScreen';
+import { ChangeStyleScreen } from '../screens/ChangeStyleScreen';
 import { CreateFactoryScreen } from '../screens/CreateFactoryScreen';
 import { DaysOffScreen } from '../screens/DaysOffScreen';
 import { DefectTypesScreen } from '../screens/DefectTypesScreen';
 import { DevicesScreen } from '../screens/DevicesScreen';
+import { EarningsScreen } from '../screens/EarningsScreen';
 import { ForgotPasswordScreen } from '../screens/ForgotPasswordScreen';
 import { GatewayLoomsScreen } from '../screens/GatewayLoomsScreen';
 import { GatewayScreen } from '../screens/GatewayScreen';
@@ -20,9 +22,11 @@ import { GatewaysScreen } from '../screens/GatewaysScreen';
 import { LoomDetailScreen } from '../screens/LoomDetailScreen';
 import { LoomEntriesScreen } from '../screens/LoomEntriesScreen';
 import { LoomsScreen } from '../screens/LoomsScreen';
+import { MyEarningsScreen } from '../screens/MyEarningsScreen';
 import { NamesScreen } from '../screens/NamesScreen';
 import { NeedsReasonScreen } from '../screens/NeedsReasonScreen';
 import { NotSentScreen } from '../screens/NotSentScreen';
+import { PieceRatesScreen } from '../screens/PieceRatesScreen';
 import { ProfileScreen } from '../screens/ProfileScreen';
 import { ResetPasswordScreen } from '../screens/ResetPasswordScreen';
 import { RunningOutScreen } from '../screens/RunningOutScreen';
@@ -30,7 +34,10 @@ import { ShiftEndCountsScreen } from '../screens/ShiftEndCountsScreen';
 import { ShiftsScreen } from '../screens/ShiftsScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { SignUpScreen } from '../screens/SignUpScreen';
+import { SlipScreen } from '../screens/SlipScreen';
 import { StopReasonsScreen } from '../screens/StopReasonsScreen';
+import { StyleReportScreen } from '../screens/StyleReportScreen';
+import { StylesScreen } from '../screens/StylesScreen';
 import { ToCheckScreen } from '../screens/ToCheckScreen';
 import { UsersScreen } from '../screens/UsersScreen';
 import { Tabs } from './Tabs';
@@ -84,6 +91,9 @@ export const RootStack = () => {
         {member && canSupervise(member) && (
           <>
             <Stack.Screen name="Analytics" component={AnalyticsScreen} />
+            <Stack.Screen name="StyleReport" component={StyleReportScreen} />
+            <Stack.Screen name="Styles" component={StylesScreen} />
+            <Stack.Screen name="ChangeStyle" component={ChangeStyleScreen} />
             <Stack.Screen name="ToCheck" component={ToCheckScreen} />
             <Stack.Screen name="Assignments" component={AssignmentsScreen} />
             <Stack.Screen name="RunningOut" component={RunningOutScreen} />
@@ -99,6 +109,16 @@ export const RootStack = () => {
             <Stack.Screen name="Gateway" component={GatewayScreen} />
             <Stack.Screen name="GatewayLooms" component={GatewayLoomsScreen} />
           </>
+        )}
+        {member && canManage(member) && (
+          <>
+            <Stack.Screen name="Earnings" component={EarningsScreen} />
+            <Stack.Screen name="Slip" component={SlipScreen} />
+            <Stack.Screen name="PieceRates" component={PieceRatesScreen} />
+          </>
+        )}
+        {member && worksLooms(member) && (
+          <Stack.Screen name="MyEarnings" component={MyEarningsScreen} />
         )}
         {!isShared && (
           <Stack.Screen

@@ -10,14 +10,15 @@ import { selectCurrentRun, selectNextRun } from '@/services/floor/selectors';
 import { useFactoryTime } from '@/services/floor/useFactoryTime';
 import { useAppSelector } from '@/services/redux/hooks';
 
-export const AssignmentsScreen = ({ navigation }: ScreenProps<'Assignments'>) => {
+export const AssignmentsScreen = ({ navigation, route }: ScreenProps<'Assignments'>) => {
   const { t } = useTranslation();
   const { today } = useFactoryTime();
   const shifts = useShiftsQuery();
   const run = useAppSelector((state) => selectCurrentRun(state) ?? selectNextRun(state));
   const shiftId = run?.shiftId ?? shifts.data?.find(({ retired }) => !retired)?.id;
 
-  if (shiftId) return <AssignmentBoard firstRun={{ shiftId, date: run?.date ?? today }} />;
+  if (shiftId)
+    return <AssignmentBoard firstRun={route.params ?? { shiftId, date: run?.date ?? today }} />;
   return (
     <LiveScreen title={t('assignments.title')}>
       <Fetched query={shifts}>

@@ -5,9 +5,11 @@ import { FilterChips } from '@/components/common/FilterChips';
 import { Loading } from '@/components/common/Loading';
 import { LiveScreen } from '@/components/layout/LiveScreen';
 import { Toolbar } from '@/components/layout/Toolbar';
+import { BeamEntries } from '@/components/pages/corrections/BeamEntries';
 import { CountEntries } from '@/components/pages/corrections/CountEntries';
 import { DefectEntries } from '@/components/pages/corrections/DefectEntries';
 import { IdleEntries } from '@/components/pages/corrections/IdleEntries';
+import { SetupEntries } from '@/components/pages/corrections/SetupEntries';
 import { StoppageEntries } from '@/components/pages/corrections/StoppageEntries';
 import { useAnyLoom } from '@/components/pages/loomDetail/useAnyLoom';
 import type { ScreenProps } from '@/constants/routes';
@@ -17,6 +19,8 @@ const lists = {
   stoppages: StoppageEntries,
   idle: IdleEntries,
   defects: DefectEntries,
+  beams: BeamEntries,
+  setups: SetupEntries,
 };
 type ListName = keyof typeof lists;
 

@@ -2,12 +2,11 @@ import { compact, uniq } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
 import { SheetButton } from '@/components/common/SheetButton';
-import { densityOf } from '@/components/pages/looms/loomForm';
+import { describeSetup } from '@/components/pages/looms/density';
 import { LoomSheet } from '@/components/pages/looms/LoomSheet';
 import { RenameHallSheet } from '@/components/pages/looms/RenameHallSheet';
 import { useLoomsQuery } from '@/components/pages/looms/services/api';
 import { SettingsList } from '@/components/pages/settings/SettingsList';
-import { formatExact } from '@/utils/numbers';
 import { joinFacts } from '@/utils/words';
 
 export const LoomsScreen = () => {
@@ -20,20 +19,12 @@ export const LoomsScreen = () => {
       addLabel={t('looms.add')}
       empty={{ title: t('looms.empty'), message: t('looms.emptyHint') }}
       query={useLoomsQuery()}
-      describe={(loom) => {
-        const { unit, value } = densityOf(loom.picksPerMetre);
-        return {
-          title: loom.code,
-          subtitle: joinFacts(
-            loom.hall,
-            t('units.picksPerMin', { value: loom.ratedPicksPerMin }),
-            `${formatExact(value)} ${t(`looms.per.${unit}`)}`,
-          ),
-
-          icon: loom.gatewayId ? 'router-wireless' : 'counter',
-          outOfUse: loom.retired && t('settings.retired'),
-        };
-      }}
+      describe={(loom) => ({
+        title: loom.code,
+        subtitle: joinFacts(loom.hall, describeSetup(loom)),
+        icon: loom.gatewayId ? 'router-wireless' : 'counter',
+        outOfUse: loom.retired && t('settings.retired'),
+      })}
 
       renderExtra={(looms) => {
         const halls = uniq(compact(looms.map(({ hall }) => hall)));

@@ -1,6 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { worksLooms } from '@weftwatch/domain/permissions';
 import { useTranslation } from 'react-i18next';
 
+import { ListGroup } from '@/components/common/ListGroup';
+import { ListRow } from '@/components/common/ListRow';
 import { ConnectionBanner } from '@/components/layout/ConnectionBanner';
 import { Screen } from '@/components/layout/Screen';
 import { Identity } from '@/components/pages/profile/Identity';
@@ -12,14 +15,24 @@ import { useIsSharedDevice, useMember, usePlan } from '@/services/redux/hooks';
 /** It does not wait for the floor, so that signing out is always possible. */
 export const ProfileScreen = () => {
   const { t } = useTranslation();
-  const factoryName = usePlan()?.factory.name;
+  const { navigate } = useNavigation();
+  const plan = usePlan();
   const member = useMember();
   const isShared = useIsSharedDevice();
   if (!member) return null;
 
   return (
-    <Screen title={t('profile.title')} subtitle={factoryName} banner={<ConnectionBanner />}>
+    <Screen title={t('profile.title')} subtitle={plan?.factory.name} banner={<ConnectionBanner />}>
       <Identity member={member} />
+      {plan?.hasPieceRates && worksLooms(member) && (
+        <ListGroup>
+          <ListRow
+            icon="cash-multiple"
+            title={t('earnings.mine')}
+            onPress={() => navigate('MyEarnings')}
+          />
+        </ListGroup>
+      )}
       {!isShared && <NotificationSettings member={member} />}
       <ProfileMenu member={member} />
       {worksLooms(member) && <AccessHistory userId={member.userId} />}

@@ -1,7 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
+import { canManage } from '@weftwatch/domain/permissions';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/common/IconButton';
+import { ListGroup } from '@/components/common/ListGroup';
+import { ListRow } from '@/components/common/ListRow';
 import { Fetched } from '@/components/layout/Fetched';
 import { LiveScreen } from '@/components/layout/LiveScreen';
 import { ExportSheet } from '@/components/pages/reports/ExportSheet';
@@ -11,11 +15,14 @@ import { isEmpty } from '@/components/pages/reports/reportWords';
 import { useReportQuery } from '@/components/pages/reports/services/api';
 import { useReportFilters } from '@/components/pages/reports/useReportFilters';
 import { api } from '@/services/api/api';
-import { useAppDispatch } from '@/services/redux/hooks';
+import { useAppDispatch, usePermission, usePlan } from '@/services/redux/hooks';
 
 export const ReportsScreen = () => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const { navigate } = useNavigation();
+  const hasPieceRates = usePlan()?.hasPieceRates;
+  const showsEarnings = usePermission(canManage) && hasPieceRates;
   const filters = useReportFilters();
   const query = useReportQuery(filters.query);
   const report = query.currentData;
@@ -36,6 +43,15 @@ export const ReportsScreen = () => {
       width="wide"
       onRefresh={() => dispatch(api.util.invalidateTags(['Reports']))}
     >
+      {showsEarnings && (
+        <ListGroup>
+          <ListRow
+            icon="cash-multiple"
+            title={t('earnings.title')}
+            onPress={() => navigate('Earnings')}
+          />
+        </ListGroup>
+      )}
       <ReportFilters filters={filters} />
       <Fetched query={query}>
         {(fetched) => <ReportView report={fetched} query={filters.query} />}

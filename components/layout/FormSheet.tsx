@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
 import { Sheet } from '@/components/common/Sheet';
+import { SideBySide } from '@/components/common/SideBySide';
 
 import { ErrorNotice } from './ErrorNotice';
 
@@ -13,6 +14,8 @@ interface FormSheetProps {
   saveLabel?: string;
   canSave?: boolean;
   glove?: boolean;
+  /** A second button, beside Save. */
+  beside?: ReactNode;
   onClose: () => void;
   children: ReactNode;
 }
@@ -23,6 +26,7 @@ export const FormSheet = ({
   saveLabel,
   canSave = true,
   glove,
+  beside,
   ...sheetProps
 }: FormSheetProps) => {
   const { t } = useTranslation();
@@ -33,12 +37,15 @@ export const FormSheet = ({
       footer={
         <>
           <ErrorNotice error={form.error} />
-          <Button
-            label={saveLabel ?? t('common.save')}
-            size={glove ? 'glove' : 'main'}
-            disabled={!canSave}
-            onPress={form.submit}
-          />
+          <SideBySide>
+            {beside}
+            <Button
+              label={saveLabel ?? t('common.save')}
+              size={glove ? 'glove' : 'main'}
+              disabled={!canSave}
+              onPress={form.submit}
+            />
+          </SideBySide>
         </>
       }
     />

@@ -2,7 +2,7 @@ import { DAY, HOUR } from '@weftwatch/domain/time';
 import { sortBy } from 'es-toolkit';
 
 import { fillFigures } from '../../server/src/commands/figures/fillFigures';
-import { loadBeam } from '../../server/src/commands/looms/loadBeam';
+import { loadBeam } from '../../server/src/commands/styles/loadBeam';
 import { listRunningOut } from '../../server/src/queries/beams/listBeams';
 import { seededRandom } from '../simulator/random';
 import { unlessRefused, type Mill, type MillLoom } from './mill';

@@ -9,12 +9,14 @@ import { id } from '@weftwatch/domain/contracts/fields';
 import { accountEndpoints } from '@weftwatch/domain/endpoints/accounts';
 import { allRoutes, endpoints, type Route } from '@weftwatch/domain/endpoints/all';
 import { crewEndpoints } from '@weftwatch/domain/endpoints/crew';
+import { earningsEndpoints } from '@weftwatch/domain/endpoints/earnings';
 import { splitRoute, type CallerKind, type Endpoint } from '@weftwatch/domain/endpoints/endpoint';
 import { floorEndpoints } from '@weftwatch/domain/endpoints/floor';
 import { recordEndpoints } from '@weftwatch/domain/endpoints/records';
 import { reportEndpoints } from '@weftwatch/domain/endpoints/reports';
 import { scheduleEndpoints } from '@weftwatch/domain/endpoints/schedule';
 import { settingsEndpoints } from '@weftwatch/domain/endpoints/settings';
+import { styleEndpoints } from '@weftwatch/domain/endpoints/styles';
 import { refusals } from '@weftwatch/domain/messages/catalogue';
 import { pickBy } from 'es-toolkit';
 import { z } from 'zod';
@@ -28,7 +30,9 @@ const groups = {
   settings: settingsEndpoints,
   schedule: scheduleEndpoints,
   floor: { ...floorEndpoints, ...recordEndpoints },
+  styles: styleEndpoints,
   reports: reportEndpoints,
+  earnings: earningsEndpoints,
 };
 
 const withToken = (description: string) => ({ description, security: [{ accessToken: [] }] });
@@ -39,6 +43,7 @@ const callers: Record<CallerKind, Pick<RouteConfig, 'description' | 'security'>>
   operator: withToken('For every member. An operator writes only to their own looms.'),
   supervisor: withToken('For supervisors and managers.'),
   manager: withToken('For managers.'),
+  operatorOrManager: withToken('For managers, and for operators, who get only what is theirs.'),
   gateway: { security: [{ gatewayCredential: [] }] },
   device: { security: [{ deviceCredential: [] }] },
 };

@@ -1,3 +1,5 @@
+import { XLSX_TYPE } from '@weftwatch/domain/exportName';
+
 import type { AppServices } from '@/services/appServices';
 
 const download = (name: string, type: string, content: BlobPart) => {
@@ -18,5 +20,8 @@ export const browserStandIns: Pick<AppServices, 'secrets' | 'sharing'> = {
     // A phone prints this page to a PDF. Here it can be opened and printed by hand.
     sharePdf: async (name, html) => download(`${name}.html`, 'text/html', html),
     shareCsv: async (name, bytes) => download(name, 'text/csv', new Uint8Array(bytes)),
+    shareWorkbook: async (name, bytes) => download(name, XLSX_TYPE, new Uint8Array(bytes)),
+    // A page cannot reach what it has downloaded.
+    removeFiles: async () => undefined,
   },
 };

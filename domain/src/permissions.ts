@@ -82,3 +82,6 @@ export const maxWriteAge = (actor: HasRole) =>
 /** Only these can be given looms, a join code or a PIN. */
 export const worksLooms = ({ role, active }: Pick<Member, 'role' | 'active'>) =>
   role === 'operator' && active;
+
+/** A manager sees everyone's, an operator their own, and a supervisor none. */
+export const canSeeEarnings = ({ role }: HasRole) => role !== 'supervisor';

@@ -23,3 +23,6 @@ export const countDates = (from: string, to: string) =>
 
 export const datesBetween = (from: string, to: string) =>
   Array.from({ length: countDates(from, to) }, (_, days) => addToDate(from, days));
+
+/** The Monday on or before a date. */
+export const mondayOf = (date: string) => addToDate(date, -((weekdayOf(date) + 6) % 7));

@@ -47,6 +47,8 @@ export const common = {
   changeIt: 'No, change it',
   next: 'Next',
   time: 'Time',
+  stepBack: 'Previous',
+  stepOn: 'Following',
 };
 
 export const units = {

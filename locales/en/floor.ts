@@ -76,6 +76,14 @@ export const beams = {
   soonestFirst: 'Beams, soonest first',
   empty: 'No beams to follow',
   emptyHint: 'Open a loom and load a beam with its length to see when it will run out.',
+  correct: 'Correct the beam',
+  sameStyle: 'Leave the style as it is',
+  setsUp: 'The loom gets {{setup}}.',
+  lengthHint: 'On a beam that is already running, the metres left.',
+  number: 'Beam number',
+  warpLot: 'Warp lot',
+  skip: 'Skip {{code}}',
+  past: 'Past beams',
 };
 
 export const alerts = {

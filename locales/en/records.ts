@@ -120,7 +120,14 @@ export const entries = {
   gatewayCounts: 'This loom’s gateway counts its picks.',
   noStoppages: 'No stoppages',
   noStoppagesHint: 'This loom has not been stopped yet.',
-  list: { counts: 'Counts', stoppages: 'Stoppages', idle: 'Idle time', defects: 'Defects' },
+  list: {
+    counts: 'Counts',
+    stoppages: 'Stoppages',
+    idle: 'Idle time',
+    defects: 'Defects',
+    beams: 'Beams',
+    setups: 'Set-ups',
+  },
   correct: 'Correct',
   voidIt: 'Void it',
   correctAll: 'Correct on all its looms',
@@ -135,6 +142,10 @@ export const entries = {
   noIdleHint: 'This loom has not been set idle.',
   noDefects: 'No defects',
   noDefectsHint: 'No quality issue has been raised on this loom.',
+  noBeams: 'No beams yet',
+  noBeamsHint: 'Each beam that is loaded shows here, with its metres and stops.',
+  noSetups: 'No changes yet',
+  noSetupsHint: 'Changes of style, density and speed show here.',
 };
 
 export const outbox = {
@@ -170,6 +181,9 @@ export const outbox = {
     voidIdle: 'Void idle time',
     voidQuality: 'Void quality issue',
     voidFloorStop: 'Void stop of many looms',
+    voidBeam: 'Void a beam',
+    changeStyle: 'Style change',
+    voidStyleChange: 'Void a set-up',
   },
   waitingForAnswer: 'Sent, and waiting for an answer',
   someone: 'An earlier user',

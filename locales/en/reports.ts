@@ -9,8 +9,6 @@ export const reports = {
     lastMonth: 'Last month',
     chosen: 'Dates…',
   },
-  allShifts: 'All shifts',
-  allOperators: 'All operators',
   empty: 'No production recorded for this selection',
   emptyHint: 'Try other dates, or all shifts and operators.',
   missingCounts_one:
@@ -41,6 +39,14 @@ export const reports = {
   notCounted_other:
     '{{count}} looms are not counted yet in this shift. Their time is left out of the efficiency.',
   notCountedYet: 'Not counted yet',
+  filter: { shiftId: 'Shift', operatorId: 'Operator', styleId: 'Style', hall: 'Hall' },
+  all: {
+    shiftId: 'All shifts',
+    operatorId: 'All operators',
+    styleId: 'All styles',
+    hall: 'All halls',
+  },
+  workbook: 'Share as Excel workbook',
 };
 
 export const analytics = {
@@ -69,6 +75,7 @@ export const checks = {
     unknown_end: 'Stop with no end',
     counter: 'Counter not believed',
     gateway: 'Readings refused',
+    density: 'Density differs',
   },
   why: {
     missing_count: 'It ran, but nothing was counted for {{period}}. If it wove nothing, enter 0.',
@@ -83,6 +90,7 @@ export const checks = {
     counter:
       'Its gateway says that it is running, but its counter has given no picks since {{time}}.',
     gateway: 'Nothing that this gateway has sent since {{time}} could be used.',
+    density: 'Its beam is {{style}}, at {{wanted}}, but its metres are counted at {{actual}}.',
   },
   counterBroke:
     'Its counter went from {{from}} to {{to}}, and on from there. What it wove in between is not counted.',
@@ -92,4 +100,64 @@ export const checks = {
   openStoppages: 'See its stoppages',
   openGateway: 'See the gateway',
   isRight: 'It is right',
+  useDensity: 'Use the style’s density from then',
+  count_one: '{{count}} figure is still doubtful',
+  count_other: '{{count}} figures are still doubtful',
+};
+
+export const earnings = {
+  title: 'Earnings',
+  mine: 'My earnings',
+  rates: 'Piece rates',
+  addRate: 'Set a rate',
+  changeRate: 'Change the rate',
+  rateHint: 'Each shift is paid at the rate of its date.',
+  noRates: 'No piece rates',
+  noRatesHint: 'Set a rate, and Reports will work out each operator’s earnings.',
+  anyStyle: 'Default',
+  paid: 'Paid',
+  per: { metre: 'Per metre', thousandPicks: 'Per 1,000 picks' },
+  ratePer: { metre: '{{amount}} a metre', thousandPicks: '{{amount}} per 1,000 picks' },
+  quantity: { metre: '{{value}} m', thousandPicks: '{{value}} thousand picks' },
+  amount: 'Amount',
+  from: 'From',
+  since: 'From {{date}}',
+  replaced: 'Ended',
+  removeTitle: 'Remove this rate?',
+  removeMessage: 'Its dates will be paid as if it had never been set.',
+  currency: 'Currency',
+  currencyHint: 'Its code, such as INR, PKR or BDT. It is fixed by the first rate.',
+  preset: { week: 'Week', halfMonth: 'Half month', month: 'Month', chosen: 'Dates' },
+  state: { open: 'Not closed', closed: 'Closed', overlapping: 'Not as it was closed' },
+  overlapHint:
+    'These dates reach into or before a closed period. This is what today’s records come to, not what was paid.',
+  notFinal: 'Not final',
+  total: 'Total',
+  empty: 'Nothing earned on these dates',
+  emptyHint: 'Work shows here once its looms are assigned and counted.',
+  weaving: 'Weaving',
+  noRate: 'No rate',
+  someUnrated: 'Some work has no rate',
+  unrated: '{{metres}} m have no rate.',
+  uncredited_one: '{{metres}} m in {{count}} shift have no operator.',
+  uncredited_other: '{{metres}} m in {{count}} shifts have no operator.',
+  adjust: 'Advance, deduction or bonus',
+  kind: { advance: 'Advance', deduction: 'Deduction', bonus: 'Bonus' },
+  voidTitle: 'Void this amount',
+  carried: 'Correction for {{dates}}',
+  cause: {
+    counts: 'Counts or assignments changed',
+    style: 'Style or density changed',
+    rate: 'Rate changed',
+    adjustment: 'Advance, deduction or bonus changed',
+  },
+  byShift: 'By shift',
+  byShiftHint: 'Each is rounded alone. The total is what is paid.',
+  close: 'Close the period',
+  closeAt: 'Close at {{amount}}',
+  closeMessage:
+    'Its amounts will never change. A later correction is carried into the next period.',
+  slip: 'Wage slip',
+  slips: 'Share slips as PDF',
+  signature: 'Received',
 };

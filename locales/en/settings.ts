@@ -16,6 +16,7 @@ export const settings = {
     twoShifts: 'Two shifts, from 08:00',
     threeShifts: 'Three shifts, from 06:00',
   },
+  optional: 'If you need them',
 };
 
 export const looms = {
@@ -171,4 +172,30 @@ export const alertRules = {
   offlineMinutes: 'Minutes of silence before a loom is offline',
   breakdownImmediate: 'Alert on a breakdown at once',
   breakdownHint: 'When off, it waits like any other stop.',
+};
+
+export const styles = {
+  title: 'Styles',
+  add: 'Add a style',
+  empty: 'No styles yet',
+  emptyHint:
+    'A style is a quality of cloth, with its density. Add yours to change many looms at once, and to report by style.',
+  none: 'No style',
+  speedHint: 'Leave it empty, and each loom keeps its own.',
+  change: 'Change style',
+  choose: 'Choose a style first',
+  changeCount_one: 'Change {{count}} loom',
+  changeCount_other: 'Change {{count}} looms',
+  applyTitle_one: 'Apply it to the {{count}} loom on this style?',
+  applyTitle_other: 'Apply it to the {{count}} looms on this style?',
+  applyMessage:
+    'Past figures stay as they are. To mend those too, use Change style with an earlier time.',
+  apply: 'Apply from now',
+  leaveLooms: 'Leave the looms',
+  source: { styleChange: 'Style change', beam: 'With a beam', loomEdit: 'Loom edited' },
+  report: 'Styles and warp lots',
+  compare: 'Compare',
+  warpLots: 'Warp lots',
+  noLots: 'No warp lots on these dates',
+  noLotsHint: 'Give each beam its warp lot when you load it, and bad yarn will show here.',
 };

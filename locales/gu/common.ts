@@ -41,6 +41,8 @@ export const common = {
   changeIt: 'ના, બદલો',
   next: 'આગળ',
   time: 'સમય',
+  stepBack: 'અગાઉનું',
+  stepOn: 'પછીનું',
 };
 
 export const units = {

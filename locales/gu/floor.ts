@@ -75,6 +75,14 @@ export const beams = {
   soonestFirst: 'વહેલા પૂરા થનારા પહેલાં',
   empty: 'કોઈ બીમ નોંધેલો નથી',
   emptyHint: 'લૂમ ખોલીને બીમ અને તેની લંબાઈ નોંધો, પછી તે ક્યારે પૂરો થશે તે દેખાશે.',
+  correct: 'બીમ સુધારો',
+  sameStyle: 'જાત એ જ રહેવા દો',
+  setsUp: 'લૂમ પર લાગુ થશે: {{setup}}.',
+  lengthHint: 'ચાલુ બીમ હોય તો બાકી મીટર.',
+  number: 'બીમ નંબર',
+  warpLot: 'તાણાનો લોટ',
+  skip: '{{code}} છોડો',
+  past: 'અગાઉના બીમ',
 };
 
 export const alerts = {

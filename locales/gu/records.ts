@@ -119,7 +119,14 @@ export const entries = {
   gatewayCounts: 'આ લૂમના પિક ગેટવે ગણે છે.',
   noStoppages: 'કોઈ રુકાવટ નથી',
   noStoppagesHint: 'આ લૂમ હજી સુધી બંધ થઈ નથી.',
-  list: { counts: 'ગણતરી', stoppages: 'રુકાવટો', idle: 'ખાલી સમય', defects: 'ખામીઓ' },
+  list: {
+    counts: 'ગણતરી',
+    stoppages: 'રુકાવટો',
+    idle: 'ખાલી સમય',
+    defects: 'ખામીઓ',
+    beams: 'બીમ',
+    setups: 'સેટઅપ',
+  },
   correct: 'સુધારો',
   voidIt: 'તેને રદ કરો',
   correctAll: 'તેની બધી લૂમ પર સુધારો',
@@ -134,6 +141,10 @@ export const entries = {
   noIdleHint: 'આ લૂમ ક્યારેય ખાલી નોંધાઈ નથી.',
   noDefects: 'કોઈ ખામી નથી',
   noDefectsHint: 'આ લૂમ પર ક્વોલિટીની કોઈ સમસ્યા નોંધાઈ નથી.',
+  noBeams: 'હજી કોઈ બીમ નથી',
+  noBeamsHint: 'દરેક ચડાવેલો બીમ તેના મીટર અને રુકાવટો સાથે અહીં દેખાશે.',
+  noSetups: 'હજી કોઈ ફેરફાર નથી',
+  noSetupsHint: 'જાત, પિક ઘનતા અને ઝડપના ફેરફાર અહીં દેખાશે.',
 };
 
 export const outbox = {
@@ -169,6 +180,9 @@ export const outbox = {
     voidIdle: 'ખાલી સમય રદ કરો',
     voidQuality: 'ક્વોલિટીની સમસ્યા રદ કરો',
     voidFloorStop: 'ઘણી લૂમની રુકાવટ રદ કરો',
+    voidBeam: 'બીમ રદ કરો',
+    changeStyle: 'જાત બદલી',
+    voidStyleChange: 'સેટઅપ રદ કરો',
   },
   waitingForAnswer: 'મોકલી, જવાબની રાહ',
   someone: 'અગાઉના વપરાશકર્તા',

@@ -16,6 +16,7 @@ export const settings = {
     twoShifts: 'બે પાળી, 08:00 થી',
     threeShifts: 'ત્રણ પાળી, 06:00 થી',
   },
+  optional: 'જરૂર હોય તો',
 };
 
 export const looms = {
@@ -165,4 +166,29 @@ export const alertRules = {
   offlineMinutes: 'કેટલી મિનિટ રીડિંગ ન આવે તો લૂમ ઑફલાઇન',
   breakdownImmediate: 'ખરાબી પર તરત એલર્ટ',
   breakdownHint: 'બંધ હોય તો તે પણ સામાન્ય રુકાવટની જેમ રાહ જોશે.',
+};
+
+export const styles = {
+  title: 'જાતો',
+  add: 'જાત ઉમેરો',
+  empty: 'હજી કોઈ જાત નથી',
+  emptyHint:
+    'જાત એટલે કાપડની ક્વોલિટી અને તેની પિક ઘનતા. તે ઉમેરીને ઘણાં લૂમ એકસાથે બદલો અને જાત પ્રમાણે રિપોર્ટ જુઓ.',
+  none: 'કોઈ જાત નથી',
+  speedHint: 'ખાલી રાખો તો દરેક લૂમની પોતાની ઝડપ રહેશે.',
+  change: 'જાત બદલો',
+  choose: 'પહેલાં જાત પસંદ કરો',
+  changeCount_one: '{{count}} લૂમ બદલો',
+  changeCount_other: '{{count}} લૂમ બદલો',
+  applyTitle_one: 'આ જાતના {{count}} લૂમ પર લાગુ કરવું છે?',
+  applyTitle_other: 'આ જાતનાં {{count}} લૂમ પર લાગુ કરવું છે?',
+  applyMessage: 'અગાઉના આંકડા નહીં બદલાય. તે પણ સુધારવા હોય તો વહેલો સમય આપીને જાત બદલો.',
+  apply: 'અત્યારથી લાગુ કરો',
+  leaveLooms: 'લૂમ એમ જ રહેવા દો',
+  source: { styleChange: 'જાત બદલી', beam: 'બીમ સાથે', loomEdit: 'લૂમનું સેટિંગ બદલ્યું' },
+  report: 'જાતો અને તાણાના લોટ',
+  compare: 'સરખાવો',
+  warpLots: 'તાણાના લોટ',
+  noLots: 'આ તારીખોમાં તાણાનો કોઈ લોટ નથી',
+  noLotsHint: 'બીમ ચડાવતી વખતે તાણાનો લોટ લખો, તો ખરાબ યાર્ન અહીં દેખાશે.',
 };

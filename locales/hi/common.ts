@@ -41,6 +41,8 @@ export const common = {
   changeIt: 'नहीं, बदलें',
   next: 'आगे',
   time: 'समय',
+  stepBack: 'पिछला',
+  stepOn: 'अगला',
 };
 
 export const units = {

@@ -75,6 +75,14 @@ export const beams = {
   soonestFirst: 'जल्दी खत्म होने वाले पहले',
   empty: 'कोई बीम दर्ज नहीं',
   emptyHint: 'लूम खोलकर बीम और उसकी लंबाई दर्ज करें, तब दिखेगा कि वह कब खत्म होगा।',
+  correct: 'बीम सुधारें',
+  sameStyle: 'किस्म वही रहने दें',
+  setsUp: 'लूम पर लागू होगा: {{setup}}।',
+  lengthHint: 'चालू बीम हो तो बचे हुए मीटर।',
+  number: 'बीम नंबर',
+  warpLot: 'ताने का लॉट',
+  skip: '{{code}} छोड़ें',
+  past: 'पिछले बीम',
 };
 
 export const alerts = {

@@ -119,7 +119,14 @@ export const entries = {
   gatewayCounts: 'इस लूम के पिक गेटवे गिनता है।',
   noStoppages: 'कोई रुकावट नहीं',
   noStoppagesHint: 'यह लूम अब तक नहीं रुका।',
-  list: { counts: 'गिनती', stoppages: 'रुकावटें', idle: 'खाली समय', defects: 'दोष' },
+  list: {
+    counts: 'गिनती',
+    stoppages: 'रुकावटें',
+    idle: 'खाली समय',
+    defects: 'दोष',
+    beams: 'बीम',
+    setups: 'सेटअप',
+  },
   correct: 'सुधारें',
   voidIt: 'इसे रद्द करें',
   correctAll: 'इसके सभी लूम पर सुधारें',
@@ -134,6 +141,10 @@ export const entries = {
   noIdleHint: 'यह लूम कभी खाली दर्ज नहीं हुआ।',
   noDefects: 'कोई दोष नहीं',
   noDefectsHint: 'इस लूम पर क्वालिटी की कोई समस्या दर्ज नहीं हुई।',
+  noBeams: 'अभी कोई बीम नहीं',
+  noBeamsHint: 'हर चढ़ाया गया बीम अपने मीटर और रुकावटों के साथ यहाँ दिखेगा।',
+  noSetups: 'अभी कोई बदलाव नहीं',
+  noSetupsHint: 'किस्म, पिक घनत्व और रफ़्तार के बदलाव यहाँ दिखेंगे।',
 };
 
 export const outbox = {
@@ -169,6 +180,9 @@ export const outbox = {
     voidIdle: 'खाली समय रद्द करें',
     voidQuality: 'क्वालिटी की समस्या रद्द करें',
     voidFloorStop: 'कई लूम की रुकावट रद्द करें',
+    voidBeam: 'बीम रद्द करें',
+    changeStyle: 'किस्म बदली',
+    voidStyleChange: 'सेटअप रद्द करें',
   },
   waitingForAnswer: 'भेज दी, जवाब का इंतज़ार',
   someone: 'पिछला उपयोगकर्ता',

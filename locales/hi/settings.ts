@@ -16,6 +16,7 @@ export const settings = {
     twoShifts: 'दो शिफ़्ट, 08:00 से',
     threeShifts: 'तीन शिफ़्ट, 06:00 से',
   },
+  optional: 'ज़रूरत हो तो',
 };
 
 export const looms = {
@@ -167,4 +168,29 @@ export const alertRules = {
   offlineMinutes: 'कितने मिनट रीडिंग न आने पर लूम ऑफ़लाइन',
   breakdownImmediate: 'खराबी पर तुरंत अलर्ट',
   breakdownHint: 'बंद हो तो यह भी आम रुकावट की तरह इंतज़ार करेगा।',
+};
+
+export const styles = {
+  title: 'किस्में',
+  add: 'किस्म जोड़ें',
+  empty: 'अभी कोई किस्म नहीं',
+  emptyHint:
+    'किस्म यानी कपड़े की क्वालिटी और उसका पिक घनत्व। इन्हें जोड़कर कई लूम एक साथ बदलें और किस्म के हिसाब से रिपोर्ट देखें।',
+  none: 'कोई किस्म नहीं',
+  speedHint: 'खाली छोड़ें तो हर लूम की अपनी रफ़्तार रहेगी।',
+  change: 'किस्म बदलें',
+  choose: 'पहले किस्म चुनें',
+  changeCount_one: '{{count}} लूम बदलें',
+  changeCount_other: '{{count}} लूम बदलें',
+  applyTitle_one: 'इस किस्म के {{count}} लूम पर लागू करें?',
+  applyTitle_other: 'इस किस्म के {{count}} लूम पर लागू करें?',
+  applyMessage: 'पिछले आँकड़े नहीं बदलेंगे। उन्हें भी सुधारना हो तो पहले का समय देकर किस्म बदलें।',
+  apply: 'अभी से लागू करें',
+  leaveLooms: 'लूम वैसे ही रहने दें',
+  source: { styleChange: 'किस्म बदली', beam: 'बीम के साथ', loomEdit: 'लूम की सेटिंग बदली' },
+  report: 'किस्में और ताने के लॉट',
+  compare: 'तुलना करें',
+  warpLots: 'ताने के लॉट',
+  noLots: 'इन तारीखों में ताने का कोई लॉट नहीं',
+  noLotsHint: 'बीम चढ़ाते समय ताने का लॉट लिखें, तो खराब धागा यहाँ दिखेगा।',
 };

@@ -18,6 +18,7 @@ const REFUSED = {
   operator: { ...NO_USER, user: 403 },
   supervisor: { ...NO_USER, user: 403, operator: 403 },
   manager: { ...NO_USER, user: 403, operator: 403, supervisor: 403 },
+  operatorOrManager: { ...NO_USER, user: 403, supervisor: 403 },
   gateway: { ...ANY_USER, device: 401 },
   device: { ...ANY_USER, gateway: 401 },
 };

@@ -1,4 +1,4 @@
-import { anEmail, at, call, ok, signUp } from './backend';
+import { anEmail, at, call, ok, signUp, TODAY } from './backend';
 
 const anAccountWithAResetCode = async (backend) => {
   const email = anEmail();
@@ -34,9 +34,31 @@ export const aFullMill = async (backend) => {
   );
   await ok(manager.put(`/members/${weaver.userId}/pin`, { pin: '1234' }));
 
+  const style = await ok(manager.post('/styles', { name: 'Twill', picksPerMetre: 2000 }));
+
   return {
     ...mill,
     defectType,
+    style,
+    styleChange: await ok(
+      manager.write('/style-changes', { loomIds: [loom.id], styleId: style.id, at: at('06:00') }),
+    ),
+    pieceRate: await ok(
+      manager.post('/piece-rates', {
+        styleId: null,
+        per: 'metre',
+        amount: '1.85',
+        from: '2027-01-01',
+      }),
+    ),
+    advance: await ok(
+      manager.write('/pay-adjustments', {
+        operatorId: operator.userId,
+        date: TODAY,
+        amount: '-500',
+        note: 'Rent',
+      }),
+    ),
     weaver,
     joinCode: await ok(manager.post(`/members/${joiner.userId}/join-code`)),
     device: await ok(manager.post('/devices', { name: 'Wall tablet' })),

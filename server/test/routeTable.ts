@@ -7,8 +7,17 @@ import { anEmail, at, call, PASSWORD, TODAY } from './backend';
 const nothing = () => ({});
 const write = (more?) => ({ id: randomUUID(), at: at('07:00'), ...more });
 const run = (mill) => ({ shiftId: mill.shifts.A.id, date: TODAY });
-const report = ({ shifts, operator }) => ({
-  query: { from: TODAY, to: TODAY, shiftId: shifts.A.id, operatorId: operator.userId },
+const earnings = ({ operator }) => ({
+  query: { from: TODAY, to: TODAY, operatorId: operator.userId },
+});
+const report = (mill) => ({
+  query: {
+    ...earnings(mill).query,
+    shiftId: mill.shifts.A.id,
+    styleId: mill.style.id,
+    hall: '',
+    loomId: mill.loom.id,
+  },
 });
 const loomSettings = (mill) => ({
   hall: 'North',
@@ -57,6 +66,7 @@ const table = {
     }),
   },
   device: { 'GET /crew': nothing },
+  operatorOrManager: { 'GET /earnings': earnings, 'GET /pay-periods': nothing },
   operator: {
     'GET /me': nothing,
     'GET /members/:id/access': (mill) => ({ id: mill.operator.userId }),
@@ -77,6 +87,10 @@ const table = {
     'GET /runs': () => ({ query: { date: TODAY } }),
     'GET /assignments': (mill) => ({ query: run(mill) }),
     'GET /floor': nothing,
+    'GET /styles': nothing,
+    'GET /setups': (mill) => ({ query: { loomId: mill.loom.id, cursor } }),
+    'GET /looms/:id/beams': (mill) => ({ id: mill.loom.id, query: { cursor } }),
+    'POST /beams/:id/void': (mill) => ({ id: mill.beam.id, body: write({ note: 'Typo' }) }),
     'GET /floor/plan': nothing,
     'GET /looms/:id': (mill) => ({ id: mill.loom.id }),
     'GET /looms/:id/count': (mill) => ({ id: mill.loom.id, query: run(mill) }),
@@ -145,6 +159,15 @@ const table = {
     'GET /reports/choices': () => ({ query: { from: TODAY, to: TODAY } }),
     'GET /reports/missing-counts': report,
     'GET /reports/export.csv': report,
+    'GET /reports/export.xlsx': report,
+    'GET /reports/styles': report,
+    'POST /style-changes': ({ loom, style }) => ({
+      body: write({ loomIds: [loom.id], styleId: style.id }),
+    }),
+    'POST /style-changes/:id/void': (mill) => ({
+      id: mill.styleChange.id,
+      body: write({ note: 'Typo', loomId: mill.loom.id }),
+    }),
     'PUT /assignments': (mill) => ({
       body: {
         ...run(mill),
@@ -182,6 +205,30 @@ const table = {
     'POST /members': () => ({
       body: { id: randomUUID(), name: 'Asha', staffNumber: 'W1', language: 'gu' },
     }),
+    'POST /styles': () => ({ body: { name: 'Satin', picksPerMetre: 3000, ratedPicksPerMin: 500 } }),
+    'PATCH /styles/:id': (mill) => ({
+      id: mill.style.id,
+      body: { name: 'Twill 2/1', active: true },
+    }),
+    'GET /piece-rates': nothing,
+    'POST /piece-rates': (mill) => ({
+      body: { styleId: mill.style.id, per: 'thousandPicks', amount: '0.9', from: TODAY },
+    }),
+    'DELETE /piece-rates/:id': (mill) => ({ id: mill.pieceRate.id }),
+    'GET /pay-adjustments': earnings,
+    'POST /pay-adjustments': ({ operator }) => ({
+      body: {
+        id: randomUUID(),
+        operatorId: operator.userId,
+        date: TODAY,
+        amount: '100',
+        kind: 'bonus',
+        note: 'Diwali',
+      },
+    }),
+    'POST /pay-adjustments/:id/void': (mill) => ({ id: mill.advance.id, body: { note: 'Typo' } }),
+    'GET /earnings/export.xlsx': earnings,
+    'POST /pay-periods': () => ({ body: { from: '2027-01-01', to: '2027-01-10' } }),
     'POST /members/batch': () => ({ body: { operators: [{ name: 'Bina' }] } }),
     'POST /invites': () => ({ body: { email: anEmail(), role: 'operator' } }),
     'PATCH /invites/:id': (mill) => ({ id: mill.pendingInvite.id, body: { revoked: true } }),

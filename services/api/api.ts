@@ -35,6 +35,8 @@ export const settingsTags = [
   'Invites',
   'Gateways',
   'Devices',
+  'Styles',
+  'Earnings',
   'AlertRules',
   'Alerts',
   'Assignments',

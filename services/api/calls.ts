@@ -28,8 +28,13 @@ export const callByPage = <R extends Route>(route: R) => ({
     initialPageParam: null as string | null,
     getNextPageParam: (page: OutputOf<R> & Page<unknown>) => page.nextCursor,
   },
-  query: ({ queryArg, pageParam }: { queryArg: InputOf<R> & object; pageParam: string | null }) =>
-    requestWith(route, { ...queryArg, cursor: pageParam }),
+  query: ({
+    queryArg,
+    pageParam,
+  }: {
+    queryArg: ArgumentOf<R> & object;
+    pageParam: string | null;
+  }) => requestWith(route, { ...queryArg, cursor: pageParam }),
   transformResponse: (answer: OutputOf<R>) => answer,
 });
 

@@ -11,7 +11,8 @@ export type Send = <Body>(request: ApiRequest<Body>) => Promise<Body>;
 
 // A captive portal answers anything, with any status. Only our server answers in these forms.
 const isOurs = ({ status, headers }: AxiosResponse) =>
-  status === 204 || /^(application\/json|text\/csv)/.test(String(headers['content-type']));
+  status === 204 ||
+  /^(application\/json|text\/csv|application\/vnd\.openxml)/.test(String(headers['content-type']));
 
 /** A download that is refused still arrives as bytes. */
 const refusalIn = ({ status, data, config }: AxiosResponse) => {

@@ -1,4 +1,7 @@
 import type { Tile } from '@weftwatch/domain/contracts/floor';
+import type { Style } from '@weftwatch/domain/contracts/styles';
+import { canSupervise } from '@weftwatch/domain/permissions';
+import { applySetupChange, changeToStyle } from '@weftwatch/domain/setups';
 
 import type { QueuedWrite, WriteOf } from '../outbox/writes';
 import { advanceTile } from './advanceTile';
@@ -15,6 +18,22 @@ const withReason = (tile: Tile, { reasonId, kind }: WriteOf<'reason'>['body']): 
   openStoppageId: tile.openStoppageId,
   openReasonId: reasonId ?? null,
 });
+
+const withStyle = (
+  tile: Tile,
+  { body, author: { role } }: QueuedWrite,
+  styles: readonly Style[],
+): Tile => {
+  const style = styles.find(({ id }) => 'styleId' in body && id === body.styleId);
+  if (!style) return tile;
+  return {
+    ...tile,
+    ...applySetupChange(
+      tile,
+      role && canSupervise({ role }) ? changeToStyle(style) : { styleId: style.id },
+    ),
+  };
+};
 
 const change = (tile: Tile, write: QueuedWrite, runs: ReturnType<typeof runsAt>): Tile => {
   if (write.kind === 'count') return withCount(tile, write, runs);
@@ -51,8 +70,13 @@ const change = (tile: Tile, write: QueuedWrite, runs: ReturnType<typeof runsAt>)
 };
 
 /** What a tile will show once the server has a write. */
-export const applyWrite = (known: Tile, write: QueuedWrite, allRuns: readonly FloorRun[]): Tile => {
-  const before = advanceTile(known, allRuns, Date.parse(write.at));
+export const applyWrite = (
+  known: Tile,
+  write: QueuedWrite,
+  allRuns: readonly FloorRun[],
+  styles: readonly Style[],
+): Tile => {
+  const before = withStyle(advanceTile(known, allRuns, Date.parse(write.at)), write, styles);
   const tile = change(before, write, runsAt(allRuns, Date.parse(before.asOf)));
   return tile.byHand && tile.status === 'running'
     ? { ...tile, picksPerMin: tile.byHand.picksPerMin }

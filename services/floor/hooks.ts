@@ -4,7 +4,7 @@ import { starterIconOf } from '@/components/common/icons';
 import { localName } from '@/locales';
 
 import { useAppSelector, usePlan } from '../redux/hooks';
-import { selectHalls, selectLoom } from './selectors';
+import { selectHalls, selectLoom, selectStyles } from './selectors';
 
 export const useLoom = (id: string) => useAppSelector((state) => selectLoom(state, id));
 
@@ -19,3 +19,11 @@ export const useChoices = (list: 'stopReasons' | 'defectTypes') =>
 
 export const useTarget = () =>
   useAppSelector((state) => state.snapshot.plan?.factory.targetEfficiencyPct ?? 0);
+
+/** The styles that can be chosen. A mill that has none sees nothing about them. */
+export const useStyles = () => (useAppSelector(selectStyles) ?? []).filter(({ active }) => active);
+
+export const useStyleName = () => {
+  const styles = useAppSelector(selectStyles);
+  return (styleId: string | null) => styles?.find(({ id }) => id === styleId)?.name;
+};

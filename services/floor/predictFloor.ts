@@ -1,4 +1,6 @@
 import type { Tile } from '@weftwatch/domain/contracts/floor';
+import type { Style } from '@weftwatch/domain/contracts/styles';
+import { compact } from 'es-toolkit';
 
 import type { QueuedWrite } from '../outbox/writes';
 import { applyWrite } from './applyWrite';
@@ -17,6 +19,7 @@ export const predictFloor = (
   knownStops: OpenFloorStop[],
   writes: readonly QueuedWrite[],
   runs: readonly FloorRun[],
+  styles: readonly Style[] = [],
 ): Prediction => {
   const tiles: Record<string, Tile> = {};
   let floorStops = knownStops;
@@ -26,14 +29,15 @@ export const predictFloor = (
   const touchedBy = ({ kind, loomId, targetId, body }: QueuedWrite) => {
     if (kind === 'resumeFloor' || kind === 'voidFloorStop')
       return tilesOf(floorStops.find(({ id }) => id === targetId)?.openLoomIds);
-    if (kind !== 'stopFloor') return tilesOf([loomId]);
+    if (kind === 'changeStyle') return tilesOf(body.loomIds);
+    if (kind !== 'stopFloor') return tilesOf(compact([loomId]));
     return tilesOf(Object.keys(known))
       .filter(({ hall }) => body.hall === undefined || hall === body.hall)
       .filter(({ baseStatus }) => baseStatus === 'running');
   };
 
   for (const write of writes) {
-    const written = touchedBy(write).map((tile) => applyWrite(tile, write, runs));
+    const written = touchedBy(write).map((tile) => applyWrite(tile, write, runs, styles));
     for (const tile of written) tiles[tile.id] = tile;
     floorStops = floorStopsAfter(floorStops, write, written);
   }

@@ -20,6 +20,7 @@ export interface LoomView extends Tile {
 
 const selectTiles = (state: AppState) => state.snapshot.tiles;
 const selectPlan = (state: AppState) => state.snapshot.plan;
+export const selectStyles = (state: AppState) => state.snapshot.plan?.styles;
 const selectClock = (state: AppState) => state.clock;
 
 // A starter shift's name follows the language.
@@ -48,7 +49,13 @@ const selectKnownStops = (state: AppState) => state.snapshot.floorStops;
 
 /** The floor as the waiting writes will leave it. */
 export const selectPrediction = createSelector(
-  [selectTiles, selectKnownStops, (state: AppState) => selectWholeQueue(state).waiting, selectRuns],
+  [
+    selectTiles,
+    selectKnownStops,
+    (state: AppState) => selectWholeQueue(state).waiting,
+    selectRuns,
+    selectStyles,
+  ],
   predictFloor,
 );
 

@@ -10,7 +10,9 @@ type Routes = typeof floorWriteRoutes;
 
 interface DraftOf<Kind extends keyof Routes> {
   kind: Kind;
-  loomId: Routes[Kind] extends `POST /floor-stops${string}` ? null : string;
+  loomId: Routes[Kind] extends `POST /${'floor-stops' | 'style-changes' | 'handover-notes'}${string}`
+    ? string | null
+    : string;
   body: Omit<InputOf<Routes[Kind]>, keyof Write | 'loomId'>;
   /** The record that it acts on. */
   targetId?: string;

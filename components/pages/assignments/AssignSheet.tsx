@@ -12,6 +12,7 @@ import { useRunsQuery } from '@/components/pages/shifts/services/api';
 import { localName } from '@/locales';
 import { runKey } from '@/services/floor/runs';
 import { selectCurrentRun } from '@/services/floor/selectors';
+import { useFactoryTime } from '@/services/floor/useFactoryTime';
 import { useAppSelector, useNow } from '@/services/redux/hooks';
 import { useRuntime } from '@/services/useRuntime';
 import { describeDay, joinFacts } from '@/utils/words';
@@ -44,6 +45,7 @@ export const AssignSheet = ({
   const { clock } = useRuntime();
   const [assign] = useAssignMutation();
   const now = useNow();
+  const { today } = useFactoryTime();
   const current = useAppSelector(selectCurrentRun);
   const dated = useRunsQuery({ date: run.date }).data?.find(({ id }) => id === run.shiftId);
   const isUnderWay = current !== undefined && runKey(current) === runKey(run);
@@ -57,8 +59,10 @@ export const AssignSheet = ({
 
   const form = useSaveForm(
     schema,
-    // Someone who steps in during a shift seldom keeps the looms for good.
-    canHandOver ? { lasts: 'once', begins: 'now' } : { lasts: 'daily', begins: 'start' },
+    // Someone who steps in during a shift, or is named for a past one, seldom keeps the looms for good.
+    canHandOver
+      ? { lasts: 'once', begins: 'now' }
+      : { lasts: run.date < (current?.date ?? today) ? 'once' : 'daily', begins: 'start' },
     async (choice) => {
       const from = choice.begins === 'now' ? clock.stamp() : undefined;
       await assign({

@@ -1,6 +1,6 @@
 import { newRotationSchema, type Rotation } from '@weftwatch/domain/contracts/crew';
 import type { Shift } from '@weftwatch/domain/contracts/shifts';
-import { addToDate, weekdayOf } from '@weftwatch/domain/time';
+import { addToDate, mondayOf } from '@weftwatch/domain/time';
 import { isEqual, union } from 'es-toolkit';
 import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -28,8 +28,6 @@ const schema = newRotationSchema
     shiftIds: direction === 'forward' ? shiftIds : [...shiftIds].reverse(),
   }));
 
-const mondayAfter = (date: string) => addToDate(date, 7 - ((weekdayOf(date) + 6) % 7));
-
 interface RotationSheetProps {
   /** In the order of their hours. */
   shifts: Shift[];
@@ -53,7 +51,7 @@ export const RotationSheet = ({ shifts, rotation, onClose }: RotationSheetProps)
         !rotation || isEqual(rotation.shiftIds, inOrder(rotation.shiftIds))
           ? 'forward'
           : 'backward',
-      from: rotation?.nextDate ?? mondayAfter(today),
+      from: rotation?.nextDate ?? addToDate(mondayOf(today), 7),
       everyDays: rotation?.everyDays ?? 7,
     },
     (values) => save(values).unwrap().then(onClose),

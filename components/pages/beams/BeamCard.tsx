@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { Beam } from '@weftwatch/domain/contracts/beams';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +7,7 @@ import { Pair } from '@/components/common/Pair';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { useFactoryTime } from '@/services/floor/useFactoryTime';
 import { formatTenths, formatWhole } from '@/utils/numbers';
+import { joinFacts } from '@/utils/words';
 
 import { useRunOutWords } from './useRunOutWords';
 
@@ -16,11 +18,19 @@ interface BeamCardProps {
 export const BeamCard = ({ beam }: BeamCardProps) => {
   const { t } = useTranslation();
   const { whenOf } = useFactoryTime();
+  const { navigate } = useNavigation();
   const runOut = useRunOutWords();
   const { metresLeft, lengthMetres } = beam;
 
   return (
-    <Card title={t('beams.title')}>
+    <Card
+      title={t('beams.title')}
+      subtitle={joinFacts(beam.number, beam.warpLot)}
+      action={{
+        label: t('beams.past'),
+        onPress: () => navigate('LoomEntries', { loomId: beam.loomId, list: 'beams' }),
+      }}
+    >
       {!!beam.style && <Pair label={t('beams.style')} value={beam.style} />}
       <Pair label={t('beams.loaded')} value={whenOf(beam.loadedAt)} />
       {metresLeft !== null && lengthMetres !== null && (

@@ -19,6 +19,7 @@ const icons: Record<Check['kind'], IconName> = {
   picks_while_stopped: 'pause-circle-outline',
   covers_other_operator: 'account-switch-outline',
   unknown_end: 'timer-alert-outline',
+  density: 'texture',
   counter: 'counter',
   gateway: 'router-wireless-off',
 };

@@ -9,9 +9,11 @@ import { Button } from '@/components/common/Button';
 import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
 import { ErrorNotice } from '@/components/layout/ErrorNotice';
+import { toastError } from '@/components/layout/toastError';
 import { joinFacts } from '@/utils/words';
 
 import { useAnyLoom } from '../loomDetail/useAnyLoom';
+import { toastSaved, useFloorWrite } from '../outbox/useFloorWrite';
 import { CountSheet } from '../production/CountSheet';
 import { StartStoppageSheet } from '../stoppages/StartStoppageSheet';
 import { useConfirmCheckMutation, useStoppageQuery } from './services/api';
@@ -24,9 +26,11 @@ const confirmationOf = ({
   run,
   stoppageId,
   counter,
+  beam,
 }: Check): Confirmation | undefined => {
   if (!loomId || kind === 'gateway') return undefined;
   if (kind === 'counter') return counter && { kind, loomId };
+  if (kind === 'density') return beam && { kind, loomId, beamId: beam.id };
   if (kind === 'unknown_end') return stoppageId ? { kind, loomId, stoppageId } : undefined;
   return run && { kind, loomId, ...pick(run, ['shiftId', 'date', 'picks']) };
 };
@@ -41,7 +45,8 @@ export const CheckSheet = ({ check, onClose }: CheckSheetProps) => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const words = useCheckWords();
-  const { kind, loomId, gatewayId, run } = check;
+  const { kind, loomId, gatewayId, run, beam } = check;
+  const write = useFloorWrite();
   const loom = useAnyLoom(loomId);
   const stoppage = useStoppageQuery(check.stoppageId ? { id: check.stoppageId } : skipToken);
   const [confirm, { error }] = useConfirmCheckMutation();
@@ -95,6 +100,19 @@ export const CheckSheet = ({ check, onClose }: CheckSheetProps) => {
         renderLink(t('checks.openCounts'), () =>
           navigate('LoomEntries', { loomId, list: 'counts' }),
         )}
+      {beam && loomId && (
+        <Button
+          label={t('checks.useDensity')}
+          onPress={() =>
+            write(
+              { kind: 'changeStyle', loomId, body: { styleId: beam.styleId, loomIds: [loomId] } },
+              check.startAt,
+            )
+              .then(toastSaved)
+              .then(onClose, toastError)
+          }
+        />
+      )}
       {gatewayId && renderLink(t('checks.openGateway'), () => navigate('Gateway', { gatewayId }))}
       {confirmation && (
         <Button

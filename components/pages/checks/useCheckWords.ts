@@ -4,15 +4,19 @@ import { mapValues } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
 import { localName } from '@/locales';
+import { useStyleName } from '@/services/floor/hooks';
 import { useFactoryTime } from '@/services/floor/useFactoryTime';
 import { formatPercent, formatWhole } from '@/utils/numbers';
 import { describeDay, joinFacts } from '@/utils/words';
 
+import { describeDensity } from '../looms/density';
 import { describeAmount } from '../production/amounts';
 
 export const useCheckWords = () => {
   const { t } = useTranslation();
   const { periodOf, timeOf } = useFactoryTime();
+
+  const styleNameOf = useStyleName();
 
   return {
     when: (check: Check) =>
@@ -23,6 +27,11 @@ export const useCheckWords = () => {
       check.counter
         ? t('checks.counterBroke', mapValues(check.counter, formatWhole))
         : t(`checks.why.${check.kind}`, {
+            ...(check.beam && {
+              style: styleNameOf(check.beam.styleId),
+              wanted: describeDensity(check.beam.styleDensity),
+              actual: describeDensity(check.beam.loomDensity),
+            }),
             period: periodOf(check),
             time: timeOf(check.startAt),
             amount: describeAmount({ picks: check.run?.picks ?? 0 }),

@@ -10,6 +10,7 @@ import { SideBySide } from '@/components/common/SideBySide';
 import { Columns } from '@/components/layout/Columns';
 import { Fetched } from '@/components/layout/Fetched';
 import { LiveScreen } from '@/components/layout/LiveScreen';
+import { useStyles } from '@/services/floor/hooks';
 import { usePermission } from '@/services/redux/hooks';
 import { joinFacts } from '@/utils/words';
 
@@ -27,7 +28,9 @@ interface LoomDetailProps {
 export const LoomDetail = ({ loomId }: LoomDetailProps) => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { actionsFor, sheet } = useLoomActions({ glove: !usePermission(canSupervise) });
+  const isSupervisor = usePermission(canSupervise);
+  const hasStyles = useStyles().length > 0;
+  const { actionsFor, sheet } = useLoomActions({ glove: !isSupervisor });
   const query = useLoomDetailQuery({ id: loomId });
   const detail = query.currentData;
   const loom = useAnyLoom(loomId);
@@ -69,6 +72,13 @@ export const LoomDetail = ({ loomId }: LoomDetailProps) => {
               {others.map(({ icon, label, onPress }) => (
                 <ListRow key={label} icon={icon} title={label} onPress={onPress} />
               ))}
+              {isSupervisor && hasStyles && !loom.retired && (
+                <ListRow
+                  icon="texture"
+                  title={t('styles.change')}
+                  onPress={() => navigate('ChangeStyle', { loomId })}
+                />
+              )}
               <ListRow
                 icon="format-list-bulleted"
                 title={t('entries.title')}

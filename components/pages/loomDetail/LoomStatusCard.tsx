@@ -8,8 +8,12 @@ import { StatusLine } from '@/components/pages/floor/StatusLine';
 import { useLoomWords } from '@/components/pages/floor/useLoomWords';
 import { WaitingTag } from '@/components/pages/outbox/WaitingTag';
 import { spacing } from '@/constants/theme';
+import { useStyleName } from '@/services/floor/hooks';
 import { selectCurrentRun, type LoomView } from '@/services/floor/selectors';
 import { useAppSelector } from '@/services/redux/hooks';
+import { joinFacts } from '@/utils/words';
+
+import { describeDensity } from '../looms/density';
 
 interface LoomStatusCardProps {
   loom: LoomView;
@@ -21,6 +25,7 @@ export const LoomStatusCard = ({ loom, operatorName }: LoomStatusCardProps) => {
   const { t } = useTranslation();
   const words = useLoomWords();
   const reason = words.reason(loom);
+  const style = useStyleName()(loom.styleId);
   const period = useAppSelector((state) =>
     spanAt(selectCurrentRun(state)?.operatorPeriods[loom.id] ?? [], state.clock.now),
   );
@@ -35,6 +40,12 @@ export const LoomStatusCard = ({ loom, operatorName }: LoomStatusCardProps) => {
             label={t('users.role.operator')}
             value={period?.operatorName ?? operatorName ?? t('assignments.noOperator')}
           />
+          {style && (
+            <Pair
+              label={t('beams.style')}
+              value={joinFacts(style, describeDensity(loom.picksPerMetre))}
+            />
+          )}
           <Pair label={t('loom.speed')} value={words.speed(loom)} />
           <Pair
             label={t('loom.counting')}

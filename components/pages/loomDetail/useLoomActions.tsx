@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Action } from '@/components/common/Button';
-import { BeamSheet } from '@/components/pages/beams/BeamSheet';
 import { useQuickWrite } from '@/components/pages/outbox/useFloorWrite';
 import { CountSheet } from '@/components/pages/production/CountSheet';
 import { QualitySheet } from '@/components/pages/quality/QualitySheet';
@@ -12,13 +11,14 @@ import { useLoom } from '@/services/floor/hooks';
 import type { LoomView } from '@/services/floor/selectors';
 import { useAccess } from '@/services/floor/useAccess';
 
+import { BeamWalk } from '../beams/BeamWalk';
 import { IdleSheet } from './IdleSheet';
 
 const sheets = {
   stop: StartStoppageSheet,
   count: CountSheet,
   quality: QualitySheet,
-  beam: BeamSheet,
+  beam: BeamWalk,
   idle: IdleSheet,
 };
 

@@ -9,7 +9,8 @@ import { FormSheet } from '@/components/layout/FormSheet';
 import { useSaveForm } from '@/components/layout/useSaveForm';
 import { RetireButton } from '@/components/pages/settings/RetireButton';
 
-import { countingWays, densityUnits, loomFormSchema, loomFormValues } from './loomForm';
+import { densityUnitOptions } from './density';
+import { countingWays, loomFormSchema, loomFormValues } from './loomForm';
 import { useAddLoomsMutation, useEditLoomMutation } from './services/api';
 
 const codeInput = { autoCapitalize: 'characters', autoCorrect: false } as const;
@@ -73,7 +74,7 @@ export const LoomSheet = ({ loom, onClose }: LoomSheetProps) => {
         control={control}
         name="unit"
         label={t('looms.densityUnit')}
-        options={densityUnits.map((value) => ({ value, label: t(`looms.per.${value}`) }))}
+        options={densityUnitOptions()}
       />
       {!loom?.gatewayId && (
         <FormChoice

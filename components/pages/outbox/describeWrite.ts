@@ -11,6 +11,7 @@ export const describeWrite = ({ snapshot }: AppState, { kind, loomId, body }: Qu
     loomId && snapshot.tiles[loomId]?.code,
     kind === 'status' ? i18n.t(`common.status.${body.status}`) : i18n.t(`outbox.kind.${kind}`),
     kind === 'count' && describeAmount(body),
+    'styleId' in body && snapshot.plan?.styles.find(({ id }) => id === body.styleId)?.name,
     snapshot.plan?.stopReasons.find(({ id }) => id === reasonId)?.label,
   );
 };

@@ -1,3 +1,4 @@
+import { exportName } from '@weftwatch/domain/exportName';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,13 +7,15 @@ import { describeDate } from '@/components/common/calendarDates';
 import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
 import { ErrorNotice } from '@/components/layout/ErrorNotice';
+import { download } from '@/services/api/download';
+import { requestTo } from '@/services/api/requestTo';
 import { useFactoryTime } from '@/services/floor/useFactoryTime';
 import { usePlan } from '@/services/redux/hooks';
 import { useRuntime } from '@/services/useRuntime';
 import { joinFacts } from '@/utils/words';
 
 import { reportHtml } from './pdf/reportHtml';
-import { downloadCsv, useLazyRankingQuery, useLazyReportQuery } from './services/api';
+import { useLazyRankingQuery, useLazyReportQuery } from './services/api';
 import type { Filters } from './useReportFilters';
 
 interface ExportSheetProps {
@@ -30,8 +33,8 @@ export const ExportSheet = ({ filters, onClose }: ExportSheetProps) => {
   const [error, setError] = useState<unknown>(null);
 
   const { query } = filters;
-  const selection = joinFacts(filters.dates, filters.shift.text, filters.operator.text);
-  const fileName = `weftwatch-${query.from}-${query.to}`;
+  const selection = joinFacts(filters.dates, ...filters.names);
+  const fileName = exportName(query, ...filters.names);
 
   const sharePdf = async () => {
     const now = clock.now();
@@ -46,13 +49,27 @@ export const ExportSheet = ({ filters, onClose }: ExportSheetProps) => {
     );
   };
   const shareCsv = async () =>
-    services.sharing.shareCsv(`${fileName}.csv`, await downloadCsv(account, query));
+    services.sharing.shareCsv(
+      `${fileName}.csv`,
+      await download(account, requestTo('GET /reports/export.csv', query)),
+    );
+  const shareWorkbook = async () =>
+    services.sharing.shareWorkbook(
+      `${fileName}.xlsx`,
+      await download(account, requestTo('GET /reports/export.xlsx', query)),
+    );
 
   return (
     <Sheet title={t('reports.export')} subtitle={selection} onClose={onClose}>
       <Button
+        label={t('reports.workbook')}
+        icon="file-table-outline"
+        onPress={() => shareWorkbook().then(onClose, setError)}
+      />
+      <Button
         label={t('reports.pdf')}
         icon="file-document-outline"
+        variant="secondary"
         onPress={() => sharePdf().then(onClose, setError)}
       />
       <Button

@@ -33,12 +33,16 @@ export const ReportFilters = ({ filters }: ReportFiltersProps) => {
         onChange={(value) => (value === 'chosen' ? setIsChoosing(true) : setPeriod(value))}
       />
       <SideBySide>
-        <PickerField label={t('common.shift')} {...filters.shift} />
-        <PickerField label={t('users.role.operator')} {...filters.operator} />
+        {filters.pickers
+          .filter(({ options }) => options.length > 1)
+          .map(({ field, ...picker }) => (
+            <PickerField key={field} {...picker} />
+          ))}
       </SideBySide>
       {isChoosing && (
         <DateRangeSheet
           title={t('reports.dates')}
+          value={typeof period === 'string' ? undefined : period}
           max={today}
           maxDays={MAX_RANGE_DAYS}
           onChange={setPeriod}

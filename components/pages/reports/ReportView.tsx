@@ -17,7 +17,16 @@ import { formatPercent } from '@/utils/numbers';
 import { DayChart } from './DayChart';
 import { OperatorTable } from './OperatorTable';
 import { ReasonBars } from './ReasonBars';
-import { capacityParts, describeMetres, headlineFigures, isEmpty, noticesOf } from './reportWords';
+import {
+  capacityParts,
+  colorAgainst,
+  describeMetres,
+  headlineFigures,
+  isEmpty,
+  noticesOf,
+  styleName,
+  stylesOf,
+} from './reportWords';
 import { ShiftComparison } from './ShiftComparison';
 import { WorstLooms } from './WorstLooms';
 
@@ -92,6 +101,23 @@ export const ReportView = ({ report, query }: ReportViewProps) => {
   const whyAndWho = (
     <>
       <ReasonBars title={t('reports.byReason')} reasons={report.reasons} />
+      {stylesOf(report).length > 0 && (
+        <Card
+          title={t('styles.title')}
+          action={{ label: t('styles.compare'), onPress: () => navigate('StyleReport', query) }}
+        >
+          <BarList
+            bars={report.styles.map((row) => ({
+              label: styleName(row),
+              value: row.metres,
+              detail: formatPercent(row.efficiencyPct),
+              color: colorAgainst(target, row.efficiencyPct),
+            }))}
+            formatValue={describeMetres}
+            summary={t('styles.title')}
+          />
+        </Card>
+      )}
       <OperatorTable operators={report.operators} target={target} />
       {report.defects.length > 0 && (
         <Card title={t('reports.defects')}>

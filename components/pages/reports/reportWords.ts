@@ -7,11 +7,18 @@ import { formatTenths, formatWhole } from '@/utils/numbers';
 
 // What the screens and the PDF say alike.
 
-export const reasonName = ({ reasonId, label }: ReasonTotal) =>
+export const reasonName = ({ reasonId, label }: Pick<ReasonTotal, 'reasonId' | 'label'>) =>
   reasonId ? localName(label) : i18n.t('stoppages.unassigned');
 
 export const operatorName = ({ operatorId, name }: Report['operators'][number]) =>
   operatorId ? name : i18n.t('assignments.noOperator');
+
+export const styleName = ({ styleId, name }: Report['styles'][number]) =>
+  styleId ? name : i18n.t('styles.none');
+
+/** None in a mill that does not use styles. */
+export const stylesOf = ({ styles }: Report) =>
+  styles.some(({ styleId }) => styleId) ? styles : [];
 
 export const describeMinutes = (minutes: number) =>
   i18n.t('units.minutes', { minutes: formatTenths(minutes) });
@@ -22,7 +29,7 @@ export const describeMetres = (metres: number) =>
 export const describePicks = (picks: number) =>
   i18n.t('units.picks', { value: formatWhole(picks) });
 
-export const describeStopRate = ({ stopsPer100kPicks }: RankedLoom) =>
+export const describeStopRate = ({ stopsPer100kPicks }: Pick<RankedLoom, 'stopsPer100kPicks'>) =>
   stopsPer100kPicks !== null &&
   i18n.t('analytics.stopRate', { rate: formatTenths(stopsPer100kPicks) });
 

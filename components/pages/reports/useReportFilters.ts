@@ -1,17 +1,20 @@
 import type { ReportQuery } from '@weftwatch/domain/contracts/reports';
+import { compact } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { describeRange } from '@/components/common/calendarDates';
 import { localName } from '@/locales';
-import { selectCurrentRun } from '@/services/floor/selectors';
+import { selectCurrentRun, selectStyles } from '@/services/floor/selectors';
 import { useFactoryTime } from '@/services/floor/useFactoryTime';
 import { useAppSelector } from '@/services/redux/hooks';
 
 import { presets, rangeOf, type Period } from './dateRanges';
 import { useReportChoicesQuery } from './services/api';
 
-/** The dates, shift and operator of a report, with what there is to choose from. */
+const FIELDS = ['shiftId', 'operatorId', 'styleId', 'hall'] as const;
+
+/** The dates, shift, operator, style and hall of a report, with what there is to choose from. */
 export const useReportFilters = (initial?: ReportQuery) => {
   const { t, i18n } = useTranslation();
   const calendarToday = useFactoryTime().today;
@@ -27,41 +30,46 @@ export const useReportFilters = (initial?: ReportQuery) => {
       ) ?? { from, to }
     );
   });
-  const [shiftId, setShiftId] = useState(initial?.shiftId ?? null);
-  const [operatorId, setOperatorId] = useState(initial?.operatorId ?? null);
-
+  const [chosen, setChosen] = useState<Partial<ReportQuery>>(initial ?? {});
   const range = rangeOf(period, today);
   const choices = useReportChoicesQuery(range).data;
-  const shifts = (choices?.shifts ?? []).map(({ id, name }) => ({
-    value: id,
-    label: localName(name),
-  }));
-  const operators = (choices?.operators ?? []).map(({ userId, name }) => ({
-    value: userId,
-    label: name,
-  }));
+  const styles = useAppSelector(selectStyles) ?? [];
+  const { shifts = [], operators = [], halls = [] } = choices ?? {};
 
-  // One who did not work on the new dates is no longer on offer, and so no longer chosen.
-  const pickerOf = (all: string, offered: typeof shifts, chosen: string | null) => {
-    const found = offered.find(({ value }) => value === chosen);
+  const offers = {
+    shiftId: shifts.map(({ id, name }) => ({ value: id, label: localName(name) })),
+    operatorId: operators.map(({ userId, name }) => ({ value: userId, label: name })),
+    styleId: styles.map(({ id, name }) => ({ value: id, label: name })),
+    hall:
+      halls.length > 1
+        ? halls.map((hall) => ({ value: hall, label: hall || t('looms.noHall') }))
+        : [],
+  };
+  const pickers = FIELDS.map((field) => {
+    // One who did not work on the new dates is no longer on offer, and so no longer chosen.
+    const found = offers[field].find(({ value }) => value === chosen[field]);
     return {
-      options: [{ value: null, label: all }, ...offered],
-      value: found || !choices ? chosen : null,
-      text: found?.label ?? all,
+      field,
+      name: found?.label,
+      label: t(`reports.filter.${field}`),
+      options: [{ value: null, label: t(`reports.all.${field}`) }, ...offers[field]],
+      value: found || !choices ? (chosen[field] ?? null) : null,
+      onChange: (value: string | null) => setChosen({ ...chosen, [field]: value ?? undefined }),
     };
-  };
-  const shift = { ...pickerOf(t('reports.allShifts'), shifts, shiftId), onChange: setShiftId };
-  const operator = {
-    ...pickerOf(t('reports.allOperators'), operators, operatorId),
-    onChange: setOperatorId,
-  };
+  });
 
   const query: ReportQuery = {
     ...range,
-    shiftId: shift.value ?? undefined,
-    operatorId: operator.value ?? undefined,
+    ...Object.fromEntries(pickers.map(({ field, value }) => [field, value ?? undefined])),
   };
-  return { query, period, setPeriod, shift, operator, dates: describeRange(range, i18n.language) };
+  return {
+    query,
+    period,
+    setPeriod,
+    pickers,
+    names: compact(pickers.map(({ name }) => name)),
+    dates: describeRange(range, i18n.language),
+  };
 };
 
 export type Filters = ReturnType<typeof useReportFilters>;

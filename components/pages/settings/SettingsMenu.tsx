@@ -25,7 +25,7 @@ export const SettingsMenu = () => {
   const [sheet, setSheet] = useState<'factory' | 'rules' | null>(null);
   if (!factory) return null;
 
-  const mill = (
+  const left = (
     <>
       <ListGroup>
         <ListRow
@@ -46,24 +46,19 @@ export const SettingsMenu = () => {
       </ListGroup>
       <ListGroup title={t('settings.people')}>
         <ListRow
-          icon="account-switch-outline"
-          title={t('assignments.title')}
-          onPress={() => navigate('Assignments')}
-        />
-        <ListRow
           icon="account-group-outline"
           title={t('users.title')}
           onPress={() => navigate('Users')}
         />
         <ListRow
-          icon="tablet-cellphone"
-          title={t('devices.title')}
-          onPress={() => navigate('Devices')}
-        />
-        <ListRow
           icon="clock-outline"
           title={t('shifts.title')}
           onPress={() => navigate('Shifts')}
+        />
+        <ListRow
+          icon="account-switch-outline"
+          title={t('assignments.title')}
+          onPress={() => navigate('Assignments')}
         />
         <ListRow
           icon="calendar-remove-outline"
@@ -74,44 +69,61 @@ export const SettingsMenu = () => {
     </>
   );
 
-  const machines = (
-    <ListGroup title={t('settings.machines')}>
-      <ListRow icon="grid" title={t('looms.title')} onPress={() => navigate('Looms')} />
-      <ListRow
-        icon="pause-circle-outline"
-        title={t('stopReasons.title')}
-        onPress={() => navigate('StopReasons')}
-      />
-      <ListRow
-        icon="texture-box"
-        title={t('defectTypes.title')}
-        onPress={() => navigate('DefectTypes')}
-      />
-      <ListRow
-        icon="router-wireless"
-        title={t('gateways.title')}
-        onPress={() => navigate('Gateways')}
-      />
-      <ListRow
-        icon="bell-cog-outline"
-        title={t('alertRules.title')}
-        subtitle={
-          rules &&
-          joinFacts(
-            t('alertRules.summary', { ...rules }),
-            rules.breakdownImmediate && t('alertRules.summaryBreakdown'),
-          )
-        }
-        disabled={!rules}
-        onPress={isManager ? () => setSheet('rules') : undefined}
-      />
-    </ListGroup>
+  const right = (
+    <>
+      <ListGroup title={t('settings.machines')}>
+        <ListRow icon="grid" title={t('looms.title')} onPress={() => navigate('Looms')} />
+        <ListRow
+          icon="pause-circle-outline"
+          title={t('stopReasons.title')}
+          onPress={() => navigate('StopReasons')}
+        />
+        <ListRow
+          icon="texture-box"
+          title={t('defectTypes.title')}
+          onPress={() => navigate('DefectTypes')}
+        />
+        <ListRow
+          icon="bell-cog-outline"
+          title={t('alertRules.title')}
+          subtitle={
+            rules &&
+            joinFacts(
+              t('alertRules.summary', { ...rules }),
+              rules.breakdownImmediate && t('alertRules.summaryBreakdown'),
+            )
+          }
+          disabled={!rules}
+          onPress={isManager ? () => setSheet('rules') : undefined}
+        />
+      </ListGroup>
+      <ListGroup title={t('settings.optional')}>
+        <ListRow icon="texture" title={t('styles.title')} onPress={() => navigate('Styles')} />
+        {isManager && (
+          <ListRow
+            icon="cash-multiple"
+            title={t('earnings.rates')}
+            onPress={() => navigate('PieceRates')}
+          />
+        )}
+        <ListRow
+          icon="tablet-cellphone"
+          title={t('devices.title')}
+          onPress={() => navigate('Devices')}
+        />
+        <ListRow
+          icon="router-wireless"
+          title={t('gateways.title')}
+          onPress={() => navigate('Gateways')}
+        />
+      </ListGroup>
+    </>
   );
 
   return (
     <>
       {!isManager && <Notice message={t('settings.readOnly')} />}
-      <Columns left={mill} right={machines} />
+      <Columns left={left} right={right} />
       {sheet === 'factory' && <FactorySheet factory={factory} onClose={() => setSheet(null)} />}
       {sheet === 'rules' && rules && (
         <AlertRulesSheet rules={rules} onClose={() => setSheet(null)} />

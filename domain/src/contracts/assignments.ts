@@ -1,15 +1,11 @@
 import { z } from 'zod';
 
-import { MAX_LOOMS_AT_ONCE } from '../limits';
-import { problem } from '../messages/catalogue';
 import { flag, id, instant, name } from './fields';
+import { loomIds } from './looms';
 import { runNameSchema } from './shifts';
 
 export const assignmentChangeSchema = runNameSchema.extend({
-  loomIds: z
-    .array(id, problem('no_looms'))
-    .min(1)
-    .max(MAX_LOOMS_AT_ONCE, problem('too_many_looms')),
+  loomIds,
   /** `null` leaves the looms with no operator. */
   operatorId: id.nullable(),
   /** Holds from this date until it is changed. Otherwise it is for this date alone. */

@@ -18,7 +18,7 @@ export type RunCheckKind = (typeof runCheckKinds)[number];
 export const checkSchema = z.object({
   /** The same for as long as the row is listed. */
   id: z.string(),
-  kind: z.enum([...runCheckKinds, 'unknown_end', 'counter', 'gateway']),
+  kind: z.enum([...runCheckKinds, 'unknown_end', 'density', 'counter', 'gateway']),
   /** `null` on a row about a whole gateway. */
   loomId: id.nullable(),
   /** The loom's code, or the gateway's name. */
@@ -31,12 +31,20 @@ export const checkSchema = z.object({
     .optional(),
   stoppageId: id.optional(),
   gatewayId: id.optional(),
+  /** A beam whose style has another density than its loom had. Both are in picks per metre. */
+  beam: z.object({ id, styleId: id, styleDensity: z.number(), loomDensity: z.number() }).optional(),
   /** The two values between which a counter broke. */
   counter: z.object({ from: z.number(), to: z.number() }).optional(),
 });
 export type Check = z.infer<typeof checkSchema>;
 
-export const checksQuerySchema = z.object({ cursor: cursor.optional() });
+export const checksQuerySchema = z.object({
+  cursor: cursor.optional(),
+  /** Only what concerns the runs of these dates, or began by their end. */
+  from: runNameSchema.shape.date.optional(),
+  to: runNameSchema.shape.date.optional(),
+});
+export type ChecksQuery = z.infer<typeof checksQuerySchema>;
 
 export const checkPageSchema = pageOf(checkSchema).extend({ total: z.number() });
 export type CheckPage = z.infer<typeof checkPageSchema>;
@@ -53,6 +61,7 @@ export const confirmationSchema = z.discriminatedUnion(
       picks: z.int(problem('bad_picks')).min(0),
     }),
     ofLoom.extend({ kind: z.literal('unknown_end'), stoppageId: id }),
+    ofLoom.extend({ kind: z.literal('density'), beamId: id }),
     ofLoom.extend({ kind: z.literal('counter') }),
   ],
   problem('bad_choice'),

@@ -11,11 +11,17 @@ export const newFactorySchema = z.object({
 });
 export type NewFactory = z.infer<typeof newFactorySchema>;
 
+/** An ISO 4217 code. It can be changed until the first piece rate. */
+export const currency = z.string(problem('bad_currency')).trim().toUpperCase().length(3);
+
 /** The time zone is fixed: every stored date depends on it. */
-export const factoryChangeSchema = newFactorySchema.omit({ timeZone: true }).partial();
+export const factoryChangeSchema = newFactorySchema
+  .omit({ timeZone: true })
+  .extend({ currency })
+  .partial();
 export type FactoryChange = z.infer<typeof factoryChangeSchema>;
 
-export const factorySchema = newFactorySchema.extend({ id, createdAt: instant });
+export const factorySchema = newFactorySchema.extend({ id, currency, createdAt: instant });
 export type Factory = z.infer<typeof factorySchema>;
 
 export const timeZoneSchema = z.object({

@@ -8,6 +8,7 @@ import { loomSchema, loomStatusSchema } from './looms';
 import { defectTypeSchema } from './quality';
 import { runNameSchema, shiftRunSchema } from './shifts';
 import { stopReasonSchema } from './stopReasons';
+import { styleSchema } from './styles';
 
 /** One loom's count in one run. `capacity` is in picks, unrounded, so that groups can be summed. */
 export const runCountSchema = z.object({
@@ -121,6 +122,8 @@ export const floorPlanSchema = z.object({
   /** An operator's next run with looms that has not begun, up to 14 days ahead. */
   nextAssignedRun: shiftRunSchema.nullable(),
   hasShifts: flag,
+  hasPieceRates: flag,
+  styles: z.array(styleSchema),
   stopReasons: z.array(stopReasonSchema),
   defectTypes: z.array(defectTypeSchema),
   floorStops: z.array(floorStopSchema),
@@ -138,6 +141,7 @@ export type ReasonTotal = z.infer<typeof reasonTotalSchema>;
 
 export const loomDetailSchema = tileSchema.extend({
   shift: shiftRunSchema.nullable(),
+  lostMetres: z.number(),
   downtimeMinutes: z.number(),
   idleMinutes: z.number(),
   stoppageCount: z.number(),

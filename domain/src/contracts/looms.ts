@@ -13,6 +13,11 @@ import { code, flag, id, instant, name, optionalName, writeSchema } from './fiel
 export const loomStatusSchema = z.enum(['running', 'stopped', 'breakdown', 'idle', 'offline']);
 export type LoomStatus = z.infer<typeof loomStatusSchema>;
 
+export const loomIds = z
+  .array(id, problem('no_looms'))
+  .min(1)
+  .max(MAX_LOOMS_AT_ONCE, problem('too_many_looms'));
+
 export const counterMultipliers = [1, 100, 1000] as const;
 
 export const newLoomSchema = z.object({
@@ -43,7 +48,13 @@ export type LoomChange = z.infer<typeof loomChangeSchema>;
 
 export const loomSchema = newLoomSchema
   .required()
-  .extend({ id, factoryId: id, status: loomStatusSchema, statusSince: instant });
+  .extend({
+    id,
+    factoryId: id,
+    styleId: id.nullable(),
+    status: loomStatusSchema,
+    statusSince: instant,
+  });
 export type Loom = z.infer<typeof loomSchema>;
 
 export const newStatusSchema = writeSchema.extend({

@@ -6,19 +6,31 @@ import { countDates } from '../time';
 import { code, date, flag, id, name, optionalName, personSchema } from './fields';
 import { reasonTotalSchema } from './floor';
 
-export const reportQuerySchema = z
-  .object({ from: date, to: date, shiftId: id.optional(), operatorId: id.optional() })
+export const dateRangeSchema = z
+  .object({ from: date, to: date })
   .refine(({ from, to }) => from <= to, { path: ['to'], error: problem('range_backwards') })
   .refine(({ from, to }) => !(countDates(from, to) > MAX_RANGE_DAYS), {
     path: ['to'],
     error: problem('range_too_long'),
   });
+export type Dates = z.infer<typeof dateRangeSchema>;
+
+export const reportQuerySchema = dateRangeSchema.safeExtend({
+  shiftId: id.optional(),
+  operatorId: id.optional(),
+  styleId: id.optional(),
+  /** The looms that are in this hall now. */
+  hall: optionalName.optional(),
+  loomId: id.optional(),
+});
 export type ReportQuery = z.infer<typeof reportQuerySchema>;
 
-const summarySchema = z.object({
+export const summarySchema = z.object({
   efficiencyPct: z.number().nullable(),
   picks: z.number(),
   metres: z.number(),
+  /** Capacity less picks, in metres. */
+  lostMetres: z.number(),
   downtimeMinutes: z.number(),
   idleMinutes: z.number(),
   stoppageCount: z.number(),
@@ -38,6 +50,8 @@ export const reportSchema = summarySchema.extend({
   reasons: z.array(reasonTotalSchema.extend({ lostPicks: z.number() })),
   /** Work with no operator is a row whose `operatorId` is `null`. */
   operators: z.array(summarySchema.extend({ operatorId: id.nullable(), name })),
+  /** Work with no style is a row whose `styleId` is `null`. */
+  styles: z.array(summarySchema.extend({ styleId: id.nullable(), name })),
   days: z.array(summarySchema.extend({ date })),
   shifts: z.array(summarySchema.extend({ shiftId: id, name })),
   defects: z.array(
@@ -50,10 +64,12 @@ export const reportSchema = summarySchema.extend({
 });
 export type Report = z.infer<typeof reportSchema>;
 
-const rankedLoomSchema = summarySchema.extend({
+export const rankedLoomSchema = summarySchema.extend({
   loomId: id,
   code,
   hall: optionalName,
+  /** The names of those that it wove. */
+  styles: z.array(name),
   bottleneck: flag,
   topReason: reasonTotalSchema.nullable(),
   stopsPer100kPicks: z.number().nullable(),
@@ -69,6 +85,24 @@ export const rankingSchema = z.object({
 });
 export type Ranking = z.infer<typeof rankingSchema>;
 
+const clothSchema = summarySchema.extend({
+  name,
+  looms: z.number(),
+  stopsPer100kPicks: z.number().nullable(),
+  /** The most frequent first. */
+  reasons: z.array(
+    reasonTotalSchema.omit({ minutes: true }).extend({ per100kPicks: z.number().nullable() }),
+  ),
+});
+export type ClothFigures = z.infer<typeof clothSchema>;
+
+export const styleReportSchema = z.object({
+  styles: z.array(clothSchema.extend({ styleId: id.nullable() })),
+  /** The one with the most stops for its picks first. */
+  warpLots: z.array(clothSchema),
+});
+export type StyleReport = z.infer<typeof styleReportSchema>;
+
 export const missingCountSchema = z.object({
   loomId: id,
   code,
@@ -83,5 +117,6 @@ export type MissingCount = z.infer<typeof missingCountSchema>;
 export const reportChoicesSchema = z.object({
   shifts: z.array(z.object({ id, name })),
   operators: z.array(personSchema),
+  halls: z.array(optionalName),
 });
 export type ReportChoices = z.infer<typeof reportChoicesSchema>;

@@ -2,11 +2,13 @@ import type { z } from 'zod';
 
 import { accountEndpoints } from './accounts';
 import { crewEndpoints } from './crew';
+import { earningsEndpoints } from './earnings';
 import { floorEndpoints } from './floor';
 import { recordEndpoints } from './records';
 import { reportEndpoints } from './reports';
 import { scheduleEndpoints } from './schedule';
 import { settingsEndpoints } from './settings';
+import { styleEndpoints } from './styles';
 
 /** The whole API. The server's routes, the OpenAPI document and the app's calls follow from it. */
 export const endpoints = {
@@ -16,7 +18,9 @@ export const endpoints = {
   ...scheduleEndpoints,
   ...floorEndpoints,
   ...recordEndpoints,
+  ...styleEndpoints,
   ...reportEndpoints,
+  ...earningsEndpoints,
 };
 
 /** A method and a path, such as "GET /looms/:id". */

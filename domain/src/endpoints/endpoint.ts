@@ -2,7 +2,14 @@ import type { ZodType } from 'zod';
 
 /** Who may call. A role includes those above it, and a `user` need not have a factory. */
 export type CallerKind =
-  'anyone' | 'user' | 'operator' | 'supervisor' | 'manager' | 'gateway' | 'device';
+  | 'anyone'
+  | 'user'
+  | 'operator'
+  | 'supervisor'
+  | 'manager'
+  | 'operatorOrManager'
+  | 'gateway'
+  | 'device';
 
 export interface Endpoint {
   caller: CallerKind;

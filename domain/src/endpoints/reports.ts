@@ -7,7 +7,9 @@ import {
   reportChoicesSchema,
   reportQuerySchema,
   reportSchema,
+  styleReportSchema,
 } from '../contracts/reports';
+import { XLSX_TYPE } from '../exportName';
 import { MAX_MISSING_COUNTS } from '../limits';
 import type { Endpoints } from './endpoint';
 
@@ -24,9 +26,15 @@ export const reportEndpoints = {
     input: reportQuerySchema,
     output: rankingSchema,
   },
+  'GET /reports/styles': {
+    caller: 'supervisor',
+    summary: 'Compare styles and warp lots',
+    input: reportQuerySchema,
+    output: styleReportSchema,
+  },
   'GET /reports/choices': {
     caller: 'supervisor',
-    summary: 'List the shifts and operators to filter by',
+    summary: 'List the shifts, operators and halls to filter by',
     input: reportQuerySchema,
     output: reportChoicesSchema,
   },
@@ -42,6 +50,13 @@ export const reportEndpoints = {
     input: reportQuerySchema,
     output: z.string(),
     mediaType: 'text/csv',
+  },
+  'GET /reports/export.xlsx': {
+    caller: 'supervisor',
+    summary: 'Export the same rows as a workbook, with their totals',
+    input: reportQuerySchema,
+    output: z.string(),
+    mediaType: XLSX_TYPE,
   },
   'GET /checks': {
     caller: 'supervisor',

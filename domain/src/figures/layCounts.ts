@@ -3,17 +3,11 @@ import { sumBy } from 'es-toolkit';
 import { picksFromPanel } from '../counts';
 import { picksFromMetres } from '../efficiency';
 import { creditedOperatorAt, type OperatorPeriod } from '../operatorPeriods';
+import { setupAt, type Setups } from '../setups';
 import { cutAtEdges, lengthOf, overlap, totalLength, type Span } from '../spans';
 import { runningTimeIn } from '../status/history';
 import { MINUTE } from '../time';
-import {
-  creditChangesOf,
-  rateAt,
-  type Count,
-  type Rates,
-  type RunRecords,
-  type Woven,
-} from './records';
+import { creditChangesOf, type Count, type RunRecords, type Woven } from './records';
 import { shareOut } from './shareOut';
 
 /** Counts this close together are parts of one count. */
@@ -24,7 +18,7 @@ export interface LaidCount extends Woven {
   count: Count;
   /** The time that it covers. */
   span: Span;
-  /** What it adds to the run, in pieces within which no operator, beam or rate changes. */
+  /** What it adds to the run, in pieces within which no operator, beam or set-up changes. */
   parts: (Span & Woven)[];
 }
 
@@ -91,9 +85,9 @@ const atLeastAnInstant = (run: Span, span: Span): Span => {
 };
 
 /** The picks in a metre, taken over the pieces as a whole. */
-const densityOver = (pieces: Span[], rates: Rates) =>
+const densityOver = (pieces: Span[], setups: Setups) =>
   totalLength(pieces) /
-  sumBy(pieces, (piece) => lengthOf(piece) / rateAt(rates, piece.startAt).picksPerMetre);
+  sumBy(pieces, (piece) => lengthOf(piece) / setupAt(setups, piece.startAt).picksPerMetre);
 
 /** A bucket across the edge of the span is divided by running time, as a count is. */
 const gatewayPicksIn = (span: Span, { buckets, history }: RunRecords) =>
@@ -117,7 +111,7 @@ interface Placement {
 const lay = (
   count: Count,
   { span, pieces, density }: Placement,
-  rates: Rates,
+  setups: Setups,
   picks: number,
   added: number,
 ): LaidCount => {
@@ -126,7 +120,7 @@ const lay = (
       startAt,
       endAt,
       picks: share,
-      metres: share / rateAt(rates, startAt).picksPerMetre,
+      metres: share / setupAt(setups, startAt).picksPerMetre,
     }),
   );
   if (count.metres === null || added === 0)
@@ -142,7 +136,7 @@ export const addedPicksOf = (laid: LaidCount) => sumBy(laid.parts, (part) => par
 
 /** Says when each count's picks were woven. Speeds and everyone's credit follow from this. */
 export const layCounts = (run: Span, records: RunRecords): LaidCount[] => {
-  const { history, rates, counts, buckets } = records;
+  const { history, setups, counts, buckets } = records;
   if (counts.length === 0) return [];
 
   const placed = groupBySpan(run, counts, creditChangesOf(records)).flatMap((group) => {
@@ -152,7 +146,7 @@ export const layCounts = (run: Span, records: RunRecords): LaidCount[] => {
       runningTimeIn(history, span),
       creditChangesOf(records),
     );
-    const placement = { span, pieces, density: densityOver(pieces, rates) };
+    const placement = { span, pieces, density: densityOver(pieces, setups) };
     const picksOf = (count: Count) =>
       count.picks ?? picksFromMetres(count.metres ?? 0, placement.density);
 
@@ -160,7 +154,7 @@ export const layCounts = (run: Span, records: RunRecords): LaidCount[] => {
     const surplus = Math.max(0, sumBy(group.counts, picksOf) - gatewayPicksIn(span, records));
     return shareOut(surplus, group.counts, picksOf).map(({ item: count, picks: added }) => ({
       placement,
-      laid: lay(count, placement, rates, picksOf(count), added),
+      laid: lay(count, placement, setups, picksOf(count), added),
     }));
   });
 
@@ -175,7 +169,7 @@ export const layCounts = (run: Span, records: RunRecords): LaidCount[] => {
       0,
       picksFromPanel(count.runMinutes ?? 0, count.picksPerMin ?? 0) - others,
     );
-    return lay(count, placement, rates, rest, rest);
+    return lay(count, placement, setups, rest, rest);
   });
 };
 

@@ -1,24 +1,7 @@
 import type { OperatorPeriod } from '../operatorPeriods';
+import { setupChangesOf, type Setups } from '../setups';
 import type { Span } from '../spans';
 import type { History } from '../status/history';
-
-export interface Rate {
-  ratedPicksPerMin: number;
-  picksPerMetre: number;
-}
-
-export interface Rates {
-  current: Rate;
-  /** Oldest first: what held until each change. */
-  past: readonly (Rate & { endAt: number })[];
-}
-
-export const rateAt = ({ current, past }: Rates, at: number): Rate =>
-  past.find((rate) => at < rate.endAt) ?? current;
-
-/** The instants at which a rate changed, as edges to cut a span at. */
-export const rateChangesOf = ({ past }: Rates): Span[] =>
-  past.map(({ endAt }) => ({ startAt: endAt, endAt }));
 
 export interface Woven {
   picks: number;
@@ -45,12 +28,12 @@ export interface Count {
 }
 
 /** A gateway's picks, woven evenly over the span. */
-export type Bucket = Span & Woven;
+export type Bucket = Span & { picks: number };
 
 /** Everything recorded about one loom in one run. */
 export interface RunRecords {
   history: History;
-  rates: Rates;
+  setups: Setups;
   operatorPeriods: readonly OperatorPeriod[];
   beams: readonly (Span & { id: string })[];
   /** Oldest first. */
@@ -60,9 +43,9 @@ export interface RunRecords {
   handCountedUntil: number;
 }
 
-/** Whatever changes who or what is credited with a loom's work: operators, beams and rates. */
-export const creditChangesOf = ({ operatorPeriods, beams, rates }: RunRecords): Span[] => [
+/** Whatever changes who or what is credited with a loom's work: operators, beams and set-ups. */
+export const creditChangesOf = ({ operatorPeriods, beams, setups }: RunRecords): Span[] => [
   ...operatorPeriods,
   ...beams,
-  ...rateChangesOf(rates),
+  ...setupChangesOf(setups),
 ];

@@ -12,7 +12,7 @@ import { speedChart } from './speed';
 const run = { ...span('06:00', '14:00'), previousEndAt: time('02:00') };
 const records = ({ stoppages = [], periods = [], ...more }) => ({
   history: { wokeAt: 0, stoppages, periods },
-  rates: { current: { ratedPicksPerMin: 600, picksPerMetre: 2000 }, past: [] },
+  setups: { current: { ratedPicksPerMin: 600, picksPerMetre: 2000 }, past: [] },
   operatorPeriods: [],
   beams: [],
   counts: [],
@@ -53,7 +53,7 @@ describe('the figures of a run', () => {
   });
 
   it('divide a bucket at a handover', () => {
-    const buckets = [{ ...span('10:00', '10:15'), picks: 9000, metres: 4.5 }];
+    const buckets = [{ ...span('10:00', '10:15'), picks: 9000 }];
 
     expect(figuresOf({ operatorPeriods, buckets })).toMatchObject([
       { operatorId: 'asha', picks: 3000, metres: 1.5 },

@@ -2,6 +2,7 @@ import { sumBy } from 'es-toolkit';
 
 import { capacityOf } from '../efficiency';
 import { creditedOperatorAt } from '../operatorPeriods';
+import { setupAt, type Setup } from '../setups';
 import { cutAtEdges, lengthOf, overlap, spanAt, totalLength, without, type Span } from '../spans';
 import {
   ownTimeOf,
@@ -15,7 +16,7 @@ import {
 import { MINUTE } from '../time';
 import { gapsIn } from './gaps';
 import { layCounts, panelCountOf, piecesOf, type LaidCount } from './layCounts';
-import { creditChangesOf, rateAt, type Rate, type RunRecords } from './records';
+import { creditChangesOf, type RunRecords } from './records';
 import { shareOut } from './shareOut';
 import { noTotals, type Totals } from './totals';
 
@@ -26,10 +27,11 @@ export interface ReasonFigures {
   lostPicks: number;
 }
 
-/** One loom's unrounded figures in one run, for one operator and beam. Capacity is in picks. */
+/** One loom's unrounded figures in one run, for one operator, beam and style. Capacity is in picks. */
 export interface Figures extends Required<Totals> {
   operatorId: string | null;
   beamId: string | null;
+  styleId: string | null;
   reasons: Map<string | null, ReasonFigures>;
   /** The capacity of the run's gaps. While the run is under way, it is `uncountedCapacity` too. */
   gapCapacity: number;
@@ -51,12 +53,12 @@ const reasonIn = (row: Figures, reasonId: string | null) => {
   return reason;
 };
 
-const addDowntime = (row: Figures, reasonId: string | null, downtimeMs: number, rate: Rate) => {
+const addDowntime = (row: Figures, reasonId: string | null, downtimeMs: number, setup: Setup) => {
   if (downtimeMs === 0) return;
   const reason = reasonIn(row, reasonId);
   row.downtimeMs += downtimeMs;
   reason.downtimeMs += downtimeMs;
-  reason.lostPicks += capacityOf(rate.ratedPicksPerMin, downtimeMs);
+  reason.lostPicks += capacityOf(setup.ratedPicksPerMin, downtimeMs);
 };
 
 const addStops = (row: Figures, reasonId: string | null, count: number) => {
@@ -69,7 +71,7 @@ const addTime = (
   elapsed: Span,
   records: RunRecords,
   stoppages: StoppageSpan[],
-  gaps: Span[],
+  { gaps, isUnderWay }: { gaps: Span[]; isUnderWay: boolean },
 ) => {
   const { history } = records;
   const awake = { startAt: Math.max(elapsed.startAt, history.wokeAt), endAt: elapsed.endAt };
@@ -86,15 +88,17 @@ const addTime = (
       continue;
     }
 
-    const rate = rateAt(records.rates, piece.startAt);
-    const capacity = capacityOf(rate.ratedPicksPerMin, lengthOf(piece));
+    const setup = setupAt(records.setups, piece.startAt);
+    const capacity = capacityOf(setup.ratedPicksPerMin, lengthOf(piece));
     row.capacity += capacity;
     for (const stoppage of stoppages)
-      addDowntime(row, stoppage.reasonId, overlap(stoppage, piece), rate);
-    if (spanAt(gaps, piece.startAt)) {
+      addDowntime(row, stoppage.reasonId, overlap(stoppage, piece), setup);
+    const isGap = spanAt(gaps, piece.startAt) !== undefined;
+    if (!(isGap && isUnderWay)) row.capacityMetres += capacity / setup.picksPerMetre;
+    if (isGap) {
       row.gapCapacity += capacity;
       row.gapRunningCapacity += capacityOf(
-        rate.ratedPicksPerMin,
+        setup.ratedPicksPerMin,
         totalLength(without(piece, stoppages)),
       );
     }
@@ -132,7 +136,7 @@ const addUnloggedStops = (rowAt: RowAt, run: Span, records: RunRecords, loggedSt
   if (panel.runMinutes !== null) {
     const unloggedMs = Math.max(0, totalLength(running) - panel.runMinutes * MINUTE);
     for (const { item: piece, picks: ms } of shareOut(unloggedMs, pieces, lengthOf)) {
-      addDowntime(rowAt(piece.startAt), null, ms, rateAt(records.rates, piece.startAt));
+      addDowntime(rowAt(piece.startAt), null, ms, setupAt(records.setups, piece.startAt));
     }
   }
   if (panel.stops !== null) {
@@ -151,9 +155,9 @@ const addProduction = (rowAt: RowAt, counts: LaidCount[], records: RunRecords) =
       row.metres += part.metres;
     }
   }
-  const changes = [...records.operatorPeriods, ...records.beams];
+  const changes = creditChangesOf(records);
   for (const bucket of records.buckets) {
-    // A handover or a new beam in the middle of a bucket divides it.
+    // A handover, a new beam or a new set-up in the middle of a bucket divides it.
     for (const { item: piece, picks } of shareOut(
       bucket.picks,
       cutAtEdges(bucket, changes),
@@ -161,7 +165,7 @@ const addProduction = (rowAt: RowAt, counts: LaidCount[], records: RunRecords) =
     )) {
       const row = rowAt(piece.startAt);
       row.picks += picks;
-      row.metres += bucket.metres * (picks / bucket.picks);
+      row.metres += picks / setupAt(records.setups, piece.startAt).picksPerMetre;
     }
   }
 };
@@ -173,11 +177,15 @@ export const runFigures = (run: RunWindow, records: RunRecords, now: number) => 
   const rowAt: RowAt = (at, ownOperatorId) => {
     const operatorId = creditedOperatorAt(operatorPeriods, at, ownOperatorId);
     const beamId = spanAt(beams, at)?.id ?? null;
-    const known = rows.find((row) => row.operatorId === operatorId && row.beamId === beamId);
+    const { styleId } = setupAt(records.setups, at);
+    const known = rows.find(
+      (row) => row.operatorId === operatorId && row.beamId === beamId && row.styleId === styleId,
+    );
     if (known) return known;
     const added: Figures = {
       operatorId,
       beamId,
+      styleId,
       reasons: new Map(),
       gapCapacity: 0,
       gapRunningCapacity: 0,
@@ -195,13 +203,10 @@ export const runFigures = (run: RunWindow, records: RunRecords, now: number) => 
   const accountedFor = [...counts.map(({ span }) => span), ...buckets];
   const gaps = gapsIn({ startAt: run.startAt, endAt: knownUntil }, history, accountedFor, now);
 
-  addTime(
-    rowAt,
-    { startAt: run.startAt, endAt: Math.min(run.endAt, now) },
-    records,
-    stoppages,
+  addTime(rowAt, { startAt: run.startAt, endAt: Math.min(run.endAt, now) }, records, stoppages, {
     gaps,
-  );
+    isUnderWay,
+  });
   countStoppages(rowAt, run, history, stoppages);
   addUnloggedStops(
     rowAt,

@@ -9,8 +9,12 @@ export const summarise = (rows: readonly Totals[]): Summary => {
     efficiencyPct: countedEfficiencyPct(total),
     picks: total.picks,
     metres: roundTenth(total.metres),
+    lostMetres: roundTenth(Math.max(0, total.capacityMetres - total.metres)),
     downtimeMinutes: toMinutes(total.downtimeMs),
     idleMinutes: toMinutes(total.idleMs),
     stoppageCount: total.stoppageCount,
   };
 };
+
+export const per100kPicks = (stops: number, picks: number) =>
+  picks > 0 ? roundTenth((stops * 100_000) / picks) : null;

@@ -2,6 +2,8 @@ import type { GroupOutput } from '../efficiency';
 
 export interface Totals extends GroupOutput {
   metres: number;
+  /** The capacity in metres, without what is not counted yet. */
+  capacityMetres: number;
   downtimeMs: number;
   idleMs: number;
   stoppageCount: number;
@@ -11,6 +13,7 @@ export const noTotals = (): Required<Totals> => ({
   picks: 0,
   metres: 0,
   capacity: 0,
+  capacityMetres: 0,
   uncountedCapacity: 0,
   downtimeMs: 0,
   idleMs: 0,
@@ -23,6 +26,7 @@ export const sumTotals = (rows: readonly Totals[]) => {
     total.picks += row.picks;
     total.metres += row.metres;
     total.capacity += row.capacity;
+    total.capacityMetres += row.capacityMetres;
     total.uncountedCapacity += row.uncountedCapacity ?? 0;
     total.downtimeMs += row.downtimeMs;
     total.idleMs += row.idleMs;

@@ -5,7 +5,7 @@ import { applyChanges } from '../status/changes';
 import { NEVER } from '../status/history';
 import { applyCounters, applyStatuses, freshReadings } from './applyReadings';
 
-const rates = { current: { ratedPicksPerMin: 600, picksPerMetre: 2000 }, past: [] };
+const setups = { current: { ratedPicksPerMin: 600, picksPerMetre: 2000 }, past: [] };
 const state = {
   readingAt: null,
   picksPerMin: 0,
@@ -17,7 +17,7 @@ const reading = (status, clock, more?) => ({ status, at: time(clock), counter: n
 const apply = (readings, records?) => {
   const history = { wokeAt: time('06:00'), stoppages: [], periods: [], ...records };
   return {
-    ...applyCounters(state, readings, { rates, runs: [], now: time('08:00') }),
+    ...applyCounters(state, readings, { setups, runs: [], now: time('08:00') }),
     history: applyChanges(
       history,
       applyStatuses(history, readings, () => 'new'),

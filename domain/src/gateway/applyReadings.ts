@@ -2,9 +2,9 @@ import { uniqBy } from 'es-toolkit';
 
 import type { GatewayReading } from '../contracts/gateways';
 import type { StopReason } from '../contracts/stopReasons';
-import { rateAt, type Rates } from '../figures/records';
 import { picksPerMinute } from '../figures/speed';
 import { MAX_PICKS_PER_MIN } from '../limits';
+import { setupAt, type Setups } from '../setups';
 import { lengthOf, type Span } from '../spans';
 import {
   applyChanges,
@@ -80,7 +80,7 @@ export const applyStatuses = (
 };
 
 interface Surroundings {
-  rates: Rates;
+  setups: Setups;
   runs: readonly Span[];
   now: number;
 }
@@ -89,7 +89,7 @@ interface Surroundings {
 export const applyCounters = (
   before: ReadingState,
   readings: readonly TimedReading[],
-  { rates, runs, now }: Surroundings,
+  { setups, runs, now }: Surroundings,
 ) => {
   const state = { ...before };
   const rises: Rise[] = [];
@@ -107,7 +107,7 @@ export const applyCounters = (
       state.counter,
       { value, at, heardAt: now, isStopped: status !== null && !isRunning },
       {
-        ratedPicksPerMin: rateAt(rates, at).ratedPicksPerMin,
+        ratedPicksPerMin: setupAt(setups, at).ratedPicksPerMin,
         wrapsAt,
         bellAt: perShift ? runs.filter((run) => run.startAt < at).pop()?.startAt : null,
       },

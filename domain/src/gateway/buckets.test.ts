@@ -7,15 +7,14 @@ import { seeded } from '../../test/seeded';
 import { DAY } from '../time';
 import { bucketsOf } from './buckets';
 
-const rates = { current: { ratedPicksPerMin: 600, picksPerMetre: 2000 }, past: [] };
 const runs = [span('06:10', '14:00'), span('15:00', '22:00')];
-const spread = (picks, during) => bucketsOf([{ ...during, picks }], runs, rates);
+const spread = (picks, during) => bucketsOf([{ ...during, picks }], runs);
 
 describe('a rise', () => {
   it('is spread over quarters of an hour that count from the start of the run', () => {
     expect(spread(6000, span('06:20', '06:30'))).toMatchObject([
-      { bucketAt: time('06:10'), picks: 3000, metres: 1.5 },
-      { bucketAt: time('06:25'), picks: 3000, metres: 1.5 },
+      { bucketAt: time('06:10'), picks: 3000 },
+      { bucketAt: time('06:25'), picks: 3000 },
     ]);
   });
 

@@ -1,9 +1,7 @@
-import { sumBy } from 'es-toolkit';
-
 import { quartersOf } from '../figures/quarters';
-import { rateAt, rateChangesOf, type Bucket, type Rates } from '../figures/records';
+import type { Bucket } from '../figures/records';
 import { shareOut } from '../figures/shareOut';
-import { cutAtEdges, intersect, lengthOf, type Span } from '../spans';
+import { intersect, lengthOf, type Span } from '../spans';
 import type { Rise } from './counter';
 
 type StoredBucket = Bucket & { bucketAt: number };
@@ -21,15 +19,8 @@ const quartersFor = (rise: Span, runs: readonly Span[]) => {
   }));
 };
 
-/** A new density applies from its moment, even between two readings. */
-const metresOf = (picks: number, span: Span, rates: Rates) =>
-  sumBy(cutAtEdges(span, rateChangesOf(rates)), (piece) => {
-    const share = lengthOf(piece) / lengthOf(span);
-    return (picks * share) / rateAt(rates, piece.startAt).picksPerMetre;
-  });
-
 /** What a loom's rises, in time order, add to each of its 15-minute buckets. */
-export const bucketsOf = (rises: readonly Rise[], runs: readonly Span[], rates: Rates) => {
+export const bucketsOf = (rises: readonly Rise[], runs: readonly Span[]) => {
   const buckets = new Map<number, StoredBucket>();
   for (const rise of rises) {
     if (rise.picks === 0) continue;
@@ -39,10 +30,9 @@ export const bucketsOf = (rises: readonly Rise[], runs: readonly Span[], rates: 
       lengthOf,
     )) {
       if (picks === 0) continue;
-      const bucket = buckets.get(quarter.bucketAt) ?? { picks: 0, metres: 0, ...quarter };
+      const bucket = buckets.get(quarter.bucketAt) ?? { picks: 0, ...quarter };
       bucket.endAt = quarter.endAt;
       bucket.picks += picks;
-      bucket.metres += metresOf(picks, quarter, rates);
       buckets.set(quarter.bucketAt, bucket);
     }
   }

@@ -9,7 +9,7 @@ import { applyCounters, freshReadings } from './applyReadings';
 import { readBatch } from './readBatch';
 
 const SPEED = 600;
-const rates = { current: { ratedPicksPerMin: SPEED, picksPerMetre: 2000 }, past: [] };
+const setups = { current: { ratedPicksPerMin: SPEED, picksPerMetre: 2000 }, past: [] };
 
 /** A loom, its gateway, and what the server makes of their readings. */
 const aGatewayLoom = () => {
@@ -34,7 +34,7 @@ const aGatewayLoom = () => {
   const send = (readings) => {
     const { now } = loom;
     const fresh = freshReadings(state, readBatch(readings, now).readings);
-    const result = applyCounters(state, fresh, { rates, runs: [], now });
+    const result = applyCounters(state, fresh, { setups, runs: [], now });
     state = result.state;
     loom.stored += sumBy(result.rises, (rise) => rise.picks);
     loom.sent.push(...readings);

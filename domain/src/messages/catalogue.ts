@@ -1,6 +1,7 @@
 import * as accounts from './accounts';
 import * as alerts from './alerts';
 import * as crew from './crew';
+import * as earnings from './earnings';
 import * as floor from './floor';
 import * as gateways from './gateways';
 import * as general from './general';
@@ -10,6 +11,7 @@ export const refusals = {
   ...general.refusals,
   ...accounts.refusals,
   ...crew.refusals,
+  ...earnings.refusals,
   ...floor.refusals,
   ...gateways.refusals,
   ...alerts.refusals,
@@ -20,6 +22,7 @@ export const problems = {
   ...general.problems,
   ...accounts.problems,
   ...crew.problems,
+  ...earnings.problems,
   ...floor.problems,
   ...gateways.problems,
   ...alerts.problems,

@@ -12,6 +12,9 @@ const duplicates: Record<string, () => Refusal> = {
   stop_reasons_unique_label: () => fieldRefusal('duplicate_name', 'label'),
   stop_reasons_unique_code: () => fieldRefusal('duplicate_stop_code', 'code'),
   defect_types_unique_label: () => fieldRefusal('duplicate_name', 'label'),
+  styles_unique_name: () => fieldRefusal('duplicate_name', 'name'),
+  pay_adjustments_pkey: () => new Refusal('id_in_use'),
+  loom_setups_pkey: () => new Refusal('id_in_use'),
   stoppages_pkey: () => new Refusal('id_in_use'),
   status_periods_pkey: () => new Refusal('id_in_use'),
 };

@@ -6,6 +6,7 @@ import { addressOf, idOf, parseJson } from '../http/params';
 import type { Services } from '../services';
 import { accountRoutes } from './accounts';
 import { crewRoutes } from './crew';
+import { earningsRoutes } from './earnings';
 import { floorRoutes } from './floor';
 import type { Handlers } from './handlers';
 import { identifyCaller } from './identifyCaller';
@@ -13,6 +14,7 @@ import { recordRoutes } from './records';
 import { reportRoutes } from './reports';
 import { scheduleRoutes } from './schedule';
 import { settingsRoutes } from './settings';
+import { styleRoutes } from './styles';
 
 /** Serves each endpoint: checks its caller, reads its input, and sends what its handler returns. */
 export const apiRouter = (services: Services) => {
@@ -23,7 +25,9 @@ export const apiRouter = (services: Services) => {
     ...scheduleRoutes,
     ...floorRoutes(services),
     ...recordRoutes,
+    ...styleRoutes,
     ...reportRoutes,
+    ...earningsRoutes,
   };
 
   const router = Router();

@@ -63,7 +63,10 @@ export const command =
  */
 export const floorWrite =
   <
-    Given extends MemberCall & { id?: string; input: Partial<Api.Write> & { loomId?: string } },
+    Given extends MemberCall & {
+      id?: string;
+      input: Partial<Api.Write> & { loomId?: string | null };
+    },
     Result extends object,
   >(
     action: string,

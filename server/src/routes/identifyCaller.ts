@@ -2,7 +2,7 @@ import type * as Api from '@weftwatch/domain/contracts/types';
 import { endpoints, type Route } from '@weftwatch/domain/endpoints/all';
 import type { CallerKind } from '@weftwatch/domain/endpoints/endpoint';
 import { floorWriteRoutes } from '@weftwatch/domain/endpoints/floorWrites';
-import { canManage, canSupervise } from '@weftwatch/domain/permissions';
+import { canManage, canSeeEarnings, canSupervise } from '@weftwatch/domain/permissions';
 import { Refusal } from '@weftwatch/domain/refusal';
 import type { Request } from 'express';
 
@@ -22,9 +22,15 @@ export interface Identities {
   operator: { caller: Caller; member: Api.Member };
   supervisor: Identities['operator'];
   manager: Identities['operator'];
+  operatorOrManager: Identities['operator'];
 }
 
-const mayCallAs = { operator: () => true, supervisor: canSupervise, manager: canManage };
+const mayCallAs = {
+  operator: () => true,
+  supervisor: canSupervise,
+  manager: canManage,
+  operatorOrManager: canSeeEarnings,
+};
 
 /** Finds out who is calling, and refuses them unless they are of the endpoint's kind. */
 export const identifyCaller = async (

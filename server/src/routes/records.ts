@@ -3,7 +3,7 @@ import type { recordEndpoints } from '@weftwatch/domain/endpoints/records';
 import { logProduction } from '../commands/counts/logProduction';
 import { voidCount } from '../commands/counts/voidCount';
 import { fillFigures } from '../commands/figures/fillFigures';
-import { loadBeam } from '../commands/looms/loadBeam';
+import { loadBeam } from '../commands/styles/loadBeam';
 import { setStatus, voidIdlePeriod } from '../commands/looms/setStatus';
 import { raiseQualityIssue } from '../commands/quality/raiseQualityIssue';
 import { voidQualityIssue } from '../commands/quality/voidQualityIssue';

@@ -1,5 +1,3 @@
-import { pipeline } from 'node:stream/promises';
-
 import type * as Api from '@weftwatch/domain/contracts/types';
 import type { reportEndpoints } from '@weftwatch/domain/endpoints/reports';
 import { MAX_RANGE_DAYS } from '@weftwatch/domain/limits';
@@ -9,40 +7,47 @@ import { addToDate } from '@weftwatch/domain/time';
 import { fillFigures } from '../commands/figures/fillFigures';
 import { confirmCheck } from '../commands/looms/confirmCheck';
 import type { Context } from '../db/context';
-import { exportCsv } from '../queries/reports/exportCsv';
+import { sendCsv, sendWorkbook } from '../http/downloads';
+import { compareStyles } from '../queries/reports/compareStyles';
+import { reportRows, reportTables } from '../queries/reports/exportTables';
 import { listChecks } from '../queries/reports/listChecks';
 import { listChoices } from '../queries/reports/listChoices';
 import { listMissingCounts } from '../queries/reports/missingCounts';
 import { rankLooms } from '../queries/reports/rankLooms';
 import { readReport } from '../queries/reports/readReport';
+import { selectReport, type SelectedReport } from '../queries/reports/selectReport';
 import { command, inFactory, type Handlers, type MemberCall, type Respond } from './handlers';
 
-/** A report reads cached figures, so those of its dates are brought up to date first. */
+/** A report reads cached figures, so those that it selects are brought up to date first. */
 const withFreshFigures = <Result>(
-  read: (context: Context, query: Api.ReportQuery) => Promise<Result>,
+  read: (context: Context, report: SelectedReport) => Promise<Result>,
 ) =>
   inFactory(async (context, { input }: MemberCall & { input: Api.ReportQuery }) => {
-    await fillFigures(context, input);
-    return read(context, input);
+    const report = await selectReport(context, input);
+    await fillFigures(context, { ...input, loomIds: report.selection.loomIds ?? undefined });
+    return read(context, report);
   });
-
-const downloadCsv = async (context: Context, query: Api.ReportQuery): Promise<Respond> => {
-  const csv = await exportCsv(context, query);
-  return (response) =>
-    pipeline(csv, response.attachment(`weftwatch-${query.from}-${query.to}.csv`));
-};
 
 export const reportRoutes: Handlers<typeof reportEndpoints> = {
   'GET /reports': withFreshFigures(readReport),
   'GET /reports/looms': withFreshFigures(rankLooms),
   'GET /reports/missing-counts': withFreshFigures(listMissingCounts),
-  'GET /reports/export.csv': withFreshFigures(downloadCsv),
+  'GET /reports/styles': withFreshFigures(compareStyles),
+  'GET /reports/export.csv': withFreshFigures(
+    async (context, report): Promise<Respond> =>
+      (response) =>
+        sendCsv(response, report.fileName, reportRows(context, report)),
+  ),
+  'GET /reports/export.xlsx': withFreshFigures(async (context, report): Promise<Respond> => {
+    const tables = await reportTables(context, report);
+    return (response) => sendWorkbook(response, report.fileName, tables);
+  }),
   'GET /reports/choices': inFactory((context, { input }) => listChoices(context, input)),
 
   'GET /checks': inFactory(async (context, { input }) => {
     const today = dateAt(context.factory.timeZone, context.now);
     await fillFigures(context, { from: addToDate(today, -MAX_RANGE_DAYS - 1), to: today });
-    return listChecks(context, input.cursor);
+    return listChecks(context, input);
   }),
   'POST /checks/confirm': command((context, { input }) => confirmCheck(context, input)),
 };

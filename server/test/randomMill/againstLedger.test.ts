@@ -1,4 +1,4 @@
-import { groupBy, zipObject } from 'es-toolkit';
+import { groupBy, sumBy, zipObject } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
@@ -19,7 +19,15 @@ const schedules = fc.constantFrom(
   shiftsAt(['06:30', '06:30']),
 );
 
-const COMMON_EVENTS = ['reading', 'reading', 'start', 'stop', 'endStop', 'assignRepeating'];
+const COMMON_EVENTS = [
+  'reading',
+  'reading',
+  'start',
+  'stop',
+  'endStop',
+  'assignRepeating',
+  'changeStyle',
+];
 const steps = fc.array(
   fc.record({
     event: fc.constantFrom(...Object.keys(events), ...COMMON_EVENTS),
@@ -46,6 +54,12 @@ const liveThrough = async (setting, someSteps) => {
     gateway: await addGateway([ledger.looms[2]]),
     operators: [built.operator, await addMember('operator', 'Relief')],
     reasons: [built.reason, await ok(manager.post('/stop-reasons', { label: 'Weft break' }))],
+    styles: [
+      await ok(manager.post('/styles', { name: 'Poplin', picksPerMetre: 1600 })),
+      await ok(
+        manager.post('/styles', { name: 'Satin', picksPerMetre: 3200, ratedPicksPerMin: 520 }),
+      ),
+    ],
     read: (path?, filters?) => manager.report({ ...dates, ...filters }, path),
   };
 
@@ -86,7 +100,7 @@ const expectRows = (rows, expected) => {
   expect(rows.filter((row) => !isBlank(row))).toHaveLength(expected.length);
 };
 
-const checkReports = async ({ read, operator, shifts }, lines) => {
+const checkReports = async ({ read, operator, shifts, styles }, lines) => {
   const report = await read();
   expect(report).toMatchObject({ ...figuresOf(lines), picks: Math.round(totalOf(lines).picks) });
   expectRows(
@@ -104,6 +118,15 @@ const checkReports = async ({ read, operator, shifts }, lines) => {
   expectRows(
     (await read('/reports/looms')).looms,
     totalsBy(lines, ({ code }) => ({ code })),
+  );
+
+  expectRows(
+    report.styles,
+    totalsBy(lines, ({ style }) => ({ name: style || 'No style' })),
+  );
+  expect(sumBy(report.styles, ({ picks }) => picks)).toBe(report.picks);
+  expect(await read('/reports', { styleId: styles[1].id })).toMatchObject(
+    figuresOf(lines.filter(({ style }) => style === 'Satin')),
   );
 
   const reasons = totalsBy(lines, ({ reason }) => ({ reason })).filter(({ reason }) => reason);
@@ -128,10 +151,10 @@ const checkReports = async ({ read, operator, shifts }, lines) => {
 };
 
 const checkCsv = async ({ read, operators }, lines) => {
-  const rows = totalsBy(lines, ({ run, code, operatorId }) => {
+  const rows = totalsBy(lines, ({ run, code, operatorId, style }) => {
     const { name = 'No operator', email } =
       operators.find((one) => one.userId === operatorId) ?? {};
-    return { heading: [run.date, run.shift, code, '', name, email, ''].join() };
+    return { heading: [run.date, run.shift, code, '', name, email, style].join() };
   });
 
   const csv = (await read('/reports/export.csv')).split('\r\n').slice(1, -1);

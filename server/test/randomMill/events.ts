@@ -1,8 +1,8 @@
-import { range } from 'es-toolkit';
+import { pickBy, range } from 'es-toolkit';
 import { expect } from 'vitest';
 
 import { ok } from '../backend';
-import { OPENING, operatorOf, stoppageAt, wokeAtOf } from './ledger';
+import { OPENING, operatorOf, redrawSetups, stoppageAt, wokeAtOf } from './ledger';
 
 // Each event is sent to the server and written into the ledger.
 
@@ -153,8 +153,48 @@ export const events = {
     const loom = oneOf(looms, dice);
     const rates = { ratedPicksPerMin: 450 + dice, picksPerMetre: oneOf([1000, 2500], dice) };
     await ok(manager.patch(`/looms/${loom.id}`, rates));
-    loom.rate.fill(rates.ratedPicksPerMin, now);
-    loom.density.fill(rates.picksPerMetre, now);
+    // An edit holds only what it changes.
+    const values = pickBy(
+      { rate: rates.ratedPicksPerMin, density: rates.picksPerMetre },
+      (value, field) => value !== loom[field][now],
+    );
+    loom.setups.push({ minute: now, ...values });
+    redrawSetups(loom);
+  },
+
+  changeStyle: async ({ ledger, manager, styles }, { then, dice }) => {
+    const looms = ledger.looms.slice(dice % 3);
+    const { id: styleId, name, picksPerMetre, ratedPicksPerMin: rate } = oneOf(styles, dice);
+    const { id } = await ok(
+      manager.write('/style-changes', {
+        styleId,
+        loomIds: looms.map((loom) => loom.id),
+        at: ledger.iso(then),
+      }),
+    );
+    for (const loom of looms) {
+      loom.setups.push({
+        id,
+        minute: then,
+        style: name,
+        density: picksPerMetre,
+        ...(rate && { rate }),
+      });
+      redrawSetups(loom);
+    }
+  },
+
+  voidStyleChange: async ({ ledger: { looms }, manager }, { dice }) => {
+    const change = oneOf(
+      looms[2].setups.filter(({ id }) => id),
+      dice,
+    );
+    if (!change) return;
+    await ok(manager.void('style-changes', change));
+    for (const loom of looms) {
+      loom.setups = loom.setups.filter(({ id }) => id !== change.id);
+      redrawSetups(loom);
+    }
   },
 
   count: (mill, step) => count(mill, step, {}),

@@ -49,8 +49,11 @@ export const aLoomPage = ({ id, code }) => ({
   starts: [],
   /** Each minute holds 'running', 'idle' or 'retired'. Stoppages are kept apart, as they were entered. */
   state: MINUTES.map(() => 'running'),
+  /** Edits and style changes, as they were entered. `redrawSetups` makes the next three of them. */
+  setups: [],
   rate: MINUTES.map(() => 600),
   density: MINUTES.map(() => 2000),
+  style: MINUTES.map(() => ''),
   gatewayPicks: MINUTES.map(() => 0),
   /** Where this is undefined, the repeating assignments decide. */
   standIn: MINUTES.map(() => undefined),
@@ -58,6 +61,16 @@ export const aLoomPage = ({ id, code }) => ({
   counts: [],
   stoppages: [],
 });
+
+export const redrawSetups = (loom) => {
+  for (const { minute, ...values } of [
+    { minute: 0, rate: 600, density: 2000, style: '' },
+    ...sortBy(loom.setups, ['minute']),
+  ]) {
+    for (const field of ['rate', 'density', 'style'])
+      if (field in values) loom[field].fill(values[field], minute);
+  }
+};
 
 export const operatorOf = (loom, run, minute) =>
   loom.standIn[minute] !== undefined
@@ -87,7 +100,12 @@ const isRunning = (loom, minute) =>
 /** A run's counts, with those that are parts of one count together. */
 const countGroupsOf = (loom, run) => {
   const creditAt = (minute) =>
-    [operatorOf(loom, run, minute)?.userId, loom.rate[minute], loom.density[minute]].join();
+    [
+      operatorOf(loom, run, minute)?.userId,
+      loom.rate[minute],
+      loom.density[minute],
+      loom.style[minute],
+    ].join();
   const changesBetween = (from, to) =>
     range(from, to).some((minute) => creditAt(minute) !== creditAt(minute - 1));
   const groups = [];
@@ -126,8 +144,14 @@ const uncountedFrom = (ledger, loom) => {
 
 const linesOfLoom = (ledger, loom) => {
   const lines = [];
-  const add = (run, operator, figures) =>
-    lines.push({ run, code: loom.code, operatorId: operator?.userId ?? null, ...figures });
+  const add = (minute, operator, figures) =>
+    lines.push({
+      run: ledger.runAt(minute),
+      style: loom.style[minute],
+      code: loom.code,
+      operatorId: operator?.userId ?? null,
+      ...figures,
+    });
   const counted = new Set();
   const firstUncounted = uncountedFrom(ledger, loom);
 
@@ -137,21 +161,21 @@ const linesOfLoom = (ledger, loom) => {
     const operator = operatorOf(loom, run, minute);
     const stoppage = state === 'running' && stoppageAt(loom, minute);
     if (stoppage && !counted.has(stoppage))
-      add(run, operator, { stops: 1, reason: stoppage.reason });
+      add(minute, operator, { stops: 1, reason: stoppage.reason });
     counted.add(stoppage);
     if (minute === ledger.now) break;
 
     const capacity = loom.rate[minute];
     add(
-      run,
+      minute,
       operator,
       state === 'idle'
         ? { idle: 1 }
         : { capacity, uncounted: minute >= firstUncounted && capacity },
     );
-    if (stoppage) add(run, operator, { down: 1, reason: stoppage.reason });
+    if (stoppage) add(minute, operator, { down: 1, reason: stoppage.reason });
     const picks = loom.gatewayPicks[minute];
-    if (picks) add(run, operator, { picks, density: loom.density[minute] });
+    if (picks) add(minute, operator, { picks, density: loom.density[minute] });
   }
 
   for (const run of new Set(loom.counts.map((count) => count.run))) {
@@ -159,7 +183,7 @@ const linesOfLoom = (ledger, loom) => {
       const minutes = minutesWovenIn(loom, run, group);
       for (const { by, picks } of group.counts) {
         for (const minute of minutes) {
-          add(run, by ?? operatorOf(loom, run, minute), {
+          add(minute, by ?? operatorOf(loom, run, minute), {
             picks: picks / minutes.length,
             density: loom.density[minute],
           });

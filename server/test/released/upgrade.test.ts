@@ -18,10 +18,13 @@ let backend;
 const get = (path) =>
   ok(call(backend, 'GET', path, undefined, released.tokens.manager.accessToken));
 
-/** A CSV may gain columns at its end, as JSON may gain fields. */
+/** A CSV may gain columns at its end, as JSON may gain fields. "poplin" and "Poplin" are now one style. */
 const byCell = (answer) =>
   typeof answer === 'string'
-    ? answer.split('\r\n').map((line) => ({ ...line.split(',') }))
+    ? answer
+        .replaceAll('poplin', 'Poplin')
+        .split('\r\n')
+        .map((line) => ({ ...line.split(',') }))
     : answer;
 
 beforeAll(async () => {
@@ -54,6 +57,10 @@ describe('a mill from release 1.0.0', () => {
     expect(await get('/reports?from=2027-01-13&to=2027-01-13')).toMatchObject(
       pick(released.splitDay, ['picks', 'capacity', 'downtimeMinutes', 'stoppageCount']),
     );
+  });
+
+  it('has a style for each of its beams’ texts', async () => {
+    expect((await get('/styles')).map(({ name }) => name)).toEqual(['Poplin', 'Satin', 'Twill']);
   });
 
   it('takes its passwords', async () => {

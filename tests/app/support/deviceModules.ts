@@ -48,6 +48,14 @@ class StoredFile {
     this.uri = parts.join('/');
   }
 
+  get name() {
+    return this.uri.split('/').pop();
+  }
+
+  delete() {
+    files.delete(this.uri);
+  }
+
   get content() {
     return files.get(this.uri);
   }
@@ -68,7 +76,12 @@ class StoredFile {
   }
 }
 
-export const fileSystem = { File: StoredFile, Paths: { cache: 'file:///cache' } };
+const cache = {
+  toString: () => 'file:///cache',
+  list: () => [...files.keys()].map((uri) => new StoredFile(uri)),
+};
+
+export const fileSystem = { File: StoredFile, Paths: { cache } };
 
 export const print = {
   printToFileAsync: jest.fn(async ({ html }) => {

@@ -44,7 +44,12 @@ export const phoneFor = (server, overrides = {}) => {
     storage: memoryStorage(),
     secrets: memorySecrets(),
     push: fakePush(),
-    sharing: { sharePdf: jest.fn(async () => {}), shareCsv: jest.fn(async () => {}) },
+    sharing: {
+      sharePdf: jest.fn(async () => {}),
+      shareCsv: jest.fn(async () => {}),
+      shareWorkbook: jest.fn(async () => {}),
+      removeFiles: async () => {},
+    },
     now: () => Date.parse(server.now()),
     goOffline: () => setOnline(false),
     goOnline: () => setOnline(true),

@@ -24,6 +24,11 @@ table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nu
 th, td { padding: 3pt 5pt; border-bottom: 0.5pt solid ${palette.divider}; text-align: right; }
 td { white-space: nowrap; }
 .words { text-align: left; white-space: normal; overflow-wrap: anywhere; }
-svg { width: 100%; font-size: 9px; fill: ${palette.muted}; }
+.slip { margin-bottom: 16pt; padding-bottom: 16pt; border-bottom: 1pt dashed ${palette.outline}; }
+    .slip h1 { font-size: 15pt; }
+    .total { display: flex; justify-content: space-between; padding: 6pt 5pt; font-size: 13pt; }
+    .signature { margin-top: 14pt; text-align: right; }
+    .note { white-space: pre-wrap; overflow-wrap: anywhere; }
+    svg { width: 100%; font-size: 9px; fill: ${palette.muted}; }
 `,
 };

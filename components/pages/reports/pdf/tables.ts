@@ -4,7 +4,7 @@ import { i18n, localName } from '@/locales';
 import { formatPercent, formatTenths, formatWhole, NO_FIGURE } from '@/utils/numbers';
 import { joinFacts } from '@/utils/words';
 
-import { operatorName, reasonName } from '../reportWords';
+import { operatorName, reasonName, styleName, stylesOf } from '../reportWords';
 import { html } from './html';
 
 // A longer table may run over pages, and then its head is repeated.
@@ -17,7 +17,7 @@ interface Column<Row> {
   isWords?: boolean;
 }
 
-const table = <Row>(title: string, rows: readonly Row[], columns: Column<Row>[]) => {
+export const table = <Row>(title: string, rows: readonly Row[], columns: Column<Row>[]) => {
   const classOf = ({ isWords }: Column<Row>) => (isWords ? 'words' : '');
   return (
     rows.length > 0 &&
@@ -75,6 +75,10 @@ export const reportTables = (report: Report, ranking: Ranking) => {
     ]),
     table(t('reports.operators'), report.operators, [
       { head: t('users.role.operator'), cell: operatorName, isWords: true },
+      ...figures,
+    ]),
+    table(t('styles.title'), stylesOf(report), [
+      { head: t('beams.style'), cell: styleName, isWords: true },
       ...figures,
     ]),
     table(t('reports.defects'), report.defects, [

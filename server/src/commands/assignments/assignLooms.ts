@@ -1,15 +1,15 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
 import { MAX_WRITE_AGE } from '@weftwatch/domain/limits';
-import { fieldRefusal, orNotFound } from '@weftwatch/domain/refusal';
+import { fieldRefusal } from '@weftwatch/domain/refusal';
 import { dateAt, spanOfDates } from '@weftwatch/domain/schedule/zones';
 import { contains, OPEN } from '@weftwatch/domain/spans';
 import { addToDate } from '@weftwatch/domain/time';
 
-import { within, type Context, type MemberContext } from '../../db/context';
+import type { Context, MemberContext } from '../../db/context';
 import { lockFactory, lockLooms } from '../../db/locks';
-import { Member } from '../../db/models/Member';
 import { idsOf } from '../../db/rows';
 import { markStale } from '../../db/sql/write/figureCache';
+import { findMember } from '../../queries/accounts/listMembers';
 import { listAssignments } from '../../queries/schedule/listAssignments';
 import { checkShiftsExist } from '../../queries/schedule/listShifts';
 import { runsOfDate } from '../../queries/schedule/plannedRuns';
@@ -17,7 +17,7 @@ import { publishResync } from '../notices/publish';
 import { storeForOneRun, storeRepeating, type Target } from './storeAssignments';
 
 const checkOperator = async (context: Context, userId: string) => {
-  const { role, active } = orNotFound(await Member.findOne(within(context, { userId })));
+  const { role, active } = await findMember(context, userId);
   if (role !== 'operator' || !active) throw fieldRefusal('not_an_operator', 'operatorId');
 };
 

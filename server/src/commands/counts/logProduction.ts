@@ -18,6 +18,7 @@ import { ProductionEntry } from '../../db/models/ProductionEntry';
 import { findDialReadings } from '../../db/sql/read/searches';
 import { dialAt, loadCountings, type Counting } from '../../queries/looms/loadCountings';
 import { loadHistory } from '../../queries/looms/loadHistories';
+import { findSetupAt } from '../../queries/looms/loadSetups';
 import { readEntry } from '../../queries/records/presentEntries';
 import { runById } from '../../queries/schedule/storedRuns';
 import { markEntryStale } from '../figures/markStale';
@@ -68,7 +69,8 @@ const decideAmount = async (
   ) {
     throw new Refusal('reading_required');
   }
-  if ((picks ?? picksFromMetres(metres ?? 0, loom.picksPerMetre)) > mostPicksIn(lengthOf(run))) {
+  const { picksPerMetre } = await findSetupAt(context, loom, countedAt - 1);
+  if ((picks ?? picksFromMetres(metres ?? 0, picksPerMetre)) > mostPicksIn(lengthOf(run))) {
     throw fieldRefusal('count_too_high', metres ? 'metres' : 'picks');
   }
   return { amount: { picks, metres, baseline: false }, next: null };

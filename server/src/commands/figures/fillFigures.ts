@@ -1,5 +1,6 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
 import type { RunFigures } from '@weftwatch/domain/figures/runFigures';
+import { FOR_GOOD } from '@weftwatch/domain/schedule/rotation';
 import { chunk } from 'es-toolkit';
 import { Op } from 'sequelize';
 
@@ -10,25 +11,27 @@ import { OperatorFigure } from '../../db/models/OperatorFigure';
 import { Run } from '../../db/models/Run';
 import { RunDoubt } from '../../db/models/RunDoubt';
 import { RunFigure } from '../../db/models/RunFigure';
+import { RunTotal } from '../../db/models/RunTotal';
 import { StaleFigure } from '../../db/models/StaleFigure';
-import { sumRunByOperator } from '../../db/sql/read/figureSums';
-import { insertOperatorFigures, insertRunFigures } from '../../db/sql/write/figureCache';
+import { insertRunFigures, insertRunSums } from '../../db/sql/write/figureCache';
 import { calculateRun, figureRowsOf } from '../../queries/figures/calculateRows';
 import { loadConfirmations, openDoubtsOf } from '../../queries/figures/findDoubts';
 import type { LoomRun } from '../../queries/figures/loadRunRecords';
 import { loadReasonSlots } from '../../queries/figures/reasonSlots';
 import { runById, type StoredRun } from '../../queries/schedule/storedRuns';
+import { markPayChanged } from './markStale';
 
 // Writes to these looms wait while their rows are made.
 const LOOMS_PER_TRANSACTION = 250;
 
-const sumByOperator = async (context: Context, runId: number) => {
+const sumRun = async (context: Context, { id: runId, date }: StoredRun) => {
   const { transaction } = context;
   // Two servers that fill one run take turns here, so that the second sums the first's rows too.
   await Run.findByPk(runId, { lock, transaction });
-  const slots = await loadReasonSlots(context);
   await OperatorFigure.destroy({ where: { runId }, transaction });
-  await insertOperatorFigures(context, await sumRunByOperator(context, runId, slots.length));
+  await RunTotal.destroy({ where: { runId }, transaction });
+  await insertRunSums(context, runId, (await loadReasonSlots(context)).length);
+  await markPayChanged(context, date, date);
 };
 
 const findStaleLoomIds = async ({ transaction }: Context, runId: number, among?: string[]) => {
@@ -76,7 +79,7 @@ const fillRun = async (context: Context, runId: number, loomIds: string[]) => {
     calculated.flatMap(({ doubts }) => doubts),
     { transaction: context.transaction, returning: false },
   );
-  await sumByOperator(context, runId);
+  await sumRun(context, run);
 };
 
 type Wanted = Partial<Pick<Api.ReportQuery, 'from' | 'to' | 'shiftId'>> & { loomIds?: string[] };
@@ -88,7 +91,7 @@ export const fillFigures = async (
 ) => {
   const { where } = within(context, {
     endAt: { [Op.lte]: new Date(context.now) },
-    ...(from && to && { date: { [Op.between]: [from, to] } }),
+    date: { [Op.lte]: to ?? FOR_GOOD, ...(from && { [Op.gte]: from }) },
     ...(shiftId && { shiftId }),
   });
   const staleRuns = await StaleFigure.findAll({

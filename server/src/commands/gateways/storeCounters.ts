@@ -7,7 +7,7 @@ import { MINUTE } from '@weftwatch/domain/time';
 import type { Context } from '../../db/context';
 import { GatewaySilence } from '../../db/models/GatewaySilence';
 import { addToBuckets, updateGatewayStates, type BucketAddition } from '../../db/sql/write/ingest';
-import { loadPastRates, ratesOf } from '../../queries/looms/loadRates';
+import { loadPastSetups, setupsOf } from '../../queries/looms/loadSetups';
 import { runsAround } from '../../queries/schedule/plannedRuns';
 import type { LoomReport } from './lockReportingLooms';
 
@@ -38,19 +38,23 @@ export const storeCounters = async (context: Context, reports: LoomReport[]) => 
     })),
   );
   const runs = await runsAround(context, span);
-  const pastRates = await loadPastRates(
+  const pastSetups = await loadPastSetups(
     context,
-    reports.map(({ loom }) => loom.id),
+    reports.map(({ loom }) => loom),
     span.startAt,
   );
 
   const states = [];
   const additions: BucketAddition[] = [];
   for (const { loom, readings } of reports) {
-    const rates = ratesOf(loom, pastRates);
-    const { state, rises } = applyCounters(loom.state, readings, { rates, runs, now: context.now });
+    const setups = setupsOf(loom, pastSetups);
+    const { state, rises } = applyCounters(loom.state, readings, {
+      setups,
+      runs,
+      now: context.now,
+    });
     states.push({ loomId: loom.id, ...state });
-    for (const bucket of bucketsOf(rises, runs, rates)) {
+    for (const bucket of bucketsOf(rises, runs)) {
       additions.push({
         loomId: loom.id,
         runId: spanAt(runs, bucket.bucketAt)?.id ?? null,

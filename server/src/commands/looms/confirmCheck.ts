@@ -5,6 +5,7 @@ import { within, type MemberContext } from '../../db/context';
 import { lockLoom } from '../../db/locks';
 import { Confirmation } from '../../db/models/Confirmation';
 import { GatewayState } from '../../db/models/GatewayState';
+import { LoomSetup } from '../../db/models/LoomSetup';
 import { Stoppage } from '../../db/models/Stoppage';
 import { runNamed } from '../../queries/schedule/storedRuns';
 import { markEntryStale } from '../figures/markStale';
@@ -17,6 +18,11 @@ export const confirmCheck = async (context: MemberContext, input: Api.Confirmati
 
   if (input.kind === 'counter') {
     await GatewayState.update({ counterBreak: null }, { where: { loomId }, transaction });
+  } else if (input.kind === 'density') {
+    await LoomSetup.update(
+      { styleDensity: null },
+      { where: { id: input.beamId, loomId }, transaction },
+    );
   } else if (input.kind === 'unknown_end') {
     const stoppage = orNotFound(
       await Stoppage.findOne(within(context, { id: input.stoppageId, loomId })),

@@ -1,33 +1,35 @@
-import type * as Api from '@weftwatch/domain/contracts/types';
+import { randomUUID } from 'node:crypto';
 
-import { within, type Context } from '../../db/context';
+import type * as Api from '@weftwatch/domain/contracts/types';
+import { pick } from 'es-toolkit';
+
+import { within, type MemberContext } from '../../db/context';
 import { lockFactory, lockLoom } from '../../db/locks';
-import { Loom, type LoomRow } from '../../db/models/Loom';
-import { PastRate } from '../../db/models/PastRate';
+import { Loom } from '../../db/models/Loom';
 import { knownHall } from '../../queries/looms/knownHall';
 import { findLoom, presentLoom } from '../../queries/looms/listLooms';
 import { startNewSeries } from '../counts/dialReadings';
 import { linkLooms, restartGatewayStates } from '../gateways/linkLooms';
 import { publishLooms } from '../notices/publish';
+import { addSetups } from '../styles/storeSetups';
 import { renameHall } from './renameHall';
 import { setRetired } from './retireLooms';
 
-/** A change applies from this moment, so the time before it keeps the old rate. */
-const keepPastRate = ({ transaction, now }: Context, loom: LoomRow) => {
-  const { id: loomId, ratedPicksPerMin, picksPerMetre } = loom;
-  return PastRate.bulkCreate([{ loomId, endAt: new Date(now), ratedPicksPerMin, picksPerMetre }], {
-    transaction,
-    ignoreDuplicates: true,
-  });
-};
-
-export const editLoom = async (context: Context, id: string, change: Api.LoomChange) => {
+export const editLoom = async (context: MemberContext, id: string, change: Api.LoomChange) => {
   await lockFactory(context, context.factory.id);
   const loom = await lockLoom(context, id);
   const next = { ...loom, ...change };
   const changes = (field: keyof Api.LoomChange) => next[field] !== loom[field];
 
-  if (changes('ratedPicksPerMin') || changes('picksPerMetre')) await keepPastRate(context, loom);
+  const setupFields = (['ratedPicksPerMin', 'picksPerMetre'] as const).filter(changes);
+  if (setupFields.length > 0) {
+    await addSetups(context, [loom], {
+      id: randomUUID(),
+      source: 'loomEdit',
+      at: context.now,
+      ...pick(next, setupFields),
+    });
+  }
   if (changes('counterMultiplier')) await startNewSeries(context, [id]);
   if (changes('gatewayId')) await linkLooms(context, [loom], next.gatewayId);
   if (changes('retired')) {

@@ -1,13 +1,11 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
-import { orNotFound } from '@weftwatch/domain/refusal';
 
-import { within, type Connection, type MemberContext } from '../../db/context';
+import type { Connection, MemberContext } from '../../db/context';
 import { lockFactory } from '../../db/locks';
-import { Member } from '../../db/models/Member';
 import { Session } from '../../db/models/Session';
 import { User } from '../../db/models/User';
 import { lockName } from '../../db/sql/write/postgres';
-import { presentMember } from '../../queries/accounts/listMembers';
+import { findMember, presentMember } from '../../queries/accounts/listMembers';
 import type { Services } from '../../services';
 import { publishResync } from '../notices/publish';
 import { tellNamesakesApart } from './staffNumbers';
@@ -36,7 +34,7 @@ export const editProfile = async (
     member: { userId },
   } = context;
   if (change.name) await lockFactory(context, context.factory.id);
-  const member = orNotFound(await Member.findOne(within(context, { userId })));
+  const member = await findMember(context, userId);
   await member.update(change, { transaction });
   if (change.name) {
     await User.update({ name: change.name }, { where: { id: userId }, transaction });

@@ -10,6 +10,7 @@ import { Invite } from '../../db/models/Invite';
 import { Member } from '../../db/models/Member';
 import { appLinkOf } from '../../http/invitePage';
 import { presentInvite } from '../../queries/accounts/listInvites';
+import { findMember } from '../../queries/accounts/listMembers';
 import { hashSecret, newSecret } from '../../secrets';
 import type { Services } from '../../services';
 import { limitOn } from '../accounts/limits';
@@ -20,7 +21,7 @@ const INVITE_DAYS = 7;
 
 /** An operator who was added by name gets one e-mail, so any earlier invite for them is revoked. */
 const makeWayForEmail = async (context: Context, userId: string, role: Api.Role) => {
-  const operator = orNotFound(await Member.findOne(within(context, { userId })));
+  const operator = await findMember(context, userId);
   if (operator.email) throw new Refusal('has_password');
   if (!worksLooms({ role, active: operator.active })) throw fieldRefusal('needs_password', 'role');
   await Invite.update({ state: 'revoked' }, within(context, { userId, state: 'pending' }));

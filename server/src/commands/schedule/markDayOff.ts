@@ -10,7 +10,7 @@ import { Run } from '../../db/models/Run';
 import { idsOf } from '../../db/rows';
 import { markRunsStale } from '../../db/sql/write/figureCache';
 import { presentDayOff } from '../../queries/schedule/listDaysOff';
-import { forgetRuns } from '../figures/markStale';
+import { forgetRuns, markPayChanged } from '../figures/markStale';
 import { lockSchedule, planAgain } from './changeSchedule';
 import { openRuns } from './storeDueRuns';
 
@@ -46,6 +46,7 @@ export const markDayOff = async (context: Context, { date, label }: Api.NewDayOf
     { where: { runId: runIds }, transaction: context.transaction },
   );
   await forgetRuns(context, runIds);
+  await markPayChanged(context, date, date);
 
   const [dayOff] = await DayOff.findOrBuild(within(context, { date }));
   await dayOff.set({ label }).save({ transaction: context.transaction });

@@ -1,16 +1,17 @@
 import { DataTypes } from 'sequelize';
 
-import { addColumns, uuidOf, type MigrationStep } from './step';
+import {
+  addColumns,
+  MARK_ALL_FIGURES_STALE,
+  uuidOf,
+  voidingColumns,
+  type MigrationStep,
+} from './step';
 
 const { BOOLEAN, DATE, DOUBLE, INTEGER, JSONB, TEXT, UUID } = DataTypes;
 
 const addRecordColumns: MigrationStep = (queryInterface, options) => {
-  const voiding = {
-    voided_by: uuidOf('users'),
-    voided_at: { type: DATE },
-    void_note: { type: TEXT },
-    replaced_by: { type: UUID },
-  };
+  const voiding = voidingColumns();
   return addColumns(queryInterface, options, {
     looms: {
       counted_by_panel: { type: BOOLEAN, allowNull: false, defaultValue: false },
@@ -140,9 +141,7 @@ FROM (SELECT id, max(end_at) AS until
       WHERE start_at < counted_at GROUP BY id) AS reported
 WHERE entry.id = reported.id;
 
-INSERT INTO stale_figures (run_id, loom_id)
-SELECT runs.id, looms.id FROM runs JOIN looms USING (factory_id) WHERE NOT day_off
-ON CONFLICT DO NOTHING;
+${MARK_ALL_FIGURES_STALE}
 `;
 
 export const keptRecords: MigrationStep = async (queryInterface, options) => {

@@ -10,6 +10,8 @@ import { revisions } from './009-revisions';
 import { keptRecords } from './010-kept-records';
 import { gatewayStates } from './011-gateway-states';
 import { crew } from './012-crew';
+import { styles } from './013-styles';
+import { earnings } from './014-earnings';
 
 /** In order. A released migration never changes: add another. */
 export const migrations = {
@@ -25,4 +27,6 @@ export const migrations = {
   '010-kept-records': keptRecords,
   '011-gateway-states': gatewayStates,
   '012-crew': crew,
+  '013-styles': styles,
+  '014-earnings': earnings,
 };

@@ -29,3 +29,15 @@ export const uuidOf = (table: string) => ({
   type: DataTypes.UUID,
   references: { model: table, key: 'id' },
 });
+
+export const voidingColumns = () => ({
+  voided_by: uuidOf('users'),
+  voided_at: { type: DataTypes.DATE },
+  void_note: { type: DataTypes.TEXT },
+  replaced_by: { type: DataTypes.UUID },
+});
+
+export const MARK_ALL_FIGURES_STALE = `
+  INSERT INTO stale_figures (run_id, loom_id)
+  SELECT runs.id, looms.id FROM runs JOIN looms USING (factory_id) WHERE NOT day_off
+  ON CONFLICT DO NOTHING;`;

@@ -22,6 +22,7 @@ export class Factory extends Model<InferAttributes<Factory>, InferCreationAttrib
   declare offlineMinutes: CreationOptional<number>;
   declare createdAt: Date;
   declare rotation: Api.Rotation | null;
+  declare currency: CreationOptional<string>;
 
   static bindTo(sequelize: Sequelize) {
     Factory.init(
@@ -36,6 +37,7 @@ export class Factory extends Model<InferAttributes<Factory>, InferCreationAttrib
         offlineMinutes: { type: DataTypes.INTEGER, allowNull: false, defaultValue: 10 },
         createdAt: { type: DataTypes.DATE, allowNull: false },
         rotation: { type: DataTypes.JSONB, allowNull: true },
+        currency: { type: DataTypes.TEXT, allowNull: false, defaultValue: 'INR' },
       },
       { sequelize, tableName: 'factories' },
     );

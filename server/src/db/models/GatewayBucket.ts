@@ -20,7 +20,6 @@ export class GatewayBucket extends Model<
   /** With `endAt`, the part of the quarter that readings cover. */
   declare startAt: Date;
   declare endAt: Date;
-  declare metres: number;
   declare picks: number;
   /** `null` outside shifts. */
   declare runId: ForeignKey<Run['id']> | null;
@@ -32,7 +31,6 @@ export class GatewayBucket extends Model<
         bucketAt: { type: DataTypes.DATE, allowNull: false, primaryKey: true },
         startAt: { type: DataTypes.DATE, allowNull: false },
         endAt: { type: DataTypes.DATE, allowNull: false },
-        metres: { type: DataTypes.DOUBLE, allowNull: false },
         picks: { type: DataTypes.INTEGER, allowNull: false },
         runId: { type: DataTypes.INTEGER, allowNull: true },
       },

@@ -14,6 +14,7 @@ import {
 import type { Factory } from './Factory';
 import type { Gateway } from './Gateway';
 import type { GatewayState } from './GatewayState';
+import type { Style } from './Style';
 import { uuidKey } from './uuidKey';
 
 export class Loom extends Model<InferAttributes<Loom>, InferCreationAttributes<Loom>> {
@@ -43,6 +44,10 @@ export class Loom extends Model<InferAttributes<Loom>, InferCreationAttributes<L
   declare handCountedUntil: Date | null;
   /** When it was first started, by hand or by a gateway. Voiding a record never undoes that. */
   declare startedAt: Date | null;
+  /** With the speed and the density, this is a copy of the end of its timeline of set-ups. */
+  declare styleId: ForeignKey<Style['id']> | null;
+  /** When those three last changed. It has no timeline until they first do. */
+  declare setupChangedAt: Date | null;
 
   declare gatewayState?: NonAttribute<GatewayState | null>;
 
@@ -68,6 +73,8 @@ export class Loom extends Model<InferAttributes<Loom>, InferCreationAttributes<L
         panelSpeed: { type: DataTypes.INTEGER, allowNull: true },
         handCountedUntil: { type: DataTypes.DATE, allowNull: true },
         startedAt: { type: DataTypes.DATE, allowNull: true },
+        styleId: { type: DataTypes.UUID, allowNull: true },
+        setupChangedAt: { type: DataTypes.DATE, allowNull: true },
       },
       { sequelize, tableName: 'looms' },
     );

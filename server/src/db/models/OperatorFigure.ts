@@ -8,9 +8,10 @@ import {
 } from 'sequelize';
 
 import type { Run } from './Run';
+import type { Style } from './Style';
 import type { User } from './User';
 
-/** A run's `RunFigure`s summed for each operator, which leaves a report a tenth as many to read. */
+/** A run's `RunFigure`s summed for each operator and style, which leaves a report far fewer to read. */
 export class OperatorFigure extends Model<
   InferAttributes<OperatorFigure>,
   InferCreationAttributes<OperatorFigure>
@@ -23,9 +24,8 @@ export class OperatorFigure extends Model<
   declare downtimeMs: number;
   declare idleMs: number;
   declare stoppageCount: number;
-  declare reasonMs: number[];
-  declare reasonCounts: number[];
-  declare reasonLostPicks: number[];
+  declare styleId: ForeignKey<Style['id']> | null;
+  declare capacityMetres: number;
 
   static bindTo(sequelize: Sequelize) {
     OperatorFigure.init(
@@ -38,9 +38,8 @@ export class OperatorFigure extends Model<
         downtimeMs: { type: DataTypes.DOUBLE, allowNull: false },
         idleMs: { type: DataTypes.DOUBLE, allowNull: false },
         stoppageCount: { type: DataTypes.INTEGER, allowNull: false },
-        reasonMs: { type: DataTypes.ARRAY(DataTypes.DOUBLE), allowNull: false },
-        reasonCounts: { type: DataTypes.ARRAY(DataTypes.DOUBLE), allowNull: false },
-        reasonLostPicks: { type: DataTypes.ARRAY(DataTypes.DOUBLE), allowNull: false },
+        styleId: { type: DataTypes.UUID, allowNull: true },
+        capacityMetres: { type: DataTypes.DOUBLE, allowNull: false },
       },
       { sequelize, tableName: 'operator_figures' },
     );

@@ -10,9 +10,10 @@ import {
 import type { Beam } from './Beam';
 import type { Loom } from './Loom';
 import type { Run } from './Run';
+import type { Style } from './Style';
 import type { User } from './User';
 
-/** The cached figures of one loom, operator and beam in an ended run. */
+/** The cached figures of one loom, operator, beam and style in an ended run. */
 export class RunFigure extends Model<
   InferAttributes<RunFigure>,
   InferCreationAttributes<RunFigure>
@@ -33,6 +34,10 @@ export class RunFigure extends Model<
   declare reasonLostPicks: number[];
   /** The capacity of the time whose count is missing. */
   declare missingCapacity: number;
+  declare styleId: ForeignKey<Style['id']> | null;
+  declare capacityMetres: number;
+  /** The capacity of all the time that nobody counted, however short. */
+  declare gapCapacity: number;
 
   static bindTo(sequelize: Sequelize) {
     RunFigure.init(
@@ -51,6 +56,9 @@ export class RunFigure extends Model<
         reasonCounts: { type: DataTypes.ARRAY(DataTypes.INTEGER), allowNull: false },
         reasonLostPicks: { type: DataTypes.ARRAY(DataTypes.DOUBLE), allowNull: false },
         missingCapacity: { type: DataTypes.DOUBLE, allowNull: false },
+        styleId: { type: DataTypes.UUID, allowNull: true },
+        capacityMetres: { type: DataTypes.DOUBLE, allowNull: false },
+        gapCapacity: { type: DataTypes.DOUBLE, allowNull: false },
       },
       { sequelize, tableName: 'run_figures' },
     );

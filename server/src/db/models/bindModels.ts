@@ -17,12 +17,15 @@ import { GatewayState } from './GatewayState';
 import { Invite } from './Invite';
 import { JoinCode } from './JoinCode';
 import { Loom } from './Loom';
+import { LoomSetup } from './LoomSetup';
 import { Member } from './Member';
 import { Migration } from './Migration';
 import { OperatorFigure } from './OperatorFigure';
 import { PastCounting } from './PastCounting';
-import { PastRate } from './PastRate';
+import { PayAdjustment } from './PayAdjustment';
+import { PayPeriod } from './PayPeriod';
 import { PendingPush } from './PendingPush';
+import { PieceRate } from './PieceRate';
 import { ProductionEntry } from './ProductionEntry';
 import { QualityIssue } from './QualityIssue';
 import { RateLimit } from './RateLimit';
@@ -31,12 +34,14 @@ import { ResetCode } from './ResetCode';
 import { Run } from './Run';
 import { RunDoubt } from './RunDoubt';
 import { RunFigure } from './RunFigure';
+import { RunTotal } from './RunTotal';
 import { Session } from './Session';
 import { Shift } from './Shift';
 import { StaleFigure } from './StaleFigure';
 import { StatusPeriod } from './StatusPeriod';
 import { Stoppage } from './Stoppage';
 import { StopReason } from './StopReason';
+import { Style } from './Style';
 import { User } from './User';
 import { Write } from './Write';
 
@@ -58,12 +63,15 @@ const models = [
   Invite,
   JoinCode,
   Loom,
+  LoomSetup,
   Member,
   Migration,
   OperatorFigure,
   PastCounting,
-  PastRate,
+  PayAdjustment,
+  PayPeriod,
   PendingPush,
+  PieceRate,
   ProductionEntry,
   QualityIssue,
   RateLimit,
@@ -72,12 +80,14 @@ const models = [
   Run,
   RunDoubt,
   RunFigure,
+  RunTotal,
   Session,
   Shift,
   StaleFigure,
   StatusPeriod,
   Stoppage,
   StopReason,
+  Style,
   User,
   Write,
 ];
@@ -93,6 +103,8 @@ const associate = () => {
   Gateway.hasMany(Loom, { as: 'looms', foreignKey: 'gatewayId' });
   Loom.hasOne(GatewayState, { as: 'gatewayState', foreignKey: 'loomId' });
   GatewayState.belongsTo(Loom, { as: 'loom' });
+
+  LoomSetup.belongsTo(Loom, { as: 'loom' });
 
   Stoppage.belongsTo(Loom, { as: 'loom' });
   Stoppage.belongsTo(StopReason, { as: 'reason' });

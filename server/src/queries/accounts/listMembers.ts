@@ -1,4 +1,5 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
+import { orNotFound } from '@weftwatch/domain/refusal';
 import type { Attributes } from 'sequelize';
 
 import { within, type Context } from '../../db/context';
@@ -40,3 +41,6 @@ export const readMembership = async (userId: string): Promise<Api.Membership> =>
   if (member?.active) return { member: presentMember(member), removedFrom: null };
   return { member: null, removedFrom: member?.factory?.name ?? null };
 };
+
+export const findMember = async (context: Context, userId: string) =>
+  orNotFound(await Member.findOne(within(context, { userId })));

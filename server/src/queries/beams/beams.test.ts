@@ -33,14 +33,56 @@ describe('a beam', () => {
     expect((await beam()).runOutAt).toBe(at('08:00', '2027-01-12'));
   });
 
-  it('keeps its pace when its loom has been idle since the last count', async () => {
+  it('runs out later by the time that its loom has been idle', async () => {
     const { manager, loom, beam } = await aWeavingLoom(150);
     await ok(manager.idle(loom));
     backend.passMinutes(50);
-
     await ok(manager.start(loom));
 
+    expect((await beam()).runOutAt).toBe(at('08:50', '2027-01-12'));
+  });
+
+  it('does not fall due while its loom is broken down', async () => {
+    const { manager, loom, beam } = await aWeavingLoom(45);
+    await ok(manager.startStoppage(loom, { kind: 'breakdown' }));
+    backend.setTime(at('11:00'));
+
+    expect((await beam()).runOutAt).toBe(at('13:00'));
+  });
+
+  it('keeps its run-out at the bell', async () => {
+    const { beam } = await aWeavingLoom(150);
+    backend.setTime(at('14:05'));
+
     expect((await beam()).runOutAt).toBe(at('08:00', '2027-01-12'));
+  });
+
+  it('is back on its loom when the next one is voided', async () => {
+    const { manager, loom, beam } = await aWeavingLoom(150);
+    await ok(manager.void('beams', await load(manager, loom, 900, '06:30')));
+
+    expect((await beam()).metresLeft).toBe(135);
+  });
+
+  it('keeps its time when it is corrected', async () => {
+    const { manager, loom, beam } = await aWeavingLoom(150);
+    await ok(
+      manager.write(`/looms/${loom.id}/beams`, { replaces: (await beam()).id, lengthMetres: 1500 }),
+    );
+
+    expect(await beam()).toMatchObject({ loadedAt: at('06:00'), metresLeft: 1485 });
+  });
+
+  it('is listed with its metres and stops after it has come off', async () => {
+    const { manager, loom } = await aWeavingLoom(150);
+    await ok(manager.startStoppage(loom, { at: at('06:10'), endAt: at('06:40') }));
+    await load(manager, loom, 900, '06:40');
+    backend.setTime(at('15:00'));
+
+    expect((await ok(manager.get(`/looms/${loom.id}/beams`))).items).toMatchObject([
+      { metres: 10, stoppageCount: 0, removedAt: null },
+      { metres: 5, stoppageCount: 1, removedAt: at('06:40') },
+    ]);
   });
 
   it('has no run-out while its loom is idle', async () => {

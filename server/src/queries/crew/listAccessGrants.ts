@@ -1,17 +1,17 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
 import { PAGE_SIZE } from '@weftwatch/domain/limits';
 import { canSupervise } from '@weftwatch/domain/permissions';
-import { orNotFound, Refusal } from '@weftwatch/domain/refusal';
+import { Refusal } from '@weftwatch/domain/refusal';
 
 import { within, type MemberContext } from '../../db/context';
 import { AccessGrant } from '../../db/models/AccessGrant';
-import { Member } from '../../db/models/Member';
+import { findMember } from '../accounts/listMembers';
 import { loadNames, presentPerson } from '../accounts/loadNames';
 
 /** The latest, newest first. */
 export const listAccessGrants = async (context: MemberContext, userId: string) => {
   const { member } = context;
-  orNotFound(await Member.findOne(within(context, { userId })));
+  await findMember(context, userId);
   if (!canSupervise(member) && userId !== member.userId) throw new Refusal('not_allowed');
 
   const grants = await AccessGrant.findAll({

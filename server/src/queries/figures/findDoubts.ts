@@ -2,6 +2,7 @@ import { doubtsOf } from '@weftwatch/domain/figures/doubts';
 import type { RunFigures } from '@weftwatch/domain/figures/runFigures';
 import { sumTotals } from '@weftwatch/domain/figures/totals';
 import { operatorAt } from '@weftwatch/domain/operatorPeriods';
+import { setupAt } from '@weftwatch/domain/setups';
 import { col, fn, type Attributes, type WhereOptions } from 'sequelize';
 
 import type { Context } from '../../db/context';
@@ -35,6 +36,7 @@ export const openDoubtsOf = (
       startAt: new Date(startAt),
       endAt: new Date(endAt),
       operatorId: operatorAt(run, operatorPeriods, endAt),
+      styleId: setupAt(records.setups, endAt - 1).styleId,
       picks,
       capacity,
     }));

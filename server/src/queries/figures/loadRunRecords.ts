@@ -12,7 +12,7 @@ import { groupByLoom, idsOf, spanOf } from '../../db/rows';
 import { selectHistories } from '../../db/sql/read/selectHistories';
 import { handCountedUntilIn, loadPastCountings } from '../looms/loadCountings';
 import { historyOf } from '../looms/loadHistories';
-import { loadPastRates, ratesOf } from '../looms/loadRates';
+import { loadPastSetups, setupsOf } from '../looms/loadSetups';
 import { loadAssignments } from '../schedule/loadAssignments';
 import type { StoredRun } from '../schedule/storedRuns';
 import { inRun, loadBuckets, loadCounts } from './loadProduction';
@@ -21,6 +21,7 @@ const loadBeams = async ({ transaction }: Context, run: Span, loomIds: string[])
   const beams = await Beam.findAll({
     where: {
       loomId: loomIds,
+      voidedAt: null,
       startAt: { [Op.lt]: new Date(run.endAt) },
       [Op.or]: [{ endAt: null }, { endAt: { [Op.gt]: new Date(run.startAt) } }],
     },
@@ -65,7 +66,7 @@ export const loadRunRecords = async (
     { ...span, startAt: since ?? span.startAt },
     { wholeIds: idsOf(whole), briefIds: idsOf(brief) },
   );
-  const pastRates = await loadPastRates(context, loomIds, span.startAt);
+  const pastSetups = await loadPastSetups(context, looms, span.startAt);
   const assignments = await loadAssignments(context, runs, loomIds);
   const beams = await loadBeams(context, span, loomIds);
   const countings = await loadPastCountings(
@@ -79,7 +80,7 @@ export const loadRunRecords = async (
       run,
       loomId: loom.id,
       history: historyOf(loom, histories),
-      rates: ratesOf(loom, pastRates),
+      setups: setupsOf(loom, pastSetups),
       operatorPeriods: operatorPeriodsIn(run, assignments.get(loom.id) ?? []),
       beams: beams.get(loom.id) ?? [],
       counts: inRun(counts, loom, run),

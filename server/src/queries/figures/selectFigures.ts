@@ -10,6 +10,7 @@ import { listLooms } from '../looms/listLooms';
 import { loomsAssignedTo } from '../schedule/loadAssignments';
 import { runsOnDates, type StoredRun } from '../schedule/storedRuns';
 import { calculateRows } from './calculateRows';
+import type { RecordOptions } from './loadRunRecords';
 
 // A selection's figures come in two parts, which callers read at once and add up:
 // PostgreSQL sums the cached rows of the ended runs, and the run under way is calculated.
@@ -21,20 +22,22 @@ export interface Selection extends FigureFilter {
 
 interface Narrowing {
   operatorId?: string;
-  loomId?: string;
+  styleId?: string;
+  loomIds?: string[];
 }
 
 export const selectFigures = (
   { now }: Context,
   runs: readonly StoredRun[],
-  { operatorId, loomId }: Narrowing = {},
+  { operatorId, styleId, loomIds }: Narrowing = {},
 ): Selection => {
   const [ended, [currentRun]] = partition(runs, (run) => run.endAt <= now);
   return {
     endedRunIds: idsOf(ended),
     currentRun,
     operatorId: operatorId ?? null,
-    loomId: loomId ?? null,
+    styleId: styleId ?? null,
+    loomIds: loomIds ?? null,
   };
 };
 
@@ -52,16 +55,25 @@ const loomsWorkedBy = async (context: Context, run: StoredRun, operatorId: strin
     attributes: ['loomId'],
     transaction: context.transaction,
   });
-  return listLooms(context, { id: [...assigned, ...entries.map(({ loomId }) => loomId)] });
+  return [...assigned, ...entries.map(({ loomId }) => loomId)];
 };
 
-/** The rows of the run under way: the whole floor's, or one operator's. */
+/** The selected rows of the run under way. */
 export const currentFigures = async (
   context: Context,
-  { currentRun: run, operatorId }: Selection,
+  { currentRun: run, operatorId, styleId, loomIds }: Selection,
+  options?: RecordOptions,
 ) => {
   if (!run) return [];
-  if (!operatorId) return calculateRows(context, run, await listLooms(context));
-  const rows = await calculateRows(context, run, await loomsWorkedBy(context, run, operatorId));
-  return rows.filter((row) => row.operatorId === operatorId);
+  const ids = loomIds ?? (operatorId ? await loomsWorkedBy(context, run, operatorId) : undefined);
+  const rows = await calculateRows(
+    context,
+    run,
+    await listLooms(context, ids && { id: ids }),
+    options,
+  );
+  return rows.filter(
+    (row) =>
+      (!operatorId || row.operatorId === operatorId) && (!styleId || row.styleId === styleId),
+  );
 };

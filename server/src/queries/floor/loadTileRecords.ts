@@ -12,7 +12,7 @@ import { findDialReadings } from '../../db/sql/read/searches';
 import { selectHistories } from '../../db/sql/read/selectHistories';
 import { loadBuckets, loadCounts } from '../figures/loadProduction';
 import { listLooms } from '../looms/listLooms';
-import { loadPastRates } from '../looms/loadRates';
+import { loadPastSetups } from '../looms/loadSetups';
 import { runsOverlapping } from '../schedule/storedRuns';
 
 /** The speeds of those gateway looms whose counter has moved within `offlineMinutes`. */
@@ -48,14 +48,20 @@ export const loadTileRecords = async (context: Context, loomIds?: string[]) => {
     .map(({ id, counterSeries }) => ({ loomId: id, counterSeries }));
   const since = { startAt: runs[0]?.startAt ?? now, endAt: OPEN };
 
-  const [buckets, endedBuckets, histories, pastRates, speeds, dialReadings] = await Promise.all([
-    loadBuckets(context, compact([current]), loomIds ?? null, idsOf(handCounted)),
+  const setUpAnew = looms.filter(({ setupChangedAt }) => Number(setupChangedAt) > since.startAt);
+  const [buckets, endedBuckets, histories, pastSetups, speeds, dialReadings] = await Promise.all([
+    loadBuckets(
+      context,
+      compact([current]),
+      loomIds ?? null,
+      idsOf([...handCounted, ...setUpAnew]),
+    ),
     loadBuckets(context, compact([ended]), idsOf(manual), []),
     selectHistories(context, since, {
       wholeIds: idsOf([...manual, ...handCounted]),
       briefIds: idsOf(gatewayOnly),
     }),
-    loadPastRates(context, idsOf(looms), since.startAt),
+    loadPastSetups(context, looms, since.startAt),
     loadSpeeds(context, idsOf(linked)),
     findDialReadings(context, dials, since),
   ]);
@@ -65,7 +71,7 @@ export const loadTileRecords = async (context: Context, loomIds?: string[]) => {
     current: current && { run: current, buckets },
     ended: ended && { run: ended, buckets: endedBuckets },
     histories,
-    pastRates,
+    pastSetups,
     speeds,
     dialReadings: groupByLoom(dialReadings),
   };

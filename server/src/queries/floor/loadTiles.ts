@@ -19,7 +19,7 @@ import { inRun } from '../figures/loadProduction';
 import { presentLoom } from '../looms/listLooms';
 import { handCountedUntilOf } from '../looms/loadCountings';
 import { historyOf } from '../looms/loadHistories';
-import { ratesOf } from '../looms/loadRates';
+import { setupsOf } from '../looms/loadSetups';
 import { loadTileRecords, type TileRecords } from './loadTileRecords';
 import { NO_FIGURES, presentDialReading, presentRunCount } from './presentRunCount';
 
@@ -35,7 +35,7 @@ const tileOf = (loom: LoomRow, records: TileRecords, now: number, asOf: string):
       history,
       counts,
       buckets: production.buckets.get(loom.id) ?? NONE,
-      rates: ratesOf(loom, records.pastRates),
+      setups: setupsOf(loom, records.pastSetups),
       handCountedUntil: handCountedUntilOf(loom),
       operatorPeriods: NONE,
       beams: NONE,

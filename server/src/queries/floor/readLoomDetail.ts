@@ -9,7 +9,7 @@ import { toIso } from '@weftwatch/domain/time';
 
 import type { Context } from '../../db/context';
 import type { LoomRow } from '../../db/models/Loom';
-import { sumFiguresByLoom } from '../../db/sql/read/figureSums';
+import { sumFiguresByLoomAndStyle } from '../../db/sql/read/figureSums';
 import { loadNames, presentPerson } from '../accounts/loadNames';
 import { listBeams } from '../beams/listBeams';
 import { figureRowsOf } from '../figures/calculateRows';
@@ -62,13 +62,13 @@ const describeRun = async (
 export const readLoomDetail = async (context: Context, loomId: string): Promise<Api.LoomDetail> => {
   const [loom, recent, slots] = await Promise.all([
     findLoom(context, loomId),
-    selectRecentFigures(context, { loomId }),
+    selectRecentFigures(context, { loomIds: [loomId] }),
     loadReasonSlots(context),
   ]);
   const [{ tiles }, { rows, ofRun }, ended] = await Promise.all([
     loadTiles(context, [loomId]),
     recent.currentRun ? describeRun(context, recent.currentRun, loom, slots) : BETWEEN_RUNS,
-    sumFiguresByLoom(context, recent, slots.length),
+    sumFiguresByLoomAndStyle(context, recent, slots.length),
   ]);
   const [beam] = await listBeams(context, [loom], recent, async () => rows);
   return {

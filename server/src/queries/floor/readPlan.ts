@@ -6,7 +6,8 @@ import type { ScheduledRun } from '@weftwatch/domain/schedule/runs';
 import { utcOffsetsAround } from '@weftwatch/domain/schedule/zones';
 import { DAY, toIso } from '@weftwatch/domain/time';
 
-import type { Context, MemberContext } from '../../db/context';
+import { within, type Context, type MemberContext } from '../../db/context';
+import { PieceRate } from '../../db/models/PieceRate';
 import { loadNames, presentPerson, type Names } from '../accounts/loadNames';
 import { listOpenFloorStops } from '../records/listFloorStops';
 import { hasShifts } from '../schedule/listShifts';
@@ -15,6 +16,7 @@ import { runsAround } from '../schedule/plannedRuns';
 import { presentRun } from '../schedule/storedRuns';
 import { listDefectTypes, presentDefectType } from '../settings/listDefectTypes';
 import { listStopReasons, presentStopReason } from '../settings/listStopReasons';
+import { listStyles, presentStyle } from '../settings/listStyles';
 import { presentFactory } from '../settings/presentFactory';
 
 const OFFLINE_REACH = MAX_OPERATOR_WRITE_AGE;
@@ -86,6 +88,8 @@ export const readPlan = async (context: MemberContext): Promise<Api.FloorPlan> =
       .map((run) => ({ ...presentRun(run), crew: visibleCrew(run) })),
     nextAssignedRun: nextAssigned ? presentRun(nextAssigned) : null,
     hasShifts: await hasShifts(context),
+    hasPieceRates: (await PieceRate.findOne(within(context))) !== null,
+    styles: (await listStyles(context)).map(presentStyle),
     stopReasons: (await listStopReasons(context)).map(presentStopReason),
     defectTypes: (await listDefectTypes(context)).map(presentDefectType),
     floorStops: await listOpenFloorStops(context),

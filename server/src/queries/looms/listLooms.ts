@@ -19,6 +19,7 @@ export const presentLoom = (loom: LoomRow): Api.Loom => ({
   factoryId: loom.factoryId,
   code: loom.code,
   hall: loom.hall,
+  styleId: loom.styleId,
   ratedPicksPerMin: loom.ratedPicksPerMin,
   picksPerMetre: loom.picksPerMetre,
   counterMultiplier: loom.counterMultiplier,

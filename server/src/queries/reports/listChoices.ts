@@ -2,8 +2,9 @@ import type * as Api from '@weftwatch/domain/contracts/types';
 import { uniq } from 'es-toolkit';
 import { Op } from 'sequelize';
 
-import type { Context } from '../../db/context';
+import { within, type Context } from '../../db/context';
 import { Assignment } from '../../db/models/Assignment';
+import { Loom } from '../../db/models/Loom';
 import { ProductionEntry } from '../../db/models/ProductionEntry';
 import { idsOf } from '../../db/rows';
 import { listMembers } from '../accounts/listMembers';
@@ -37,7 +38,16 @@ export const listChoices = async (
     .filter(({ userId, role, active }) => (role === 'operator' && active) || workedIds.has(userId))
     .map(({ userId, shownName }) => ({ userId, name: shownName }));
 
+  const halls = await Loom.findAll({
+    ...within(context),
+    attributes: ['hall'],
+    group: ['hall'],
+    order: ['hall'],
+    raw: true,
+  });
+
   return {
+    halls: halls.map(({ hall }) => hall),
     shifts: (await listShifts(context))
       .filter(({ id, retired }) => !retired || runs.some((run) => run.shiftId === id))
       .map(({ id, name }) => ({ id, name })),

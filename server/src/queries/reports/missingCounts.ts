@@ -7,12 +7,14 @@ import { included } from '../../db/rows';
 import { loadRunDoubts } from '../figures/findDoubts';
 import type { Selection } from '../figures/selectFigures';
 import { storedRunOf } from '../schedule/storedRuns';
-import { selectReport } from './selectReport';
+import type { SelectedReport } from './selectReport';
 
-const missingIn = ({ endedRunIds, operatorId }: Selection) => ({
+const missingIn = ({ endedRunIds, operatorId, styleId, loomIds }: Selection) => ({
   runId: endedRunIds,
   kind: 'missing_count',
   ...(operatorId && { operatorId }),
+  ...(styleId && { styleId }),
+  ...(loomIds && { loomId: loomIds }),
 });
 
 export const countMissing = (selection: Selection) =>
@@ -27,8 +29,7 @@ export const countMissingByLoom = async (selection: Selection) => {
   return new Map(counts.map(({ loomId, count }) => [loomId, count]));
 };
 
-export const listMissingCounts = async (context: Context, query: Api.ReportQuery) => {
-  const { selection } = await selectReport(context, query);
+export const listMissingCounts = async (context: Context, { selection }: SelectedReport) => {
   const doubts = await loadRunDoubts(missingIn(selection), { limit: MAX_MISSING_COUNTS });
   return doubts.map((doubt): Api.MissingCount => {
     const { code, hall } = included(doubt.loom);

@@ -1,28 +1,32 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
-import { countedEfficiencyPct, roundTenth, sumOutput } from '@weftwatch/domain/efficiency';
-import { summarise } from '@weftwatch/domain/figures/summary';
+import { countedEfficiencyPct, sumOutput } from '@weftwatch/domain/efficiency';
+import { per100kPicks, summarise } from '@weftwatch/domain/figures/summary';
 import type { Totals } from '@weftwatch/domain/figures/totals';
 import { sortByCode } from '@weftwatch/domain/loomCodes';
-import { sortBy, sumBy } from 'es-toolkit';
+import { sortBy, sumBy, uniq } from 'es-toolkit';
 
 import { within, type Context } from '../../db/context';
 import { Loom } from '../../db/models/Loom';
 import { groupByLoom } from '../../db/rows';
-import { sumFiguresByLoom } from '../../db/sql/read/figureSums';
+import { sumFiguresByLoomAndStyle } from '../../db/sql/read/figureSums';
 import { loadReasonSlots } from '../figures/reasonSlots';
 import { reasonTotals } from '../figures/reasonTotals';
 import { currentFigures } from '../figures/selectFigures';
+import { loadStyleNames } from '../settings/listStyles';
 import { countMissingByLoom } from './missingCounts';
-import { selectReport } from './selectReport';
+import type { SelectedReport } from './selectReport';
 
-export const rankLooms = async (context: Context, query: Api.ReportQuery): Promise<Api.Ranking> => {
+export const rankLooms = async (
+  context: Context,
+  { selection }: SelectedReport,
+): Promise<Api.Ranking> => {
   const { targetEfficiencyPct } = context.factory;
-  const { selection } = await selectReport(context, query);
   const slots = await loadReasonSlots(context);
-  const [ended, current, missingByLoom, looms] = await Promise.all([
-    sumFiguresByLoom(context, selection, slots.length),
+  const [ended, current, missingByLoom, styleNames, looms] = await Promise.all([
+    sumFiguresByLoomAndStyle(context, selection, slots.length),
     currentFigures(context, selection),
     countMissingByLoom(selection),
+    loadStyleNames(context),
     Loom.findAll({
       ...within(context),
       attributes: ['id', 'code', 'hall', 'gatewayId'],
@@ -58,7 +62,8 @@ export const rankLooms = async (context: Context, query: Api.ReportQuery): Promi
           isBelowTarget(own, missingCapacity) &&
           (gatewayId !== null || isBelowTarget(inEndedRuns, missingCapacity)),
         topReason: reasonTotals(slots, own, 1).at(0) ?? null,
-        stopsPer100kPicks: picks > 0 ? roundTenth((stoppageCount * 100_000) / picks) : null,
+        stopsPer100kPicks: per100kPicks(stoppageCount, picks),
+        styles: uniq(own.flatMap(({ styleId }) => styleNames.get(styleId) ?? [])).sort(),
         missingCounts: missingByLoom.get(id) ?? 0,
         ...summary,
       },

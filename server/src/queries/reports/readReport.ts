@@ -6,46 +6,64 @@ import { groupBy, sortBy, sumBy, uniqBy } from 'es-toolkit';
 
 import type { Context } from '../../db/context';
 import { groupByLoom } from '../../db/rows';
-import { sumFiguresByOperator, sumFiguresByRun } from '../../db/sql/read/figureSums';
+import {
+  sumFiguresByOperatorAndStyle,
+  sumFiguresByRun,
+  type Credit,
+} from '../../db/sql/read/figureSums';
 import { loadNames, presentPerson } from '../accounts/loadNames';
 import { loadReasonSlots } from '../figures/reasonSlots';
 import { reasonTotals } from '../figures/reasonTotals';
 import { currentFigures } from '../figures/selectFigures';
 import type { StoredRun } from '../schedule/storedRuns';
+import { loadStyleNames, NO_STYLE } from '../settings/listStyles';
 import { defectsByType, picksOutsideShifts } from './besideFigures';
 import { countMissing } from './missingCounts';
-import { selectReport } from './selectReport';
+import type { SelectedReport } from './selectReport';
 
 export const NO_OPERATOR = 'No operator';
 
-type OperatorSums = Totals & { operatorId: string | null };
-
-/** Whoever wove most comes first, and work with no operator last. */
-const operatorsTable = async (context: Context, sums: OperatorSums[]) => {
-  const names = await loadNames(
-    context,
-    sums.map(({ operatorId }) => operatorId),
-  );
-  const rows = Object.entries(groupBy(sums, ({ operatorId }) => operatorId ?? '')).map(
-    ([id, own]) => ({
-      operatorId: id || null,
-      name: id ? presentPerson(names, id).name : NO_OPERATOR,
-      ...summarise(own),
-    }),
-  );
-  return sortBy(rows, [(row) => row.operatorId === null, (row) => -row.picks, 'operatorId']);
+/** Whatever wove most comes first, and work with none last. */
+const summariseBy = (field: keyof Credit, sums: (Totals & Credit)[]) => {
+  const rows = Object.entries(groupBy(sums, (sum) => sum[field] ?? '')).map(([id, own]) => ({
+    id: id || null,
+    summary: summarise(own),
+  }));
+  return sortBy(rows, [({ id }) => id === null, ({ summary }) => -summary.picks, 'id']);
 };
 
-export const readReport = async (context: Context, query: Api.ReportQuery): Promise<Api.Report> => {
-  const { runs, selection } = await selectReport(context, query);
+const operatorsAndStyles = async (context: Context, sums: (Totals & Credit)[]) => {
+  const [names, styleNames] = await Promise.all([
+    loadNames(
+      context,
+      sums.map(({ operatorId }) => operatorId),
+    ),
+    loadStyleNames(context),
+  ]);
+  return {
+    operators: summariseBy('operatorId', sums).map(({ id, summary }) => ({
+      operatorId: id,
+      name: id ? presentPerson(names, id).name : NO_OPERATOR,
+      ...summary,
+    })),
+    styles: summariseBy('styleId', sums).map(({ id, summary }) => ({
+      styleId: id,
+      name: styleNames.get(id) ?? NO_STYLE,
+      ...summary,
+    })),
+  };
+};
+
+export const readReport = async (context: Context, report: SelectedReport): Promise<Api.Report> => {
+  const { runs, selection } = report;
   const slots = await loadReasonSlots(context);
   const [byRun, byOperator, current, missingCounts, defects, outside] = await Promise.all([
     sumFiguresByRun(context, selection, slots.length),
-    sumFiguresByOperator(context, selection),
+    sumFiguresByOperatorAndStyle(context, selection),
     currentFigures(context, selection),
     countMissing(selection),
-    defectsByType(context, query),
-    picksOutsideShifts(context, query),
+    defectsByType(context, report),
+    picksOutsideShifts(context, report),
   ]);
 
   const sums = [...byRun, ...current];
@@ -68,7 +86,7 @@ export const readReport = async (context: Context, query: Api.ReportQuery): Prom
       .size,
     targetEfficiencyPct: context.factory.targetEfficiencyPct,
     picksOutsideShifts: outside,
-    operators: await operatorsTable(context, [...byOperator, ...current]),
+    ...(await operatorsAndStyles(context, [...byOperator, ...current])),
     defects,
     missingCounts,
     days: uniqBy(runs, ({ date }) => date).map(({ date }) => ({

@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 
 import { at, ok, TODAY } from '../../../test/backend';
@@ -86,7 +87,7 @@ describe('a report', () => {
     await ok(manager.patch(`/shifts/${shifts.A.id}`, { retired: true }));
     await ok(manager.patch(`/members/${operator.userId}`, { active: false }));
     const names = async (filters?) =>
-      Object.values(await manager.report(filters, '/reports/choices'))
+      Object.values(omit(await manager.report(filters, '/reports/choices'), ['halls']))
         .flat()
         .map(({ name }) => name);
 
@@ -171,7 +172,7 @@ describe('the CSV', () => {
 
     const [, row] = (await csvOf(manager)).split('\r\n');
 
-    expect(row).toBe(`${TODAY},A,L01,,${cell},${operator.email},,27000,13.5,75,0,0,0`);
+    expect(row).toBe(`${TODAY},A,L01,,${cell},${operator.email},,27000,13.5,75,0,0,0,3`);
   });
 
   it('has a row for each style that a loom wove in a run', async () => {

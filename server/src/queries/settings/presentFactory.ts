@@ -5,7 +5,7 @@ import type { Attributes } from 'sequelize';
 import type { Factory } from '../../db/models/Factory';
 
 export const presentFactory = (factory: Attributes<Factory>): Api.Factory => ({
-  ...pick(factory, ['id', 'name', 'timeZone', 'targetEfficiencyPct']),
+  ...pick(factory, ['id', 'name', 'timeZone', 'targetEfficiencyPct', 'currency']),
   createdAt: factory.createdAt.toISOString(),
 });
 

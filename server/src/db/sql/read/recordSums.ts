@@ -3,8 +3,8 @@ import type { Bucket } from '@weftwatch/domain/figures/records';
 import type { Span } from '@weftwatch/domain/spans';
 
 import type { Connection, Context } from '../../context';
-import type { Beam } from '../../models/Beam';
 import { sql } from '../query';
+import type { FigureFilter } from './figureSums';
 
 /**
  * Each loom's buckets in a run summed into one, except those of the looms that need them apart.
@@ -19,7 +19,7 @@ export const sumBuckets = (
   sql<Bucket & { loomId: string; runId: number }>(
     connection,
     `SELECT run_id AS "runId", loom_id AS "loomId", to_ms(min(start_at)) AS "startAt",
-            to_ms(max(end_at)) AS "endAt", sum(picks)::float8 AS picks, sum(metres) AS metres
+            to_ms(max(end_at)) AS "endAt", sum(picks)::float8 AS picks
      FROM gateway_buckets
      WHERE run_id = ANY($runIds) AND ($loomIds::uuid[] IS NULL OR loom_id = ANY($loomIds))
      GROUP BY run_id, loom_id,
@@ -27,20 +27,26 @@ export const sumBuckets = (
     { runIds, loomIds, apartIds },
   );
 
-export const sumPicksOutsideShifts = async (context: Context, { startAt, endAt }: Span) => {
+export const sumPicksOutsideShifts = async (
+  context: Context,
+  { startAt, endAt }: Span,
+  loomIds: string[] | null,
+) => {
   const [outside] = await sql<{ picks: number | null }>(
     context,
     `SELECT sum(picks)::float8 AS picks FROM looms JOIN gateway_buckets ON loom_id = looms.id
      WHERE factory_id = $factoryId AND run_id IS NULL
-       AND bucket_at >= from_ms($startAt) AND bucket_at < from_ms($endAt)`,
-    { factoryId: context.factory.id, startAt, endAt },
+       AND bucket_at >= from_ms($startAt) AND bucket_at < from_ms($endAt)
+       AND ($loomIds::uuid[] IS NULL OR loom_id = ANY($loomIds))`,
+    { factoryId: context.factory.id, startAt, endAt, loomIds },
   );
   return outside?.picks ?? 0;
 };
 
 export const sumDefectsByType = (
   context: Context,
-  { from, to, shiftId, operatorId }: Api.ReportQuery,
+  { from, to, shiftId }: Api.ReportQuery,
+  { operatorId, styleId, loomIds }: FigureFilter,
 ) =>
   sql<Api.Report['defects'][number]>(
     context,
@@ -49,33 +55,42 @@ export const sumDefectsByType = (
      WHERE issue.factory_id = $factoryId AND date BETWEEN $from AND $to AND voided_at IS NULL
        AND ($shiftId::uuid IS NULL OR shift_id = $shiftId)
        AND ($operatorId::uuid IS NULL OR operator_id = $operatorId)
+     AND ($loomIds::uuid[] IS NULL OR loom_id = ANY($loomIds))
+       AND ($styleId::uuid IS NULL OR $styleId = (
+         SELECT style_id FROM loom_setups
+         WHERE loom_id = issue.loom_id AND at <= issue.at AND style_id IS NOT NULL AND voided_at IS NULL
+         ORDER BY at DESC, position DESC LIMIT 1))
      GROUP BY type.id ORDER BY metres DESC, type.label`,
     {
       factoryId: context.factory.id,
       from,
       to,
       shiftId: shiftId ?? null,
-      operatorId: operatorId ?? null,
+      operatorId,
+      styleId,
+      loomIds,
     },
   );
 
-interface BeamInUse extends Pick<Beam, 'id' | 'loomId' | 'style' | 'lengthMetres' | 'startAt'> {
-  /** What was woven from it in runs that have ended, and outside shifts. */
-  earlierMetres: number;
-  /** When its loom was last counted by hand. */
-  lastCountAt: number | null;
-}
-
-export const sumBeamsInUse = (connection: Connection, loomIds: string[]) =>
-  sql<BeamInUse>(
+/** What was woven from each beam in runs that have ended, and outside shifts. */
+export const sumWovenFromBeams = async (connection: Connection, beamIds: string[]) => {
+  const sums = await sql<{
+    id: string;
+    metres: number;
+    picksOutsideShifts: number;
+    lastCountAt: number | null;
+  }>(
     connection,
-    `SELECT id, loom_id AS "loomId", style, length_metres AS "lengthMetres", start_at AS "startAt",
-            (SELECT coalesce(sum(metres), 0) FROM run_figures WHERE beam_id = beams.id)
-              + (SELECT coalesce(sum(metres), 0) FROM gateway_buckets
-                 WHERE loom_id = beams.loom_id AND run_id IS NULL AND bucket_at >= beams.start_at)
-              AS "earlierMetres",
-            (SELECT to_ms(max(counted_at)) FROM production_entries
-             WHERE loom_id = beams.loom_id AND voided_at IS NULL) AS "lastCountAt"
-     FROM beams WHERE loom_id = ANY($loomIds) AND end_at IS NULL`,
-    { loomIds },
+    `SELECT id,
+       (SELECT coalesce(sum(metres), 0) FROM run_figures WHERE beam_id = beams.id) AS metres,
+       (SELECT coalesce(sum(picks), 0)::float8 FROM gateway_buckets
+        WHERE loom_id = beams.loom_id AND run_id IS NULL
+          AND bucket_at >= beams.start_at AND bucket_at < coalesce(beams.end_at, 'infinity')
+       ) AS "picksOutsideShifts",
+       (SELECT to_ms(max(counted_at)) FROM production_entries
+        WHERE loom_id = beams.loom_id AND voided_at IS NULL) AS "lastCountAt"
+     FROM beams WHERE id = ANY($beamIds)`,
+    { beamIds },
   );
+  return new Map(sums.map((sum) => [sum.id, sum]));
+};

@@ -1,36 +1,43 @@
 import type { Attributes } from 'sequelize';
 
 import type { Connection, Context } from '../../context';
-import type { OperatorFigure } from '../../models/OperatorFigure';
 import type { RunFigure } from '../../models/RunFigure';
 import { sql, writeRows } from '../query';
+import { perReason, TOTALS } from '../read/figureSums';
 import type { LoomSpan } from '../read/selectHistories';
 
 /** `bulkCreate` takes longer to build these rows than the figures take to calculate. */
 export const insertRunFigures = (connection: Connection, rows: Attributes<RunFigure>[]) =>
   writeRows(
     connection,
-    `INSERT INTO run_figures (run_id, loom_id, operator_id, beam_id, picks, metres, capacity,
-                              missing_capacity, downtime_ms, idle_ms, stoppage_count,
+    `INSERT INTO run_figures (run_id, loom_id, operator_id, beam_id, style_id,
+       picks, metres, capacity, capacity_metres, gap_capacity, missing_capacity, downtime_ms, idle_ms, stoppage_count,
                               reason_ms, reason_counts, reason_lost_picks)
      SELECT * FROM json_to_recordset($rows) AS figures (
-       "runId" integer, "loomId" uuid, "operatorId" uuid, "beamId" uuid, picks float8, metres float8,
-       capacity float8, "missingCapacity" float8, "downtimeMs" integer, "idleMs" integer,
+       "runId" integer, "loomId" uuid, "operatorId" uuid, "beamId" uuid, "styleId" uuid, picks float8, metres float8,
+       capacity float8, "capacityMetres" float8,
+       "gapCapacity" float8, "missingCapacity" float8, "downtimeMs" integer, "idleMs" integer,
        "stoppageCount" integer, "reasonMs" integer[], "reasonCounts" integer[],
        "reasonLostPicks" float8[])`,
     rows,
   );
 
-export const insertOperatorFigures = (connection: Connection, rows: Attributes<OperatorFigure>[]) =>
-  writeRows(
+const TOTAL_COLUMNS =
+  'picks, metres, capacity, capacity_metres, downtime_ms, idle_ms, stoppage_count';
+
+/** Sums a run's rows for each operator and style, and as a whole. */
+export const insertRunSums = (connection: Connection, runId: number, slotCount: number) =>
+  sql(
     connection,
-    `INSERT INTO operator_figures (run_id, operator_id, picks, metres, capacity, downtime_ms, idle_ms,
-                                   stoppage_count, reason_ms, reason_counts, reason_lost_picks)
-     SELECT * FROM json_to_recordset($rows) AS figures (
-       "runId" integer, "operatorId" uuid, picks float8, metres float8, capacity float8,
-       "downtimeMs" float8, "idleMs" float8, "stoppageCount" integer, "reasonMs" float8[],
-       "reasonCounts" float8[], "reasonLostPicks" float8[])`,
-    rows,
+    `WITH by_operator AS (
+       INSERT INTO operator_figures (run_id, operator_id, style_id, ${TOTAL_COLUMNS})
+       SELECT run_id, operator_id, style_id, ${TOTALS}
+       FROM run_figures WHERE run_id = $runId GROUP BY run_id, operator_id, style_id)
+     INSERT INTO run_totals (run_id, ${TOTAL_COLUMNS}, reason_ms, reason_counts, reason_lost_picks)
+     SELECT run_id, ${TOTALS}, ${perReason('reason_ms', slotCount)},
+       ${perReason('reason_counts', slotCount)}, ${perReason('reason_lost_picks', slotCount)}
+     FROM run_figures WHERE run_id = $runId GROUP BY run_id`,
+    { runId },
   );
 
 // Cached rows are marked, not deleted, and later replaced in one transaction.

@@ -1,5 +1,6 @@
-import type { Bucket, Rate } from '@weftwatch/domain/figures/records';
+import type { Bucket } from '@weftwatch/domain/figures/records';
 import type { ReadingState } from '@weftwatch/domain/gateway/applyReadings';
+import type { Setup } from '@weftwatch/domain/setups';
 
 import type { Connection, Context } from '../../context';
 import type { LoomRow } from '../../models/Loom';
@@ -7,10 +8,11 @@ import { sql, writeRows } from '../query';
 
 // Every gateway batch runs these, so each is one statement for all of the batch's looms.
 
-export interface ReportingLoom extends Pick<LoomRow, 'id' | 'code' | 'retired' | 'status'>, Rate {
+export interface ReportingLoom extends Pick<LoomRow, 'id' | 'code' | 'retired' | 'status'>, Setup {
   statusSince: number;
   wokeAt: number | null;
   heardAt: number;
+  setupChangedAt: number | null;
   state: ReadingState;
 }
 
@@ -27,7 +29,8 @@ export const lockLoomsByCode = async (
        SELECT id, code, retired, looms.status, to_ms(status_since) AS "statusSince",
               to_ms(woke_at) AS "wokeAt", to_ms(heard_at) AS "heardAt",
               rated_picks_per_min AS "ratedPicksPerMin", picks_per_metre AS "picksPerMetre",
-              json_build_object(
+              style_id AS "styleId", to_ms(setup_changed_at) AS "setupChangedAt",
+         json_build_object(
                 'readingAt', to_ms(reading_at), 'status', state.status, 'value', value,
                 'runningAt', to_ms(running_at), 'picklessSince', to_ms(pickless_since),
                 'picksPerMin', picks_per_min, 'speedAt', to_ms(speed_at),
@@ -71,13 +74,13 @@ export const addToBuckets = (connection: Connection, additions: BucketAddition[]
   writeRows(
     connection,
     `WITH saved AS (
-       INSERT INTO gateway_buckets AS bucket (loom_id, bucket_at, start_at, end_at, picks, metres, run_id)
-       SELECT "loomId", from_ms("bucketAt"), from_ms("startAt"), from_ms("endAt"), picks, metres, "runId"
+       INSERT INTO gateway_buckets AS bucket (loom_id, bucket_at, start_at, end_at, picks, run_id)
+       SELECT "loomId", from_ms("bucketAt"), from_ms("startAt"), from_ms("endAt"), picks, "runId"
        FROM json_to_recordset($rows) AS added (
          "loomId" uuid, "bucketAt" float8, "startAt" float8, "endAt" float8,
-         picks integer, metres float8, "runId" integer)
+         picks integer,  "runId" integer)
        ON CONFLICT (loom_id, bucket_at) DO UPDATE
-       SET picks = bucket.picks + excluded.picks, metres = bucket.metres + excluded.metres,
+       SET picks = bucket.picks + excluded.picks, 
            end_at = excluded.end_at, run_id = coalesce(excluded.run_id, bucket.run_id)
        RETURNING run_id, loom_id)
      INSERT INTO stale_figures SELECT DISTINCT run_id, loom_id FROM saved WHERE run_id IS NOT NULL

@@ -1,0 +1,92 @@
+import { newPayAdjustmentSchema, type Earnings } from '@weftwatch/domain/contracts/earnings';
+import { worksLooms } from '@weftwatch/domain/permissions';
+import { memoize } from 'es-toolkit';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import uuid from 'react-native-uuid';
+
+import { FormChoice } from '@/components/common/FormChoice';
+import { FormDate } from '@/components/common/FormDate';
+import { FormNumber } from '@/components/common/FormNumber';
+import { FormPicker } from '@/components/common/FormPicker';
+import { NoteField } from '@/components/common/NoteField';
+import { SideBySide } from '@/components/common/SideBySide';
+import { toast } from '@/components/common/toast';
+import { FormSheet } from '@/components/layout/FormSheet';
+import { useSaveForm } from '@/components/layout/useSaveForm';
+import { useFactoryTime } from '@/services/floor/useFactoryTime';
+import { typedMoney } from '@/utils/typedFields';
+
+import { useMembersQuery } from '../users/services/api';
+import { moneyUnderstood } from './payWords';
+import { useAddPayAdjustmentMutation } from './services/api';
+
+const { shape } = newPayAdjustmentSchema;
+const schema = newPayAdjustmentSchema
+  .omit({ id: true })
+  .extend({ kind: shape.kind.unwrap(), amount: typedMoney.pipe(shape.amount) });
+
+interface PayAdjustmentSheetProps {
+  period: Earnings;
+  operatorId?: string;
+  onClose: () => void;
+}
+
+export const PayAdjustmentSheet = ({
+  period,
+  operatorId = '',
+  onClose,
+}: PayAdjustmentSheetProps) => {
+  const { t } = useTranslation();
+  const { today } = useFactoryTime();
+  const [add] = useAddPayAdjustmentMutation();
+  const operators = (useMembersQuery().data ?? []).filter(
+    (member) => worksLooms(member) || member.userId === operatorId,
+  );
+  // The same values keep their id, so that saving again after a lost reply adds nothing twice.
+  const [idOf] = useState(() => memoize((_values: string) => uuid.v4()));
+  const date = period.state === 'open' && period.to < today ? period.to : today;
+
+  const form = useSaveForm(
+    schema,
+    { operatorId, date, kind: 'advance', amount: '', note: '' },
+    async (values) => {
+      const amount = values.kind === 'bonus' ? values.amount : `-${values.amount}`;
+      await add({ ...values, amount, id: idOf(JSON.stringify(values)) }).unwrap();
+      toast.success(t('outbox.saved'));
+      onClose();
+    },
+  );
+  const { control } = form;
+
+  return (
+    <FormSheet title={t('earnings.adjust')} form={form} onClose={onClose}>
+      <FormPicker
+        control={control}
+        name="operatorId"
+        label={t('users.role.operator')}
+        options={operators.map(({ userId, shownName }) => ({ value: userId, label: shownName }))}
+      />
+      <FormChoice
+        control={control}
+        name="kind"
+        label={t('stoppages.kindLabel')}
+        options={schema.shape.kind.options.map((value) => ({
+          value,
+          label: t(`earnings.kind.${value}`),
+        }))}
+      />
+      <SideBySide>
+        <FormNumber
+          decimal
+          control={control}
+          name="amount"
+          label={t('earnings.amount')}
+          hintFor={(text) => moneyUnderstood(text, period.currency)}
+        />
+        <FormDate control={control} name="date" label={t('common.date')} />
+      </SideBySide>
+      <NoteField control={control} name="note" label={t('alerts.note')} />
+    </FormSheet>
+  );
+};

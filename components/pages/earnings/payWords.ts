@@ -1,0 +1,82 @@
+import type { Earnings, PayLine, PieceRate, Slip } from '@weftwatch/domain/contracts/earnings';
+import { metresIn, sumDecimals } from '@weftwatch/domain/earnings/lines';
+import type { TFunction } from 'i18next';
+
+import { describeDate, describeRange } from '@/components/common/calendarDates';
+import { i18n } from '@/locales';
+import { formatDecimal } from '@/utils/numbers';
+import { typedMoney } from '@/utils/typedFields';
+import { joinFacts } from '@/utils/words';
+
+// These take `t`, since a slip is printed in its operator's language.
+
+export const describePieceRate = (
+  t: TFunction,
+  amount: string,
+  per: PieceRate['per'],
+  currency: string,
+) => t(`earnings.ratePer.${per}`, { amount: formatDecimal(amount, currency) });
+
+export const describePay = (t: TFunction, amount: string | null, currency: string) =>
+  amount === null ? t('earnings.noRate') : formatDecimal(amount, currency);
+
+/** What a line is, and how it comes to its amount. */
+export const describeLine = (line: PayLine, currency: string, language: string) => {
+  const t = i18n.getFixedT(language);
+  const money = (amount: string | null) => describePay(t, amount, currency);
+  const value = money(line.amount);
+
+  switch (line.kind) {
+    case 'work': {
+      const quantity = t(`earnings.quantity.${line.per}`, { value: formatDecimal(line.quantity) });
+      return {
+        title: line.styleName ?? t('earnings.weaving'),
+        subtitle: line.rate ? `${quantity} × ${money(line.rate)}` : quantity,
+        value,
+      };
+    }
+    case 'carried':
+      return {
+        title: t('earnings.carried', { dates: describeRange(line.period, language) }),
+        subtitle: joinFacts(
+          ...line.causes.map((cause) => t(`earnings.cause.${cause}`)),
+          `${money(line.was)} → ${money(line.now)}`,
+        ),
+        value,
+      };
+    default:
+      return {
+        title: t(`earnings.kind.${line.kind}`),
+        subtitle: joinFacts(describeDate(line.date, language), line.note),
+        value,
+      };
+  }
+};
+
+export const lacksRate = ({ lines }: Slip) => lines.some(({ amount }) => amount === null);
+
+/** The work that a statement does not pay for. */
+export const gapsOf = ({ operators, withoutOperator }: Earnings) => {
+  const unrated = operators.flatMap(({ lines }) => lines.filter(({ amount }) => amount === null));
+  const uncredited = sumDecimals(
+    withoutOperator.map(({ metres }) => metres),
+    2,
+  );
+  return {
+    unrated:
+      unrated.length > 0 &&
+      i18n.t('earnings.unrated', { metres: formatDecimal(metresIn(unrated)) }),
+    uncredited:
+      withoutOperator.length > 0 &&
+      i18n.t('earnings.uncredited', {
+        count: withoutOperator.length,
+        metres: formatDecimal(uncredited),
+      }),
+  };
+};
+
+/** Shows a typed amount back, since "1,250" means different things in different regions. */
+export const moneyUnderstood = (text: string, currency: string) => {
+  const { data } = typedMoney.safeParse(text);
+  return data && formatDecimal(data, currency);
+};

@@ -1,0 +1,58 @@
+import type * as Api from '@weftwatch/domain/contracts/types';
+import { fieldRefusal, namingRefusal, Refusal } from '@weftwatch/domain/refusal';
+import { dateAt } from '@weftwatch/domain/schedule/zones';
+import { addToDate, DAY } from '@weftwatch/domain/time';
+
+import { within, type Context, type MemberContext } from '../../db/context';
+import { lockFactory } from '../../db/locks';
+import { PayPeriod } from '../../db/models/PayPeriod';
+import { calculateShifts } from '../../queries/earnings/calculateLines';
+import { listPayPeriods, presentPayPeriod } from '../../queries/earnings/payRecords';
+import { calculateStatement } from '../../queries/earnings/readEarnings';
+import { runsAround } from '../../queries/schedule/plannedRuns';
+import { publishResync } from '../notices/publish';
+
+const refuseUnlessEnded = async (context: Context, to: string) => {
+  const { factory, now } = context;
+  const coming = await runsAround(context, { startAt: now, endAt: now + 2 * DAY });
+  if (to > dateAt(factory.timeZone, now) || coming.some(({ date }) => date <= to))
+    throw fieldRefusal('period_not_ended', 'to');
+};
+
+export const closePeriod = async (context: MemberContext, { from, to }: Api.Dates) => {
+  const { factory, member, now, transaction } = context;
+  await lockFactory(context, factory.id);
+  const periods = await listPayPeriods(context);
+  const nextFrom = periods[0] ? addToDate(periods[0].to, 1) : from;
+  if (from !== nextFrom) throw namingRefusal('period_not_next', [nextFrom], 'from');
+  await refuseUnlessEnded(context, to);
+
+  const { statement, own, changed, work, terms } = await calculateStatement(
+    context,
+    { from, to },
+    periods,
+  );
+  if (terms.rates.length === 0) throw new Refusal('no_piece_rates');
+  for (const { id, fresh, revision } of changed) {
+    await PayPeriod.update({ settled: fresh, settledRevision: revision }, within(context, { id }));
+  }
+
+  const period = await PayPeriod.create(
+    {
+      factoryId: factory.id,
+      from,
+      to,
+      statement,
+      shifts: await calculateShifts(context, work, terms, {}),
+      settled: own,
+      // A correction that is being saved at this moment cannot mark it, so it starts as changed.
+      revision: 1,
+      settledRevision: 0,
+      closedBy: member.userId,
+      closedAt: new Date(now),
+    },
+    { transaction },
+  );
+  await publishResync(context);
+  return presentPayPeriod(period);
+};
