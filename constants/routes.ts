@@ -23,14 +23,16 @@ export type Routes = {
   CreateFactory: undefined;
 
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  LoomDetail: { loomId: string };
-  LoomEntries: { loomId: string; list?: 'counts' | 'stoppages' | 'beams' };
+  /** With `run` or `range`, it opens on the shift that its reader came from. */
+  LoomDetail: { loomId: string; run?: RunName; range?: ReportQuery };
+  LoomEntries: { loomId: string; list?: 'counts' | 'stoppages' | 'beams' | 'repairs' };
   NeedsReason: undefined;
   ShiftEndCounts: { hall: string | null };
   NotSent: undefined;
   Alert: { alertId: string };
 
   Analytics: ReportQuery;
+  Brief: RunName;
   StyleReport: ReportQuery;
   Earnings: undefined;
   Slip: Required<EarningsQuery>;

@@ -46,22 +46,6 @@ export const statusTones: Record<LoomStatus, Tone> = {
   offline: { edge: '#444262', tint: '#E7E4F7', text: '#444262' },
 };
 
-/** For the parts of a chart that have no colour of their own. Neighbours differ in lightness. */
-export const seriesColors = [
-  '#134686',
-  '#FF9800',
-  '#5B9BE6',
-  '#8A4B00',
-  '#5CC5C0',
-  '#B00D1C',
-  '#F5C84B',
-  '#444262',
-  '#FB8F94',
-  '#1F7A77',
-  '#C9A27A',
-  '#171B24',
-];
-
 /** Each weight is a family of its own, so styles never set `fontWeight`. */
 export const fonts = {
   regular: 'Roboto_400Regular',
@@ -120,7 +104,9 @@ export const widths = {
   pickerCell: 96,
   choice: 140,
   tile: 152,
-  headerSwitch: 220,
+  cell: 54,
+  boardCell: 68,
+  boardSide: 280,
   loomCard: 320,
   column: 340,
   message: 360,

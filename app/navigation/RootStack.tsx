@@ -9,6 +9,7 @@ import { AcceptInviteScreen } from '../screens/AcceptInviteScreen';
 import { AlertScreen } from '../screens/AlertScreen';
 import { AnalyticsScreen } from '../screens/AnalyticsScreen';
 import { AssignmentsScreen } from '../screens/AssignmentsScreen';
+import { BriefScreen } from '../screens/BriefScreen';
 import { ChangeStyleScreen } from '../screens/ChangeStyleScreen';
 import { CreateFactoryScreen } from '../screens/CreateFactoryScreen';
 import { DaysOffScreen } from '../screens/DaysOffScreen';
@@ -94,6 +95,7 @@ export const RootStack = () => {
             <Stack.Screen name="StyleReport" component={StyleReportScreen} />
             <Stack.Screen name="Styles" component={StylesScreen} />
             <Stack.Screen name="ChangeStyle" component={ChangeStyleScreen} />
+            <Stack.Screen name="Brief" component={BriefScreen} />
             <Stack.Screen name="ToCheck" component={ToCheckScreen} />
             <Stack.Screen name="Assignments" component={AssignmentsScreen} />
             <Stack.Screen name="RunningOut" component={RunningOutScreen} />

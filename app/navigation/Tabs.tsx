@@ -18,7 +18,9 @@ import { SettingsScreen } from '../screens/SettingsScreen';
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 const selectBadge = ({ snapshot: { alerts } }: AppState) => {
-  const open = alerts.items.filter(({ state }) => state === 'open').length;
+  const open = new Set(
+    alerts.items.flatMap(({ state, id, groupId }) => (state === 'open' ? (groupId ?? id) : [])),
+  ).size;
   return open > 0 ? `${open}${alerts.nextCursor ? '+' : ''}` : undefined;
 };
 

@@ -39,8 +39,9 @@ export const useOutsideRequests = (navigation: NavigationContainerRef<Routes>) =
     void getInitialURL().then(openLink);
     const links = addEventListener('url', ({ url }) => openLink(url));
 
-    const stopPushes = push.onOpen((alertId) => {
-      if (alertId) ask('Alert', () => navigation.navigate('Alert', { alertId }));
+    const stopPushes = push.onOpen((alertId, brief) => {
+      if (brief) ask('Brief', () => navigation.navigate('Brief', brief));
+      else if (alertId) ask('Alert', () => navigation.navigate('Alert', { alertId }));
       else ask('Tabs', () => navigation.navigate('Tabs', { screen: 'Alerts' }, { pop: true }));
     });
 

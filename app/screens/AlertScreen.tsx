@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Fetched } from '@/components/layout/Fetched';
 import { LiveScreen } from '@/components/layout/LiveScreen';
-import { AlertDetail } from '@/components/pages/alerts/AlertDetail';
+import { AlertView } from '@/components/pages/alerts/AlertView';
 import { useAlertQuery } from '@/components/pages/alerts/services/api';
 import type { ScreenProps } from '@/constants/routes';
 import { useAppSelector } from '@/services/redux/hooks';
@@ -18,7 +18,7 @@ export const AlertScreen = ({ route }: ScreenProps<'Alert'>) => {
   return (
     <LiveScreen title={t('alerts.one')}>
       <Fetched query={{ ...query, currentData: listed ?? query.currentData }}>
-        {(alert) => <AlertDetail alert={alert} />}
+        {(alert) => <AlertView alert={{ ...query.currentData, ...alert }} />}
       </Fetched>
     </LiveScreen>
   );

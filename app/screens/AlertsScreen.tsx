@@ -1,16 +1,33 @@
+import { alertTypeSchema, type Alert } from '@weftwatch/domain/contracts/alerts';
+import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ChipRow } from '@/components/common/ChipRow';
+import { PickerChip } from '@/components/common/PickerChip';
 import { Segments } from '@/components/common/Segments';
 import { LiveScreen } from '@/components/layout/LiveScreen';
 import { Toolbar } from '@/components/layout/Toolbar';
 import { ActiveAlerts } from '@/components/pages/alerts/ActiveAlerts';
-import { ResolvedAlerts } from '@/components/pages/alerts/ResolvedAlerts';
-import { usePlan } from '@/services/redux/hooks';
+import { FetchedAlerts } from '@/components/pages/alerts/FetchedAlerts';
+import { selectLooms } from '@/services/floor/selectors';
+import { useAppSelector, usePlan } from '@/services/redux/hooks';
 
 export const AlertsScreen = () => {
   const { t } = useTranslation();
   const [list, setList] = useState<'active' | 'resolved'>('active');
+
+  const [type, setType] = useState<Alert['type'] | null>(null);
+  const [loomId, setLoomId] = useState<string | null>(null);
+  const looms = useAppSelector(
+    (state) => selectLooms(state).map(({ id, code }) => ({ value: id, label: code })),
+    isEqual,
+  );
+  const filter = {
+    state: list === 'resolved' ? list : undefined,
+    type: type ?? undefined,
+    loomId: loomId ?? undefined,
+  };
 
   return (
     <LiveScreen title={t('alerts.title')} subtitle={usePlan()?.factory.name} scroll={false}>
@@ -24,8 +41,28 @@ export const AlertsScreen = () => {
           value={list}
           onChange={setList}
         />
+        <ChipRow>
+          <PickerChip
+            label={t('alerts.filterByType')}
+            options={[
+              { value: null, label: t('alerts.allTypes') },
+              ...alertTypeSchema.options.map((value) => ({
+                value,
+                label: t(`alerts.type.${value}`),
+              })),
+            ]}
+            value={type}
+            onChange={setType}
+          />
+          <PickerChip
+            label={t('alerts.filterByLoom')}
+            options={[{ value: null, label: t('alerts.allLooms') }, ...looms]}
+            value={loomId}
+            onChange={setLoomId}
+          />
+        </ChipRow>
       </Toolbar>
-      {list === 'active' ? <ActiveAlerts /> : <ResolvedAlerts />}
+      {Object.values(filter).some(Boolean) ? <FetchedAlerts filter={filter} /> : <ActiveAlerts />}
     </LiveScreen>
   );
 };

@@ -2,5 +2,5 @@ import { LoomDetail } from '@/components/pages/loomDetail/LoomDetail';
 import type { ScreenProps } from '@/constants/routes';
 
 export const LoomDetailScreen = ({ route }: ScreenProps<'LoomDetail'>) => (
-  <LoomDetail loomId={route.params.loomId} />
+  <LoomDetail {...route.params} />
 );

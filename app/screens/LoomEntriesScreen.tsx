@@ -13,10 +13,16 @@ import { SetupEntries } from '@/components/pages/corrections/SetupEntries';
 import { StoppageEntries } from '@/components/pages/corrections/StoppageEntries';
 import { useAnyLoom } from '@/components/pages/loomDetail/useAnyLoom';
 import type { ScreenProps } from '@/constants/routes';
+import type { LoomView } from '@/services/floor/selectors';
+
+const RepairEntries = ({ loom }: { loom: LoomView }) => (
+  <StoppageEntries loom={loom} kind="breakdown" />
+);
 
 const lists = {
   counts: CountEntries,
   stoppages: StoppageEntries,
+  repairs: RepairEntries,
   idle: IdleEntries,
   defects: DefectEntries,
   beams: BeamEntries,

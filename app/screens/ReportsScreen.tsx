@@ -14,14 +14,16 @@ import { ReportView } from '@/components/pages/reports/ReportView';
 import { isEmpty } from '@/components/pages/reports/reportWords';
 import { useReportQuery } from '@/components/pages/reports/services/api';
 import { useReportFilters } from '@/components/pages/reports/useReportFilters';
+import { localName } from '@/locales';
 import { api } from '@/services/api/api';
 import { useAppDispatch, usePermission, usePlan } from '@/services/redux/hooks';
+import { describeDay, joinFacts } from '@/utils/words';
 
 export const ReportsScreen = () => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { navigate } = useNavigation();
-  const hasPieceRates = usePlan()?.hasPieceRates;
+  const { hasPieceRates, lastEndedRun: lastRun } = usePlan() ?? {};
   const showsEarnings = usePermission(canManage) && hasPieceRates;
   const filters = useReportFilters();
   const query = useReportQuery(filters.query);
@@ -43,13 +45,23 @@ export const ReportsScreen = () => {
       width="wide"
       onRefresh={() => dispatch(api.util.invalidateTags(['Reports']))}
     >
-      {showsEarnings && (
+      {(lastRun || showsEarnings) && (
         <ListGroup>
-          <ListRow
-            icon="cash-multiple"
-            title={t('earnings.title')}
-            onPress={() => navigate('Earnings')}
-          />
+          {lastRun && (
+            <ListRow
+              icon="text-box-outline"
+              title={t('brief.title')}
+              value={joinFacts(localName(lastRun.name), describeDay(lastRun.date))}
+              onPress={() => navigate('Brief', { shiftId: lastRun.id, date: lastRun.date })}
+            />
+          )}
+          {showsEarnings && (
+            <ListRow
+              icon="cash-multiple"
+              title={t('earnings.title')}
+              onPress={() => navigate('Earnings')}
+            />
+          )}
         </ListGroup>
       )}
       <ReportFilters filters={filters} />

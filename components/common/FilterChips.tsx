@@ -1,8 +1,9 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Chip } from 'react-native-paper';
 
-import { maxFontScales, palette, radii, sizes, spacing, typeScale } from '@/constants/theme';
+import { maxFontScales, palette, radii, sizes, typeScale } from '@/constants/theme';
 
+import { ChipRow } from './ChipRow';
 import type { Option, OptionValue } from './option';
 import { Text } from './Text';
 
@@ -14,21 +15,13 @@ interface FilterChipsProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** Place it inside the usual gutter: it scrolls out through it, to the edges of the screen. */
 export const FilterChips = <Value extends OptionValue>({
   label,
   options,
   value,
   onChange,
 }: FilterChipsProps<Value>) => (
-  <ScrollView
-    horizontal
-    aria-label={label}
-    showsHorizontalScrollIndicator={false}
-    keyboardShouldPersistTaps="handled"
-    style={styles.strip}
-    contentContainerStyle={styles.chips}
-  >
+  <ChipRow label={label}>
     {options.map((option) => {
       const selected = option.value === value;
       return (
@@ -52,12 +45,10 @@ export const FilterChips = <Value extends OptionValue>({
         </Chip>
       );
     })}
-  </ScrollView>
+  </ChipRow>
 );
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   chip: {
     borderRadius: radii.card,
     borderWidth: sizes.border,

@@ -10,9 +10,15 @@ interface ProgressBarProps {
   /** What is progressing, for screen readers. */
   label: string;
   color?: string;
+  thin?: boolean;
 }
 
-export const ProgressBar = ({ progress, label, color = palette.primary }: ProgressBarProps) => {
+export const ProgressBar = ({
+  progress,
+  label,
+  color = palette.primary,
+  thin,
+}: ProgressBarProps) => {
   const percent = clamp(progress, 0, 1) * 100;
   const length = useAnimatedStyle(() => ({ width: withTiming(`${percent}%` as const) }));
 
@@ -26,12 +32,18 @@ export const ProgressBar = ({ progress, label, color = palette.primary }: Progre
       aria-valuenow={Math.round(percent)}
       style={styles.track}
     >
-      <Animated.View style={[styles.fill, { backgroundColor: color }, length]} />
+      <Animated.View
+        style={[
+          styles.fill,
+          { backgroundColor: color, height: thin ? sizes.bar / 2 : sizes.bar },
+          length,
+        ]}
+      />
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   track: { overflow: 'hidden', borderRadius: radii.round, backgroundColor: palette.track },
-  fill: { height: sizes.bar, borderRadius: radii.round },
+  fill: { borderRadius: radii.round },
 });

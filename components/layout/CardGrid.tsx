@@ -9,7 +9,7 @@ import { useFetchFloor } from '@/services/useRuntime';
 
 import { useColumnCount } from './useColumnCount';
 
-const HALF_GAP = spacing.md / 2;
+const HALF_GAP = spacing.sm / 2;
 
 interface CardGridProps {
   ids: readonly string[];
@@ -39,7 +39,7 @@ export const CardGrid = ({ ids, minCardWidth, renderCard, header, empty }: CardG
 };
 
 const styles = StyleSheet.create({
-  content: { padding: spacing.lg - HALF_GAP },
-  header: { gap: spacing.md, padding: HALF_GAP },
+  content: { paddingHorizontal: spacing.lg - HALF_GAP, paddingVertical: spacing.sm },
+  header: { gap: spacing.sm, padding: HALF_GAP },
   cell: { flexGrow: 1, padding: HALF_GAP },
 });

@@ -8,15 +8,16 @@ import { useColumnCount } from './useColumnCount';
 interface ColumnsProps {
   left: ReactNode;
   right: ReactNode;
+  tight?: boolean;
 }
 
 /** Side by side in a wide `Screen` on a tablet. On a phone, `right` follows below `left`. */
-export const Columns = ({ left, right }: ColumnsProps) => {
+export const Columns = ({ left, right, tight }: ColumnsProps) => {
   const sideBySide = useColumnCount(widths.column) > 1;
   const column = [styles.stack, sideBySide && styles.half];
 
   return (
-    <View style={[styles.stack, sideBySide && styles.row]}>
+    <View style={[{ gap: tight ? spacing.sm : spacing.md }, sideBySide && styles.row]}>
       <View style={column}>{left}</View>
       <View style={column}>{right}</View>
     </View>

@@ -12,9 +12,11 @@ interface HeaderProps {
   subtitle?: string;
   /** One or two `IconButton`s, or a small text `Button`. */
   action?: ReactNode;
+  /** An `IconButton` on the left of a tab, where a pushed screen has Back. */
+  leading?: ReactNode;
 }
 
-export const Header = ({ title, subtitle, action }: HeaderProps) => {
+export const Header = ({ title, subtitle, action, leading }: HeaderProps) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const route = useRoute();
@@ -28,6 +30,7 @@ export const Header = ({ title, subtitle, action }: HeaderProps) => {
   return (
     <View style={styles.header}>
       <View style={{ width: sideWidth }}>
+        {leading}
         {isPushed && (
           <IconButton
             icon="arrow-left"

@@ -14,6 +14,7 @@ interface ScreenProps {
   title?: string;
   subtitle?: string;
   action?: ReactNode;
+  leading?: ReactNode;
   /** Pinned under the header, from edge to edge. */
   banner?: ReactNode;
   /** Pinned at the foot, and above the keyboard. */
@@ -30,6 +31,7 @@ export const Screen = ({
   title,
   subtitle,
   action,
+  leading,
   banner,
   footer,
   width = 'narrow',
@@ -52,7 +54,9 @@ export const Screen = ({
       style={styles.page}
     >
       <View style={[sideInsets, { paddingTop: insets.top }, title !== undefined && styles.bar]}>
-        {title !== undefined && <Header title={title} subtitle={subtitle} action={action} />}
+        {title !== undefined && (
+          <Header title={title} subtitle={subtitle} action={action} leading={leading} />
+        )}
       </View>
       <View style={[styles.fill, sideInsets, { paddingBottom: bottomInset }]}>
         {banner}

@@ -5,6 +5,7 @@ import { fillFigures } from '../../server/src/commands/figures/fillFigures';
 import { loadBeam } from '../../server/src/commands/styles/loadBeam';
 import { listRunningOut } from '../../server/src/queries/beams/listBeams';
 import { seededRandom } from '../simulator/random';
+import { warpLotOf } from './layout';
 import { unlessRefused, type Mill, type MillLoom } from './mill';
 
 const BEAM_LIFE = 16 * DAY;
@@ -13,7 +14,9 @@ const loadBeamUntil = (mill: Mill, loom: MillLoom, startAt: number, endAt: numbe
   const metres = loom.picksIn({ startAt, endAt }) / loom.picksPerMetre;
   const beam = {
     id: mill.idOf('beam', loom.id, startAt),
-    style: loom.style,
+    styleId: mill.styles.find(({ name }) => name === loom.style)?.id,
+    number: String(Math.round(seededRandom('beam', loom.code, startAt).between(1000, 9999))),
+    warpLot: warpLotOf(loom),
     lengthMetres: Math.ceil(metres / 10) * 10,
   };
   return unlessRefused(

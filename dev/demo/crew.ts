@@ -9,6 +9,7 @@ export interface DemoPerson {
   email?: string;
   role: Role;
   language?: Language;
+  fitter?: boolean;
   /** An operator's repeating assignment. */
   works?: { shiftNames: string[]; codes: string[] };
 }
@@ -41,4 +42,5 @@ export const crew: DemoPerson[] = [
   operator('Manoj Pradhan', 'Night', hallA),
   operator('Deepak Maurya', 'Night', hallB),
   operator('Santosh Behera', 'Night', hallC),
+  { name: 'Harish Mistry', role: 'operator', fitter: true },
 ];

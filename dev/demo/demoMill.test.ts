@@ -104,6 +104,32 @@ describe('on its first start', () => {
     expect(report).toMatchObject({ efficiencyPct: null, picksOutsideShifts: 0 });
   });
 
+  it('has one warp lot that stops most', async () => {
+    const { warpLots } = await manager.report(
+      { from: addToDate(backend.today(), -7) },
+      '/reports/styles',
+    );
+
+    expect(warpLots[0].name).toBe('Lot 2291');
+  });
+
+  it('has a closed pay period', async () => {
+    expect(await ok(manager.get('/pay-periods'))).toHaveLength(1);
+  });
+
+  it('has a fitter who comes to breakdowns', async () => {
+    const repairs = await manager.report(
+      { from: addToDate(backend.today(), -7) },
+      '/reports/repairs',
+    );
+
+    expect(repairs.minutesToCome).toBeGreaterThan(4);
+  });
+
+  it('has a handover note in its brief', async () => {
+    expect((await ok(manager.get('/brief'))).notes).toHaveLength(1);
+  });
+
   it('has a member whose language is Hindi', async () => {
     expect((await ok(manager.get('/members'))).map(({ language }) => language)).toContain('hi');
   });

@@ -1,8 +1,12 @@
 import type { NewStatus } from '@weftwatch/domain/contracts/looms';
+import { dateAt } from '@weftwatch/domain/schedule/zones';
 import type { Span } from '@weftwatch/domain/spans';
 import { toIso } from '@weftwatch/domain/time';
 
 import { logProduction } from '../../server/src/commands/counts/logProduction';
+import { closePeriod } from '../../server/src/commands/earnings/closePeriod';
+import { addPayAdjustment } from '../../server/src/commands/earnings/savePayAdjustment';
+import { fillFigures } from '../../server/src/commands/figures/fillFigures';
 import { linkLooms } from '../../server/src/commands/gateways/linkLooms';
 import { setStatus } from '../../server/src/commands/looms/setStatus';
 import { markDayOff } from '../../server/src/commands/schedule/markDayOff';
@@ -59,12 +63,29 @@ const recordPowerCut = async (mill: Mill, at: number) =>
     stopFloor,
   );
 
+/** The manager closes the first week, and the test operator asks for an advance on the next. */
+const holdPayDay = async (mill: Mill, at: number) => {
+  await fillFigures(await mill.contextAt(at));
+  await mill.command(mill.manager, at, async (context) => {
+    await closePeriod(context, mill.story.firstPayPeriod);
+    await addPayAdjustment(context, {
+      id: mill.idOf('advance'),
+      operatorId: mill.operator.userId,
+      date: dateAt(context.factory.timeZone, at),
+      kind: 'advance',
+      amount: '-1500',
+      note: 'School fees',
+    });
+  });
+};
+
 /** Plays the parts of the story that fall in a span. */
 export const playEvents = (mill: Mill, span: Span) => {
-  const { foundedAt, powerCut, outOfWarp } = mill.story;
+  const { foundedAt, payDayAt, powerCut, outOfWarp } = mill.story;
   const waiting = mill.looms.filter(({ code }) => code === outOfWarp.code);
   return doChores(span, [
     { at: foundedAt, perform: (at) => beginWork(mill, at) },
+    { at: payDayAt, perform: (at) => holdPayDay(mill, at) },
     { at: powerCut.endAt, perform: (at) => recordPowerCut(mill, at) },
     { at: outOfWarp.startAt, perform: (at) => setLooms(mill, waiting, 'idle', at) },
     { at: outOfWarp.endAt, perform: (at) => setLooms(mill, waiting, 'running', at) },

@@ -1,12 +1,13 @@
 import { acceptInviteSchema } from '@weftwatch/domain/contracts/accounts';
 import { orNotFound } from '@weftwatch/domain/refusal';
-import { differenceBy } from 'es-toolkit';
+import { differenceBy, pick } from 'es-toolkit';
 import { runOnce } from 'graphile-worker';
 
 import { signIn, signUp } from '../../server/src/commands/accounts/signIn';
 import { setPin } from '../../server/src/commands/crew/pins';
 import { acceptInvite } from '../../server/src/commands/members/acceptInvite';
 import { addOperator } from '../../server/src/commands/members/addOperators';
+import { editMember } from '../../server/src/commands/members/editMember';
 import { sendInvite } from '../../server/src/commands/members/sendInvite';
 import { createFactory } from '../../server/src/commands/settings/createFactory';
 import { inTransaction, type MemberContext } from '../../server/src/db/context';
@@ -53,9 +54,14 @@ const join = async (
 export const hireCrew = async (services: StandInServices, context: MemberContext) => {
   for (const person of differenceBy(crew, await listMembers(context), ({ name }) => name)) {
     if (person.email) await join(services, context, person, person.email);
-    else await inTransaction(context, (inner) => addOperator(inner, person));
+    else
+      await inTransaction(context, (inner) =>
+        addOperator(inner, pick(person, ['name', 'language'])),
+      );
   }
-  for (const { userId } of await listOperators(context)) {
+  for (const { userId, name } of await listOperators(context)) {
+    const fitter = crew.some((person) => person.name === name && person.fitter);
+    await inTransaction(context, (inner) => editMember(inner, userId, { fitter }));
     await inTransaction(context, (inner) => setPin(services, inner, userId, DEMO_PIN));
   }
 };

@@ -30,7 +30,7 @@ export const stopReasons: NewStopReason[] = [
   { label: 'Warp break', code: stopCodes.warpBreak },
   { label: 'Selvedge break', code: stopCodes.selvedge },
   { label: 'Weft package change', code: stopCodes.packageChange },
-  { label: 'Cloth doffing', code: stopCodes.clothDoffing },
+  { label: 'Cloth doffing', code: stopCodes.clothDoffing, stopMinutes: 15 },
   { label: 'Warp tangle', code: stopCodes.warpTangle },
   { label: 'Power cut', code: POWER_CUT_CODE },
   { label: 'Mechanical fault', code: stopCodes.mechanical, kind: 'breakdown' },
@@ -79,6 +79,10 @@ const TROUBLESOME = ['A03', 'A14', 'B07', 'B12', 'C02'];
 
 const CHEAP_COUNTERS = codes('B', 11, 18);
 
+/** The troublesome looms share one lot of yarn, which the report by warp lot then points to. */
+export const warpLotOf = ({ code }: NewLoom) =>
+  TROUBLESOME.includes(code) ? 'Lot 2291' : `Lot 21${code.charCodeAt(0)}`;
+
 export const profileOf = ({ code, ratedPicksPerMin }: NewLoom): LoomProfile => {
   const random = seededRandom('profile', code);
   const habits = TROUBLESOME.includes(code)
@@ -89,3 +93,6 @@ export const profileOf = ({ code, ratedPicksPerMin }: NewLoom): LoomProfile => {
     : [];
   return { code, picksPerMin: ratedPicksPerMin * random.between(0.982, 0.998), faults, ...habits };
 };
+
+/** In rupees a metre. The other styles take the default rate. */
+export const ratesByStyle: Record<string, string> = { 'Satin 75D': '0.58', 'Lining 170T': '0.90' };

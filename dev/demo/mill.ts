@@ -4,10 +4,12 @@ import { orNotFound, Refusal } from '@weftwatch/domain/refusal';
 import { catchUpFactory } from '../../server/src/commands/schedule/catchUpFactory';
 import { writeOnce, type WriteContext } from '../../server/src/commands/writes/writeOnce';
 import { inTransaction, type MemberContext } from '../../server/src/db/context';
+import { Factory } from '../../server/src/db/models/Factory';
 import { listMembers, presentMember } from '../../server/src/queries/accounts/listMembers';
 import { listLooms } from '../../server/src/queries/looms/listLooms';
 import { listDefectTypes } from '../../server/src/queries/settings/listDefectTypes';
 import { listStopReasons } from '../../server/src/queries/settings/listStopReasons';
+import { listStyles } from '../../server/src/queries/settings/listStyles';
 import type { Services } from '../../server/src/services';
 import { heldClock } from '../server/clock';
 import { simulateLoom } from '../simulator/loom';
@@ -28,7 +30,12 @@ export const unlessRefused = <Result>(command: Promise<Result>) =>
 export const openMill = async (services: Services, diary: Required<Diary>) => {
   const { ready } = diary;
   const story = storyAround(diary.firstStartAt);
-  const contextAt = (at: number) => catchUpFactory({ ...services, clock: heldClock(at) }, ready);
+  // The crew acts at past moments, which the server must not take for a clock that was put back.
+  const contextAt = async (at: number) => {
+    const { runsStoredAt } = orNotFound(await Factory.findByPk(ready.factoryId));
+    const clock = heldClock(Math.max(at, Number(runsStoredAt)));
+    return { ...(await catchUpFactory({ ...services, clock }, ready)), now: at };
+  };
   const contextOf = async (member: Api.Member, at: number): Promise<MemberContext> => ({
     ...(await contextAt(at)),
     member,
@@ -63,7 +70,9 @@ export const openMill = async (services: Services, diary: Required<Diary>) => {
     members,
     manager: memberWith(demoLogins.manager),
     supervisor: memberWith(demoLogins.supervisor),
+    operator: memberWith(demoLogins.operator),
     defectTypes: await listDefectTypes(context),
+    styles: await listStyles(context),
     reasonWithCode: (code?: string) => orNotFound(reasons.find((reason) => reason.code === code)),
     looms: (await listLooms(context)).flatMap(({ id, code }) => {
       const loom = looms.find((planned) => planned.code === code);

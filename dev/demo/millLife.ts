@@ -11,6 +11,7 @@ import { closeDuring, playEvents } from './events';
 import { connectGateways, SILENT_FOR } from './gateways';
 import { workManualHall } from './manualHall';
 import { openMill } from './mill';
+import { mendLooms } from './repairs';
 import { loadRoster } from './roster';
 import { doRounds, EXPLAIN_AFTER } from './rounds';
 import { setUpMill } from './setUpMill';
@@ -62,6 +63,7 @@ export const resumeMillLife = async (services: StandInServices, serverUrl: strin
       ...gateways.map((gateway) => gateway.report(span.endAt)),
       workManualHall(staffed, span),
     ]);
+    await mendLooms(staffed, span);
     await doRounds(staffed, span);
     const beamsMayBeEmpty = span.endAt > mill.story.firstStartAt && ticksIn(span, HOUR).length > 0;
     if (beamsMayBeEmpty) await replaceEmptyBeams(mill, span.endAt);

@@ -4,13 +4,15 @@ import type { Span } from '@weftwatch/domain/spans';
 import { HOUR, MINUTE } from '@weftwatch/domain/time';
 
 import { moveAlert } from '../../server/src/commands/alerts/moveAlert';
+import { writeHandoverNote } from '../../server/src/commands/looms/writeHandoverNote';
 import { raiseQualityIssue } from '../../server/src/commands/quality/raiseQualityIssue';
 import { changeReason } from '../../server/src/commands/stoppages/changeReason';
 import { listAlerts } from '../../server/src/queries/alerts/listAlerts';
 import { listStoppages } from '../../server/src/queries/records/listStoppages';
+import type { StoredRun } from '../../server/src/queries/schedule/storedRuns';
 import { seededRandom } from '../simulator/random';
 import { ticksIn } from '../simulator/ticks';
-import { doChores } from './chores';
+import { doChores, type Chore } from './chores';
 import { defects } from './layout';
 import { unlessRefused } from './mill';
 import type { StaffedMill } from './roster';
@@ -21,6 +23,22 @@ const ACKNOWLEDGE_AFTER = 30 * MINUTE;
 const SETTLE_DEFECT_AFTER = 9 * HOUR;
 
 const DEFECT_EVERY = 7 * HOUR;
+
+const HANDOVER_NOTES = [
+  'Lot 2291 keeps breaking. Watch A03 and B07.',
+  'Humidity was low in Hall B after the break.',
+  'Weft for the satin looms is at the store door.',
+];
+
+const leaveNote = (mill: StaffedMill, { shiftId, date }: StoredRun, at: number) => {
+  const text = orNotFound(seededRandom('note', at).pick(HANDOVER_NOTES));
+  return mill.write(
+    mill.supervisor,
+    at,
+    { id: mill.idOf('note', at), shiftId, date, text },
+    writeHandoverNote,
+  );
+};
 
 const reportDefect = async (mill: StaffedMill, at: number) => {
   const random = seededRandom('defect', at);
@@ -69,10 +87,13 @@ const giveReasons = async (mill: StaffedMill, now: number) => {
 /** Operators find the odd defect. Once a minute the supervisor sees to what has waited long. */
 export const doRounds = async (mill: StaffedMill, span: Span) => {
   const perform = (at: number) => reportDefect(mill, at);
-  await doChores(
-    span,
-    ticksIn(span, DEFECT_EVERY, 17 * MINUTE).map((at) => ({ at, perform })),
-  );
+  await doChores(span, [
+    ...ticksIn(span, DEFECT_EVERY, 17 * MINUTE).map((at) => ({ at, perform })),
+    ...mill.runs.map((run): Chore => ({
+      at: run.endAt,
+      perform: (at) => leaveNote(mill, run, at),
+    })),
+  ]);
 
   if (ticksIn(span, MINUTE).length === 0) return;
   await unlessRefused(handleAlerts(mill, span.endAt));

@@ -1,17 +1,20 @@
 import { orNotFound } from '@weftwatch/domain/refusal';
 import { dateAt } from '@weftwatch/domain/schedule/zones';
 import { addToDate } from '@weftwatch/domain/time';
-import { differenceBy, omit } from 'es-toolkit';
+import { differenceBy, omit, uniqBy } from 'es-toolkit';
 
 import { assignLooms } from '../../server/src/commands/assignments/assignLooms';
 import { setRotation } from '../../server/src/commands/assignments/saveRotation';
 import { shareDevice } from '../../server/src/commands/crew/saveDevice';
+import { setPieceRate } from '../../server/src/commands/earnings/savePieceRate';
 import { addGateway, editGateway } from '../../server/src/commands/gateways/saveGateway';
 import { addLooms } from '../../server/src/commands/looms/addLooms';
 import { catchUpFactory } from '../../server/src/commands/schedule/catchUpFactory';
 import { addShift } from '../../server/src/commands/schedule/saveShift';
+import { editFactory } from '../../server/src/commands/settings/editFactory';
 import { addDefectType } from '../../server/src/commands/settings/saveDefectType';
 import { addStopReason } from '../../server/src/commands/settings/saveStopReason';
+import { findOrAddStyle } from '../../server/src/commands/styles/saveStyle';
 import { inTransaction, within, type MemberContext } from '../../server/src/db/context';
 import { Member } from '../../server/src/db/models/Member';
 import { idsOf } from '../../server/src/db/rows';
@@ -24,7 +27,7 @@ import { listStopReasons } from '../../server/src/queries/settings/listStopReaso
 import type { StandInServices } from '../server/standIns';
 import { crew } from './crew';
 import { foundFactory, hireCrew } from './hireCrew';
-import { defects, gateways, looms, shifts, stopReasons } from './layout';
+import { defects, gateways, looms, ratesByStyle, shifts, stopReasons } from './layout';
 
 const labelOf = ({ label }: { label: string }) => label;
 
@@ -40,6 +43,17 @@ const addSettings = async (context: MemberContext) => {
   }
   for (const loom of differenceBy(looms, await listLooms(context), ({ code }) => code)) {
     await addLooms(context, { ...omit(loom, ['code', 'style']), codes: [loom.code] });
+  }
+  await editFactory(context, { escalateMinutes: 15 });
+};
+
+const addStylesAndRates = async (context: MemberContext) => {
+  const from = dateAt(context.factory.timeZone, context.now);
+  await setPieceRate(context, { styleId: null, from, per: 'metre', amount: '0.45' });
+  for (const { style, picksPerMetre } of uniqBy(looms, (loom) => loom.style)) {
+    const { id: styleId } = await findOrAddStyle(context, style, picksPerMetre);
+    const amount = ratesByStyle[style];
+    if (amount) await setPieceRate(context, { styleId, from, per: 'metre', amount });
   }
 };
 
@@ -81,6 +95,7 @@ export const setUpMill = async (services: StandInServices) => {
   const manager = await foundFactory(services);
   const context = { ...(await catchUpFactory(services, manager)), member: manager };
   await inTransaction(context, addSettings);
+  await inTransaction(context, addStylesAndRates);
   await hireCrew(services, context);
   await inTransaction(context, assignCrew);
   return {

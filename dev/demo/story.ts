@@ -39,6 +39,8 @@ export const storyAround = (firstStartAt: number) => {
     foundedAt: instantOf(timeZone, daysBefore(HISTORY_DAYS), DAY_STARTS),
     dayOff,
     powerCut,
+    firstPayPeriod: { from: daysBefore(HISTORY_DAYS), to: daysBefore(8) },
+    payDayAt: instantOf(timeZone, daysBefore(6), DAY_STARTS),
     /** This count gets a zero too many, and is corrected. */
     slip: { code: 'C05', at: firstStartAt - 70 * MINUTE },
     /** Nobody enters this one. */

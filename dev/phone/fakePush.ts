@@ -8,22 +8,22 @@ type Listener = Parameters<PushService['onOpen']>[0];
 export const fakePush = (permission: PushPermission = 'granted') => {
   const token = `dev-device-${uuid.v4()}`;
   const listeners = new Set<Listener>();
-  const earlyTaps: (string | undefined)[] = [];
+  const earlyTaps: Parameters<Listener>[] = [];
 
   const service: PushService = {
     register: async () => (permission === 'granted' ? token : null),
     permission: async () => permission,
     onOpen: (listener) => {
       listeners.add(listener);
-      for (const alertId of earlyTaps.splice(0)) listener(alertId);
+      for (const tap of earlyTaps.splice(0)) listener(...tap);
       return () => void listeners.delete(listener);
     },
   };
 
   /** Acts as a tap on a push. Before the app is running, it is the tap that starts it. */
-  const openAlert = (alertId?: string) => {
-    if (listeners.size === 0) earlyTaps.push(alertId);
-    for (const listener of listeners) listener(alertId);
+  const openAlert = (...tap: Parameters<Listener>) => {
+    if (listeners.size === 0) earlyTaps.push(tap);
+    for (const listener of listeners) listener(...tap);
   };
 
   return { ...service, token, openAlert };

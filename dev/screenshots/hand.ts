@@ -32,7 +32,6 @@ export const handOn = (page: Page) => {
         await settle();
       }
     },
-    tapIn: (group: string, text: string) => labelled(group).getByText(text).click().then(settle),
     type: (label: string, text: string) =>
       labelled(label).filter({ visible: true }).last().fill(text),
     key: async (digits: string) => {

@@ -1,7 +1,7 @@
 import type { Role } from '@weftwatch/domain/contracts/members';
 
 import type { Translation } from '../../locales/en';
-import { DEMO_PIN } from '../demo/logins';
+import { DEMO_PIN, demoLogins } from '../demo/logins';
 import type { Hand } from './hand';
 
 /** A newcomer has signed up, and a founder has also created an empty factory. */
@@ -18,15 +18,21 @@ const goOffline = (hand: Hand) => hand.goOffline();
 
 /** Each picture, as the steps that lead to it from the visitor's first screen. */
 export const tour = (t: Translation): Record<Visitor, Record<string, Step[]>> => {
-  const manualHall = (hand: Hand) => hand.tapIn(t.floor.filterByHall, 'Hall C');
+  const manualHall = (hand: Hand) => hand.tap(t.floor.filterByHall, 'Hall C');
   const settings = t.settings.title;
+  // Sharing a device ends its session, so these pictures each sign in for themselves.
   const share = [
+    type(t.signIn.email, demoLogins.supervisor.email),
+    type(t.signIn.password, demoLogins.supervisor.password),
+    t.signIn.title,
     settings,
     t.devices.title,
     t.devices.share,
     type(t.settings.name, 'Hall A tablet'),
     t.devices.shareConfirm,
   ];
+  const { actions } = t.floor;
+  const earnings = [t.reports.title, t.earnings.title];
   const week = [t.reports.title, t.reports.period.week];
 
   return {
@@ -46,6 +52,9 @@ export const tour = (t: Translation): Record<Visitor, Record<string, Step[]>> =>
       ],
       'accept-invite': [t.signIn.haveInvite],
       'join-by-code': [t.signIn.haveCode, key('0471193')],
+      names: share,
+      pin: [...share, 'Ravi Patel', key('12')],
+      'shared-my-looms': [...share, 'Ravi Patel', key(DEMO_PIN), t.devices.open],
     },
     newcomer: {
       'create-factory': [],
@@ -69,6 +78,14 @@ export const tour = (t: Translation): Record<Visitor, Record<string, Step[]>> =>
     manager: {
       floor: [],
       'floor-manual-hall': [manualHall],
+      'floor-actions': [actions],
+      overview: [t.floor.overview],
+      'go-to-loom': [t.floor.jump, key('1')],
+      'to-do': [new RegExp(`^${t.floor.toDo}`)],
+      'handover-note': [actions, t.brief.handover],
+      'change-style': [actions, t.styles.change, t.beams.style, 'Satin 75D', /^A02, /, /^A03, /],
+      'past-shift': [loom('A02'), t.common.stepBack],
+      'past-beams': [loom('A02'), t.beams.past],
       'loom-detail': [loom('A02')],
       'loom-charts': [loom('A02'), scroll(640)],
       'loom-beam': [loom('A02'), scroll(3000)],
@@ -106,11 +123,12 @@ export const tour = (t: Translation): Record<Visitor, Record<string, Step[]>> =>
         scroll(900),
       ],
       'correct-panel': [manualHall, loom('C03'), t.entries.title, / × \d+/, t.entries.correct],
-      'needs-reason': [t.stoppages.needsReason],
-      'running-out': [t.beams.runningOut],
-      'stop-hall': [t.powerCuts.title],
-      assignments: [t.floor.assignLooms, /^A02, /, /^A03, /],
+      'needs-reason': [actions, t.stoppages.needsReason],
+      'running-out': [actions, t.beams.runningOut],
+      'stop-hall': [actions, t.powerCuts.title],
+      assignments: [actions, t.floor.assignLooms, /^A02, /, /^A03, /],
       handover: [
+        actions,
         t.floor.assignLooms,
         /^C01, /,
         t.assignments.assign_one.replace('{{count}}', '1'),
@@ -119,10 +137,20 @@ export const tour = (t: Translation): Record<Visitor, Record<string, Step[]>> =>
         'Ravi Patel',
       ],
       alerts: [t.alerts.title],
-      alert: [t.alerts.title, t.alerts.state.acknowledged],
+      alert: [t.alerts.title, /A06/],
+      brief: [t.reports.title, t.brief.title],
+      'style-report': [...week, t.styles.compare, t.styles.warpLots],
+      earnings,
+      'close-period': [...earnings, t.earnings.close],
+      advance: [...earnings, t.earnings.adjust],
+      slip: [...earnings, 'Ravi Patel'],
+      'piece-rates': [settings, t.earnings.rates],
+      'piece-rate': [settings, t.earnings.rates, t.earnings.addRate],
+      styles: [settings, t.styles.title],
+      style: [settings, t.styles.title, 'Satin 75D'],
       reports: week,
-      'reports-capacity': [...week, scroll(800)],
-      'reports-reasons': [...week, scroll(1600)],
+      'reports-losses': [...week, scroll(800)],
+      'reports-days': [...week, scroll(1600)],
       'reports-operators': [...week, scroll(2400)],
       'reports-dates': [t.reports.title, t.reports.period.chosen],
       'reports-offline': [goOffline, t.reports.title],
@@ -150,9 +178,6 @@ export const tour = (t: Translation): Record<Visitor, Record<string, Step[]>> =>
       operator: [settings, t.users.title, 'Anita Rathod'],
       'join-code': [settings, t.users.title, 'Anita Rathod', t.users.showCode],
       devices: [settings, t.devices.title],
-      names: share,
-      pin: [...share, 'Ravi Patel', key('12')],
-      'shared-my-looms': [...share, 'Ravi Patel', key(DEMO_PIN), t.devices.open],
       rotation: [
         settings,
         t.assignments.title,
@@ -165,7 +190,7 @@ export const tour = (t: Translation): Record<Visitor, Record<string, Step[]>> =>
     },
     supervisor: {
       'settings-read-only': [settings],
-      'shift-end-counts': [t.shiftEnd.title, key('2400')],
+      'shift-end-counts': [actions, t.shiftEnd.title, key('2400')],
     },
     operator: {
       'my-looms': [],
@@ -182,6 +207,7 @@ export const tour = (t: Translation): Record<Visitor, Record<string, Step[]>> =>
         new RegExp(t.connection.waitingCount.replace('{{total}}', '1')),
       ],
       profile: [t.profile.title],
+      'my-earnings': [t.profile.title, t.earnings.mine],
       'change-password': [t.profile.title, t.profile.changePassword],
     },
   };

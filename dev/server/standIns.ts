@@ -46,6 +46,7 @@ export const standInServices = ({ db, log, print, heldAt }: Options) =>
     // The same everywhere, so that dev servers on one database accept each other's tokens.
     tokenSecret: 'for development only',
     publicUrl: process.env.PUBLIC_URL,
+    isSignUpOpen: true,
     mailer: mailCatcher(print),
     push: pushCatcher(print),
   }) satisfies Services;

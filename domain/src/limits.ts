@@ -2,6 +2,7 @@ import { DAY, MINUTE } from './time';
 
 export const MAX_NAME_LENGTH = 80;
 export const MAX_NOTE_LENGTH = 200;
+export const MAX_HANDOVER_LENGTH = 600;
 export const MAX_CODE_LENGTH = 12;
 
 export const MIN_PICKS_PER_MIN = 50;
@@ -12,12 +13,27 @@ export const MAX_LOOMS_AT_ONCE = 5000;
 /** Reports sum one column per reason, retired ones included. */
 export const MAX_STOP_REASONS = 200;
 
+/** Of each of these a factory may have so many, retired ones included. */
+export const MAX_IN_FACTORY = {
+  looms: 10_000,
+  shifts: 100,
+  members: 10_000,
+  gateways: 10_000,
+  styles: 5000,
+  devices: 2000,
+  defectTypes: 500,
+};
+export const MAX_SOCKETS_OF_PERSON = 20;
+/** "Needs a reason" starts with the stops that are at least this long. */
+export const REASON_WANTED_MINUTES = 2;
 export const MAX_RANGE_DAYS = 92;
 export const PAGE_SIZE = 50;
 export const MAX_MISSING_COUNTS = 500;
 
 /** How far a device's clock may run ahead of the server's. */
 export const MAX_CLOCK_LEAD = 2 * MINUTE;
+/** Anything later was stamped while the server's own clock was ahead. */
+export const latestBelievable = (now: number) => now + 2 * MAX_CLOCK_LEAD;
 export const MAX_OPERATOR_WRITE_AGE = 7 * DAY;
 export const MAX_WRITE_AGE = MAX_RANGE_DAYS * DAY;
 

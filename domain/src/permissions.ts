@@ -85,3 +85,7 @@ export const worksLooms = ({ role, active }: Pick<Member, 'role' | 'active'>) =>
 
 /** A manager sees everyone's, an operator their own, and a supervisor none. */
 export const canSeeEarnings = ({ role }: HasRole) => role !== 'supervisor';
+
+/** Taking and ending any loom's breakdown, and seeing its alert. */
+export const canRepair = (member: HasRole & Pick<Member, 'fitter'>) =>
+  member.fitter || canSupervise(member);

@@ -74,6 +74,7 @@ export const units = {
   },
   days_one: '{{count}} day',
   days_other: '{{count}} days',
+  perMin: '{{value}}/min',
 };
 
 export const figures = {
@@ -84,6 +85,7 @@ export const figures = {
   downtime: 'Downtime',
   idle: 'Idle time',
   stoppages: 'Stoppages',
+  lostMetres: 'Metres lost',
 };
 
 export const connection = {

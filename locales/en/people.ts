@@ -57,7 +57,7 @@ export const profile = {
   passwordChanged: 'Password changed',
   notifications: 'Notifications',
   notificationsHint: 'Get a push for each alert',
-  notificationsOperator: 'Pushes go to supervisors and managers',
+  notificationsOperator: 'Get a push when one of your looms stands for long',
   pushNotSetUp: 'Push is not set up on this server. Alerts still show in the Alerts tab.',
   pushDenied: 'Notifications are blocked',
   pushDeniedHint: 'In the phone’s settings, open Notifications and allow them for Weftwatch.',
@@ -66,6 +66,9 @@ export const profile = {
   signOutTitle: 'Sign out?',
   signOutMessage: 'You will need a connection to sign in again.',
   signOutNeedsCode: 'You will need a new join code to sign in again.',
+  notificationsFitter: 'Get a push for each breakdown',
+  longStops: 'Long stops',
+  briefHint: 'Get a push after each shift',
 };
 
 export const users = {

@@ -35,6 +35,11 @@ export const stoppages = {
   changeReason: 'Change reason',
   keepTheirs: 'Keep that reason',
   useMine: 'Use mine instead',
+  tick: 'Choose {{code}}',
+  atLeast: '{{minutes}} min or more',
+  longExplained: 'Every longer stoppage has a reason',
+  oneReasonFor_one: 'Give {{count}} stoppage a reason',
+  oneReasonFor_other: 'Give {{count}} stoppages one reason',
 };
 
 export const powerCuts = {
@@ -127,6 +132,7 @@ export const entries = {
     defects: 'Defects',
     beams: 'Beams',
     setups: 'Set-ups',
+    repairs: 'Repairs',
   },
   correct: 'Correct',
   voidIt: 'Void it',
@@ -184,6 +190,9 @@ export const outbox = {
     voidBeam: 'Void a beam',
     changeStyle: 'Style change',
     voidStyleChange: 'Void a set-up',
+    take: 'On a breakdown',
+    repair: 'Repair',
+    handoverNote: 'Handover note',
   },
   waitingForAnswer: 'Sent, and waiting for an answer',
   someone: 'An earlier user',
@@ -193,4 +202,22 @@ export const outbox = {
   entriesRefused_other: '{{count}} entries refused',
   needsAuthor: 'Entries stay on this phone until their author signs in here.',
   sentInTheirName: 'Entries are sent in their author’s name as soon as there is a connection.',
+};
+
+export const repairs = {
+  title: 'Repairs',
+  fitter: 'Fitter',
+  fitterHint: 'Hears of every loom’s breakdowns, and can end them',
+  take: 'I’m on it',
+  isOnIt: '{{name}} is on it',
+  repaired: 'Repaired',
+  addNote: 'Note the repair',
+  whatWasDone: 'What was done (optional)',
+  part: 'Part (optional)',
+  breakdowns: 'Breakdowns',
+  meanToCome: 'Mean time until someone came',
+  meanToRepair: 'Mean time to repair',
+  cameIn: 'Came in {{duration}}',
+  repairedIn: 'Repaired in {{duration}}',
+  none: 'No breakdowns',
 };

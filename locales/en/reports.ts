@@ -16,9 +16,6 @@ export const reports = {
   missingCounts_other:
     '{{count}} counts are missing: looms ran with nothing counted, which lowers efficiency.',
   outsideShifts: 'Outside shifts: {{amount}}, not in these totals.',
-  capacity: 'Where the capacity went',
-  capacityHint: 'Unexplained is slow running, and stops that nobody logged.',
-  woven: 'Woven',
   unexplained: 'Unexplained',
   byDay: 'Efficiency by day',
   byDaySummary: 'Efficiency by day, from {{lowest}} to {{highest}}.',
@@ -38,7 +35,6 @@ export const reports = {
     '{{count}} loom is not counted yet in this shift. Its time is left out of the efficiency.',
   notCounted_other:
     '{{count}} looms are not counted yet in this shift. Their time is left out of the efficiency.',
-  notCountedYet: 'Not counted yet',
   filter: { shiftId: 'Shift', operatorId: 'Operator', styleId: 'Style', hall: 'Hall' },
   all: {
     shiftId: 'All shifts',
@@ -47,6 +43,11 @@ export const reports = {
     hall: 'All halls',
   },
   workbook: 'Share as Excel workbook',
+  losses: 'Losses',
+  lossesHint: 'Shares of capacity. Unexplained is slow running, and stops that nobody logged.',
+  otherReasons: 'Other',
+  pointsOnBefore: '{{change}} on the period before',
+  percentOnBefore: '{{change}}% on the period before',
 };
 
 export const analytics = {
@@ -59,6 +60,8 @@ export const analytics = {
   stopRate: '{{rate}} stops per 100,000 picks',
   missingCounts_one: '{{count}} shift with no count',
   missingCounts_other: '{{count}} shifts with no count',
+  lost: '{{amount}} lost',
+  reasonsAndRepairs: 'Reasons and repairs',
 };
 
 export const checks = {
@@ -160,4 +163,16 @@ export const earnings = {
   slip: 'Wage slip',
   slips: 'Share slips as PDF',
   signature: 'Received',
+};
+
+export const brief = {
+  title: 'Shift brief',
+  handover: 'Handover note',
+  yourNote: 'Your note for the next shift',
+  usual_one: 'Last {{count}}: {{value}}',
+  usual_other: 'Mean of last {{count}}: {{value}}',
+  worst: 'Lost the most metres',
+  noStops: 'No stops logged',
+  breakdowns: 'Broken down now',
+  beams: 'Beams due within a day',
 };

@@ -98,6 +98,8 @@ export const stopReasons = {
   code: 'Gateway code (optional)',
   codeHint: 'A gateway that sends this stop code gives the reason by itself.',
   hasCode: 'Code {{code}}',
+  minutesHint:
+    'For a reason that takes longer, such as a beam change. Empty: as in the alert rules.',
 };
 
 export const defectTypes = {
@@ -172,6 +174,9 @@ export const alertRules = {
   offlineMinutes: 'Minutes of silence before a loom is offline',
   breakdownImmediate: 'Alert on a breakdown at once',
   breakdownHint: 'When off, it waits like any other stop.',
+  escalateMinutes: 'Tell managers only after (minutes)',
+  escalateHint:
+    'They hear only of alerts that nobody has taken, or that nobody else would hear. Empty: of all, at once.',
 };
 
 export const styles = {

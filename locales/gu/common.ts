@@ -68,6 +68,7 @@ export const units = {
   },
   days_one: '{{count}} દિવસ',
   days_other: '{{count}} દિવસ',
+  perMin: '{{value}}/મિ',
 };
 
 export const figures = {
@@ -78,6 +79,7 @@ export const figures = {
   downtime: 'બંધ સમય',
   idle: 'ખાલી સમય',
   stoppages: 'રુકાવટો',
+  lostMetres: 'મીટરનું નુકસાન',
 };
 
 export const connection = {

@@ -44,6 +44,7 @@ export const problems = {
   bad_currency: 'ચલણનો કોડ આપો, જેમ કે INR',
   bad_piece_rate: '4 દશાંશ સુધીની રકમ આપો, જેમ કે "1.85"',
   bad_amount: 'શૂન્ય સિવાયની રકમ આપો, જેમ કે "500"',
+  handover_too_long: 'વધુમાં વધુ 600 અક્ષર લખો',
 };
 
 export const refusals = {
@@ -125,4 +126,8 @@ export const refusals = {
   no_piece_rates: 'પહેલાં મજૂરીનો દર નક્કી કરો',
   period_not_ended: 'છેલ્લી પાળી પૂરી થાય પછી જ ગાળો બંધ થઈ શકે',
   period_not_next: 'ગાળો છેલ્લા બંધ ગાળાના બીજા દિવસથી શરૂ થવો જોઈએ',
+  not_a_fitter: 'આ ફક્ત ફિટર, સુપરવાઇઝર કે મેનેજર કરી શકે',
+  not_a_breakdown: 'આ રુકાવટ ખરાબી નથી',
+  factory_full: 'આ એક ફેક્ટરીની મર્યાદાથી વધુ છે',
+  sign_up_closed: 'આ સર્વર પર સાઇન અપ બંધ છે. તમારા મેનેજર પાસે આમંત્રણ માગો',
 };

@@ -56,7 +56,7 @@ export const profile = {
   passwordChanged: 'પાસવર્ડ બદલાઈ ગયો',
   notifications: 'સૂચનાઓ',
   notificationsHint: 'દરેક એલર્ટની સૂચના મેળવો',
-  notificationsOperator: 'સૂચનાઓ સુપરવાઇઝર અને મેનેજરને જાય છે',
+  notificationsOperator: 'તમારું કોઈ લૂમ લાંબું બંધ રહે તો સૂચના મેળવો',
   pushNotSetUp: 'આ સર્વર પર સૂચનાઓ ચાલુ કરેલી નથી. એલર્ટ તો પણ એલર્ટ ટૅબમાં દેખાશે.',
   pushDenied: 'સૂચનાઓ બંધ છે',
   pushDeniedHint: 'ફોનના સેટિંગમાં સૂચનાઓ ખોલો અને Weftwatch ને મંજૂરી આપો.',
@@ -65,6 +65,9 @@ export const profile = {
   signOutTitle: 'સાઇન આઉટ કરવું છે?',
   signOutMessage: 'ફરી સાઇન ઇન કરવા કનેક્શન જોઈશે.',
   signOutNeedsCode: 'ફરી સાઇન ઇન કરવા નવો કોડ જોઈશે.',
+  notificationsFitter: 'દરેક ખરાબીની સૂચના મેળવો',
+  longStops: 'લાંબી રુકાવટો',
+  briefHint: 'દરેક પાળી પછી સૂચના મેળવો',
 };
 
 export const users = {

@@ -35,6 +35,11 @@ export const stoppages = {
   changeReason: 'કારણ બદલો',
   keepTheirs: 'એ જ કારણ રાખો',
   useMine: 'મારું કારણ મૂકો',
+  tick: '{{code}} પસંદ કરો',
+  atLeast: '{{minutes}} મિનિટ કે વધુ',
+  longExplained: 'દરેક લાંબી રુકાવટનું કારણ નોંધાયું છે',
+  oneReasonFor_one: '{{count}} રુકાવટનું કારણ આપો',
+  oneReasonFor_other: '{{count}} રુકાવટોનું એક કારણ આપો',
 };
 
 export const powerCuts = {
@@ -126,6 +131,7 @@ export const entries = {
     defects: 'ખામીઓ',
     beams: 'બીમ',
     setups: 'સેટઅપ',
+    repairs: 'મરામત',
   },
   correct: 'સુધારો',
   voidIt: 'તેને રદ કરો',
@@ -183,6 +189,9 @@ export const outbox = {
     voidBeam: 'બીમ રદ કરો',
     changeStyle: 'જાત બદલી',
     voidStyleChange: 'સેટઅપ રદ કરો',
+    take: 'ખરાબી જોવી',
+    repair: 'મરામત',
+    handoverNote: 'આગલી પાળી માટે નોંધ',
   },
   waitingForAnswer: 'મોકલી, જવાબની રાહ',
   someone: 'અગાઉના વપરાશકર્તા',
@@ -192,4 +201,22 @@ export const outbox = {
   entriesRefused_other: '{{count}} એન્ટ્રી નામંજૂર',
   needsAuthor: 'એન્ટ્રી કરનાર અહીં સાઇન ઇન કરે ત્યાં સુધી તે આ ફોન પર રહેશે.',
   sentInTheirName: 'કનેક્શન મળતાં જ એન્ટ્રી તે કરનારના નામે મોકલાશે.',
+};
+
+export const repairs = {
+  title: 'મરામત',
+  fitter: 'ફિટર',
+  fitterHint: 'દરેક લૂમની ખરાબીની જાણ થાય છે, અને તે પૂરી કરી શકે છે',
+  take: 'હું જોઉં છું',
+  isOnIt: '{{name}} જોઈ રહ્યા છે',
+  repaired: 'રિપેર થઈ ગયું',
+  addNote: 'મરામત નોંધો',
+  whatWasDone: 'શું કર્યું (જરૂરી નથી)',
+  part: 'પાર્ટ (જરૂરી નથી)',
+  breakdowns: 'ખરાબીઓ',
+  meanToCome: 'કોઈના આવવાનો સરેરાશ સમય',
+  meanToRepair: 'મરામતનો સરેરાશ સમય',
+  cameIn: '{{duration}} માં આવ્યા',
+  repairedIn: '{{duration}} માં રિપેર થયું',
+  none: 'કોઈ ખરાબી નથી',
 };

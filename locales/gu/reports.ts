@@ -14,9 +14,6 @@ export const reports = {
   missingCounts_one: '{{count}} ગણતરી ખૂટે છે: એક લૂમ ચાલી પણ ગણાઈ નહીં, જેથી કાર્યક્ષમતા ઓછી દેખાય છે.',
   missingCounts_other: '{{count}} ગણતરી ખૂટે છે: લૂમ ચાલી પણ ગણાઈ નહીં, જેથી કાર્યક્ષમતા ઓછી દેખાય છે.',
   outsideShifts: 'પાળીની બહાર: {{amount}}, જે આ કુલમાં નથી.',
-  capacity: 'ક્ષમતા ક્યાં ગઈ',
-  capacityHint: 'અજ્ઞાત એટલે ધીમી ચાલ અને કોઈએ ન નોંધેલી રુકાવટો.',
-  woven: 'વણાયું',
   unexplained: 'અજ્ઞાત',
   byDay: 'દરેક દિવસની કાર્યક્ષમતા',
   byDaySummary: 'દરેક દિવસની કાર્યક્ષમતા, {{lowest}} થી {{highest}} સુધી.',
@@ -34,10 +31,14 @@ export const reports = {
   pdfTitle: 'Weftwatch નો ઉત્પાદન રિપોર્ટ, {{time}}',
   notCounted_one: 'આ પાળીમાં {{count}} લૂમની ગણતરી હજી બાકી છે. તેનો સમય કાર્યક્ષમતામાં ગણ્યો નથી.',
   notCounted_other: 'આ પાળીમાં {{count}} લૂમની ગણતરી હજી બાકી છે. તેમનો સમય કાર્યક્ષમતામાં ગણ્યો નથી.',
-  notCountedYet: 'ગણતરી હજી બાકી',
   filter: { shiftId: 'પાળી', operatorId: 'ઑપરેટર', styleId: 'જાત', hall: 'હૉલ' },
   all: { shiftId: 'બધી પાળી', operatorId: 'બધા ઑપરેટર', styleId: 'બધી જાતો', hall: 'બધા હૉલ' },
   workbook: 'Excel ફાઇલ મોકલો',
+  losses: 'નુકસાન',
+  lossesHint: 'ક્ષમતાનો ભાગ. કારણ વગરનો ભાગ એટલે ધીમી ચાલ અને ન નોંધાયેલી રુકાવટો.',
+  otherReasons: 'બાકીનાં કારણો',
+  pointsOnBefore: 'અગાઉના ગાળાથી {{change}}',
+  percentOnBefore: 'અગાઉના ગાળાથી {{change}}%',
 };
 
 export const analytics = {
@@ -50,6 +51,8 @@ export const analytics = {
   stopRate: 'દર એક લાખ પિકે {{rate}} રુકાવટો',
   missingCounts_one: '{{count}} પાળી ગણતરી વગર',
   missingCounts_other: '{{count}} પાળીઓ ગણતરી વગર',
+  lost: '{{amount}} નું નુકસાન',
+  reasonsAndRepairs: 'કારણો અને મરામત',
 };
 
 export const checks = {
@@ -146,4 +149,16 @@ export const earnings = {
   slip: 'મજૂરીની ચિઠ્ઠી',
   slips: 'ચિઠ્ઠીઓની PDF મોકલો',
   signature: 'રકમ મળી',
+};
+
+export const brief = {
+  title: 'પાળીનો સાર',
+  handover: 'આગલી પાળી માટે નોંધ',
+  yourNote: 'આગલી પાળી માટે તમારી નોંધ',
+  usual_one: 'છેલ્લી {{count}}: {{value}}',
+  usual_other: 'છેલ્લી {{count}} ની સરેરાશ: {{value}}',
+  worst: 'સૌથી વધુ મીટરનું નુકસાન',
+  noStops: 'કોઈ રુકાવટ નોંધાઈ નથી',
+  breakdowns: 'અત્યારે ખરાબ',
+  beams: 'એક દિવસમાં પૂરા થનારા બીમ',
 };

@@ -96,6 +96,7 @@ export const stopReasons = {
   code: 'ગેટવે કોડ (વૈકલ્પિક)',
   codeHint: 'ગેટવે આ કોડ મોકલે તો કારણ આપમેળે લાગી જાય છે.',
   hasCode: 'કોડ {{code}}',
+  minutesHint: 'વધુ સમય લેતા કારણ માટે, જેમ કે બીમ બદલવો. ખાલી: એલર્ટના નિયમો મુજબ.',
 };
 
 export const defectTypes = {
@@ -166,6 +167,8 @@ export const alertRules = {
   offlineMinutes: 'કેટલી મિનિટ રીડિંગ ન આવે તો લૂમ ઑફલાઇન',
   breakdownImmediate: 'ખરાબી પર તરત એલર્ટ',
   breakdownHint: 'બંધ હોય તો તે પણ સામાન્ય રુકાવટની જેમ રાહ જોશે.',
+  escalateMinutes: 'મેનેજરને આટલી મિનિટ પછી જ જણાવો',
+  escalateHint: 'તેમને એ જ એલર્ટ મળશે જે કોઈએ લીધાં નથી, કે બીજા કોઈને મળતાં નથી. ખાલી: બધાં, તરત.',
 };
 
 export const styles = {

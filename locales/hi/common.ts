@@ -68,6 +68,7 @@ export const units = {
   },
   days_one: '{{count}} दिन',
   days_other: '{{count}} दिन',
+  perMin: '{{value}}/मि',
 };
 
 export const figures = {
@@ -78,6 +79,7 @@ export const figures = {
   downtime: 'बंद समय',
   idle: 'खाली समय',
   stoppages: 'रुकावटें',
+  lostMetres: 'मीटर का नुकसान',
 };
 
 export const connection = {

@@ -44,6 +44,7 @@ export const problems = {
   bad_currency: 'मुद्रा का कोड दें, जैसे INR',
   bad_piece_rate: '4 दशमलव तक की रकम दें, जैसे "1.85"',
   bad_amount: 'शून्य के अलावा कोई रकम दें, जैसे "500"',
+  handover_too_long: 'ज़्यादा से ज़्यादा 600 अक्षर लिखें',
 };
 
 export const refusals = {
@@ -125,4 +126,8 @@ export const refusals = {
   no_piece_rates: 'पहले मज़दूरी की दर तय करें',
   period_not_ended: 'आखिरी शिफ़्ट खत्म होने पर ही अवधि बंद हो सकती है',
   period_not_next: 'अवधि पिछली बंद अवधि के अगले दिन से शुरू होनी चाहिए',
+  not_a_fitter: 'यह केवल फ़िटर, सुपरवाइज़र या मैनेजर कर सकते हैं',
+  not_a_breakdown: 'यह रुकावट खराबी नहीं है',
+  factory_full: 'यह एक फ़ैक्टरी की सीमा से ज़्यादा है',
+  sign_up_closed: 'इस सर्वर पर साइन अप बंद है। अपने मैनेजर से न्योता माँगें',
 };

@@ -56,7 +56,7 @@ export const profile = {
   passwordChanged: 'पासवर्ड बदल गया',
   notifications: 'सूचनाएँ',
   notificationsHint: 'हर अलर्ट की सूचना पाएँ',
-  notificationsOperator: 'सूचनाएँ सुपरवाइज़र और मैनेजर को जाती हैं',
+  notificationsOperator: 'आपका कोई लूम देर तक रुके तो सूचना पाएँ',
   pushNotSetUp: 'इस सर्वर पर सूचनाएँ चालू नहीं हैं। अलर्ट फिर भी अलर्ट टैब में दिखेंगे।',
   pushDenied: 'सूचनाएँ बंद हैं',
   pushDeniedHint: 'फ़ोन की सेटिंग में सूचनाएँ खोलें और Weftwatch को अनुमति दें।',
@@ -65,6 +65,9 @@ export const profile = {
   signOutTitle: 'साइन आउट करें?',
   signOutMessage: 'फिर साइन इन करने के लिए कनेक्शन चाहिए होगा।',
   signOutNeedsCode: 'फिर से साइन इन करने के लिए नया कोड लगेगा।',
+  notificationsFitter: 'हर खराबी की सूचना पाएँ',
+  longStops: 'लंबी रुकावटें',
+  briefHint: 'हर शिफ़्ट के बाद सूचना पाएँ',
 };
 
 export const users = {

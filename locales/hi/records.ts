@@ -35,6 +35,11 @@ export const stoppages = {
   changeReason: 'कारण बदलें',
   keepTheirs: 'वही कारण रखें',
   useMine: 'मेरा कारण लगाएँ',
+  tick: '{{code}} चुनें',
+  atLeast: '{{minutes}} मिनट या ज़्यादा',
+  longExplained: 'हर लंबी रुकावट का कारण दर्ज है',
+  oneReasonFor_one: '{{count}} रुकावट का कारण दें',
+  oneReasonFor_other: '{{count}} रुकावटों का एक कारण दें',
 };
 
 export const powerCuts = {
@@ -126,6 +131,7 @@ export const entries = {
     defects: 'दोष',
     beams: 'बीम',
     setups: 'सेटअप',
+    repairs: 'मरम्मत',
   },
   correct: 'सुधारें',
   voidIt: 'इसे रद्द करें',
@@ -183,6 +189,9 @@ export const outbox = {
     voidBeam: 'बीम रद्द करें',
     changeStyle: 'किस्म बदली',
     voidStyleChange: 'सेटअप रद्द करें',
+    take: 'खराबी देखना',
+    repair: 'मरम्मत',
+    handoverNote: 'अगली शिफ़्ट के लिए नोट',
   },
   waitingForAnswer: 'भेज दी, जवाब का इंतज़ार',
   someone: 'पिछला उपयोगकर्ता',
@@ -192,4 +201,22 @@ export const outbox = {
   entriesRefused_other: '{{count}} एंट्री नामंज़ूर',
   needsAuthor: 'एंट्री इस फ़ोन पर रहेंगी, जब तक उन्हें करने वाले यहाँ साइन इन न करें।',
   sentInTheirName: 'कनेक्शन मिलते ही एंट्री उन्हें करने वाले के नाम से भेज दी जाएँगी।',
+};
+
+export const repairs = {
+  title: 'मरम्मत',
+  fitter: 'फ़िटर',
+  fitterHint: 'हर लूम की खराबी की खबर मिलती है, और उसे खत्म कर सकते हैं',
+  take: 'मैं देख रहा हूँ',
+  isOnIt: '{{name}} देख रहे हैं',
+  repaired: 'ठीक हो गया',
+  addNote: 'मरम्मत दर्ज करें',
+  whatWasDone: 'क्या किया (ज़रूरी नहीं)',
+  part: 'पुर्ज़ा (ज़रूरी नहीं)',
+  breakdowns: 'खराबियाँ',
+  meanToCome: 'किसी के आने का औसत समय',
+  meanToRepair: 'मरम्मत का औसत समय',
+  cameIn: '{{duration}} में आए',
+  repairedIn: '{{duration}} में ठीक हुआ',
+  none: 'कोई खराबी नहीं',
 };

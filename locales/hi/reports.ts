@@ -14,9 +14,6 @@ export const reports = {
   missingCounts_one: '{{count}} गिनती बाकी है: एक लूम चला पर गिना नहीं गया, जिससे दक्षता कम दिखती है।',
   missingCounts_other: '{{count}} गिनती बाकी हैं: लूम चले पर गिने नहीं गए, जिससे दक्षता कम दिखती है।',
   outsideShifts: 'शिफ़्ट के बाहर: {{amount}}, जो इस कुल में नहीं हैं।',
-  capacity: 'क्षमता कहाँ गई',
-  capacityHint: 'अज्ञात यानी धीमी चाल और वे रुकावटें जो किसी ने दर्ज नहीं कीं।',
-  woven: 'बुना',
   unexplained: 'अज्ञात',
   byDay: 'हर दिन की दक्षता',
   byDaySummary: 'हर दिन की दक्षता, {{lowest}} से {{highest}} तक।',
@@ -34,10 +31,14 @@ export const reports = {
   pdfTitle: 'Weftwatch की उत्पादन रिपोर्ट, {{time}}',
   notCounted_one: 'इस शिफ़्ट में {{count}} लूम की गिनती अभी बाकी है। उसका समय दक्षता में शामिल नहीं है।',
   notCounted_other: 'इस शिफ़्ट में {{count}} लूम की गिनती अभी बाकी है। उनका समय दक्षता में शामिल नहीं है।',
-  notCountedYet: 'गिनती अभी बाकी',
   filter: { shiftId: 'शिफ़्ट', operatorId: 'ऑपरेटर', styleId: 'किस्म', hall: 'हॉल' },
   all: { shiftId: 'सभी शिफ़्ट', operatorId: 'सभी ऑपरेटर', styleId: 'सभी किस्में', hall: 'सभी हॉल' },
   workbook: 'Excel फ़ाइल भेजें',
+  losses: 'नुकसान',
+  lossesHint: 'क्षमता का हिस्सा। बिना कारण वाला हिस्सा धीमी चाल और बिना दर्ज रुकावटें हैं।',
+  otherReasons: 'बाकी कारण',
+  pointsOnBefore: 'पिछली अवधि से {{change}}',
+  percentOnBefore: 'पिछली अवधि से {{change}}%',
 };
 
 export const analytics = {
@@ -50,6 +51,8 @@ export const analytics = {
   stopRate: 'हर एक लाख पिक पर {{rate}} रुकावटें',
   missingCounts_one: '{{count}} शिफ़्ट बिना गिनती',
   missingCounts_other: '{{count}} शिफ़्टें बिना गिनती',
+  lost: '{{amount}} का नुकसान',
+  reasonsAndRepairs: 'कारण और मरम्मत',
 };
 
 export const checks = {
@@ -147,4 +150,16 @@ export const earnings = {
   slip: 'मज़दूरी की पर्ची',
   slips: 'पर्चियों की PDF भेजें',
   signature: 'रकम मिली',
+};
+
+export const brief = {
+  title: 'शिफ़्ट का सार',
+  handover: 'अगली शिफ़्ट के लिए नोट',
+  yourNote: 'अगली शिफ़्ट के लिए आपका नोट',
+  usual_one: 'पिछली {{count}}: {{value}}',
+  usual_other: 'पिछली {{count}} का औसत: {{value}}',
+  worst: 'सबसे ज़्यादा मीटर का नुकसान',
+  noStops: 'कोई रुकावट दर्ज नहीं',
+  breakdowns: 'अभी खराब',
+  beams: 'एक दिन में खत्म होने वाले बीम',
 };

@@ -98,6 +98,7 @@ export const stopReasons = {
   code: 'गेटवे कोड (वैकल्पिक)',
   codeHint: 'गेटवे यह कोड भेजे तो कारण अपने आप लग जाता है।',
   hasCode: 'कोड {{code}}',
+  minutesHint: 'ज़्यादा समय लेने वाले कारण के लिए, जैसे बीम बदलना। खाली: अलर्ट के नियमों के अनुसार।',
 };
 
 export const defectTypes = {
@@ -168,6 +169,8 @@ export const alertRules = {
   offlineMinutes: 'कितने मिनट रीडिंग न आने पर लूम ऑफ़लाइन',
   breakdownImmediate: 'खराबी पर तुरंत अलर्ट',
   breakdownHint: 'बंद हो तो यह भी आम रुकावट की तरह इंतज़ार करेगा।',
+  escalateMinutes: 'मैनेजर को इतने मिनट बाद ही बताएँ',
+  escalateHint: 'उन्हें वही अलर्ट मिलेंगे जो किसी ने नहीं लिए, या जो और किसी को नहीं मिलते। खाली: सभी, तुरंत।',
 };
 
 export const styles = {

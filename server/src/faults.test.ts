@@ -7,7 +7,7 @@ import { backendForFile } from '../test/backendForFile';
 import { queueMail } from './commands/notices/mailQueue';
 import { sql } from './db/sql/query';
 import { releaseAbandonedJobs } from './jobs/deliveries';
-import { rulesAcrossOutages } from './jobs/timedJobs';
+import { rulesJob } from './jobs/timedJobs';
 
 const backend = backendForFile();
 
@@ -15,26 +15,35 @@ const expectErrorsInTheLog = () => {
   backend.services.log.level = 'silent';
 };
 
-/** To the server this is a restart of PostgreSQL, but it touches only this file's database. */
-const whileDatabaseIsAway = async (during) => {
+/** To the server this is a restart of PostgreSQL with a fault, but it touches only this file's database. */
+const whileDatabaseHas = (fault, mend) => async (during) => {
   expectErrorsInTheLog();
   const { url } = backend.services.db;
   const name = databaseNameOf(url);
   const admin = new pg.Client(siblingUrl(url, 'postgres'));
   await admin.connect();
-  try {
-    await admin.query(`ALTER DATABASE ${name} ALLOW_CONNECTIONS false`);
+  const restartWith = async (setting) => {
+    await admin.query(`ALTER DATABASE ${name} ${setting}`);
     await admin.query(
       `SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
        WHERE datname = $1 AND usename = current_user`,
       [name],
     );
+  };
+  try {
+    await restartWith(fault);
     return await during();
   } finally {
-    await admin.query(`ALTER DATABASE ${name} ALLOW_CONNECTIONS true`);
+    await restartWith(mend);
     await admin.end();
   }
 };
+
+const whileDatabaseIsAway = whileDatabaseHas('ALLOW_CONNECTIONS false', 'ALLOW_CONNECTIONS true');
+const whileDatabaseIsReadOnly = whileDatabaseHas(
+  'SET default_transaction_read_only = on',
+  'RESET ALL',
+);
 
 const aReportingLoom = async () => {
   const { manager, loom, addGateway } = await backend.aMill();
@@ -51,27 +60,30 @@ const aQueuedMail = async () => {
   return mail;
 };
 
-describe('when the database is away', () => {
+describe.each([
+  ['away', whileDatabaseIsAway],
+  ['read-only', whileDatabaseIsReadOnly],
+])('when the database is %s', (_state, meanwhile) => {
   it('/health says so, until it is back', async () => {
     const health = () => call(backend, 'GET', '/health');
 
-    expect(await whileDatabaseIsAway(health)).toMatchObject(refused(503, 'unavailable'));
+    expect(await meanwhile(health)).toMatchObject(refused(503, 'unavailable'));
     expect((await health()).status).toBe(200);
   });
 
   it('a phone is told to try again, and is not signed out', async () => {
     const { manager, loom } = await backend.aMill();
 
-    const answer = await whileDatabaseIsAway(() => manager.count(loom, 500));
+    const answer = await meanwhile(() => manager.count(loom, 500));
 
     expect(answer).toMatchObject(refused(503, 'unavailable'));
   });
 
   it('the silence of the looms is not held against them', async () => {
     const { manager, loom } = await aReportingLoom();
-    const applyRules = rulesAcrossOutages();
+    const applyRules = rulesJob();
     backend.passMinutes(30);
-    await whileDatabaseIsAway(() => expect(applyRules(backend.services)).rejects.toThrow());
+    await meanwhile(() => expect(applyRules(backend.services)).rejects.toThrow());
 
     await applyRules(backend.services);
 

@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { request } from 'node:https';
@@ -19,12 +19,14 @@ const { cert, key } = aCertificate();
 let settings;
 
 beforeAll(async () => {
+  execFileSync(process.execPath, ['server/build.js']);
   const folder = mkdtempSync(join(tmpdir(), 'weftwatch-'));
   settings = {
     DATABASE_URL: await aDatabase(),
     TOKEN_SECRET: newSecret(),
     SMTP_URL: 'smtp://127.0.0.1',
     MAIL_FROM: 'mill@example.com',
+    SIGN_UP: 'open',
     HOST: '127.0.0.1',
     PORT: '0',
     LOG_LEVEL: 'debug',
@@ -41,13 +43,13 @@ beforeAll(async () => {
 
 const launch = (more?) => {
   const env = { ...process.env, ...settings, ...more };
-  const child = spawn(process.execPath, ['--import', 'tsx', 'server/src/main.ts'], { env });
+  const child = spawn(process.execPath, ['server/dist/main.js'], { env });
   onTestFinished(() => void child.kill('SIGKILL'));
   return { child, exited: once(child, 'exit') };
 };
 
-const aProductionServer = async () => {
-  const { child, exited } = launch();
+const aProductionServer = async (more?) => {
+  const { child, exited } = launch(more);
   const log = [];
   createInterface(child.stdout).on('line', (line) => log.push(JSON.parse(line)));
   const logged = (isWanted) => vi.waitUntil(() => log.find(isWanted), { timeout: 50_000 });
@@ -105,6 +107,23 @@ describe('the production server', () => {
       expect(JSON.stringify(server.log)).not.toContain(secret);
     }
   });
+});
+
+it('is closed to strangers once it has a factory, unless it is set to be open', async () => {
+  const DATABASE_URL = await aDatabase();
+  onTestFinished(() => dropDatabase(DATABASE_URL));
+  const server = await aProductionServer({ DATABASE_URL, SIGN_UP: '' });
+  const early = await server.post('/auth/register', aPerson());
+  await aManager(server);
+
+  const factory = { name: 'Other', timeZone: 'UTC', targetEfficiencyPct: 85 };
+  expect([
+    await server.post('/auth/register', aPerson()),
+    await server.post('/factory', factory, early.accessToken),
+  ]).toMatchObject([
+    { status: 403, code: 'sign_up_closed' },
+    { status: 403, code: 'sign_up_closed' },
+  ]);
 });
 
 describe('SIGTERM', () => {

@@ -27,6 +27,7 @@ const main = async () => {
     log: createLog(settings.LOG_LEVEL),
     tokenSecret: settings.TOKEN_SECRET,
     publicUrl: settings.PUBLIC_URL,
+    isSignUpOpen: settings.SIGN_UP === 'open',
     mailer: smtpMailer({ url: settings.SMTP_URL, from: settings.MAIL_FROM }),
     push: relayUrl
       ? relaySender({
@@ -48,8 +49,6 @@ const main = async () => {
     trustedProxies,
     accepts: encryptedOnly(trustedProxies),
   });
-  // graphile-worker leaves a rejection unhandled when PostgreSQL goes away during a delivery.
-  process.on('unhandledRejection', (error) => log.error({ err: error }, 'Unhandled rejection'));
   const stopJobs = await startJobs(services);
   log.info({ port: server.port }, 'Weftwatch is ready');
 

@@ -19,6 +19,8 @@ export interface Services {
   tokenSecret: string;
   /** The server's own address, for links in mail. Without one, they lead straight to the app. */
   publicUrl?: string;
+  /** Otherwise it closes once the first factory exists. */
+  isSignUpOpen: boolean;
   mailer: Mailer;
   /** `null` when no push relay is set up. */
   push: PushSender | null;

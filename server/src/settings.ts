@@ -29,6 +29,12 @@ const fields = z.object({
     .url({ protocol: /^https$/, error: 'needs this server’s https address' })
     .transform((url) => url.replace(/\/+$/, ''))
     .optional(),
+  SIGN_UP: z
+    .string()
+    .trim()
+    .toLowerCase()
+    .pipe(z.enum(['open', 'closed'], 'needs open or closed'))
+    .optional(),
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number('needs a port number').int().min(0).max(65535).default(8443),
   TLS_CERT_FILE: file.optional(),

@@ -6,6 +6,7 @@ import { SECOND } from '@weftwatch/domain/time';
 import type { RequestHandler } from 'express';
 import { runMigrations } from 'graphile-worker';
 
+import { connectTo } from './db/database';
 import { migrate } from './db/migrate';
 import { createHttpServer, type Transport } from './http/transport';
 import { deliveryOptions } from './jobs/deliveries';
@@ -31,7 +32,10 @@ export const startServer = async (
   transport: Transport,
   front: RequestHandler[] = [],
 ) => {
-  await migrate(services.db, () => runMigrations(deliveryOptions(services)));
+  const migrating = connectTo(services.db.url, { patient: true });
+  await migrate(migrating, () => runMigrations(deliveryOptions(services))).finally(() =>
+    migrating.sequelize.close(),
+  );
   const server = createHttpServer(transport, createApp(services, transport, front));
   const stopLive = await startLive(services, transport, server);
   try {

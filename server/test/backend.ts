@@ -11,7 +11,7 @@ import {
 import { plainTransport, standInServices } from '../../dev/server/standIns';
 import { openDatabase } from '../src/db/database';
 import { deliveryOptions } from '../src/jobs/deliveries';
-import { runRules } from '../src/jobs/timedJobs';
+import { rulesJob } from '../src/jobs/timedJobs';
 import { createLog } from '../src/log';
 import { startServer } from '../src/startServer';
 import { buildMill } from './mill';
@@ -45,7 +45,7 @@ export const serverOn = async (db, now = at('07:00')) => {
     today: () => backend.now().slice(0, 10),
     setTime: (instant) => clock.hold(Date.parse(instant)),
     passMinutes: (minutes) => clock.hold(clock.now() + minutes * 60_000),
-    runRules: () => runRules(services),
+    runRules: () => rulesJob()(services),
     deliver,
     mailTo: (email) => deliver().then(() => mailer.caught.filter(({ to }) => to === email)),
     pushesTo: (device) => deliver().then(() => push.caught.filter(({ token }) => token === device)),

@@ -25,7 +25,9 @@ export const aFullMill = async (backend) => {
   const [brokenLoom, cutLoom, wiredLoom] = await mill.addLooms(3);
   await mill.assign(operator, [loom, brokenLoom]);
   await ok(manager.start(cutLoom));
-  const floorStop = await ok(manager.write('/floor-stops', { reasonId: reason.id, ...earlier }));
+  const floorStop = await ok(
+    manager.write('/floor-stops', { reasonId: reason.id, kind: 'breakdown', at: at('06:56') }),
+  );
 
   const defectType = await ok(manager.post('/defect-types', { label: 'Slub' }));
 
@@ -34,6 +36,7 @@ export const aFullMill = async (backend) => {
   );
   await ok(manager.put(`/members/${weaver.userId}/pin`, { pin: '1234' }));
 
+  await ok(manager.patch(`/members/${operator.userId}`, { fitter: true }));
   const style = await ok(manager.post('/styles', { name: 'Twill', picksPerMetre: 2000 }));
 
   return {
@@ -75,7 +78,7 @@ export const aFullMill = async (backend) => {
     gateway: await mill.addGateway([wiredLoom]),
     entry: await ok(operator.count(loom, 500)),
     beam: await ok(operator.write(`/looms/${loom.id}/beams`, { lengthMetres: 900, ...earlier })),
-    stoppage: await ok(operator.startStoppage(brokenLoom, { kind: 'breakdown', ...earlier })),
+    stoppage: await ok(operator.startStoppage(brokenLoom, { kind: 'breakdown', at: at('06:56') })),
     alert: (await manager.alerts())[0],
     issue: await ok(
       operator.write('/quality-issues', {

@@ -25,6 +25,8 @@ describe('a list of 60', () => {
       ok(send(falling.map((number) => ({ loom: `M${number}`, counter: 0, ...more(number) }))));
     await report(() => ({ status: 'running', at: at('06:00') }));
     await report(() => ({ status, at: at('06:10') }));
+    if (status === 'breakdown') await report(() => ({ status, at: at('07:00') }));
+    await backend.runRules();
     return { manager, report };
   };
 

@@ -92,7 +92,7 @@ const table = {
     'GET /looms/:id/beams': (mill) => ({ id: mill.loom.id, query: { cursor } }),
     'POST /beams/:id/void': (mill) => ({ id: mill.beam.id, body: write({ note: 'Typo' }) }),
     'GET /floor/plan': nothing,
-    'GET /looms/:id': (mill) => ({ id: mill.loom.id }),
+    'GET /looms/:id': (mill) => ({ id: mill.loom.id, query: run(mill) }),
     'GET /looms/:id/count': (mill) => ({ id: mill.loom.id, query: run(mill) }),
     'POST /looms/:id/status': (mill) => ({ id: mill.loom.id, body: write({ status: 'running' }) }),
     'POST /looms/:id/beams': (mill) => ({
@@ -118,6 +118,11 @@ const table = {
       body: write({ reasonId: mill.reason.id, note: 'Knot' }),
     }),
     'POST /stoppages/:id/end': (mill) => ({ id: mill.stoppage.id, body: write() }),
+    'POST /stoppages/:id/take': (mill) => ({ id: mill.stoppage.id, body: write() }),
+    'POST /stoppages/:id/repair': (mill) => ({
+      id: mill.stoppage.id,
+      body: write({ note: 'Worn', part: 'Belt' }),
+    }),
     'GET /production': (mill) => ({ query: { loomId: mill.loom.id, cursor } }),
     'POST /production': (mill) => ({
       body: write({ loomId: mill.loom.id, picks: 500, ...run(mill) }),
@@ -126,7 +131,7 @@ const table = {
     'POST /quality-issues': ({ loom, defectType }) => ({
       body: write({ loomId: loom.id, defectTypeId: defectType.id, metres: 2, note: 'Edge' }),
     }),
-    'GET /alerts': () => ({ query: { state: 'open', cursor } }),
+    'GET /alerts': () => ({ query: { state: 'open', type: 'breakdown', groups: 'whole', cursor } }),
     'GET /alerts/:id': (mill) => ({ id: mill.alert.id }),
   },
   supervisor: {
@@ -161,6 +166,14 @@ const table = {
     'GET /reports/export.csv': report,
     'GET /reports/export.xlsx': report,
     'GET /reports/styles': report,
+    'GET /reports/repairs': report,
+    'GET /brief': (mill) => ({ query: run(mill) }),
+    'GET /to-do': nothing,
+    'POST /handover-notes': (mill) => ({ body: write({ ...run(mill), text: 'Mind L01' }) }),
+    'PATCH /alert-groups/:id': (mill) => ({
+      id: mill.floorStop.id,
+      body: { state: 'acknowledged' },
+    }),
     'POST /style-changes': ({ loom, style }) => ({
       body: write({ loomIds: [loom.id], styleId: style.id }),
     }),

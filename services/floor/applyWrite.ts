@@ -56,6 +56,11 @@ const change = (tile: Tile, write: QueuedWrite, runs: ReturnType<typeof runsAt>)
       return stopTile(wakeTile(tile, runs.current, write.at), write);
     case 'stopFloor':
       return stopTile(tile, write);
+    case 'take':
+      return isOnOpenStoppage
+        ? { ...tile, fitterName: tile.fitterName ?? write.author.shownName ?? null }
+        : tile;
+    case 'repair':
     case 'endStoppage':
     case 'voidStoppage':
       return isOnOpenStoppage ? withStatus(tile, 'running', write.at) : tile;

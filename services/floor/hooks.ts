@@ -1,10 +1,11 @@
+import { spanAt } from '@weftwatch/domain/spans';
 import { shallowEqual } from 'react-redux';
 
 import { starterIconOf } from '@/components/common/icons';
 import { localName } from '@/locales';
 
 import { useAppSelector, usePlan } from '../redux/hooks';
-import { selectHalls, selectLoom, selectStyles } from './selectors';
+import { selectCurrentRun, selectHalls, selectLoom, selectStyles } from './selectors';
 
 export const useLoom = (id: string) => useAppSelector((state) => selectLoom(state, id));
 
@@ -27,3 +28,10 @@ export const useStyleName = () => {
   const styles = useAppSelector(selectStyles);
   return (styleId: string | null) => styles?.find(({ id }) => id === styleId)?.name;
 };
+
+/** Who has a loom now. An operator's plan names nobody else. */
+export const useOperatorName = (loomId: string) =>
+  useAppSelector(
+    (state) =>
+      spanAt(selectCurrentRun(state)?.operatorPeriods[loomId] ?? [], state.clock.now)?.operatorName,
+  );

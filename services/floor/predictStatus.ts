@@ -23,6 +23,7 @@ export const withStatus = (tile: Tile, baseStatus: Tile['baseStatus'], at: strin
         picksPerMin: 0,
         openStoppageId: null,
         openReasonId: null,
+        fitterName: null,
       };
 
 /** A new manual loom counts from the start of the run in which it wakes. */

@@ -21,6 +21,8 @@ export const useFactoryTime = () => {
     ...clock,
     today,
     whenOf,
+    /** The whole date and the time, for paper. */
+    stampOf: (at: Instant) => `${describeDay(dateOf(at))} ${dateOf(at).slice(0, 4)}, ${timeOf(at)}`,
     /** From when until when. One that ends on another day shows both days. */
     periodOf: ({ startAt, endAt }: { startAt: Instant; endAt: Instant | null }) => {
       if (!endAt) return i18n.t('stoppages.since', { time: whenOf(startAt) });

@@ -16,6 +16,7 @@ import { writeSent } from '../redux/outbox';
 import { alertsArrived, floorFetched, stillCurrent, tilesArrived } from '../redux/snapshot';
 import type { AppStore } from '../redux/store';
 import type { ServerClock } from '../ServerClock';
+import { fetchAlerts } from './fetchAlerts';
 import { LiveSocket } from './LiveSocket';
 
 const POLL_EVERY = 10 * SECOND;
@@ -128,7 +129,7 @@ export class FloorSync {
     const answers = await Promise.all([
       session.send(requestTo('GET /floor')),
       session.send(requestTo('GET /floor/plan')),
-      session.send(requestTo('GET /alerts')),
+      fetchAlerts(session.send, store.getState().snapshot.alertPages),
     ]).catch(() => null);
     if (this.isClosed) return;
     // Some captive portals answer in JSON.

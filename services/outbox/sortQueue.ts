@@ -1,7 +1,9 @@
 import type { QueuedWrite } from './writes';
 
 const getsLoomRunning = (write: QueuedWrite) =>
-  write.kind === 'endStoppage' || (write.kind === 'status' && write.body.status === 'running');
+  write.kind === 'endStoppage' ||
+  write.kind === 'repair' ||
+  (write.kind === 'status' && write.body.status === 'running');
 
 const dependsOn = (write: QueuedWrite, stuck: QueuedWrite) =>
   write.targetId === stuck.id ||

@@ -1,3 +1,4 @@
+import { runNameSchema } from '@weftwatch/domain/contracts/shifts';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { z } from 'zod';
@@ -9,7 +10,7 @@ import type { PushService } from './pushService';
 // The app config names this channel as the default.
 const CHANNEL = 'alerts';
 
-const tapSchema = z.object({ alertId: z.string() });
+const tapSchema = z.object({ alertId: z.string(), brief: runNameSchema }).partial();
 
 export const devicePush = (): PushService => {
   // Without a handler, a push that arrives while the app is open is not shown.
@@ -42,7 +43,9 @@ export const devicePush = (): PushService => {
     onOpen: (listener) => {
       const open = ({ notification }: Notifications.NotificationResponse) => {
         Notifications.clearLastNotificationResponse();
-        listener(tapSchema.safeParse(notification.request.content.data).data?.alertId);
+        const { alertId, brief } =
+          tapSchema.safeParse(notification.request.content.data).data ?? {};
+        listener(alertId, brief);
       };
       const coldStart = Notifications.getLastNotificationResponse();
       if (coldStart) open(coldStart);

@@ -18,6 +18,7 @@ export interface Snapshot {
   retired: Floor['retired'] & { asOf: number };
   /** The open and acknowledged ones. */
   alerts: Page<Alert>;
+  alertPages: number;
   updatedAt: number;
 }
 
@@ -27,6 +28,7 @@ const initialState: Snapshot = {
   floorStops: [],
   retired: { picks: 0, capacity: 0, uncountedCapacity: 0, asOf: 0 },
   alerts: { items: [], nextCursor: null },
+  alertPages: 1,
   updatedAt: 0,
 };
 
@@ -69,6 +71,7 @@ export const snapshotSlice = createSlice({
         plan,
         floorStops,
         alerts,
+        alertPages: state.alertPages,
         updatedAt,
         tiles: Object.fromEntries(tiles),
         retired: { ...floor.retired, asOf: updatedAt },
@@ -81,9 +84,9 @@ export const snapshotSlice = createSlice({
       alerts.items = mergeAlerts(alerts.items, payload);
     },
 
-    alertPageArrived: ({ alerts }, { payload }: PayloadAction<Page<Alert>>) => {
-      alerts.items = mergeAlerts(alerts.items, payload.items);
-      alerts.nextCursor = payload.nextCursor;
+    alertPageArrived: (state, { payload }: PayloadAction<Page<Alert>>) => {
+      state.alerts = { ...payload, items: mergeAlerts(state.alerts.items, payload.items) };
+      state.alertPages += 1;
     },
 
     stillCurrent: (state, { payload }: PayloadAction<number>) => {

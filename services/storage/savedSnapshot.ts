@@ -11,6 +11,7 @@ const prefixOf = ({ factoryId }: Member) => `${ALL}4/${factoryId}/`;
 
 // Android cannot read back a value of more than about 2 MB.
 const TILES_PER_KEY = 500;
+const MOST_ALERTS = 500;
 
 /** The operators of a shared device have one copy of the tiles between them, and the rest each their own. */
 export const saveSnapshot = async (store: KeyValueStore, member: Member, snapshot: Snapshot) => {
@@ -20,7 +21,13 @@ export const saveSnapshot = async (store: KeyValueStore, member: Member, snapsho
     `${prefix}tiles/${index}`,
     JSON.stringify(some),
   ]);
-  pairs.push([`${prefix}of/${member.userId}`, JSON.stringify(rest)]);
+  pairs.push([
+    `${prefix}of/${member.userId}`,
+    JSON.stringify({
+      ...rest,
+      alerts: { ...rest.alerts, items: rest.alerts.items.slice(0, MOST_ALERTS) },
+    }),
+  ]);
 
   await store.multiSet(pairs);
   const unsaved = difference(

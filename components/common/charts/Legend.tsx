@@ -5,19 +5,17 @@ import { radii, sizes, spacing } from '@/constants/theme';
 import { Text } from '../Text';
 
 interface LegendProps {
-  entries: readonly { label: string; color: string; value?: string; line?: boolean }[];
+  entries: readonly { label: string; color: string; line?: boolean }[];
 }
 
-/** Entries flow side by side. One with a value takes a line of its own. */
 export const Legend = ({ entries }: LegendProps) => (
   <View style={styles.legend}>
-    {entries.map(({ label, color, value, line }, index) => (
-      <View key={index} accessible style={[styles.entry, !!value && styles.wholeLine]}>
+    {entries.map(({ label, color, line }, index) => (
+      <View key={index} accessible style={styles.entry}>
         <View style={[line ? styles.line : styles.swatch, { backgroundColor: color }]} />
         <Text variant="small" style={styles.label}>
           {label}
         </Text>
-        {!!value && <Text variant="smallStrong">{value}</Text>}
       </View>
     ))}
   </View>
@@ -26,7 +24,6 @@ export const Legend = ({ entries }: LegendProps) => (
 const styles = StyleSheet.create({
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.sm },
   entry: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '100%' },
-  wholeLine: { width: '100%' },
   swatch: { width: sizes.swatch, height: sizes.swatch, borderRadius: radii.bar },
   line: { width: sizes.iconSmall, height: sizes.borderStrong },
   label: { flexGrow: 1, flexShrink: 1 },

@@ -2,14 +2,13 @@ import { canSupervise } from '@weftwatch/domain/permissions';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/common/EmptyState';
-import { GroupedList } from '@/components/common/GroupedList';
 import { Text } from '@/components/common/Text';
 import { ErrorNotice } from '@/components/layout/ErrorNotice';
 import { useAppDispatch, useAppSelector, usePermission } from '@/services/redux/hooks';
 import { alertPageArrived } from '@/services/redux/snapshot';
 import { useFetchFloor } from '@/services/useRuntime';
 
-import { AlertRow } from './AlertRow';
+import { AlertList } from './AlertList';
 import { useLazyOlderAlertsQuery } from './services/api';
 
 /** The open and acknowledged alerts. They are part of the snapshot, so they can be read offline. */
@@ -22,15 +21,13 @@ export const ActiveAlerts = () => {
   const [fetchOlder, older] = useLazyOlderAlertsQuery();
 
   const showOlder = async () => {
-    const page = nextCursor && (await fetchOlder({ cursor: nextCursor })).data;
+    const page = nextCursor && (await fetchOlder({ cursor: nextCursor, groups: 'whole' })).data;
     if (page) dispatch(alertPageArrived(page));
   };
 
   return (
-    <GroupedList
-      items={items}
-      keyOf={({ id }) => id}
-      renderRow={(alert) => <AlertRow alert={alert} />}
+    <AlertList
+      alerts={items}
       empty={
         <EmptyState
           icon="bell-check-outline"

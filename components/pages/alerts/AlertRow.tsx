@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { describeAlert } from '@weftwatch/domain/alerts/wording';
-import type { Alert } from '@weftwatch/domain/contracts/alerts';
+import { describeAlert, describeAlerts } from '@weftwatch/domain/alerts/wording';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -13,22 +12,27 @@ import { palette, spacing } from '@/constants/theme';
 import { useFactoryTime } from '@/services/floor/useFactoryTime';
 import { currentLanguage } from '@/services/language';
 import { useNow } from '@/services/redux/hooks';
-import { describeDuration } from '@/utils/words';
+import { describeDuration, joinFacts } from '@/utils/words';
 
 import { stateTones, typeLooks } from './alertLooks';
+import type { AlertGroup } from './groupAlerts';
 import { useAlertMoves } from './useAlertMoves';
 
 interface AlertRowProps {
-  alert: Alert;
+  group: AlertGroup;
+  onOpenGroup: () => void;
 }
 
-export const AlertRow = ({ alert }: AlertRowProps) => {
+export const AlertRow = ({ group: { id, lead: alert, alerts }, onOpenGroup }: AlertRowProps) => {
+  const isAlone = alerts.length === 1;
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { whenOf } = useFactoryTime();
-  const moves = useAlertMoves(alert);
+  const moves = useAlertMoves(alert, isAlone ? undefined : id);
   const age = describeDuration(useNow() - Date.parse(alert.createdAt));
-  const { title, body } = describeAlert(currentLanguage(), alert);
+  const { title, body } = isAlone
+    ? describeAlert(currentLanguage(), alert)
+    : describeAlerts(currentLanguage(), alerts);
 
   const renderMoves = (_progress: unknown, _drag: unknown, row: SwipeableMethods) => (
     // Screen readers get the same moves as actions on the row.
@@ -42,7 +46,7 @@ export const AlertRow = ({ alert }: AlertRowProps) => {
   return (
     // The list reuses rows. With the key, one that was swiped open does not stay so for the next.
     <Swipeable
-      key={alert.id}
+      key={id}
       enabled={moves.length > 0}
       renderRightActions={renderMoves}
       childrenContainerStyle={styles.row}
@@ -50,7 +54,7 @@ export const AlertRow = ({ alert }: AlertRowProps) => {
       <ListRow
         {...typeLooks[alert.type]}
         title={title}
-        subtitle={`${body}\n${whenOf(alert.createdAt)}`}
+        subtitle={`${body}\n${joinFacts(whenOf(alert.createdAt), alert.fitterName)}`}
         right={
           <View style={styles.state}>
             <Tag label={t(`alerts.state.${alert.state}`)} tone={stateTones[alert.state]} />
@@ -64,7 +68,7 @@ export const AlertRow = ({ alert }: AlertRowProps) => {
         onAccessibilityAction={({ nativeEvent }) =>
           void moves.find(({ name }) => name === nativeEvent.actionName)?.onPress()
         }
-        onPress={() => navigate('Alert', { alertId: alert.id })}
+        onPress={isAlone ? () => navigate('Alert', { alertId: alert.id }) : onOpenGroup}
       />
     </Swipeable>
   );

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Beam } from '@weftwatch/domain/contracts/beams';
-import { DAY } from '@weftwatch/domain/time';
+import { isBeamDue } from '@weftwatch/domain/figures/runOut';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/common/ListRow';
@@ -21,7 +21,7 @@ export const BeamRow = ({ beam }: BeamRowProps) => {
   const runOut = useRunOutWords();
   const now = useNow();
   const left = t('beams.left', { left: formatTenths(beam.metresLeft ?? 0) });
-  const tone = beam.runOutAt && Date.parse(beam.runOutAt) < now + DAY ? tones.warning : tones.info;
+  const tone = isBeamDue(beam, now) ? tones.warning : tones.info;
 
   return (
     <ListRow

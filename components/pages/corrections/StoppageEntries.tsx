@@ -11,6 +11,7 @@ import { useNow, usePermission } from '@/services/redux/hooks';
 import { describeLength, joinFacts } from '@/utils/words';
 
 import { CorrectFloorStopSheet } from '../powerCuts/CorrectFloorStopSheet';
+import { describeRepair } from '../repairs/repairWords';
 import { ReasonSheet } from '../stoppages/ReasonSheet';
 import { useStoppagesInfiniteQuery } from '../stoppages/services/api';
 import { StartStoppageSheet } from '../stoppages/StartStoppageSheet';
@@ -19,9 +20,10 @@ import { RecordList, voidBy, type Correction } from './RecordList';
 
 interface StoppageEntriesProps {
   loom: LoomView;
+  kind?: 'breakdown';
 }
 
-export const StoppageEntries = ({ loom }: StoppageEntriesProps) => {
+export const StoppageEntries = ({ loom, kind }: StoppageEntriesProps) => {
   const { t } = useTranslation();
   const { periodOf } = useFactoryTime();
   const { canExplain } = useAccess();
@@ -57,13 +59,14 @@ export const StoppageEntries = ({ loom }: StoppageEntriesProps) => {
 
   return (
     <RecordList
-      query={useStoppagesInfiniteQuery({ loomId: loom.id })}
+      query={useStoppagesInfiniteQuery({ loomId: loom.id, kind })}
       describe={(stoppage) => ({
         ...kindLook(stoppage.kind),
         title: stoppage.reasonLabel ? localName(stoppage.reasonLabel) : t('stoppages.unassigned'),
         subtitle: joinFacts(
           periodOf(stoppage),
           stoppage.note,
+          describeRepair(stoppage),
           stoppage.endGuessed && t('entries.endGuessed'),
           stoppage.covered && t('entries.covered'),
         ),
@@ -73,7 +76,7 @@ export const StoppageEntries = ({ loom }: StoppageEntriesProps) => {
       empty={
         <EmptyState
           icon="check-all"
-          title={t('entries.noStoppages')}
+          title={t(kind ? 'repairs.none' : 'entries.noStoppages')}
           message={t('entries.noStoppagesHint')}
         />
       }

@@ -3,6 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Figure } from '@/components/common/Figure';
 import { formatPercent } from '@/utils/numbers';
 
+export const toneAgainst = (target: number, percent: number | null) => {
+  if (percent === null) return 'muted';
+  return percent < target ? 'warning' : 'success';
+};
+
 interface EfficiencyFigureProps {
   label?: string;
   percent: number | null;
@@ -24,14 +29,13 @@ export const EfficiencyFigure = ({
   large,
 }: EfficiencyFigureProps) => {
   const { t } = useTranslation();
-  const tone = Number(percent) < target ? 'warning' : 'success';
   return (
     <Figure
       large={large}
       label={label ?? t('figures.efficiency')}
       value={formatPercent(percent)}
       hint={note || t('figures.target', { target: formatPercent(target) })}
-      tone={percent === null || isStale ? 'muted' : tone}
+      tone={isStale ? 'muted' : toneAgainst(target, percent)}
     />
   );
 };

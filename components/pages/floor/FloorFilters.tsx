@@ -1,51 +1,89 @@
 import { loomStatusSchema, type LoomStatus } from '@weftwatch/domain/contracts/looms';
 import { countBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
-import { FilterChips } from '@/components/common/FilterChips';
-import { selectLooms, type LoomView } from '@/services/floor/selectors';
+import { Icon } from '@/components/common/Icon';
+import { statusIcons } from '@/components/common/icons';
+import { PickerChip } from '@/components/common/PickerChip';
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
+import { useColumnCount } from '@/components/layout/useColumnCount';
+import {
+  maxFontScales,
+  palette,
+  radii,
+  sizes,
+  spacing,
+  statusTones,
+  widths,
+} from '@/constants/theme';
+import { useHalls } from '@/services/floor/hooks';
 import { useAppSelector } from '@/services/redux/hooks';
 
-import { HallChips } from './HallChips';
+import { selectHallLooms, type FilterProps } from './floorFilter';
+import { hallOptions } from './HallChips';
 
-/** `null` lets everything through. */
-export interface FloorFilter {
-  status: LoomStatus | null;
-  hall: string | null;
-}
-
-export const passes = (loom: LoomView, { status, hall }: FloorFilter) =>
-  (status === null || loom.status === status) && (hall === null || loom.hall === hall);
-
-interface FloorFiltersProps {
-  filter: FloorFilter;
-  onChange: (filter: FloorFilter) => void;
-}
-
-export const FloorFilters = ({ filter, onChange }: FloorFiltersProps) => {
+/** One row, with every status's count in view. A second tap on a status shows all again. */
+export const FloorFilters = ({ filter, onChange }: FilterProps) => {
   const { t } = useTranslation();
-  const counts = useAppSelector((state) => {
-    const inHall = selectLooms(state).filter((loom) => passes(loom, { ...filter, status: null }));
-    return { ...countBy(inHall, ({ status }) => status), all: inHall.length };
-  }, shallowEqual);
+  const halls = useHalls();
+  const hasRoomForWords = useColumnCount(widths.column) > 1;
+  const counts = useAppSelector(
+    (state) => countBy(selectHallLooms(state, filter.hall), ({ status }) => status),
+    shallowEqual,
+  );
+
+  const renderStatus = (status: LoomStatus) => {
+    const checked = status === filter.status;
+    const { tint, text } = statusTones[status];
+    const color = checked ? palette.onPrimary : text;
+    const count = counts[status] ?? 0;
+    const label = `${t(`common.status.${status}`)} ${count}`;
+    return (
+      <Touchable
+        key={status}
+        role="checkbox"
+        aria-label={label}
+        aria-checked={checked}
+        onDark={checked}
+        onPress={() => onChange({ ...filter, status: checked ? null : status })}
+        style={[styles.status, { backgroundColor: checked ? text : tint }]}
+      >
+        <Icon name={statusIcons[status]} size={sizes.iconSmall} color={color} />
+        <Text variant="smallStrong" color={color} maxFontSizeMultiplier={maxFontScales.bar}>
+          {hasRoomForWords ? label : count}
+        </Text>
+      </Touchable>
+    );
+  };
 
   return (
-    <>
-      <FilterChips
-        label={t('floor.filterByStatus')}
-        options={[
-          { value: null, label: t('floor.all'), count: counts.all },
-          ...loomStatusSchema.options.map((value) => ({
-            value,
-            label: t(`common.status.${value}`),
-            count: counts[value] ?? 0,
-          })),
-        ]}
-        value={filter.status}
-        onChange={(status) => onChange({ ...filter, status })}
-      />
-      <HallChips value={filter.hall} onChange={(hall) => onChange({ ...filter, hall })} />
-    </>
+    <View style={styles.row}>
+      {(halls.length > 1 || filter.hall !== null) && (
+        <PickerChip
+          label={t('floor.filterByHall')}
+          options={hallOptions(halls)}
+          value={filter.hall}
+          onChange={(hall) => onChange({ ...filter, hall })}
+        />
+      )}
+      {loomStatusSchema.options.map(renderStatus)}
+    </View>
   );
 };
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.xs },
+  status: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xxs,
+    minWidth: sizes.touch,
+    minHeight: sizes.touch,
+    borderRadius: radii.card,
+  },
+});

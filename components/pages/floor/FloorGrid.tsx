@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { awaitsFirstCount } from '@weftwatch/domain/counts';
 import { canManage } from '@weftwatch/domain/permissions';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 
@@ -10,45 +8,23 @@ import { CardGrid } from '@/components/layout/CardGrid';
 import { Columns } from '@/components/layout/Columns';
 import { FloorStopNotices } from '@/components/pages/powerCuts/FloorStopNotices';
 import { widths } from '@/constants/theme';
-import { useTarget } from '@/services/floor/hooks';
-import { selectCurrentRun, selectFloorEfficiency, selectLooms } from '@/services/floor/selectors';
+import { selectLooms } from '@/services/floor/selectors';
 import { useAppSelector, usePermission } from '@/services/redux/hooks';
 
-import { EfficiencyFigure } from './EfficiencyFigure';
-import { FloorFilters, passes, type FloorFilter } from './FloorFilters';
+import { EVERYTHING, selectShownLooms, type FilterProps } from './floorFilter';
+import { FloorFilters } from './FloorFilters';
+import { FloorStrip } from './FloorStrip';
 import { LoomTile } from './LoomTile';
 import { SetupCards } from './SetupCards';
-import { ShiftStrip } from './ShiftStrip';
-import { Shortcuts } from './Shortcuts';
+import { ToDoLine } from './ToDoLine';
 
-const EVERYTHING: FloorFilter = { status: null, hall: null };
-
-const FloorEfficiency = () => {
-  const { t } = useTranslation();
-  const percent = useAppSelector(selectFloorEfficiency);
-  const total = useAppSelector((state) =>
-    selectCurrentRun(state) ? selectLooms(state).filter(awaitsFirstCount).length : 0,
-  );
-  const note = total > 0 && t('floor.notCounted', { total });
-
-  return (
-    <EfficiencyFigure
-      label={t('floor.efficiency')}
-      percent={percent}
-      target={useTarget()}
-      note={note}
-    />
-  );
-};
-
-export const FloorGrid = () => {
+export const FloorGrid = ({ filter, onChange }: FilterProps) => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const isManager = usePermission(canManage);
-  const [filter, setFilter] = useState(EVERYTHING);
   const hasLooms = useAppSelector((state) => selectLooms(state).length > 0);
   const ids = useAppSelector(
-    (state) => selectLooms(state).flatMap((loom) => (passes(loom, filter) ? loom.id : [])),
+    (state) => selectShownLooms(state, filter).map(({ id }) => id),
     shallowEqual,
   );
 
@@ -65,7 +41,7 @@ export const FloorGrid = () => {
     <EmptyState
       icon="filter-outline"
       title={t('floor.noMatch')}
-      action={{ label: t('floor.showAll'), onPress: () => setFilter(EVERYTHING) }}
+      action={{ label: t('floor.showAll'), onPress: () => onChange(EVERYTHING) }}
     />
   );
 
@@ -82,16 +58,9 @@ export const FloorGrid = () => {
 
           {hasLooms && (
             <>
-              <Columns
-                left={
-                  <ShiftStrip>
-                    <FloorEfficiency />
-                  </ShiftStrip>
-                }
-                right={<Shortcuts hall={filter.hall} />}
-              />
+              <Columns tight left={<FloorStrip hall={filter.hall} />} right={<ToDoLine />} />
               <FloorStopNotices />
-              <FloorFilters filter={filter} onChange={setFilter} />
+              <FloorFilters filter={filter} onChange={onChange} />
             </>
           )}
         </>

@@ -1,7 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import { FilterChips } from '@/components/common/FilterChips';
+import { i18n } from '@/locales';
 import { useHalls } from '@/services/floor/hooks';
+
+export const hallOptions = (halls: string[]) => [
+  { value: null, label: i18n.t('floor.allHalls') },
+  ...halls.map((hall) => ({ value: hall, label: hall || i18n.t('looms.noHall') })),
+];
 
 interface HallChipsProps {
   /** `null` is every hall. */
@@ -20,10 +26,7 @@ export const HallChips = ({ value, onChange, among }: HallChipsProps) => {
   return (
     <FilterChips
       label={t('floor.filterByHall')}
-      options={[
-        { value: null, label: t('floor.allHalls') },
-        ...halls.map((hall) => ({ value: hall, label: hall || t('looms.noHall') })),
-      ]}
+      options={hallOptions(halls)}
       value={value}
       onChange={onChange}
     />

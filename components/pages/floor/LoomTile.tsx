@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
-import { spacing, typeScale } from '@/constants/theme';
-import { useLoom } from '@/services/floor/hooks';
+import { spacing } from '@/constants/theme';
+import { useLoom, useOperatorName, useStyleName } from '@/services/floor/hooks';
 import { joinFacts } from '@/utils/words';
 
 import { CodeLine } from './CodeLine';
@@ -21,6 +21,8 @@ const Tile = ({ loomId }: LoomTileProps) => {
   const navigation = useNavigation();
   const words = useLoomWords();
   const loom = useLoom(loomId);
+  const styleNameOf = useStyleName();
+  const operatorName = useOperatorName(loomId);
   if (!loom) return null;
 
   const reason = words.reason(loom);
@@ -40,22 +42,21 @@ const Tile = ({ loomId }: LoomTileProps) => {
         onPress={() => navigation.navigate('LoomDetail', { loomId })}
         style={styles.tile}
       >
-        <CodeLine loom={loom} />
-        <StatusLine loom={loom} />
-        <View style={styles.figure}>
+        <CodeLine loom={loom}>
           <Text
-            variant={awaitsCount(loom) ? 'bodyStrong' : 'figure'}
+            variant={awaitsCount(loom) ? 'captionStrong' : 'title'}
             tone={atLastCount ? 'muted' : 'default'}
           >
             {words.efficiency(loom)}
           </Text>
-        </View>
+        </CodeLine>
+        <StatusLine loom={loom} />
         <Text variant="caption" tone="muted">
-          {words.speed(loom)}
+          {joinFacts(words.speed(loom, { isShort: !!atLastCount }), atLastCount)}
         </Text>
         {/* This line is always there, or rows would jump whenever a loom stops. */}
         <Text variant="caption" tone="muted" numberOfLines={1}>
-          {reason || counted || loom.hall || '\u00a0'}
+          {reason || styleNameOf(loom.styleId) || operatorName || '\u00a0'}
         </Text>
       </Touchable>
     </StatusCard>
@@ -68,9 +69,7 @@ export const LoomTile = memo(Tile);
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    paddingVertical: spacing.sm,
-    paddingLeft: spacing.sm,
-    paddingRight: spacing.xs,
+    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.sm,
   },
-  figure: { justifyContent: 'center', minHeight: typeScale.figure.lineHeight },
 });

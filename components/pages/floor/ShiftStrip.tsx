@@ -1,56 +1,82 @@
 import { lengthOf } from '@weftwatch/domain/spans';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
 import { ProgressBar } from '@/components/common/ProgressBar';
-import { Text } from '@/components/common/Text';
+import { Text, type TextTone } from '@/components/common/Text';
 import { spacing } from '@/constants/theme';
 import { selectCurrentRun, selectNextRun } from '@/services/floor/selectors';
 import { useFactoryTime } from '@/services/floor/useFactoryTime';
-import { useAppSelector, useNow } from '@/services/redux/hooks';
+import { useAppSelector, useNow, usePlan } from '@/services/redux/hooks';
 import { describeDuration, joinFacts } from '@/utils/words';
 
+/** The figure that is shown beside the shift's name. */
 interface ShiftStripProps {
-  /** A figure, shown beside the shift's name. */
-  children?: ReactNode;
+  label: string;
+  value: string;
+  hint?: string;
+  tone?: TextTone;
 }
 
-export const ShiftStrip = ({ children }: ShiftStripProps) => {
+export const ShiftStrip = ({ label, value, hint, tone }: ShiftStripProps) => {
   const { t } = useTranslation();
-  const { hoursOf, whenOf } = useFactoryTime();
+  const { hoursOf, whenOf, today } = useFactoryTime();
   const now = useNow();
   const run = useAppSelector(selectCurrentRun);
   const next = useAppSelector(selectNextRun);
+  const dayOff = usePlan()?.daysOff.find(({ date }) => date === today);
 
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
         <View style={styles.shift}>
-          <Text variant="title" role="heading">
-            {run?.name ?? t('floor.noShift')}
+          <Text variant="bodyStrong" role="heading">
+            {run?.name ??
+              (dayOff ? t('floor.dayOff', { label: dayOff.label }) : t('floor.noShift'))}
           </Text>
           <Text variant="caption" tone="muted">
             {run &&
               joinFacts(
-                hoursOf(run),
+                hint && hoursOf(run),
                 t('floor.left', { duration: describeDuration(run.endAt - now) }),
               )}
             {!run && next && t('floor.nextShift', { name: next.name, time: whenOf(next.startAt) })}
           </Text>
         </View>
-        {children}
+        <View accessible aria-label={`${label}: ${joinFacts(value, hint)}`} style={styles.figure}>
+          <Text variant={hint ? 'title' : 'bodyStrong'} tone={tone} align="right">
+            {value}
+          </Text>
+          {hint && (
+            <Text variant="caption" tone="muted" align="right">
+              {hint}
+            </Text>
+          )}
+        </View>
       </View>
       {run && (
-        <ProgressBar label={t('floor.progress')} progress={(now - run.startAt) / lengthOf(run)} />
+        <ProgressBar
+          thin
+          label={t('floor.progress')}
+          progress={(now - run.startAt) / lengthOf(run)}
+        />
       )}
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, justifyContent: 'center' },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  card: {
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   shift: { flex: 1 },
+  figure: { maxWidth: '50%' },
 });

@@ -32,6 +32,6 @@ export const StatusLine = ({ loom, large }: StatusLineProps) => {
 };
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  words: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
+  words: { flexShrink: 1 },
 });

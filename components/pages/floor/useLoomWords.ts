@@ -1,4 +1,4 @@
-import type { RunCount } from '@weftwatch/domain/contracts/floor';
+import type { RunCount, Tile } from '@weftwatch/domain/contracts/floor';
 import { countedEfficiencyPct } from '@weftwatch/domain/efficiency';
 import { MINUTE } from '@weftwatch/domain/time';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +16,7 @@ export const isStopped = ({ baseStatus }: LoomView) =>
 const COUNT_IS_OLD = 15 * MINUTE;
 
 /** Its figure would be 0.0%, which would say that it had woven nothing. */
-export const awaitsCount = (loom: LoomView) =>
+export const awaitsCount = (loom: Tile) =>
   !loom.gatewayId && !loom.lastCountAt && loom.picks === 0 && loom.uncountedCapacity > 0;
 
 /** A loom's state in words, the same wherever it is shown. */
@@ -34,8 +34,11 @@ export const useLoomWords = () => {
       ),
     reason: (loom: LoomView) =>
       isStopped(loom) &&
-      localName(
-        reasons?.find(({ id }) => id === loom.openReasonId)?.label ?? t('stoppages.noReasonYet'),
+      joinFacts(
+        loom.fitterName && t('repairs.isOnIt', { name: loom.fitterName }),
+        localName(
+          reasons?.find(({ id }) => id === loom.openReasonId)?.label ?? t('stoppages.noReasonYet'),
+        ),
       ),
     /** Its figure sinks as an old count falls behind, so this gives the one that it had then. */
     atLastCount: (loom: LoomView) =>
@@ -48,8 +51,8 @@ export const useLoomWords = () => {
       }),
     efficiency: (loom: LoomView) =>
       awaitsCount(loom) ? t('floor.noCountYet') : formatPercent(loom.efficiencyPct),
-    speed: ({ picksPerMin, status }: LoomView) =>
-      t('units.picksPerMin', {
+    speed: ({ picksPerMin, status }: LoomView, { isShort = false } = {}) =>
+      t(isShort ? 'units.perMin' : 'units.picksPerMin', {
         value: picksPerMin === 0 && status === 'running' ? NO_FIGURE : formatWhole(picksPerMin),
       }),
     lastCounted: ({ lastCountAt }: Pick<RunCount, 'lastCountAt'>) =>

@@ -10,39 +10,48 @@ import { SideBySide } from '@/components/common/SideBySide';
 import { Columns } from '@/components/layout/Columns';
 import { Fetched } from '@/components/layout/Fetched';
 import { LiveScreen } from '@/components/layout/LiveScreen';
+import type { Routes } from '@/constants/routes';
 import { useStyles } from '@/services/floor/hooks';
 import { usePermission } from '@/services/redux/hooks';
 import { joinFacts } from '@/utils/words';
 
 import { LoomCharts } from './LoomCharts';
 import { LoomStatusCard } from './LoomStatusCard';
+import { RangeFigures } from './RangeFigures';
 import { useLoomDetailQuery } from './services/api';
 import { ShiftTotals } from './ShiftTotals';
 import { useAnyLoom } from './useAnyLoom';
 import { useLoomActions } from './useLoomActions';
+import { useShownRun } from './useShownRun';
 
-interface LoomDetailProps {
-  loomId: string;
-}
-
-export const LoomDetail = ({ loomId }: LoomDetailProps) => {
+export const LoomDetail = (opened: Routes['LoomDetail']) => {
+  const { loomId, range } = opened;
+  const { pastRun, showRun } = useShownRun(opened);
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const isSupervisor = usePermission(canSupervise);
   const hasStyles = useStyles().length > 0;
   const { actionsFor, sheet } = useLoomActions({ glove: !isSupervisor });
-  const query = useLoomDetailQuery({ id: loomId });
+  const query = useLoomDetailQuery({ id: loomId, ...pastRun });
   const detail = query.currentData;
   const loom = useAnyLoom(loomId);
   const charts = <Fetched query={query}>{(fetched) => <LoomCharts detail={fetched} />}</Fetched>;
   if (!loom) return <LiveScreen title={t('loom.title')}>{charts}</LiveScreen>;
 
-  const { end, start, stop, count, reason, quality, beam, idle } = actionsFor(loom);
+  const { end, start, stop, take, repair, count, reason, quality, beam, idle } = actionsFor(loom);
   const isCountedByGateway = loom.gatewayId !== null && loom.status !== 'offline';
   const lessUrgent = isCountedByGateway
     ? [quality, beam, idle, count]
     : [count, quality, beam, idle];
-  const [main, second, ...others] = compact([end, start, stop, reason, ...lessUrgent]);
+  const [main, second, ...others] = compact([
+    end,
+    start,
+    stop,
+    reason,
+    take,
+    repair,
+    ...lessUrgent,
+  ]);
 
   return (
     <LiveScreen
@@ -66,8 +75,11 @@ export const LoomDetail = ({ loomId }: LoomDetailProps) => {
       <Columns
         left={
           <>
-            <LoomStatusCard loom={loom} operatorName={detail?.operator?.name} />
-            <ShiftTotals loom={loom} detail={detail} />
+            <LoomStatusCard
+              loom={loom}
+              operatorName={pastRun ? undefined : detail?.operator?.name}
+            />
+            <ShiftTotals loom={loom} detail={detail} pastRun={pastRun} onStep={showRun} />
             <ListGroup>
               {others.map(({ icon, label, onPress }) => (
                 <ListRow key={label} icon={icon} title={label} onPress={onPress} />
@@ -87,7 +99,12 @@ export const LoomDetail = ({ loomId }: LoomDetailProps) => {
             </ListGroup>
           </>
         }
-        right={charts}
+        right={
+          <>
+            {range && <RangeFigures query={{ ...range, loomId }} />}
+            {charts}
+          </>
+        }
       />
       {sheet}
     </LiveScreen>

@@ -1,4 +1,3 @@
-import { spanAt } from '@weftwatch/domain/spans';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,9 +7,8 @@ import { StatusLine } from '@/components/pages/floor/StatusLine';
 import { useLoomWords } from '@/components/pages/floor/useLoomWords';
 import { WaitingTag } from '@/components/pages/outbox/WaitingTag';
 import { spacing } from '@/constants/theme';
-import { useStyleName } from '@/services/floor/hooks';
-import { selectCurrentRun, type LoomView } from '@/services/floor/selectors';
-import { useAppSelector } from '@/services/redux/hooks';
+import { useOperatorName, useStyleName } from '@/services/floor/hooks';
+import type { LoomView } from '@/services/floor/selectors';
 import { joinFacts } from '@/utils/words';
 
 import { describeDensity } from '../looms/density';
@@ -26,9 +24,7 @@ export const LoomStatusCard = ({ loom, operatorName }: LoomStatusCardProps) => {
   const words = useLoomWords();
   const reason = words.reason(loom);
   const style = useStyleName()(loom.styleId);
-  const period = useAppSelector((state) =>
-    spanAt(selectCurrentRun(state)?.operatorPeriods[loom.id] ?? [], state.clock.now),
-  );
+  const plannedName = useOperatorName(loom.id);
 
   return (
     <View>
@@ -38,7 +34,7 @@ export const LoomStatusCard = ({ loom, operatorName }: LoomStatusCardProps) => {
           {reason && <Pair label={t('stoppages.reason')} value={reason} />}
           <Pair
             label={t('users.role.operator')}
-            value={period?.operatorName ?? operatorName ?? t('assignments.noOperator')}
+            value={plannedName ?? operatorName ?? t('assignments.noOperator')}
           />
           {style && (
             <Pair

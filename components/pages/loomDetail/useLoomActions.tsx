@@ -10,8 +10,10 @@ import { StartStoppageSheet } from '@/components/pages/stoppages/StartStoppageSh
 import { useLoom } from '@/services/floor/hooks';
 import type { LoomView } from '@/services/floor/selectors';
 import { useAccess } from '@/services/floor/useAccess';
+import { useMember } from '@/services/redux/hooks';
 
 import { BeamWalk } from '../beams/BeamWalk';
+import { RepairSheet } from '../repairs/RepairSheet';
 import { IdleSheet } from './IdleSheet';
 
 const sheets = {
@@ -23,11 +25,16 @@ const sheets = {
 };
 
 type Opened = { loomId: string } & (
-  { sheet: keyof typeof sheets } | { sheet: 'reason'; stoppageId: string }
+  | { sheet: keyof typeof sheets }
+  | { sheet: 'reason'; stoppageId: string }
+  | { sheet: 'repair'; stoppageId: string }
 );
 
 export type LoomActions = Partial<
-  Record<keyof typeof sheets | 'start' | 'end' | 'reason', Required<Action> | false>
+  Record<
+    keyof typeof sheets | 'start' | 'end' | 'reason' | 'take' | 'repair',
+    Required<Action> | false
+  >
 >;
 
 /** The actions that the member may take on a loom now, and the sheet that one of them opened. */
@@ -35,6 +42,7 @@ export const useLoomActions = ({ glove }: { glove: boolean }) => {
   const { t } = useTranslation();
   const { canWrite, canCount } = useAccess();
   const write = useQuickWrite();
+  const isFitter = useMember()?.fitter;
   const [opened, setOpened] = useState<Opened | null>(null);
   const openedLoom = useLoom(opened?.loomId ?? '');
 
@@ -44,10 +52,26 @@ export const useLoomActions = ({ glove }: { glove: boolean }) => {
     const count =
       canCount(loom) &&
       ({ icon: 'counter', label: t('production.title'), onPress: open('count') } as const);
-    if (!canWrite(loom)) return { count };
+    const repairs: LoomActions =
+      isFitter && stoppageId && baseStatus === 'breakdown'
+        ? {
+            take: loom.fitterName === null && {
+              icon: 'wrench-outline',
+              label: t('repairs.take'),
+              onPress: () => write({ kind: 'take', loomId, targetId: stoppageId, body: {} }),
+            },
+            repair: {
+              icon: 'check',
+              label: t('repairs.repaired'),
+              onPress: () => setOpened({ loomId, sheet: 'repair', stoppageId }),
+            },
+          }
+        : {};
+    if (!canWrite(loom)) return { count, ...repairs };
 
     return {
       count,
+      ...repairs,
       stop: (baseStatus === 'running' || loom.isNew) && {
         icon: 'pause',
         label: t('stoppages.start'),
@@ -86,6 +110,15 @@ export const useLoomActions = ({ glove }: { glove: boolean }) => {
       const stoppage = { id: opened.stoppageId, loomId: opened.loomId, reasonId: null };
       return <ReasonSheet stoppage={stoppage} subtitle={openedLoom.code} onClose={onClose} />;
     }
+    if (opened.sheet === 'repair')
+      return (
+        <RepairSheet
+          loomId={opened.loomId}
+          stoppageId={opened.stoppageId}
+          subtitle={openedLoom.code}
+          onClose={onClose}
+        />
+      );
     const OpenSheet = sheets[opened.sheet];
     return <OpenSheet loom={openedLoom} glove={glove} onClose={onClose} />;
   };

@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
-import { SideBySide } from '@/components/common/SideBySide';
 import { Tag } from '@/components/common/Tag';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
@@ -16,10 +15,12 @@ import { StatusLine } from '@/components/pages/floor/StatusLine';
 import { useLoomWords } from '@/components/pages/floor/useLoomWords';
 import type { LoomActions } from '@/components/pages/loomDetail/useLoomActions';
 import { palette, radii, sizes, spacing } from '@/constants/theme';
+import { useStyleName } from '@/services/floor/hooks';
 import { useFactoryTime } from '@/services/floor/useFactoryTime';
 import { formatPercent } from '@/utils/numbers';
 import { joinFacts } from '@/utils/words';
 
+import { describeMetres } from '../reports/reportWords';
 import type { MyLoom } from './useMyLooms';
 
 interface MyLoomCardProps extends MyLoom {
@@ -31,6 +32,7 @@ export const MyLoomCard = ({ loom, startsAt, isAfterShift, actions }: MyLoomCard
   const { navigate } = useNavigation();
   const { timeOf } = useFactoryTime();
   const words = useLoomWords();
+  const style = useStyleName()(loom.styleId);
   // After the bell, what matters to this operator is the run that they worked.
   const endedRun = isAfterShift ? loom.endedRun : null;
   const facts = endedRun
@@ -39,10 +41,10 @@ export const MyLoomCard = ({ loom, startsAt, isAfterShift, actions }: MyLoomCard
         endedRun.lastCountAt && formatPercent(efficiencyPct(endedRun)),
       )
     : joinFacts(
-        words.efficiency(loom),
-        words.reason(loom) ||
-          words.atLastCount(loom) ||
-          (loom.lastCountAt && words.lastCounted(loom)),
+        words.reason(loom),
+        words.atLastCount(loom) || words.efficiency(loom),
+        loom.metres > 0 && describeMetres(loom.metres),
+        style ?? (loom.lastCountAt && !words.atLastCount(loom) && words.lastCounted(loom)),
       );
 
   const renderButton = (
@@ -59,6 +61,7 @@ export const MyLoomCard = ({ loom, startsAt, isAfterShift, actions }: MyLoomCard
           label={label}
           accessibilityLabel={`${label}: ${loom.code}`}
           onPress={action.onPress}
+          style={styles.button}
         />
       )
     );
@@ -66,46 +69,44 @@ export const MyLoomCard = ({ loom, startsAt, isAfterShift, actions }: MyLoomCard
 
   return (
     <Card style={styles.card}>
-      <View style={styles.top}>
-        <View style={styles.status}>
-          <StatusCard loom={loom}>
-            <Touchable
-              haptic
-              aria-label={joinFacts(loom.code, words.status(loom), facts)}
-              onPress={() => navigate('LoomDetail', { loomId: loom.id })}
-              style={styles.facts}
-            >
-              <CodeLine large loom={loom} />
-              <StatusLine large loom={loom} />
-              <Text variant="small" tone="muted" numberOfLines={1}>
-                {facts}
-              </Text>
-            </Touchable>
-          </StatusCard>
-        </View>
-        {actions.quality && (
-          <Touchable
-            haptic
-            aria-label={`${actions.quality.label}: ${loom.code}`}
-            onPress={actions.quality.onPress}
-            style={styles.quality}
-          >
-            <Icon name={actions.quality.icon} size={sizes.iconLarge} color={palette.primary} />
-            <Text variant="captionStrong" tone="primary">
-              {t('myLooms.quality')}
-            </Text>
-          </Touchable>
-        )}
-      </View>
+      <StatusCard loom={loom}>
+        <Touchable
+          haptic
+          aria-label={joinFacts(loom.code, words.status(loom), facts)}
+          onPress={() => navigate('LoomDetail', { loomId: loom.id })}
+          style={styles.facts}
+        >
+          <CodeLine large loom={loom}>
+            <StatusLine large loom={loom} />
+          </CodeLine>
+          <Text variant="small" tone="muted" numberOfLines={1}>
+            {facts}
+          </Text>
+        </Touchable>
+      </StatusCard>
+
       {startsAt ? (
         <Tag icon="lock-clock" label={t('myLooms.yoursFrom', { time: timeOf(startsAt) })} />
       ) : (
-        <SideBySide>
+        <View style={styles.buttons}>
           {renderButton('start', 'go') ||
             renderButton('end', 'go') ||
             renderButton('stop', 'primary')}
           {renderButton('reason', 'secondary') || renderButton('count', 'secondary')}
-        </SideBySide>
+          {actions.quality && (
+            <Touchable
+              haptic
+              aria-label={`${actions.quality.label}: ${loom.code}`}
+              onPress={actions.quality.onPress}
+              style={styles.quality}
+            >
+              <Icon name={actions.quality.icon} size={sizes.iconLarge} color={palette.primary} />
+              <Text variant="captionStrong" tone="primary">
+                {t('myLooms.quality')}
+              </Text>
+            </Touchable>
+          )}
+        </View>
       )}
       {endedRun && <Tag icon="bell-ring-outline" label={t('myLooms.countOnly')} />}
     </Card>
@@ -113,10 +114,10 @@ export const MyLoomCard = ({ loom, startsAt, isAfterShift, actions }: MyLoomCard
 };
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, padding: spacing.md },
-  top: { flexDirection: 'row', gap: spacing.md },
-  status: { flex: 1 },
-  facts: { flexGrow: 1, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
+  card: { flexGrow: 1, gap: spacing.xs, padding: spacing.xs, borderRadius: radii.group },
+  facts: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  buttons: { flexDirection: 'row', gap: spacing.md },
+  button: { flex: 1 },
   quality: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,30 +1,46 @@
 import { useNavigation } from '@react-navigation/native';
-import { keyBy } from 'es-toolkit';
+import { keyBy, sumBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/common/Button';
+import type { Action } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
-import { SideBySide } from '@/components/common/SideBySide';
+import { Icon } from '@/components/common/Icon';
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
 import { CardGrid } from '@/components/layout/CardGrid';
 import { ShiftStrip } from '@/components/pages/floor/ShiftStrip';
 import { useLoomActions } from '@/components/pages/loomDetail/useLoomActions';
-import { sizes, widths } from '@/constants/theme';
+import { maxFontScales, palette, radii, sizes, spacing, widths } from '@/constants/theme';
 import { localName } from '@/locales';
 import { selectLooms } from '@/services/floor/selectors';
 import { useAccess } from '@/services/floor/useAccess';
 import { useFactoryTime } from '@/services/floor/useFactoryTime';
 import { useAppSelector, useNow, usePlan } from '@/services/redux/hooks';
 
+import { describeMetres } from '../reports/reportWords';
 import { MyLoomCard } from './MyLoomCard';
 import { useMyLooms } from './useMyLooms';
 
-const shortcut = { variant: 'secondary', style: { minHeight: sizes.glove } } as const;
+const Shortcut = ({ icon, label, onPress }: Required<Action>) => (
+  <Touchable haptic aria-label={label} onPress={onPress} style={styles.shortcut}>
+    <Icon name={icon} color={palette.primary} />
+    <Text
+      variant="captionStrong"
+      tone="primary"
+      align="center"
+      maxFontSizeMultiplier={maxFontScales.bar}
+    >
+      {label}
+    </Text>
+  </Touchable>
+);
 
 export const MyLoomsGrid = () => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { whenOf } = useFactoryTime();
-  const { canCount, hadLoom } = useAccess();
+  const { canCount, canWrite, hadLoom } = useAccess();
   const hasGatewayLooms = useAppSelector(selectLooms).some(
     (loom) => loom.gatewayId && hadLoom(loom),
   );
@@ -51,28 +67,42 @@ export const MyLoomsGrid = () => {
           <EmptyState icon="account-clock-outline" title={t('myLooms.empty')} message={emptyHint} />
         }
         header={
-          <>
-            <ShiftStrip />
-            <SideBySide>
-              {mine.some(({ loom }) => canCount(loom)) && (
-                <Button
-                  {...shortcut}
-                  label={t('shiftEnd.title')}
-                  onPress={() => navigate('ShiftEndCounts', { hall: null })}
-                />
-              )}
-              {hasGatewayLooms && (
-                <Button
-                  {...shortcut}
-                  label={t('stoppages.needsReason')}
-                  onPress={() => navigate('NeedsReason')}
-                />
-              )}
-            </SideBySide>
-          </>
+          <View style={styles.top}>
+            <ShiftStrip
+              label={t('figures.metres')}
+              value={describeMetres(sumBy(mine, ({ loom }) => (canWrite(loom) ? loom.metres : 0)))}
+            />
+            {mine.some(({ loom }) => canCount(loom)) && (
+              <Shortcut
+                icon="counter"
+                label={t('shiftEnd.title')}
+                onPress={() => navigate('ShiftEndCounts', { hall: null })}
+              />
+            )}
+            {hasGatewayLooms && (
+              <Shortcut
+                icon="help-circle-outline"
+                label={t('stoppages.needsReason')}
+                onPress={() => navigate('NeedsReason')}
+              />
+            )}
+          </View>
         }
       />
       {sheet}
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  top: { flexDirection: 'row', gap: spacing.sm },
+  shortcut: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: sizes.emblem,
+    minHeight: sizes.glove,
+    padding: spacing.xxs,
+    borderRadius: radii.card,
+    backgroundColor: palette.tintStrong,
+  },
+});

@@ -1,5 +1,5 @@
-import type { Member } from '@weftwatch/domain/contracts/members';
-import { canSupervise } from '@weftwatch/domain/permissions';
+import type { Member, ProfileChange } from '@weftwatch/domain/contracts/members';
+import { canRepair, canSupervise } from '@weftwatch/domain/permissions';
 import { openSettings } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 
@@ -22,18 +22,41 @@ export const NotificationSettings = ({ member }: NotificationSettingsProps) => {
   const isDenied = usePushPermission() === 'denied';
   const lacksRelay = useProfileQuery().data?.pushAvailable === false;
 
+  const save = (change: ProfileChange) => void changeProfile(account, change).catch(toastError);
+
   return (
     <>
       <ListGroup>
-        <SwitchRow
-          icon="bell-outline"
-          title={t('profile.notifications')}
-          subtitle={t(
-            canSupervise(member) ? 'profile.notificationsHint' : 'profile.notificationsOperator',
-          )}
-          value={member.pushEnabled}
-          onChange={(pushEnabled) => void changeProfile(account, { pushEnabled }).catch(toastError)}
-        />
+        {canRepair(member) && (
+          <SwitchRow
+            icon="bell-outline"
+            title={t('profile.notifications')}
+            subtitle={t(
+              canSupervise(member) ? 'profile.notificationsHint' : 'profile.notificationsFitter',
+            )}
+            value={member.pushEnabled}
+            onChange={(pushEnabled) => save({ pushEnabled })}
+          />
+        )}
+        {canSupervise(member) ? (
+          <SwitchRow
+            icon="text-box-outline"
+            title={t('brief.title')}
+            subtitle={t('profile.briefHint')}
+            value={member.pushEnabled && member.briefPush}
+            onChange={(briefPush) => save({ briefPush, ...(briefPush && { pushEnabled: true }) })}
+          />
+        ) : (
+          <SwitchRow
+            icon="bell-outline"
+            title={t(member.fitter ? 'profile.longStops' : 'profile.notifications')}
+            subtitle={t('profile.notificationsOperator')}
+            value={member.pushEnabled && member.ownStopsPush}
+            onChange={(ownStopsPush) =>
+              save({ ownStopsPush, ...(ownStopsPush && { pushEnabled: true }) })
+            }
+          />
+        )}
       </ListGroup>
       {lacksRelay && <Notice message={t('profile.pushNotSetUp')} />}
       {isDenied && !lacksRelay && (

@@ -1,10 +1,10 @@
-import { canSupervise } from '@weftwatch/domain/permissions';
+import { canRepair } from '@weftwatch/domain/permissions';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { currentLanguage } from '@/services/language';
-import { useAppSelector, useMember } from '@/services/redux/hooks';
+import { useAppSelector, useIsSharedDevice, useMember } from '@/services/redux/hooks';
 import { useRuntime } from '@/services/useRuntime';
 
 import { changeProfile } from './services/api';
@@ -17,7 +17,8 @@ export const useDeviceRegistration = () => {
   const member = useMember();
   const isReached = useAppSelector((state) => state.connection.isReached);
   const permission = usePushPermission();
-  const wantsPush = member !== null && canSupervise(member) && member.pushEnabled;
+  const isShared = useIsSharedDevice();
+  const wantsPush = !isShared && member?.pushEnabled && (canRepair(member) || member.ownStopsPush);
 
   useEffect(() => {
     if (!isReached) return;

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
-import { describeDate } from '@/components/common/calendarDates';
 import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
 import { ErrorNotice } from '@/components/layout/ErrorNotice';
@@ -24,9 +23,9 @@ interface ExportSheetProps {
 }
 
 export const ExportSheet = ({ filters, onClose }: ExportSheetProps) => {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const { account, services, clock } = useRuntime();
-  const { dateOf, timeOf } = useFactoryTime();
+  const { stampOf } = useFactoryTime();
   const [fetchReport] = useLazyReportQuery();
   const factoryName = usePlan()?.factory.name ?? '';
   const [fetchRanking] = useLazyRankingQuery();
@@ -42,7 +41,7 @@ export const ExportSheet = ({ filters, onClose }: ExportSheetProps) => {
       fetchReport(query).unwrap(),
       fetchRanking(query).unwrap(),
     ]);
-    const printedAt = `${describeDate(dateOf(now), i18n.language)}, ${timeOf(now)}`;
+    const printedAt = stampOf(now);
     await services.sharing.sharePdf(
       `${fileName}.pdf`,
       reportHtml({ factoryName, selection, printedAt, report, ranking }),

@@ -8,6 +8,7 @@ import { palette, sizes, spacing } from '@/constants/theme';
 import { formatPercent } from '@/utils/numbers';
 import { joinFacts } from '@/utils/words';
 
+import { toneAgainst } from '../floor/EfficiencyFigure';
 import { describeMetres, describeMinutes, describePicks, operatorName } from './reportWords';
 
 interface OperatorTableProps {
@@ -31,11 +32,7 @@ export const OperatorTable = ({ operators, target }: OperatorTableProps) => {
             </Text>
           </View>
           <View>
-            <Text
-              variant="smallStrong"
-              align="right"
-              tone={Number(row.efficiencyPct) < target ? 'warning' : 'success'}
-            >
+            <Text variant="smallStrong" align="right" tone={toneAgainst(target, row.efficiencyPct)}>
               {formatPercent(row.efficiencyPct)}
             </Text>
             <Text variant="caption" align="right">

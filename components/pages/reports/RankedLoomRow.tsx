@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { RankedLoom } from '@weftwatch/domain/contracts/reports';
+import type { RankedLoom, ReportQuery } from '@weftwatch/domain/contracts/reports';
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,17 +11,22 @@ import { tones } from '@/constants/theme';
 import { formatPercent } from '@/utils/numbers';
 import { joinFacts } from '@/utils/words';
 
-import { describeMinutes, describeStopRate, reasonName } from './reportWords';
+import { describeMetres, describeMinutes, describeStopRate, reasonName } from './reportWords';
 
 interface RankedLoomRowProps {
   loom: RankedLoom;
+  range: ReportQuery;
 }
 
-export const RankedLoomRow = ({ loom }: RankedLoomRowProps) => {
+export const RankedLoomRow = ({ loom, range }: RankedLoomRowProps) => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { loomId, topReason, bottleneck, missingCounts } = loom;
   const lines = [
+    joinFacts(
+      t('analytics.lost', { amount: describeMetres(loom.lostMetres) }),
+      loom.styles.join(', '),
+    ),
     topReason && joinFacts(reasonName(topReason), describeMinutes(topReason.minutes)),
     describeStopRate(loom),
     missingCounts > 0 && t('analytics.missingCounts', { count: missingCounts }),
@@ -39,7 +44,7 @@ export const RankedLoomRow = ({ loom }: RankedLoomRowProps) => {
           {bottleneck && <Tag label={t('analytics.bottleneck')} tone={tones.warning} />}
         </View>
       }
-      onPress={() => navigate('LoomDetail', { loomId })}
+      onPress={() => navigate('LoomDetail', { loomId, range })}
     />
   );
 };

@@ -11,6 +11,7 @@ import { Fetched, type Query } from '@/components/layout/Fetched';
 import { useColumnCount } from '@/components/layout/useColumnCount';
 import { spacing, widths } from '@/constants/theme';
 
+import { RepairCard } from '../repairs/RepairCard';
 import { RankedLoomRow } from './RankedLoomRow';
 import { ReasonBars } from './ReasonBars';
 import { ReportFilters } from './ReportFilters';
@@ -27,7 +28,12 @@ export const RankingView = ({ filters, query }: RankingViewProps) => {
   const isWide = useColumnCount(widths.column) > 1;
   const [part, setPart] = useState<'looms' | 'reasons'>('looms');
   const ranking = query.currentData;
-  const reasons = ranking && <ReasonBars title={t('reports.byReason')} reasons={ranking.reasons} />;
+  const reasons = ranking && (
+    <View style={styles.cards}>
+      <ReasonBars title={t('reports.byReason')} reasons={ranking.reasons} />
+      <RepairCard query={filters.query} />
+    </View>
+  );
   const showsLooms = isWide || part === 'looms';
   const nothing = (
     <EmptyState
@@ -45,7 +51,7 @@ export const RankingView = ({ filters, query }: RankingViewProps) => {
         <GroupedList
           items={showsLooms ? (ranking?.looms ?? []) : []}
           keyOf={({ loomId }) => loomId}
-          renderRow={(loom) => <RankedLoomRow loom={loom} />}
+          renderRow={(loom) => <RankedLoomRow loom={loom} range={filters.query} />}
           empty={reasons ? instead : <Fetched query={query}>{() => null}</Fetched>}
           onRefresh={query.refetch}
           header={
@@ -57,7 +63,7 @@ export const RankingView = ({ filters, query }: RankingViewProps) => {
                   label={t('analytics.title')}
                   options={[
                     { value: 'looms', label: t('analytics.worstFirst') },
-                    { value: 'reasons', label: t('stopReasons.title') },
+                    { value: 'reasons', label: t('analytics.reasonsAndRepairs') },
                   ]}
                   value={part}
                   onChange={setPart}
@@ -78,6 +84,7 @@ export const RankingView = ({ filters, query }: RankingViewProps) => {
 
 const styles = StyleSheet.create({
   across: { flex: 1, flexDirection: 'row' },
+  cards: { gap: spacing.md },
   half: { flex: 1 },
   reasons: { padding: spacing.lg },
 });

@@ -2,10 +2,10 @@ import { MAX_RANGE_DAYS } from '@weftwatch/domain/limits';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ChipRow } from '@/components/common/ChipRow';
 import { DateRangeSheet } from '@/components/common/DateRangeSheet';
 import { FilterChips } from '@/components/common/FilterChips';
-import { PickerField } from '@/components/common/PickerField';
-import { SideBySide } from '@/components/common/SideBySide';
+import { PickerChip } from '@/components/common/PickerChip';
 import { useFactoryTime } from '@/services/floor/useFactoryTime';
 
 import { presets } from './dateRanges';
@@ -32,17 +32,17 @@ export const ReportFilters = ({ filters }: ReportFiltersProps) => {
         value={typeof period === 'string' ? period : 'chosen'}
         onChange={(value) => (value === 'chosen' ? setIsChoosing(true) : setPeriod(value))}
       />
-      <SideBySide>
+      <ChipRow>
         {filters.pickers
           .filter(({ options }) => options.length > 1)
           .map(({ field, ...picker }) => (
-            <PickerField key={field} {...picker} />
+            <PickerChip key={field} {...picker} />
           ))}
-      </SideBySide>
+      </ChipRow>
       {isChoosing && (
         <DateRangeSheet
           title={t('reports.dates')}
-          value={typeof period === 'string' ? undefined : period}
+          value={filters.query}
           max={today}
           maxDays={MAX_RANGE_DAYS}
           onChange={setPeriod}

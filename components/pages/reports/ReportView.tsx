@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Report, ReportQuery } from '@weftwatch/domain/contracts/reports';
+import { addToDate, countDates } from '@weftwatch/domain/time';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/common/Card';
 import { BarList } from '@/components/common/charts/BarList';
-import { StackedBar } from '@/components/common/charts/StackedBar';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Figure } from '@/components/common/Figure';
 import { FigureGrid } from '@/components/common/FigureGrid';
@@ -12,21 +12,25 @@ import { Notice } from '@/components/common/Notice';
 import { Columns } from '@/components/layout/Columns';
 import { EfficiencyFigure } from '@/components/pages/floor/EfficiencyFigure';
 import { localName } from '@/locales';
+import { selectCurrentRun } from '@/services/floor/selectors';
+import { useFactoryTime } from '@/services/floor/useFactoryTime';
+import { useAppSelector } from '@/services/redux/hooks';
 import { formatPercent } from '@/utils/numbers';
 
 import { DayChart } from './DayChart';
 import { OperatorTable } from './OperatorTable';
-import { ReasonBars } from './ReasonBars';
 import {
-  capacityParts,
   colorAgainst,
+  describeEfficiencyChange,
   describeMetres,
   headlineFigures,
   isEmpty,
+  lossesOf,
   noticesOf,
   styleName,
   stylesOf,
 } from './reportWords';
+import { useReportQuery } from './services/api';
 import { ShiftComparison } from './ShiftComparison';
 import { WorstLooms } from './WorstLooms';
 
@@ -38,7 +42,15 @@ interface ReportViewProps {
 export const ReportView = ({ report, query }: ReportViewProps) => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { missingCounts, notCounted, outsideShifts } = noticesOf(report);
+  const { missingCounts, notCounted, outsideShifts, daysOff } = noticesOf(report);
+  const { today } = useFactoryTime();
+  const firstUnfinished = useAppSelector(selectCurrentRun)?.date ?? today;
+  const days = countDates(query.from, query.to);
+  const before = useReportQuery({
+    ...query,
+    from: addToDate(query.from, -days),
+    to: addToDate(query.to, -days),
+  }).currentData;
   const notices = (
     <>
       {missingCounts && (
@@ -51,6 +63,7 @@ export const ReportView = ({ report, query }: ReportViewProps) => {
           }}
         />
       )}
+      {daysOff && <Notice tone="neutral" icon="calendar-remove-outline" message={daysOff} />}
       {notCounted && <Notice message={notCounted} />}
       {outsideShifts && <Notice tone="warning" message={outsideShifts} />}
     </>
@@ -69,38 +82,45 @@ export const ReportView = ({ report, query }: ReportViewProps) => {
   }
 
   const target = report.targetEfficiencyPct;
-  const parts = capacityParts(report);
-  const shareOf = (picks: number) => formatPercent((picks / report.capacity.total) * 100);
+  const losses = lossesOf(report);
 
   const howItWent = (
     <>
       <Card>
         <FigureGrid>
-          <EfficiencyFigure percent={report.efficiencyPct} target={target} />
-          {headlineFigures(report).map((figure) => (
-            <Figure key={figure.label} {...figure} />
-          ))}
+          <EfficiencyFigure
+            percent={report.efficiencyPct}
+            target={target}
+            note={describeEfficiencyChange(report, before)}
+          />
+          {/* The metres of a day that is not over cannot be compared with those of a whole one. */}
+          {headlineFigures(report, query.to < firstUnfinished ? before : undefined).map(
+            (figure) => (
+              <Figure key={figure.label} {...figure} />
+            ),
+          )}
         </FigureGrid>
       </Card>
       {notices}
       <WorstLooms query={query} />
-      {parts.length > 0 && (
-        <Card title={t('reports.capacity')} subtitle={t('reports.capacityHint')}>
-          <StackedBar
-            parts={parts}
-            formatValue={shareOf}
-            summary={parts.map(({ label, value }) => `${label} ${shareOf(value)}`).join(', ')}
+      {losses.length > 0 && (
+        <Card title={t('reports.losses')} subtitle={t('reports.lossesHint')}>
+          <BarList
+            bars={losses}
+            formatValue={formatPercent}
+            summary={losses
+              .map(({ label, value }) => `${label} ${formatPercent(value)}`)
+              .join(', ')}
           />
         </Card>
       )}
-      <DayChart days={report.days} target={target} />
-      <ShiftComparison shifts={report.shifts} target={target} />
     </>
   );
 
   const whyAndWho = (
     <>
-      <ReasonBars title={t('reports.byReason')} reasons={report.reasons} />
+      <DayChart days={report.days} target={target} />
+      <ShiftComparison shifts={report.shifts} target={target} />
       {stylesOf(report).length > 0 && (
         <Card
           title={t('styles.title')}

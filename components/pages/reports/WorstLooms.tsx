@@ -32,7 +32,7 @@ export const WorstLooms = ({ query }: WorstLoomsProps) => {
         onPress={() => navigate('Analytics', query)}
       />
       {bottlenecks?.slice(0, SHOWN).map((loom) => (
-        <RankedLoomRow key={loom.loomId} loom={loom} />
+        <RankedLoomRow key={loom.loomId} loom={loom} range={query} />
       ))}
     </ListGroup>
   );

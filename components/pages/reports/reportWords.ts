@@ -1,9 +1,12 @@
 import type { ReasonTotal } from '@weftwatch/domain/contracts/floor';
 import type { RankedLoom, Report } from '@weftwatch/domain/contracts/reports';
+import { roundTenth } from '@weftwatch/domain/efficiency';
+import { compact, sortBy, sumBy } from 'es-toolkit';
 
-import { palette, seriesColors, statusTones, tones } from '@/constants/theme';
+import { palette, statusTones, tones } from '@/constants/theme';
 import { i18n, localName } from '@/locales';
 import { formatTenths, formatWhole } from '@/utils/numbers';
+import { describeDay } from '@/utils/words';
 
 // What the screens and the PDF say alike.
 
@@ -20,8 +23,24 @@ export const styleName = ({ styleId, name }: Report['styles'][number]) =>
 export const stylesOf = ({ styles }: Report) =>
   styles.some(({ styleId }) => styleId) ? styles : [];
 
-export const describeMinutes = (minutes: number) =>
-  i18n.t('units.minutes', { minutes: formatTenths(minutes) });
+/** "2 h 15 min", or nothing under an hour. */
+export const inHours = (minutes: number) => {
+  const whole = Math.round(minutes);
+  return whole < 60
+    ? undefined
+    : i18n.t('units.hoursMinutes', {
+        hours: formatWhole(Math.floor(whole / 60)),
+        minutes: whole % 60,
+      });
+};
+
+export const describeMinutes = (minutes: number) => {
+  const [exact, hours] = [
+    i18n.t('units.minutes', { minutes: formatTenths(minutes) }),
+    inHours(minutes),
+  ];
+  return hours ? `${exact} (${hours})` : exact;
+};
 
 export const describeMetres = (metres: number) =>
   i18n.t('units.metres', { value: formatTenths(metres) });
@@ -36,44 +55,82 @@ export const describeStopRate = ({ stopsPer100kPicks }: Pick<RankedLoom, 'stopsP
 export const colorAgainst = (target: number, percent: number | null) =>
   Number(percent) < target ? tones.warning.edge : palette.primary;
 
-/** The figures that follow the efficiency. */
-export const headlineFigures = (report: Report) => [
-  { label: i18n.t('figures.metres'), value: formatTenths(report.metres) },
-  { label: i18n.t('figures.stoppages'), value: formatWhole(report.stoppageCount) },
+const signed = (value: number) =>
+  (roundTenth(value) < 0 ? '−' : '+') + formatTenths(Math.abs(value));
+
+export const describeEfficiencyChange = ({ efficiencyPct }: Report, before?: Report) =>
+  efficiencyPct !== null &&
+  !!before?.efficiencyPct &&
+  i18n.t('reports.pointsOnBefore', { change: signed(efficiencyPct - before.efficiencyPct) });
+
+const timeFigure = (label: string, minutes: number) => ({
+  label,
+  value: formatTenths(minutes),
+  unit: i18n.t('units.min'),
+  hint: inHours(minutes),
+});
+
+/** The figures that follow the efficiency. `before` is the period to compare the metres with. */
+export const headlineFigures = (report: Report, before?: Report) => [
+  {
+    label: i18n.t('figures.metres'),
+    value: formatTenths(report.metres),
+    hint: before?.metres
+      ? i18n.t('reports.percentOnBefore', {
+          change: signed((report.metres / before.metres - 1) * 100),
+        })
+      : undefined,
+  },
+  { label: i18n.t('figures.lostMetres'), value: formatTenths(report.lostMetres) },
   { label: i18n.t('figures.picks'), value: formatWhole(report.picks) },
-  {
-    label: i18n.t('figures.downtime'),
-    value: formatTenths(report.downtimeMinutes),
-    unit: i18n.t('units.min'),
-  },
-  {
-    label: i18n.t('figures.idle'),
-    value: formatTenths(report.idleMinutes),
-    unit: i18n.t('units.min'),
-  },
+  timeFigure(i18n.t('figures.downtime'), report.downtimeMinutes),
+  { label: i18n.t('figures.stoppages'), value: formatWhole(report.stoppageCount) },
+  ...(report.idleMinutes > 0 ? [timeFigure(i18n.t('figures.idle'), report.idleMinutes)] : []),
 ];
 
-/** Woven, then lost to each reason, then unexplained. Together they make the capacity. */
-export const capacityParts = ({ capacity, reasons }: Report) =>
-  [
-    { label: i18n.t('reports.woven'), value: capacity.woven, color: statusTones.running.edge },
-    ...reasons.map((reason, index) => ({
-      label: reasonName(reason),
-      value: reason.lostPicks,
-      color: seriesColors[index % seriesColors.length] ?? palette.primary,
-    })),
-    {
+const LOSSES_NAMED = 5;
+
+/** As percentages of capacity: the five costliest reasons, the rest together, and what no stop explains. */
+export const lossesOf = ({ capacity, reasons }: Report) => {
+  const shareOf = (picks: number) => (capacity.total > 0 ? (picks / capacity.total) * 100 : 0);
+  const lossTo = (label: string, some: Report['reasons']) => ({
+    label,
+    value: shareOf(sumBy(some, ({ lostPicks }) => lostPicks)),
+    detail: describeMinutes(sumBy(some, ({ minutes }) => minutes)),
+    color: statusTones.stopped.edge,
+  });
+  const ranked = sortBy(reasons, [({ lostPicks }) => -lostPicks]);
+  const rest = ranked.slice(LOSSES_NAMED);
+
+  return compact([
+    ...ranked.slice(0, LOSSES_NAMED).map((reason) => lossTo(reasonName(reason), [reason])),
+    rest.length > 0 && lossTo(i18n.t('reports.otherReasons'), rest),
+    capacity.unexplained > 0 && {
       label: i18n.t('reports.unexplained'),
-      value: capacity.unexplained,
+      value: shareOf(capacity.unexplained),
+      detail: '',
       color: statusTones.idle.edge,
     },
-    { label: i18n.t('reports.notCountedYet'), value: capacity.notCounted, color: palette.outline },
-  ].filter(({ value }) => value > 0);
+  ]);
+};
 
 export const isEmpty = (report: Report) =>
   report.picks + report.downtimeMinutes + report.stoppageCount + report.defects.length === 0;
 
-export const noticesOf = ({ missingCounts, uncountedLooms, picksOutsideShifts }: Report) => ({
+export const noticesOf = ({
+  missingCounts,
+  uncountedLooms,
+  picksOutsideShifts,
+  daysOff,
+}: Report) => ({
+  daysOff:
+    daysOff.length > 0 &&
+    i18n.t('floor.dayOff', {
+      label: daysOff
+        .map(({ date, label }) => `${label} (${describeDay(date)})`)
+        .reverse()
+        .join(', '),
+    }),
   notCounted: uncountedLooms > 0 && i18n.t('reports.notCounted', { count: uncountedLooms }),
   missingCounts: missingCounts > 0 && i18n.t('reports.missingCounts', { count: missingCounts }),
   outsideShifts:

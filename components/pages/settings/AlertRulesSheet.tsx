@@ -1,18 +1,23 @@
 import { alertRulesSchema, type AlertRules } from '@weftwatch/domain/contracts/alerts';
-import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormField } from '@/components/common/FormField';
-import { SwitchRow } from '@/components/common/SwitchRow';
+import { FormSwitch } from '@/components/common/FormSwitch';
 import { FormSheet } from '@/components/layout/FormSheet';
 import { useSaveForm } from '@/components/layout/useSaveForm';
-import { typedWhole } from '@/utils/typedFields';
+import { toTyped } from '@/utils/numbers';
+import { typedWhole, unlessBlank } from '@/utils/typedFields';
 
 import { useEditAlertRulesMutation } from './services/api';
+
+export const optionalMinutes = unlessBlank(
+  typedWhole.pipe(alertRulesSchema.shape.stopMinutes),
+).transform((minutes) => minutes ?? null);
 
 const schema = alertRulesSchema.extend({
   stopMinutes: typedWhole.pipe(alertRulesSchema.shape.stopMinutes),
   offlineMinutes: typedWhole.pipe(alertRulesSchema.shape.offlineMinutes),
+  escalateMinutes: optionalMinutes,
 });
 
 interface AlertRulesSheetProps {
@@ -29,6 +34,7 @@ export const AlertRulesSheet = ({ rules, onClose }: AlertRulesSheetProps) => {
       ...rules,
       stopMinutes: String(rules.stopMinutes),
       offlineMinutes: String(rules.offlineMinutes),
+      escalateMinutes: toTyped(rules.escalateMinutes),
     },
     (_values, changed) => edit(changed).unwrap().then(onClose),
   );
@@ -47,17 +53,18 @@ export const AlertRulesSheet = ({ rules, onClose }: AlertRulesSheetProps) => {
         label={t('alertRules.offlineMinutes')}
         inputMode="numeric"
       />
-      <Controller
+      <FormSwitch
         control={form.control}
         name="breakdownImmediate"
-        render={({ field }) => (
-          <SwitchRow
-            title={t('alertRules.breakdownImmediate')}
-            subtitle={t('alertRules.breakdownHint')}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
+        title={t('alertRules.breakdownImmediate')}
+        subtitle={t('alertRules.breakdownHint')}
+      />
+      <FormField
+        control={form.control}
+        name="escalateMinutes"
+        label={t('alertRules.escalateMinutes')}
+        hint={t('alertRules.escalateHint')}
+        inputMode="numeric"
       />
     </FormSheet>
   );

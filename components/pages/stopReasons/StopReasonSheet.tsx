@@ -8,11 +8,15 @@ import { FormSheet } from '@/components/layout/FormSheet';
 import { useSaveForm } from '@/components/layout/useSaveForm';
 import { RetireButton } from '@/components/pages/settings/RetireButton';
 import { localName } from '@/locales';
+import { toTyped } from '@/utils/numbers';
 
+import { optionalMinutes } from '../settings/AlertRulesSheet';
 import { kindOptions } from './kinds';
 import { useSaveStopReasonMutation } from './services/api';
 
-const schema = stopReasonSchema.pick({ label: true, kind: true }).extend({ code: optionalCode });
+const schema = stopReasonSchema
+  .pick({ label: true, kind: true })
+  .extend({ code: optionalCode, stopMinutes: optionalMinutes });
 
 interface StopReasonSheetProps {
   reason?: StopReason;
@@ -25,7 +29,12 @@ export const StopReasonSheet = ({ reason, onClose }: StopReasonSheetProps) => {
   const label = localName(reason?.label ?? '');
   const form = useSaveForm(
     schema,
-    { label, kind: reason?.kind ?? 'stop', code: reason?.code ?? '' },
+    {
+      label,
+      kind: reason?.kind ?? 'stop',
+      code: reason?.code ?? '',
+      stopMinutes: toTyped(reason?.stopMinutes),
+    },
     (values, changed) =>
       saveReason(reason ? { id: reason.id, ...changed } : values)
         .unwrap()
@@ -40,6 +49,13 @@ export const StopReasonSheet = ({ reason, onClose }: StopReasonSheetProps) => {
         name="kind"
         label={t('stopReasons.usualKind')}
         options={kindOptions()}
+      />
+      <FormField
+        control={form.control}
+        name="stopMinutes"
+        label={t('alertRules.stopMinutes')}
+        hint={t('stopReasons.minutesHint')}
+        inputMode="numeric"
       />
       <FormField
         control={form.control}

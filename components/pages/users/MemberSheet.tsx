@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Field } from '@/components/common/Field';
 import { FormChoice } from '@/components/common/FormChoice';
 import { FormField } from '@/components/common/FormField';
+import { FormSwitch } from '@/components/common/FormSwitch';
 import { SideBySide } from '@/components/common/SideBySide';
 import { Toggles } from '@/components/common/Toggles';
 import { FormSheet } from '@/components/layout/FormSheet';
@@ -25,6 +26,7 @@ const schema = memberSchema.pick({
   name: true,
   staffNumber: true,
   language: true,
+  fitter: true,
   role: true,
   shiftIds: true,
 });
@@ -51,7 +53,7 @@ export const MemberSheet = ({ member, onClose }: MemberSheetProps) => {
     await edit({ id: member.userId, ...(!member.active && { active: true }), ...changed }).unwrap();
     onClose();
   });
-  const role = useWatch({ control: form.control, name: 'role' });
+  const { role, fitter } = useWatch({ control: form.control });
   const shifts = (useShiftsQuery().data ?? []).filter(
     ({ id, retired }) => !retired || member.shiftIds.includes(id),
   );
@@ -97,7 +99,13 @@ export const MemberSheet = ({ member, onClose }: MemberSheetProps) => {
             options={roleOptions()}
           />
         )}
-        {role === 'supervisor' && shifts.length > 0 && (
+        <FormSwitch
+          control={form.control}
+          name="fitter"
+          title={t('repairs.fitter')}
+          subtitle={t('repairs.fitterHint')}
+        />
+        {(role === 'supervisor' || fitter) && shifts.length > 0 && (
           <Controller
             control={form.control}
             name="shiftIds"

@@ -1,5 +1,8 @@
+import { compact } from 'es-toolkit';
+
 import type { Alert } from '../contracts/alerts';
 import type { Language } from '../contracts/members';
+import type { Summary } from '../contracts/reports';
 import { translateStarter } from '../starterLists';
 
 // Here rather than in the app's locales, because the server words pushes with them too.
@@ -9,6 +12,8 @@ interface Wording {
   many: Record<Alert['type'] | 'mixed', (count: number) => string>;
   noReason: string;
   noSignal: string;
+  brief: (shift: string) => string;
+  metres: string;
 }
 
 const wordings: Record<Language, Wording> = {
@@ -28,6 +33,8 @@ const wordings: Record<Language, Wording> = {
     },
     noReason: 'No reason given yet',
     noSignal: 'No readings from its gateway',
+    brief: (shift) => `Shift brief: ${shift}`,
+    metres: 'm',
   },
   hi: {
     one: {
@@ -45,6 +52,8 @@ const wordings: Record<Language, Wording> = {
     },
     noReason: 'अभी कारण नहीं दिया गया',
     noSignal: 'गेटवे से रीडिंग नहीं आ रही',
+    brief: (shift) => `शिफ़्ट का सार: ${shift}`,
+    metres: 'मी',
   },
   gu: {
     one: {
@@ -62,6 +71,8 @@ const wordings: Record<Language, Wording> = {
     },
     noReason: 'હજી કારણ આપ્યું નથી',
     noSignal: 'ગેટવે પરથી રીડિંગ આવતું નથી',
+    brief: (shift) => `પાળીનો સાર: ${shift}`,
+    metres: 'મી',
   },
 };
 
@@ -89,3 +100,15 @@ export const describeAlerts = (language: Language, alerts: readonly Subject[]) =
       cause && otherCauses.length === 0 ? `${translateStarter(language, cause)}: ${looms}` : looms,
   };
 };
+
+export const describeBrief = (
+  language: Language,
+  shiftName: string,
+  { metres, efficiencyPct }: Summary,
+) => ({
+  title: wordings[language].brief(translateStarter(language, shiftName)),
+  body: compact([
+    `${Math.round(metres)} ${wordings[language].metres}`,
+    efficiencyPct !== null && `${efficiencyPct.toFixed(1)}%`,
+  ]).join(' · '),
+});

@@ -8,9 +8,14 @@ import { code, cursor, flag, id, instant, name, note, pageOf } from './fields';
 export const alertStates = ['open', 'acknowledged', 'resolved'] as const;
 const state = z.enum(alertStates, problem('bad_choice'));
 
+export const alertTypeSchema = z.enum(
+  ['stoppage', 'breakdown', 'quality', 'offline'],
+  problem('bad_choice'),
+);
+
 export const alertSchema = z.object({
   id,
-  type: z.enum(['stoppage', 'breakdown', 'quality', 'offline']),
+  type: alertTypeSchema,
   loomId: id,
   loomCode: code,
   message: z.string(),
@@ -18,6 +23,15 @@ export const alertSchema = z.object({
   /** Rises with each alert raised. */
   position: z.number(),
   createdAt: instant,
+  /** When its cause began and ended, which may be long before the alert was raised. */
+  startedAt: instant,
+  endedAt: instant.nullable(),
+  /** Shared by the alerts of one floor stop, or of one outage of a gateway. */
+  groupId: id.nullable(),
+  stoppageId: id.nullable(),
+  /** `null` when it came from a gateway. */
+  raisedByName: z.string().nullable(),
+  fitterName: z.string().nullable(),
   /** The stop reason or the defect type. */
   cause: name.nullable(),
   note,
@@ -32,11 +46,26 @@ export const alertSchema = z.object({
 });
 export type Alert = z.infer<typeof alertSchema>;
 
+/** With who had the loom, what it was weaving and what it is linked to. */
+export const alertDetailSchema = alertSchema.extend({
+  operatorName: z.string().nullable(),
+  styleId: id.nullable(),
+  gatewayName: name.nullable(),
+});
+export type AlertDetail = z.infer<typeof alertDetailSchema>;
+
 export const alertPageSchema = pageOf(alertSchema);
 
 export const alertChangeSchema = z.object({ state });
 
-export const alertsQuerySchema = z.object({ state: state.optional(), cursor: cursor.optional() });
+export const alertsQuerySchema = z.object({
+  state: state.optional(),
+  type: alertTypeSchema.optional(),
+  loomId: id.optional(),
+  /** A group then counts as one item of the page, and comes whole. It may come again on a later page. */
+  groups: z.literal('whole', problem('bad_choice')).optional(),
+  cursor: cursor.optional(),
+});
 export type AlertsQuery = z.infer<typeof alertsQuerySchema>;
 
 const minutes = z.int(problem('bad_minutes')).min(1).max(MAX_ALERT_MINUTES);
@@ -45,6 +74,8 @@ export const alertRulesSchema = z.object({
   stopMinutes: minutes,
   breakdownImmediate: flag,
   offlineMinutes: minutes,
+  /** Managers are pushed only about alerts that stay open this long. With `null`, about all at once. */
+  escalateMinutes: minutes.nullable(),
 });
 export type AlertRules = z.infer<typeof alertRulesSchema>;
 

@@ -4,9 +4,10 @@ import { beamSchema } from './beams';
 import { factorySchema } from './factory';
 import { flag, id, instant, personSchema } from './fields';
 import { floorStopSchema } from './floorStops';
+import { handoverNoteSchema } from './handoverNotes';
 import { loomSchema, loomStatusSchema } from './looms';
 import { defectTypeSchema } from './quality';
-import { runNameSchema, shiftRunSchema } from './shifts';
+import { dayOffSchema, runNameSchema, shiftRunSchema } from './shifts';
 import { stopReasonSchema } from './stopReasons';
 import { styleSchema } from './styles';
 
@@ -58,6 +59,8 @@ export const tileSchema = loomSchema
     metres: z.number(),
     openStoppageId: id.nullable(),
     openReasonId: id.nullable(),
+    /** Who has taken its breakdown. */
+    fitterName: z.string().nullable(),
     lastReading: z.number().nullable(),
     /** Only on a loom that people count. */
     byHand: z
@@ -123,6 +126,11 @@ export const floorPlanSchema = z.object({
   nextAssignedRun: shiftRunSchema.nullable(),
   hasShifts: flag,
   hasPieceRates: flag,
+  /** From yesterday to a week ahead. */
+  daysOff: z.array(dayOffSchema),
+  /** For supervisors and managers: those on the run under way, and on the last that ended. */
+  handoverNotes: z.array(handoverNoteSchema),
+  lastEndedRun: shiftRunSchema.nullable(),
   styles: z.array(styleSchema),
   stopReasons: z.array(stopReasonSchema),
   defectTypes: z.array(defectTypeSchema),
@@ -141,6 +149,8 @@ export type ReasonTotal = z.infer<typeof reasonTotalSchema>;
 
 export const loomDetailSchema = tileSchema.extend({
   shift: shiftRunSchema.nullable(),
+  previous: runNameSchema.nullable(),
+  next: runNameSchema.nullable(),
   lostMetres: z.number(),
   downtimeMinutes: z.number(),
   idleMinutes: z.number(),

@@ -22,7 +22,13 @@ export const memberSchema = z.object({
   role: roleSchema,
   active: flag,
   pushEnabled: flag,
-  /** The shifts whose pushes a supervisor gets. None means all. */
+  /** Wants a push with each shift's brief. For supervisors and managers. */
+  briefPush: flag,
+  /** Wants a push for long stops on their own looms. For operators. */
+  ownStopsPush: flag,
+  /** Hears of every loom's breakdowns, and may take and end them. */
+  fitter: flag,
+  /** The shifts whose pushes a supervisor or a fitter gets. None means all. */
   shiftIds: z.array(id),
   language: languageSchema,
 });
@@ -33,6 +39,7 @@ export const memberChangeSchema = z
     name,
     staffNumber: code,
     language: languageSchema,
+    fitter: flag,
     role: roleSchema,
     active: flag,
     shiftIds: z.array(id, problem('bad_choice')).max(100),
@@ -45,6 +52,8 @@ export const profileChangeSchema = z
     name,
     language: languageSchema,
     pushEnabled: flag,
+    briefPush: flag,
+    ownStopsPush: flag,
     pushToken: text
       .min(1, problem('bad_push_token'))
       .max(512, problem('bad_push_token'))

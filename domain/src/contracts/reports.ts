@@ -5,6 +5,7 @@ import { problem } from '../messages/catalogue';
 import { countDates } from '../time';
 import { code, date, flag, id, name, optionalName, personSchema } from './fields';
 import { reasonTotalSchema } from './floor';
+import { dayOffSchema } from './shifts';
 
 export const dateRangeSchema = z
   .object({ from: date, to: date })
@@ -54,6 +55,7 @@ export const reportSchema = summarySchema.extend({
   styles: z.array(summarySchema.extend({ styleId: id.nullable(), name })),
   days: z.array(summarySchema.extend({ date })),
   shifts: z.array(summarySchema.extend({ shiftId: id, name })),
+  daysOff: z.array(dayOffSchema),
   defects: z.array(
     z.object({ defectTypeId: id, label: name, count: z.number(), metres: z.number() }),
   ),
@@ -102,6 +104,21 @@ export const styleReportSchema = z.object({
   warpLots: z.array(clothSchema),
 });
 export type StyleReport = z.infer<typeof styleReportSchema>;
+
+const repairFiguresSchema = z.object({
+  breakdowns: z.number(),
+  /** From the breakdown until someone took it. The mean of those that were taken. */
+  minutesToCome: z.number().nullable(),
+  /** From then, or else from the breakdown, until the loom ran. The mean of those that are over. */
+  minutesToRepair: z.number().nullable(),
+});
+export type RepairFigures = z.infer<typeof repairFiguresSchema>;
+
+export const repairReportSchema = repairFiguresSchema.extend({
+  /** The one with the most breakdowns first. */
+  looms: z.array(repairFiguresSchema.extend({ loomId: id, code })),
+});
+export type RepairReport = z.infer<typeof repairReportSchema>;
 
 export const missingCountSchema = z.object({
   loomId: id,

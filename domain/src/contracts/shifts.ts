@@ -51,3 +51,11 @@ export type NewDayOff = z.infer<typeof newDayOffSchema>;
 
 export const dayOffSchema = newDayOffSchema.extend({ id });
 export type DayOff = z.infer<typeof dayOffSchema>;
+
+/** With neither field, the latest run that suits. */
+export const optionalRunSchema = z
+  .object({ shiftId: id.optional(), date: date.optional() })
+  .refine((run) => (run.shiftId === undefined) === (run.date === undefined), {
+    path: ['date'],
+    error: problem('half_a_run'),
+  });

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { problem } from '../messages/catalogue';
+import { alertRulesSchema } from './alerts';
 import { flag, id, name, optionalCode } from './fields';
 
 export const stoppageKindSchema = z.enum(['stop', 'breakdown'], problem('bad_choice'));
@@ -14,6 +15,8 @@ export const newStopReasonSchema = z.object({
     .union([optionalCode, z.int32().transform(String)], problem('code_too_long'))
     .nullable()
     .optional(),
+  /** How long a stop for this reason lasts before it alerts. By default, as in the alert rules. */
+  stopMinutes: alertRulesSchema.shape.stopMinutes.nullable().optional(),
   active: flag.optional(),
 });
 export type NewStopReason = z.infer<typeof newStopReasonSchema>;

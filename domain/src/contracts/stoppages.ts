@@ -1,8 +1,20 @@
 import { z } from 'zod';
 
+import { MAX_ALERT_MINUTES } from '../limits';
 import { problem } from '../messages/catalogue';
 import { auditSchema, replaces, sourceSchema } from './corrections';
-import { code, cursor, flag, id, instant, name, note, writeSchema } from './fields';
+import {
+  code,
+  cursor,
+  flag,
+  id,
+  instant,
+  name,
+  note,
+  optionalName,
+  personSchema,
+  writeSchema,
+} from './fields';
 import { stoppageKindSchema } from './stopReasons';
 
 export const newStoppageSchema = writeSchema.extend({
@@ -34,11 +46,26 @@ export const stoppagesQuerySchema = z.object({
   unassigned: z
     .stringbool({ truthy: ['true', '1', ''], falsy: ['false', '0'], error: problem('bad_choice') })
     .optional(),
+  /** With `unassigned`: only those that have lasted this long. */
+  minMinutes: z.coerce
+    .number<number>(problem('bad_minutes'))
+    .min(0)
+    .max(MAX_ALERT_MINUTES)
+    .optional(),
+  kind: z.literal('breakdown', problem('bad_choice')).optional(),
   /** Only those that began before this instant. */
   before: instant.optional(),
   cursor: cursor.optional(),
 });
 export type StoppagesQuery = z.infer<typeof stoppagesQuerySchema>;
+
+export const newRepairSchema = writeSchema.extend({
+  note: note.optional(),
+  part: optionalName.optional(),
+});
+export type NewRepair = z.infer<typeof newRepairSchema>;
+
+const deedSchema = z.object({ by: personSchema, at: instant }).nullable();
 
 export const stoppageSchema = auditSchema.extend({
   id,
@@ -59,5 +86,8 @@ export const stoppageSchema = auditSchema.extend({
   endGuessed: flag,
   /** It lies inside a longer stoppage, and so adds nothing to the totals. */
   covered: flag,
+  repair: z
+    .object({ taken: deedSchema, repaired: deedSchema, note, part: optionalName })
+    .nullable(),
 });
 export type Stoppage = z.infer<typeof stoppageSchema>;

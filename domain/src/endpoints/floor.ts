@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import {
   alertChangeSchema,
+  alertDetailSchema,
   alertPageSchema,
   alertSchema,
   alertsQuerySchema,
@@ -14,6 +15,7 @@ import {
   runCountQuerySchema,
 } from '../contracts/floor';
 import { batchResultSchema, gatewayReadingSchema } from '../contracts/gateways';
+import { optionalRunSchema } from '../contracts/shifts';
 import { MAX_READINGS } from '../limits';
 import type { Endpoints } from './endpoint';
 
@@ -31,7 +33,8 @@ export const floorEndpoints = {
   },
   'GET /looms/:id': {
     caller: 'operator',
-    summary: 'Read a loom in the current run',
+    summary: 'Read a loom in the current run, or in another',
+    input: optionalRunSchema,
     output: loomDetailSchema,
   },
   'GET /looms/:id/count': {
@@ -52,7 +55,13 @@ export const floorEndpoints = {
     input: alertsQuerySchema,
     output: alertPageSchema,
   },
-  'GET /alerts/:id': { caller: 'operator', summary: 'Read an alert', output: alertSchema },
+  'GET /alerts/:id': { caller: 'operator', summary: 'Read an alert', output: alertDetailSchema },
+  'PATCH /alert-groups/:id': {
+    caller: 'supervisor',
+    summary: 'Acknowledge or resolve all the alerts of a group',
+    input: alertChangeSchema,
+    output: alertSchema.array(),
+  },
   'PATCH /alerts/:id': {
     caller: 'supervisor',
     summary: 'Acknowledge or resolve an alert',

@@ -7,10 +7,12 @@ import {
   floorStopSchema,
   newFloorStopSchema,
 } from '../contracts/floorStops';
+import { newHandoverNoteSchema } from '../contracts/handoverNotes';
 import { idlePeriodSchema, newStatusSchema, statusChangeSchema } from '../contracts/looms';
 import { newCountSchema, productionEntrySchema } from '../contracts/production';
 import { newQualityIssueSchema, qualityIssueSchema } from '../contracts/quality';
 import {
+  newRepairSchema,
   newStoppageSchema,
   stoppageChangeSchema,
   stoppageSchema,
@@ -74,6 +76,25 @@ export const recordEndpoints = {
     summary: 'End a stoppage',
     input: writeSchema,
     output: withTiles(stoppageSchema),
+  },
+  'POST /stoppages/:id/take': {
+    caller: 'operator',
+    summary: 'Say that you are on a breakdown. Of operators, only a fitter may',
+    input: writeSchema,
+    output: withTiles(stoppageSchema),
+  },
+  'POST /stoppages/:id/repair': {
+    caller: 'operator',
+    summary: 'End a breakdown as repaired. Of operators, only a fitter may',
+    input: newRepairSchema,
+    output: withTiles(stoppageSchema),
+  },
+  'POST /handover-notes': {
+    caller: 'supervisor',
+    summary: 'Write a note for the next shift',
+    input: newHandoverNoteSchema,
+    status: 201,
+    output: withTiles(newHandoverNoteSchema),
   },
   'POST /stoppages/:id/void': {
     caller: 'supervisor',

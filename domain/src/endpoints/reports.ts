@@ -1,14 +1,17 @@
 import { z } from 'zod';
 
+import { briefSchema, toDoSchema } from '../contracts/brief';
 import { checkPageSchema, checksQuerySchema, confirmationSchema } from '../contracts/checks';
 import {
   missingCountSchema,
   rankingSchema,
+  repairReportSchema,
   reportChoicesSchema,
   reportQuerySchema,
   reportSchema,
   styleReportSchema,
 } from '../contracts/reports';
+import { optionalRunSchema } from '../contracts/shifts';
 import { XLSX_TYPE } from '../exportName';
 import { MAX_MISSING_COUNTS } from '../limits';
 import type { Endpoints } from './endpoint';
@@ -57,6 +60,23 @@ export const reportEndpoints = {
     input: reportQuerySchema,
     output: z.string(),
     mediaType: XLSX_TYPE,
+  },
+  'GET /reports/repairs': {
+    caller: 'supervisor',
+    summary: 'Count breakdowns, and how long they waited and took',
+    input: reportQuerySchema,
+    output: repairReportSchema,
+  },
+  'GET /brief': {
+    caller: 'supervisor',
+    summary: 'Read a run on one page: by default, the last that ended',
+    input: optionalRunSchema,
+    output: briefSchema,
+  },
+  'GET /to-do': {
+    caller: 'supervisor',
+    summary: 'Count what waits for a supervisor',
+    output: toDoSchema,
   },
   'GET /checks': {
     caller: 'supervisor',

@@ -1,4 +1,5 @@
 import { intersect, lengthOf, OPEN, type Span } from '../spans';
+import { DAY } from '../time';
 
 /** When that much weaving time, from an instant on, is used up. `null` if the runs end first. */
 export const runOutAt = (weavingMs: number, from: number, runs: readonly Span[]) => {
@@ -10,3 +11,7 @@ export const runOutAt = (weavingMs: number, from: number, runs: readonly Span[])
   }
   return null;
 };
+
+/** It needs its successor within a day. */
+export const isBeamDue = ({ runOutAt: at }: { runOutAt: string | null }, now: number) =>
+  at !== null && Date.parse(at) < now + DAY;

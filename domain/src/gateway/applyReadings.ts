@@ -3,7 +3,7 @@ import { uniqBy } from 'es-toolkit';
 import type { GatewayReading } from '../contracts/gateways';
 import type { StopReason } from '../contracts/stopReasons';
 import { picksPerMinute } from '../figures/speed';
-import { MAX_PICKS_PER_MIN } from '../limits';
+import { latestBelievable, MAX_PICKS_PER_MIN } from '../limits';
 import { setupAt, type Setups } from '../setups';
 import { lengthOf, type Span } from '../spans';
 import {
@@ -43,6 +43,20 @@ export interface ReadingState {
   /** The latest one that nobody has looked into. */
   counterBreak: CounterBreak | null;
 }
+
+/** A state from the future was left by a clock that has since been put back. Its loom starts afresh. */
+export const afterClockJump = (state: ReadingState, now: number): ReadingState =>
+  state.readingAt !== null && state.readingAt > latestBelievable(now)
+    ? {
+        ...state,
+        readingAt: null,
+        runningAt: null,
+        picklessSince: null,
+        speedAt: null,
+        status: null,
+        counter: { good: null, suspect: null, last: null },
+      }
+    : state;
 
 /** In time order, without those that are not newer than the last. So resending is safe. */
 export const freshReadings = <Sent extends TimedReading>(

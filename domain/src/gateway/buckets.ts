@@ -1,19 +1,31 @@
 import { quartersOf } from '../figures/quarters';
 import type { Bucket } from '../figures/records';
 import { shareOut } from '../figures/shareOut';
-import { intersect, lengthOf, type Span } from '../spans';
+import { covers, intersect, lengthOf, type Span } from '../spans';
+import { DAY } from '../time';
 import type { Rise } from './counter';
 
 type StoredBucket = Bucket & { bucketAt: number };
 
+/** Outside shifts, a rise is spread over no more than this. */
+const LONGEST_OUTSIDE = 2 * DAY;
+
 /** A rise is spread over its time inside runs, or over all of it if none is. */
 const quartersFor = (rise: Span, runs: readonly Span[]) => {
-  const inside = runs.flatMap((run) => quartersOf(intersect(rise, run), run.startAt));
+  // The quarters of a run that it covers would all be alike, and weeks of silence would make millions.
+  const inside = runs.flatMap((run) =>
+    covers(rise, run)
+      ? { bucketAt: run.startAt, startAt: run.startAt, endAt: run.endAt }
+      : quartersOf(intersect(rise, run), run.startAt),
+  );
   if (inside.length > 0) return inside;
 
   // A bucket outside shifts must not start inside the run that came before it.
   const lastEnd = Math.max(...runs.map((run) => run.endAt).filter((end) => end <= rise.startAt));
-  return quartersOf(rise, 0).map((quarter) => ({
+  return quartersOf(
+    { startAt: Math.max(rise.startAt, rise.endAt - LONGEST_OUTSIDE), endAt: rise.endAt },
+    0,
+  ).map((quarter) => ({
     ...quarter,
     bucketAt: Math.max(quarter.bucketAt, lastEnd),
   }));

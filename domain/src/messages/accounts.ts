@@ -10,6 +10,10 @@ export const refusals = {
   unknown_time_zone: { status: 400, message: 'Choose a time zone such as Asia/Kolkata' },
   wrong_details: { status: 401, message: 'Wrong e-mail or password' },
   no_factory: { status: 403, message: 'Create a factory or accept an invite first' },
+  sign_up_closed: {
+    status: 403,
+    message: 'Sign-up is closed on this server. Ask your manager for an invite',
+  },
   email_taken: { status: 409, message: 'An account with this e-mail already exists' },
   already_in_factory: { status: 409, message: 'This account already belongs to a factory' },
   already_member: { status: 409, message: 'This person is already a member' },

@@ -41,9 +41,11 @@ export const planRuns = (
     .sort((a, b) => a.startAt - b.startAt);
 
   const planned: ScheduledRun[] = [];
-  let previousEnd = Math.max(...stored.map((run) => run.endAt));
+  let previousEnd = 0;
   for (const run of occurrences) {
-    const startAt = Math.max(run.startAt, previousEnd);
+    // A stored run may lie ahead, if the clock has been put back.
+    const begun = stored.filter((other) => other.startAt < run.endAt);
+    const startAt = Math.max(run.startAt, previousEnd, ...begun.map((other) => other.endAt));
     if (startAt >= run.endAt || startAt >= window.endAt) continue;
     planned.push({ ...run, startAt });
     previousEnd = run.endAt;

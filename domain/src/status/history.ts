@@ -1,5 +1,5 @@
 import type { LoomStatus } from '../contracts/looms';
-import { contains, cutAtEdges, OPEN, spanAt, without, type Span } from '../spans';
+import { contains, cutAtEdges, lengthOf, OPEN, spanAt, without, type Span } from '../spans';
 
 export interface StoppageSpan extends Span {
   id: string;
@@ -105,6 +105,8 @@ export const latestStatusSince = (history: History) => {
   if (period) return period.startAt;
   const stoppage = spanAt(history.stoppages, LATEST);
   if (stoppage) return stoppage.breakdownAt ?? stoppage.startAt;
-  const ends = [...history.stoppages, ...history.periods].map((record) => record.endAt);
+  const ends = [...history.stoppages, ...history.periods]
+    .filter((record) => lengthOf(record) > 0)
+    .map((record) => record.endAt);
   return ends.length > 0 ? Math.max(...ends) : null;
 };

@@ -1,5 +1,6 @@
+import { latestBelievable } from '../limits';
 import { Refusal } from '../refusal';
-import { contains, OPEN, type Span } from '../spans';
+import { contains, isOpen, OPEN, type Span } from '../spans';
 import type { Changes, FullHistory, PeriodRecord, StoppageRecord } from './changes';
 import { periodAt, timeOffOf, type History, type StatusSpan } from './history';
 
@@ -51,4 +52,11 @@ export const endPeriod = (history: FullHistory, kind: StatusSpan['kind'], at: nu
   changed: history.periods
     .filter((period) => period.kind === kind && contains(period, at))
     .map((period) => ({ ...period, endAt: at })),
+});
+
+/** What a clock that was ahead began, and left open, never happened. */
+export const endFutureRecords = (history: FullHistory, now: number): Changes => ({
+  changed: [...history.stoppages, ...history.periods]
+    .filter((record) => isOpen(record) && record.startAt > latestBelievable(now))
+    .map((record) => ({ ...record, endAt: record.startAt })),
 });

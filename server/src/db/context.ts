@@ -1,4 +1,5 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
+import { memoize, Semaphore } from 'es-toolkit';
 import type { Attributes, Transaction } from 'sequelize';
 
 import type { Database } from './database';
@@ -25,7 +26,21 @@ export const within = <Where extends object>({ factory, transaction }: Context, 
   transaction,
 });
 
-export const inTransaction = <Given extends Connection, Result>(
+// A factory whose transactions wait for its own locks must leave connections for the others.
+const TRANSACTIONS_OF_FACTORY = 4;
+const turnsOf = memoize((_factoryId: string) => new Semaphore(TRANSACTIONS_OF_FACTORY));
+
+export const inTransaction = async <Given extends Context, Result>(
   context: Given,
   work: (context: Given) => Promise<Result>,
-) => context.db.sequelize.transaction((transaction) => work({ ...context, transaction }));
+) => {
+  const turns = turnsOf(context.factory.id);
+  await turns.acquire();
+  try {
+    return await context.db.sequelize.transaction((transaction) =>
+      work({ ...context, transaction }),
+    );
+  } finally {
+    turns.release();
+  }
+};

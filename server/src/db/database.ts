@@ -9,18 +9,26 @@ export interface Database {
   sequelize: Sequelize;
 }
 
-/** A pool of connections that no model uses. */
-export const connectTo = (url: string): Database => ({
+/** A connection that goes silent is given up after `query_timeout`. Every client of ours takes these. */
+export const connectionLimits = {
+  keepAlive: true,
+  connectionTimeoutMillis: 10 * SECOND,
+  query_timeout: 20 * SECOND,
+};
+
+/** A pool of connections that no model uses. Only migrating and seeding need to be `patient`. */
+export const connectTo = (url: string, { patient = false } = {}): Database => ({
   url,
   sequelize: new Sequelize(url, {
     dialectModule: pg,
     logging: false,
-    pool: { max: 10, idle: 5 * MINUTE, acquire: 30 * SECOND },
+    // Idle connections may have gone silent too, so they are not kept for long.
+    pool: { max: 14, idle: 15 * SECOND, acquire: 30 * SECOND },
     dialectOptions: {
       // Compiling a report's query takes longer than running it.
       options: '-c jit=off',
-      keepAlive: true,
-      connectionTimeoutMillis: 10 * SECOND,
+      ...connectionLimits,
+      ...(patient ? { query_timeout: 0 } : { statement_timeout: 15 * SECOND }),
       // A server that vanishes without closing its connections must not keep looms locked.
       idle_in_transaction_session_timeout: MINUTE,
     },
@@ -29,8 +37,8 @@ export const connectTo = (url: string): Database => ({
 });
 
 /** The database that this process's models use. Open one at a time. */
-export const openDatabase = (url: string) => {
-  const db = connectTo(url);
+export const openDatabase = (url: string, options?: { patient: boolean }) => {
+  const db = connectTo(url, options);
   bindModels(db.sequelize);
   return db;
 };

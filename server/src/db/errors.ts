@@ -19,8 +19,8 @@ const duplicates: Record<string, () => Refusal> = {
   status_periods_pkey: () => new Refusal('id_in_use'),
 };
 
-// Lost connections, deadlocks, lack of resources and shutdowns: all worth another try.
-const PASSING_FAULT = /^(08|40|53|57)/;
+// Lost connections, a read-only database, deadlocks, lack of resources, timeouts and shutdowns.
+const PASSING_FAULT = /^(08|25006|40|53|57)/;
 
 /** The refusal that a database error stands for, if it stands for one. */
 export const refusalOfDatabaseError = (error: unknown) => {

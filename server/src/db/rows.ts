@@ -23,11 +23,3 @@ export const included = <Row>(association: Row | undefined) => {
   if (association === undefined) throw new Error('The query did not include this association');
   return association;
 };
-
-/** Includes a person as this factory knows them. */
-export const includeMember = (association: string, factoryId: string) => ({
-  association,
-  attributes: ['userId', 'shownName'],
-  where: { factoryId },
-  required: false,
-});

@@ -1,9 +1,11 @@
 import { MINUTE } from '@weftwatch/domain/time';
-import { Logger, type RunnerOptions } from 'graphile-worker';
+import { Logger, run, type RunnerOptions, type Task } from 'graphile-worker';
+import pg from 'pg';
 import { z } from 'zod';
 
 import { sendPushes } from '../commands/alerts/sendPushes';
 import { sendQueuedMail } from '../commands/notices/mailQueue';
+import { connectionLimits } from '../db/database';
 import { unlockJobsTakenBefore } from '../db/sql/write/jobQueue';
 import type { Services } from '../services';
 
@@ -28,6 +30,21 @@ export const deliveryOptions = (services: Services): RunnerOptions => ({
     pushToSession: (payload) => sendPushes(services, pushJob.parse(payload).sessionId),
   },
 });
+
+/** Mail and pushes each get workers of their own, so that neither waits when the other hangs. */
+export const startDeliveries = async (services: Services) => {
+  const { taskList = {}, connectionString, maxPoolSize, ...options } = deliveryOptions(services);
+  const start = async ([name, task]: [string, Task | undefined]) => {
+    const pgPool = new pg.Pool({ connectionString, max: maxPoolSize, ...connectionLimits });
+    const warn = (error: Error) => services.log.warn({ err: error }, 'The queue lost a connection');
+    pgPool.on('error', warn).on('connect', (client) => client.on('error', warn));
+    const runner = await run({ ...options, pgPool, taskList: { [name]: task } });
+    return () => runner.stop().then(() => pgPool.end());
+  };
+
+  const stops = await Promise.all(Object.entries(taskList).map(start));
+  return () => Promise.all(stops.map((stop) => stop()));
+};
 
 /** Frees the jobs of a server that died. The queue itself would wait four hours. */
 export const releaseAbandonedJobs = async ({ db, clock }: Services) => {

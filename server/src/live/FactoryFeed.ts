@@ -1,11 +1,11 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
 import { canSupervise } from '@weftwatch/domain/permissions';
 import { SECOND } from '@weftwatch/domain/time';
-import { clamp, groupBy, partition } from 'es-toolkit';
+import { clamp, groupBy, partition, union } from 'es-toolkit';
 
 import { catchUpFactory } from '../commands/schedule/catchUpFactory';
 import type { Context } from '../db/context';
-import { loadAlerts } from '../queries/alerts/listAlerts';
+import { loadAlerts } from '../queries/alerts/loadAlerts';
 import { loadTiles } from '../queries/floor/loadTiles';
 import { loadLoomIdsByOperator } from '../queries/schedule/loadOperatorPeriods';
 import type { Services } from '../services';
@@ -73,12 +73,13 @@ export class FactoryFeed {
       await new Promise((resolve) => setTimeout(resolve, pauseAfter(ids.length)).unref());
     },
     alerts: async (context: Context, ids: string[]) => {
-      const changed = await loadAlerts(context, this.factoryId, { id: ids });
+      const changed = await loadAlerts(context, { id: ids });
       await this.sendByLoom(
         context,
         changed,
         ({ loomId }) => loomId,
         (alerts) => ({ type: 'alerts', alerts }),
+        changed.filter(({ type }) => type === 'breakdown'),
       );
     },
   };
@@ -93,6 +94,7 @@ export class FactoryFeed {
     items: Item[],
     loomIdOf: (item: Item) => string,
     messageOf: (items: Item[]) => Api.LiveMessage,
+    forFitters: Item[] = [],
   ) {
     const [staff, operators] = partition([...this.clients], ({ member }) => canSupervise(member));
     sendTo(staff, messageOf(items));
@@ -102,7 +104,10 @@ export class FactoryFeed {
     const itemsOf = groupBy(items, loomIdOf);
     for (const operator of operators) {
       const loomIds = loomIdsByOperator.get(operator.member.userId) ?? [];
-      const own = loomIds.flatMap((loomId) => itemsOf[loomId] ?? []);
+      const own = union(
+        loomIds.flatMap((loomId) => itemsOf[loomId] ?? []),
+        operator.member.fitter ? forFitters : [],
+      );
       if (own.length > 0) sendTo([operator], messageOf(own));
     }
   }

@@ -1,4 +1,5 @@
 import { CLOSE_UNAUTHORISED } from '@weftwatch/domain/contracts/live';
+import { MAX_SOCKETS_OF_PERSON } from '@weftwatch/domain/limits';
 
 import type { Notice } from '../commands/notices/publish';
 import { callerWith } from '../queries/accounts/accessTokens';
@@ -23,6 +24,9 @@ export class Hub {
     const feed = this.feeds.get(factoryId) ?? new FactoryFeed(this.services, factoryId);
     this.feeds.set(factoryId, feed);
     feed.clients.add(client);
+    // The oldest goes, since it is the likeliest to be dead already.
+    const theirs = [...feed.clients].filter(({ member }) => member.userId === client.member.userId);
+    for (const { socket } of theirs.slice(0, -MAX_SOCKETS_OF_PERSON)) socket.terminate();
     client.socket.once('close', () => {
       feed.clients.delete(client);
       if (feed.clients.size === 0) this.feeds.delete(factoryId);
@@ -53,9 +57,13 @@ export class Hub {
   }
 
   private recheck(clients: LiveClient[]) {
-    for (const { socket, accessToken } of clients) {
+    for (const client of clients) {
+      const { socket, accessToken } = client;
       callerWith(this.services, accessToken).then(
-        (caller) => caller ?? socket.close(CLOSE_UNAUTHORISED),
+        (caller) => {
+          if (caller?.member) client.member = caller.member;
+          else socket.close(CLOSE_UNAUTHORISED);
+        },
         () => socket.close(CLOSE_TRY_AGAIN),
       );
     }

@@ -6,6 +6,7 @@ import createSubscriber from 'pg-listen';
 import { WebSocketServer } from 'ws';
 
 import { LIVE_CHANNEL, type Notice } from '../commands/notices/publish';
+import { connectionLimits } from '../db/database';
 import type { Transport } from '../http/transport';
 import type { Services } from '../services';
 import { admit } from './admit';
@@ -18,8 +19,8 @@ const TIME_TO_CLOSE = 2 * SECOND;
 
 const listen = async ({ db, log }: Services, hub: Hub) => {
   const subscriber = createSubscriber<{ [LIVE_CHANNEL]: Notice }>(
-    { connectionString: db.url, application_name: 'weftwatch-live' },
-    { retryTimeout: Infinity },
+    { connectionString: db.url, application_name: 'weftwatch-live', ...connectionLimits },
+    { retryTimeout: Infinity, paranoidChecking: 10 * SECOND },
   );
   subscriber.notifications.on(LIVE_CHANNEL, (notice) => hub.handleNotice(notice));
   subscriber.events.on('connected', () => hub.catchUp());

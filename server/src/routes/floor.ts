@@ -1,12 +1,14 @@
 import type { floorEndpoints } from '@weftwatch/domain/endpoints/floor';
+import { memoize } from 'es-toolkit';
 
-import { moveAlert } from '../commands/alerts/moveAlert';
+import { moveAlert, moveAlertGroup } from '../commands/alerts/moveAlert';
 import { fillFigures } from '../commands/figures/fillFigures';
+import { readingStoreOf } from '../commands/gateways/readingStore';
 import { takeReadings } from '../commands/gateways/takeReadings';
 import { catchUpFactory } from '../commands/schedule/catchUpFactory';
 import { packJson, sendPacked } from '../http/packedJson';
 import { sharedReads } from '../http/sharedReads';
-import { findAlert, listAlerts } from '../queries/alerts/listAlerts';
+import { listAlerts, readAlert } from '../queries/alerts/listAlerts';
 import { readFloor } from '../queries/floor/readFloor';
 import { readLoomDetail } from '../queries/floor/readLoomDetail';
 import { readPlan } from '../queries/floor/readPlan';
@@ -22,23 +24,28 @@ export const floorRoutes = (
     packJson(await readFloor(await catchUpFactory(services, { factoryId }))),
   );
 
+  const storeOf = memoize((factoryId: string) => readingStoreOf(services, factoryId));
+
   return {
     'GET /floor': async ({ member }) => {
       const floor = await floorOf(member.factoryId);
       return (response) => sendPacked(response, floor);
     },
     'GET /floor/plan': inFactory(readPlan),
-    'GET /looms/:id': inFactory(async (context, { id }) => {
+    'GET /looms/:id': inFactory(async (context, { id, input }) => {
       await fillFigures(context, { loomIds: [id] });
-      return readLoomDetail(context, id);
+      return readLoomDetail(context, id, input);
     }),
     'GET /looms/:id/count': inFactory((context, { id, input }) => readRunCount(context, id, input)),
 
-    'POST /gateway/readings': async ({ gateway, body }) =>
-      takeReadings(await catchUpFactory(services, gateway), gateway, body),
+    'POST /gateway/readings': ({ gateway, body }) =>
+      takeReadings(storeOf(gateway.factoryId), gateway, body, services.clock.now()),
 
     'GET /alerts': inFactory((context, { input }) => listAlerts(context, input)),
-    'GET /alerts/:id': inFactory((context, { id }) => findAlert(context, id)),
+    'GET /alerts/:id': inFactory((context, { id }) => readAlert(context, id)),
+    'PATCH /alert-groups/:id': command((context, { id, input }) =>
+      moveAlertGroup(context, id, input.state),
+    ),
     'PATCH /alerts/:id': command((context, { id, input }) => moveAlert(context, id, input.state)),
   };
 };

@@ -2,19 +2,21 @@ import type { recordEndpoints } from '@weftwatch/domain/endpoints/records';
 
 import { logProduction } from '../commands/counts/logProduction';
 import { voidCount } from '../commands/counts/voidCount';
-import { fillFigures } from '../commands/figures/fillFigures';
-import { loadBeam } from '../commands/styles/loadBeam';
+import { fillLatestFigures } from '../commands/figures/fillFigures';
 import { setStatus, voidIdlePeriod } from '../commands/looms/setStatus';
+import { writeHandoverNote } from '../commands/looms/writeHandoverNote';
 import { raiseQualityIssue } from '../commands/quality/raiseQualityIssue';
 import { voidQualityIssue } from '../commands/quality/voidQualityIssue';
 import { changeReason } from '../commands/stoppages/changeReason';
 import { correctStoppage } from '../commands/stoppages/correctStoppage';
 import { endStoppage } from '../commands/stoppages/endStoppage';
+import { repairBreakdown, takeBreakdown } from '../commands/stoppages/repairs';
 import { resumeFloor } from '../commands/stoppages/resumeFloor';
 import { startStoppage } from '../commands/stoppages/startStoppage';
 import { stopFloor } from '../commands/stoppages/stopFloor';
 import { voidFloorStop } from '../commands/stoppages/voidFloorStop';
 import { voidStoppage } from '../commands/stoppages/voidStoppage';
+import { loadBeam } from '../commands/styles/loadBeam';
 import { listRunningOut } from '../queries/beams/listBeams';
 import { listEntries } from '../queries/records/listEntries';
 import { readFloorStop } from '../queries/records/listFloorStops';
@@ -35,7 +37,7 @@ export const recordRoutes: Handlers<typeof recordEndpoints> = {
   ),
 
   'GET /beams': inFactory(async (context) => {
-    await fillFigures(context);
+    await fillLatestFigures(context);
     return listRunningOut(context);
   }),
   'POST /looms/:id/beams': floorWrite('loadBeam', (context, { id, input }) =>
@@ -55,6 +57,12 @@ export const recordRoutes: Handlers<typeof recordEndpoints> = {
   'POST /stoppages/:id/end': floorWrite('endStoppage', (context, { id }) =>
     endStoppage(context, id),
   ),
+  'POST /stoppages/:id/take': floorWrite('takeBreakdown', (context, { id }) =>
+    takeBreakdown(context, id),
+  ),
+  'POST /stoppages/:id/repair': floorWrite('repairBreakdown', (context, { id, input }) =>
+    repairBreakdown(context, id, input),
+  ),
   'POST /stoppages/:id/void': floorWrite('voidStoppage', (context, { id, input }) =>
     voidStoppage(context, id, input.note),
   ),
@@ -66,6 +74,10 @@ export const recordRoutes: Handlers<typeof recordEndpoints> = {
   'POST /floor-stops': floorWrite('stopFloor', (context, { input }) => stopFloor(context, input)),
   'POST /floor-stops/:id/end': floorWrite('resumeFloor', (context, { id }) =>
     resumeFloor(context, id),
+  ),
+
+  'POST /handover-notes': floorWrite('writeHandoverNote', (context, { input }) =>
+    writeHandoverNote(context, input),
   ),
 
   'GET /production': inFactory((context, { input }) => listEntries(context, input)),

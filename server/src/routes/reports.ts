@@ -1,19 +1,19 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
 import type { reportEndpoints } from '@weftwatch/domain/endpoints/reports';
-import { MAX_RANGE_DAYS } from '@weftwatch/domain/limits';
-import { dateAt } from '@weftwatch/domain/schedule/zones';
-import { addToDate } from '@weftwatch/domain/time';
 
-import { fillFigures } from '../commands/figures/fillFigures';
+import { fillFigures, fillLatestFigures } from '../commands/figures/fillFigures';
 import { confirmCheck } from '../commands/looms/confirmCheck';
 import type { Context } from '../db/context';
 import { sendCsv, sendWorkbook } from '../http/downloads';
 import { compareStyles } from '../queries/reports/compareStyles';
+import { countToDo } from '../queries/reports/countToDo';
 import { reportRows, reportTables } from '../queries/reports/exportTables';
 import { listChecks } from '../queries/reports/listChecks';
 import { listChoices } from '../queries/reports/listChoices';
 import { listMissingCounts } from '../queries/reports/missingCounts';
 import { rankLooms } from '../queries/reports/rankLooms';
+import { readBrief, selectBrief } from '../queries/reports/readBrief';
+import { readRepairs } from '../queries/reports/readRepairs';
 import { readReport } from '../queries/reports/readReport';
 import { selectReport, type SelectedReport } from '../queries/reports/selectReport';
 import { command, inFactory, type Handlers, type MemberCall, type Respond } from './handlers';
@@ -44,9 +44,27 @@ export const reportRoutes: Handlers<typeof reportEndpoints> = {
   }),
   'GET /reports/choices': inFactory((context, { input }) => listChoices(context, input)),
 
+  'GET /reports/repairs': inFactory(async (context, { input }) =>
+    readRepairs(context, await selectReport(context, input)),
+  ),
+
+  'GET /brief': inFactory(async (context, { input }) => {
+    const { run, earlier } = await selectBrief(context, input);
+    await fillFigures(context, {
+      from: (earlier[0] ?? run).date,
+      to: run.date,
+      shiftId: run.shiftId,
+    });
+    await fillLatestFigures(context);
+    return readBrief(context, { run, earlier });
+  }),
+  'GET /to-do': inFactory(async (context) => {
+    await fillLatestFigures(context);
+    return countToDo(context);
+  }),
+
   'GET /checks': inFactory(async (context, { input }) => {
-    const today = dateAt(context.factory.timeZone, context.now);
-    await fillFigures(context, { from: addToDate(today, -MAX_RANGE_DAYS - 1), to: today });
+    await (input.to ? fillFigures(context, input) : fillLatestFigures(context));
     return listChecks(context, input);
   }),
   'POST /checks/confirm': command((context, { input }) => confirmCheck(context, input)),

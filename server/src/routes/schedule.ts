@@ -4,7 +4,7 @@ import { assignLooms } from '../commands/assignments/assignLooms';
 import { markDayOff, undoDayOff } from '../commands/schedule/markDayOff';
 import { addShift, editShift, editShifts } from '../commands/schedule/saveShift';
 import { listAssignments } from '../queries/schedule/listAssignments';
-import { listDaysOff, presentDayOff } from '../queries/schedule/listDaysOff';
+import { listDaysOff } from '../queries/schedule/listDaysOff';
 import { listShifts, presentShift } from '../queries/schedule/listShifts';
 import { runsOfDate } from '../queries/schedule/plannedRuns';
 import { presentRun } from '../queries/schedule/storedRuns';
@@ -19,7 +19,7 @@ export const scheduleRoutes: Handlers<typeof scheduleEndpoints> = {
     (await runsOfDate(context, input.date)).map(presentRun),
   ),
 
-  'GET /days-off': inFactory(async (context) => (await listDaysOff(context)).map(presentDayOff)),
+  'GET /days-off': inFactory((context) => listDaysOff(context)),
   'POST /days-off': command((context, { input }) => markDayOff(context, input)),
   'DELETE /days-off/:id': command((context, { id }) => undoDayOff(context, id)),
 

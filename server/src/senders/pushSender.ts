@@ -5,6 +5,8 @@ export interface Push {
   body: string;
   /** Absent on a push that stands for several alerts. */
   alertId?: string;
+  /** The run whose brief it opens. */
+  brief?: { date: string; shiftId: string };
 }
 
 export interface PushSender {

@@ -10,7 +10,8 @@ const answerSchema = z.object({
 });
 
 // How Apple and Google say that a token will never work again.
-const DEAD_TOKEN = /unregistered|not.?registered|entity was not found/i;
+const DEAD_TOKEN =
+  /unregistered|not.?registered|entity was not found|BadDeviceToken|DeviceTokenNotForTopic|not a valid FCM registration token|sender.?id.?mismatch/i;
 
 interface Relay {
   url: string;
@@ -19,7 +20,10 @@ interface Relay {
   token?: string;
 }
 
-const notificationOf = ({ token, platform, title, body, alertId }: Push, iosBundleId: string) => ({
+const notificationOf = (
+  { token, platform, title, body, alertId, brief }: Push,
+  iosBundleId: string,
+) => ({
   // The relay masks tokens in its answer, so each request carries just one.
   tokens: [token],
   notif_id: alertId,
@@ -28,7 +32,7 @@ const notificationOf = ({ token, platform, title, body, alertId }: Push, iosBund
   priority: 'high',
   sound: 'default',
   // expo-notifications hands the app whatever is under "body".
-  data: { body: { alertId } },
+  data: { body: { alertId, brief } },
   // On Android a topic would broadcast.
   ...(platform === 'ios'
     ? { platform: 1, topic: iosBundleId, push_type: 'alert' }

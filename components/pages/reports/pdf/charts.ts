@@ -1,10 +1,9 @@
 import type { Report } from '@weftwatch/domain/contracts/reports';
 
 import { palette, tones } from '@/constants/theme';
-import { formatPercent } from '@/utils/numbers';
 import { describeDay } from '@/utils/words';
 
-import { capacityParts, colorAgainst } from '../reportWords';
+import { colorAgainst } from '../reportWords';
 import { html } from './html';
 
 const PLOT = { left: 32, top: 8, width: 600, height: 120 };
@@ -35,19 +34,4 @@ export const dayChart = ({ days, targetEfficiencyPct: target }: Report) => {
     ${[0, 50, 100].map((percent) => rule(percent, palette.divider))} ${columns}
     ${rule(target, tones.success.edge)}
   </svg>`;
-};
-
-export const capacityBand = (report: Report) => {
-  const parts = capacityParts(report).map((part) => ({
-    ...part,
-    percent: (part.value / report.capacity.total) * 100,
-  }));
-  return html`
-    <div class="band">
-      ${parts.map(({ percent, color }) => html`<div style="width: ${percent}%; background: ${color}"></div>`)}
-    </div>
-    <div class="legend">
-      ${parts.map(({ label, percent, color }) => html`<div><i style="background: ${color}"></i> ${label} ${formatPercent(percent)}</div>`)}
-    </div>
-  `;
 };

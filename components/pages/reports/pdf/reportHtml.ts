@@ -5,7 +5,7 @@ import { i18n } from '@/locales';
 import { formatPercent } from '@/utils/numbers';
 
 import { headlineFigures, noticesOf } from '../reportWords';
-import { capacityBand, dayChart } from './charts';
+import { dayChart } from './charts';
 import { html } from './html';
 import { printedFigures, printedHeader, printedPage } from './page';
 import { reportTables } from './tables';
@@ -30,20 +30,15 @@ export const reportHtml = ({ factoryName, selection, printedAt, report, ranking 
   return printedPage(
     factoryName,
     html`${printedHeader(t('reports.pdfTitle', { time: printedAt }), factoryName, selection)}
-      ${printedFigures(figures)}
-      ${compact(Object.values(noticesOf(report))).map((notice) => html`<p class="notice">${notice}</p>`)}
-      <section class="whole">
-        <h2>${t('reports.capacity')}</h2>
-        ${capacityBand(report)}
-        <p class="muted">${t('reports.capacityHint')}</p>
-      </section>
-      ${
-        report.days.length > 1 &&
-        html`<section class="whole">
-          <h2>${t('reports.byDay')}</h2>
-          ${dayChart(report)}
-        </section>`
-      }
-      ${reportTables(report, ranking)} `,
+    ${printedFigures(figures)}
+    ${compact(Object.values(noticesOf(report))).map((notice) => html`<p class="notice">${notice}</p>`)}
+    ${
+      report.days.length > 1 &&
+      html`<section class="whole">
+        <h2>${t('reports.byDay')}</h2>
+        ${dayChart(report)}
+      </section>`
+    }
+    ${reportTables(report, ranking)} `,
   );
 };

@@ -17,9 +17,6 @@ p { margin: 2pt 0; }
 .figures div { padding: 8pt 10pt; border-radius: 6pt; background: ${palette.page}; }
 .figures strong { font-size: 16pt; }
 .notice { padding: 6pt 10pt; border-radius: 6pt; background: ${tones.warning.tint}; color: ${tones.warning.text}; }
-.band { display: flex; height: 18pt; overflow: hidden; border-radius: 4pt; }
-.legend { margin-top: 6pt; columns: 3; font-size: 9pt; }
-.legend i { display: inline-block; width: 7pt; height: 7pt; border-radius: 2pt; }
 table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nums; }
 th, td { padding: 3pt 5pt; border-bottom: 0.5pt solid ${palette.divider}; text-align: right; }
 td { white-space: nowrap; }

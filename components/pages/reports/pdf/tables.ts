@@ -4,7 +4,7 @@ import { i18n, localName } from '@/locales';
 import { formatPercent, formatTenths, formatWhole, NO_FIGURE } from '@/utils/numbers';
 import { joinFacts } from '@/utils/words';
 
-import { operatorName, reasonName, styleName, stylesOf } from '../reportWords';
+import { lossesOf, operatorName, reasonName, styleName, stylesOf } from '../reportWords';
 import { html } from './html';
 
 // A longer table may run over pages, and then its head is repeated.
@@ -61,9 +61,19 @@ export const reportTables = (report: Report, ranking: Ranking) => {
     head: downtimeHead,
     cell: (row) => formatTenths(row.downtimeMinutes),
   };
-  const figures = [efficiency, metres, picks, downtime];
+  const figures = [
+    efficiency,
+    metres,
+    { head: t('figures.lostMetres'), cell: (row: Summary) => formatTenths(row.lostMetres) },
+    picks,
+    downtime,
+  ];
 
   return [
+    table(t('reports.losses'), lossesOf(report), [
+      { head: t('reports.lossesHint'), cell: (row) => row.label, isWords: true },
+      { head: '', cell: (row) => formatPercent(row.value) },
+    ]),
     table(t('reports.byShift'), report.shifts, [
       { head: t('common.shift'), cell: (row) => localName(row.name), isWords: true },
       ...figures,
@@ -94,7 +104,11 @@ export const reportTables = (report: Report, ranking: Ranking) => {
       },
       {
         head: t('analytics.topReason'),
-        cell: (row) => (row.topReason ? reasonName(row.topReason) : NO_FIGURE),
+        cell: (row) =>
+          joinFacts(
+            row.topReason && reasonName(row.topReason),
+            row.missingCounts > 0 && t('analytics.missingCounts', { count: row.missingCounts }),
+          ) || NO_FIGURE,
         isWords: true,
       },
       ...figures,

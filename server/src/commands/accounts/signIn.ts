@@ -1,11 +1,24 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
 import { Refusal } from '@weftwatch/domain/refusal';
+import type { Transaction } from 'sequelize';
 
+import { Factory } from '../../db/models/Factory';
 import { User } from '../../db/models/User';
+import { lockName } from '../../db/sql/write/postgres';
 import type { Services } from '../../services';
 import { checkWithinLimits, limitOn } from './limits';
 import { hashPassword, isPasswordOf } from './passwords';
 import { openSession } from './sessions';
+
+export const refuseIfSignUpClosed = async (
+  { db, isSignUpOpen }: Services,
+  transaction?: Transaction,
+) => {
+  if (isSignUpOpen) return;
+  // Or two strangers could each create the first factory.
+  if (transaction) await lockName({ db, transaction }, 'first factory');
+  if (await Factory.findOne({ transaction })) throw new Refusal('sign_up_closed');
+};
 
 export const signUp = async (
   services: Services,
@@ -13,6 +26,7 @@ export const signUp = async (
   address: string,
 ) => {
   const { db, clock } = services;
+  await refuseIfSignUpClosed(services);
   await limitOn(services, 'signUpsAtAddress', address).spend();
   const passwordHash = await hashPassword(password);
   return db.sequelize.transaction(async (transaction) => {

@@ -3,26 +3,44 @@ import type * as Api from '@weftwatch/domain/contracts/types';
 import { orNotFound, Refusal } from '@weftwatch/domain/refusal';
 
 import { within, type MemberContext } from '../../db/context';
-import { lock } from '../../db/locks';
 import { Alert } from '../../db/models/Alert';
-import { findAlert } from '../../queries/alerts/listAlerts';
+import { idsOf } from '../../db/rows';
+import { loadAlerts } from '../../queries/alerts/loadAlerts';
 import { publish } from '../notices/publish';
 
-/** Acknowledges or resolves an alert. Doing either twice keeps the first person's name. */
-export const moveAlert = async (context: MemberContext, id: string, state: Api.Alert['state']) => {
-  const { member, transaction } = context;
-  const alert = orNotFound(await Alert.findOne({ ...within(context, { id }), lock }));
-  const steps = alertStates.indexOf(state) - alertStates.indexOf(alert.state);
-  if (steps < 0) throw new Refusal('alert_moved_on');
+/** Moves on those that are behind a state. The others keep the name of whoever moved them. */
+export const moveAlerts = async (
+  context: MemberContext,
+  where: object,
+  state: Api.Alert['state'],
+) => {
+  const [by, at] = [context.member.userId, new Date(context.now)];
+  const signature =
+    state === 'acknowledged' ? { ackBy: by, ackAt: at } : { resolvedBy: by, resolvedAt: at };
+  const [, moved] = await Alert.update(
+    { state, escalateAt: null, ...signature },
+    {
+      ...within(context, { ...where, state: alertStates.slice(0, alertStates.indexOf(state)) }),
+      returning: ['id'],
+    },
+  );
+  await publish(context, 'alerts', idsOf(moved));
+};
 
-  if (steps > 0) {
-    const at = new Date(context.now);
-    const signature =
-      state === 'acknowledged'
-        ? { ackBy: member.userId, ackAt: at }
-        : { resolvedBy: member.userId, resolvedAt: at };
-    await alert.update({ state, ...signature }, { transaction });
-    await publish(context, 'alerts', [id]);
-  }
-  return findAlert(context, id);
+export const moveAlert = async (context: MemberContext, id: string, state: Api.Alert['state']) => {
+  await moveAlerts(context, { id }, state);
+  const alert = orNotFound((await loadAlerts(context, { id })).at(0));
+  if (alert.state !== state) throw new Refusal('alert_moved_on');
+  return alert;
+};
+
+export const moveAlertGroup = async (
+  context: MemberContext,
+  groupId: string,
+  state: Api.Alert['state'],
+) => {
+  await moveAlerts(context, { groupId }, state);
+  const alerts = await loadAlerts(context, { groupId });
+  if (alerts.length === 0) throw new Refusal('not_found');
+  return alerts;
 };

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { isAlertDue, type OpenStoppage } from '@weftwatch/domain/alerts/due';
 import { Op, type CreationAttributes } from 'sequelize';
 
 import { within, type Context } from '../../db/context';
@@ -21,39 +21,76 @@ export const publishAlerts = async (
 
 const alertTypeOf = (stoppage: Stoppage) => (stoppage.breakdownAt ? 'breakdown' : 'stoppage');
 
-/**
- * The open stoppages that need an alert, or whose alert must become a breakdown's.
- * Those that began by `startedBy` have lasted long enough. With `null`, none has.
- */
+const openStoppageOf = ({
+  startAt,
+  receivedAt,
+  breakdownAt,
+  enteredBy,
+  reason,
+  loom,
+}: Stoppage): OpenStoppage => {
+  const { heardAt, readingAt } = loom?.gatewayState ?? {};
+  return {
+    startAt: startAt.getTime(),
+    receivedAt: receivedAt.getTime(),
+    isBreakdown: breakdownAt !== null,
+    stopMinutes: reason?.stopMinutes ?? null,
+    readingLag: !enteredBy && heardAt && readingAt ? heardAt.getTime() - readingAt.getTime() : null,
+  };
+};
+
+/** The open stoppages that need an alert, or whose alert must become a breakdown's. */
 export const findStoppagesDue = async (
   context: Context,
-  startedBy: number | null,
+  workingSince: number | null,
   loomIds?: string[],
 ) => {
-  const conditions = compact([
-    startedBy !== null && { startAt: { [Op.lte]: new Date(startedBy) } },
-    context.factory.breakdownImmediate && { breakdownAt: { [Op.ne]: null } },
-  ]);
+  const { factory, now } = context;
   const stoppages = await Stoppage.findAll({
-    ...within(context, { endAt: null, [Op.or]: conditions, ...(loomIds && { loomId: loomIds }) }),
-    attributes: ['id', 'loomId', 'breakdownAt'],
-    include: { association: 'alert', attributes: ['id', 'type'] },
+    ...within(context, {
+      endAt: null,
+      [Op.or]: [
+        { '$alert.id$': null },
+        { '$alert.type$': 'stoppage', breakdownAt: { [Op.ne]: null } },
+      ],
+      ...(loomIds && { loomId: loomIds }),
+    }),
+    attributes: [
+      'id',
+      'loomId',
+      'startAt',
+      'receivedAt',
+      'breakdownAt',
+      'enteredBy',
+      'floorStopId',
+    ],
+    include: [
+      { association: 'alert', attributes: ['id'] },
+      { association: 'reason', attributes: ['stopMinutes'] },
+      {
+        association: 'loom',
+        attributes: [],
+        include: [{ association: 'gatewayState', attributes: ['heardAt', 'readingAt'] }],
+      },
+    ],
+    raw: true,
+    nest: true,
   });
-  return stoppages.filter(
-    ({ alert, breakdownAt }) => !alert || (breakdownAt && alert.type !== 'breakdown'),
+  return stoppages.filter((stoppage) =>
+    isAlertDue(openStoppageOf(stoppage), factory, { now, workingSince }),
   );
 };
 
-type AlertCause = Omit<CreationAttributes<Alert>, 'factoryId' | 'createdAt'>;
+type AlertCause = Omit<CreationAttributes<Alert>, 'factoryId' | 'createdAt'> & { createdAt?: Date };
 
 export const createAlerts = async (
   { factory, now, transaction }: Context,
   causes: AlertCause[],
 ) => {
   const alerts = causes.map((cause) => ({
-    ...cause,
     factoryId: factory.id,
     createdAt: new Date(now),
+    ...cause,
   }));
   return idsOf(await Alert.bulkCreate(alerts, { transaction, returning: false }));
 };
@@ -70,16 +107,20 @@ export const raiseStoppageAlerts = async (context: Context, due: Stoppage[]) => 
       resolvedBy: null,
       resolvedAt: null,
     } as const;
-    await Alert.update({ type: 'breakdown', ...reopened }, within(context, { id: upgradedIds }));
+    await Alert.update(
+      { type: 'breakdown', groupId: null, ...reopened },
+      within(context, { id: upgradedIds }),
+    );
   }
   const raisedIds = await createAlerts(
     context,
     due
-      .filter(({ alert }) => !alert)
+      .filter(({ alert }) => !alert?.id)
       .map((stoppage) => ({
         loomId: stoppage.loomId,
         type: alertTypeOf(stoppage),
         stoppageId: stoppage.id,
+        groupId: stoppage.floorStopId,
       })),
   );
   return [...upgradedIds, ...raisedIds];

@@ -14,7 +14,7 @@ import { findStoppagesDue, publishAlerts, raiseStoppageAlerts } from './raiseAle
 export const resolveAlerts = async (context: Context, causes: WhereOptions<Alert>[]) => {
   if (causes.length === 0) return;
   const [, resolved] = await Alert.update(
-    { state: 'resolved', resolvedAt: new Date(context.now) },
+    { state: 'resolved', escalateAt: null, resolvedAt: new Date(context.now) },
     { ...within(context, { state: { [Op.ne]: 'resolved' }, [Op.or]: causes }), returning: ['id'] },
   );
   await publish(context, 'alerts', idsOf(resolved));
@@ -60,6 +60,22 @@ export const refreshAlertOf = async (context: Context, stoppageId: string) => {
   if (!alert.stoppage?.breakdownAt)
     await alert.update({ type: 'stoppage' }, { transaction: context.transaction });
   await publish(context, 'alerts', [alert.id]);
+};
+
+/** A floor stop takes in the stops that had no reason, and so their alerts too. */
+export const groupAlertsOf = async (
+  context: Context,
+  floorStopId: string,
+  updates: LoomChanges[],
+) => {
+  const taken = updates
+    .flatMap(({ changes }) => changes.changed ?? [])
+    .filter((record) => 'floorStopId' in record && record.floorStopId === floorStopId);
+  const [, alerts] = await Alert.update(
+    { groupId: floorStopId },
+    { ...within(context, { stoppageId: idsOf(taken) }), returning: ['id'] },
+  );
+  await publish(context, 'alerts', idsOf(alerts));
 };
 
 /** A stoppage that is corrected while it lasts keeps its alert, so that nobody is told twice. */

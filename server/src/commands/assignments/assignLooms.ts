@@ -49,6 +49,7 @@ export const assignLooms = async (context: MemberContext, change: Api.Assignment
   await markStale(
     context,
     loomIds.map((loomId) => ({ loomId, startAt, endAt: repeat ? OPEN : endAt })),
+    shiftId,
   );
   await publishResync(context);
   return listAssignments(context, change);

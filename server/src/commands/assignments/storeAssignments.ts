@@ -1,12 +1,11 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
+import { FOR_GOOD } from '@weftwatch/domain/schedule/rotation';
 import { addToDate } from '@weftwatch/domain/time';
 import { Op } from 'sequelize';
 
 import type { Context } from '../../db/context';
 import { Assignment } from '../../db/models/Assignment';
 import { groupByLoom } from '../../db/rows';
-
-const FOR_GOOD = '9999-12-31';
 
 export type Target = Pick<Api.AssignmentChange, 'shiftId' | 'date' | 'loomIds' | 'operatorId'>;
 

@@ -6,12 +6,14 @@ import { within, type Context, type MemberContext } from '../../db/context';
 import { lock } from '../../db/locks';
 import { Device } from '../../db/models/Device';
 import { Session } from '../../db/models/Session';
+import { refuseIfFull } from '../../db/refuseIfFull';
 import { readDevice } from '../../queries/crew/listDevices';
 import { hashSecret, newSecret } from '../../secrets';
 import { publish, publishResync } from '../notices/publish';
 
 export const shareDevice = async (context: MemberContext, name: string) => {
   const { factory, member, now, transaction } = context;
+  await refuseIfFull(context, 'devices');
   const credential = `wwd_${newSecret()}`;
   const { id } = await Device.create(
     {

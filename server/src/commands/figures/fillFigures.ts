@@ -6,7 +6,7 @@ import { Op } from 'sequelize';
 
 import { inTransaction, within, type Context } from '../../db/context';
 import { lock, lockLooms } from '../../db/locks';
-import type { LoomRow } from '../../db/models/Loom';
+import { Loom, type LoomRow } from '../../db/models/Loom';
 import { OperatorFigure } from '../../db/models/OperatorFigure';
 import { Run } from '../../db/models/Run';
 import { RunDoubt } from '../../db/models/RunDoubt';
@@ -23,6 +23,9 @@ import { markPayChanged } from './markStale';
 
 // Writes to these looms wait while their rows are made.
 const LOOMS_PER_TRANSACTION = 250;
+
+/** Looms times runs: about a third of a second's work. */
+const MOST_FILLED_FOR_A_SCREEN = 1000;
 
 const sumRun = async (context: Context, { id: runId, date }: StoredRun) => {
   const { transaction } = context;
@@ -82,12 +85,15 @@ const fillRun = async (context: Context, runId: number, loomIds: string[]) => {
   await sumRun(context, run);
 };
 
-type Wanted = Partial<Pick<Api.ReportQuery, 'from' | 'to' | 'shiftId'>> & { loomIds?: string[] };
+type Wanted = Partial<Pick<Api.ReportQuery, 'from' | 'to' | 'shiftId'>> & {
+  loomIds?: string[];
+  mostRuns?: number;
+};
 
 /** Brings the cached figures of ended runs up to date: all of the factory's, or those wanted. */
 export const fillFigures = async (
   context: Context,
-  { from, to, shiftId, loomIds }: Wanted = {},
+  { from, to, shiftId, loomIds, mostRuns }: Wanted = {},
 ) => {
   const { where } = within(context, {
     endAt: { [Op.lte]: new Date(context.now) },
@@ -104,10 +110,16 @@ export const fillFigures = async (
     raw: true,
   });
 
-  for (const { runId } of staleRuns) {
+  for (const { runId } of staleRuns.slice(0, mostRuns)) {
     const staleIds = await findStaleLoomIds(context, runId, loomIds);
     for (const some of chunk(staleIds, LOOMS_PER_TRANSACTION)) {
       await inTransaction(context, (inner) => fillRun(inner, runId, some));
     }
   }
+};
+
+/** For a screen that must not wait behind a change to months of history. The server's job fills the rest. */
+export const fillLatestFigures = async (context: Context) => {
+  const looms = await Loom.count(within(context));
+  await fillFigures(context, { mostRuns: Math.ceil(MOST_FILLED_FOR_A_SCREEN / (looms + 1)) });
 };

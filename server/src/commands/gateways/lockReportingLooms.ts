@@ -1,13 +1,17 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
-import { freshReadings, type TimedReading } from '@weftwatch/domain/gateway/applyReadings';
+import {
+  afterClockJump,
+  freshReadings,
+  type TimedReading,
+} from '@weftwatch/domain/gateway/applyReadings';
 import { rejection, type NumberedReading } from '@weftwatch/domain/gateway/readBatch';
 import { codeKey } from '@weftwatch/domain/loomCodes';
-import { uniq } from 'es-toolkit';
+import { groupBy, uniqBy } from 'es-toolkit';
 
 import type { Context } from '../../db/context';
-import { lockLoomsByCode } from '../../db/sql/write/ingest';
-import type { PostingGateway } from '../../queries/gateways/findByCredential';
+import { lockLoomsByCode, type ReportingLoom } from '../../db/sql/write/ingest';
 import { listStopReasons } from '../../queries/settings/listStopReasons';
+import type { Posting } from './readingStore';
 
 /** The stop reasons by their gateway codes. Most batches name none, and need no query. */
 const loadCodedReasons = async (context: Context, readings: NumberedReading[]) => {
@@ -19,19 +23,12 @@ const loadCodedReasons = async (context: Context, readings: NumberedReading[]) =
   );
 };
 
-/** Locks the looms that a batch names, and gives each the readings that are new to it. */
-export const lockReportingLooms = async (
-  context: Context,
-  gateway: PostingGateway,
-  readings: NumberedReading[],
+/** Gives each of a gateway's looms the readings that are new to it. */
+const sortReadings = (
+  { readings, receivedAt }: Posting,
+  looms: ReportingLoom[],
+  reasons: Awaited<ReturnType<typeof loadCodedReasons>>,
 ) => {
-  const looms = await lockLoomsByCode(
-    context,
-    gateway.id,
-    uniq(readings.map((reading) => reading.loom)),
-  );
-  const reasons = await loadCodedReasons(context, readings);
-
   const sent = new Map(
     looms.map((loom) => [codeKey(loom.code), { loom, own: [] as NumberedReading[] }]),
   );
@@ -50,7 +47,7 @@ export const lockReportingLooms = async (
     counter: reading.counter,
     wrapsAt: reading.wrapsAt,
     perShift: reading.perShift,
-    at: reading.at ?? context.now,
+    at: reading.at ?? receivedAt,
     reason: reading.stopCode ? reasons.get(codeKey(reading.stopCode)) : undefined,
     index: reading.index,
   });
@@ -66,4 +63,28 @@ export const lockReportingLooms = async (
 };
 
 /** One loom's fresh readings, and the time of the first. */
-export type LoomReport = Awaited<ReturnType<typeof lockReportingLooms>>['reports'][number];
+export type LoomReport = ReturnType<typeof sortReadings>['reports'][number];
+
+/** Locks the looms that some postings name. No two of them may name the same one. */
+export const lockReportingLooms = async (
+  context: Context,
+  postings: readonly Posting[],
+  options: { waits: boolean },
+) => {
+  const wanted = postings.flatMap(({ gatewayId, readings }, place) =>
+    uniqBy(readings, ({ loom }) => codeKey(loom)).map(({ loom }) => ({
+      gatewayId,
+      code: loom,
+      place,
+    })),
+  );
+  const looms = await lockLoomsByCode(context, wanted, options);
+  for (const loom of looms) loom.state = afterClockJump(loom.state, context.now);
+
+  const loomsAt = groupBy(looms, ({ place }) => place);
+  const reasons = await loadCodedReasons(
+    context,
+    postings.flatMap(({ readings }) => readings),
+  );
+  return postings.map((posting, place) => sortReadings(posting, loomsAt[place] ?? [], reasons));
+};

@@ -4,6 +4,7 @@ import { Refusal } from '@weftwatch/domain/refusal';
 import { within, type Context } from '../../db/context';
 import { lockFactory, lockLooms } from '../../db/locks';
 import { Gateway } from '../../db/models/Gateway';
+import { refuseIfFull } from '../../db/refuseIfFull';
 import { readGateway } from '../../queries/gateways/listGateways';
 import { hashSecret, newSecret } from '../../secrets';
 import { publishResync } from '../notices/publish';
@@ -11,6 +12,7 @@ import { linkLooms } from './linkLooms';
 
 export const addGateway = async (context: Context, name: string): Promise<Api.CreatedGateway> => {
   const { factory, now, transaction } = context;
+  await refuseIfFull(context, 'gateways');
   // The prefix keeps a leading dash from being read as an option in a shell.
   const credential = `wwg_${newSecret()}`;
   const { id } = await Gateway.create(

@@ -11,8 +11,8 @@ import { loadPastSetups, setupsOf } from '../../queries/looms/loadSetups';
 import { runsAround } from '../../queries/schedule/plannedRuns';
 import type { LoomReport } from './lockReportingLooms';
 
-// One reading after a long outage spreads over thousands of buckets.
-const BUCKETS_PER_WRITE = 20_000;
+// One reading after a long outage spreads over hundreds of buckets. Between writes, others get their turn.
+const BUCKETS_PER_WRITE = 2000;
 
 /** A count that was made during one of these, and waited on a phone, must still be taken. */
 const noteSilences = async ({ factory, now, transaction }: Context, reports: LoomReport[]) => {

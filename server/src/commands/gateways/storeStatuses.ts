@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { applyStatuses } from '@weftwatch/domain/gateway/applyReadings';
-import { combine, hasChanges } from '@weftwatch/domain/status/changes';
-import { endPeriod } from '@weftwatch/domain/status/steps';
+import { andThen, combine, hasChanges } from '@weftwatch/domain/status/changes';
+import { endFutureRecords, endPeriod } from '@weftwatch/domain/status/steps';
 
 import type { Context } from '../../db/context';
 import { selectFullHistories } from '../../db/sql/read/selectHistories';
@@ -38,10 +38,12 @@ export const storeStatuses = async (context: Context, allReports: LoomReport[]) 
         wokeAt: wokeAt === null ? null : new Date(wokeAt),
       };
       const history = historyOf(loom, histories);
-      const changes = combine([
-        applyStatuses(history, readings, randomUUID),
-        endPeriod(history, 'offline', context.now),
-      ]);
+      const changes = andThen(history, endFutureRecords(history, context.now), (present) =>
+        combine([
+          applyStatuses(present, readings, randomUUID),
+          endPeriod(present, 'offline', context.now),
+        ]),
+      );
       return { loom, history, at, changes };
     })
     .filter(({ changes }) => hasChanges(changes));

@@ -1,42 +1,13 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
-import {
-  problemOfBatch,
-  readBatch,
-  type NumberedReading,
-} from '@weftwatch/domain/gateway/readBatch';
+import { problemOfBatch, readBatch } from '@weftwatch/domain/gateway/readBatch';
 import { Refusal } from '@weftwatch/domain/refusal';
 import { SECOND, toIso } from '@weftwatch/domain/time';
 import { difference, isEqual, uniqBy } from 'es-toolkit';
 
-import { inTransaction, type Context } from '../../db/context';
 import { Gateway } from '../../db/models/Gateway';
 import { parseJson } from '../../http/params';
 import type { PostingGateway } from '../../queries/gateways/findByCredential';
-import { publish } from '../notices/publish';
-import { lockReportingLooms } from './lockReportingLooms';
-import { storeCounters } from './storeCounters';
-import { storeStatuses } from './storeStatuses';
-
-const storeReadings = async (
-  context: Context,
-  gateway: PostingGateway,
-  readings: NumberedReading[],
-) => {
-  const { reports, rejected } = await lockReportingLooms(context, gateway, readings);
-  if (reports.length > 0) {
-    await storeCounters(context, reports);
-    await storeStatuses(context, reports);
-    await publish(
-      context,
-      'counts',
-      reports.map(({ loom }) => loom.id),
-    );
-  }
-  return {
-    usedIndexes: reports.flatMap((report) => report.readings.map(({ index }) => index)),
-    rejected,
-  };
-};
+import type { ReadingStore } from './readingStore';
 
 interface Contact {
   rejection: Api.Rejection | undefined;
@@ -82,16 +53,15 @@ const readOrNote = async (gateway: PostingGateway, text: string, now: number) =>
   }
 };
 
-/** Takes one request's readings, in one transaction. */
+/** Takes one request's readings: all that can be used, or after a failure none. */
 export const takeReadings = async (
-  context: Context,
+  store: ReadingStore,
   gateway: PostingGateway,
   text: string,
+  now: number,
 ): Promise<Api.BatchResult> => {
-  const batch = await readOrNote(gateway, text, context.now);
-  const stored = await inTransaction(context, (inner) =>
-    storeReadings(inner, gateway, batch.readings),
-  );
+  const batch = await readOrNote(gateway, text, now);
+  const stored = await store({ gatewayId: gateway.id, readings: batch.readings, receivedAt: now });
 
   const rejected = uniqBy([...stored.rejected, ...batch.rejected], ({ index }) => index).sort(
     (a, b) => a.index - b.index,
@@ -100,7 +70,7 @@ export const takeReadings = async (
     stored.usedIndexes,
     rejected.map(({ index }) => index),
   ).length;
-  await noteContact(gateway, context.now, {
+  await noteContact(gateway, now, {
     rejection: rejected.at(-1),
     problem: problemOfBatch(batch.clockLead, rejected.at(-1)),
     isAllRefused: batch.size > 0 && rejected.length === batch.size,

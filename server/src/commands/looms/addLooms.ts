@@ -5,6 +5,7 @@ import { namingRefusal, orNotFound } from '@weftwatch/domain/refusal';
 import { within, type Context } from '../../db/context';
 import { lockFactory } from '../../db/locks';
 import { Loom } from '../../db/models/Loom';
+import { refuseIfFull } from '../../db/refuseIfFull';
 import { idsOf } from '../../db/rows';
 import { knownHall } from '../../queries/looms/knownHall';
 import { listLooms, presentLoom } from '../../queries/looms/listLooms';
@@ -28,6 +29,7 @@ export const addLooms = async (context: Context, input: Api.NewLooms) => {
   const { factory, now, transaction } = context;
   const { codes, gatewayId, ...settings } = input;
   await lockFactory(context, factory.id);
+  await refuseIfFull(context, 'looms', codes.length);
   if (codes.length > 1) await refuseTakenCodes(context, codes);
   const shared = {
     ...settings,

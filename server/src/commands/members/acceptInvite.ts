@@ -8,6 +8,7 @@ import { JoinCode } from '../../db/models/JoinCode';
 import { Loom } from '../../db/models/Loom';
 import { Member } from '../../db/models/Member';
 import { User } from '../../db/models/User';
+import { refuseIfFull } from '../../db/refuseIfFull';
 import { hashSecret } from '../../secrets';
 import type { Services } from '../../services';
 import { hashPassword } from '../accounts/passwords';
@@ -76,6 +77,7 @@ export const acceptInvite = (services: Services, { token, name, password }: Api.
       where: { factoryId, userId: user.id },
       transaction,
     });
+    if (member.isNewRecord) await refuseIfFull(context, 'members');
     member.staffNumber ??= (await freeStaffNumbers(context))();
     await member
       .set({ name, shownName: name, email, role, active: true, shiftIds: [] })

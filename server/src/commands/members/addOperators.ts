@@ -8,6 +8,7 @@ import { within, type Context } from '../../db/context';
 import { lockFactory } from '../../db/locks';
 import { Member } from '../../db/models/Member';
 import { User } from '../../db/models/User';
+import { refuseIfFull } from '../../db/refuseIfFull';
 import { idsOf } from '../../db/rows';
 import { presentMember } from '../../queries/accounts/listMembers';
 import { publishResync } from '../notices/publish';
@@ -21,6 +22,7 @@ export const addOperators = async (context: Context, input: Api.NewOperator[]) =
   const findAll = () => Member.findAll(within(context, { userId: idsOf(operators) }));
   const known = await findAll();
   const added = operators.filter(({ id }) => !known.some(({ userId }) => userId === id));
+  await refuseIfFull(context, 'members', added.length);
   const nextNumber = await freeStaffNumbers(
     context,
     compact(added.map(({ staffNumber }) => staffNumber)),

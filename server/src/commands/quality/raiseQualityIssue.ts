@@ -67,7 +67,9 @@ export const raiseQualityIssue = async (context: WriteContext, input: Api.NewQua
   if (original) {
     await replaceIssue(context, original, issue);
   } else {
-    const alertIds = await createAlerts(context, [{ loomId, type: 'quality', qualityIssueId: id }]);
+    const alertIds = await createAlerts(context, [
+      { loomId, type: 'quality', qualityIssueId: id, createdAt: new Date(Math.min(at, now)) },
+    ]);
     await publishAlerts(context, alertIds);
   }
   await publishLooms(context, [loomId]);

@@ -7,6 +7,7 @@ import { Op } from 'sequelize';
 import { within, type Context } from '../../db/context';
 import { lockFactory } from '../../db/locks';
 import { Shift } from '../../db/models/Shift';
+import { refuseIfFull } from '../../db/refuseIfFull';
 import { presentShift } from '../../queries/schedule/listShifts';
 import { lockSchedule, planAgain } from './changeSchedule';
 import { dropUnusedRun } from './dropUnusedRun';
@@ -33,6 +34,7 @@ const stopRotationOf = async (context: Context, shift: Shift) => {
 
 export const addShift = async (context: Context, input: Api.NewShift) => {
   await lockSchedule(context);
+  await refuseIfFull(context, 'shifts');
   const shift = await Shift.create(
     { weekdays: EVERY_WEEKDAY, ...input, factoryId: context.factory.id },
     { transaction: context.transaction },

@@ -1,4 +1,4 @@
-import { DAY } from '@weftwatch/domain/time';
+import { DAY, MINUTE } from '@weftwatch/domain/time';
 import { Op } from 'sequelize';
 
 import type { Context } from '../../db/context';
@@ -49,6 +49,7 @@ export const storeDueRuns = async (context: Context) => {
       .map((run) => ({
         ...run,
         factoryId: factory.id,
+        storedLate: now - run.startAt > MINUTE,
         startAt: new Date(run.startAt),
         endAt: new Date(run.endAt),
       })),
@@ -63,5 +64,8 @@ export const storeDueRuns = async (context: Context) => {
   await publishResync(context);
 
   const next = runs.find((run) => run.startAt > now);
-  return factory.update({ nextRunAt: next ? new Date(next.startAt) : null }, { transaction });
+  return factory.update(
+    { runsStoredAt: new Date(now), nextRunAt: next ? new Date(next.startAt) : null },
+    { transaction },
+  );
 };

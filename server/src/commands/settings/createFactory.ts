@@ -9,6 +9,7 @@ import type { Caller } from '../../queries/accounts/accessTokens';
 import { checkTimeZone } from '../../queries/settings/timeZones';
 import type { Services } from '../../services';
 import { issueTokens } from '../accounts/sessions';
+import { refuseIfSignUpClosed } from '../accounts/signIn';
 
 /** Its creator becomes its manager, and gets tokens that say so. */
 export const createFactory = (
@@ -18,6 +19,7 @@ export const createFactory = (
 ) =>
   services.db.sequelize.transaction(async (transaction) => {
     const { clock } = services;
+    await refuseIfSignUpClosed(services, transaction);
     const { name, email } = orNotFound(await User.findByPk(userId, { transaction }));
     const factory = await Factory.create(
       { ...input, timeZone: checkTimeZone(input.timeZone), createdAt: new Date(clock.now()) },

@@ -4,6 +4,7 @@ import { orNotFound } from '@weftwatch/domain/refusal';
 import { within, type Context } from '../../db/context';
 import { lock } from '../../db/locks';
 import { DefectType } from '../../db/models/DefectType';
+import { refuseIfFull } from '../../db/refuseIfFull';
 import { presentDefectType } from '../../queries/settings/listDefectTypes';
 import { publishResync } from '../notices/publish';
 import { retiredAtOf } from '../writes/choices';
@@ -15,8 +16,10 @@ const save = async (context: Context, type: DefectType) => {
   return presentDefectType(type);
 };
 
-export const addDefectType = (context: Context, input: Api.NewDefectType) =>
-  save(context, DefectType.build({ ...input, factoryId: context.factory.id }));
+export const addDefectType = async (context: Context, input: Api.NewDefectType) => {
+  await refuseIfFull(context, 'defectTypes');
+  return save(context, DefectType.build({ ...input, factoryId: context.factory.id }));
+};
 
 export const editDefectType = async (
   context: Context,

@@ -13,7 +13,7 @@ const save = async (context: Context, reason: StopReason) => {
   reason.set({ code: reason.code || null, retiredAt: retiredAtOf(reason, context.now) });
   await reason.save({ transaction: context.transaction });
   await publishResync(context);
-  return presentStopReason(reason);
+  return presentStopReason(reason.get());
 };
 
 export const addStopReason = async (context: Context, input: Api.NewStopReason) => {

@@ -6,6 +6,7 @@ import { removeStoppage, stopLoom } from '@weftwatch/domain/status/stoppageRules
 
 import { within } from '../../db/context';
 import { lockLoom } from '../../db/locks';
+import { Repair } from '../../db/models/Repair';
 import { Stoppage } from '../../db/models/Stoppage';
 import { spanOf } from '../../db/rows';
 import { findWokeAt } from '../../queries/looms/findWokeAt';
@@ -45,6 +46,10 @@ export const correctStoppage = async (
   const updates = [{ loom, history, at: span.startAt, changes }];
 
   await saveChanges(context, updates);
+  await Repair.update(
+    { stoppageId: input.id },
+    { where: { stoppageId: originalId }, transaction: context.transaction },
+  );
   await updateAlerts(context, updates);
   await publishLooms(context, [loomId]);
   return { record: await readStoppage(context, input.id), loomIds: [loomId] };

@@ -1,3 +1,4 @@
+import { canRepair } from '@weftwatch/domain/permissions';
 import { fieldRefusal } from '@weftwatch/domain/refusal';
 import { resumeLoom } from '@weftwatch/domain/status/stoppageRules';
 
@@ -15,7 +16,8 @@ export const endStoppage = async (context: WriteContext, id: string) => {
   const stoppage = await findStoppage(context, id);
   // Whoever started a stop may end it, even when the loom is no longer theirs.
   const isAuthor = stoppage.enteredBy === context.member.userId;
-  const loom = await (isAuthor ? lockLoom : lockOwnLoom)(context, stoppage.loomId);
+  const isFitter = stoppage.breakdownAt !== null && canRepair(context.member);
+  const loom = await (isAuthor || isFitter ? lockLoom : lockOwnLoom)(context, stoppage.loomId);
   if (at <= stoppage.startAt.getTime()) throw fieldRefusal('end_before_start', 'at');
   const history = await loadHistory(context, loom, stoppage.startAt.getTime());
 

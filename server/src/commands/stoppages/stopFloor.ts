@@ -14,7 +14,7 @@ import { spanOf } from '../../db/rows';
 import { knownHall } from '../../queries/looms/knownHall';
 import { loadMoments } from '../../queries/looms/loadMoments';
 import { readFloorStop } from '../../queries/records/listFloorStops';
-import { updateAlerts } from '../alerts/updateAlerts';
+import { groupAlertsOf, updateAlerts } from '../alerts/updateAlerts';
 import { saveChanges } from '../history/saveChanges';
 import { publishLooms, publishResync } from '../notices/publish';
 import { replacementBy, spanOfInput } from '../writes/voiding';
@@ -80,6 +80,7 @@ export const stopFloor = async (
   );
   await saveChanges(context, updates);
   await updateAlerts(context, updates);
+  await groupAlertsOf(context, id, updates);
   const loomIds = updates.filter(({ changes }) => hasChanges(changes)).map(({ loom }) => loom.id);
   await publishLooms(context, loomIds);
   await publishResync(context);

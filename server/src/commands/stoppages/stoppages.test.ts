@@ -152,7 +152,7 @@ describe('changing a reason', () => {
 
 describe('voiding a stoppage', () => {
   const aVoidedBreakdown = async () => {
-    const mill = await aStoppedLoom({ kind: 'breakdown' });
+    const mill = await aStoppedLoom({ kind: 'breakdown', at: at('06:59:30') });
     await ok(mill.supervisor.write(`/stoppages/${mill.stoppage.id}/void`, { note: 'Wrong loom' }));
     return mill;
   };

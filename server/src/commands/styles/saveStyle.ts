@@ -5,6 +5,7 @@ import { orNotFound } from '@weftwatch/domain/refusal';
 import { within, type Context } from '../../db/context';
 import { lock } from '../../db/locks';
 import { Style } from '../../db/models/Style';
+import { refuseIfFull } from '../../db/refuseIfFull';
 import { lockName } from '../../db/sql/write/postgres';
 import { presentStyle } from '../../queries/settings/listStyles';
 import { publishResync } from '../notices/publish';
@@ -17,11 +18,13 @@ const save = async (context: Context, style: Style) => {
   return presentStyle(style.get());
 };
 
-export const addStyle = (context: Context, input: Api.NewStyle) =>
-  save(
+export const addStyle = async (context: Context, input: Api.NewStyle) => {
+  await refuseIfFull(context, 'styles');
+  return save(
     context,
     Style.build({ ...input, factoryId: context.factory.id, nameKey: nameKey(input.name) }),
   );
+};
 
 export const editStyle = async (context: Context, id: string, change: Api.StyleEdit) => {
   const style = orNotFound(await Style.findOne({ ...within(context, { id }), lock }));

@@ -10,6 +10,7 @@ import { revisions } from './009-revisions';
 import { keptRecords } from './010-kept-records';
 import { gatewayStates } from './011-gateway-states';
 import { crew } from './012-crew';
+import { alertsAndBriefs } from './015-alerts-and-briefs';
 import { styles } from './013-styles';
 import { earnings } from './014-earnings';
 
@@ -29,4 +30,5 @@ export const migrations = {
   '012-crew': crew,
   '013-styles': styles,
   '014-earnings': earnings,
+  '015-alerts-and-briefs': alertsAndBriefs,
 };

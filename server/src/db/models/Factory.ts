@@ -23,6 +23,9 @@ export class Factory extends Model<InferAttributes<Factory>, InferCreationAttrib
   declare createdAt: Date;
   declare rotation: Api.Rotation | null;
   declare currency: CreationOptional<string>;
+  declare escalateMinutes: number | null;
+  /** By the server's clock. If this lies ahead, that clock has been put back. */
+  declare runsStoredAt: Date | null;
 
   static bindTo(sequelize: Sequelize) {
     Factory.init(
@@ -38,6 +41,8 @@ export class Factory extends Model<InferAttributes<Factory>, InferCreationAttrib
         createdAt: { type: DataTypes.DATE, allowNull: false },
         rotation: { type: DataTypes.JSONB, allowNull: true },
         currency: { type: DataTypes.TEXT, allowNull: false, defaultValue: 'INR' },
+        escalateMinutes: { type: DataTypes.INTEGER, allowNull: true },
+        runsStoredAt: { type: DataTypes.DATE, allowNull: true },
       },
       { sequelize, tableName: 'factories' },
     );

@@ -28,6 +28,9 @@ export class Member extends Model<InferAttributes<Member>, InferCreationAttribut
   declare staffNumber: string;
   /** Their name, with their staff number if they have a namesake. */
   declare shownName: string;
+  declare fitter: CreationOptional<boolean>;
+  declare briefPush: CreationOptional<boolean>;
+  declare ownStopsPush: CreationOptional<boolean>;
   declare pin: { hash: string; setAt: number; tries: PinTries } | null;
 
   declare factory?: NonAttribute<Factory>;
@@ -47,6 +50,9 @@ export class Member extends Model<InferAttributes<Member>, InferCreationAttribut
         staffNumber: { type: DataTypes.TEXT, allowNull: false },
         shownName: { type: DataTypes.TEXT, allowNull: false },
         pin: { type: DataTypes.JSONB, allowNull: true },
+        fitter: { type: DataTypes.BOOLEAN, allowNull: false, defaultValue: false },
+        briefPush: { type: DataTypes.BOOLEAN, allowNull: false, defaultValue: false },
+        ownStopsPush: { type: DataTypes.BOOLEAN, allowNull: false, defaultValue: false },
       },
       { sequelize, tableName: 'members' },
     );

@@ -23,6 +23,9 @@ export class Run extends Model<InferAttributes<Run>, InferCreationAttributes<Run
   declare endAt: Date;
   /** A run on a day off is stored but not used, so that the day off can be undone. */
   declare dayOff: boolean;
+  declare briefPushedAt: Date | null;
+  /** It was stored well after its bell, as when the server was down or its clock jumped. */
+  declare storedLate: CreationOptional<boolean>;
 
   declare shift?: NonAttribute<Shift>;
   declare staleFigures?: NonAttribute<StaleFigure[]>;
@@ -37,6 +40,8 @@ export class Run extends Model<InferAttributes<Run>, InferCreationAttributes<Run
         startAt: { type: DataTypes.DATE, allowNull: false },
         endAt: { type: DataTypes.DATE, allowNull: false },
         dayOff: { type: DataTypes.BOOLEAN, allowNull: false },
+        briefPushedAt: { type: DataTypes.DATE, allowNull: true },
+        storedLate: { type: DataTypes.BOOLEAN, allowNull: false, defaultValue: false },
       },
       { sequelize, tableName: 'runs' },
     );

@@ -25,6 +25,7 @@ export class StopReason extends Model<
   declare active: CreationOptional<boolean>;
   /** A write that was made before this, and waited on a phone, may still use it. */
   declare retiredAt: Date | null;
+  declare stopMinutes: number | null;
 
   static bindTo(sequelize: Sequelize) {
     StopReason.init(
@@ -37,6 +38,7 @@ export class StopReason extends Model<
         code: { type: DataTypes.TEXT, allowNull: true },
         active: { type: DataTypes.BOOLEAN, allowNull: false, defaultValue: true },
         retiredAt: { type: DataTypes.DATE, allowNull: true },
+        stopMinutes: { type: DataTypes.INTEGER, allowNull: true },
       },
       { sequelize, tableName: 'stop_reasons' },
     );

@@ -14,6 +14,7 @@ import { Gateway } from './Gateway';
 import { GatewayBucket } from './GatewayBucket';
 import { GatewaySilence } from './GatewaySilence';
 import { GatewayState } from './GatewayState';
+import { HandoverNote } from './HandoverNote';
 import { Invite } from './Invite';
 import { JoinCode } from './JoinCode';
 import { Loom } from './Loom';
@@ -30,6 +31,7 @@ import { ProductionEntry } from './ProductionEntry';
 import { QualityIssue } from './QualityIssue';
 import { RateLimit } from './RateLimit';
 import { RefreshToken } from './RefreshToken';
+import { Repair } from './Repair';
 import { ResetCode } from './ResetCode';
 import { Run } from './Run';
 import { RunDoubt } from './RunDoubt';
@@ -60,6 +62,7 @@ const models = [
   GatewayBucket,
   GatewaySilence,
   GatewayState,
+  HandoverNote,
   Invite,
   JoinCode,
   Loom,
@@ -76,6 +79,7 @@ const models = [
   QualityIssue,
   RateLimit,
   RefreshToken,
+  Repair,
   ResetCode,
   Run,
   RunDoubt,
@@ -109,6 +113,7 @@ const associate = () => {
   Stoppage.belongsTo(Loom, { as: 'loom' });
   Stoppage.belongsTo(StopReason, { as: 'reason' });
   Stoppage.hasOne(Alert, { as: 'alert', foreignKey: 'stoppageId' });
+  Stoppage.hasOne(Repair, { as: 'repair', foreignKey: 'stoppageId' });
   FloorStop.belongsTo(StopReason, { as: 'reason' });
   FloorStop.hasMany(Stoppage, { as: 'stoppages', foreignKey: 'floorStopId' });
   ProductionEntry.belongsTo(Run, { as: 'run' });
@@ -121,9 +126,6 @@ const associate = () => {
   Alert.belongsTo(Loom, { as: 'loom' });
   Alert.belongsTo(Stoppage, { as: 'stoppage' });
   Alert.belongsTo(QualityIssue, { as: 'qualityIssue' });
-  // A user may have been a member of several factories, so include these with `includeMember`.
-  Alert.belongsTo(Member, { as: 'acknowledger', foreignKey: 'ackBy', targetKey: 'userId' });
-  Alert.belongsTo(Member, { as: 'resolver', foreignKey: 'resolvedBy', targetKey: 'userId' });
   PendingPush.belongsTo(Alert, { as: 'alert' });
 };
 

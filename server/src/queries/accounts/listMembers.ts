@@ -28,6 +28,9 @@ export const presentMember = (member: Attributes<Member>): Api.Member => ({
   role: member.role,
   active: member.active,
   pushEnabled: member.pushEnabled,
+  briefPush: member.briefPush,
+  ownStopsPush: member.ownStopsPush,
+  fitter: member.fitter,
   shiftIds: member.shiftIds,
   language: member.language,
 });

@@ -8,7 +8,11 @@ import { Member } from '../../db/models/Member';
 export type Names = Map<string, string>;
 
 /** Removed members have theirs too. */
-export const loadNames = async (context: Context, userIds: (string | null)[]): Promise<Names> => {
+export const loadNames = async (
+  context: Context,
+  userIds: (string | null | undefined)[],
+): Promise<Names> => {
+  if (!userIds.some(Boolean)) return new Map();
   const members = await Member.findAll({
     ...within(context, { userId: uniq(compact(userIds)) }),
     attributes: ['userId', 'shownName'],

@@ -1,6 +1,6 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
 import { capacityOf, roundTenth, sumOutput, type GroupOutput } from '@weftwatch/domain/efficiency';
-import { runOutAt } from '@weftwatch/domain/figures/runOut';
+import { isBeamDue, runOutAt } from '@weftwatch/domain/figures/runOut';
 import { MAX_OPERATOR_WRITE_AGE, MAX_RANGE_DAYS } from '@weftwatch/domain/limits';
 import { overlap } from '@weftwatch/domain/spans';
 import { runningTimeIn } from '@weftwatch/domain/status/history';
@@ -125,3 +125,6 @@ export const listRunningOut = async (context: Context) => {
     [(beam) => beam.runOutAt === null, 'runOutAt', 'metresLeft'],
   );
 };
+
+export const listBeamsDue = async (context: Context) =>
+  (await listRunningOut(context)).filter((beam) => isBeamDue(beam, context.now));

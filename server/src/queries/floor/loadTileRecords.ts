@@ -7,9 +7,12 @@ import { Op } from 'sequelize';
 
 import type { Context } from '../../db/context';
 import { GatewayState } from '../../db/models/GatewayState';
+import type { LoomRow } from '../../db/models/Loom';
+import { Stoppage } from '../../db/models/Stoppage';
 import { groupByLoom, idsOf } from '../../db/rows';
 import { findDialReadings } from '../../db/sql/read/searches';
 import { selectHistories } from '../../db/sql/read/selectHistories';
+import { loadNames } from '../accounts/loadNames';
 import { loadBuckets, loadCounts } from '../figures/loadProduction';
 import { listLooms } from '../looms/listLooms';
 import { loadPastSetups } from '../looms/loadSetups';
@@ -28,6 +31,25 @@ const loadSpeeds = async ({ factory, now, transaction }: Context, loomIds: strin
     transaction,
   });
   return new Map(states.map(({ loomId, picksPerMin }) => [loomId, picksPerMin]));
+};
+
+/** By loom, who has taken its breakdown. */
+const loadFitterNames = async (context: Context, looms: LoomRow[]) => {
+  const loomIds = idsOf(
+    looms.filter(({ status }) => status === 'breakdown' || status === 'offline'),
+  );
+  if (loomIds.length === 0) return new Map<string, string | undefined>();
+  const taken = await Stoppage.findAll({
+    where: { loomId: loomIds, endAt: null },
+    attributes: ['loomId'],
+    include: { association: 'repair', attributes: ['takenBy'], required: true },
+    transaction: context.transaction,
+  });
+  const names = await loadNames(
+    context,
+    taken.map(({ repair }) => repair?.takenBy),
+  );
+  return new Map(taken.map(({ loomId, repair }) => [loomId, names.get(repair?.takenBy ?? '')]));
 };
 
 /** The records that tiles depend on, which leaves out operators, beams and gateways' past stops. */
@@ -73,6 +95,7 @@ export const loadTileRecords = async (context: Context, loomIds?: string[]) => {
     histories,
     pastSetups,
     speeds,
+    fitterNames: await loadFitterNames(context, looms),
     dialReadings: groupByLoom(dialReadings),
   };
 };

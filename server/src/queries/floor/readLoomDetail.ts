@@ -1,4 +1,5 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
+import { efficiencyPct } from '@weftwatch/domain/efficiency';
 import { runFigures } from '@weftwatch/domain/figures/runFigures';
 import { speedChart } from '@weftwatch/domain/figures/speed';
 import { summarise } from '@weftwatch/domain/figures/summary';
@@ -18,8 +19,16 @@ import { loadReasonSlots, type ReasonSlot } from '../figures/reasonSlots';
 import { reasonTotals } from '../figures/reasonTotals';
 import { selectRecentFigures } from '../figures/selectFigures';
 import { findLoom } from '../looms/listLooms';
-import { presentRun, previousRunEnd, type StoredRun } from '../schedule/storedRuns';
+import {
+  nameOfRun,
+  presentRun,
+  previousRunEnd,
+  runNamed,
+  runsBeside,
+  type StoredRun,
+} from '../schedule/storedRuns';
 import { loadTiles } from './loadTiles';
+import { presentRunCount } from './presentRunCount';
 
 const TOP_REASONS = 5;
 
@@ -40,10 +49,13 @@ const describeRun = async (
   const figures = runFigures({ ...run, previousEndAt }, records, now);
   const operatorId = operatorAt(run, records.operatorPeriods, now);
   const names = await loadNames(context, [operatorId]);
-  const elapsed = { startAt: run.startAt, endAt: now };
+  const elapsed = { startAt: run.startAt, endAt: Math.min(run.endAt, now) };
   const rows = figureRowsOf(figures, records, slots);
 
+  const runCount = presentRunCount(figures, records.counts);
   const ofRun = {
+    ...runCount,
+    efficiencyPct: efficiencyPct(runCount),
     shift: presentRun(run),
     operator: operatorId ? presentPerson(names, operatorId) : null,
     timeline: timelineOf(records.history, elapsed).map(({ status, startAt, endAt }) => ({
@@ -59,23 +71,36 @@ const describeRun = async (
   return { rows, ofRun };
 };
 
-export const readLoomDetail = async (context: Context, loomId: string): Promise<Api.LoomDetail> => {
+export const readLoomDetail = async (
+  context: Context,
+  loomId: string,
+  { shiftId, date }: Partial<Api.RunName>,
+): Promise<Api.LoomDetail> => {
   const [loom, recent, slots] = await Promise.all([
     findLoom(context, loomId),
     selectRecentFigures(context, { loomIds: [loomId] }),
     loadReasonSlots(context),
   ]);
-  const [{ tiles }, { rows, ofRun }, ended] = await Promise.all([
+  const run =
+    shiftId && date ? orNotFound(await runNamed(context, { shiftId, date })) : recent.currentRun;
+  const describe = (one?: StoredRun) =>
+    one ? describeRun(context, one, loom, slots) : BETWEEN_RUNS;
+  const [{ tiles }, current, ended, { previous, next }] = await Promise.all([
     loadTiles(context, [loomId]),
-    recent.currentRun ? describeRun(context, recent.currentRun, loom, slots) : BETWEEN_RUNS,
+    describe(recent.currentRun),
     sumFiguresByLoomAndStyle(context, recent, slots.length),
+    runsBeside(context, run ?? { startAt: context.now, endAt: context.now }),
   ]);
-  const [beam] = await listBeams(context, [loom], recent, async () => rows);
+  const shown = run?.id === recent.currentRun?.id ? current : await describe(run);
+  const [beam] = await listBeams(context, [loom], recent, async () => current.rows);
+
   return {
-    ...summarise(rows),
     ...orNotFound(tiles[0]),
-    ...ofRun,
-    topReasons: reasonTotals(slots, [...ended, ...rows], TOP_REASONS),
+    ...summarise(shown.rows),
+    ...shown.ofRun,
+    previous: nameOfRun(previous),
+    next: nameOfRun(next),
+    topReasons: reasonTotals(slots, [...ended, ...current.rows], TOP_REASONS),
     beam: beam ?? null,
   };
 };

@@ -3,17 +3,20 @@ import { COUNT_GRACE, MAX_OPERATOR_WRITE_AGE } from '@weftwatch/domain/limits';
 import { operatorPeriodsIn, type AssignmentRecord } from '@weftwatch/domain/operatorPeriods';
 import { canSupervise } from '@weftwatch/domain/permissions';
 import type { ScheduledRun } from '@weftwatch/domain/schedule/runs';
-import { utcOffsetsAround } from '@weftwatch/domain/schedule/zones';
-import { DAY, toIso } from '@weftwatch/domain/time';
+import { dateAt, utcOffsetsAround } from '@weftwatch/domain/schedule/zones';
+import { addToDate, DAY, toIso } from '@weftwatch/domain/time';
+import { compact } from 'es-toolkit';
 
 import { within, type Context, type MemberContext } from '../../db/context';
 import { PieceRate } from '../../db/models/PieceRate';
 import { loadNames, presentPerson, type Names } from '../accounts/loadNames';
 import { listOpenFloorStops } from '../records/listFloorStops';
+import { listDaysOff } from '../schedule/listDaysOff';
+import { listHandoverNotes } from '../schedule/listHandoverNotes';
 import { hasShifts } from '../schedule/listShifts';
 import { loadAssignments, loomsAssignedTo } from '../schedule/loadAssignments';
 import { runsAround } from '../schedule/plannedRuns';
-import { presentRun } from '../schedule/storedRuns';
+import { lastRunEndedBy, presentRun, runAt } from '../schedule/storedRuns';
 import { listDefectTypes, presentDefectType } from '../settings/listDefectTypes';
 import { listStopReasons, presentStopReason } from '../settings/listStopReasons';
 import { listStyles, presentStyle } from '../settings/listStyles';
@@ -80,7 +83,18 @@ export const readPlan = async (context: MemberContext): Promise<Api.FloorPlan> =
   };
   const nextAssigned =
     isOperator && runs.find((run) => run.startAt > now && visibleCrew(run).length > 0);
+  const today = dateAt(factory.timeZone, now);
+  const lastEnded = isOperator ? undefined : await lastRunEndedBy(context, now);
+
   return {
+    daysOff: await listDaysOff(context, {
+      from: addToDate(today, -1),
+      to: addToDate(today, OFFLINE_REACH / DAY),
+    }),
+    lastEndedRun: lastEnded ? presentRun(lastEnded) : null,
+    handoverNotes: isOperator
+      ? []
+      : await listHandoverNotes(context, compact([lastEnded, await runAt(context, now)])),
     factory: presentFactory(factory),
     utcOffsets: utcOffsetsAround(factory.timeZone, now),
     runs: runs

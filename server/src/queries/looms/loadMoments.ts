@@ -1,3 +1,4 @@
+import { latestBelievable } from '@weftwatch/domain/limits';
 import { orNotFound } from '@weftwatch/domain/refusal';
 import type { Moment } from '@weftwatch/domain/status/steps';
 import { keyBy } from 'es-toolkit';
@@ -21,7 +22,11 @@ export const loadMoments = async (
   from = at,
 ) => {
   const run = await runAt(context, at);
-  const weaving = keyBy(await findWeavingAfter(context, idsOf(looms), at), ({ loomId }) => loomId);
+  const found = await findWeavingAfter(context, idsOf(looms), at);
+  const weaving = keyBy(
+    found.filter(({ weavingAgainBy }) => Number(weavingAgainBy) <= latestBelievable(context.now)),
+    ({ loomId }) => loomId,
+  );
 
   return (await loadHistories(context, looms, Math.min(at, from))).map(({ loom, history }) => {
     const moment: Moment = {

@@ -1,6 +1,8 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
 import { canExplain, canSupervise } from '@weftwatch/domain/permissions';
+import { MINUTE } from '@weftwatch/domain/time';
 import { sortBy } from 'es-toolkit';
+import { Op } from 'sequelize';
 
 import type { Context, MemberContext } from '../../db/context';
 import type { Stoppage } from '../../db/models/Stoppage';
@@ -11,10 +13,17 @@ import { findLoom } from '../looms/listLooms';
 import { loadRecentPeriods } from '../schedule/loadOperatorPeriods';
 import { loadStoppages, presentStoppageList } from './presentStoppages';
 
-const newestFirst = async (context: Context, loomIds: string[] | null, after: Position) => {
+const newestFirst = async (
+  context: Context,
+  loomIds: string[] | null,
+  after: Position,
+  { kind }: Api.StoppagesQuery,
+) => {
   // Naming the factory beside its looms can draw in its far larger index.
   const where = loomIds ? { loomId: loomIds } : { factoryId: context.factory.id };
-  const stoppages = await loadStoppages(pageByTime('startAt', where, after));
+  const stoppages = await loadStoppages(
+    pageByTime('startAt', { ...where, ...(kind && { breakdownAt: { [Op.ne]: null } }) }, after),
+  );
   return toPage(stoppages, (stoppage) => stoppage.startAt.getTime());
 };
 
@@ -22,9 +31,11 @@ const longestWithoutReason = async (
   context: Context,
   loomIds: string[] | null,
   after: Position,
+  { minMinutes }: Api.StoppagesQuery,
 ) => {
+  const longest = await findLongestWithoutReason(context, loomIds, after);
   const page = toPage(
-    await findLongestWithoutReason(context, loomIds, after),
+    longest.filter(({ value }) => !minMinutes || value >= minMinutes * MINUTE),
     ({ value }) => value,
   );
   const ids = idsOf(page.items);
@@ -34,9 +45,9 @@ const longestWithoutReason = async (
 
 const readPage = async (context: Context, loomIds: string[] | null, query: Api.StoppagesQuery) => {
   const after = readCursor(query.cursor);
-  if (query.unassigned) return longestWithoutReason(context, loomIds, after);
+  if (query.unassigned) return longestWithoutReason(context, loomIds, after, query);
   const value = query.before ? Math.min(after.value, Date.parse(query.before) - 1) : after.value;
-  return newestFirst(context, loomIds, { ...after, value });
+  return newestFirst(context, loomIds, { ...after, value }, query);
 };
 
 /** An operator's looms are those that they have now, or had within the hour. */

@@ -7,12 +7,14 @@ import { groupBy, uniq } from 'es-toolkit';
 import type { Attributes, FindOptions } from 'sequelize';
 
 import { within, type Context } from '../../db/context';
+import type { Repair } from '../../db/models/Repair';
 import { Stoppage } from '../../db/models/Stoppage';
 import { idsOf, included, spanOf } from '../../db/rows';
 import { findCoveringStoppages } from '../../db/sql/read/searches';
+import { loadNames, presentPerson, type Names } from '../accounts/loadNames';
 import { loadAssignments } from '../schedule/loadAssignments';
 import { runsContaining } from '../schedule/storedRuns';
-import { loadAuditNames, presentAudit } from './presentAudit';
+import { presentAudit } from './presentAudit';
 
 /** Stoppages with the associations that are needed to present them. */
 export const loadStoppages = (options: FindOptions<Attributes<Stoppage>>) =>
@@ -21,8 +23,18 @@ export const loadStoppages = (options: FindOptions<Attributes<Stoppage>>) =>
     include: [
       { association: 'loom', attributes: ['code'] },
       { association: 'reason', attributes: ['label'] },
+      'repair',
     ],
   });
+
+const presentRepair = (
+  { takenBy, takenAt, repairedBy, repairedAt, note, part }: Repair,
+  names: Names,
+) => {
+  const deed = (by: string | null, at: Date | null) =>
+    by && at ? { by: presentPerson(names, by), at: at.toISOString() } : null;
+  return { taken: deed(takenBy, takenAt), repaired: deed(repairedBy, repairedAt), note, part };
+};
 
 const loadCovering = async (context: Context, rows: readonly Stoppage[]) =>
   groupBy(await findCoveringStoppages(context, idsOf(rows)), ({ coveredId }) => coveredId);
@@ -46,7 +58,15 @@ const presentStoppages = async (
   rows: readonly Stoppage[],
   covering: Covering,
 ) => {
-  const names = await loadAuditNames(context, rows);
+  const names = await loadNames(
+    context,
+    rows.flatMap(({ enteredBy, voidedBy, repair }) => [
+      enteredBy,
+      voidedBy,
+      repair?.takenBy,
+      repair?.repairedBy,
+    ]),
+  );
   const runs = await runsContaining(
     context,
     rows.map((row) => row.startAt.getTime()),
@@ -73,6 +93,7 @@ const presentStoppages = async (
       floorStopId: row.floorStopId,
       endGuessed: row.endedBy === 'guess',
       covered: isCovered(row, covering),
+      repair: row.repair ? presentRepair(row.repair, names) : null,
       ...presentAudit(row, row.startAt, names),
     };
   });

@@ -15,6 +15,7 @@ import { loadNames, presentPerson } from '../accounts/loadNames';
 import { loadReasonSlots } from '../figures/reasonSlots';
 import { reasonTotals } from '../figures/reasonTotals';
 import { currentFigures } from '../figures/selectFigures';
+import { listDaysOff } from '../schedule/listDaysOff';
 import type { StoredRun } from '../schedule/storedRuns';
 import { loadStyleNames, NO_STYLE } from '../settings/listStyles';
 import { defectsByType, picksOutsideShifts } from './besideFigures';
@@ -57,13 +58,14 @@ const operatorsAndStyles = async (context: Context, sums: (Totals & Credit)[]) =
 export const readReport = async (context: Context, report: SelectedReport): Promise<Api.Report> => {
   const { runs, selection } = report;
   const slots = await loadReasonSlots(context);
-  const [byRun, byOperator, current, missingCounts, defects, outside] = await Promise.all([
+  const [byRun, byOperator, current, missingCounts, defects, outside, daysOff] = await Promise.all([
     sumFiguresByRun(context, selection, slots.length),
     sumFiguresByOperatorAndStyle(context, selection),
     currentFigures(context, selection),
     countMissing(selection),
     defectsByType(context, report),
     picksOutsideShifts(context, report),
+    listDaysOff(context, report.query),
   ]);
 
   const sums = [...byRun, ...current];
@@ -88,6 +90,7 @@ export const readReport = async (context: Context, report: SelectedReport): Prom
     picksOutsideShifts: outside,
     ...(await operatorsAndStyles(context, [...byOperator, ...current])),
     defects,
+    daysOff,
     missingCounts,
     days: uniqBy(runs, ({ date }) => date).map(({ date }) => ({
       date,

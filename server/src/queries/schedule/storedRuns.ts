@@ -2,7 +2,8 @@ import type * as Api from '@weftwatch/domain/contracts/types';
 import type { ScheduledRun } from '@weftwatch/domain/schedule/runs';
 import type { Span } from '@weftwatch/domain/spans';
 import { toIso } from '@weftwatch/domain/time';
-import { Op, type Attributes, type WhereOptions } from 'sequelize';
+import { pick } from 'es-toolkit';
+import { Op, type Attributes, type FindOptions, type WhereOptions } from 'sequelize';
 
 import { within, type Context } from '../../db/context';
 import { Run } from '../../db/models/Run';
@@ -26,13 +27,14 @@ export const storedRunOf = (run: Run): StoredRun => ({
 });
 
 /** The working runs that meet a condition, in time order. */
-const findRuns = async (context: Context, where: WhereOptions<Run>) => {
+const findRuns = async (context: Context, where: WhereOptions<Run>, options?: FindOptions<Run>) => {
   const runs = await Run.findAll({
     ...within(context, { ...where, dayOff: false }),
     include: { association: 'shift', attributes: ['name'] },
     order: ['endAt'],
     raw: true,
     nest: true,
+    ...options,
   });
   return runs.map(storedRunOf);
 };
@@ -64,6 +66,30 @@ export const runsOnDates = (context: Context, from: string, to: string, shiftId?
 
 export const runNamed = async (context: Context, { shiftId, date }: Api.RunName) =>
   (await runsOnDates(context, date, date, shiftId)).at(0);
+
+export const lastRunEndedBy = async (context: Context, at: number) =>
+  (
+    await findRuns(
+      context,
+      { endAt: { [Op.lte]: new Date(at) } },
+      { order: [['endAt', 'DESC']], limit: 1 },
+    )
+  ).at(0);
+
+/** The run before a time, and the run after it if that has begun. */
+export const runsBeside = async (context: Context, { startAt, endAt }: Span) => ({
+  previous: await lastRunEndedBy(context, startAt),
+  next: (
+    await findRuns(
+      context,
+      { startAt: { [Op.between]: [new Date(endAt), new Date(context.now)] } },
+      { limit: 1 },
+    )
+  ).at(0),
+});
+
+export const nameOfRun = (run?: ScheduledRun): Api.RunName | null =>
+  run ? pick(run, ['shiftId', 'date']) : null;
 
 /** When the working run before this one ended. */
 export const previousRunEnd = async (context: Context, run: Span) => {

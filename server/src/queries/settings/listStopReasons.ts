@@ -1,4 +1,5 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
+import { pick } from 'es-toolkit';
 
 import { within, type Context } from '../../db/context';
 import { StopReason } from '../../db/models/StopReason';
@@ -6,16 +7,5 @@ import { StopReason } from '../../db/models/StopReason';
 export const listStopReasons = (context: Context) =>
   StopReason.findAll({ ...within(context), order: ['position'], raw: true });
 
-export const presentStopReason = ({
-  id,
-  label,
-  kind,
-  code,
-  active,
-}: Api.StopReason): Api.StopReason => ({
-  id,
-  label,
-  kind,
-  code,
-  active,
-});
+export const presentStopReason = (reason: Api.StopReason): Api.StopReason =>
+  pick(reason, ['id', 'label', 'kind', 'code', 'stopMinutes', 'active']);

@@ -10,4 +10,4 @@ export const presentFactory = (factory: Attributes<Factory>): Api.Factory => ({
 });
 
 export const presentAlertRules = (factory: Attributes<Factory>): Api.AlertRules =>
-  pick(factory, ['stopMinutes', 'breakdownImmediate', 'offlineMinutes']);
+  pick(factory, ['stopMinutes', 'breakdownImmediate', 'offlineMinutes', 'escalateMinutes']);

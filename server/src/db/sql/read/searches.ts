@@ -6,26 +6,17 @@ import type { Connection, Context } from '../../context';
 import { PAGE_LIMIT, type Position } from '../../paging';
 import { sql } from '../query';
 
-/** The factories in which a stoppage or a silence has lasted long enough for the timed rules. */
-export const findFactoriesWithRulesDue = (connection: Connection, now: number) =>
-  sql<{ id: string }>(
-    connection,
-    `SELECT factories.id FROM stoppages JOIN factories ON factories.id = factory_id
-     WHERE end_at IS NULL
-       AND (breakdown_at IS NOT NULL OR start_at <= from_ms($now) - stop_minutes * interval '1 minute')
-       AND NOT EXISTS (
-         SELECT FROM alerts
-         WHERE stoppage_id = stoppages.id AND (type = 'breakdown' OR breakdown_at IS NULL))
-     UNION
-     SELECT factories.id
-     FROM looms JOIN gateway_states ON loom_id = looms.id JOIN factories ON factories.id = factory_id
-     WHERE gateway_id IS NOT NULL AND NOT retired
-       AND heard_at <= from_ms($now) - offline_minutes * interval '1 minute'
-       AND NOT EXISTS (
-         SELECT FROM alerts
-         WHERE loom_id = looms.id AND offline_since = status_since AND looms.status = 'offline')`,
-    { now },
+export const countWithoutReason = async (context: Context, leastMinutes: number) => {
+  const [found] = await sql<{ count: number }>(
+    context,
+    `SELECT count(*)::integer FROM stoppages
+     WHERE factory_id = $factoryId AND reason_id IS NULL AND voided_at IS NULL
+       AND (end_at - start_at >= $leastMinutes * interval '1 minute'
+         OR (end_at - start_at IS NULL AND start_at <= from_ms($now) - $leastMinutes * interval '1 minute'))`,
+    { factoryId: context.factory.id, now: context.now, leastMinutes },
   );
+  return found?.count ?? 0;
+};
 
 /** A page of the stoppages that need a reason, longest first. `value` is the length of each. */
 export const findLongestWithoutReason = (

@@ -1,8 +1,9 @@
+import { latestBelievable } from '@weftwatch/domain/limits';
 import { OPEN, type Span } from '@weftwatch/domain/spans';
 import type { FullHistory } from '@weftwatch/domain/status/changes';
 import type { History } from '@weftwatch/domain/status/history';
 
-import type { Connection } from '../../context';
+import type { Connection, Context } from '../../context';
 import { sql } from '../query';
 
 // One row of JSON for each loom is read several times faster than one row for each stoppage.
@@ -52,14 +53,14 @@ export const selectHistories = async (
     ),
   );
 
-/** All that is stored of each loom's history, from an instant of its own on. */
+/** All that is stored of each loom's history, from an instant of its own until now. */
 export const selectFullHistories = async (
-  connection: Connection,
+  context: Context,
   wanted: readonly { loomId: string; from: number }[],
 ) =>
   byLoomId(
     await sql<HistoryRow<FullHistory>>(
-      connection,
+      context,
       `SELECT wanted.id AS "loomId", stoppages, periods
        FROM unnest($loomIds::uuid[], $instants::float8[]) AS wanted (id, ms),
        LATERAL (SELECT json_agg(stoppage) AS stoppages FROM (
@@ -69,13 +70,19 @@ export const selectFullHistories = async (
                 ended_by AS "endedBy", reported, explained_by AS "explainedBy"
          FROM stoppages WHERE loom_id = wanted.id AND voided_at IS NULL
            AND coalesce(end_at, 'infinity') >= from_ms(ms)
-         ORDER BY coalesce(end_at, 'infinity')) AS stoppage) AS stopped,
+             AND (end_at IS NULL OR start_at <= from_ms($latest))
+           ORDER BY coalesce(end_at, 'infinity')) AS stoppage) AS stopped,
        LATERAL (SELECT json_agg(period) AS periods FROM (
          SELECT id, kind, to_ms(start_at) AS "startAt", to_ms(end_at) AS "endAt"
          FROM status_periods WHERE loom_id = wanted.id AND voided_at IS NULL
            AND coalesce(end_at, 'infinity') >= from_ms(ms)
-         ORDER BY start_at) AS period) AS rested
+             AND (end_at IS NULL OR start_at <= from_ms($latest))
+           ORDER BY start_at) AS period) AS rested
        WHERE stoppages IS NOT NULL OR periods IS NOT NULL`,
-      { loomIds: wanted.map(({ loomId }) => loomId), instants: wanted.map(({ from }) => from) },
+      {
+        latest: latestBelievable(context.now),
+        loomIds: wanted.map(({ loomId }) => loomId),
+        instants: wanted.map(({ from }) => from),
+      },
     ),
   );

@@ -44,7 +44,11 @@ export const insertRunSums = (connection: Connection, runId: number, slotCount: 
 // So a report that overlaps a write never finds a loom's rows missing.
 
 /** Call it, under the looms' locks, for the time that a write affects. */
-export const markStale = async (context: Context, spans: readonly LoomSpan[]) => {
+export const markStale = async (
+  context: Context,
+  spans: readonly LoomSpan[],
+  onlyShiftId: string | null = null,
+) => {
   if (spans.length === 0) return;
   await sql(
     context,
@@ -53,8 +57,10 @@ export const markStale = async (context: Context, spans: readonly LoomSpan[]) =>
      FROM unnest($loomIds::uuid[], $starts::float8[], $ends::float8[]) AS span (loom_id, start_ms, end_ms)
      JOIN runs ON end_at > from_ms(start_ms) AND start_at <= from_ms(end_ms)
      WHERE factory_id = $factoryId AND end_at > from_ms($earliest) AND NOT day_off
+       AND ($onlyShiftId::uuid IS NULL OR shift_id = $onlyShiftId)
      ON CONFLICT DO NOTHING`,
     {
+      onlyShiftId,
       loomIds: spans.map((span) => span.loomId),
       starts: spans.map((span) => span.startAt),
       ends: spans.map((span) => span.endAt),

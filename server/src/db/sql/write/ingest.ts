@@ -9,6 +9,8 @@ import { sql, writeRows } from '../query';
 // Every gateway batch runs these, so each is one statement for all of the batch's looms.
 
 export interface ReportingLoom extends Pick<LoomRow, 'id' | 'code' | 'retired' | 'status'>, Setup {
+  /** As it was asked for. */
+  place: number;
   statusSince: number;
   wokeAt: number | null;
   heardAt: number;
@@ -19,14 +21,14 @@ export interface ReportingLoom extends Pick<LoomRow, 'id' | 'code' | 'retired' |
 // Locked in id order, so that two batches cannot deadlock. The state is locked with its loom,
 // since after a wait PostgreSQL reads afresh only the rows that it locks.
 export const lockLoomsByCode = async (
-  connection: Connection,
-  gatewayId: string,
-  codes: string[],
+  context: Context,
+  wanted: { gatewayId: string; code: string; place: number }[],
+  { waits }: { waits: boolean },
 ) => {
   const [found] = await sql<{ looms: ReportingLoom[] | null }>(
-    connection,
+    context,
     `SELECT json_agg(loom) AS looms FROM (
-       SELECT id, code, retired, looms.status, to_ms(status_since) AS "statusSince",
+       SELECT id, place, looms.code, retired, looms.status, to_ms(status_since) AS "statusSince",
               to_ms(woke_at) AS "wokeAt", to_ms(heard_at) AS "heardAt",
               rated_picks_per_min AS "ratedPicksPerMin", picks_per_metre AS "picksPerMetre",
               style_id AS "styleId", to_ms(setup_changed_at) AS "setupChangedAt",
@@ -35,10 +37,17 @@ export const lockLoomsByCode = async (
                 'runningAt', to_ms(running_at), 'picklessSince', to_ms(pickless_since),
                 'picksPerMin', picks_per_min, 'speedAt', to_ms(speed_at),
                 'counter', counter, 'counterBreak', counter_break) AS state
-       FROM looms JOIN gateway_states AS state ON loom_id = id
-       WHERE gateway_id = $gatewayId AND lower(code) IN (SELECT lower(unnest($codes::text[])))
-       ORDER BY id FOR NO KEY UPDATE OF looms, state) AS loom`,
-    { gatewayId, codes },
+       FROM unnest($gatewayIds::uuid[], $codes::text[], $places::integer[]) AS wanted (gateway, code, place)
+       JOIN looms ON gateway_id = gateway AND lower(looms.code) = lower(wanted.code)
+       JOIN gateway_states AS state ON loom_id = id
+       WHERE factory_id = $factoryId
+       ORDER BY id FOR NO KEY UPDATE OF looms, state ${waits ? '' : 'NOWAIT'}) AS loom`,
+    {
+      factoryId: context.factory.id,
+      gatewayIds: wanted.map(({ gatewayId }) => gatewayId),
+      codes: wanted.map(({ code }) => code),
+      places: wanted.map(({ place }) => place),
+    },
   );
   return found?.looms ?? [];
 };

@@ -1,3 +1,5 @@
+import { Refusal } from '@weftwatch/domain/refusal';
+
 import type { Connection } from '../../context';
 import { sql } from '../query';
 
@@ -13,3 +15,12 @@ export const notify = (connection: Connection, channel: string, messages: object
     channel,
     texts: messages.map((message) => JSON.stringify(message)),
   });
+
+/** A standby, or a database whose disk is full, answers queries but stores nothing. */
+export const checkWritable = async (connection: Connection) => {
+  const [found] = await sql<{ isReadOnly: boolean }>(
+    connection,
+    `SELECT current_setting('transaction_read_only')::boolean AS "isReadOnly"`,
+  );
+  if (found?.isReadOnly) throw new Refusal('unavailable');
+};

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { describeAlert } from '@weftwatch/domain/alerts/wording';
-import type { Alert } from '@weftwatch/domain/contracts/alerts';
+import type { Alert, AlertDetail } from '@weftwatch/domain/contracts/alerts';
+import { canRepair } from '@weftwatch/domain/permissions';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
@@ -13,19 +14,25 @@ import { StatusTag } from '@/components/common/StatusTag';
 import { Tag } from '@/components/common/Tag';
 import { Text } from '@/components/common/Text';
 import { describeAmount } from '@/components/pages/production/amounts';
-import { useLoom } from '@/services/floor/hooks';
+import { useLoom, useStyleName } from '@/services/floor/hooks';
 import { useFactoryTime } from '@/services/floor/useFactoryTime';
 import { currentLanguage } from '@/services/language';
-import { joinFacts } from '@/utils/words';
+import { useNow, usePermission } from '@/services/redux/hooks';
+import { describeLength, joinFacts } from '@/utils/words';
 
+import { RepairButtons } from '../repairs/RepairButtons';
 import { stateTones, typeLooks } from './alertLooks';
 import { useAlertMoves } from './useAlertMoves';
 
-interface AlertDetailProps {
-  alert: Alert;
+interface AlertViewProps {
+  /** With no connection, only what its row in the list had. */
+  alert: Alert & Partial<AlertDetail>;
 }
 
-export const AlertDetail = ({ alert }: AlertDetailProps) => {
+export const AlertView = ({ alert }: AlertViewProps) => {
+  const now = useNow();
+  const style = useStyleName()(alert.styleId ?? null);
+  const mayRepair = usePermission(canRepair) && alert.type === 'breakdown';
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { whenOf } = useFactoryTime();
@@ -51,7 +58,19 @@ export const AlertDetail = ({ alert }: AlertDetailProps) => {
         />
         {metres !== null && <Pair label={t('quality.metres')} value={describeAmount({ metres })} />}
         {!!alert.note && <Pair label={t('alerts.note')} value={alert.note} />}
-        <Pair label={t('alerts.raised')} value={whenOf(alert.createdAt)} />
+        {alert.type !== 'quality' && (alert.endedAt || loom?.status !== 'running') && (
+          <Pair
+            label={t('assignments.lasts')}
+            value={describeLength({ startAt: alert.startedAt, endAt: alert.endedAt }, now)}
+          />
+        )}
+        {alert.operatorName && <Pair label={t('users.role.operator')} value={alert.operatorName} />}
+        {style && <Pair label={t('beams.style')} value={style} />}
+        <Pair
+          label={t('alerts.raised')}
+          value={joinFacts(alert.raisedByName ?? alert.gatewayName, whenOf(alert.createdAt))}
+        />
+        {alert.fitterName && <Pair label={t('repairs.fitter')} value={alert.fitterName} />}
         {ackAt && (
           <Pair
             label={t('alerts.state.acknowledged')}
@@ -73,9 +92,12 @@ export const AlertDetail = ({ alert }: AlertDetailProps) => {
           onPress={() => navigate('LoomDetail', { loomId })}
         />
       </ListGroup>
+      {mayRepair && loom && alert.stoppageId && (
+        <RepairButtons loom={loom} stoppageId={alert.stoppageId} />
+      )}
       <SideBySide>
         {moves.map(({ name, ...button }) => (
-          <Button key={name} {...button} />
+          <Button key={name} {...button} {...(mayRepair && { variant: 'secondary' })} />
         ))}
       </SideBySide>
     </>

@@ -1,0 +1,73 @@
+import { newHandoverNoteSchema } from '@weftwatch/domain/contracts/handoverNotes';
+import type { RunName } from '@weftwatch/domain/contracts/shifts';
+import { MAX_HANDOVER_LENGTH } from '@weftwatch/domain/limits';
+import { Refusal } from '@weftwatch/domain/refusal';
+import { partition } from 'es-toolkit';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FormField } from '@/components/common/FormField';
+import { FormSheet } from '@/components/layout/FormSheet';
+import { useSaveForm } from '@/components/layout/useSaveForm';
+import { runKey, toFloorRun } from '@/services/floor/runs';
+import { selectCurrentRun, selectEndedRun, selectQueue } from '@/services/floor/selectors';
+import { useAppSelector, useMember, usePlan } from '@/services/redux/hooks';
+
+import { toastSaved, useFloorWrite } from '../outbox/useFloorWrite';
+import { HandoverNotes } from './HandoverNotes';
+
+const schema = newHandoverNoteSchema.pick({ text: true });
+
+interface HandoverSheetProps {
+  onClose: () => void;
+}
+
+/** Shows the notes of the others, and takes one's own. For an hour after the bell, it is on the run that ended. */
+export const HandoverSheet = ({ onClose }: HandoverSheetProps) => {
+  const { t } = useTranslation();
+  const write = useFloorWrite();
+  const userId = useMember()?.userId;
+  const plan = usePlan();
+  const latest = useAppSelector((state) => selectEndedRun(state) ?? selectCurrentRun(state));
+  const [run] = useState(latest ?? (plan?.lastEndedRun && toFloorRun(plan.lastEndedRun)));
+  const isOfRun = (note: RunName) => runKey(note) === runKey(run ?? {});
+  const [[own], others] = partition(
+    plan?.handoverNotes ?? [],
+    (note) => note.by.userId === userId && isOfRun(note),
+  );
+  const waiting = useAppSelector(selectQueue).waiting.flatMap(({ kind, body }) =>
+    kind === 'handoverNote' && isOfRun(body) ? body : [],
+  );
+
+  const form = useSaveForm(
+    schema,
+    { text: (waiting.at(-1) ?? own)?.text ?? '' },
+    async (_values, { text }) => {
+      if (!run) throw new Refusal('no_shift_running');
+      if (text !== undefined)
+        toastSaved(
+          await write({
+            kind: 'handoverNote',
+            loomId: null,
+            body: { shiftId: run.shiftId, date: run.date, text },
+          }),
+        );
+      onClose();
+    },
+  );
+
+  return (
+    <FormSheet title={t('brief.handover')} form={form} onClose={onClose}>
+      <HandoverNotes notes={others} />
+      <FormField
+        multiline
+        counter
+        control={form.control}
+        name="text"
+        label={t('brief.yourNote')}
+        hint={run?.name}
+        maxLength={MAX_HANDOVER_LENGTH}
+      />
+    </FormSheet>
+  );
+};
