@@ -103,9 +103,10 @@ export const sizes = {
 export const widths = {
   pickerCell: 96,
   choice: 140,
-  tile: 152,
+  tile: 156,
   cell: 54,
   boardCell: 68,
+  largeCell: 96,
   boardSide: 280,
   loomCard: 320,
   column: 340,

@@ -1,3 +1,4 @@
+import { compact, union } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -37,13 +38,15 @@ export const LoomEntriesScreen = ({ route }: ScreenProps<'LoomEntries'>) => {
     route.params.list ?? (loom?.gatewayId ? 'stoppages' : 'counts'),
   );
   const List = lists[name];
+  // The list that was asked for comes first, or its chip could be out of view.
+  const offered = union(compact([route.params.list]), Object.keys(lists) as ListName[]);
 
   return (
     <LiveScreen title={t('entries.title')} subtitle={loom?.code} scroll={false}>
       <Toolbar>
         <FilterChips
           label={t('entries.title')}
-          options={(Object.keys(lists) as ListName[]).map((value) => ({
+          options={offered.map((value) => ({
             value,
             label: t(`entries.list.${value}`),
           }))}

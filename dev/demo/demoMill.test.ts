@@ -113,6 +113,10 @@ describe('on its first start', () => {
     expect(warpLots[0].name).toBe('Lot 2291');
   });
 
+  it('has only a few things to check', async () => {
+    expect((await manager.checks()).length).toBeLessThan(10);
+  });
+
   it('has a closed pay period', async () => {
     expect(await ok(manager.get('/pay-periods'))).toHaveLength(1);
   });

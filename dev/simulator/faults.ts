@@ -1,6 +1,8 @@
+import type { Span } from '@weftwatch/domain/spans';
 import { MINUTE } from '@weftwatch/domain/time';
 
 import { seededRandom } from './random';
+import { ticksIn } from './ticks';
 
 const FAULT_EVERY = 40 * MINUTE;
 const FAULT_LASTS = 6 * MINUTE;
@@ -17,14 +19,19 @@ const wrongValues = {
 export type CounterFault = keyof typeof wrongValues;
 export const counterFaults = Object.keys(wrongValues) as CounterFault[];
 
+const offsetOf = (code: string) => Math.round(seededRandom('faults', code).between(0, FAULT_EVERY));
+
+/** When a faulty counter's faults begin and end. */
+export const faultEdgesIn = (code: string, span: Span) =>
+  [0, FAULT_LASTS].flatMap((after) => ticksIn(span, FAULT_EVERY, offsetOf(code) + after));
+
 /** A counter that now and then has one of these faults. `trueValueAt` is what it ought to show. */
 export const faultyCounter = (
   code: string,
   faults: CounterFault[],
   trueValueAt: (at: number) => number,
 ) => {
-  const offset = Math.round(seededRandom('faults', code).between(0, FAULT_EVERY));
-
+  const offset = offsetOf(code);
   return (at: number) => {
     const sinceStart = (at - offset) % FAULT_EVERY;
     const fault =

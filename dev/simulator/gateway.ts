@@ -1,6 +1,7 @@
 import type { GatewayReading } from '@weftwatch/domain/contracts/gateways';
 import { MAX_READINGS } from '@weftwatch/domain/limits';
 import { contains, type Span } from '@weftwatch/domain/spans';
+import { SECOND } from '@weftwatch/domain/time';
 import { chunk } from 'es-toolkit';
 
 import type { SimulatedLoom } from './loom';
@@ -32,10 +33,14 @@ const readingAt = (loom: SimulatedLoom, at: number, explainedUntil: number): Gat
   return [{ ...reading, status: stop.status, stopCode: hasCode ? stop.code : null }];
 };
 
-/** At both ends of the span, and whenever the loom stopped or started. */
+/** At both ends of the span, whenever the loom stopped or started, and around each jump of its counter. */
 const readingTimes = (loom: SimulatedLoom, span: Span) => {
   const changes = loom.stopsIn(span).flatMap((stop) => [stop.startAt, stop.endAt]);
-  return [span.startAt, ...changes.filter((at) => contains(span, at)), span.endAt];
+  const aroundJumps = loom
+    .jumpsIn(span)
+    .flatMap((at) => [at - SECOND, at + SECOND, at + 10 * SECOND]);
+  const inside = [...changes, ...aroundJumps].filter((at) => contains(span, at));
+  return [span.startAt, ...inside.sort((a, b) => a - b), span.endAt];
 };
 
 const post = async ({ serverUrl, credential }: Options, readings: GatewayReading[]) => {

@@ -3,7 +3,7 @@ import { contains, lengthOf, overlap, type Span } from '@weftwatch/domain/spans'
 import { DAY } from '@weftwatch/domain/time';
 import { memoize, sumBy, uniqBy } from 'es-toolkit';
 
-import { faultyCounter, type CounterFault } from './faults';
+import { faultEdgesIn, faultyCounter, type CounterFault } from './faults';
 import { seededRandom } from './random';
 import { drawStops, type Stop, type StopHabits } from './stops';
 import { ticksIn } from './ticks';
@@ -68,6 +68,11 @@ export const simulateLoom = (profile: LoomProfile, planned: Stop[] = []) => {
     code,
     wrapsAt,
     stopsIn,
+    /** When its counter does something other than count. */
+    jumpsIn: (span: Span) => [
+      ...ticksIn(span, RESET_EVERY, firstReset),
+      ...(faults.length > 0 ? faultEdgesIn(code, span) : []),
+    ],
     /** What it really wove, whatever its counter showed. */
     picksIn: (span: Span) => {
       const stopped = sumBy(stopsIn(span), (stop) => overlap(stop, span));

@@ -185,4 +185,6 @@ export const rotation = {
   stop: 'Stop swapping',
   stopTitle: 'Stop swapping crews?',
   stopMessage: 'Each crew stays on the shift that it has now.',
+  alreadySwapped:
+    'Crews swapped on {{day}}, and that is not worked out again. Check the assignments from that day too.',
 };

@@ -163,6 +163,7 @@ export const earnings = {
   slip: 'Wage slip',
   slips: 'Share slips as PDF',
   signature: 'Received',
+  kindLabel: 'What it is',
 };
 
 export const brief = {

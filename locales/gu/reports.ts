@@ -149,6 +149,7 @@ export const earnings = {
   slip: 'મજૂરીની ચિઠ્ઠી',
   slips: 'ચિઠ્ઠીઓની PDF મોકલો',
   signature: 'રકમ મળી',
+  kindLabel: 'આ શું છે',
 };
 
 export const brief = {

@@ -150,6 +150,7 @@ export const earnings = {
   slip: 'मज़दूरी की पर्ची',
   slips: 'पर्चियों की PDF भेजें',
   signature: 'रकम मिली',
+  kindLabel: 'यह क्या है',
 };
 
 export const brief = {

@@ -107,13 +107,14 @@ describe('the twelve acceptance checks', () => {
 
   it('7. ending a stoppage resolves its alert', async () => {
     const { supervisor, loom } = await server.aMill();
-    await ok(supervisor.startStoppage(loom, { at: at('06:50') }));
+    await ok(supervisor.startStoppage(loom));
+    server.passMinutes(5);
     await server.runRules();
     await openAs(server, supervisor);
 
     await tap('Alerts, 1 open', 'L01 stopped', 'Open loom L01', 'End stoppage', 'Back');
 
-    expect(await shown('Automatically · 07:00')).toBeOnTheScreen();
+    expect(await shown('Automatically · 07:05')).toBeOnTheScreen();
     await tap('Back');
     expect(await shown('No active alerts')).toBeOnTheScreen();
   });

@@ -61,6 +61,19 @@ describe('signing in', () => {
   });
 });
 
+it('tells a stranger to ask for an invite once sign-up is closed', async () => {
+  await server.aMill();
+  const closed = jest.replaceProperty(server.services, 'isSignUpOpen', false);
+  startApp(phoneFor(server));
+
+  await tap('Sign up');
+  await fill({ 'Your name': 'Stranger', 'E-mail': anEmail(), Password: PASSWORD });
+  await tap('Create account');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/invite/);
+  closed.restore();
+});
+
 describe('an invite', () => {
   const join = async () => {
     await fill({ 'Your name': 'New Weaver', 'New password': PASSWORD });

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { fakePush } from '@/dev/phone/fakePush';
+import { alertPageArrived } from '@/services/redux/snapshot';
 
 import {
   fill,
@@ -14,6 +15,7 @@ import {
   tile,
 } from './support/app';
 import { phoneFor } from './support/phone';
+import { runAs } from './support/runtime';
 
 const server = serverForFile();
 const { ok, PASSWORD } = backend;
@@ -66,6 +68,55 @@ describe('an alert', () => {
     await tap('Alerts, 1 open', 'Breakdown on L01');
 
     expect(await shown('Belt snapped')).toBeOnTheScreen();
+  });
+});
+
+describe('the list', () => {
+  const aSilentGateway = async () => {
+    const { supervisor, addLooms, addGateway } = await server.aMill();
+    await addGateway(await addLooms(120));
+    server.passMinutes(10);
+    await server.runRules();
+    await openAs(server, supervisor);
+    await tap('Alerts, 1 open');
+    return supervisor;
+  };
+
+  it('has one row for a gateway’s 120 looms', async () => {
+    await aSilentGateway();
+
+    expect(await screen.findAllByText(/offline$/)).toHaveLength(1);
+  });
+
+  it('acknowledges such a row as a whole', async () => {
+    const supervisor = await aSilentGateway();
+
+    await tap(/offline$/, 'Acknowledge');
+
+    await waitFor(async () => expect(await supervisor.alerts('?state=open')).toEqual([]));
+  });
+
+  it('is filtered by type', async () => {
+    await openAs(server, (await aBreakdown()).supervisor);
+
+    await tap('Alerts, 1 open', 'Filter by type', 'Quality issues');
+
+    expect(await shown('No such alerts')).toBeOnTheScreen();
+  });
+
+  it('keeps its later pages when the floor is fetched again', async () => {
+    const { supervisor, addLooms } = await server.aMill();
+    for (const loom of await addLooms(55))
+      await ok(supervisor.startStoppage(loom, { kind: 'breakdown' }));
+    const { runtime, state, settle } = await runAs(server, supervisor);
+    const cursor = state().snapshot.alerts.nextCursor;
+    runtime.store.dispatch(
+      alertPageArrived(await ok(supervisor.get(`/alerts?groups=whole&cursor=${cursor}`))),
+    );
+
+    await settle();
+
+    expect(state().snapshot.alerts.items).toHaveLength(55);
   });
 });
 

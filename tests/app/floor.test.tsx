@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import * as floorHooks from '@/services/floor/hooks';
 
-import { chooseHall, fill, gone, openAs, serverForFile, shown, tap, tile } from './support/app';
+import { fill, gone, openAs, serverForFile, shown, tap, tile } from './support/app';
 
 const server = serverForFile();
 const { at, ok } = backend;
@@ -60,9 +60,43 @@ describe('the Floor', () => {
     await addLoom('N1', { hall: 'North' });
     await openAs(server, manager);
 
-    chooseHall('North');
+    await tap('Filter by hall', 'North');
 
     expect(codesOnFloor()).toEqual(['N1']);
+  });
+
+  it('shows the efficiency of the chosen hall', async () => {
+    const { manager, loom, addLoom } = await server.aMill();
+    await ok(manager.count(loom, 36_000));
+    await ok(manager.count(await addLoom('N1', { hall: 'North' }), 18_000));
+    await openAs(server, manager);
+
+    await tap('Filter by hall', 'North');
+
+    expect(await shown(/^North: 50\.0%/)).toBeOnTheScreen();
+  });
+
+  it('puts the looms that need attention first', async () => {
+    const { manager, loom, addLoom } = await server.aMill();
+    await ok(manager.start(loom));
+    await ok(manager.startStoppage(await addLoom('L02'), { at: at('06:50') }));
+    await ok(manager.startStoppage(await addLoom('L03'), { at: at('06:20') }));
+    await openAs(server, manager);
+
+    await tap('Actions', 'Needs attention');
+
+    expect(codesOnFloor()).toEqual(['L03', 'L02', 'L01']);
+  });
+
+  it('goes to a loom by its number', async () => {
+    const { manager, addLooms } = await server.aMill();
+    await addLooms(200);
+    await openAs(server, manager);
+
+    await tap('Go to a loom', ...'147', 'M147');
+
+    await shown('This shift');
+    expect(await shown('M147')).toBeOnTheScreen();
   });
 
   it('mounts only the tiles in view, of 2,000', async () => {
@@ -71,11 +105,14 @@ describe('the Floor', () => {
 
     await openAs(server, manager);
 
-    await shown(/^All\s2001$/);
+    await shown(/^Idle\s2001$/);
     expect(codesOnFloor().length).toBeLessThan(50);
   });
 
-  it('draws one tile again for one status event, of 2,000', async () => {
+  it.each([
+    ['tile', []],
+    ['cell', ['Overview']],
+  ])('draws one %s again for one status event, of 2,000', async (_name, labels) => {
     const { manager, loom, addLooms } = await server.aMill();
     const [other] = await addLooms(2000);
     let requests = 0;
@@ -84,6 +121,7 @@ describe('the Floor', () => {
       return httpAdapter(request).finally(() => (requests -= 1));
     };
     await openAs(server, manager, { httpAdapter: counted });
+    await tap(...labels);
     await ok(manager.start(other));
     await shown(tile('M1', 'Running'));
     await waitFor(() => expect(requests).toBe(0));
@@ -179,6 +217,46 @@ describe('Loom detail', () => {
 });
 
 describe('a stoppage with no reason', () => {
+  const twoLongAndAShortOne = async () => {
+    const { supervisor, addLooms, addGateway } = await server.aMill();
+    const { send } = await addGateway(await addLooms(3));
+    await ok(
+      send(
+        Object.entries({ M1: '06:50', M2: '06:55', M3: '06:59' }).flatMap(([loom, time]) => [
+          { loom, status: 'running', counter: 0, at: at('06:49') },
+          { loom, status: 'stopped', counter: 600, at: at(time) },
+        ]),
+      ),
+    );
+    await openAs(server, supervisor);
+    return supervisor;
+  };
+
+  it('is on the Floor’s to-do line if it lasted two minutes', async () => {
+    await twoLongAndAShortOne();
+
+    expect(await shown('To do · 2')).toBeOnTheScreen();
+  });
+
+  it('shares one reason with others that are ticked', async () => {
+    const supervisor = await twoLongAndAShortOne();
+
+    await tap(
+      'To do · 2',
+      'Needs a reason',
+      'Choose M1',
+      'Choose M2',
+      'Give 2 stoppages one reason',
+      'Warp break',
+    );
+
+    await waitFor(async () =>
+      expect((await supervisor.report()).reasons[0]).toMatchObject({
+        label: 'Warp break',
+        minutes: 15,
+      }),
+    );
+  });
   it('gets one in two taps from “Needs a reason”', async () => {
     const { supervisor, loom, addGateway } = await server.aMill();
     await ok(
@@ -188,11 +266,11 @@ describe('a stoppage with no reason', () => {
       ]),
     );
     await openAs(server, supervisor);
-    await tap('Needs a reason');
+    await tap('Actions', 'Needs a reason');
 
     await tap('Since 06:51', 'Warp break');
 
-    expect(await shown('Every stoppage has a reason')).toBeOnTheScreen();
+    expect(await shown('Every longer stoppage has a reason')).toBeOnTheScreen();
     await waitFor(async () =>
       expect((await supervisor.report()).reasons).toMatchObject([
         { label: 'Warp break', minutes: 9 },

@@ -31,6 +31,7 @@ describe('shift-end counts', () => {
     for (const each of looms) await ok(operator.start(each));
     server.setTime(at('14:05'));
     await openAs(server, operator);
+
     await tap('Shift-end counts');
 
     await enter('216000');
@@ -46,7 +47,7 @@ describe('shift-end counts', () => {
   it('take 0 for a loom that wove nothing', async () => {
     const { supervisor, loom } = await server.aMill();
     await openAs(server, supervisor);
-    await tap('Shift-end counts');
+    await tap('Actions', 'Shift-end counts');
 
     await enter('0');
 
@@ -61,14 +62,14 @@ describe('shift-end counts', () => {
     await ok(manager.count(loom, 27_000));
     await openAs(server, supervisor);
 
-    await tap('Shift-end counts');
+    await tap('Actions', 'Shift-end counts');
 
     expect(await shown(/^L02 · Picks:$/)).toBeOnTheScreen();
   });
 
   it('show the efficiency that a number implies before it is saved', async () => {
     await openAs(server, (await server.aMill()).supervisor);
-    await tap('Shift-end counts');
+    await tap('Actions', 'Shift-end counts');
 
     await tapKeys('27000');
 
@@ -78,12 +79,12 @@ describe('shift-end counts', () => {
   it('keep a half-typed number through a restart with no network', async () => {
     const { phone, app } = await openAs(server, (await server.aMill()).supervisor);
     phone.goOffline();
-    await tap('Shift-end counts');
+    await tap('Actions', 'Shift-end counts');
     await tapKeys('270');
     app.unmount();
 
     startApp(phone);
-    await tap('Shift-end counts');
+    await tap('Actions', 'Shift-end counts');
 
     expect(await shown(/^L01 · Picks: 270$/)).toBeOnTheScreen();
   });
@@ -94,7 +95,7 @@ describe('shift-end counts', () => {
       await ok(manager.patch(`/looms/${loom.id}`, { counterMultiplier: 100 }));
       await ok(manager.write('/production', { loomId: loom.id, reading, at: at('06:00') }));
       await openAs(server, manager);
-      await tap('Shift-end counts');
+      await tap('Actions', 'Shift-end counts');
       return async () => (await manager.detail(loom)).picks;
     };
 
@@ -165,7 +166,7 @@ describe('a power cut', () => {
 
   const stopNorth = async () => {
     await aHall();
-    await tap('Stop a hall');
+    await tap('Actions', 'Stop a hall');
     chooseHall('North');
     await tap('Power cut', 'Stop North');
   };
@@ -188,7 +189,7 @@ describe('a power cut', () => {
 
   it('is resumed in one action, which leaves other stoppages open', async () => {
     const manager = await aHall();
-    await tap('Stop a hall', 'Power cut', 'Stop the whole floor', 'Done');
+    await tap('Actions', 'Stop a hall', 'Power cut', 'Stop the whole floor', 'Done');
     server.passMinutes(10);
 
     await tap('Resume');
@@ -201,7 +202,7 @@ describe('a power cut', () => {
 
   it('can be entered afterwards', async () => {
     const manager = await aHall();
-    await tap('Stop a hall', 'Power cut', 'Earlier');
+    await tap('Actions', 'Stop a hall', 'Power cut', 'Earlier');
 
     await fill({ From: '6.10', Until: '640' });
     await tap('Stop the whole floor', 'Done');
@@ -265,7 +266,7 @@ describe('a beam', () => {
   it('shows its run-out under “Running out”', async () => {
     await aBeamWovenFrom();
 
-    await tap('Back', 'Running out');
+    await tap('Back', 'Actions', 'Running out');
 
     expect(await shown('57.0 m left Poplin')).toBeOnTheScreen();
     expect(await shown('10:20')).toBeOnTheScreen();

@@ -162,6 +162,7 @@ describe('Assignments', () => {
     await openAs(server, mill.supervisor);
 
     await tap(
+      'Actions',
       'Assign looms',
       'Operator',
       'Test Operator',
@@ -182,6 +183,7 @@ describe('Assignments', () => {
     await openAs(server, mill.supervisor);
 
     await tap(
+      'Actions',
       'Assign looms',
       'Select all: North',
       'Assign 2 looms',
@@ -199,7 +201,13 @@ describe('Assignments', () => {
     await mill.addMember('operator', 'Relief Operator');
     await openAs(server, mill.supervisor);
 
-    await tap('Assign looms', 'L01, Test Operator · this day', 'Operator', 'Test Operator');
+    await tap(
+      'Actions',
+      'Assign looms',
+      'L01, Test Operator · this day',
+      'Operator',
+      'Test Operator',
+    );
     await tap('Move all of Test Operator’s looms to…', 'Relief Operator', 'Log production: L01');
     await fill({ 'Picks woven': '30000' });
     await tap('Save');

@@ -26,12 +26,12 @@ describe('Reports', () => {
     expect(await shown('No production recorded for this selection')).toBeOnTheScreen();
   });
 
-  it('split capacity into woven, lost and unexplained', async () => {
+  it('name the losses, as shares of capacity', async () => {
     await openAs(server, (await aFinishedShift()).manager);
 
     await tap('Reports');
 
-    expect(await shown('Woven 82.5%, Warp break 6.3%, Unexplained 11.3%')).toBeOnTheScreen();
+    expect(await shown('Warp break 6.3%, Unexplained 11.3%')).toBeOnTheScreen();
   });
 
   describe('with a manual loom that finished a shift with no count', () => {
@@ -88,7 +88,7 @@ describe('Reports', () => {
     await openAs(server, (await aFinishedShift()).manager);
     await tap('Reports', 'Machine analytics');
 
-    await tap(/Warp break · 60\.0 min\s0\.5 stops per 100,000 picks/);
+    await tap(/Warp break · 1 h 0 min\s0\.5 stops per 100,000 picks/);
     expect(await shown('Top stop reasons')).toBeOnTheScreen();
   });
 

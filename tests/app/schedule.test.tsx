@@ -13,7 +13,7 @@ describe('“From now” is preselected', () => {
     await mill.assign(handedTo(relief), [mill.loom], { from: at('10:00') });
     server.setTime(at('10:15'));
     await openAs(server, mill.supervisor);
-    await tap('Assign looms', caption, 'Assign 1 loom', 'Relief');
+    await tap('Actions', 'Assign looms', caption, 'Assign 1 loom', 'Relief');
   };
 
   it('for a loom that has had no operator since mid-shift', async () => {

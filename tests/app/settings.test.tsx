@@ -35,7 +35,7 @@ describe('setting up', () => {
 
     for (const step of steps) await (typeof step === 'string' ? tap(step) : fill(step));
 
-    expect(await shown(/^All\s48$/)).toBeOnTheScreen();
+    expect(await shown(/^Idle\s48$/)).toBeOnTheScreen();
     await gone('Set up your shifts');
     await tap(tile('L01'), 'Start stoppage');
     expect(await shown('Other')).toBeOnTheScreen();
@@ -116,6 +116,7 @@ describe('settings', () => {
       stopMinutes: 8,
       offlineMinutes: 20,
       breakdownImmediate: false,
+      escalateMinutes: null,
     });
   });
 
@@ -253,7 +254,7 @@ describe('a question comes before', () => {
   it('ticked looms are left behind', async () => {
     await openAs(server, (await server.aMill()).manager);
 
-    await tap('Assign looms', 'L01, No operator', 'Back');
+    await tap('Actions', 'Assign looms', 'L01, No operator', 'Back');
 
     expect(await shown('Discard what you entered?')).toBeOnTheScreen();
   });

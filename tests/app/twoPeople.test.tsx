@@ -24,11 +24,11 @@ describe('an open screen follows a change made elsewhere:', () => {
 
   it.each([
     ['Reports', ['Reports'], 'No production recorded for this selection', count, 'Picks: 9,000'],
-    ['Running out', ['Running out'], 'No beams to follow', loadBeam, '60.0 m left'],
+    ['Running out', ['Actions', 'Running out'], 'No beams to follow', loadBeam, '60.0 m left'],
     [
       'Needs a reason',
-      ['Needs a reason'],
-      'Every stoppage has a reason',
+      ['Actions', 'Needs a reason'],
+      'Every longer stoppage has a reason',
       withAGatewayStop,
       'Since 06:51',
     ],
@@ -133,7 +133,7 @@ it('shows a supervisor the reason that was given since they opened the stop', as
   const weft = await ok(manager.post('/stop-reasons', { label: 'Weft break' }));
   await withAGatewayStop(mill);
   await openAs(server, mill.supervisor);
-  await tap('Needs a reason', 'Since 06:51');
+  await tap('Actions', 'Needs a reason', 'Since 06:51');
   const [{ id }] = await manager.stoppages(loom);
   await ok(manager.patch(`/stoppages/${id}`, { reasonId: weft.id }));
 

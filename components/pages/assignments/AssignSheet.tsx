@@ -1,4 +1,5 @@
 import type { RunName } from '@weftwatch/domain/contracts/shifts';
+import { nextSwapAfter } from '@weftwatch/domain/schedule/rotation';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -18,7 +19,7 @@ import { useRuntime } from '@/services/useRuntime';
 import { describeDay, joinFacts } from '@/utils/words';
 
 import { CountFirst } from '../production/CountFirst';
-import { useAssignMutation } from './services/api';
+import { useAssignmentsQuery, useAssignMutation, useRotationsQuery } from './services/api';
 import type { OperatorOption } from './useOperatorOptions';
 
 const schema = z.object({ lasts: z.enum(['daily', 'once']), begins: z.enum(['now', 'start']) });
@@ -49,6 +50,11 @@ export const AssignSheet = ({
   const current = useAppSelector(selectCurrentRun);
   const dated = useRunsQuery({ date: run.date }).data?.find(({ id }) => id === run.shiftId);
   const isUnderWay = current !== undefined && runKey(current) === runKey(run);
+  const wasHandedOver = useAssignmentsQuery(run).currentData?.some(
+    ({ loomId, from }) => from && loomIds.includes(loomId),
+  );
+  const [rotation] = useRotationsQuery().data ?? [];
+  const swapDate = rotation && nextSwapAfter(rotation, run.date);
   // "Whole shift" would take the work so far from whoever has had one of these looms in it.
   const canHandOver =
     isUnderWay &&
@@ -57,6 +63,10 @@ export const AssignSheet = ({
         current.operatorPeriods[id]?.some(({ operatorId }) => operatorId !== operator.value),
       ));
 
+  // To make the handover of an ended run permanent must not undo it.
+  const beginsNow = ({ begins, lasts }: Partial<z.infer<typeof schema>>) =>
+    begins === 'now' || (!isUnderWay && wasHandedOver && lasts === 'daily');
+
   const form = useSaveForm(
     schema,
     // Someone who steps in during a shift, or is named for a past one, seldom keeps the looms for good.
@@ -64,7 +74,7 @@ export const AssignSheet = ({
       ? { lasts: 'once', begins: 'now' }
       : { lasts: run.date < (current?.date ?? today) ? 'once' : 'daily', begins: 'start' },
     async (choice) => {
-      const from = choice.begins === 'now' ? clock.stamp() : undefined;
+      const from = beginsNow(choice) ? clock.stamp() : undefined;
       await assign({
         ...run,
         loomIds,
@@ -77,8 +87,9 @@ export const AssignSheet = ({
       onClose();
     },
   );
-  const isHandover = useWatch({ control: form.control, name: 'begins' }) === 'now';
-  const reachesBack = !isHandover && dated !== undefined && Date.parse(dated.startAt) < now;
+  const chosen = useWatch({ control: form.control });
+  const isHandover = chosen.begins === 'now';
+  const reachesBack = !beginsNow(chosen) && dated !== undefined && Date.parse(dated.startAt) < now;
 
   return (
     <FormSheet
@@ -119,6 +130,12 @@ export const AssignSheet = ({
         <Notice
           tone={canHandOver || takenIds.length > 0 ? 'warning' : 'info'}
           message={t('assignments.reachesBack')}
+        />
+      )}
+      {chosen.lasts === 'daily' && swapDate && swapDate < rotation.nextDate && (
+        <Notice
+          tone="warning"
+          message={t('rotation.alreadySwapped', { day: describeDay(swapDate) })}
         />
       )}
     </FormSheet>

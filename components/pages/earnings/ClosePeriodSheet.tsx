@@ -24,7 +24,8 @@ export const ClosePeriodSheet = ({ earnings, onClose }: ClosePeriodSheetProps) =
   const { navigate } = useNavigation();
   const [close, { error }] = useClosePeriodMutation();
   const range = pick(earnings, ['from', 'to']);
-  const checks = useChecksInfiniteQuery(range);
+  // Earlier dates too, since their corrections are carried into this period.
+  const checks = useChecksInfiniteQuery({ to: range.to });
   const total = checks.currentData?.pages[0]?.total;
 
   const submit = async () => {

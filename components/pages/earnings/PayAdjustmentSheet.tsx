@@ -70,7 +70,7 @@ export const PayAdjustmentSheet = ({
       <FormChoice
         control={control}
         name="kind"
-        label={t('stoppages.kindLabel')}
+        label={t('earnings.kindLabel')}
         options={schema.shape.kind.options.map((value) => ({
           value,
           label: t(`earnings.kind.${value}`),

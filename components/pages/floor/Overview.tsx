@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { chunk, isEqual } from 'es-toolkit';
+import { chunk, isEqual, sumBy } from 'es-toolkit';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -21,33 +21,50 @@ import { FloorStrip } from './FloorStrip';
 import { LongestStops } from './LongestStops';
 import { OverviewCell } from './OverviewCell';
 
+// The header, the strip, the filters and the tabs.
+const TAKEN_HEIGHT = 300;
+const LARGE_ROW_HEIGHT = 72;
+const HEADING_HEIGHT = 25;
+
 /** Every loom as a small cell, hall by hall. On a tablet it is the wall board. */
 export const Overview = ({ filter, onChange }: FilterProps) => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const isWallBoard = isTablet();
-  const room = useSafeAreaFrame().width - 2 * spacing.lg - (isWallBoard ? widths.boardSide : 0);
-  const columns = Math.max(
-    1,
-    Math.floor(room / ((isWallBoard ? widths.boardCell : widths.cell) * useFontScale())),
-  );
+  const frame = useSafeAreaFrame();
+  const fontScale = useFontScale();
   const halls = useHalls();
   const open = useCallback((loomId: string) => navigate('LoomDetail', { loomId }), [navigate]);
 
-  const rows = useAppSelector((state) => {
+  const shown = useAppSelector((state) => {
     const looms = selectShownLooms(state, filter);
-    return halls.flatMap((hall) => {
-      const ids = looms.flatMap((loom) => (loom.hall === hall ? loom.id : []));
-      return [...(ids.length > 0 && halls.length > 1 ? [{ hall }] : []), ...chunk(ids, columns)];
-    });
+    return halls
+      .map((hall) => ({ hall, ids: looms.flatMap((loom) => (loom.hall === hall ? loom.id : [])) }))
+      .filter(({ ids }) => ids.length > 0);
   }, isEqual);
+
+  const room = frame.width - 2 * spacing.lg - (isWallBoard ? widths.boardSide : 0);
+  const columnsOf = (width: number) => Math.max(1, Math.floor(room / (width * fontScale)));
+  const heightIfLarge = sumBy(
+    shown,
+    ({ ids }) =>
+      HEADING_HEIGHT + Math.ceil(ids.length / columnsOf(widths.largeCell)) * LARGE_ROW_HEIGHT,
+  );
+  // A wall is read from afar, so its cells are large wherever they all fit.
+  const large = isWallBoard && heightIfLarge * fontScale <= frame.height - TAKEN_HEIGHT;
+  const usualWidth = isWallBoard ? widths.boardCell : widths.cell;
+  const columns = columnsOf(large ? widths.largeCell : usualWidth);
+  const rows = shown.flatMap(({ hall, ids }) => [
+    ...(halls.length > 1 ? [{ hall }] : []),
+    ...chunk(ids, columns),
+  ]);
 
   const renderRow = (row: (typeof rows)[number]) =>
     Array.isArray(row) ? (
       <View style={styles.row}>
         {row.map((id, place) => (
           <View key={place} style={[styles.cell, { width: `${100 / columns}%` }]}>
-            <OverviewCell loomId={id} onOpen={isWallBoard ? undefined : open} />
+            <OverviewCell loomId={id} large={large} onOpen={isWallBoard ? undefined : open} />
           </View>
         ))}
       </View>

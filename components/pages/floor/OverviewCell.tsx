@@ -15,11 +15,12 @@ import { useLoomWords } from './useLoomWords';
 
 interface OverviewCellProps {
   loomId: string;
+  large: boolean;
   /** Without it, the cell is only read. */
   onOpen?: (loomId: string) => void;
 }
 
-const Cell = ({ loomId, onOpen }: OverviewCellProps) => {
+const Cell = ({ loomId, large, onOpen }: OverviewCellProps) => {
   const words = useLoomWords();
   const loom = useLoom(loomId);
   if (!loom) return null;
@@ -35,12 +36,16 @@ const Cell = ({ loomId, onOpen }: OverviewCellProps) => {
     ],
     children: (
       <>
-        <Text variant="smallStrong" numberOfLines={1} ellipsizeMode="head">
+        <Text variant={large ? 'figure' : 'smallStrong'} numberOfLines={1} ellipsizeMode="head">
           {loom.code}
         </Text>
         <View style={styles.line}>
-          <Icon name={statusIcons[loom.status]} size={sizes.iconSmall} color={text} />
-          <Text variant="captionStrong" color={text}>
+          <Icon
+            name={statusIcons[loom.status]}
+            size={large ? sizes.iconLarge : sizes.iconSmall}
+            color={text}
+          />
+          <Text variant={large ? 'title' : 'captionStrong'} color={text}>
             {percent === null ? NO_FIGURE : `${Math.round(percent)}%`}
           </Text>
         </View>

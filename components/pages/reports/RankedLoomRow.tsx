@@ -11,7 +11,13 @@ import { tones } from '@/constants/theme';
 import { formatPercent } from '@/utils/numbers';
 import { joinFacts } from '@/utils/words';
 
-import { describeMetres, describeMinutes, describeStopRate, reasonName } from './reportWords';
+import {
+  describeMetres,
+  describeMinutes,
+  describeStopRate,
+  inHours,
+  reasonName,
+} from './reportWords';
 
 interface RankedLoomRowProps {
   loom: RankedLoom;
@@ -27,7 +33,11 @@ export const RankedLoomRow = ({ loom, range }: RankedLoomRowProps) => {
       t('analytics.lost', { amount: describeMetres(loom.lostMetres) }),
       loom.styles.join(', '),
     ),
-    topReason && joinFacts(reasonName(topReason), describeMinutes(topReason.minutes)),
+    topReason &&
+      joinFacts(
+        reasonName(topReason),
+        inHours(topReason.minutes) ?? describeMinutes(topReason.minutes),
+      ),
     describeStopRate(loom),
     missingCounts > 0 && t('analytics.missingCounts', { count: missingCounts }),
   ];

@@ -18,6 +18,11 @@ export const refusals = {
     status: 409,
     message: 'A period can be closed once its last shift has ended',
   },
+  rate_was_paid: {
+    status: 409,
+    message: 'This rate reaches into a closed period. Set a new rate instead',
+  },
+  before_first_period: { status: 409, message: 'No slip would show this date. The earliest is' },
   period_not_next: {
     status: 409,
     message: 'A period must start on the day after the last closed one',

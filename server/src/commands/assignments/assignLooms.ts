@@ -14,24 +14,36 @@ import { listAssignments } from '../../queries/schedule/listAssignments';
 import { checkShiftsExist } from '../../queries/schedule/listShifts';
 import { runsOfDate } from '../../queries/schedule/plannedRuns';
 import { publishResync } from '../notices/publish';
-import { storeForOneRun, storeRepeating, type Target } from './storeAssignments';
+import { addForOneRun, clearRun, pinRun, storeRepeating, type Target } from './storeAssignments';
 
 const checkOperator = async (context: Context, userId: string) => {
   const { role, active } = await findMember(context, userId);
   if (role !== 'operator' || !active) throw fieldRefusal('not_an_operator', 'operatorId');
 };
 
-const handOver = async (context: Context, target: Target, from: Date, repeat?: boolean) => {
-  const runs = await runsOfDate(context, target.date);
-  if (!runs.some((run) => run.shiftId === target.shiftId && contains(run, from.getTime()))) {
+/** A repeating assignment may also begin after its run has ended. */
+const findHandoverRun = async (
+  context: Context,
+  { shiftId, date, repeat }: Api.AssignmentChange,
+  from: number,
+) => {
+  const run = (await runsOfDate(context, date)).find((one) => one.shiftId === shiftId);
+  if (!run || from < run.startAt || (from >= run.endAt && !repeat))
     throw fieldRefusal('handover_outside_run', 'from');
-  }
-  await storeForOneRun(context, target, from);
-  if (repeat) await storeRepeating(context, { ...target, date: addToDate(target.date, 1) });
+  return run;
+};
+
+const store = async (context: Context, target: Target, change: Api.AssignmentChange) => {
+  const from = change.from ? new Date(change.from) : null;
+  const run = from && (await findHandoverRun(context, change, from.getTime()));
+  if (run && change.repeat) await pinRun(context, target);
+  await clearRun(context, target, from);
+  if (change.repeat) await storeRepeating(context, target);
+  if (run ? contains(run, Number(from)) : !change.repeat) await addForOneRun(context, target, from);
 };
 
 export const assignLooms = async (context: MemberContext, change: Api.AssignmentChange) => {
-  const { shiftId, date, operatorId, repeat, from } = change;
+  const { shiftId, date, operatorId, repeat } = change;
   const { timeZone } = context.factory;
   await lockFactory(context, context.factory.id);
   await checkShiftsExist(context, [shiftId]);
@@ -40,10 +52,7 @@ export const assignLooms = async (context: MemberContext, change: Api.Assignment
   if (date < dateAt(timeZone, context.now - MAX_WRITE_AGE))
     throw fieldRefusal('time_too_old', 'date');
 
-  const target = { shiftId, date, loomIds, operatorId };
-  if (from) await handOver(context, target, new Date(from), repeat);
-  else if (repeat) await storeRepeating(context, target);
-  else await storeForOneRun(context, target, null);
+  await store(context, { shiftId, date, loomIds, operatorId }, change);
 
   const { startAt, endAt } = spanOfDates(timeZone, date, addToDate(date, 1));
   await markStale(

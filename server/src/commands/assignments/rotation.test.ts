@@ -133,3 +133,25 @@ describe('a rotation', () => {
     ).toBe('AABBBBB');
   });
 });
+
+describe('a repeating handover on the eve of a swap', () => {
+  const toChitraAt = async (time) => {
+    const mill = await aRotatingMill();
+    const chitra = await ok(mill.manager.post('/members', { name: 'Chitra' }));
+    backend.setTime(at('07:00', day(6)));
+    await ok(mill.manager.count(mill.loom, 30_000));
+    backend.setTime(at(time, day(6)));
+    await mill.assign(chitra, [mill.loom], { repeat: true, from: backend.now() });
+    return mill;
+  };
+
+  it.each(['10:00', '15:00'])('at %s moves the new operator on', async (time) => {
+    expect(await (await toChitraAt(time)).crewOn(day(7))).toBe('Bina Chitra -');
+  });
+
+  it.each(['10:00', '15:00'])('at %s leaves the work so far with the first', async (time) => {
+    const { manager } = await toChitraAt(time);
+
+    expect((await manager.report()).operators[0]).toMatchObject({ name: 'Asha', picks: 30_000 });
+  });
+});

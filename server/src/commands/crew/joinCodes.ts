@@ -9,7 +9,7 @@ import { JoinCode } from '../../db/models/JoinCode';
 import { hashDigits, newDigits } from '../../secrets';
 import type { Services } from '../../services';
 import { checkWithinLimits, limitOn } from '../accounts/limits';
-import { openSession } from '../accounts/sessions';
+import { endSessions, openSession } from '../accounts/sessions';
 import { grantAccess } from './grantAccess';
 
 const hashCode = ({ tokenSecret }: Services, code: string) =>
@@ -44,8 +44,12 @@ export const signInByCode = async (services: Services, code: string, address: st
   const tokens = await checkWithinLimits(failures, () =>
     db.sequelize.transaction(async (transaction) => {
       const found = await JoinCode.findOne({ where, lock, transaction });
-      await found?.destroy({ transaction });
-      return found && openSession(services, transaction, found.userId, { madeWith: 'code' });
+      if (!found) return null;
+      const { userId } = found;
+      await found.destroy({ transaction });
+      // Their last phone may be lost, so it is signed out, as after a new password.
+      await endSessions(services, transaction, userId, { madeWith: 'code' });
+      return openSession(services, transaction, userId, { madeWith: 'code' });
     }),
   );
   if (!tokens) throw fieldRefusal('bad_join_code', 'code');

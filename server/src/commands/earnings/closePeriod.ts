@@ -42,7 +42,7 @@ export const closePeriod = async (context: MemberContext, { from, to }: Api.Date
       factoryId: factory.id,
       from,
       to,
-      statement,
+      statement: { ...statement, state: 'closed' },
       shifts: await calculateShifts(context, work, terms, {}),
       settled: own,
       // A correction that is being saved at this moment cannot mark it, so it starts as changed.

@@ -1,12 +1,16 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
-import { fieldRefusal, orNotFound } from '@weftwatch/domain/refusal';
+import { fieldRefusal, namingRefusal, orNotFound } from '@weftwatch/domain/refusal';
 import Big from 'big.js';
 
 import { within, type Context, type MemberContext } from '../../db/context';
 import { lockFactory } from '../../db/locks';
 import { PayAdjustment } from '../../db/models/PayAdjustment';
 import { findMember } from '../../queries/accounts/listMembers';
-import { decimalsOf, presentPayAdjustment } from '../../queries/earnings/payRecords';
+import {
+  decimalsOf,
+  listPayPeriods,
+  presentPayAdjustment,
+} from '../../queries/earnings/payRecords';
 import { loadAuditNames } from '../../queries/records/presentAudit';
 import { markPayChanged } from '../figures/markStale';
 import { voidingOf } from '../writes/voiding';
@@ -23,6 +27,11 @@ export const addPayAdjustment = async (context: MemberContext, input: Api.NewPay
     within(context, { id: input.id, operatorId: input.operatorId, enteredBy: member.userId }),
   );
   if (first) return present(context, first);
+
+  // No period can be closed before the first, so such a date would never be paid.
+  const firstFrom = (await listPayPeriods(context)).at(-1)?.from;
+  if (firstFrom && input.date < firstFrom)
+    throw namingRefusal('before_first_period', [firstFrom], 'date');
 
   const amount = new Big(input.amount).toFixed(decimalsOf(currency));
   if (!new Big(input.amount).eq(amount)) throw fieldRefusal('too_many_decimals', 'amount');

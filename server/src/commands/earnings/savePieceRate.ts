@@ -1,9 +1,11 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
-import { orNotFound } from '@weftwatch/domain/refusal';
+import { orNotFound, Refusal } from '@weftwatch/domain/refusal';
 import Big from 'big.js';
+import { Op } from 'sequelize';
 
 import { within, type Context } from '../../db/context';
 import { lockFactory } from '../../db/locks';
+import { PayPeriod } from '../../db/models/PayPeriod';
 import { PieceRate } from '../../db/models/PieceRate';
 import { Style } from '../../db/models/Style';
 import { decimalsOf } from '../../queries/earnings/payRecords';
@@ -31,7 +33,8 @@ export const setPieceRate = async (
 export const removePieceRate = async (context: Context, id: string) => {
   await lockFactory(context, context.factory.id);
   const rate = orNotFound(await PieceRate.findOne(within(context, { id })));
+  if (await PayPeriod.count(within(context, { to: { [Op.gte]: rate.from } })))
+    throw new Refusal('rate_was_paid');
   await rate.destroy({ transaction: context.transaction });
-  await markPayChanged(context, rate.from);
   await publishResync(context);
 };

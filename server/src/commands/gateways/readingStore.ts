@@ -86,7 +86,7 @@ export const readingStoreOf = (services: Services, factoryId: string): ReadingSt
     {
       cache: false,
       maxBatchSize: MOST_SHARING,
-      batchScheduleFn: (begin) => void underWay.then(() => setImmediate(begin)),
+      batchScheduleFn: (begin) => void underWay.then(() => setImmediate()).then(begin),
     },
   );
 

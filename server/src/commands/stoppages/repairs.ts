@@ -4,7 +4,11 @@ import { Refusal } from '@weftwatch/domain/refusal';
 
 import { lockLoom } from '../../db/locks';
 import { Repair } from '../../db/models/Repair';
-import { findStoppage, readStoppage } from '../../queries/records/presentStoppages';
+import {
+  findLatestVersion,
+  findStoppage,
+  readStoppage,
+} from '../../queries/records/presentStoppages';
 import { moveAlerts } from '../alerts/moveAlert';
 import { refreshAlertOf } from '../alerts/updateAlerts';
 import { publishLooms } from '../notices/publish';
@@ -12,23 +16,24 @@ import type { WriteContext } from '../writes/writeOnce';
 import { endStoppage } from './endStoppage';
 
 /** Locks a breakdown's loom, and returns its repair, which may not be stored yet. */
-const lockRepair = async (context: WriteContext, stoppageId: string) => {
+const lockRepair = async (context: WriteContext, namedId: string) => {
   const { transaction } = context;
-  const stoppage = await findStoppage(context, stoppageId);
+  const { loomId } = await findStoppage(context, namedId);
   if (!canRepair(context.member)) throw new Refusal('not_a_fitter');
-  await lockLoom(context, stoppage.loomId);
-  await stoppage.reload({ transaction });
+  await lockLoom(context, loomId);
+  const stoppage = await findLatestVersion(context, namedId);
   if (stoppage.voidedAt) throw new Refusal('record_voided');
   if (!stoppage.breakdownAt) throw new Refusal('not_a_breakdown');
 
-  const [repair] = await Repair.findOrBuild({ where: { stoppageId }, transaction });
-  return { loomId: stoppage.loomId, repair };
+  const [repair] = await Repair.findOrBuild({ where: { stoppageId: stoppage.id }, transaction });
+  return { loomId, repair };
 };
 
 /** "I'm on it", which also acknowledges the alert. Of two who say so, the earlier stands. */
-export const takeBreakdown = async (context: WriteContext, stoppageId: string) => {
+export const takeBreakdown = async (context: WriteContext, namedId: string) => {
   const { member, transaction } = context;
-  const { loomId, repair } = await lockRepair(context, stoppageId);
+  const { loomId, repair } = await lockRepair(context, namedId);
+  const { stoppageId } = repair;
   const takenAt = new Date(context.madeAt);
   if (!repair.takenAt || takenAt < repair.takenAt)
     await repair.set({ takenBy: member.userId, takenAt }).save({ transaction });

@@ -3,10 +3,13 @@ import { canSupervise } from '@weftwatch/domain/permissions';
 import { Refusal } from '@weftwatch/domain/refusal';
 import { changeToStyle } from '@weftwatch/domain/setups';
 import { OPEN } from '@weftwatch/domain/spans';
+import { pick } from 'es-toolkit';
 import { Op } from 'sequelize';
 
+import type { Context } from '../../db/context';
 import { Beam } from '../../db/models/Beam';
 import type { LoomRow } from '../../db/models/Loom';
+import { LoomSetup } from '../../db/models/LoomSetup';
 import { markStale } from '../../db/sql/write/figureCache';
 import { presentBeam } from '../../queries/beams/presentBeam';
 import { findSetupAt } from '../../queries/looms/loadSetups';
@@ -41,6 +44,13 @@ const decideSetup = async (
   );
 };
 
+/** A correction that keeps the style changes no figure, even if that style has been edited since. */
+const copySetupOf = ({ transaction }: Context, { id, loomId }: Beam) =>
+  LoomSetup.findOne({ where: { id, loomId }, transaction }).then(
+    (setup) =>
+      setup && pick(setup.get(), ['styleId', 'picksPerMetre', 'ratedPicksPerMin', 'styleDensity']),
+  );
+
 /** A beam is on its loom until the next one is loaded. */
 export const loadBeam = async (context: WriteContext, loomId: string, input: Api.NewBeam) => {
   const { member, now, transaction } = context;
@@ -53,7 +63,10 @@ export const loadBeam = async (context: WriteContext, loomId: string, input: Api
   const loom = await lockOwnLoom(context, loomId);
   if (loom.retired && !original) throw new Refusal('loom_retired');
   const at = original && !input.at ? original.startAt.getTime() : Math.min(context.madeAt, now);
-  const setup = await decideSetup(context, loom, input, at);
+  const setup =
+    original && original.styleId === input.styleId
+      ? await copySetupOf(context, original)
+      : await decideSetup(context, loom, input, at);
 
   const startAt = new Date(at);
   const next = await Beam.findOne({

@@ -30,7 +30,7 @@ const followTimelines = async (context: Context, loomIds: string[], changedFrom:
 };
 
 type NewSetup = SetupChange &
-  Pick<Attributes<LoomSetup>, 'id' | 'source'> & { at: number; styleDensity?: number };
+  Pick<Attributes<LoomSetup>, 'id' | 'source'> & { at: number; styleDensity?: number | null };
 
 /** Adds a step to the timelines of some locked looms. Before its first, a loom's own values are stored. */
 export const addSetups = async (context: MemberContext, looms: LoomRow[], setup: NewSetup) => {

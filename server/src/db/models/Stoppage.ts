@@ -46,6 +46,8 @@ export class Stoppage extends Model<InferAttributes<Stoppage>, InferCreationAttr
   declare reason?: NonAttribute<StopReason | null>;
   declare alert?: NonAttribute<Alert | null>;
   declare repair?: NonAttribute<Repair | null>;
+  /** That of the stoppage in `explainedBy`. */
+  declare twinRepair?: NonAttribute<Repair | null>;
 
   static bindTo(sequelize: Sequelize) {
     Stoppage.init(

@@ -93,7 +93,7 @@ export const listBeams = async (
     const left =
       beam.lengthMetres === null
         ? null
-        : Math.max(0, beam.lengthMetres - metresFrom(earlier, loom, currentRows));
+        : Math.max(0, beam.lengthMetres - metresFrom(earlier, currentRows));
     // By the counted runs of the last days, or else by this one.
     const pace = paceOf(ended.get(loom.id) ?? []) || paceOf(currentRows.map(whileRunning));
     const metresPerMs = (pace * capacityOf(loom.ratedPicksPerMin, 1)) / loom.picksPerMetre;

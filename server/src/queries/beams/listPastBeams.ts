@@ -40,7 +40,7 @@ export const listPastBeams = async (context: Context, loomId: string, cursor?: s
     ...presentBeam(beam, styleNames),
     ...presentAudit(beam, beam.startAt, names),
     removedAt: beam.endAt?.toISOString() ?? null,
-    metres: roundTenth(metresFrom(orNotFound(woven.get(beam.id)), loom, current)),
+    metres: roundTenth(metresFrom(orNotFound(woven.get(beam.id)), current)),
     stoppageCount: sumBy([...ended, ...current], (row) =>
       row.beamId === beam.id ? row.stoppageCount : 0,
     ),

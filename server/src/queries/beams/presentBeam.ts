@@ -3,7 +3,6 @@ import { sumBy } from 'es-toolkit';
 import type { Attributes } from 'sequelize';
 
 import type { Beam } from '../../db/models/Beam';
-import type { LoomRow } from '../../db/models/Loom';
 import type { FigureRow } from '../figures/calculateRows';
 
 export const presentBeam = (
@@ -21,11 +20,5 @@ export const presentBeam = (
 });
 
 /** `currentRows` are the loom's in the run under way. */
-export const metresFrom = (
-  earlier: { id: string; metres: number; picksOutsideShifts: number },
-  loom: LoomRow,
-  currentRows: FigureRow[],
-) =>
-  earlier.metres +
-  earlier.picksOutsideShifts / loom.picksPerMetre +
-  sumBy(currentRows, (row) => (row.beamId === earlier.id ? row.metres : 0));
+export const metresFrom = (earlier: { id: string; metres: number }, currentRows: FigureRow[]) =>
+  earlier.metres + sumBy(currentRows, (row) => (row.beamId === earlier.id ? row.metres : 0));

@@ -4,7 +4,7 @@ import { orNotFound } from '@weftwatch/domain/refusal';
 import { covers, spanAt } from '@weftwatch/domain/spans';
 import { ownTimeOf, type StoppageSpan } from '@weftwatch/domain/status/history';
 import { groupBy, uniq } from 'es-toolkit';
-import type { Attributes, FindOptions } from 'sequelize';
+import { Op, type Attributes, type FindOptions } from 'sequelize';
 
 import { within, type Context } from '../../db/context';
 import type { Repair } from '../../db/models/Repair';
@@ -24,6 +24,7 @@ export const loadStoppages = (options: FindOptions<Attributes<Stoppage>>) =>
       { association: 'loom', attributes: ['code'] },
       { association: 'reason', attributes: ['label'] },
       'repair',
+      'twinRepair',
     ],
   });
 
@@ -35,6 +36,9 @@ const presentRepair = (
     by && at ? { by: presentPerson(names, by), at: at.toISOString() } : null;
   return { taken: deed(takenBy, takenAt), repaired: deed(repairedBy, repairedAt), note, part };
 };
+
+/** A gateway's stop is listed for the person's stop inside it, and so shows that one's repair. */
+const repairOf = ({ repair, twinRepair }: Stoppage) => repair ?? twinRepair;
 
 const loadCovering = async (context: Context, rows: readonly Stoppage[]) =>
   groupBy(await findCoveringStoppages(context, idsOf(rows)), ({ coveredId }) => coveredId);
@@ -60,11 +64,11 @@ const presentStoppages = async (
 ) => {
   const names = await loadNames(
     context,
-    rows.flatMap(({ enteredBy, voidedBy, repair }) => [
-      enteredBy,
-      voidedBy,
-      repair?.takenBy,
-      repair?.repairedBy,
+    rows.flatMap((row) => [
+      row.enteredBy,
+      row.voidedBy,
+      repairOf(row)?.takenBy,
+      repairOf(row)?.repairedBy,
     ]),
   );
   const runs = await runsContaining(
@@ -76,6 +80,7 @@ const presentStoppages = async (
   return rows.map((row): Api.Stoppage => {
     const startAt = row.startAt.getTime();
     const run = spanAt(runs, startAt);
+    const repair = repairOf(row);
     const periods = run ? operatorPeriodsIn(run, assignments.get(row.loomId) ?? []) : [];
     return {
       id: row.id,
@@ -93,7 +98,7 @@ const presentStoppages = async (
       floorStopId: row.floorStopId,
       endGuessed: row.endedBy === 'guess',
       covered: isCovered(row, covering),
-      repair: row.repair ? presentRepair(row.repair, names) : null,
+      repair: repair ? presentRepair(repair, names) : null,
       ...presentAudit(row, row.startAt, names),
     };
   });
@@ -110,6 +115,20 @@ export const presentStoppageList = async (context: Context, rows: readonly Stopp
 
 export const findStoppage = async (context: Context, id: string) =>
   orNotFound(await Stoppage.findOne(within(context, { id })));
+
+/** A write that waited on a phone may name a stoppage that has been corrected since. */
+export const findLatestVersion = async (context: Context, id: string): Promise<Stoppage> => {
+  const stoppage = await findStoppage(context, id);
+  const replacement =
+    stoppage.replacedBy &&
+    (await Stoppage.findOne(
+      within(context, {
+        loomId: stoppage.loomId,
+        [Op.or]: [{ id: stoppage.replacedBy }, { floorStopId: stoppage.replacedBy }],
+      }),
+    ));
+  return replacement ? findLatestVersion(context, replacement.id) : stoppage;
+};
 
 export const readStoppage = async (context: Context, id: string) => {
   const rows = await loadStoppages(within(context, { id }));

@@ -3,14 +3,15 @@ import { toMinutes } from '@weftwatch/domain/efficiency';
 import { operatorAt, operatorPeriodsIn } from '@weftwatch/domain/operatorPeriods';
 import { dateAt, spanOfDates } from '@weftwatch/domain/schedule/zones';
 import { setupAt } from '@weftwatch/domain/setups';
-import { spanAt } from '@weftwatch/domain/spans';
+import { covers, isOpen, spanAt } from '@weftwatch/domain/spans';
+import { ownTimeOf } from '@weftwatch/domain/status/history';
 import { addToDate } from '@weftwatch/domain/time';
 import { sumBy } from 'es-toolkit';
 import { Op } from 'sequelize';
 
 import { within, type Context } from '../../db/context';
 import { Stoppage } from '../../db/models/Stoppage';
-import { groupByLoom, idsOf } from '../../db/rows';
+import { groupByLoom, idsOf, spanOf } from '../../db/rows';
 import { listLooms } from '../looms/listLooms';
 import { loadSetups } from '../looms/loadSetups';
 import { loadAssignments } from '../schedule/loadAssignments';
@@ -39,6 +40,27 @@ const figuresOf = (breakdowns: Breakdown[]): Api.RepairFigures => ({
   ),
 });
 
+/** One that lies inside a longer one is the same breakdown, and whoever came to it came to that. */
+const breakdownsOf = (ofLoom: Stoppage[]): Breakdown[] => {
+  const all = ofLoom.map(({ id, loomId, reasonId, breakdownAt, repair, ...times }) => ({
+    id,
+    loomId,
+    reasonId,
+    breakdownAt: Number(breakdownAt),
+    takenAt: repair?.takenAt?.getTime(),
+    ...spanOf(times),
+  }));
+  const standingIds = idsOf(ownTimeOf(all));
+  return all
+    .filter(({ id }) => standingIds.includes(id))
+    .map((one) => ({
+      loomId: one.loomId,
+      at: one.breakdownAt,
+      takenAt: one.takenAt ?? all.find((inner) => inner.takenAt && covers(one, inner))?.takenAt,
+      endAt: isOpen(one) ? undefined : one.endAt,
+    }));
+};
+
 /** A breakdown belongs to the run, the operator and the style of its start. Between runs, to its date. */
 export const readRepairs = async (
   context: Context,
@@ -53,7 +75,7 @@ export const readRepairs = async (
       voidedAt: null,
       ...(selection.loomIds && { loomId: selection.loomIds }),
     }),
-    attributes: ['id', 'loomId', 'breakdownAt', 'endAt', 'explainedBy'],
+    attributes: ['id', 'loomId', 'reasonId', 'breakdownAt', 'startAt', 'endAt'],
     include: { association: 'repair', attributes: ['takenAt'] },
     raw: true,
     nest: true,
@@ -78,17 +100,7 @@ export const readRepairs = async (
     return from <= date && date <= to;
   };
 
-  const ids = new Set<string | null>(idsOf(stoppages));
-  const breakdowns = stoppages
-    // A gateway's stop that took its reason from a person's is the same breakdown.
-    .filter(({ id, explainedBy }) => explainedBy === id || !ids.has(explainedBy))
-    .map(({ loomId, breakdownAt, endAt, repair }) => ({
-      loomId,
-      at: Number(breakdownAt),
-      takenAt: repair?.takenAt?.getTime(),
-      endAt: endAt?.getTime(),
-    }))
-    .filter(isSelected);
+  const breakdowns = [...groupByLoom(stoppages).values()].flatMap(breakdownsOf).filter(isSelected);
   const byLoom = groupByLoom(breakdowns);
   const rows = looms.map(({ id, code }) => ({
     loomId: id,

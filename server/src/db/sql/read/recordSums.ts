@@ -43,6 +43,11 @@ export const sumPicksOutsideShifts = async (
   return outside?.picks ?? 0;
 };
 
+const setupFieldAt = (column: string, loomId: string, at: string) => `(
+  SELECT ${column} FROM loom_setups
+  WHERE loom_id = ${loomId} AND at <= ${at} AND ${column} IS NOT NULL AND voided_at IS NULL
+  ORDER BY at DESC, position DESC LIMIT 1)`;
+
 export const sumDefectsByType = (
   context: Context,
   { from, to, shiftId }: Api.ReportQuery,
@@ -56,10 +61,7 @@ export const sumDefectsByType = (
        AND ($shiftId::uuid IS NULL OR shift_id = $shiftId)
        AND ($operatorId::uuid IS NULL OR operator_id = $operatorId)
      AND ($loomIds::uuid[] IS NULL OR loom_id = ANY($loomIds))
-       AND ($styleId::uuid IS NULL OR $styleId = (
-         SELECT style_id FROM loom_setups
-         WHERE loom_id = issue.loom_id AND at <= issue.at AND style_id IS NOT NULL AND voided_at IS NULL
-         ORDER BY at DESC, position DESC LIMIT 1))
+       AND ($styleId::uuid IS NULL OR $styleId = ${setupFieldAt('style_id', 'issue.loom_id', 'issue.at')})
      GROUP BY type.id ORDER BY metres DESC, type.label`,
     {
       factoryId: context.factory.id,
@@ -77,19 +79,19 @@ export const sumWovenFromBeams = async (connection: Connection, beamIds: string[
   const sums = await sql<{
     id: string;
     metres: number;
-    picksOutsideShifts: number;
     lastCountAt: number | null;
   }>(
     connection,
-    `SELECT id,
-       (SELECT coalesce(sum(metres), 0) FROM run_figures WHERE beam_id = beams.id) AS metres,
-       (SELECT coalesce(sum(picks), 0)::float8 FROM gateway_buckets
-        WHERE loom_id = beams.loom_id AND run_id IS NULL
-          AND bucket_at >= beams.start_at AND bucket_at < coalesce(beams.end_at, 'infinity')
-       ) AS "picksOutsideShifts",
+    `SELECT beams.id,
+       (SELECT coalesce(sum(metres), 0) FROM run_figures WHERE beam_id = beams.id) +
+       (SELECT coalesce(sum(picks / coalesce(
+           ${setupFieldAt('picks_per_metre', 'looms.id', 'bucket_at')}, looms.picks_per_metre)), 0)
+         FROM gateway_buckets WHERE loom_id = beams.loom_id AND run_id IS NULL
+           AND bucket_at >= beams.start_at AND bucket_at < coalesce(beams.end_at, 'infinity')
+       ) AS metres,
        (SELECT to_ms(max(counted_at)) FROM production_entries
         WHERE loom_id = beams.loom_id AND voided_at IS NULL) AS "lastCountAt"
-     FROM beams WHERE id = ANY($beamIds)`,
+     FROM beams JOIN looms ON looms.id = loom_id WHERE beams.id = ANY($beamIds)`,
     { beamIds },
   );
   return new Map(sums.map((sum) => [sum.id, sum]));
