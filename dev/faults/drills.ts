@@ -3,6 +3,7 @@ import { delay } from 'es-toolkit';
 
 import type { Connection } from '../../server/src/db/context';
 import { sql } from '../../server/src/db/sql/query';
+import type { Cable } from './cable';
 import type { Carriers } from './carriers';
 import type { Cluster } from './cluster';
 import type { Phone } from './phones';
@@ -10,6 +11,7 @@ import type { Servers } from './servers';
 
 export interface Stage extends Connection {
   cluster: Cluster;
+  cable: Cable;
   carriers: Carriers;
   servers: Servers;
   phones: Phone[];
@@ -53,6 +55,8 @@ export const drills: Record<string, (stage: Stage) => Promise<unknown>> = {
        WHERE application_name = 'weftwatch-live' OR query LIKE 'LISTEN%'`,
     ),
 
+  'Silence the open connections to PostgreSQL': async ({ cable }) => cable.silence(),
+
   'Take SMTP and the relay away': async ({ carriers }) => {
     carriers.smtp = carriers.relay = 'away';
     await delay(3 * A_WHILE);
@@ -60,10 +64,7 @@ export const drills: Record<string, (stage: Stage) => Promise<unknown>> = {
   },
 
   'Kill both servers with mail and pushes in hand': async ({ carriers, servers }) => {
-    // Mail first, or the many pushes would take up every worker.
-    carriers.smtp = 'hanging';
-    await delay(A_WHILE);
-    carriers.relay = 'hanging';
+    carriers.smtp = carriers.relay = 'hanging';
     await delay(A_WHILE);
     carriers.smtp = carriers.relay = 'working';
     await Promise.all([servers.restart(0, 'SIGKILL'), servers.restart(1, 'SIGKILL')]);

@@ -10,6 +10,7 @@ import { FIRST_PORT } from '../bench/serverProcess';
 import { phoneTokens } from '../bench/sockets';
 import { standInServices } from '../server/standIns';
 import { audit } from './audit';
+import { startCable } from './cable';
 import { startCarriers } from './carriers';
 import { createCluster, type Certificate, type Cluster } from './cluster';
 import { drills, type Stage } from './drills';
@@ -27,10 +28,9 @@ const runDrills = async (stage: Stage) => {
     const stopWork = work.start();
     await delay(2 * SECOND);
     await drill(stage);
+    const start = performance.now();
     await delay(2 * SECOND);
     await stopWork();
-
-    const start = performance.now();
     await audit(stage, work);
     console.log(`${name}: whole after ${whole((performance.now() - start) / SECOND)} s`);
   }
@@ -40,11 +40,13 @@ const runOn = async (cluster: Cluster, certificate: Certificate) => {
   const services = standInServices({ db: openDatabase(cluster.url), log: createLog('warn') });
   await seedSettings(services, LOOMS, new Date());
   const carriers = startCarriers(FIRST_PORT + 2, FIRST_PORT + 3, certificate);
-  const servers = await startServers([FIRST_PORT, FIRST_PORT + 1], cluster, carriers);
+  const cable = startCable(FIRST_PORT + 5, FIRST_PORT + 4);
+  const url = Object.assign(new URL(cluster.url), { port: FIRST_PORT + 5 }).href;
+  const servers = await startServers([FIRST_PORT, FIRST_PORT + 1], { ...cluster, url }, carriers);
   try {
     const tokens = await phoneTokens(FIRST_PORT, PHONES);
     const phones = await Promise.all(tokens.map((token) => startPhone(servers, token)));
-    await runDrills({ db: services.db, cluster, carriers, servers, phones });
+    await runDrills({ db: services.db, cluster, cable, carriers, servers, phones });
   } finally {
     await servers.kill();
   }

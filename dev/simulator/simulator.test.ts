@@ -52,6 +52,8 @@ it.each([
   ['every batch sent twice', { sendsTwice: true }],
   ['a clock that steps back and forth', { clockErrorAt: slowForAnHour }],
 ])('reports what was really woven despite %s', async (_fault, options) => {
+  // It starts and ends between two faults.
+  backend.passMinutes(3);
   const { manager, gateway } = await aGateway(options);
   const shift = next(4 * HOUR);
 

@@ -62,3 +62,6 @@ export const MAX_PIN_DIGITS = 6;
 export const MAX_OPERATORS_AT_ONCE = 500;
 
 export const MAX_ALERT_MINUTES = 1440;
+
+/** The to-do line counts no further. */
+export const MAX_TO_DO = 1000;

@@ -25,18 +25,20 @@ export const intersect = (a: Span, b: Span): Span => ({
   endAt: Math.min(a.endAt, b.endAt),
 });
 
-export const overlap = (a: Span, b: Span) => lengthOf(intersect(a, b));
+export const overlap = (a: Span, b: Span) =>
+  Math.max(0, Math.min(a.endAt, b.endAt) - Math.max(a.startAt, b.startAt));
 
 /** Cuts a span wherever one of the others starts or ends, so that nothing changes in a piece. */
 export const cutAtEdges = (whole: Span, others: readonly Span[]): Span[] => {
-  const edges = others
-    .flatMap((other) => [other.startAt, other.endAt])
-    .filter((edge) => contains(whole, edge))
-    .sort((a, b) => a - b);
+  const edges = [whole.endAt];
+  for (const { startAt, endAt } of others) {
+    if (contains(whole, startAt)) edges.push(startAt);
+    if (contains(whole, endAt)) edges.push(endAt);
+  }
 
   const pieces: Span[] = [];
   let startAt = whole.startAt;
-  for (const endAt of [...edges, whole.endAt]) {
+  for (const endAt of edges.sort((a, b) => a - b)) {
     if (endAt > startAt) pieces.push({ startAt, endAt });
     startAt = endAt;
   }

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { CardGrid } from '@/components/layout/CardGrid';
 import * as floorHooks from '@/services/floor/hooks';
 
 import { fill, gone, openAs, serverForFile, shown, tap, tile } from './support/app';
@@ -77,15 +78,17 @@ describe('the Floor', () => {
   });
 
   it('puts the looms that need attention first', async () => {
-    const { manager, loom, addLoom } = await server.aMill();
+    const { manager, loom, addLooms } = await server.aMill();
+    const [briefly, long] = await addLooms(2);
     await ok(manager.start(loom));
-    await ok(manager.startStoppage(await addLoom('L02'), { at: at('06:50') }));
-    await ok(manager.startStoppage(await addLoom('L03'), { at: at('06:20') }));
+    await ok(manager.startStoppage(briefly, { at: at('06:50') }));
+    await ok(manager.startStoppage(long, { at: at('06:20') }));
     await openAs(server, manager);
 
     await tap('Actions', 'Needs attention');
 
-    expect(codesOnFloor()).toEqual(['L03', 'L02', 'L01']);
+    // The list moves its cells without reordering them.
+    expect(screen.UNSAFE_getByType(CardGrid).props.ids).toEqual([long.id, briefly.id, loom.id]);
   });
 
   it('goes to a loom by its number', async () => {

@@ -56,7 +56,7 @@ describe('an open screen follows a change made elsewhere:', () => {
     await count(mill);
     await openAs(server, mill.supervisor);
     await tap('Reports', 'Machine analytics');
-    await shown(/^0\.0 stops/);
+    await shown(/0\.0 stops/);
 
     await count(mill);
 

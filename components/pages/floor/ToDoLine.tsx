@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { MAX_TO_DO } from '@weftwatch/domain/limits';
 import { sumBy } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,6 +20,8 @@ import { joinFacts } from '@/utils/words';
 
 import { HandoverSheet } from '../brief/HandoverSheet';
 import { useToDo } from './useToDo';
+
+const describeCount = (count: number) => (count < MAX_TO_DO ? String(count) : `${MAX_TO_DO - 1}+`);
 
 const Line = ({ icon, label, onPress, isUrgent }: Required<Action> & { isUrgent: boolean }) => (
   <Touchable aria-label={label} onPress={onPress} style={styles.line}>
@@ -49,7 +52,7 @@ export const ToDoLine = () => {
       <View style={styles.jobs}>
         <Line
           icon="format-list-checks"
-          label={joinFacts(t('floor.toDo'), total?.toString())}
+          label={joinFacts(t('floor.toDo'), total !== undefined && describeCount(total))}
           isUrgent={!!total}
           onPress={() => setSheet('jobs')}
         />
@@ -75,7 +78,7 @@ export const ToDoLine = () => {
               <ListRow
                 key={screen}
                 {...row}
-                right={<Tag label={String(count)} tone={tones.warning} />}
+                right={<Tag label={describeCount(count)} tone={tones.warning} />}
                 onPress={() => {
                   setSheet(null);
                   navigate(screen);

@@ -1,8 +1,9 @@
 import Big from 'big.js';
-import { maxBy, sortBy, sumBy, uniqBy } from 'es-toolkit';
+import { groupBy, maxBy, sortBy, sumBy } from 'es-toolkit';
 
 import type { PayLine, PieceRate, WorkLine } from '../contracts/earnings';
 import type { Woven } from '../figures/records';
+import { orNotFound } from '../refusal';
 
 /** What one operator wove of one style, on dates that all have the rates of `date`. */
 export interface Work extends Woven {
@@ -46,20 +47,21 @@ export const totalOf = (lines: readonly { amount: string | null }[], decimals: n
 
 /** One operator's work as a line for each style and rate. */
 export const workLinesOf = (work: readonly Work[], { rates, decimals, styleNames }: PayTerms) => {
-  const rated = work
-    .filter(({ picks }) => picks > 0)
-    .map((one) => ({ one, rate: rateFor(rates, one) }));
-  const keyOf = ({ one, rate }: (typeof rated)[number]) =>
-    `${one.styleId} ${rate?.per} ${rate?.amount}`;
+  const keyOf = (one: Work) => {
+    const rate = rateFor(rates, one);
+    return `${one.styleId} ${rate?.per} ${rate?.amount}`;
+  };
 
-  const lines = uniqBy(rated, keyOf).map((first): WorkLine => {
-    const {
-      one: { styleId },
-      rate,
-    } = first;
-    const same = rated.filter((other) => keyOf(other) === keyOf(first));
-    const picks = sumBy(same, ({ one }) => one.picks);
-    const metres = toQuantity(sumBy(same, ({ one }) => one.metres));
+  const lines = Object.values(
+    groupBy(
+      work.filter(({ picks }) => picks > 0),
+      keyOf,
+    ),
+  ).map((same): WorkLine => {
+    const { styleId, date } = orNotFound(same[0]);
+    const rate = rateFor(rates, { styleId, date });
+    const picks = sumBy(same, (one) => one.picks);
+    const metres = toQuantity(sumBy(same, (one) => one.metres));
     const quantity = rate?.per === 'thousandPicks' ? toQuantity(picks / 1000) : metres;
     return {
       kind: 'work',

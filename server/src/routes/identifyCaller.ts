@@ -8,6 +8,7 @@ import type { Request } from 'express';
 
 import type { Device } from '../db/models/Device';
 import { bearerOf } from '../http/params';
+import { sharedReads } from '../http/sharedReads';
 import { callerWith, type Caller } from '../queries/accounts/accessTokens';
 import { findDevice } from '../queries/crew/listDevices';
 import { findByCredential, type PostingGateway } from '../queries/gateways/findByCredential';
@@ -32,6 +33,9 @@ const mayCallAs = {
   operatorOrManager: canSeeEarnings,
 };
 
+// Looms that each post for themselves send one credential many times at once.
+const gatewayWith = sharedReads(findByCredential);
+
 /** Finds out who is calling, and refuses them unless they are of the endpoint's kind. */
 export const identifyCaller = async (
   services: Services,
@@ -40,7 +44,7 @@ export const identifyCaller = async (
 ): Promise<Identities[CallerKind]> => {
   const kind = endpoints[route].caller;
   if (kind === 'anyone') return {};
-  if (kind === 'gateway') return { gateway: await findByCredential(bearerOf(request)) };
+  if (kind === 'gateway') return { gateway: await gatewayWith(bearerOf(request)) };
 
   if (kind === 'device') return { device: await findDevice(bearerOf(request)) };
 

@@ -5,6 +5,7 @@ import type { NumberedReading } from '@weftwatch/domain/gateway/readBatch';
 import { codeKey } from '@weftwatch/domain/loomCodes';
 import { orNotFound } from '@weftwatch/domain/refusal';
 import DataLoader from 'dataloader';
+import { memoize } from 'es-toolkit';
 
 import { inTransaction, type Context } from '../../db/context';
 import type { Services } from '../../services';
@@ -31,6 +32,8 @@ export type ReadingStore = (posting: Posting) => Promise<Stored>;
 // A backlog goes alone, so that it does not hold up the readings of the present.
 const LARGEST_SHARED = 200;
 const MOST_SHARING = 100;
+// While PostgreSQL stores the readings of one lane, the server works out those of another.
+const LANES = 3;
 
 const store = async (
   context: Context,
@@ -75,24 +78,30 @@ export const readingStoreOf = (services: Services, factoryId: string): ReadingSt
       store(context, postings, options),
     );
 
-  let underWay: Promise<Stored[]> = Promise.resolve([]);
-  const together = new DataLoader<Posting, Stored | undefined>(
-    async (postings) => {
-      const sharing = independentOf(postings);
-      underWay = storeAll(sharing, { waits: false }).catch(() => []);
-      const stored = await underWay;
-      return postings.map((posting) => stored[sharing.indexOf(posting)]);
-    },
-    {
-      cache: false,
-      maxBatchSize: MOST_SHARING,
-      batchScheduleFn: (begin) => void underWay.then(() => setImmediate()).then(begin),
-    },
-  );
+  const laneOf = memoize((_number: number) => {
+    let underWay: Promise<Stored[]> = Promise.resolve([]);
+    return new DataLoader<Posting, Stored | undefined>(
+      async (postings) => {
+        const sharing = independentOf(postings);
+        underWay = storeAll(sharing, { waits: false }).catch(() => []);
+        const stored = await underWay;
+        return postings.map((posting) => stored[sharing.indexOf(posting)]);
+      },
+      {
+        cache: false,
+        maxBatchSize: MOST_SHARING,
+        batchScheduleFn: (begin) => void underWay.then(() => setImmediate()).then(begin),
+      },
+    );
+  });
+  let gateways = 0;
+  const laneFor = memoize((_gatewayId: string) => laneOf(gateways++ % LANES));
 
   return async (posting) => {
     const shared =
-      posting.readings.length <= LARGEST_SHARED ? await together.load(posting) : undefined;
+      posting.readings.length <= LARGEST_SHARED
+        ? await laneFor(posting.gatewayId).load(posting)
+        : undefined;
     return shared ?? orNotFound((await storeAll([posting], { waits: true })).at(0));
   };
 };

@@ -36,8 +36,8 @@ export const calculateLines = async (
   terms: PayTerms,
 ) => {
   const work: (Work & Credit)[] = current.map((row) => ({
-    ...row,
     date: runs.at(-1)?.date ?? query.to,
+    ...row,
   }));
   // PostgreSQL sums each stretch of dates in which no rate changes.
   const latestChangeBy = (date: string) =>

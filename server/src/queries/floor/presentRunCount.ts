@@ -12,15 +12,13 @@ export const NO_FIGURES: RunFigures = { rows: [], counts: [], gaps: [] };
 /** `counts` are the run's, with any baseline among them. */
 export const presentRunCount = (figures: RunFigures, counts: readonly Count[]): Api.RunCount => {
   const { picks, capacity, uncountedCapacity } = sumOutput(figures.rows);
+  const added = new Map(figures.counts.map((laid) => [laid.count.id, addedPicksOf(laid)]));
   return {
     picks,
     capacity,
     uncountedCapacity,
     lastCountAt: toIsoOrNull(figures.counts.at(-1)?.count.at ?? null),
-    counts: counts.map(({ id, at }) => {
-      const laid = figures.counts.find(({ count }) => count.id === id);
-      return { id, at: toIso(at), picks: laid ? addedPicksOf(laid) : 0 };
-    }),
+    counts: counts.map(({ id, at }) => ({ id, at: toIso(at), picks: added.get(id) ?? 0 })),
   };
 };
 

@@ -1,4 +1,5 @@
 import type { DialReading } from '@weftwatch/domain/dialReadings';
+import { MAX_TO_DO } from '@weftwatch/domain/limits';
 import type { Span } from '@weftwatch/domain/spans';
 import type { StoppageSpan } from '@weftwatch/domain/status/history';
 
@@ -6,14 +7,29 @@ import type { Connection, Context } from '../../context';
 import { PAGE_LIMIT, type Position } from '../../paging';
 import { sql } from '../query';
 
+const UNEXPLAINED = `unexplained AS NOT MATERIALIZED (
+  SELECT * FROM stoppages
+  WHERE factory_id = $factoryId AND ($loomIds::uuid[] IS NULL OR loom_id = ANY($loomIds))
+    AND reason_id IS NULL AND voided_at IS NULL)`;
+
 export const countWithoutReason = async (context: Context, leastMinutes: number) => {
   const [found] = await sql<{ count: number }>(
     context,
-    `SELECT count(*)::integer FROM stoppages
-     WHERE factory_id = $factoryId AND reason_id IS NULL AND voided_at IS NULL
-       AND (end_at - start_at >= $leastMinutes * interval '1 minute'
-         OR (end_at - start_at IS NULL AND start_at <= from_ms($now) - $leastMinutes * interval '1 minute'))`,
-    { factoryId: context.factory.id, now: context.now, leastMinutes },
+    `WITH ${UNEXPLAINED}
+     SELECT count(*)::integer FROM (
+       (SELECT 1 FROM unexplained WHERE end_at - start_at >= $leastMinutes * interval '1 minute'
+        ORDER BY end_at - start_at DESC LIMIT $most)
+       UNION ALL
+       SELECT 1 FROM unexplained
+       WHERE end_at IS NULL AND from_ms($now) - start_at >= $leastMinutes * interval '1 minute'
+       LIMIT $most) AS found`,
+    {
+      factoryId: context.factory.id,
+      loomIds: null,
+      now: context.now,
+      leastMinutes,
+      most: MAX_TO_DO,
+    },
   );
   return found?.count ?? 0;
 };
@@ -27,10 +43,7 @@ export const findLongestWithoutReason = (
   sql<Position>(
     context,
     // Open ones still grow, so they are ranked apart from the ended ones, which have an index.
-    `WITH unexplained AS NOT MATERIALIZED (
-       SELECT * FROM stoppages
-       WHERE factory_id = $factoryId AND ($loomIds::uuid[] IS NULL OR loom_id = ANY($loomIds))
-         AND reason_id IS NULL AND voided_at IS NULL)
+    `WITH ${UNEXPLAINED}
      SELECT id, round(date_part('epoch', length) * 1000) AS value FROM (
        (SELECT id, end_at - start_at AS length FROM unexplained
         WHERE (end_at - start_at, id) < ($value * interval '1 millisecond', $id)
