@@ -131,10 +131,11 @@ export class Runtime {
     if (device.isShared) this.ofMember?.save();
     if (!goesOn) this.closeMemberRuntime();
 
-    if (session && state.member && !this.ofMember && !this.isStopped) {
+    const reader = session ? { session, member: state.member } : kept.lastStaying;
+    if (reader?.member && !this.ofMember && !this.isStopped) {
       this.ofMember = new MemberRuntime(
-        { services, store, clock, session },
-        state.member,
+        { services, store, clock, session: reader.session },
+        reader.member,
         this.outbox,
       );
       await this.ofMember.open();

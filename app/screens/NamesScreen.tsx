@@ -32,7 +32,7 @@ export const NamesScreen = () => {
   );
   useEffect(() => {
     void fetchCrew();
-    const timer = setInterval(fetchCrew, FETCH_EVERY);
+    const timer = setInterval(() => void fetchCrew(), FETCH_EVERY);
     return () => clearInterval(timer);
   }, [fetchCrew]);
 

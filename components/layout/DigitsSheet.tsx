@@ -1,3 +1,4 @@
+import { useEffect, useReducer } from 'react';
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -32,12 +33,15 @@ export const DigitsSheet = ({
   onSave,
   ...sheet
 }: DigitsSheetProps) => {
+  const [refusals, countRefusal] = useReducer((count: number) => count + 1, 0);
   const form = useSaveForm(z.object({ digits: field }), { digits: '' }, ({ digits }) =>
     onSave(digits).catch((error: unknown) => {
-      if (failureOf(error)?.code !== 'unreachable') form.setValue('digits', '');
+      if (failureOf(error)?.code !== 'unreachable') countRefusal();
       throw error;
     }),
   );
+  const { setValue } = form;
+  useEffect(() => setValue('digits', ''), [refusals, setValue]);
   const { field: typed, fieldState } = useController({ control: form.control, name: 'digits' });
 
   const type = (digits: string) => {

@@ -4,6 +4,7 @@ import { SECOND } from '@weftwatch/domain/time';
 
 import { openDatabase } from './db/database';
 import { encryptedOnly } from './http/transport';
+import { isQueueFailure } from './jobs/deliveries';
 import { startJobs } from './jobs/startJobs';
 import { createLog } from './log';
 import { relaySender } from './senders/relaySender';
@@ -48,6 +49,10 @@ const main = async () => {
     tls: settings.tls,
     trustedProxies,
     accepts: encryptedOnly(trustedProxies),
+  });
+  process.on('unhandledRejection', (error) => {
+    if (!isQueueFailure(error)) throw error;
+    log.warn({ err: error }, 'A delivery could not be recorded, and will be tried again');
   });
   const stopJobs = await startJobs(services);
   log.info({ port: server.port }, 'Weftwatch is ready');

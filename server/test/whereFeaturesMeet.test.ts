@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { at, call, ok, refused, TODAY } from './backend';
+import { aPhone, at, call, ok, refused, TODAY } from './backend';
 import { backendForFile } from './backendForFile';
 
 const backend = backendForFile();
@@ -64,6 +64,41 @@ describe('a breakdown', () => {
     },
   );
 
+  it.each(['end', 'take', 'repair'])(
+    'that was corrected answers its %s with the id that the phone waits for',
+    async (action) => {
+      const { manager, loom, stoppage } = await aBreakdown();
+      await ok(manager.startStoppage(loom, { kind: 'breakdown', replaces: stoppage.id }));
+
+      expect((await ok(manager.write(`/stoppages/${stoppage.id}/${action}`))).id).toBe(stoppage.id);
+    },
+  );
+
+  it('has its alert again when the idle time that ended it is voided', async () => {
+    const { manager, loom } = await backend.aMill();
+    await ok(manager.startStoppage(loom, { kind: 'breakdown' }));
+    backend.passMinutes(1);
+    const idle = await ok(manager.idle(loom));
+
+    await ok(manager.void('idle-periods', idle));
+
+    expect(await manager.alerts()).toMatchObject([{ state: 'open' }]);
+  });
+
+  it('that a backlog reports for a stop that came on time is not pushed', async () => {
+    const { manager, loom, addGateway } = await backend.aMill();
+    const phone = await aPhone(manager);
+    const { send } = await addGateway([loom]);
+    const report = (status, time) => ok(send([{ loom: 'L01', status, counter: 0, at: at(time) }]));
+    await report('running', '06:59');
+    await report('stopped', '07:00');
+    backend.setTime(at('10:00'));
+
+    await report('breakdown', '07:05');
+
+    expect(await backend.pushesTo(phone)).toEqual([]);
+  });
+
   it('inside a longer one counts once, with its fitter', async () => {
     const { manager, loom, stoppage } = await aBreakdown();
     await ok(manager.write(`/stoppages/${stoppage.id}/take`, { at: at('06:32') }));
@@ -95,6 +130,17 @@ describe('a breakdown', () => {
 
     expect(await manager.stoppages(loom)).toMatchObject([{ repair: { part: 'Belt' } }]);
   });
+});
+
+it('a hall stop that was corrected takes the Resume that waited for its original', async () => {
+  const { manager, loom, reason } = await backend.aMill();
+  await ok(manager.start(loom));
+  const { id } = await ok(manager.write('/floor-stops', { reasonId: reason.id, at: at('06:30') }));
+  await ok(manager.write('/floor-stops', { reasonId: reason.id, at: at('06:20'), replaces: id }));
+
+  await ok(manager.write(`/floor-stops/${id}/end`, { at: at('06:45') }));
+
+  expect(await manager.detail(loom)).toMatchObject({ status: 'running', downtimeMinutes: 25 });
 });
 
 describe('a closed period', () => {

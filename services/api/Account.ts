@@ -55,6 +55,7 @@ export class Account {
     const tokens: SavedTokens | null = JSON.parse((await readSecret(secrets, TOKENS)) ?? 'null');
     const saved = await readValue(storage, 'account');
     await this.kept.restore();
+    await this.takeUpOldSignOut();
     // The keychain outlives an uninstall, and a phone can die between the two saves. One person's
     // tokens must never open another's outbox.
     if (tokens && saved && tokens.userId === saved.member?.userId)
@@ -84,6 +85,15 @@ export class Account {
     await this.use(session, member);
     if (!this.kept.isStaying(session))
       await saveValue(this.services.storage, 'account', { member }).catch(warnNotSaved);
+  }
+
+  /** Release 1.0.0 kept a sign-out that it could not send under this key. */
+  private async takeUpOldSignOut() {
+    const { secrets } = this.services;
+    const refreshToken = await readSecret(secrets, 'unsentSignOut');
+    if (!refreshToken) return;
+    await this.kept.keep({ accessToken: '', refreshToken, member: null }, { isLeaving: true });
+    await secrets.deleteItemAsync('unsentSignOut');
   }
 
   private async save({ accessToken, refreshToken, member }: Tokens) {

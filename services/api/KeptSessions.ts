@@ -45,6 +45,10 @@ export class KeptSessions {
     return this.all.filter(({ member }) => member?.userId === userId).pop();
   }
 
+  get lastStaying() {
+    return this.all.filter(({ isLeaving }) => !isLeaving).pop();
+  }
+
   isStaying(session: Session | null) {
     return this.all.some((kept) => kept.session === session && !kept.isLeaving);
   }

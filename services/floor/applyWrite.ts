@@ -25,7 +25,8 @@ const withStyle = (
   styles: readonly Style[],
 ): Tile => {
   const style = styles.find(({ id }) => 'styleId' in body && id === body.styleId);
-  if (!style) return tile;
+  // A correction may be of a beam that has long left the loom.
+  if (!style || ('replaces' in body && body.replaces)) return tile;
   return {
     ...tile,
     ...applySetupChange(

@@ -77,9 +77,9 @@ export class Outbox {
     if (this.sent.length > 0) this.parts.disk.remove(this.sent.splice(0)).catch(warnNotSaved);
   }
 
-  /** Resolves once the disk has the write. With a queued write's id, it takes that one's place. */
+  /** Resolves once the disk has the write. With a queued write's id, it takes that one's place and author. */
   async put(write: Draft & Required<Write>) {
-    const author = this.parts.author();
+    const author = this.writes.find(({ id }) => id === write.id)?.author ?? this.parts.author();
     // In turn, or a slow save could let a later write be sent first.
     await this.saving.acquire();
     try {

@@ -57,7 +57,6 @@ export class SharedDevice {
     await this.services.secrets.setItemAsync(CREDENTIAL, credential);
     this.credential = credential;
     await this.keepCrew({ deviceId, deviceName: name, operators: [] });
-    await this.fetchCrew();
     await this.account.signOut();
     await clearSnapshots(this.services.storage);
   }

@@ -33,7 +33,7 @@ export const FetchedAlerts = ({ filter }: FetchedAlertsProps) => {
           alerts={pages.flatMap(({ items }) => items)}
           empty={empty}
           loadingMore={query.isFetchingNextPage}
-          onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
+          onEndReached={query.hasNextPage ? () => void query.fetchNextPage() : undefined}
           onRefresh={query.refetch}
         />
       )}

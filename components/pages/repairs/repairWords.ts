@@ -20,13 +20,14 @@ const minutesBetween = (from: string, to?: string | null) =>
   to ? (Date.parse(to) - Date.parse(from)) / MINUTE : null;
 
 /** Who came to a breakdown, how soon, and what they did. */
-export const describeRepair = ({ repair, startAt, endAt }: Stoppage) =>
+export const describeRepair = ({ repair, breakdownAt, endAt }: Stoppage) =>
   repair &&
+  breakdownAt &&
   joinFacts(
     (repair.repaired ?? repair.taken)?.by.name,
     describeRepairTimes({
-      minutesToCome: minutesBetween(startAt, repair.taken?.at),
-      minutesToRepair: minutesBetween(repair.taken?.at ?? startAt, endAt),
+      minutesToCome: minutesBetween(breakdownAt, repair.taken?.at),
+      minutesToRepair: minutesBetween(repair.taken?.at ?? breakdownAt, endAt),
     }),
     repair.part,
     repair.note,

@@ -14,12 +14,15 @@ export interface OpenStoppage {
   stopMinutes: number | null;
   /** On a gateway's stop: how old its loom's last reading was when it arrived. */
   readingLag: number | null;
+  /** When that reading arrived. */
+  heardAt: number;
 }
 
-const awaitsBacklog = ({ startAt, receivedAt, readingLag }: OpenStoppage, now: number) => {
-  if (receivedAt - startAt <= LATE_AFTER) return false;
-  if (readingLag === null) return now < receivedAt + WAIT_FOR_PHONE;
-  return readingLag > LATE_AFTER && now < receivedAt + WAIT_FOR_GATEWAY;
+const awaitsBacklog = ({ startAt, receivedAt, readingLag, heardAt }: OpenStoppage, now: number) => {
+  const cameLate = receivedAt - startAt > LATE_AFTER;
+  if (readingLag === null) return cameLate && now < receivedAt + WAIT_FOR_PHONE;
+  // If even the stop came late, its gateway's clock may be slow, and then it never catches up.
+  return readingLag > LATE_AFTER && now < (cameLate ? receivedAt : heardAt) + WAIT_FOR_GATEWAY;
 };
 
 /** `workingSince` is `null` between runs, when only a breakdown can be due. */

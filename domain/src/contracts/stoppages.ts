@@ -84,6 +84,7 @@ export const stoppageSchema = auditSchema.extend({
   floorStopId: id.nullable(),
   /** Nobody said when it ended. */
   endGuessed: flag,
+  breakdownAt: instant.nullable(),
   /** It lies inside a longer stoppage, and so adds nothing to the totals. */
   covered: flag,
   repair: z

@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 import { compact, intersection, isEqual, sumBy } from 'es-toolkit';
 
 import type { CarriedLine, PayLine, WorkLine } from '../contracts/earnings';

@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 import { groupBy, maxBy, sortBy, sumBy } from 'es-toolkit';
 
 import type { PayLine, PieceRate, WorkLine } from '../contracts/earnings';

@@ -46,6 +46,10 @@ export const startDeliveries = async (services: Services) => {
   return () => Promise.all(stops.map((stop) => stop()));
 };
 
+/** The queue does not wait for its note that a job has ended, so while PostgreSQL is away that fails uncaught. */
+export const isQueueFailure = (error: unknown) =>
+  error instanceof Error && !!error.stack?.includes('graphile-worker');
+
 /** Frees the jobs of a server that died. The queue itself would wait four hours. */
 export const releaseAbandonedJobs = async ({ db, clock }: Services) => {
   await unlockJobsTakenBefore({ db }, clock.now() - ABANDONED_AFTER);

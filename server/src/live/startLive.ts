@@ -2,6 +2,7 @@ import type { Server } from 'node:http';
 
 import { HEARTBEAT_MS } from '@weftwatch/domain/contracts/live';
 import { SECOND } from '@weftwatch/domain/time';
+import { debounce } from 'es-toolkit';
 import createSubscriber from 'pg-listen';
 import { WebSocketServer } from 'ws';
 
@@ -17,14 +18,28 @@ const MAX_MESSAGE_BYTES = 4096;
 const CLOSE_RESTARTING = 1012;
 const TIME_TO_CLOSE = 2 * SECOND;
 
-const listen = async ({ db, log }: Services, hub: Hub) => {
+const listen = async ({ db, log }: Services, hub: Hub, signal: AbortSignal) => {
   const subscriber = createSubscriber<{ [LIVE_CHANNEL]: Notice }>(
     { connectionString: db.url, application_name: 'weftwatch-live', ...connectionLimits },
     { retryTimeout: Infinity, paranoidChecking: 10 * SECOND },
   );
   subscriber.notifications.on(LIVE_CHANNEL, (notice) => hub.handleNotice(notice));
   subscriber.events.on('connected', () => hub.catchUp());
-  subscriber.events.on('error', (error) => log.error({ err: error }, 'Listening failed'));
+  // The library does not try again if LISTEN is refused, as it is by a standby during a failover.
+  const listenAgain = debounce(
+    () => {
+      Promise.all([subscriber.unlisten(LIVE_CHANNEL), subscriber.listenTo(LIVE_CHANNEL)]).then(
+        () => hub.catchUp(),
+        listenAgain,
+      );
+    },
+    5 * SECOND,
+    { signal },
+  );
+  subscriber.events.on('error', (error) => {
+    log.error({ err: error }, 'Listening failed');
+    listenAgain();
+  });
   await subscriber.connect();
   await subscriber.listenTo(LIVE_CHANNEL);
   return subscriber;
@@ -33,7 +48,8 @@ const listen = async ({ db, log }: Services, hub: Hub) => {
 /** Serves `/live`, fed by the notices of every server on the database. Returns how to stop it. */
 export const startLive = async (services: Services, transport: Transport, server: Server) => {
   const hub = new Hub(services);
-  const subscriber = await listen(services, hub);
+  const stopping = new AbortController();
+  const subscriber = await listen(services, hub, stopping.signal);
 
   const sockets = new WebSocketServer({
     noServer: true,
@@ -51,6 +67,7 @@ export const startLive = async (services: Services, transport: Transport, server
   ];
 
   return async () => {
+    stopping.abort();
     timers.forEach(clearInterval);
     sockets.close();
     for (const socket of sockets.clients) socket.close(CLOSE_RESTARTING);

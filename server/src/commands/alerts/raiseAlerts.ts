@@ -35,6 +35,7 @@ const openStoppageOf = ({
     receivedAt: receivedAt.getTime(),
     isBreakdown: breakdownAt !== null,
     stopMinutes: reason?.stopMinutes ?? null,
+    heardAt: (heardAt ?? receivedAt).getTime(),
     readingLag: !enteredBy && heardAt && readingAt ? heardAt.getTime() - readingAt.getTime() : null,
   };
 };

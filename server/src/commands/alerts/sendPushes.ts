@@ -84,6 +84,8 @@ const sendTo = async (
 /** One push a transaction, so that a failure neither loses it nor repeats an earlier one. */
 const sendNext = (services: Services, sessionId: string) =>
   services.db.sequelize.transaction(async (transaction) => {
+    // A sign-out then waits for the relay here, where it holds no lock that a new alert needs.
+    await Session.findByPk(sessionId, { lock: Transaction.LOCK.KEY_SHARE, transaction });
     const pending = await PendingPush.findAll({
       where: { sessionId },
       include: { association: 'alert', attributes: ['id', 'state', 'groupId'] },

@@ -8,7 +8,7 @@ import { within, type Context } from '../../db/context';
 import { Alert } from '../../db/models/Alert';
 import { idsOf } from '../../db/rows';
 import type { LoomChanges } from '../history/saveChanges';
-import { publish } from '../notices/publish';
+import { publish, publishResync } from '../notices/publish';
 import { findStoppagesDue, publishAlerts, raiseStoppageAlerts } from './raiseAlerts';
 
 export const resolveAlerts = async (context: Context, causes: WhereOptions<Alert>[]) => {
@@ -18,6 +18,18 @@ export const resolveAlerts = async (context: Context, causes: WhereOptions<Alert
     { ...within(context, { state: { [Op.ne]: 'resolved' }, [Op.or]: causes }), returning: ['id'] },
   );
   await publish(context, 'alerts', idsOf(resolved));
+};
+
+/** For stoppages that go on after all. An alert that a person resolved stays so. */
+export const reopenAlertsOf = async (context: Context, stoppages: { id: string }[]) => {
+  const [, reopened] = await Alert.update(
+    { state: 'open', ackBy: null, ackAt: null, resolvedAt: null },
+    {
+      ...within(context, { stoppageId: idsOf(stoppages), state: 'resolved', resolvedBy: null }),
+      returning: ['id'],
+    },
+  );
+  await publishAlerts(context, idsOf(reopened));
 };
 
 /** What these changes have ended, as the causes of alerts. */
@@ -57,8 +69,11 @@ export const updateAlerts = async (context: Context, updates: LoomChanges[]) => 
 export const refreshAlertOf = async (context: Context, stoppageId: string) => {
   const alert = await Alert.findOne({ ...within(context, { stoppageId }), include: 'stoppage' });
   if (!alert) return;
-  if (!alert.stoppage?.breakdownAt)
+  if (alert.type === 'breakdown' && !alert.stoppage?.breakdownAt) {
     await alert.update({ type: 'stoppage' }, { transaction: context.transaction });
+    // Fitters are sent only breakdowns, so they would not hear that this one has gone.
+    await publishResync(context);
+  }
   await publish(context, 'alerts', [alert.id]);
 };
 

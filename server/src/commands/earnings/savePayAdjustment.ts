@@ -1,6 +1,6 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
 import { fieldRefusal, namingRefusal, orNotFound } from '@weftwatch/domain/refusal';
-import Big from 'big.js';
+import { Big } from 'big.js';
 
 import { within, type Context, type MemberContext } from '../../db/context';
 import { lockFactory } from '../../db/locks';

@@ -1,6 +1,6 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
 import { orNotFound, Refusal } from '@weftwatch/domain/refusal';
-import Big from 'big.js';
+import { Big } from 'big.js';
 import { Op } from 'sequelize';
 
 import { within, type Context } from '../../db/context';

@@ -1,7 +1,7 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
 import { canSupervise } from '@weftwatch/domain/permissions';
 import { orNotFound, Refusal } from '@weftwatch/domain/refusal';
-import { OPEN } from '@weftwatch/domain/spans';
+import { isOpen, OPEN } from '@weftwatch/domain/spans';
 import { idleLoom, removeIdlePeriod, startLoom } from '@weftwatch/domain/status/rules';
 import { toIso } from '@weftwatch/domain/time';
 
@@ -12,7 +12,7 @@ import { StatusPeriod } from '../../db/models/StatusPeriod';
 import { spanOf } from '../../db/rows';
 import { loadMoment } from '../../queries/looms/loadMoments';
 import { presentIdlePeriods } from '../../queries/records/listIdlePeriods';
-import { updateAlerts } from '../alerts/updateAlerts';
+import { reopenAlertsOf, updateAlerts } from '../alerts/updateAlerts';
 import { saveChanges } from '../history/saveChanges';
 import { publishLooms } from '../notices/publish';
 import { lockOwnLoom } from '../writes/lockOwnLoom';
@@ -43,6 +43,7 @@ const removeIdle = async (
 
   await period.update(voiding, { transaction: context.transaction });
   await saveChanges(context, updates);
+  return updates;
 };
 
 /** Starts a loom or sets it idle. Idle time may be already over, and may replace other idle time. */
@@ -79,7 +80,11 @@ export const voidIdlePeriod = async (context: WriteContext, id: string, note: st
   await period.reload({ transaction: context.transaction });
 
   if (!period.voidedAt) {
-    await removeIdle(context, loom, period, voidingOf(context, note));
+    const updates = await removeIdle(context, loom, period, voidingOf(context, note));
+    await reopenAlertsOf(
+      context,
+      updates.flatMap(({ changes }) => changes.changed ?? []).filter(isOpen),
+    );
     await publishLooms(context, [loom.id]);
   }
   const [record] = await presentIdlePeriods(context, [period]);

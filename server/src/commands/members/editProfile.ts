@@ -1,4 +1,5 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
+import { Op } from 'sequelize';
 
 import type { Connection, MemberContext } from '../../db/context';
 import { lockFactory } from '../../db/locks';
@@ -16,11 +17,11 @@ export const presentProfile = ({ push }: Services, member: Api.Member): Api.Prof
 });
 
 /** Phones change hands. A token belongs to the sign-in that gave it last, so claims on it take turns. */
-const freePushToken = async (connection: Connection, pushToken: string) => {
+const freePushToken = async (connection: Connection, pushToken: string, sessionId: string) => {
   await lockName(connection, pushToken);
   await Session.update(
     { pushToken: null },
-    { where: { pushToken }, transaction: connection.transaction },
+    { where: { pushToken, id: { [Op.ne]: sessionId } }, transaction: connection.transaction },
   );
 };
 
@@ -42,7 +43,7 @@ export const editProfile = async (
     await publishResync(context);
   }
 
-  if (pushToken) await freePushToken(context, pushToken);
+  if (pushToken) await freePushToken(context, pushToken, sessionId);
   await Session.update(
     { pushToken, pushPlatform },
     { where: { id: sessionId, sendsOnly: false }, transaction },

@@ -31,5 +31,5 @@ export const endStoppage = async (context: WriteContext, namedId: string) => {
   await saveChanges(context, updates);
   await updateAlerts(context, updates);
   await publishLooms(context, [loom.id]);
-  return { record: await readStoppage(context, id), loomIds: [loom.id] };
+  return { record: await readStoppage(context, namedId), loomIds: [loom.id] };
 };

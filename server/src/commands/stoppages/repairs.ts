@@ -41,7 +41,7 @@ export const takeBreakdown = async (context: WriteContext, namedId: string) => {
   await moveAlerts(context, { stoppageId }, 'acknowledged');
   await refreshAlertOf(context, stoppageId);
   await publishLooms(context, [loomId]);
-  return { record: await readStoppage(context, stoppageId), loomIds: [loomId] };
+  return { record: await readStoppage(context, namedId), loomIds: [loomId] };
 };
 
 /** The loom may be running already. Its note and part are still kept. */

@@ -96,6 +96,7 @@ const presentStoppages = async (
       endAt: row.endAt?.toISOString() ?? null,
       source: row.enteredBy ? 'manual' : 'gateway',
       floorStopId: row.floorStopId,
+      breakdownAt: row.breakdownAt?.toISOString() ?? null,
       endGuessed: row.endedBy === 'guess',
       covered: isCovered(row, covering),
       repair: repair ? presentRepair(repair, names) : null,
