@@ -24,7 +24,7 @@ const PHONES = 500;
 const runDrills = async (stage: Stage) => {
   const work = await prepareWork(stage.servers);
   const wanted = process.argv[2] ?? '';
-  for (const [name, drill] of Object.entries(drills).filter(([key]) => key.includes(wanted))) {
+  for (const [name, drill] of Object.entries(drills).filter(([key]) => key.match(wanted))) {
     const stopWork = work.start();
     await delay(2 * SECOND);
     await drill(stage);

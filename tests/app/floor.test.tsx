@@ -135,6 +135,7 @@ describe('the Floor', () => {
     await shown(tile('L01', 'Stopped'));
 
     expect(drawn.mock.calls).toEqual([[loom.id]]);
+    drawn.mockRestore();
   });
 });
 

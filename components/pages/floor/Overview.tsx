@@ -80,6 +80,7 @@ export const Overview = ({ filter, onChange }: FilterProps) => {
         <FlashList
           CellRendererComponent={ListCell}
           data={rows}
+          keyExtractor={(row) => (Array.isArray(row) ? String(row[0]) : `hall ${row.hall}`)}
           getItemType={(row) => (Array.isArray(row) ? 'cells' : 'hall')}
           renderItem={({ item }) => renderRow(item)}
           ListHeaderComponent={

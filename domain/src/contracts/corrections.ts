@@ -4,7 +4,6 @@ import { problem } from '../messages/catalogue';
 import { cursor, flag, id, instant, note, personSchema, writeSchema } from './fields';
 
 export const voidSchema = writeSchema.extend({ note: note.min(1, problem('required')) });
-export type VoidRequest = z.infer<typeof voidSchema>;
 
 /** The record that this one corrects. Voiding it and adding this one is a single write. */
 export const replaces = id.optional();

@@ -86,7 +86,6 @@ const shiftWorkSchema = runNameSchema.extend({
   picks: z.number(),
   metres: z.string(),
 });
-export type ShiftWork = z.infer<typeof shiftWorkSchema>;
 
 /** Each shift is rounded on its own, so these may differ a little from the lines, which are what is paid. */
 const shiftPaySchema = shiftWorkSchema.extend({ amount: money.nullable() });

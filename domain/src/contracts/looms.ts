@@ -46,15 +46,13 @@ export type NewLooms = z.infer<typeof newLoomsSchema>;
 export const loomChangeSchema = newLoomSchema.partial();
 export type LoomChange = z.infer<typeof loomChangeSchema>;
 
-export const loomSchema = newLoomSchema
-  .required()
-  .extend({
-    id,
-    factoryId: id,
-    styleId: id.nullable(),
-    status: loomStatusSchema,
-    statusSince: instant,
-  });
+export const loomSchema = newLoomSchema.required().extend({
+  id,
+  factoryId: id,
+  styleId: id.nullable(),
+  status: loomStatusSchema,
+  statusSince: instant,
+});
 export type Loom = z.infer<typeof loomSchema>;
 
 export const newStatusSchema = writeSchema.extend({
@@ -69,7 +67,6 @@ export const statusChangeSchema = newStatusSchema
   .pick({ id: true, at: true, status: true })
   .required()
   .extend({ loomId: id });
-export type StatusChange = z.infer<typeof statusChangeSchema>;
 
 export const idlePeriodSchema = auditSchema.extend({
   id,

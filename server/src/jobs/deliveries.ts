@@ -35,7 +35,13 @@ export const deliveryOptions = (services: Services): RunnerOptions => ({
 export const startDeliveries = async (services: Services) => {
   const { taskList = {}, connectionString, maxPoolSize, ...options } = deliveryOptions(services);
   const start = async ([name, task]: [string, Task | undefined]) => {
-    const pgPool = new pg.Pool({ connectionString, max: maxPoolSize, ...connectionLimits });
+    // The queue hands a connection that has gone silent back to its pool, so each is kept only briefly.
+    const pgPool = new pg.Pool({
+      connectionString,
+      max: maxPoolSize,
+      maxLifetimeSeconds: 20,
+      ...connectionLimits,
+    });
     const warn = (error: Error) => services.log.warn({ err: error }, 'The queue lost a connection');
     pgPool.on('error', warn).on('connect', (client) => client.on('error', warn));
     const runner = await run({ ...options, pgPool, taskList: { [name]: task } });
