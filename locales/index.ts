@@ -1,6 +1,6 @@
 // Hermes has no Intl.PluralRules, which i18next needs.
 import { languageSchema } from '@weftwatch/domain/contracts/members';
-import { isProblemCode } from '@weftwatch/domain/messages/catalogue';
+import { isProblemCode, isRefusalCode } from '@weftwatch/domain/messages/catalogue';
 import { translateStarter } from '@weftwatch/domain/starterLists';
 import { mapValues } from 'es-toolkit';
 import { createInstance } from 'i18next';

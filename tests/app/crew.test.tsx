@@ -174,6 +174,16 @@ describe('a shared device', () => {
     expect(await shown('Who are you?')).toBeOnTheScreen();
   });
 
+  it('keeps its floor current after a restart, before anyone has given a PIN', async () => {
+    const { phone, app } = await usedByBoth();
+    app.unmount();
+    const fetches = phone.callsTo('GET /floor');
+
+    startApp(phone);
+
+    await waitFor(() => expect(phone.callsTo('GET /floor')).toBeGreaterThan(fetches));
+  });
+
   it('becomes an ordinary phone once it is revoked', async () => {
     const { manager } = await aSharedDevice();
     await givePin('Asha');

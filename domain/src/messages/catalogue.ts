@@ -35,3 +35,4 @@ export type ProblemCode = keyof typeof problems;
 export const problem = (code: ProblemCode) => code;
 
 export const isProblemCode = (code: string): code is ProblemCode => code in problems;
+export const isRefusalCode = (code: string): code is RefusalCode => code in refusals;
