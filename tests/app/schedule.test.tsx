@@ -64,3 +64,14 @@ it('asks before a day off ends the shift under way', async () => {
   expect(await shown('End A now?')).toBeOnTheScreen();
   expect(await ok(manager.get('/days-off'))).toEqual([]);
 });
+
+it('tells namesakes apart when looms are assigned', async () => {
+  const { manager } = await server.aMill();
+  await ok(manager.post('/members', { name: 'Asha', staffNumber: '41' }));
+  await ok(manager.post('/members', { name: 'Asha', staffNumber: '42' }));
+  await openAs(server, manager);
+
+  await tap('Actions', 'Assign looms', 'Operator');
+
+  expect(await shown('Asha (42)')).toBeOnTheScreen();
+});

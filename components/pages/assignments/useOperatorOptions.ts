@@ -15,9 +15,9 @@ export const useOperatorOptions = (assignments: Assignment[]): OperatorOption[] 
   );
   const loomCounts = countBy(assignments, ({ operatorId }) => operatorId);
   return [
-    ...operators.map(({ userId, name }) => ({
+    ...operators.map(({ userId, shownName }) => ({
       value: userId,
-      label: name,
+      label: shownName,
       subtitle: t('units.looms', { count: loomCounts[userId] ?? 0 }),
     })),
     { value: null, label: t('assignments.noOperator') },
