@@ -7,7 +7,6 @@ import uuid from 'react-native-uuid';
 
 import { FormChoice } from '@/components/common/FormChoice';
 import { FormDate } from '@/components/common/FormDate';
-import { FormNumber } from '@/components/common/FormNumber';
 import { FormPicker } from '@/components/common/FormPicker';
 import { NoteField } from '@/components/common/NoteField';
 import { SideBySide } from '@/components/common/SideBySide';
@@ -18,7 +17,7 @@ import { useFactoryTime } from '@/services/floor/useFactoryTime';
 import { typedMoney } from '@/utils/typedFields';
 
 import { useMembersQuery } from '../users/services/api';
-import { moneyUnderstood } from './payWords';
+import { FormMoney } from './FormMoney';
 import { useAddPayAdjustmentMutation } from './services/api';
 
 const { shape } = newPayAdjustmentSchema;
@@ -77,13 +76,7 @@ export const PayAdjustmentSheet = ({
         }))}
       />
       <SideBySide>
-        <FormNumber
-          decimal
-          control={control}
-          name="amount"
-          label={t('earnings.amount')}
-          hintFor={(text) => moneyUnderstood(text, period.currency)}
-        />
+        <FormMoney control={control} name="amount" currency={period.currency} />
         <FormDate control={control} name="date" label={t('common.date')} />
       </SideBySide>
       <NoteField control={control} name="note" label={t('alerts.note')} />

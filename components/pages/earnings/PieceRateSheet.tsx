@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { FormChoice } from '@/components/common/FormChoice';
 import { FormDate } from '@/components/common/FormDate';
-import { FormNumber } from '@/components/common/FormNumber';
 import { FormPicker } from '@/components/common/FormPicker';
 import { SideBySide } from '@/components/common/SideBySide';
 import { FormSheet } from '@/components/layout/FormSheet';
@@ -14,7 +13,7 @@ import { typedMoney } from '@/utils/typedFields';
 
 import { DestructiveButton } from '../settings/DestructiveButton';
 import { useStyleOptions } from '../styles/useStyleOptions';
-import { moneyUnderstood } from './payWords';
+import { FormMoney } from './FormMoney';
 import { useRemovePieceRateMutation, useSetPieceRateMutation } from './services/api';
 
 const schema = newPieceRateSchema.extend({
@@ -71,13 +70,7 @@ export const PieceRateSheet = ({ rate, currency, onClose }: PieceRateSheetProps)
         }))}
       />
       <SideBySide>
-        <FormNumber
-          decimal
-          control={control}
-          name="amount"
-          label={t('earnings.amount')}
-          hintFor={(text) => moneyUnderstood(text, currency)}
-        />
+        <FormMoney control={control} name="amount" currency={currency} />
         <FormDate control={control} name="from" label={t('earnings.from')} />
       </SideBySide>
       {rate && (

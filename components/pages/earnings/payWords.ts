@@ -5,7 +5,6 @@ import type { TFunction } from 'i18next';
 import { describeDate, describeRange } from '@/components/common/calendarDates';
 import { i18n } from '@/locales';
 import { formatDecimal } from '@/utils/numbers';
-import { typedMoney } from '@/utils/typedFields';
 import { joinFacts } from '@/utils/words';
 
 // These take `t`, since a slip is printed in its operator's language.
@@ -73,10 +72,4 @@ export const gapsOf = ({ operators, withoutOperator }: Earnings) => {
         metres: formatDecimal(uncredited),
       }),
   };
-};
-
-/** Shows a typed amount back, since "1,250" means different things in different regions. */
-export const moneyUnderstood = (text: string, currency: string) => {
-  const { data } = typedMoney.safeParse(text);
-  return data && formatDecimal(data, currency);
 };

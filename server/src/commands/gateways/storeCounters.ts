@@ -2,11 +2,11 @@ import { QUARTER } from '@weftwatch/domain/figures/quarters';
 import { applyCounters } from '@weftwatch/domain/gateway/applyReadings';
 import { bucketsOf } from '@weftwatch/domain/gateway/buckets';
 import { spanAround, spanAt } from '@weftwatch/domain/spans';
-import { MINUTE } from '@weftwatch/domain/time';
 
 import type { Context } from '../../db/context';
 import { GatewaySilence } from '../../db/models/GatewaySilence';
 import { addToBuckets, updateGatewayStates, type BucketAddition } from '../../db/sql/write/ingest';
+import { isSilentSince } from '../../queries/gateways/loadGatewayStates';
 import { loadPastSetups, setupsOf } from '../../queries/looms/loadSetups';
 import { runsAround } from '../../queries/schedule/plannedRuns';
 import type { LoomReport } from './lockReportingLooms';
@@ -15,9 +15,10 @@ import type { LoomReport } from './lockReportingLooms';
 const BUCKETS_PER_WRITE = 2000;
 
 /** A count that was made during one of these, and waited on a phone, must still be taken. */
-const noteSilences = async ({ factory, now, transaction }: Context, reports: LoomReport[]) => {
+const noteSilences = async (context: Context, reports: LoomReport[]) => {
+  const { now, transaction } = context;
   const silences = reports
-    .filter(({ loom }) => now - loom.heardAt >= factory.offlineMinutes * MINUTE)
+    .filter(({ loom }) => isSilentSince(context, new Date(loom.heardAt)))
     .map(({ loom }) => {
       const { good } = loom.state.counter;
       return { loomId: loom.id, startAt: good && new Date(good.at), endAt: new Date(now) };

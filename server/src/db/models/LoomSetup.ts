@@ -13,6 +13,7 @@ import {
 import type { Loom } from './Loom';
 import type { Style } from './Style';
 import type { User } from './User';
+import { voidingAttributes } from './voidingAttributes';
 
 /** One step of a loom's timeline. It holds only the fields that it changes. */
 export class LoomSetup extends Model<
@@ -53,10 +54,7 @@ export class LoomSetup extends Model<
         styleDensity: { type: DataTypes.DOUBLE, allowNull: true },
         enteredBy: { type: DataTypes.UUID, allowNull: true },
         receivedAt: { type: DataTypes.DATE, allowNull: false },
-        voidedBy: { type: DataTypes.UUID, allowNull: true },
-        voidedAt: { type: DataTypes.DATE, allowNull: true },
-        voidNote: { type: DataTypes.TEXT, allowNull: true },
-        replacedBy: { type: DataTypes.UUID, allowNull: true },
+        ...voidingAttributes(),
       },
       { sequelize, tableName: 'loom_setups' },
     );

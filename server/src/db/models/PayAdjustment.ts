@@ -12,6 +12,7 @@ import {
 import type { Factory } from './Factory';
 import type { User } from './User';
 import { uuidKey } from './uuidKey';
+import { voidingAttributes } from './voidingAttributes';
 
 export class PayAdjustment extends Model<
   InferAttributes<PayAdjustment>,
@@ -43,10 +44,7 @@ export class PayAdjustment extends Model<
         note: { type: DataTypes.TEXT, allowNull: false },
         enteredBy: { type: DataTypes.UUID, allowNull: false },
         receivedAt: { type: DataTypes.DATE, allowNull: false },
-        voidedBy: { type: DataTypes.UUID, allowNull: true },
-        voidedAt: { type: DataTypes.DATE, allowNull: true },
-        voidNote: { type: DataTypes.TEXT, allowNull: true },
-        replacedBy: { type: DataTypes.UUID, allowNull: true },
+        ...voidingAttributes(),
       },
       { sequelize, tableName: 'pay_adjustments' },
     );

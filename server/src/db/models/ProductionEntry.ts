@@ -13,6 +13,7 @@ import type { Loom } from './Loom';
 import type { Run } from './Run';
 import type { User } from './User';
 import { uuidKey } from './uuidKey';
+import { voidingAttributes } from './voidingAttributes';
 
 /** A count that a person entered. A gateway's picks are in `GatewayBucket`. */
 export class ProductionEntry extends Model<
@@ -67,10 +68,7 @@ export class ProductionEntry extends Model<
         countedAt: { type: DataTypes.DATE, allowNull: false },
         enteredBy: { type: DataTypes.UUID, allowNull: false },
         receivedAt: { type: DataTypes.DATE, allowNull: false },
-        voidedBy: { type: DataTypes.UUID, allowNull: true },
-        voidedAt: { type: DataTypes.DATE, allowNull: true },
-        voidNote: { type: DataTypes.TEXT, allowNull: true },
-        replacedBy: { type: DataTypes.UUID, allowNull: true },
+        ...voidingAttributes(),
         picks: { type: DataTypes.INTEGER, allowNull: true },
         metres: { type: DataTypes.DOUBLE, allowNull: true },
         runMinutes: { type: DataTypes.DOUBLE, allowNull: true },

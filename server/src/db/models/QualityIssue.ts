@@ -15,6 +15,7 @@ import type { Loom } from './Loom';
 import type { Shift } from './Shift';
 import type { User } from './User';
 import { uuidKey } from './uuidKey';
+import { voidingAttributes } from './voidingAttributes';
 
 export class QualityIssue extends Model<
   InferAttributes<QualityIssue>,
@@ -55,10 +56,7 @@ export class QualityIssue extends Model<
         operatorId: { type: DataTypes.UUID, allowNull: true },
         enteredBy: { type: DataTypes.UUID, allowNull: false },
         receivedAt: { type: DataTypes.DATE, allowNull: false },
-        voidedBy: { type: DataTypes.UUID, allowNull: true },
-        voidedAt: { type: DataTypes.DATE, allowNull: true },
-        voidNote: { type: DataTypes.TEXT, allowNull: true },
-        replacedBy: { type: DataTypes.UUID, allowNull: true },
+        ...voidingAttributes(),
       },
       { sequelize, tableName: 'quality_issues' },
     );

@@ -12,6 +12,7 @@ import {
 import type { Loom } from './Loom';
 import type { User } from './User';
 import { uuidKey } from './uuidKey';
+import { voidingAttributes } from './voidingAttributes';
 
 /** A time for which a loom was idle, offline or retired. */
 export class StatusPeriod extends Model<
@@ -41,10 +42,7 @@ export class StatusPeriod extends Model<
         endAt: { type: DataTypes.DATE, allowNull: true },
         enteredBy: { type: DataTypes.UUID, allowNull: true },
         receivedAt: { type: DataTypes.DATE, allowNull: true },
-        voidedBy: { type: DataTypes.UUID, allowNull: true },
-        voidedAt: { type: DataTypes.DATE, allowNull: true },
-        voidNote: { type: DataTypes.TEXT, allowNull: true },
-        replacedBy: { type: DataTypes.UUID, allowNull: true },
+        ...voidingAttributes(),
       },
       { sequelize, tableName: 'status_periods' },
     );
