@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // These ship only ES modules to React Native, so Babel must see them too.
 const UNTRANSPILED = ['immer', 'react-redux', 'color', '@noble'].join('|');
 
@@ -29,6 +31,8 @@ const projectFor = (platform) => {
 
 module.exports = {
   projects: ['ios', 'android'].map(projectFor),
+  // Each file has a server of its own, and PostgreSQL allows 100 connections by default.
+  maxWorkers: Math.min(3, availableParallelism()),
   // With a cold cache, a file's first test also waits for Babel.
   testTimeout: 120_000,
   // A worker keeps each file's copy of React Native, and would grow past 2 GB.

@@ -14,7 +14,8 @@ import { deliveryOptions } from '../src/jobs/deliveries';
 import { rulesJob } from '../src/jobs/timedJobs';
 import { createLog } from '../src/log';
 import { startServer } from '../src/startServer';
-import { buildMill } from './mill';
+import { anEmail, buildMill, signUp } from './mill';
+import { aPhone, call, ok, PASSWORD, personWith, refused, statusesOf } from './person';
 
 export { anEmail, signUp } from './mill';
 export { aPhone, call, ok, PASSWORD, personWith, refused, statusesOf } from './person';
@@ -36,7 +37,13 @@ export const serverOn = async (db, now = at('07:00')) => {
   const services = standInServices({ db, log: createLog('error'), heldAt: Date.parse(now) });
   const { clock, mailer, push } = services;
   const server = await startServer(services, plainTransport('127.0.0.1', 0));
-  const deliver = () => runOnce({ ...deliveryOptions(services), concurrency: 1 });
+  const deliver = () =>
+    runOnce({
+      ...deliveryOptions(services),
+      concurrency: 1,
+      // Only with these does the queue wait for its note of how each job ended.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+    });
 
   const backend = {
     url: `http://127.0.0.1:${server.port}`,

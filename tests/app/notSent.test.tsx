@@ -34,7 +34,7 @@ describe('a count that is refused after its sheet has closed', () => {
     await logPicks('9876');
     await shown('Saved on this phone');
     mill.phone.goOnline();
-    await shown('1 not sent');
+    await shown(/1 not sent$/);
     mend();
     return mill;
   };

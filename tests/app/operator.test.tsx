@@ -151,10 +151,8 @@ describe('My Looms', () => {
 });
 
 describe('Assignments', () => {
-  const assigned = async ({ supervisor, shifts }, date) => {
-    await shown('Saved');
-    return ok(supervisor.get(`/assignments?date=${date}&shiftId=${shifts.A.id}`));
-  };
+  const assigned = ({ supervisor, shifts }, date) =>
+    ok(supervisor.get(`/assignments?date=${date}&shiftId=${shifts.A.id}`));
 
   it('give a range of looms to an operator, repeating daily', async () => {
     const mill = await server.aMill();
@@ -172,6 +170,7 @@ describe('Assignments', () => {
       'Assign 3 looms',
       'Assign',
     );
+    await shown('Saved');
 
     expect(await assigned(mill, '2027-01-12')).toHaveLength(3);
     expect(await shown('3 looms have no operator')).toBeOnTheScreen();
@@ -191,6 +190,7 @@ describe('Assignments', () => {
       'This day only',
       'Assign',
     );
+    await shown('Saved');
 
     expect(await assigned(mill, TODAY)).toHaveLength(2);
     expect(await assigned(mill, '2027-01-12')).toEqual([]);

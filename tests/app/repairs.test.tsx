@@ -19,6 +19,7 @@ const aBreakdown = async () => {
   const { app: operatorsApp } = await openAs(server, mill.operator);
   await tap('Stop: L01', 'Warp break', 'Breakdown', 'Confirm stop');
   await gone('Confirm stop');
+  await gone('Waiting');
   server.passMinutes(6);
   const { phone } = await openAs(server, mill.fitter);
   await tap('Alerts, 1 open', 'Breakdown on L01');

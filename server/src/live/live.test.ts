@@ -28,27 +28,26 @@ const aSocket = async (server = backend, options?) => {
     const message = JSON.parse((await messages.next()).value[0]);
     return message.type === type ? message : next(type);
   };
-  /** Skips tiles that the setting up of the test has left on their way. */
-  const tilesWhere = async (isWanted) => {
-    const { looms } = await next('looms');
-    return looms.some(isWanted) ? looms : tilesWhere(isWanted);
-  };
-  return { socket, next, tilesWhere, closeCode };
+  return { socket, next, closeCode };
 };
 
-const socketOf = async (person, server?, options?) => {
+/** On a new server, which has heard none of the notices that setting up the test has sent. */
+const socketOf = async (person, options?) => {
+  const server = await serverOn(backend.services.db);
   const live = await aSocket(server, options);
+  onTestFinished(() => {
+    vi.useRealTimers();
+    return server.stop();
+  });
   live.socket.send(JSON.stringify({ type: 'auth', accessToken: person.tokens.accessToken }));
   await live.next('ready');
-  return live;
+  return { ...live, server };
 };
 
 describe('a socket', () => {
   it('hears of a stop that was made on another server', async () => {
     const { manager, supervisor, loom } = await backend.aMill();
-    const second = await serverOn(backend.services.db);
-    onTestFinished(second.stop);
-    const { next } = await socketOf(supervisor, second);
+    const { next } = await socketOf(supervisor);
 
     const stoppage = await ok(manager.startStoppage(loom));
 
@@ -82,30 +81,29 @@ describe('a socket', () => {
     const { manager, addLooms, addGateway } = await backend.aMill();
     const gateway = await addGateway(await addLooms(2));
     const reading = (loom, counter) => ({ loom, status: 'running', counter });
-    const { tilesWhere } = await socketOf(manager);
+    const { next, server } = await socketOf(manager);
     holdTimers('setTimeout', 'clearTimeout');
     await ok(gateway.send([reading('M1', 0), reading('M2', 0)]));
     // Once for the new status, and once for the first counts.
-    await tilesWhere(({ status }) => status === 'running');
-    await tilesWhere(({ status }) => status === 'running');
+    await next('looms');
+    await next('looms');
 
     backend.passMinutes(1);
+    server.passMinutes(1);
     await ok(gateway.send([reading('M1', 500)]));
     await ok(gateway.send([reading('M2', 600)]));
+    // Notices arrive in order, so this one shows that those of the batches have.
+    await ok(manager.patch('/factory', { name: 'Renamed' }));
+    await next('resync');
     vi.advanceTimersByTime(3000);
 
-    expect(await tilesWhere(({ picks }) => picks > 0)).toMatchObject([
-      { picks: 500 },
-      { picks: 600 },
-    ]);
+    expect((await next('looms')).looms).toMatchObject([{ picks: 500 }, { picks: 600 }]);
   });
 
   it('gets a heartbeat', async () => {
     const { manager } = await backend.aMill();
     holdTimers('setInterval', 'clearInterval');
-    const second = await serverOn(backend.services.db);
-    onTestFinished(second.stop);
-    const { next } = await socketOf(manager, second);
+    const { next } = await socketOf(manager);
 
     vi.advanceTimersByTime(HEARTBEAT_MS);
 
@@ -147,9 +145,11 @@ describe('a socket is closed with 4401', () => {
   });
 
   it('when its token expires', async () => {
-    const { closeCode } = await socketOf((await backend.aMill()).manager);
+    holdTimers('setInterval', 'clearInterval');
+    const { closeCode, server } = await socketOf((await backend.aMill()).manager);
 
-    backend.passMinutes(15);
+    server.passMinutes(15);
+    vi.advanceTimersByTime(1000);
 
     expect(await closeCode).toBe(4401);
   });
@@ -184,7 +184,7 @@ describe('a socket is cut off', () => {
   it('when it leaves pings unanswered', async () => {
     const { manager } = await backend.aMill();
     holdTimers('setInterval', 'clearInterval');
-    const { closeCode } = await socketOf(manager, backend, { autoPong: false });
+    const { closeCode } = await socketOf(manager, { autoPong: false });
 
     vi.advanceTimersByTime(90_000);
 

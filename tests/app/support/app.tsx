@@ -3,6 +3,7 @@ import { fireEvent, render, screen, waitFor, within } from '@testing-library/rea
 import { App } from '@/app/App';
 
 import { phoneOf } from './phone';
+import { serverForFile } from './server';
 
 export { phoneOf };
 export { serverForFile } from './server';
@@ -14,7 +15,7 @@ export const openAs = async (server, person, overrides?) => {
   const phone = await phoneOf(server, person, overrides);
   const app = startApp(phone);
   await app.findAllByText(/^(Floor|My Looms)$/);
-  await waitFor(() => expect(app.queryByLabelText('Loading')).toBeNull());
+  await waitFor(() => expect(app.queryAllByLabelText('Loading').length).toBe(0));
   return { phone, app };
 };
 

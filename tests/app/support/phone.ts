@@ -1,3 +1,5 @@
+import { WebSocket } from 'ws';
+
 import { fakePush } from '@/dev/phone/fakePush';
 import { Account } from '@/services/api/Account';
 
@@ -27,7 +29,8 @@ export const phoneFor = (server, overrides = {}) => {
       const route = `${request.method.toUpperCase()} ${request.url}`;
       requests.push(route);
       const [, send = httpAdapter] = [...faults].find(([wanted]) => matches(route, wanted)) ?? [];
-      return isOnline ? send(request) : drop();
+      // A busy machine must not look like a lost connection.
+      return isOnline ? send({ ...request, timeout: 0 }) : drop();
     },
     openSocket: (url) => {
       const socket = new WebSocket(url);
