@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp, partition } from 'es-toolkit';
 
 import type { Loom } from './contracts/looms';
 import { mostPicksIn } from './counts';
@@ -9,7 +9,10 @@ import { DAY } from './time';
 /** What a person read off a loom's counter. */
 export interface DialReading {
   reading: number;
+  /** Where it stands in its run. */
   at: number;
+  /** When it was read. This orders those that stand together at a bell. */
+  madeAt: number;
 }
 
 interface Dial {
@@ -44,14 +47,16 @@ export const countDialReading = (
 const drops = (earlier: DialReading | null, later: DialReading | null) =>
   earlier !== null && later !== null && later.reading < earlier.reading;
 
-/** The readings just before and just after an instant. `readings` are in time order. */
-export const neighboursAt = <Stored extends DialReading>(
+/** The readings just before and just after a new one. `readings` are in time order. */
+export const neighboursOf = <Stored extends DialReading>(
   readings: readonly Stored[],
-  at: number,
-) => ({
-  previous: readings.filter((other) => other.at <= at).pop() ?? null,
-  next: readings.find((other) => other.at > at) ?? null,
-});
+  { at, madeAt }: Pick<DialReading, 'at' | 'madeAt'>,
+) => {
+  const [later, earlier] = partition(readings, (other) =>
+    other.at === at ? other.madeAt > madeAt : other.at > at,
+  );
+  return { previous: earlier.pop() ?? null, next: later[0] ?? null };
+};
 
 /**
  * What a new reading counts between its neighbours in time, and what is left for the next one.
@@ -62,7 +67,7 @@ export const placeDialReading = <Stored extends DialReading>(
   readings: readonly Stored[],
   dial: Dial,
 ) => {
-  const { previous, next } = neighboursAt(readings, added.at);
+  const { previous, next } = neighboursOf(readings, added);
   if (drops(previous, added) && !added.counterReset) throw fieldRefusal('reading_lower', 'reading');
   if (drops(added, next) && !drops(previous, next)) {
     throw fieldRefusal('reading_above_next', 'reading');

@@ -68,3 +68,13 @@ export const creditedOperatorAt = (
   at: number,
   ownerId?: string | null,
 ) => ownerId ?? spanAt(periods, at)?.operatorId ?? null;
+
+/** Who had a loom at an instant, going by its assignments. Between runs, nobody has. */
+export const assignedOperatorAt = (
+  runs: readonly (RunName & Span)[],
+  assignments: readonly AssignmentRecord[] | undefined,
+  at: number,
+) => {
+  const run = spanAt(runs, at);
+  return run && assignments ? operatorAt(run, operatorPeriodsIn(run, assignments), at) : null;
+};

@@ -19,12 +19,12 @@ export const runCountSchema = z.object({
   uncountedCapacity: z.number(),
   lastCountAt: instant.nullable(),
   /** The standing counts that people entered, oldest first. */
-  counts: z.array(z.object({ id, at: instant, picks: z.number() })),
+  counts: z.array(z.object({ id, at: instant, picks: z.number(), fromPanel: flag })),
 });
 export type RunCount = z.infer<typeof runCountSchema>;
 
 /** A dial's standing readings in time order, with the one before them and any one after. */
-const dialReadings = z.array(z.object({ id, at: instant, reading: z.number() }));
+const dialReadings = z.array(z.object({ id, at: instant, madeAt: instant, reading: z.number() }));
 
 const span = z.object({ startAt: instant, endAt: instant });
 
@@ -32,10 +32,10 @@ export const runCountQuerySchema = runNameSchema.extend({ at: instant.optional()
 
 /** What a phone needs to check a count for any run before it is saved. */
 export const countSettingSchema = runCountSchema.extend({
-  loom: loomSchema,
   run: span,
-  /** The dial that the loom had at `at`, or else at the end of the run. */
+  /** The dial and the density that the loom had at `at`, or else at the end of the run. */
   counterMultiplier: z.number().nullable(),
+  picksPerMetre: z.number(),
   dialReadings,
   /** When it ran, and will run if its status stays as it is. */
   running: z.array(span),
@@ -59,6 +59,8 @@ export const tileSchema = loomSchema
     metres: z.number(),
     openStoppageId: id.nullable(),
     openReasonId: id.nullable(),
+    /** Who entered that stoppage. They may end it, whoever has the loom. */
+    openStoppageBy: id.nullable(),
     /** Who has taken its breakdown. */
     fitterName: z.string().nullable(),
     lastReading: z.number().nullable(),
@@ -125,7 +127,12 @@ export const floorPlanSchema = z.object({
   /** An operator's next run with looms that has not begun, up to 14 days ahead. */
   nextAssignedRun: shiftRunSchema.nullable(),
   hasShifts: flag,
+  /** The app offers little or nothing of a feature that the factory has never used. */
   hasPieceRates: flag,
+  hasBeams: flag,
+  hasGateways: flag,
+  hasFitters: flag,
+  hasSharedDevices: flag,
   /** From yesterday to a week ahead. */
   daysOff: z.array(dayOffSchema),
   /** For supervisors and managers: those on the run under way, and on the last that ended. */

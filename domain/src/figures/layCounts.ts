@@ -132,6 +132,8 @@ const lay = (
   return { count, span, parts: exact, picks, metres: count.metres };
 };
 
+export const hasAmount = ({ picks, metres }: Count) => picks !== null || metres !== null;
+
 export const addedPicksOf = (laid: LaidCount) => sumBy(laid.parts, (part) => part.picks);
 
 /** Says when each count's picks were woven. Speeds and everyone's credit follow from this. */
@@ -139,7 +141,11 @@ export const layCounts = (run: Span, records: RunRecords): LaidCount[] => {
   const { history, setups, counts, buckets } = records;
   if (counts.length === 0) return [];
 
-  const placed = groupBySpan(run, counts, creditChangesOf(records)).flatMap((group) => {
+  // A panel count that a later one has taken the place of covers no time.
+  const panel = panelCountOf(counts);
+  const inForce = counts.filter((count) => hasAmount(count) || count.id === panel?.id);
+
+  const placed = groupBySpan(run, inForce, creditChangesOf(records)).flatMap((group) => {
     const span = { startAt: group.startAt, endAt: group.endAt };
     const pieces = piecesOf(
       atLeastAnInstant(run, span),
@@ -159,10 +165,9 @@ export const layCounts = (run: Span, records: RunRecords): LaidCount[] => {
   });
 
   // A panel count with no amount brings the run's picks up to its run time × its speed.
-  const panel = panelCountOf(counts);
   return placed.map(({ placement, laid }) => {
     const { count } = laid;
-    if (count.id !== panel?.id || count.picks !== null || count.metres !== null) return laid;
+    if (hasAmount(count)) return laid;
     const others =
       sumBy(placed, (other) => addedPicksOf(other.laid)) + sumBy(buckets, (bucket) => bucket.picks);
     const rest = Math.max(

@@ -35,7 +35,6 @@ const quartersFor = (rise: Span, runs: readonly Span[]) => {
 export const bucketsOf = (rises: readonly Rise[], runs: readonly Span[]) => {
   const buckets = new Map<number, StoredBucket>();
   for (const rise of rises) {
-    if (rise.picks === 0) continue;
     for (const { item: quarter, picks } of shareOut(
       rise.picks,
       quartersFor(rise, runs),

@@ -2,9 +2,9 @@ import { isEqual } from 'es-toolkit';
 
 import { isOpen, OPEN } from '../spans';
 import type { Cause, Changes, FullHistory, StoppageRecord } from '../status/changes';
-import { baseStatusAt } from '../status/history';
+import { baseStatusAt, periodAt } from '../status/history';
 import { isFromGateway, reportedCauseOf } from '../status/reasons';
-import { endPeriod, endWithoutWord } from '../status/steps';
+import { endWithoutWord } from '../status/steps';
 
 // What a status that a gateway reports does to its loom's history.
 
@@ -12,7 +12,7 @@ import { endPeriod, endWithoutWord } from '../status/steps';
 const isStillReported = (stoppage: StoppageRecord) =>
   isFromGateway(stoppage) && (isOpen(stoppage) || stoppage.endedBy === 'guess');
 
-/** It ends a person's stoppage too, unless they gave that an end themselves. */
+/** It ends a person's stoppage or idle time too, unless they gave that an end themselves. */
 export const reportRunning = (history: FullHistory, at: number): Changes => {
   const hasNoEndOfItsOwn = (stoppage: StoppageRecord) =>
     isFromGateway(stoppage) || isOpen(stoppage) || stoppage.endedBy !== null;
@@ -23,8 +23,10 @@ export const reportRunning = (history: FullHistory, at: number): Changes => {
         isStillReported(stoppage) || (at < stoppage.endAt && hasNoEndOfItsOwn(stoppage)),
     )
     .map((stoppage) => ({ ...stoppage, endAt: at, endedBy: null }));
+  const idle = periodAt(history, 'idle', at);
+  const endedIdle = idle && isOpen(idle) ? [{ ...idle, endAt: at }] : [];
   const woken = at < history.wokeAt ? { wokeAt: at, startedAt: at } : {};
-  return { changed: [...ended, ...(endPeriod(history, 'idle', at).changed ?? [])], ...woken };
+  return { changed: [...ended, ...endedIdle], ...woken };
 };
 
 /** A loom has one open stoppage. If a person has opened a later one, the gateway's waits for its end. */

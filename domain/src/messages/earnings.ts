@@ -23,6 +23,10 @@ export const refusals = {
     message: 'This rate reaches into a closed period. Set a new rate instead',
   },
   before_first_period: { status: 409, message: 'No slip would show this date. The earliest is' },
+  adjusted_before_period: {
+    status: 409,
+    message: 'An earlier advance, deduction or bonus would be left out. Start the first period by',
+  },
   period_not_next: {
     status: 409,
     message: 'A period must start on the day after the last closed one',

@@ -1,6 +1,13 @@
 import { Refusal } from '../refusal';
 import { contains, isOpen, OPEN, spanAt, without, type Span } from '../spans';
-import { andThen, combine, type Changes, type FullHistory, type PeriodRecord } from './changes';
+import {
+  andThen,
+  combine,
+  type Changes,
+  type FullHistory,
+  type PeriodRecord,
+  type StoppageRecord,
+} from './changes';
 import { baseStatusAt, periodAt, timeOffOf, type History } from './history';
 import {
   beginPeriod,
@@ -26,8 +33,8 @@ export const startLoom = (history: FullHistory, { at, wakeFrom }: Moment) => {
 };
 
 /** A loom that goes idle is no longer stopped. A stoppage that was given an end keeps it. */
-const endStoppageByIdling = (history: FullHistory, at: number): Changes => ({
-  changed: history.stoppages
+export const endByIdling = (stoppages: readonly StoppageRecord[], at: number): Changes => ({
+  changed: stoppages
     .filter((stoppage) => contains(stoppage, at) && (isOpen(stoppage) || stoppage.endedBy))
     .map((stoppage) => ({ ...stoppage, endAt: at, endedBy: 'idle' })),
 });
@@ -39,19 +46,24 @@ export const idleLoom = (history: FullHistory, moment: Moment, period: PeriodRec
 
   const nextRecordAt = nextStartOf([...history.stoppages, ...timeOffOf(history)], at);
   const endAt = Math.min(nextRecordAt, weavingAgainBy ?? OPEN);
-  return combine([endStoppageByIdling(history, at), beginPeriod(history, { ...period, endAt })]);
+  return combine([endByIdling(history.stoppages, at), beginPeriod(history, { ...period, endAt })]);
 };
 
-/** A stoppage that the idle period ended goes on. `moment` is the period's start. */
-export const removeIdlePeriod = (history: FullHistory, moment: Moment, period: PeriodRecord) =>
-  andThen(history, { voided: [period] }, (rest) => ({
+/** A stoppage that the idle period ended goes on, until the loom was started. `moment` is the period's start. */
+export const removeIdlePeriod = (history: FullHistory, moment: Moment, period: PeriodRecord) => {
+  const weavingAgainBy = isOpen(period)
+    ? moment.weavingAgainBy
+    : Math.min(period.endAt, moment.weavingAgainBy ?? OPEN);
+
+  return andThen(history, { voided: [period] }, (rest) => ({
     changed: rest.stoppages
       .filter(
         ({ endAt, endedBy }) =>
           endedBy === 'idle' && endAt === period.startAt && baseStatusAt(rest, endAt) === 'running',
       )
-      .map((stoppage) => ({ ...stoppage, ...endOfLateStop(rest, moment) })),
+      .map((stoppage) => ({ ...stoppage, ...endOfLateStop(rest, { ...moment, weavingAgainBy }) })),
   }));
+};
 
 /** `elapsed` is the counted run, up to now. */
 export const countLoom = (history: History, elapsed: Span) => {
@@ -66,7 +78,7 @@ export const retireLoom = (history: FullHistory, now: number, id: string) => {
   // An open stoppage may have come from a clock that runs a little ahead.
   const endAt = Math.max(now, history.stoppages.find(isOpen)?.startAt ?? now);
   return combine([
-    endStoppageByIdling(history, endAt),
+    endByIdling(history.stoppages, endAt),
     endPeriod(history, 'offline', now),
     beginPeriod(history, { id, kind: 'retired', startAt: now, endAt: OPEN }),
   ]);

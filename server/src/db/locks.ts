@@ -5,7 +5,7 @@ import { within, type Connection, type Context } from './context';
 import { Factory } from './models/Factory';
 import { Loom, type LoomRow } from './models/Loom';
 
-// Locks are always taken in this order: the factory, then looms.
+// Locks are always taken in this order: the factory, then floor stops, then looms.
 
 /** Unlike FOR UPDATE, this lets others insert rows that refer to the locked one. */
 export const lock = Transaction.LOCK.NO_KEY_UPDATE;

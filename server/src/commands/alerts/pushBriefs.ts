@@ -7,6 +7,7 @@ import { inTransaction, within, type Context } from '../../db/context';
 import { PendingPush } from '../../db/models/PendingPush';
 import { ProductionEntry } from '../../db/models/ProductionEntry';
 import { Run } from '../../db/models/Run';
+import { RunDoubt } from '../../db/models/RunDoubt';
 import { RunFigure } from '../../db/models/RunFigure';
 import { groupByLoom, idsOf, spanOf } from '../../db/rows';
 import { addPushJobs } from '../../db/sql/write/jobQueue';
@@ -18,6 +19,9 @@ import { findListeners } from './queuePushes';
 const TOO_OLD = 2 * HOUR;
 
 const areCountsIn = async (context: Context, run: Run) => {
+  // This includes the time of a silent gateway, whose backlog may still come.
+  if (await RunDoubt.findOne({ where: { runId: run.id, kind: 'missing_count' } })) return false;
+
   const manual = await listLooms(context, { gatewayId: null });
   const ofRun = { runId: run.id, loomId: idsOf(manual) };
   const uncounted = await RunFigure.findAll({

@@ -111,7 +111,7 @@ export const queuePushes = async (
   // A stop that becomes a breakdown has been waiting since its first alert.
   await Alert.update(
     { escalateAt: new Date(now + escalateMinutes * MINUTE) },
-    within(context, { id: idsOf(waiting), escalateAt: null }),
+    within(context, { id: idsOf(waiting), state: 'open', escalateAt: null }),
   );
 };
 

@@ -68,6 +68,7 @@ export const findStoppagesDue = async (
     include: [
       { association: 'alert', attributes: ['id'] },
       { association: 'reason', attributes: ['stopMinutes'] },
+      { association: 'repair', attributes: ['takenBy', 'takenAt'] },
       {
         association: 'loom',
         attributes: [],
@@ -96,6 +97,12 @@ export const createAlerts = async (
   return idsOf(await Alert.bulkCreate(alerts, { transaction, returning: false }));
 };
 
+/** A fitter may take a breakdown before its alert is due. */
+const acknowledgementOf = ({ repair }: Stoppage) =>
+  repair?.takenAt
+    ? ({ state: 'acknowledged', ackBy: repair.takenBy, ackAt: repair.takenAt } as const)
+    : {};
+
 /** Their looms must be locked. */
 export const raiseStoppageAlerts = async (context: Context, due: Stoppage[]) => {
   const upgradedIds = due.flatMap(({ alert }) => alert?.id ?? []);
@@ -122,6 +129,7 @@ export const raiseStoppageAlerts = async (context: Context, due: Stoppage[]) => 
         type: alertTypeOf(stoppage),
         stoppageId: stoppage.id,
         groupId: stoppage.floorStopId,
+        ...acknowledgementOf(stoppage),
       })),
   );
   return [...upgradedIds, ...raisedIds];

@@ -155,3 +155,27 @@ describe('a repeating handover on the eve of a swap', () => {
     expect((await manager.report()).operators[0]).toMatchObject({ name: 'Asha', picks: 30_000 });
   });
 });
+
+describe('a rotation, after the clock was briefly a month ahead,', () => {
+  const afterTheJump = async () => {
+    const mill = await aRotatingMill();
+    backend.setTime(at('07:00', day(30)));
+    await mill.manager.floor();
+    backend.setTime(at('07:01'));
+    return mill;
+  };
+
+  it('has its first swap still to come', async () => {
+    const { manager } = await afterTheJump();
+
+    expect(await ok(manager.get('/rotations'))).toMatchObject([{ nextDate: day(7) }]);
+  });
+
+  it('swaps nobody once it is stopped', async () => {
+    const { manager, rotation, crewOn } = await afterTheJump();
+
+    await ok(manager.call('DELETE', `/rotations/${rotation.id}`));
+
+    expect([await crewOn(day(7)), await crewOn(day(40))]).toEqual(['Asha Bina -', 'Asha Bina -']);
+  });
+});

@@ -27,7 +27,7 @@ import { publishLooms } from '../notices/publish';
 import { checkWriteTime, type WriteContext } from '../writes/writeOnce';
 import { recount } from './dialReadings';
 import { placeCount, type CountPlace } from './placeCount';
-import { refuseSecondCount } from './refuseSecondCount';
+import { refuseIfCountedAsAmount, refuseSecondCount } from './refuseSecondCount';
 import { voidOriginal } from './voidCount';
 
 const readingsAround = (context: Context, counting: Counting, at: number) =>
@@ -37,14 +37,14 @@ const decideDialReading = async (
   context: Context,
   reading: number,
   input: Api.NewCount,
-  { run, countedAt }: CountPlace,
+  { run, at, countedAt }: CountPlace,
   countings: Counting[],
 ) => {
   const dial = dialAt(countings, countedAt);
   if (!dial?.multiplier) throw new Refusal('reading_not_taken');
   const { multiplier, counterSeries } = dial;
   const { next, ...counted } = placeDialReading(
-    { reading, at: countedAt, counterReset: input.counterReset },
+    { reading, at: countedAt, madeAt: at, counterReset: input.counterReset },
     await readingsAround(context, dial, countedAt),
     { multiplier, runLength: lengthOf(run) },
   );
@@ -115,6 +115,14 @@ export const logProduction = async (context: WriteContext, input: Api.NewCount) 
   // Neither a dial nor a panel can count the same picks twice.
   if (input.seenPicks !== undefined && (input.picks ?? input.metres) !== undefined) {
     await refuseSecondCount(context, loom, run, input.seenPicks);
+  }
+  if (amount.baseline && next) {
+    await refuseIfCountedAsAmount(
+      context,
+      loom,
+      { startAt: countedAt, endAt: next.at },
+      input.seenPicks,
+    );
   }
 
   const history = await loadHistory(context, loom, run.startAt);

@@ -2,14 +2,18 @@ import { runFigures } from '@weftwatch/domain/figures/runFigures';
 import { sumTotals } from '@weftwatch/domain/figures/totals';
 import { refusals } from '@weftwatch/domain/messages/catalogue';
 import { orNotFound, Refusal } from '@weftwatch/domain/refusal';
+import type { Span } from '@weftwatch/domain/spans';
+import { Op } from 'sequelize';
 
 import type { Context } from '../../db/context';
 import type { LoomRow } from '../../db/models/Loom';
 import { ProductionEntry } from '../../db/models/ProductionEntry';
+import { included } from '../../db/rows';
 import { presentPerson } from '../../queries/accounts/loadNames';
 import { loadLoomRun } from '../../queries/figures/loadRunRecords';
 import { loadAuditNames } from '../../queries/records/presentAudit';
-import type { StoredRun } from '../../queries/schedule/storedRuns';
+import { loadEntries } from '../../queries/records/presentEntries';
+import { storedRunOf, type StoredRun } from '../../queries/schedule/storedRuns';
 
 /** Two people may have counted the same cloth. The second is shown the first, and chooses. */
 export const refuseSecondCount = async (
@@ -48,4 +52,23 @@ export const refuseSecondCount = async (
     message: `${refusals.already_counted.message}: ${listed}`,
     details: { picks, counts },
   });
+};
+
+/** The time before a dial's first reading takes an amount. An earlier reading would count it again. */
+export const refuseIfCountedAsAmount = async (
+  context: Context,
+  loom: LoomRow,
+  { startAt, endAt }: Span,
+  seenPicks = 0,
+) => {
+  const [amount] = await loadEntries({
+    where: {
+      loomId: loom.id,
+      reading: null,
+      voidedAt: null,
+      countedAt: { [Op.gt]: new Date(startAt), [Op.lte]: new Date(endAt) },
+    },
+    transaction: context.transaction,
+  });
+  if (amount) await refuseSecondCount(context, loom, storedRunOf(included(amount.run)), seenPicks);
 };

@@ -2,9 +2,11 @@ import type * as Api from '@weftwatch/domain/contracts/types';
 import { fieldRefusal, namingRefusal, Refusal } from '@weftwatch/domain/refusal';
 import { dateAt } from '@weftwatch/domain/schedule/zones';
 import { addToDate, DAY } from '@weftwatch/domain/time';
+import { Op } from 'sequelize';
 
 import { within, type Context, type MemberContext } from '../../db/context';
 import { lockFactory } from '../../db/locks';
+import { PayAdjustment } from '../../db/models/PayAdjustment';
 import { PayPeriod } from '../../db/models/PayPeriod';
 import { calculateShifts } from '../../queries/earnings/calculateLines';
 import { listPayPeriods, presentPayPeriod } from '../../queries/earnings/payRecords';
@@ -19,12 +21,22 @@ const refuseUnlessEnded = async (context: Context, to: string) => {
     throw fieldRefusal('period_not_ended', 'to');
 };
 
+/** Nothing before the first period is ever paid, so an advance must not be left there. */
+const refuseIfAdjustedBefore = async (context: Context, from: string) => {
+  const earliest = await PayAdjustment.findOne({
+    ...within(context, { date: { [Op.lt]: from }, voidedAt: null }),
+    order: ['date'],
+  });
+  if (earliest) throw namingRefusal('adjusted_before_period', [earliest.date], 'from');
+};
+
 export const closePeriod = async (context: MemberContext, { from, to }: Api.Dates) => {
   const { factory, member, now, transaction } = context;
   await lockFactory(context, factory.id);
   const periods = await listPayPeriods(context);
   const nextFrom = periods[0] ? addToDate(periods[0].to, 1) : from;
   if (from !== nextFrom) throw namingRefusal('period_not_next', [nextFrom], 'from');
+  if (periods.length === 0) await refuseIfAdjustedBefore(context, from);
   await refuseUnlessEnded(context, to);
 
   const { statement, own, changed, work, terms } = await calculateStatement(
@@ -45,7 +57,7 @@ export const closePeriod = async (context: MemberContext, { from, to }: Api.Date
       statement: { ...statement, state: 'closed' },
       shifts: await calculateShifts(context, work, terms, {}),
       settled: own,
-      // A correction that is being saved at this moment cannot mark it, so it starts as changed.
+      // It starts as changed, because a correction that is being saved now cannot see this row.
       revision: 1,
       settledRevision: 0,
       closedBy: member.userId,

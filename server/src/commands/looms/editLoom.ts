@@ -3,9 +3,9 @@ import { randomUUID } from 'node:crypto';
 import type * as Api from '@weftwatch/domain/contracts/types';
 import { pick } from 'es-toolkit';
 
-import { within, type MemberContext } from '../../db/context';
+import { within, type Context, type MemberContext } from '../../db/context';
 import { lockFactory, lockLoom } from '../../db/locks';
-import { Loom } from '../../db/models/Loom';
+import { Loom, type LoomRow } from '../../db/models/Loom';
 import { knownHall } from '../../queries/looms/knownHall';
 import { findLoom, presentLoom } from '../../queries/looms/listLooms';
 import { startNewSeries } from '../counts/dialReadings';
@@ -15,8 +15,15 @@ import { addSetups } from '../styles/storeSetups';
 import { renameHall } from './renameHall';
 import { setRetired } from './retireLooms';
 
+/** Halls ignore letter case, so mending the case on one loom mends it for its whole hall. */
+const respellHall = async (context: Context, { hall }: LoomRow, name: string) => {
+  if (name !== hall && (await knownHall(context, name)) === hall)
+    await renameHall(context, { hall, name });
+};
+
 export const editLoom = async (context: MemberContext, id: string, change: Api.LoomChange) => {
   await lockFactory(context, context.factory.id);
+  if (change.hall) await respellHall(context, await findLoom(context, id), change.hall);
   const loom = await lockLoom(context, id);
   const next = { ...loom, ...change };
   const changes = (field: keyof Api.LoomChange) => next[field] !== loom[field];
@@ -37,10 +44,6 @@ export const editLoom = async (context: MemberContext, id: string, change: Api.L
     if (next.gatewayId) await restartGatewayStates(context, [id]);
   }
 
-  // Halls ignore letter case, so mending the case on one loom mends it for its whole hall.
-  if (changes('hall') && (await knownHall(context, next.hall)) === loom.hall) {
-    await renameHall(context, { hall: loom.hall, name: next.hall });
-  }
   const hall = await knownHall(context, next.hall);
   await Loom.update({ ...change, hall }, within(context, { id }));
   await publishLooms(context, [id]);

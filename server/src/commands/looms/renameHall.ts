@@ -13,11 +13,12 @@ import { publishLooms, publishResync } from '../notices/publish';
 export const renameHall = async (context: Context, change: Api.HallChange) => {
   await lockFactory(context, context.factory.id);
   const hall = [await knownHall(context, change.hall), await knownHall(context, change.name)];
+  await FloorStop.update({ hall: change.name }, within(context, { hall }));
+
   const looms = await lockLoomsWhere(context, { hall });
   if (!looms.some((loom) => loom.hall === hall[0])) throw fieldRefusal('not_found', 'hall');
 
   await Loom.update({ hall: change.name }, within(context, { hall }));
-  await FloorStop.update({ hall: change.name }, within(context, { hall }));
   await publishLooms(context, idsOf(looms));
   await publishResync(context);
 };

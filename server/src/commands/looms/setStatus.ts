@@ -2,7 +2,8 @@ import type * as Api from '@weftwatch/domain/contracts/types';
 import { canSupervise } from '@weftwatch/domain/permissions';
 import { orNotFound, Refusal } from '@weftwatch/domain/refusal';
 import { isOpen, OPEN } from '@weftwatch/domain/spans';
-import { idleLoom, removeIdlePeriod, startLoom } from '@weftwatch/domain/status/rules';
+import { combine } from '@weftwatch/domain/status/changes';
+import { endByIdling, idleLoom, removeIdlePeriod, startLoom } from '@weftwatch/domain/status/rules';
 import { toIso } from '@weftwatch/domain/time';
 
 import type { Context } from '../../db/context';
@@ -28,6 +29,7 @@ const findIdlePeriod = async ({ transaction }: Context, id: string, loomId?: str
     }),
   );
 
+/** Returns the stoppages that go on without it. */
 const removeIdle = async (
   context: WriteContext,
   loom: LoomRow,
@@ -37,13 +39,11 @@ const removeIdle = async (
   const { history, moment } = await loadMoment(context, loom, period.startAt.getTime());
   const standing = orVoided(history.periods.find(({ id }) => id === period.id));
 
-  const updates = [
-    { loom, history, at: moment.at, changes: removeIdlePeriod(history, moment, standing) },
-  ];
+  const changes = removeIdlePeriod(history, moment, standing);
 
   await period.update(voiding, { transaction: context.transaction });
-  await saveChanges(context, updates);
-  return updates;
+  await saveChanges(context, [{ loom, history, at: moment.at, changes }]);
+  return (changes.changed ?? []).filter((record) => record.kind === 'stoppage');
 };
 
 /** Starts a loom or sets it idle. Idle time may be already over, and may replace other idle time. */
@@ -57,13 +57,23 @@ export const setStatus = async (context: WriteContext, loomId: string, input: Ap
     input,
     original ? spanOf(original) : { startAt: timeOfChange(context, loom), endAt: OPEN },
   );
-  if (original) await removeIdle(context, loom, original, replacementBy(context, id));
+  const goingOn = original
+    ? await removeIdle(context, loom, original, replacementBy(context, id))
+    : [];
   const { history, moment } = await loadMoment(context, loom, span.startAt);
 
   const changes =
     status === 'running'
       ? startLoom(history, moment)
-      : idleLoom(history, moment, { id, kind: 'idle', enteredBy: context.member.userId, ...span });
+      : combine([
+          endByIdling(goingOn, span.startAt),
+          idleLoom(history, moment, {
+            id,
+            kind: 'idle',
+            enteredBy: context.member.userId,
+            ...span,
+          }),
+        ]);
   const updates = [{ loom, history, at: span.startAt, changes }];
 
   await saveChanges(context, updates);
@@ -80,11 +90,8 @@ export const voidIdlePeriod = async (context: WriteContext, id: string, note: st
   await period.reload({ transaction: context.transaction });
 
   if (!period.voidedAt) {
-    const updates = await removeIdle(context, loom, period, voidingOf(context, note));
-    await reopenAlertsOf(
-      context,
-      updates.flatMap(({ changes }) => changes.changed ?? []).filter(isOpen),
-    );
+    const goingOn = await removeIdle(context, loom, period, voidingOf(context, note));
+    await reopenAlertsOf(context, goingOn.filter(isOpen));
     await publishLooms(context, [loom.id]);
   }
   const [record] = await presentIdlePeriods(context, [period]);

@@ -1,5 +1,4 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
-import { operatorAt } from '@weftwatch/domain/operatorPeriods';
 import { Refusal } from '@weftwatch/domain/refusal';
 import { dateAt } from '@weftwatch/domain/schedule/zones';
 
@@ -10,7 +9,6 @@ import { DefectType } from '../../db/models/DefectType';
 import { QualityIssue } from '../../db/models/QualityIssue';
 import { idsOf } from '../../db/rows';
 import { readQualityIssue } from '../../queries/records/listQualityIssues';
-import { loadOperatorPeriods } from '../../queries/schedule/loadOperatorPeriods';
 import { runAt } from '../../queries/schedule/storedRuns';
 import { createAlerts, publishAlerts } from '../alerts/raiseAlerts';
 import { publish, publishLooms } from '../notices/publish';
@@ -56,9 +54,6 @@ export const raiseQualityIssue = async (context: WriteContext, input: Api.NewQua
       at: new Date(at),
       date: run?.date ?? dateAt(factory.timeZone, at),
       shiftId: run?.shiftId ?? null,
-      operatorId: run
-        ? operatorAt(run, await loadOperatorPeriods(context, run, [loomId]), at)
-        : null,
       enteredBy: member.userId,
       receivedAt: new Date(now),
     },

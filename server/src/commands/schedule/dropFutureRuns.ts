@@ -10,6 +10,7 @@ import { idsOf } from '../../db/rows';
 import { markRunsStale } from '../../db/sql/write/figureCache';
 import { forgetRuns } from '../figures/markStale';
 import { publishResync } from '../notices/publish';
+import { undoFutureSwaps } from './undoFutureSwaps';
 
 /**
  * Undoes what a clock that jumped ahead did to the runs. They are stored again as they begin.
@@ -43,6 +44,7 @@ export const dropFutureRuns = async (context: Context) => {
   await Run.update({ briefPushedAt: null }, within(context, { id: idsOf(kept) }));
   await markRunsStale(context, idsOf(kept.filter(({ dayOff }) => !dayOff)));
 
+  await undoFutureSwaps(context, factory);
   await factory.update(
     { runsStoredAt: new Date(now), nextRunAt: dropped[0]?.startAt ?? factory.nextRunAt },
     { transaction },

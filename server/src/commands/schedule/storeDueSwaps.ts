@@ -24,6 +24,7 @@ export const storeDueSwaps = async (outer: Context, factory: Factory, date: stri
       ...assignment,
       id: isUnstored ? randomUUID() : id,
       fromAt: null,
+      bySwap: isUnstored === true,
     })),
     { updateOnDuplicate: ['lastDate'], returning: false, transaction },
   );

@@ -38,7 +38,7 @@ export const resumeFloor = async (context: WriteContext, namedId: string) => {
   if (at <= stop.startAt.getTime()) throw fieldRefusal('end_before_start', 'at');
 
   const stoppages = await Stoppage.findAll({
-    ...within(context, { floorStopId: stop.id }),
+    ...within(context, { floorStopId: stop.id, voidedAt: null }),
     raw: true,
   });
   const stoppageByLoom = new Map(stoppages.map((stoppage) => [stoppage.loomId, stoppage]));

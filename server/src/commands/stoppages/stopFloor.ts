@@ -4,7 +4,13 @@ import type * as Api from '@weftwatch/domain/contracts/types';
 import { sortByCode } from '@weftwatch/domain/loomCodes';
 import { fieldRefusal, Refusal } from '@weftwatch/domain/refusal';
 import { isOpen, OPEN } from '@weftwatch/domain/spans';
-import { applyChanges, combine, hasChanges } from '@weftwatch/domain/status/changes';
+import {
+  applyChanges,
+  combine,
+  hasChanges,
+  type FullHistory,
+} from '@weftwatch/domain/status/changes';
+import { periodAt } from '@weftwatch/domain/status/history';
 import { removeFloorStop, stopWithFloor } from '@weftwatch/domain/status/stoppageRules';
 
 import { lockLoomsWhere } from '../../db/locks';
@@ -22,6 +28,13 @@ import type { WriteContext, Written } from '../writes/writeOnce';
 import { checkStoppage } from './startStoppage';
 import { lockFloorStop, markFloorStopVoid } from './voidFloorStop';
 
+/** When a loom was restarted ahead of the others. Correcting the floor stop must not undo that. */
+const ownEndIn = (stop: FloorStop, history: FullHistory) =>
+  history.stoppages.find(
+    ({ floorStopId, endAt, endedBy }) =>
+      floorStopId === stop.id && endAt < spanOf(stop).endAt && endedBy === null,
+  )?.endAt ?? OPEN;
+
 /** Stops the looms of a hall, or of the floor, as a power cut does. It may replace an earlier one. */
 export const stopFloor = async (
   context: WriteContext,
@@ -38,10 +51,11 @@ export const stopFloor = async (
   const stoppage = await checkStoppage(context, input, span);
 
   const hall = input.hall === undefined ? null : await knownHall(context, input.hall);
-  const isChosen = (loom: LoomRow) => !loom.retired && (hall === null || loom.hall === hall);
+  const isInHall = (loom: LoomRow) => hall === null || loom.hall === hall;
   // The original may have been of another hall.
   const looms = await lockLoomsWhere(context, hall === null || original ? {} : { hall });
-  if (!looms.some(isChosen)) throw fieldRefusal('not_found', 'hall');
+  if (!looms.some((loom) => isInHall(loom) && !loom.retired))
+    throw fieldRefusal('not_found', 'hall');
 
   const moments = await loadMoments(
     context,
@@ -51,10 +65,10 @@ export const stopFloor = async (
   );
   const updates = moments.map(({ loom, history, moment }) => {
     const removal = original ? removeFloorStop(history, original.id) : {};
-    const own = { ...stoppage, id: randomUUID(), floorStopId: id };
-    const result = isChosen(loom)
-      ? stopWithFloor(applyChanges(history, removal), moment, own)
-      : null;
+    const endAt = Math.min(span.endAt, original ? ownEndIn(original, history) : OPEN);
+    const own = { ...stoppage, id: randomUUID(), floorStopId: id, endAt };
+    const isChosen = isInHall(loom) && !periodAt(history, 'retired', span.startAt);
+    const result = isChosen ? stopWithFloor(applyChanges(history, removal), moment, own) : null;
     return {
       loom,
       history,

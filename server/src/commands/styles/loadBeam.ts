@@ -15,7 +15,7 @@ import { presentBeam } from '../../queries/beams/presentBeam';
 import { findSetupAt } from '../../queries/looms/loadSetups';
 import { loadStyleNames } from '../../queries/settings/listStyles';
 import { publishLooms } from '../notices/publish';
-import { lockOwnLoom } from '../writes/lockOwnLoom';
+import { lockOwnLoom, madeAtOrNow } from '../writes/lockOwnLoom';
 import { replacementBy } from '../writes/voiding';
 import type { WriteContext } from '../writes/writeOnce';
 import { findOfferedStyle } from './changeStyle';
@@ -48,7 +48,14 @@ const decideSetup = async (
 const copySetupOf = ({ transaction }: Context, { id, loomId }: Beam) =>
   LoomSetup.findOne({ where: { id, loomId }, transaction }).then(
     (setup) =>
-      setup && pick(setup.get(), ['styleId', 'picksPerMetre', 'ratedPicksPerMin', 'styleDensity']),
+      setup &&
+      pick(setup.get(), [
+        'position',
+        'styleId',
+        'picksPerMetre',
+        'ratedPicksPerMin',
+        'styleDensity',
+      ]),
   );
 
 /** A beam is on its loom until the next one is loaded. */
@@ -62,7 +69,7 @@ export const loadBeam = async (context: WriteContext, loomId: string, input: Api
 
   const loom = await lockOwnLoom(context, loomId);
   if (loom.retired && !original) throw new Refusal('loom_retired');
-  const at = original && !input.at ? original.startAt.getTime() : Math.min(context.madeAt, now);
+  const at = original && !input.at ? original.startAt.getTime() : madeAtOrNow(context);
   const setup =
     original && original.styleId === input.styleId
       ? await copySetupOf(context, original)

@@ -152,5 +152,6 @@ export const keptRecords: MigrationStep = async (queryInterface, options) => {
   await queryInterface.sequelize.query(CONVERT_RECORDS, options);
   await queryInterface.removeColumn('production_entries', 'picks_per_metre', options);
   await queryInterface.removeColumn('looms', 'last_reading', options);
+  await queryInterface.removeColumn('quality_issues', 'operator_id', options);
   await queryInterface.removeColumn('run_figures', 'uncounted', options);
 };

@@ -70,6 +70,7 @@ export const crew: MigrationStep = async (queryInterface, options) => {
   await addTables(queryInterface, options);
   await addColumns(queryInterface, options, {
     factories: { rotation: { type: JSONB } },
+    assignments: { by_swap: { type: BOOLEAN, allowNull: false, defaultValue: false } },
     members: { staff_number: { type: TEXT }, shown_name: { type: TEXT }, pin: { type: JSONB } },
     invites: { user_id: uuidOf('users'), sent_by: uuidOf('users') },
     sessions: {

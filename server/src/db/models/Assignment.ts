@@ -26,6 +26,8 @@ export class Assignment extends Model<
   declare repeats: boolean;
   /** Set on a handover. */
   declare fromAt: Date | null;
+  /** The rotation made it, not a person. */
+  declare bySwap: CreationOptional<boolean>;
 
   static bindTo(sequelize: Sequelize) {
     Assignment.init(
@@ -38,6 +40,7 @@ export class Assignment extends Model<
         lastDate: { type: DataTypes.DATEONLY, allowNull: false },
         repeats: { type: DataTypes.BOOLEAN, allowNull: false },
         fromAt: { type: DataTypes.DATE, allowNull: true },
+        bySwap: { type: DataTypes.BOOLEAN, allowNull: false, defaultValue: false },
       },
       { sequelize, tableName: 'assignments' },
     );

@@ -31,7 +31,6 @@ export class QualityIssue extends Model<
   /** The date of its run or, between runs, the calendar date. */
   declare date: string;
   declare shiftId: ForeignKey<Shift['id']> | null;
-  declare operatorId: ForeignKey<User['id']> | null;
   declare enteredBy: ForeignKey<User['id']>;
   declare receivedAt: Date;
   declare voidedBy: ForeignKey<User['id']> | null;
@@ -53,7 +52,6 @@ export class QualityIssue extends Model<
         at: { type: DataTypes.DATE, allowNull: false },
         date: { type: DataTypes.DATEONLY, allowNull: false },
         shiftId: { type: DataTypes.UUID, allowNull: true },
-        operatorId: { type: DataTypes.UUID, allowNull: true },
         enteredBy: { type: DataTypes.UUID, allowNull: false },
         receivedAt: { type: DataTypes.DATE, allowNull: false },
         ...voidingAttributes(),

@@ -109,6 +109,7 @@ const associate = () => {
   GatewayState.belongsTo(Loom, { as: 'loom' });
 
   LoomSetup.belongsTo(Loom, { as: 'loom' });
+  Beam.belongsTo(Loom, { as: 'loom' });
 
   Stoppage.belongsTo(Loom, { as: 'loom' });
   Stoppage.belongsTo(StopReason, { as: 'reason' });

@@ -69,6 +69,7 @@ const tileOf = (loom: LoomRow, records: TileRecords, now: number, asOf: string):
     metres: roundTenth(sumBy(figures.rows, (row) => row.metres)),
     openStoppageId: openStoppage?.id ?? null,
     openReasonId: openStoppage?.reasonId ?? null,
+    openStoppageBy: null,
     fitterName: records.fitterNames.get(loom.id) ?? null,
     lastReading: byHand?.dialReadings.at(-1)?.reading ?? null,
     byHand,

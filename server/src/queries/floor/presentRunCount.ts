@@ -1,6 +1,6 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
 import { sumOutput } from '@weftwatch/domain/efficiency';
-import { addedPicksOf } from '@weftwatch/domain/figures/layCounts';
+import { addedPicksOf, hasAmount } from '@weftwatch/domain/figures/layCounts';
 import type { Count } from '@weftwatch/domain/figures/records';
 import type { RunFigures } from '@weftwatch/domain/figures/runFigures';
 import { toIso, toIsoOrNull } from '@weftwatch/domain/time';
@@ -18,12 +18,18 @@ export const presentRunCount = (figures: RunFigures, counts: readonly Count[]): 
     capacity,
     uncountedCapacity,
     lastCountAt: toIsoOrNull(figures.counts.at(-1)?.count.at ?? null),
-    counts: counts.map(({ id, at }) => ({ id, at: toIso(at), picks: added.get(id) ?? 0 })),
+    counts: counts.map((count) => ({
+      id: count.id,
+      at: toIso(count.at),
+      picks: added.get(count.id) ?? 0,
+      fromPanel: !hasAmount(count),
+    })),
   };
 };
 
-export const presentDialReading = ({ id, at, reading }: StoredDialReading) => ({
+export const presentDialReading = ({ id, at, madeAt, reading }: StoredDialReading) => ({
   id,
   at: toIso(at),
+  madeAt: toIso(madeAt),
   reading,
 });

@@ -7,8 +7,7 @@ import { dateAt, utcOffsetsAround } from '@weftwatch/domain/schedule/zones';
 import { addToDate, DAY, toIso } from '@weftwatch/domain/time';
 import { compact } from 'es-toolkit';
 
-import { within, type Context, type MemberContext } from '../../db/context';
-import { PieceRate } from '../../db/models/PieceRate';
+import type { Context, MemberContext } from '../../db/context';
 import { loadNames, presentPerson, type Names } from '../accounts/loadNames';
 import { listOpenFloorStops } from '../records/listFloorStops';
 import { listDaysOff } from '../schedule/listDaysOff';
@@ -21,6 +20,7 @@ import { listDefectTypes, presentDefectType } from '../settings/listDefectTypes'
 import { listStopReasons, presentStopReason } from '../settings/listStopReasons';
 import { listStyles, presentStyle } from '../settings/listStyles';
 import { presentFactory } from '../settings/presentFactory';
+import { findFeaturesInUse } from './findFeaturesInUse';
 
 const OFFLINE_REACH = MAX_OPERATOR_WRITE_AGE;
 // A week of a large floor's assignments would not fit on a phone, and a supervisor can do without them.
@@ -102,7 +102,7 @@ export const readPlan = async (context: MemberContext): Promise<Api.FloorPlan> =
       .map((run) => ({ ...presentRun(run), crew: visibleCrew(run) })),
     nextAssignedRun: nextAssigned ? presentRun(nextAssigned) : null,
     hasShifts: await hasShifts(context),
-    hasPieceRates: (await PieceRate.findOne(within(context))) !== null,
+    ...(await findFeaturesInUse(context)),
     styles: (await listStyles(context)).map(presentStyle),
     stopReasons: (await listStopReasons(context)).map(presentStopReason),
     defectTypes: (await listDefectTypes(context)).map(presentDefectType),

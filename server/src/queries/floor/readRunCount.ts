@@ -1,6 +1,7 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
 import { runFigures } from '@weftwatch/domain/figures/runFigures';
 import { orNotFound } from '@weftwatch/domain/refusal';
+import { setupAt } from '@weftwatch/domain/setups';
 import { presentSpan, spanAt } from '@weftwatch/domain/spans';
 import { runningTimeIn } from '@weftwatch/domain/status/history';
 import { clamp } from 'es-toolkit';
@@ -9,7 +10,7 @@ import type { Context } from '../../db/context';
 import { findDialReadings } from '../../db/sql/read/searches';
 import { loadNames, presentPerson } from '../accounts/loadNames';
 import { loadLoomRun } from '../figures/loadRunRecords';
-import { findLoom, presentLoom } from '../looms/listLooms';
+import { findLoom } from '../looms/listLooms';
 import { loadCountings } from '../looms/loadCountings';
 import { runNamed } from '../schedule/storedRuns';
 import { presentDialReading, presentRunCount } from './presentRunCount';
@@ -35,8 +36,8 @@ export const readRunCount = async (
 
   return {
     ...presentRunCount(figures, records.counts),
-    loom: presentLoom(loom),
     run: presentSpan(run),
+    picksPerMetre: setupAt(records.setups, countedAt - 1).picksPerMetre,
     counterMultiplier: counting.multiplier,
     dialReadings: readings.map(presentDialReading),
     running: runningTimeIn(records.history, run).map(presentSpan),

@@ -1,3 +1,4 @@
+import { dialStepOf } from '@weftwatch/domain/dialReadings';
 import { OPEN, type Span } from '@weftwatch/domain/spans';
 import { Op } from 'sequelize';
 
@@ -26,7 +27,7 @@ export const loadCountings = async ({ transaction }: Context, loom: LoomRow) => 
       loomId: loom.id,
       gatewayId,
       counterSeries,
-      multiplier: gatewayId ? null : counterMultiplier,
+      multiplier: dialStepOf({ gatewayId, counterMultiplier }),
       startAt: past[index - 1]?.endAt.getTime() ?? 0,
       endAt: endAt?.getTime() ?? OPEN,
     }),

@@ -1,5 +1,5 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
-import { operatorPeriodsIn } from '@weftwatch/domain/operatorPeriods';
+import { assignedOperatorAt } from '@weftwatch/domain/operatorPeriods';
 import { orNotFound } from '@weftwatch/domain/refusal';
 import { covers, spanAt } from '@weftwatch/domain/spans';
 import { ownTimeOf, type StoppageSpan } from '@weftwatch/domain/status/history';
@@ -81,13 +81,13 @@ const presentStoppages = async (
     const startAt = row.startAt.getTime();
     const run = spanAt(runs, startAt);
     const repair = repairOf(row);
-    const periods = run ? operatorPeriodsIn(run, assignments.get(row.loomId) ?? []) : [];
+
     return {
       id: row.id,
       loomId: row.loomId,
       loomCode: included(row.loom).code,
       shiftId: run?.shiftId ?? null,
-      operatorId: spanAt(periods, startAt)?.operatorId ?? null,
+      operatorId: assignedOperatorAt(runs, assignments.get(row.loomId), startAt),
       kind: row.breakdownAt ? 'breakdown' : 'stop',
       reasonId: row.reasonId,
       reasonLabel: row.reason?.label ?? null,

@@ -57,10 +57,7 @@ export const rankLooms = async (
         loomId: id,
         code,
         hall,
-        // A manual loom's counts in a run under way may be parts of one, so they cannot make it one.
-        bottleneck:
-          isBelowTarget(own, missingCapacity) &&
-          (gatewayId !== null || isBelowTarget(inEndedRuns, missingCapacity)),
+        bottleneck: isBelowTarget(own, missingCapacity),
         topReason: reasonTotals(slots, own, 1).at(0) ?? null,
         stopsPer100kPicks: per100kPicks(stoppageCount, picks),
         styles: uniq(own.flatMap(({ styleId }) => styleNames.get(styleId) ?? [])).sort(),

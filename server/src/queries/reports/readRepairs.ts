@@ -1,6 +1,6 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
 import { toMinutes } from '@weftwatch/domain/efficiency';
-import { operatorAt, operatorPeriodsIn } from '@weftwatch/domain/operatorPeriods';
+import { assignedOperatorAt } from '@weftwatch/domain/operatorPeriods';
 import { dateAt, spanOfDates } from '@weftwatch/domain/schedule/zones';
 import { setupAt } from '@weftwatch/domain/setups';
 import { covers, isOpen, spanAt } from '@weftwatch/domain/spans';
@@ -50,9 +50,9 @@ const breakdownsOf = (ofLoom: Stoppage[]): Breakdown[] => {
     takenAt: repair?.takenAt?.getTime(),
     ...spanOf(times),
   }));
-  const standingIds = idsOf(ownTimeOf(all));
+  const outermostIds = idsOf(ownTimeOf(all));
   return all
-    .filter(({ id }) => standingIds.includes(id))
+    .filter(({ id }) => outermostIds.includes(id))
     .map((one) => ({
       loomId: one.loomId,
       at: one.breakdownAt,
@@ -90,11 +90,7 @@ export const readRepairs = async (
     const date = run?.date ?? dateAt(timeZone, at);
     const setups = timelines.get(loomId);
     if (shiftId && run?.shiftId !== shiftId) return false;
-    if (
-      operatorId &&
-      (!run ||
-        operatorAt(run, operatorPeriodsIn(run, assignments.get(loomId) ?? []), at) !== operatorId)
-    )
+    if (operatorId && assignedOperatorAt(runs, assignments.get(loomId), at) !== operatorId)
       return false;
     if (styleId && (!setups || setupAt(setups, at).styleId !== styleId)) return false;
     return from <= date && date <= to;

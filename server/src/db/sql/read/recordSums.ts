@@ -51,7 +51,8 @@ const setupFieldAt = (column: string, loomId: string, at: string) => `(
 export const sumDefectsByType = (
   context: Context,
   { from, to, shiftId }: Api.ReportQuery,
-  { operatorId, styleId, loomIds }: FigureFilter,
+  { styleId, loomIds }: FigureFilter,
+  issueIds: string[] | null,
 ) =>
   sql<Api.Report['defects'][number]>(
     context,
@@ -59,7 +60,7 @@ export const sumDefectsByType = (
      FROM quality_issues AS issue JOIN defect_types AS type ON type.id = defect_type_id
      WHERE issue.factory_id = $factoryId AND date BETWEEN $from AND $to AND voided_at IS NULL
        AND ($shiftId::uuid IS NULL OR shift_id = $shiftId)
-       AND ($operatorId::uuid IS NULL OR operator_id = $operatorId)
+       AND ($issueIds::uuid[] IS NULL OR issue.id = ANY($issueIds))
      AND ($loomIds::uuid[] IS NULL OR loom_id = ANY($loomIds))
        AND ($styleId::uuid IS NULL OR $styleId = ${setupFieldAt('style_id', 'issue.loom_id', 'issue.at')})
      GROUP BY type.id ORDER BY metres DESC, type.label`,
@@ -68,7 +69,7 @@ export const sumDefectsByType = (
       from,
       to,
       shiftId: shiftId ?? null,
-      operatorId,
+      issueIds,
       styleId,
       loomIds,
     },
