@@ -1,5 +1,5 @@
 import type { NewCount } from '@weftwatch/domain/contracts/production';
-import { dialStepOf, neighboursAt } from '@weftwatch/domain/dialReadings';
+import { dialStepOf, neighboursOf } from '@weftwatch/domain/dialReadings';
 import {
   contains,
   intersect,
@@ -38,9 +38,9 @@ const uncounted = async (mill: StaffedMill, loom: MillLoom, run: StoredRun, at: 
   const step = dialStepOf(stored);
   if (!step) return { picks };
   const series = { loomId: loom.id, counterSeries: stored.counterSeries };
-  const { previous } = neighboursAt(
+  const { previous } = neighboursOf(
     await findDialReadings(context, [series], { startAt: at, endAt: at }),
-    at,
+    { at, madeAt: at },
   );
   return { reading: (previous?.reading ?? 0) + Math.round(picks / step) };
 };

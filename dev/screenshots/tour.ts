@@ -190,7 +190,7 @@ export const tour = (t: Translation): Record<Visitor, Record<string, Step[]>> =>
     },
     supervisor: {
       'settings-read-only': [settings],
-      'shift-end-counts': [actions, t.shiftEnd.title, key('2400')],
+      'shift-end-counts': [t.shiftEnd.title, key('2400')],
     },
     operator: {
       'my-looms': [],

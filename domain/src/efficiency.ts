@@ -1,7 +1,7 @@
 import { MINUTE } from './time';
 
-/** Half up. Trimming to 14 digits first keeps 75.05 from being read as 75.04999…. */
-const roundWhole = (value: number) => Math.round(Number(value.toPrecision(14)));
+/** Half up. The nudge keeps 75.05 from being read as 75.04999…. */
+const roundWhole = (value: number) => Math.round(value + Math.abs(value) * 1e-14);
 
 export const roundTenth = (value: number) => roundWhole(value * 10) / 10;
 

@@ -11,7 +11,7 @@ import {
 /** What some refusals add, so that their author can choose what to do. */
 export interface RefusalDetails {
   /** `loom_already_stopped`: the stoppage that was under way. */
-  stoppage?: { id: string; startAt: string; endAt: string | null };
+  stoppage?: { id: string; startAt: string; endAt: string | null; isBreakdown: boolean };
   /** `already_counted`: the run's picks, and the counts behind them. */
   picks?: number;
   counts?: { id: string; name: string; picks: number; at: string }[];

@@ -73,7 +73,9 @@ describe("another factory's manager", () => {
     for (const request of withEachIdSwapped(requestIn(rival), requestIn(mill))) {
       expect((await ask(route, request)).status, JSON.stringify(request)).toBe(404);
     }
+  });
 
+  it.each(ofMembers)('is shown none of our ids by $route', async ({ route, requestIn }) => {
     const own = await ask(route, requestIn(rival));
     expect(own.status).toBeLessThan(300);
     expect(idsIn(own.body).filter((id) => idsIn(mill).includes(id))).toEqual([]);

@@ -14,8 +14,7 @@ import { deliveryOptions } from '../src/jobs/deliveries';
 import { rulesJob } from '../src/jobs/timedJobs';
 import { createLog } from '../src/log';
 import { startServer } from '../src/startServer';
-import { anEmail, buildMill, signUp } from './mill';
-import { aPhone, call, ok, PASSWORD, personWith, refused, statusesOf } from './person';
+import { buildMill } from './mill';
 
 export { anEmail, signUp } from './mill';
 export { aPhone, call, ok, PASSWORD, personWith, refused, statusesOf } from './person';

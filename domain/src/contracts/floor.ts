@@ -132,7 +132,7 @@ export const floorPlanSchema = z.object({
   hasBeams: flag,
   hasGateways: flag,
   hasFitters: flag,
-  hasSharedDevices: flag,
+
   /** From yesterday to a week ahead. */
   daysOff: z.array(dayOffSchema),
   /** For supervisors and managers: those on the run under way, and on the last that ended. */

@@ -5,6 +5,7 @@ import { creditedOperatorAt } from '../operatorPeriods';
 import { setupAt, type Setup } from '../setups';
 import { cutAtEdges, lengthOf, overlap, spanAt, totalLength, without, type Span } from '../spans';
 import {
+  awakePartOf,
   ownTimeOf,
   periodAt,
   runningTimeIn,
@@ -48,7 +49,10 @@ export interface RunWindow extends Span {
 type RowAt = (at: number, operatorId?: string | null) => Figures;
 
 const reasonIn = (row: Figures, reasonId: string | null) => {
-  const reason = row.reasons.get(reasonId) ?? { downtimeMs: 0, count: 0, lostPicks: 0 };
+  const known = row.reasons.get(reasonId);
+  if (known) return known;
+
+  const reason = { downtimeMs: 0, count: 0, lostPicks: 0 };
   row.reasons.set(reasonId, reason);
   return reason;
 };
@@ -74,7 +78,7 @@ const addTime = (
   { gaps, isUnderWay }: { gaps: Span[]; isUnderWay: boolean },
 ) => {
   const { history } = records;
-  const awake = { startAt: Math.max(elapsed.startAt, history.wokeAt), endAt: elapsed.endAt };
+  const awake = awakePartOf(history, elapsed);
 
   for (const piece of cutAtEdges(awake, [
     ...timeOffOf(history),

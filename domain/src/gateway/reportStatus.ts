@@ -4,7 +4,7 @@ import { isOpen, OPEN } from '../spans';
 import type { Cause, Changes, FullHistory, StoppageRecord } from '../status/changes';
 import { baseStatusAt, periodAt } from '../status/history';
 import { isFromGateway, reportedCauseOf } from '../status/reasons';
-import { endWithoutWord } from '../status/steps';
+import { endAtIdleOrGuess } from '../status/steps';
 
 // What a status that a gateway reports does to its loom's history.
 
@@ -32,7 +32,7 @@ export const reportRunning = (history: FullHistory, at: number): Changes => {
 /** A loom has one open stoppage. If a person has opened a later one, the gateway's waits for its end. */
 const endOfReportedStop = (history: FullHistory, id: string, startAt: number) => {
   const otherOpen = history.stoppages.find((stoppage) => isOpen(stoppage) && stoppage.id !== id);
-  return endWithoutWord(history, startAt, otherOpen?.startAt ?? OPEN);
+  return endAtIdleOrGuess(history, startAt, otherOpen?.startAt ?? OPEN);
 };
 
 const withCause = (stoppage: StoppageRecord, { reasonId, breakdownAt }: Cause): StoppageRecord => {

@@ -3,6 +3,7 @@ import type { History, StatusSpan, StoppageSpan } from './history';
 export type Cause = Pick<StoppageSpan, 'reasonId' | 'breakdownAt'>;
 
 export interface StoppageRecord extends StoppageSpan {
+  id: string;
   kind: 'stoppage';
   note: string;
   /** `null` when a gateway reported it. */

@@ -2,7 +2,8 @@ import type { LoomStatus } from '../contracts/looms';
 import { contains, cutAtEdges, lengthOf, OPEN, spanAt, without, type Span } from '../spans';
 
 export interface StoppageSpan extends Span {
-  id: string;
+  /** Figures do without it. */
+  id?: string;
   /** When it became a breakdown. `null` on a plain stop. */
   breakdownAt: number | null;
   reasonId: string | null;
@@ -45,16 +46,18 @@ export const baseStatusAt = (history: History, at: number): Exclude<LoomStatus, 
   return isBroken ? 'breakdown' : 'stopped';
 };
 
+export const awakePartOf = (history: History, { startAt, endAt }: Span): Span => ({
+  startAt: Math.max(startAt, history.wokeAt),
+  endAt,
+});
+
 /** The parts of a span in which a loom has capacity. */
 export const workingTimeIn = (history: History, span: Span) =>
-  without(
-    { startAt: Math.max(span.startAt, history.wokeAt), endAt: span.endAt },
-    timeOffOf(history),
-  );
+  without(awakePartOf(history, span), timeOffOf(history));
 
 /** The parts of a span in which it ran. */
 export const runningTimeIn = (history: History, span: Span) =>
-  workingTimeIn(history, span).flatMap((working) => without(working, history.stoppages));
+  without(awakePartOf(history, span), [...timeOffOf(history), ...history.stoppages]);
 
 /** Earliest first and then longest, with a fixed order for equals. */
 export const inOrderOfStart = <Stop extends StoppageSpan>(stoppages: readonly Stop[]) =>

@@ -29,7 +29,7 @@ export const nextStartOf = (records: readonly Span[], after: number) =>
   Math.min(OPEN, ...records.map(({ startAt }) => startAt).filter((startAt) => startAt > after));
 
 /** The end of a stoppage that was given none: when the loom went idle, or else at the guess. */
-export const endWithoutWord = (
+export const endAtIdleOrGuess = (
   history: History,
   startAt: number,
   guess: number,
@@ -42,7 +42,7 @@ export const endWithoutWord = (
 /** A stop that arrives late with no end cannot run on through later stops or production. */
 export const endOfLateStop = (history: History, { at, runEndAt, weavingAgainBy }: Moment) => {
   const byProduction = weavingAgainBy === null ? OPEN : Math.min(weavingAgainBy, runEndAt ?? OPEN);
-  return endWithoutWord(history, at, Math.min(nextStartOf(history.stoppages, at), byProduction));
+  return endAtIdleOrGuess(history, at, Math.min(nextStartOf(history.stoppages, at), byProduction));
 };
 
 export const beginPeriod = (history: History, period: PeriodRecord): Changes =>

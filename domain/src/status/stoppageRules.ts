@@ -16,12 +16,19 @@ import { endOfLateStop, refuseIfRetired, wake, type Moment } from './steps';
 // What a person may do to a loom's stoppages. No rule cuts another stoppage short, so the order of
 // arrival does not matter, and voiding one puts everything back.
 
-const refuseIfStopped = (history: History, at: number) => {
+const refuseIfStopped = (history: FullHistory, at: number) => {
   const stoppage = spanAt(inOrderOfStart(history.stoppages), at);
   if (!stoppage) return;
-  const { id, startAt, endAt } = stoppage;
+  const { id, startAt, endAt, breakdownAt } = stoppage;
   throw new Refusal('loom_already_stopped', {
-    details: { stoppage: { id, startAt: toIso(startAt), endAt: toIsoOrNull(endAt) } },
+    details: {
+      stoppage: {
+        id,
+        startAt: toIso(startAt),
+        endAt: toIsoOrNull(endAt),
+        isBreakdown: breakdownAt !== null,
+      },
+    },
   });
 };
 

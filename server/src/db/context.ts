@@ -1,5 +1,5 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
-import { memoize, Semaphore } from 'es-toolkit';
+import { mapAsync, memoize, Semaphore } from 'es-toolkit';
 import type { Attributes, Transaction } from 'sequelize';
 
 import type { Database } from './database';
@@ -44,3 +44,14 @@ export const inTransaction = async <Given extends Context, Result>(
     turns.release();
   }
 };
+
+type ResultsOf<Reads extends readonly (() => unknown)[]> = {
+  -readonly [Place in keyof Reads]: Awaited<ReturnType<Reads[Place]>>;
+};
+
+/** Runs some reads at once or, in a transaction, which has only one connection, in turn. */
+export const readTogether = <const Reads extends readonly (() => Promise<unknown>)[]>(
+  { transaction }: Connection,
+  reads: Reads,
+) =>
+  mapAsync(reads, (read) => read(), transaction && { concurrency: 1 }) as Promise<ResultsOf<Reads>>;

@@ -1,8 +1,11 @@
-import { MINUTE, SECOND } from '@weftwatch/domain/time';
+import { SECOND } from '@weftwatch/domain/time';
 import pg from 'pg';
 import { Sequelize } from 'sequelize';
 
 import { bindModels } from './models/bindModels';
+
+// Node reads PostgreSQL's timestamps several times faster than the driver does.
+pg.types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) => new Date(text));
 
 export interface Database {
   url: string;
@@ -30,7 +33,7 @@ export const connectTo = (url: string, { patient = false } = {}): Database => ({
       ...connectionLimits,
       ...(patient ? { query_timeout: 0 } : { statement_timeout: 15 * SECOND }),
       // A server that vanishes without closing its connections must not keep looms locked.
-      idle_in_transaction_session_timeout: MINUTE,
+      idle_in_transaction_session_timeout: 30 * SECOND,
     },
     define: { underscored: true, timestamps: false },
   }),

@@ -10,7 +10,7 @@ import { Transaction } from 'sequelize';
 import type { Context } from '../../db/context';
 import { Factory } from '../../db/models/Factory';
 import { PendingPush } from '../../db/models/PendingPush';
-import { RunTotal } from '../../db/models/RunTotal';
+import { StyleFigure } from '../../db/models/StyleFigure';
 import { Session } from '../../db/models/Session';
 import { idsOf } from '../../db/rows';
 import { loadAlerts } from '../../queries/alerts/loadAlerts';
@@ -34,11 +34,14 @@ const nextTogether = ([first, ...rest]: PendingPush[]) => {
   ];
 };
 
-const word = async (context: Context, language: Api.Language, pushes: PendingPush[]) => {
+const describePushes = async (context: Context, language: Api.Language, pushes: PendingPush[]) => {
   const runId = pushes[0]?.runId;
   if (runId) {
     const run = await runById(context, runId);
-    const totals = await RunTotal.findAll({ where: { runId }, transaction: context.transaction });
+    const totals = await StyleFigure.findAll({
+      where: { runId },
+      transaction: context.transaction,
+    });
     return (
       run && {
         ...describeBrief(language, run.shiftName, summarise(totals)),
@@ -67,7 +70,11 @@ const sendTo = async (
   if (!push || !session?.pushToken || !member?.pushEnabled) return;
 
   const factory = orNotFound(await Factory.findByPk(member.factoryId, { raw: true, transaction }));
-  const words = await word({ db, factory, transaction, now: clock.now() }, member.language, pushes);
+  const words = await describePushes(
+    { db, factory, transaction, now: clock.now() },
+    member.language,
+    pushes,
+  );
   const outcome =
     words &&
     (await push.send({

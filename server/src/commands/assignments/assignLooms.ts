@@ -14,7 +14,13 @@ import { listAssignments } from '../../queries/schedule/listAssignments';
 import { checkShiftsExist } from '../../queries/schedule/listShifts';
 import { runsOfDate } from '../../queries/schedule/plannedRuns';
 import { publishResync } from '../notices/publish';
-import { addForOneRun, clearRun, pinRun, storeRepeating, type Target } from './storeAssignments';
+import {
+  addForOneRun,
+  clearRun,
+  keepRunOperators,
+  storeRepeating,
+  type Target,
+} from './storeAssignments';
 
 const checkOperator = async (context: Context, userId: string) => {
   const { role, active } = await findMember(context, userId);
@@ -36,7 +42,7 @@ const findHandoverRun = async (
 const store = async (context: Context, target: Target, change: Api.AssignmentChange) => {
   const from = change.from ? new Date(change.from) : null;
   const run = from && (await findHandoverRun(context, change, from.getTime()));
-  if (run && change.repeat) await pinRun(context, target);
+  if (run && change.repeat) await keepRunOperators(context, target);
   await clearRun(context, target, from);
   if (change.repeat) await storeRepeating(context, target);
   if (run ? contains(run, Number(from)) : !change.repeat) await addForOneRun(context, target, from);

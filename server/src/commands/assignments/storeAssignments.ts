@@ -33,9 +33,9 @@ export const clearRun = async (context: Context, target: Target, fromAt: Date | 
 };
 
 /** Ties a run to whoever began it, so that a new repeating assignment from its date leaves it as it is. */
-export const pinRun = async (context: Context, { shiftId, date, loomIds }: Target) => {
+export const keepRunOperators = async (context: Context, { shiftId, date, loomIds }: Target) => {
   const assignments = await loadAssignments(context, [{ shiftId, date }], loomIds);
-  const pins = loomIds.flatMap((loomId) => {
+  const kept = loomIds.flatMap((loomId) => {
     const first = assignmentsIn({ shiftId, date }, assignments.get(loomId) ?? []).find(
       ({ fromAt }) => fromAt === null,
     );
@@ -49,7 +49,7 @@ export const pinRun = async (context: Context, { shiftId, date, loomIds }: Targe
       repeats: false,
     };
   });
-  await Assignment.bulkCreate(pins, { transaction: context.transaction, returning: false });
+  await Assignment.bulkCreate(kept, { transaction: context.transaction, returning: false });
 };
 
 /** From its date until the next repeating assignment. The one before it ends the day before. */

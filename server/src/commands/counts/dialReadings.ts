@@ -7,7 +7,7 @@ import { PastCounting } from '../../db/models/PastCounting';
 import { ProductionEntry } from '../../db/models/ProductionEntry';
 import type { StoredDialReading } from '../../db/sql/read/searches';
 import { listLooms } from '../../queries/looms/listLooms';
-import { markEntryStale } from '../figures/markStale';
+import { markLoomRunStale } from '../figures/markStale';
 
 // On a loom that is counted by its dial, each entry's picks depend on the reading before it.
 
@@ -35,5 +35,5 @@ export const recount = async (
     { picks, baseline },
     { where: { id }, transaction: context.transaction },
   );
-  await markEntryStale(context, next);
+  await markLoomRunStale(context, next);
 };

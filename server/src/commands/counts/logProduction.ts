@@ -19,9 +19,9 @@ import { findDialReadings } from '../../db/sql/read/searches';
 import { dialAt, loadCountings, type Counting } from '../../queries/looms/loadCountings';
 import { loadHistory } from '../../queries/looms/loadHistories';
 import { findSetupAt } from '../../queries/looms/loadSetups';
-import { readEntry } from '../../queries/records/presentEntries';
+import { presentEntries } from '../../queries/records/presentEntries';
 import { runById } from '../../queries/schedule/storedRuns';
-import { markEntryStale } from '../figures/markStale';
+import { markLoomRunStale } from '../figures/markStale';
 import { saveChanges } from '../history/saveChanges';
 import { publishLooms } from '../notices/publish';
 import { checkWriteTime, type WriteContext } from '../writes/writeOnce';
@@ -158,9 +158,11 @@ export const logProduction = async (context: WriteContext, input: Api.NewCount) 
   if (panel.picksPerMin)
     await Loom.update({ panelSpeed: panel.picksPerMin }, within(context, { id: loom.id }));
   await saveChanges(context, [{ loom, history, at: run.startAt, changes }]);
-  await markEntryStale(context, entry);
+  await markLoomRunStale(context, entry);
 
   const loomIds = uniq([loom.id, original?.loomId ?? loom.id]);
   await publishLooms(context, loomIds);
-  return { record: await readEntry(context, entry.id), loomIds };
+  const awake = { ...loom, wokeAt: changes.wokeAt ? new Date(changes.wokeAt) : loom.wokeAt };
+  const [record] = await presentEntries(context, awake, [entry], [run]);
+  return { record: orNotFound(record), loomIds };
 };

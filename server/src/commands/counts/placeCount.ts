@@ -1,5 +1,5 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
-import { countTimeIn } from '@weftwatch/domain/permissions';
+import { canSupervise, countTimeIn } from '@weftwatch/domain/permissions';
 import { orNotFound, Refusal } from '@weftwatch/domain/refusal';
 import { spanAt } from '@weftwatch/domain/spans';
 import { Op } from 'sequelize';
@@ -31,8 +31,9 @@ const findRun = async (
   original: ProductionEntry | null,
 ) => {
   if (shiftId && date) {
-    await checkShiftsExist(context, [shiftId]);
-    return runNamed(context, { shiftId, date });
+    const named = await runNamed(context, { shiftId, date });
+    if (!named) await checkShiftsExist(context, [shiftId]);
+    return named;
   }
   const keepsItsTime = original && (!at || context.madeAt === original.at.getTime());
   return keepsItsTime ? runById(context, original.runId) : runAt(context, madeAtOrNow(context));
@@ -75,7 +76,9 @@ export const placeCount = async (
     };
   }
 
-  const periods = await loadOperatorPeriods(context, run, [loom.id]);
+  const periods = canSupervise(context.member)
+    ? []
+    : await loadOperatorPeriods(context, run, [loom.id]);
   const countedAt = countTimeIn(context.member, run, periods, Math.min(at, context.now));
   if (countedAt === null) throw new Refusal('not_your_loom');
 

@@ -10,7 +10,7 @@ import { findWokeAt } from '../../queries/looms/findWokeAt';
 import { findLoom } from '../../queries/looms/listLooms';
 import { loadHistory } from '../../queries/looms/loadHistories';
 import { readEntry } from '../../queries/records/presentEntries';
-import { markEntryStale } from '../figures/markStale';
+import { markLoomRunStale } from '../figures/markStale';
 import { saveChanges } from '../history/saveChanges';
 import { publishLooms } from '../notices/publish';
 import { refuseUnlessMayCorrect } from '../writes/lockOwnLoom';
@@ -34,7 +34,7 @@ const recountNextReading = async (context: Context, entry: ProductionEntry) => {
 const removeCount = async (context: WriteContext, entry: ProductionEntry, voiding: Voiding) => {
   if (entry.reading !== null) await recountNextReading(context, entry);
   await entry.update(voiding, { transaction: context.transaction });
-  await markEntryStale(context, entry);
+  await markLoomRunStale(context, entry);
 
   // It may have been this count that woke the loom.
   const loom = await findLoom(context, entry.loomId);

@@ -8,7 +8,7 @@ import { idsOf } from '../../db/rows';
 import { markRunsStale } from '../../db/sql/write/figureCache';
 import { runsOnDates } from '../../queries/schedule/storedRuns';
 import { catchUpFactory } from '../schedule/catchUpFactory';
-import { forgetRuns } from './markStale';
+import { forgetRuns } from './storeSums';
 
 const backend = backendForFile();
 
@@ -99,9 +99,9 @@ const rounds = fc.array(
 
 const forgetCache = async (manager) => {
   const context = await catchUpFactory(backend.services, manager);
-  const runIds = idsOf(await runsOnDates(context, DATES.from, DATES.to));
-  await forgetRuns(context, runIds);
-  await markRunsStale(context, runIds);
+  const runs = await runsOnDates(context, DATES.from, DATES.to);
+  await forgetRuns(context, runs);
+  await markRunsStale(context, idsOf(runs));
 };
 
 it('keeps cached figures equal to recomputed ones, while writes race with reports', async () => {

@@ -5,37 +5,24 @@ import { chunk } from 'es-toolkit';
 import { Op } from 'sequelize';
 
 import { inTransaction, within, type Context } from '../../db/context';
-import { lock, lockLooms } from '../../db/locks';
+import { lockLooms } from '../../db/locks';
 import { Loom, type LoomRow } from '../../db/models/Loom';
-import { OperatorFigure } from '../../db/models/OperatorFigure';
-import { Run } from '../../db/models/Run';
 import { RunDoubt } from '../../db/models/RunDoubt';
 import { RunFigure } from '../../db/models/RunFigure';
-import { RunTotal } from '../../db/models/RunTotal';
 import { StaleFigure } from '../../db/models/StaleFigure';
-import { insertRunFigures, insertRunSums } from '../../db/sql/write/figureCache';
+import { insertRunFigures } from '../../db/sql/write/figureCache';
 import { calculateRun, figureRowsOf } from '../../queries/figures/calculateRows';
 import { loadConfirmations, openDoubtsOf } from '../../queries/figures/findDoubts';
 import type { LoomRun } from '../../queries/figures/loadRunRecords';
 import { loadReasonSlots } from '../../queries/figures/reasonSlots';
 import { runById, type StoredRun } from '../../queries/schedule/storedRuns';
-import { markPayChanged } from './markStale';
+import { sumRun, sumWeek } from './storeSums';
 
 // Writes to these looms wait while their rows are made.
 const LOOMS_PER_TRANSACTION = 250;
 
 /** Looms times runs: about a third of a second's work. */
 const MOST_FILLED_FOR_A_SCREEN = 1000;
-
-const sumRun = async (context: Context, { id: runId, date }: StoredRun) => {
-  const { transaction } = context;
-  // Two servers that fill one run take turns here, so that the second sums the first's rows too.
-  await Run.findByPk(runId, { lock, transaction });
-  await OperatorFigure.destroy({ where: { runId }, transaction });
-  await RunTotal.destroy({ where: { runId }, transaction });
-  await insertRunSums(context, runId, (await loadReasonSlots(context)).length);
-  await markPayChanged(context, date, date);
-};
 
 const findStaleLoomIds = async ({ transaction }: Context, runId: number, among?: string[]) => {
   const stale = await StaleFigure.findAll({
@@ -82,6 +69,7 @@ const fillRun = async (context: Context, runId: number, loomIds: string[]) => {
     calculated.flatMap(({ doubts }) => doubts),
     { transaction: context.transaction, returning: false },
   );
+  await sumWeek(context, run.date, staleIds);
   await sumRun(context, run);
 };
 

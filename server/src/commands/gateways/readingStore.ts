@@ -5,12 +5,13 @@ import type { NumberedReading } from '@weftwatch/domain/gateway/readBatch';
 import { codeKey } from '@weftwatch/domain/loomCodes';
 import { orNotFound } from '@weftwatch/domain/refusal';
 import DataLoader from 'dataloader';
-import { memoize } from 'es-toolkit';
+import { Semaphore } from 'es-toolkit';
 
 import { inTransaction, type Context } from '../../db/context';
 import type { Services } from '../../services';
 import { publish } from '../notices/publish';
 import { catchUpFactory } from '../schedule/catchUpFactory';
+import { inTurnByKey } from './inTurnByKey';
 import { lockReportingLooms } from './lockReportingLooms';
 import { storeCounters } from './storeCounters';
 import { storeStatuses } from './storeStatuses';
@@ -32,8 +33,8 @@ export type ReadingStore = (posting: Posting) => Promise<Stored>;
 // A backlog goes alone, so that it does not hold up the readings of the present.
 const LARGEST_SHARED = 200;
 const MOST_SHARING = 100;
-// While PostgreSQL stores the readings of one lane, the server works out those of another.
-const LANES = 3;
+// While PostgreSQL stores the readings of one transaction, the server works out those of another.
+const TRANSACTIONS_AT_ONCE = 2;
 
 const store = async (
   context: Context,
@@ -57,19 +58,8 @@ const store = async (
   }));
 };
 
-/** Those that share no loom with an earlier one. */
-const independentOf = (postings: readonly Posting[]) => {
-  const seen = new Set<string>();
-  return postings.filter(({ gatewayId, readings }) => {
-    const looms = readings.map(({ loom }) => gatewayId + codeKey(loom));
-    const isIndependent = !looms.some((loom) => seen.has(loom));
-    for (const loom of looms) seen.add(loom);
-    return isIndependent;
-  });
-};
-
 /**
- * Stores a factory's readings. Requests that arrive during one transaction share the next.
+ * Stores a factory's readings. Requests that arrive while others are being stored share a transaction.
  * If that fails, or meets a locked loom, each is stored alone, so that none suffers for another.
  */
 export const readingStoreOf = (services: Services, factoryId: string): ReadingStore => {
@@ -78,30 +68,30 @@ export const readingStoreOf = (services: Services, factoryId: string): ReadingSt
       store(context, postings, options),
     );
 
-  const laneOf = memoize((_number: number) => {
-    let underWay: Promise<Stored[]> = Promise.resolve([]);
-    return new DataLoader<Posting, Stored | undefined>(
-      async (postings) => {
-        const sharing = independentOf(postings);
-        underWay = storeAll(sharing, { waits: false }).catch(() => []);
-        const stored = await underWay;
-        return postings.map((posting) => stored[sharing.indexOf(posting)]);
-      },
-      {
-        cache: false,
-        maxBatchSize: MOST_SHARING,
-        batchScheduleFn: (begin) => void underWay.then(() => setImmediate()).then(begin),
-      },
-    );
-  });
-  let gateways = 0;
-  const laneFor = memoize((_gatewayId: string) => laneOf(gateways++ % LANES));
+  const transactions = new Semaphore(TRANSACTIONS_AT_ONCE);
+  const sharing = new DataLoader<Posting, Stored>(
+    (postings) => storeAll(postings, { waits: false }).finally(() => transactions.release()),
+    {
+      cache: false,
+      maxBatchSize: MOST_SHARING,
+      batchScheduleFn: (begin) =>
+        void transactions
+          .acquire()
+          .then(() => setImmediate())
+          .then(begin),
+    },
+  );
+  const storeAlone = async (posting: Posting) =>
+    orNotFound((await storeAll([posting], { waits: true })).at(0));
+  const inTurn = inTurnByKey();
 
-  return async (posting) => {
-    const shared =
-      posting.readings.length <= LARGEST_SHARED
-        ? await laneFor(posting.gatewayId).load(posting)
-        : undefined;
-    return shared ?? orNotFound((await storeAll([posting], { waits: true })).at(0));
-  };
+  // A reading that a later one overtook would be skipped, so each loom's are stored in turn.
+  return (posting) =>
+    inTurn(
+      posting.readings.map(({ loom }) => posting.gatewayId + codeKey(loom)),
+      () =>
+        posting.readings.length > LARGEST_SHARED
+          ? storeAlone(posting)
+          : sharing.load(posting).catch(() => storeAlone(posting)),
+    );
 };

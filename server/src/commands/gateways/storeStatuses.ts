@@ -5,7 +5,7 @@ import { andThen, combine, hasChanges } from '@weftwatch/domain/status/changes';
 import { endFutureRecords, endPeriod } from '@weftwatch/domain/status/steps';
 
 import type { Context } from '../../db/context';
-import { selectFullHistories } from '../../db/sql/read/selectHistories';
+import { selectFullHistories } from '../../db/sql/read/selectFullHistories';
 import { historyOf } from '../../queries/looms/loadHistories';
 import { updateAlerts } from '../alerts/updateAlerts';
 import { saveChanges } from '../history/saveChanges';

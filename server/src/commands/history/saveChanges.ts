@@ -11,8 +11,7 @@ import { LATEST, latestStatusSince, statusAt } from '@weftwatch/domain/status/hi
 import type { Context } from '../../db/context';
 import type { LoomRow } from '../../db/models/Loom';
 import { idsOf } from '../../db/rows';
-import type { LoomSpan } from '../../db/sql/read/selectHistories';
-import { markStale } from '../../db/sql/write/figureCache';
+import { markStale, type LoomSpan } from '../../db/sql/write/figureCache';
 import {
   insertPeriods,
   insertStoppages,

@@ -8,7 +8,7 @@ import { GatewayState } from '../../db/models/GatewayState';
 import { LoomSetup } from '../../db/models/LoomSetup';
 import { Stoppage } from '../../db/models/Stoppage';
 import { runNamed } from '../../queries/schedule/storedRuns';
-import { markEntryStale } from '../figures/markStale';
+import { markLoomRunStale } from '../figures/markStale';
 import { publishLooms } from '../notices/publish';
 
 /** "It is right": takes a row off "To check", and changes no figure. */
@@ -35,7 +35,7 @@ export const confirmCheck = async (context: MemberContext, input: Api.Confirmati
       { runId, loomId, kind, picks, confirmedBy: member.userId, confirmedAt: new Date(now) },
       { transaction },
     );
-    await markEntryStale(context, { runId, loomId });
+    await markLoomRunStale(context, { runId, loomId });
   }
   await publishLooms(context, [loomId]);
 };

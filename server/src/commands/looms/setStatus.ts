@@ -18,7 +18,13 @@ import { saveChanges } from '../history/saveChanges';
 import { publishLooms } from '../notices/publish';
 import { lockOwnLoom } from '../writes/lockOwnLoom';
 import { timeOfChange } from '../writes/timeOfChange';
-import { orVoided, replacementBy, spanOfInput, voidingOf, type Voiding } from '../writes/voiding';
+import {
+  orRefuseAsVoided,
+  replacementBy,
+  spanOfInput,
+  voidingOf,
+  type Voiding,
+} from '../writes/voiding';
 import type { WriteContext } from '../writes/writeOnce';
 
 const findIdlePeriod = async ({ transaction }: Context, id: string, loomId?: string) =>
@@ -37,7 +43,7 @@ const removeIdle = async (
   voiding: Voiding,
 ) => {
   const { history, moment } = await loadMoment(context, loom, period.startAt.getTime());
-  const standing = orVoided(history.periods.find(({ id }) => id === period.id));
+  const standing = orRefuseAsVoided(history.periods.find(({ id }) => id === period.id));
 
   const changes = removeIdlePeriod(history, moment, standing);
 

@@ -8,7 +8,7 @@ import { ProductionEntry } from '../../db/models/ProductionEntry';
 import { Run } from '../../db/models/Run';
 import { idsOf } from '../../db/rows';
 import { markRunsStale } from '../../db/sql/write/figureCache';
-import { forgetRuns } from '../figures/markStale';
+import { forgetRuns } from '../figures/storeSums';
 import { publishResync } from '../notices/publish';
 import { undoFutureSwaps } from './undoFutureSwaps';
 
@@ -24,7 +24,7 @@ export const dropFutureRuns = async (context: Context) => {
     ...within(context, { endAt: { [Op.gt]: new Date(now) } }),
     order: ['startAt'],
   });
-  await forgetRuns(context, idsOf(unended));
+  await forgetRuns(context, unended);
 
   const counted = await ProductionEntry.findAll({
     where: { runId: idsOf(unended) },

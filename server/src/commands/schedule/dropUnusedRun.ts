@@ -14,10 +14,7 @@ import { historyOf } from '../../queries/looms/loadHistories';
 const isInUse = async (context: Context, run: Run) => {
   const looms = await listLooms(context);
   const elapsed = { startAt: run.startAt.getTime(), endAt: context.now };
-  const histories = await selectHistories(context, elapsed, {
-    wholeIds: [],
-    briefIds: idsOf(looms),
-  });
+  const histories = await selectHistories(context, elapsed, idsOf(looms), []);
   const hasCapacity = looms.some(
     (loom) => workingTimeIn(historyOf(loom, histories), elapsed).length > 0,
   );

@@ -10,7 +10,8 @@ import { Run } from '../../db/models/Run';
 import { idsOf } from '../../db/rows';
 import { markRunsStale } from '../../db/sql/write/figureCache';
 import { presentDayOff } from '../../queries/schedule/listDaysOff';
-import { forgetRuns, markPayChanged } from '../figures/markStale';
+import { markPayChanged } from '../figures/markStale';
+import { forgetRuns } from '../figures/storeSums';
 import { lockSchedule, planAgain } from './changeSchedule';
 import { openRuns } from './storeDueRuns';
 
@@ -38,14 +39,15 @@ const hasCounts = async ({ transaction }: Context, runIds: number[]) => {
 
 export const markDayOff = async (context: Context, { date, label }: Api.NewDayOff) => {
   await lockSchedule(context);
-  const runIds = idsOf(await flagRuns(context, date, true));
+  const runs = await flagRuns(context, date, true);
+  const runIds = idsOf(runs);
   if (await hasCounts(context, runIds)) throw fieldRefusal('day_has_counts', 'date');
   // A gateway's picks become "Outside shifts". `openRuns` brings them back if this is undone.
   await GatewayBucket.update(
     { runId: null },
     { where: { runId: runIds }, transaction: context.transaction },
   );
-  await forgetRuns(context, runIds);
+  await forgetRuns(context, runs);
   await markPayChanged(context, date, date);
 
   const [dayOff] = await DayOff.findOrBuild(within(context, { date }));

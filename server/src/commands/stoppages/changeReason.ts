@@ -13,7 +13,7 @@ import { saveChanges } from '../history/saveChanges';
 import { publishLooms } from '../notices/publish';
 import { findOfferedReason } from '../writes/choices';
 import { loadOwnPeriods, madeAtOrNow } from '../writes/lockOwnLoom';
-import { orVoided } from '../writes/voiding';
+import { orRefuseAsVoided } from '../writes/voiding';
 import type { WriteContext } from '../writes/writeOnce';
 
 export const changeReason = async (
@@ -28,7 +28,7 @@ export const changeReason = async (
   if (!canExplain(member, at, await loadOwnPeriods(context, loomId), madeAtOrNow(context)))
     throw new Refusal('not_your_loom');
   const history = await loadHistory(context, loom, at);
-  const stoppage = orVoided(history.stoppages.find((other) => other.id === id));
+  const stoppage = orRefuseAsVoided(history.stoppages.find((other) => other.id === id));
   if (!canSetReason(member, stoppage)) throw new Refusal('reason_already_given');
 
   const { reasonId: givenId } = stoppage;

@@ -15,9 +15,9 @@ import { readStoppage } from '../../queries/records/presentStoppages';
 import { updateAlerts } from '../alerts/updateAlerts';
 import { saveChanges } from '../history/saveChanges';
 import { publishLooms } from '../notices/publish';
-import { orVoided, replacementBy, spanOfInput } from '../writes/voiding';
+import { orRefuseAsVoided, replacementBy, spanOfInput } from '../writes/voiding';
 import type { WriteContext } from '../writes/writeOnce';
-import { checkStoppage } from './startStoppage';
+import { stoppageFromInput } from './startStoppage';
 import { markStoppagesVoid } from './voidStoppage';
 
 /** Voids a stoppage and adds its replacement. If that is refused, the original stands. */
@@ -32,7 +32,7 @@ export const correctStoppage = async (
   const original = orNotFound(await Stoppage.findOne(within(context, { id: originalId, loomId })));
   const span = spanOfInput(context, input, spanOf(original));
   const stoppage = {
-    ...(await checkStoppage(context, input, span)),
+    ...(await stoppageFromInput(context, input, span)),
     floorStopId: original.floorStopId,
   };
   const { history, moment } = await loadMoment(
@@ -41,7 +41,7 @@ export const correctStoppage = async (
     span.startAt,
     original.startAt.getTime(),
   );
-  const standing = orVoided(history.stoppages.find(({ id }) => id === originalId));
+  const standing = orRefuseAsVoided(history.stoppages.find(({ id }) => id === originalId));
 
   await markStoppagesVoid(context, [standing], replacementBy(context, input.id));
   const removal = { ...removeStoppage(history, standing), wokeAt: await findWokeAt(context, loom) };

@@ -16,7 +16,7 @@ import { spanOfInput } from '../writes/voiding';
 import type { WriteContext } from '../writes/writeOnce';
 
 /** Checks what a person entered, and gives it the form that the rules take. */
-export const checkStoppage = async (
+export const stoppageFromInput = async (
   context: MemberContext,
   input: Api.NewStoppage,
   span: Span,
@@ -44,7 +44,7 @@ export const startStoppage = async (
 ) => {
   const loom = await lockOwnLoom(context, loomId);
   const span = spanOfInput(context, input, { startAt: timeOfChange(context, loom), endAt: OPEN });
-  const stoppage = await checkStoppage(context, input, span);
+  const stoppage = await stoppageFromInput(context, input, span);
   const { history, moment } = await loadMoment(context, loom, span.startAt);
 
   const updates = [

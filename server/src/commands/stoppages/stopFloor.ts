@@ -25,7 +25,7 @@ import { saveChanges } from '../history/saveChanges';
 import { publishLooms, publishResync } from '../notices/publish';
 import { replacementBy, spanOfInput } from '../writes/voiding';
 import type { WriteContext, Written } from '../writes/writeOnce';
-import { checkStoppage } from './startStoppage';
+import { stoppageFromInput } from './startStoppage';
 import { lockFloorStop, markFloorStopVoid } from './voidFloorStop';
 
 /** When a loom was restarted ahead of the others. Correcting the floor stop must not undo that. */
@@ -48,7 +48,7 @@ export const stopFloor = async (
     input,
     original ? spanOf(original) : { startAt: context.madeAt, endAt: OPEN },
   );
-  const stoppage = await checkStoppage(context, input, span);
+  const stoppage = await stoppageFromInput(context, input, span);
 
   const hall = input.hall === undefined ? null : await knownHall(context, input.hall);
   const isInHall = (loom: LoomRow) => hall === null || loom.hall === hall;

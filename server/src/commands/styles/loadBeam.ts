@@ -12,9 +12,10 @@ import type { LoomRow } from '../../db/models/Loom';
 import { LoomSetup } from '../../db/models/LoomSetup';
 import { markStale } from '../../db/sql/write/figureCache';
 import { presentBeam } from '../../queries/beams/presentBeam';
+import { hasBeams } from '../../queries/floor/findFeaturesInUse';
 import { findSetupAt } from '../../queries/looms/loadSetups';
 import { loadStyleNames } from '../../queries/settings/listStyles';
-import { publishLooms } from '../notices/publish';
+import { publishLooms, publishResync } from '../notices/publish';
 import { lockOwnLoom, madeAtOrNow } from '../writes/lockOwnLoom';
 import { replacementBy } from '../writes/voiding';
 import type { WriteContext } from '../writes/writeOnce';
@@ -74,6 +75,9 @@ export const loadBeam = async (context: WriteContext, loomId: string, input: Api
     original && original.styleId === input.styleId
       ? await copySetupOf(context, original)
       : await decideSetup(context, loom, input, at);
+
+  // With the factory's first beam, phones begin to show what there is about beams.
+  if (!(await hasBeams(context))) await publishResync(context);
 
   const startAt = new Date(at);
   const next = await Beam.findOne({

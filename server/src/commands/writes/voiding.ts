@@ -27,7 +27,7 @@ export const replacementBy = ({ member, now }: WriteContext, id: string): Voidin
 });
 
 /** Of two people who correct one record, the second is told that it has changed. */
-export const orVoided = <Standing>(record: Standing | undefined) => {
+export const orRefuseAsVoided = <Standing>(record: Standing | undefined) => {
   if (!record) throw new Refusal('record_voided');
   return record;
 };

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { nameKey } from '@weftwatch/domain/names';
-import { DataTypes, QueryTypes, type DataType } from 'sequelize';
+import { DataTypes, QueryTypes } from 'sequelize';
 
 import {
   addColumns,
@@ -11,7 +11,7 @@ import {
   type MigrationStep,
 } from './step';
 
-const { ARRAY, BIGINT, BOOLEAN, DATE, DOUBLE, INTEGER, TEXT, UUID } = DataTypes;
+const { BIGINT, BOOLEAN, DATE, DOUBLE, INTEGER, TEXT, UUID } = DataTypes;
 
 const addTables: MigrationStep = async (queryInterface, options) => {
   await queryInterface.createTable(
@@ -53,29 +53,6 @@ const addTables: MigrationStep = async (queryInterface, options) => {
     options,
   );
   await queryInterface.addIndex('loom_setups', ['loom_id', 'at'], options);
-
-  const sums = (names: string[], type: DataType) =>
-    Object.fromEntries(names.map((name) => [name, { type, allowNull: false }]));
-  await queryInterface.createTable(
-    'run_totals',
-    {
-      run_id: { type: INTEGER, primaryKey: true },
-      ...sums(
-        [
-          'picks',
-          'metres',
-          'capacity',
-          'capacity_metres',
-          'downtime_ms',
-          'idle_ms',
-          'stoppage_count',
-        ],
-        DOUBLE,
-      ),
-      ...sums(['reason_ms', 'reason_counts', 'reason_lost_picks'], ARRAY(DOUBLE)),
-    },
-    options,
-  );
 };
 
 /** Texts that differ only in case or spacing become one style, with the latest spelling and density. */
@@ -158,7 +135,7 @@ export const styles: MigrationStep = async (queryInterface, options) => {
       ...voidingColumns(),
     },
     run_figures: { style_id: { type: UUID }, capacity_metres: sum, gap_capacity: sum },
-    operator_figures: { style_id: { type: UUID }, capacity_metres: sum },
+    operator_figures: { capacity_metres: sum },
     run_doubts: { style_id: { type: UUID } },
   });
   await turnTextsIntoStyles(queryInterface, options);

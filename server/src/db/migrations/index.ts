@@ -11,6 +11,7 @@ import { keptRecords } from './010-kept-records';
 import { gatewayStates } from './011-gateway-states';
 import { crew } from './012-crew';
 import { alertsAndBriefs } from './015-alerts-and-briefs';
+import { figureSums } from './016-figure-sums';
 import { styles } from './013-styles';
 import { earnings } from './014-earnings';
 
@@ -31,4 +32,5 @@ export const migrations = {
   '013-styles': styles,
   '014-earnings': earnings,
   '015-alerts-and-briefs': alertsAndBriefs,
+  '016-figure-sums': figureSums,
 };

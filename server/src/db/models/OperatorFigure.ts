@@ -8,10 +8,9 @@ import {
 } from 'sequelize';
 
 import type { Run } from './Run';
-import type { Style } from './Style';
 import type { User } from './User';
 
-/** A run's `RunFigure`s summed for each operator and style, which leaves a report far fewer to read. */
+/** A run's `RunFigure`s summed for each operator, which leaves a report far fewer to read. */
 export class OperatorFigure extends Model<
   InferAttributes<OperatorFigure>,
   InferCreationAttributes<OperatorFigure>
@@ -24,7 +23,6 @@ export class OperatorFigure extends Model<
   declare downtimeMs: number;
   declare idleMs: number;
   declare stoppageCount: number;
-  declare styleId: ForeignKey<Style['id']> | null;
   declare capacityMetres: number;
 
   static bindTo(sequelize: Sequelize) {
@@ -38,7 +36,6 @@ export class OperatorFigure extends Model<
         downtimeMs: { type: DataTypes.DOUBLE, allowNull: false },
         idleMs: { type: DataTypes.DOUBLE, allowNull: false },
         stoppageCount: { type: DataTypes.INTEGER, allowNull: false },
-        styleId: { type: DataTypes.UUID, allowNull: true },
         capacityMetres: { type: DataTypes.DOUBLE, allowNull: false },
       },
       { sequelize, tableName: 'operator_figures' },

@@ -9,6 +9,7 @@ import {
 
 import type { Beam } from './Beam';
 import type { Loom } from './Loom';
+import { loomFigureAttributes } from './loomFigureAttributes';
 import type { Run } from './Run';
 import type { Style } from './Style';
 import type { User } from './User';
@@ -43,21 +44,9 @@ export class RunFigure extends Model<
     RunFigure.init(
       {
         runId: { type: DataTypes.INTEGER, allowNull: false },
-        loomId: { type: DataTypes.UUID, allowNull: false },
         operatorId: { type: DataTypes.UUID, allowNull: true },
-        beamId: { type: DataTypes.UUID, allowNull: true },
-        picks: { type: DataTypes.DOUBLE, allowNull: false },
-        metres: { type: DataTypes.DOUBLE, allowNull: false },
-        capacity: { type: DataTypes.DOUBLE, allowNull: false },
-        downtimeMs: { type: DataTypes.INTEGER, allowNull: false },
-        idleMs: { type: DataTypes.INTEGER, allowNull: false },
-        stoppageCount: { type: DataTypes.INTEGER, allowNull: false },
-        reasonMs: { type: DataTypes.ARRAY(DataTypes.INTEGER), allowNull: false },
-        reasonCounts: { type: DataTypes.ARRAY(DataTypes.INTEGER), allowNull: false },
+        ...loomFigureAttributes(),
         reasonLostPicks: { type: DataTypes.ARRAY(DataTypes.DOUBLE), allowNull: false },
-        missingCapacity: { type: DataTypes.DOUBLE, allowNull: false },
-        styleId: { type: DataTypes.UUID, allowNull: true },
-        capacityMetres: { type: DataTypes.DOUBLE, allowNull: false },
         gapCapacity: { type: DataTypes.DOUBLE, allowNull: false },
       },
       { sequelize, tableName: 'run_figures' },

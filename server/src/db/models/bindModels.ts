@@ -36,7 +36,6 @@ import { ResetCode } from './ResetCode';
 import { Run } from './Run';
 import { RunDoubt } from './RunDoubt';
 import { RunFigure } from './RunFigure';
-import { RunTotal } from './RunTotal';
 import { Session } from './Session';
 import { Shift } from './Shift';
 import { StaleFigure } from './StaleFigure';
@@ -44,7 +43,9 @@ import { StatusPeriod } from './StatusPeriod';
 import { Stoppage } from './Stoppage';
 import { StopReason } from './StopReason';
 import { Style } from './Style';
+import { StyleFigure } from './StyleFigure';
 import { User } from './User';
+import { WeekFigure } from './WeekFigure';
 import { Write } from './Write';
 
 const models = [
@@ -84,7 +85,6 @@ const models = [
   Run,
   RunDoubt,
   RunFigure,
-  RunTotal,
   Session,
   Shift,
   StaleFigure,
@@ -92,7 +92,9 @@ const models = [
   Stoppage,
   StopReason,
   Style,
+  StyleFigure,
   User,
+  WeekFigure,
   Write,
 ];
 

@@ -1,5 +1,6 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
 import { MINUTE, SECOND } from '@weftwatch/domain/time';
+import { memoize } from 'es-toolkit';
 import { errors, jwtVerify, SignJWT } from 'jose';
 
 import { Member } from '../../db/models/Member';
@@ -22,20 +23,29 @@ export interface Caller {
   expiresAt: number;
 }
 
-const signingKey = ({ tokenSecret }: Services) => keyedHash(tokenSecret, 'access tokens');
+// Given bytes, the library would import them again for every request.
+const signingKeyOf = memoize((tokenSecret: string) =>
+  crypto.subtle.importKey(
+    'raw',
+    keyedHash(tokenSecret, 'access tokens'),
+    { name: 'HMAC', hash: 'SHA-256' },
+    false,
+    ['sign', 'verify'],
+  ),
+);
 
-export const signAccessToken = (services: Services, claims: Claims) =>
+export const signAccessToken = async (services: Services, claims: Claims) =>
   new SignJWT({ ...claims })
     .setProtectedHeader({ alg: 'HS256' })
     .setIssuedAt(new Date(services.clock.now()))
     .setExpirationTime(new Date(services.clock.now() + ACCESS_TOKEN_LIFE))
-    .sign(signingKey(services));
+    .sign(await signingKeyOf(services.tokenSecret));
 
 const readClaims = async (services: Services, token: string) => {
   try {
     const options = { algorithms: ['HS256'], currentDate: new Date(services.clock.now()) };
-    return (await jwtVerify<Claims & { exp: number }>(token, signingKey(services), options))
-      .payload;
+    const key = await signingKeyOf(services.tokenSecret);
+    return (await jwtVerify<Claims & { exp: number }>(token, key, options)).payload;
   } catch (error) {
     if (error instanceof errors.JOSEError) return null;
     throw error;

@@ -13,7 +13,7 @@ import type { LoomRow } from '../../db/models/Loom';
 import { groupByLoom, idsOf } from '../../db/rows';
 import { sumCountedOutputByLoom } from '../../db/sql/read/figureSums';
 import { sumWovenFromBeams } from '../../db/sql/read/recordSums';
-import { selectFullHistories } from '../../db/sql/read/selectHistories';
+import { selectFullHistories } from '../../db/sql/read/selectFullHistories';
 import { calculateRows, type FigureRow } from '../figures/calculateRows';
 import { selectRecentFigures, type Selection } from '../figures/selectFigures';
 import { listLooms } from '../looms/listLooms';
@@ -63,16 +63,21 @@ export const listBeams = async (
   looms: LoomRow[],
   recent: Selection,
   loadCurrentRows: () => Promise<FigureRow[]>,
+  daysAhead = MAX_RANGE_DAYS,
 ) => {
   const { now } = context;
-  const beams = await Beam.findAll({ where: { loomId: idsOf(looms), endAt: null }, raw: true });
+  const beams = await Beam.findAll({
+    where: { loomId: idsOf(looms), endAt: null },
+    attributes: ['id', 'loomId', 'styleId', 'number', 'warpLot', 'lengthMetres', 'startAt'],
+    raw: true,
+  });
   if (beams.length === 0) return [];
 
   const [woven, ended, current, runs, styleNames] = await Promise.all([
     sumWovenFromBeams(context, idsOf(beams)),
     sumCountedOutputByLoom(context, recent).then(groupByLoom),
     loadCurrentRows().then(groupByLoom),
-    runsAround(context, { startAt: now, endAt: now + MAX_RANGE_DAYS * DAY }),
+    runsAround(context, { startAt: now, endAt: now + daysAhead * DAY }),
     loadStyleNames(context),
   ]);
   const beamByLoom = keyBy(beams, ({ loomId }) => loomId);
@@ -111,15 +116,17 @@ export const listBeams = async (
 };
 
 /** Every beam of known length, the soonest to run out first. */
-export const listRunningOut = async (context: Context) => {
+export const listRunningOut = async (context: Context, daysAhead?: number) => {
   const [looms, recent] = await Promise.all([
     listLooms(context, { retired: false }),
     selectRecentFigures(context),
   ]);
   const { currentRun } = recent;
-  const beams = await listBeams(context, looms, recent, async () =>
-    currentRun ? calculateRows(context, currentRun, looms, { withoutDowntime: true }) : [],
-  );
+  const loadCurrentRows = async () =>
+    currentRun
+      ? calculateRows(context, currentRun, looms, { withoutDowntime: true, withoutOperators: true })
+      : [];
+  const beams = await listBeams(context, looms, recent, loadCurrentRows, daysAhead);
   return sortBy(
     beams.filter((beam) => beam.metresLeft !== null),
     [(beam) => beam.runOutAt === null, 'runOutAt', 'metresLeft'],
@@ -127,4 +134,4 @@ export const listRunningOut = async (context: Context) => {
 };
 
 export const listBeamsDue = async (context: Context) =>
-  (await listRunningOut(context)).filter((beam) => isBeamDue(beam, context.now));
+  (await listRunningOut(context, 1)).filter((beam) => isBeamDue(beam, context.now));

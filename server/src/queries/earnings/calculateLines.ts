@@ -6,25 +6,48 @@ import {
   type PayTerms,
   type Work,
 } from '@weftwatch/domain/earnings/lines';
-import { groupBy, mapValues, sumBy } from 'es-toolkit';
+import { groupBy, mapValues, pick, sumBy } from 'es-toolkit';
 
-import type { Context } from '../../db/context';
-import { OperatorFigure } from '../../db/models/OperatorFigure';
-import { sumFiguresByOperatorAndStyle, type Credit } from '../../db/sql/read/figureSums';
+import { readTogether, type Context } from '../../db/context';
+import { RunFigure } from '../../db/models/RunFigure';
+import { sumWork, type Credit } from '../../db/sql/read/figureSums';
 import { currentFigures, selectFigures } from '../figures/selectFigures';
-import { runsOnDates } from '../schedule/storedRuns';
+import { runsOnDates, type StoredRun } from '../schedule/storedRuns';
 import { adjustmentLineOf, findPayAdjustments } from './payRecords';
 
 /** By operator. */
 export type LinesByOperator = Record<string, Api.PayLine[]>;
 
-/** The runs of some dates, with the rows of the one under way. */
-export const selectWork = async (context: Context, query: Api.EarningsQuery) => {
+/** PostgreSQL sums each stretch of dates in which no rate changes. */
+const sumEndedWork = async (
+  context: Context,
+  query: Api.EarningsQuery,
+  runs: StoredRun[],
+  { rates }: PayTerms,
+) => {
+  const latestChangeBy = (date: string) =>
+    rates.find(({ from }) => from <= date)?.from ?? query.from;
+  const work: (Work & Credit)[] = [];
+  for (const [date, some] of Object.entries(groupBy(runs, (run) => latestChangeBy(run.date)))) {
+    for (const sum of await sumWork(context, selectFigures(context, some, query)))
+      work.push({ date, ...sum });
+  }
+  return work;
+};
+
+/** The runs of some dates, what was woven in them, and the rows of the one under way. */
+export const selectWork = async (context: Context, query: Api.EarningsQuery, terms: PayTerms) => {
   const runs = await runsOnDates(context, query.from, query.to);
-  const current = await currentFigures(context, selectFigures(context, runs, query), {
-    withoutDowntime: true,
-  });
-  return { query, runs, current };
+  const [ended, current] = await readTogether(context, [
+    () => sumEndedWork(context, query, runs, terms),
+    () => currentFigures(context, selectFigures(context, runs, query), { withoutDowntime: true }),
+  ]);
+  const date = runs.at(-1)?.date ?? query.to;
+  const work = [
+    ...ended,
+    ...current.map((row) => ({ date, ...pick(row, ['operatorId', 'styleId', 'picks', 'metres']) })),
+  ];
+  return { query, runs, current, work };
 };
 
 export type SelectedWork = Awaited<ReturnType<typeof selectWork>>;
@@ -32,21 +55,9 @@ export type SelectedWork = Awaited<ReturnType<typeof selectWork>>;
 /** What the records, rates and adjustments of those dates come to today. */
 export const calculateLines = async (
   context: Context,
-  { query, runs, current }: SelectedWork,
+  { query, work }: SelectedWork,
   terms: PayTerms,
 ) => {
-  const work: (Work & Credit)[] = current.map((row) => ({
-    date: runs.at(-1)?.date ?? query.to,
-    ...row,
-  }));
-  // PostgreSQL sums each stretch of dates in which no rate changes.
-  const latestChangeBy = (date: string) =>
-    terms.rates.find(({ from }) => from <= date)?.from ?? query.from;
-  for (const [date, some] of Object.entries(groupBy(runs, (run) => latestChangeBy(run.date)))) {
-    const sums = await sumFiguresByOperatorAndStyle(context, selectFigures(context, some, query));
-    for (const sum of sums) work.push({ date, ...sum });
-  }
-
   const lines: LinesByOperator = {};
   for (const [operatorId, own] of Object.entries(
     groupBy(
@@ -70,7 +81,7 @@ export const calculateShifts = async (
   terms: PayTerms,
   where: { operatorId?: string | null },
 ) => {
-  const ended = await OperatorFigure.findAll({
+  const ended = await RunFigure.findAll({
     where: { ...where, runId: selectFigures(context, runs).endedRunIds },
     attributes: ['runId', 'operatorId', 'styleId', 'picks', 'metres'],
     raw: true,

@@ -27,7 +27,7 @@ const recalculateChanged = async (
     );
     const fresh = await calculateLines(
       context,
-      await selectWork(context, { from, to, operatorId }),
+      await selectWork(context, { from, to, operatorId }, terms),
       terms,
     );
     changed.push({ id, revision, period: { from, to }, settled, fresh });
@@ -47,7 +47,7 @@ export const calculateStatement = async (
   const firstOpenDate = periods[0] && addToDate(periods[0].to, 1);
   const changed =
     from === firstOpenDate ? await recalculateChanged(context, periods, terms, operatorId) : [];
-  const work = await selectWork(context, query);
+  const work = await selectWork(context, query, terms);
   const own = await calculateLines(context, work, terms);
   const shifts = await calculateShifts(context, work, terms, { operatorId: operatorId ?? null });
 

@@ -2,7 +2,7 @@ import { runFigures, type RunFigures } from '@weftwatch/domain/figures/runFigure
 import { chunk, flatMapAsync } from 'es-toolkit';
 
 import type { Context } from '../../db/context';
-import type { LoomRow } from '../../db/models/Loom';
+import type { CalculatedLoom } from '../looms/listLooms';
 import { previousRunEnd, type StoredRun } from '../schedule/storedRuns';
 import { loadRunRecords, type LoomRun, type RecordOptions } from './loadRunRecords';
 import { loadReasonSlots, type ReasonSlot } from './reasonSlots';
@@ -14,13 +14,13 @@ const LOOMS_AT_A_TIME = 250;
 export const calculateRun = async <Taken>(
   context: Context,
   run: StoredRun,
-  looms: readonly LoomRow[],
+  looms: readonly CalculatedLoom[],
   take: (figures: RunFigures, records: LoomRun) => Taken[],
   options?: RecordOptions,
 ) => {
   const previousEndAt = await previousRunEnd(context, run);
   const window = { startAt: run.startAt, endAt: run.endAt, previousEndAt };
-  const calculate = async (some: LoomRow[]) =>
+  const calculate = async (some: CalculatedLoom[]) =>
     (await loadRunRecords(context, [run], some, { since: previousEndAt, ...options })).flatMap(
       (records) => take(runFigures(window, records, context.now), records),
     );
@@ -53,7 +53,7 @@ export type FigureRow = ReturnType<typeof figureRowsOf>[number];
 export const calculateRows = async (
   context: Context,
   run: StoredRun,
-  looms: readonly LoomRow[],
+  looms: readonly CalculatedLoom[],
   options?: RecordOptions,
 ) => {
   const slots = await loadReasonSlots(context);

@@ -4,7 +4,8 @@ import type { Attributes } from 'sequelize';
 import type { Context } from '../../db/context';
 import { ProductionEntry } from '../../db/models/ProductionEntry';
 import { groupByLoom, idsOf } from '../../db/rows';
-import { sumBuckets } from '../../db/sql/read/recordSums';
+import { selectBuckets, sumBuckets } from '../../db/sql/read/recordSums';
+import type { CalculatedLoom } from '../looms/listLooms';
 import type { StoredRun } from '../schedule/storedRuns';
 
 export const countOf = (
@@ -32,7 +33,20 @@ export const loadCounts = async (
 ) => {
   const entries = await ProductionEntry.findAll({
     where: { runId: idsOf(runs), voidedAt: null, ...(loomIds && { loomId: loomIds }) },
-    attributes: { exclude: ['at', 'receivedAt', 'enteredBy'] },
+    attributes: [
+      'id',
+      'loomId',
+      'runId',
+      'countedAt',
+      'operatorId',
+      'picks',
+      'metres',
+      'baseline',
+      'runMinutes',
+      'stops',
+      'picksPerMin',
+      'coversFrom',
+    ],
     order: ['countedAt', 'at', 'position'],
     raw: true,
     transaction,
@@ -40,13 +54,21 @@ export const loadCounts = async (
   return groupByLoom(entries.map(countOf));
 };
 
+/** Linking a loom starts a new series, so a manual one in its first has never had a gateway. */
+const mayHaveBuckets = ({ gatewayId, counterSeries }: CalculatedLoom) =>
+  gatewayId !== null || counterSeries > 0;
+
+/** By loom, its buckets: each apart, or else summed into one for each run. */
 export const loadBuckets = async (
   context: Context,
   runs: readonly StoredRun[],
-  loomIds: string[] | null,
-  apartIds: string[],
-) =>
-  groupByLoom(runs.length === 0 ? [] : await sumBuckets(context, idsOf(runs), loomIds, apartIds));
+  looms: readonly CalculatedLoom[],
+  { apart }: { apart: boolean },
+) => {
+  const loomIds = idsOf(looms.filter(mayHaveBuckets));
+  const select = apart ? selectBuckets : sumBuckets;
+  return groupByLoom(loomIds.length === 0 ? [] : await select(context, idsOf(runs), loomIds));
+};
 
 /** One loom's counts or buckets in one run. */
 export const inRun = <Row extends { runId: number }>(

@@ -2,14 +2,14 @@ import { creditChangesOf, type RunRecords } from '@weftwatch/domain/figures/reco
 import { operatorPeriodsIn } from '@weftwatch/domain/operatorPeriods';
 import { orNotFound } from '@weftwatch/domain/refusal';
 import { cutAtEdges, spanAround, type Span } from '@weftwatch/domain/spans';
-import { partition, uniq } from 'es-toolkit';
 import { Op } from 'sequelize';
 
-import type { Context } from '../../db/context';
+import { readTogether, type Context } from '../../db/context';
 import { Beam } from '../../db/models/Beam';
 import type { LoomRow } from '../../db/models/Loom';
 import { groupByLoom, idsOf, spanOf } from '../../db/rows';
 import { selectHistories } from '../../db/sql/read/selectHistories';
+import type { CalculatedLoom } from '../looms/listLooms';
 import { handCountedUntilIn, loadPastCountings } from '../looms/loadCountings';
 import { historyOf } from '../looms/loadHistories';
 import { loadPastSetups, setupsOf } from '../looms/loadSetups';
@@ -42,6 +42,7 @@ export interface RecordOptions {
   since?: number | null;
   /** A gateway loom's picks do not depend on its ended stoppages, which are the slowest to load. */
   withoutDowntime?: boolean;
+  withoutOperators?: boolean;
   /** Otherwise a loom's buckets come summed into one, wherever that gives the same figures. */
   everyBucket?: boolean;
 }
@@ -50,29 +51,32 @@ export interface RecordOptions {
 export const loadRunRecords = async (
   context: Context,
   runs: readonly StoredRun[],
-  looms: readonly LoomRow[],
-  { since, withoutDowntime = false, everyBucket = false }: RecordOptions = {},
+  looms: readonly CalculatedLoom[],
+  { since, withoutDowntime, withoutOperators, everyBucket }: RecordOptions = {},
 ) => {
   if (runs.length === 0) return [];
   const loomIds = idsOf(looms);
   const span = spanAround(runs);
   const counts = await loadCounts(context, runs, loomIds);
-  const [brief, whole] = partition(
-    looms,
-    ({ id, gatewayId }) => withoutDowntime && gatewayId !== null && !counts.has(id),
+  const withEnded = looms.filter(
+    ({ id, gatewayId }) => !withoutDowntime || !gatewayId || counts.has(id),
   );
-  const histories = await selectHistories(
+  const [histories, bucketSums, pastSetups, assignments, beams, countings] = await readTogether(
     context,
-    { ...span, startAt: since ?? span.startAt },
-    { wholeIds: idsOf(whole), briefIds: idsOf(brief) },
-  );
-  const pastSetups = await loadPastSetups(context, looms, span.startAt);
-  const assignments = await loadAssignments(context, runs, loomIds);
-  const beams = await loadBeams(context, span, loomIds);
-  const countings = await loadPastCountings(
-    context,
-    loomIds,
-    Math.min(...runs.map(({ endAt }) => endAt)),
+    [
+      () =>
+        selectHistories(
+          context,
+          { ...span, startAt: since ?? span.startAt },
+          loomIds,
+          idsOf(withEnded),
+        ),
+      () => loadBuckets(context, runs, everyBucket ? [] : looms, { apart: false }),
+      () => loadPastSetups(context, looms, span.startAt),
+      () => loadAssignments(context, withoutOperators ? [] : runs, loomIds),
+      () => loadBeams(context, span, loomIds),
+      () => loadPastCountings(context, loomIds, Math.min(...runs.map(({ endAt }) => endAt))),
+    ],
   );
 
   const records = runs.flatMap((run) =>
@@ -89,17 +93,27 @@ export const loadRunRecords = async (
     })),
   );
 
-  const divided = records.filter(
-    (one) =>
-      everyBucket || one.counts.length > 0 || cutAtEdges(one.run, creditChangesOf(one)).length > 1,
+  const divided = groupByLoom(
+    records.filter(
+      (one) =>
+        everyBucket ||
+        one.counts.length > 0 ||
+        cutAtEdges(one.run, creditChangesOf(one)).length > 1,
+    ),
   );
-  const buckets = await loadBuckets(
+  const bucketsApart = await loadBuckets(
     context,
     runs,
-    loomIds,
-    uniq(divided.map(({ loomId }) => loomId)),
+    looms.filter(({ id }) => divided.has(id)),
+    { apart: true },
   );
-  for (const one of records) one.buckets = inRun(buckets, { id: one.loomId }, one.run);
+  for (const one of records) {
+    one.buckets = inRun(
+      divided.has(one.loomId) ? bucketsApart : bucketSums,
+      { id: one.loomId },
+      one.run,
+    );
+  }
   return records;
 };
 

@@ -6,7 +6,7 @@ import type { Context } from '../../db/context';
 import { ProductionEntry } from '../../db/models/ProductionEntry';
 import { idsOf } from '../../db/rows';
 import type { FigureFilter } from '../../db/sql/read/figureSums';
-import { listLooms } from '../looms/listLooms';
+import { listLoomsToCalculate } from '../looms/listLooms';
 import { loomsAssignedTo } from '../schedule/loadAssignments';
 import { runsOnDates, type StoredRun } from '../schedule/storedRuns';
 import { calculateRows } from './calculateRows';
@@ -69,7 +69,7 @@ export const currentFigures = async (
   const rows = await calculateRows(
     context,
     run,
-    await listLooms(context, ids && { id: ids }),
+    await listLoomsToCalculate(context, ids && { id: ids }),
     options,
   );
   return rows.filter(

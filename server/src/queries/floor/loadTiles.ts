@@ -11,7 +11,7 @@ import {
   timeOffOf,
 } from '@weftwatch/domain/status/history';
 import { toIso } from '@weftwatch/domain/time';
-import { sumBy } from 'es-toolkit';
+import { compact, sumBy } from 'es-toolkit';
 
 import type { Context } from '../../db/context';
 import type { LoomRow } from '../../db/models/Loom';
@@ -20,6 +20,7 @@ import { presentLoom } from '../looms/listLooms';
 import { handCountedUntilOf } from '../looms/loadCountings';
 import { historyOf } from '../looms/loadHistories';
 import { setupsOf } from '../looms/loadSetups';
+import type { StoredRun } from '../schedule/storedRuns';
 import { loadTileRecords, type TileRecords } from './loadTileRecords';
 import { NO_FIGURES, presentDialReading, presentRunCount } from './presentRunCount';
 
@@ -27,14 +28,20 @@ const NONE: never[] = [];
 
 const tileOf = (loom: LoomRow, records: TileRecords, now: number, asOf: string): Api.Tile => {
   const history = historyOf(loom, records.histories);
-  const calculate = (production: TileRecords['current']) => {
-    if (!production) return { figures: NO_FIGURES, counts: NONE };
-    const { startAt, endAt } = production.run;
-    const counts = inRun(records.counts, loom, production.run);
+  const bucketsIn = (run: StoredRun) =>
+    records.bucketsApart.has(loom.id)
+      ? inRun(records.bucketsApart, loom, run)
+      : compact([records.fromGateways.sums[loom.id]]);
+
+  const calculate = (run: StoredRun | undefined) => {
+    if (!run) return { figures: NO_FIGURES, counts: NONE };
+
+    const { startAt, endAt } = run;
+    const counts = inRun(records.counts, loom, run);
     const ofLoom = {
       history,
       counts,
-      buckets: production.buckets.get(loom.id) ?? NONE,
+      buckets: bucketsIn(run),
       setups: setupsOf(loom, records.pastSetups),
       handCountedUntil: handCountedUntilOf(loom),
       operatorPeriods: NONE,
@@ -47,7 +54,7 @@ const tileOf = (loom: LoomRow, records: TileRecords, now: number, asOf: string):
   const runCount = presentRunCount(figures, counts);
   const ended = records.ended && !loom.gatewayId ? calculate(records.ended) : null;
   const countedFrom =
-    counts.findLast(({ baseline }) => baseline)?.at ?? records.current?.run.startAt ?? now;
+    counts.findLast(({ baseline }) => baseline)?.at ?? records.current?.startAt ?? now;
   const byHand = loom.gatewayId
     ? undefined
     : {
@@ -56,7 +63,7 @@ const tileOf = (loom: LoomRow, records: TileRecords, now: number, asOf: string):
         panelSpeed: loom.panelSpeed,
         dialReadings: (records.dialReadings.get(loom.id) ?? []).map(presentDialReading),
       };
-  const openStoppage = history.stoppages.find(isOpen);
+  const openStoppage = records.openStoppages.get(loom.id);
 
   return {
     revision: loom.revision,
@@ -65,12 +72,14 @@ const tileOf = (loom: LoomRow, records: TileRecords, now: number, asOf: string):
     isNew: history.wokeAt === NEVER && !timeOffOf(history).some(isOpen),
     efficiencyPct: efficiencyPct(runCount),
     picksPerMin:
-      loom.status === 'running' ? (byHand?.picksPerMin ?? records.speeds.get(loom.id) ?? 0) : 0,
+      loom.status === 'running'
+        ? (byHand?.picksPerMin ?? records.fromGateways.speeds[loom.id] ?? 0)
+        : 0,
     metres: roundTenth(sumBy(figures.rows, (row) => row.metres)),
     openStoppageId: openStoppage?.id ?? null,
     openReasonId: openStoppage?.reasonId ?? null,
-    openStoppageBy: null,
-    fitterName: records.fitterNames.get(loom.id) ?? null,
+    openStoppageBy: openStoppage?.enteredBy ?? null,
+    fitterName: openStoppage?.fitterName ?? null,
     lastReading: byHand?.dialReadings.at(-1)?.reading ?? null,
     byHand,
     endedRun: ended && presentRunCount(ended.figures, ended.counts),
@@ -85,7 +94,7 @@ export const loadTiles = async (context: Context, loomIds?: string[]) => {
   const records = await loadTileRecords(context, loomIds);
   const asOf = toIso(context.now);
   return {
-    run: records.current?.run,
+    run: records.current,
     tiles: records.looms.map((loom) => tileOf(loom, records, context.now, asOf)),
   };
 };

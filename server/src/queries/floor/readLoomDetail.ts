@@ -10,7 +10,7 @@ import { toIso } from '@weftwatch/domain/time';
 
 import type { Context } from '../../db/context';
 import type { LoomRow } from '../../db/models/Loom';
-import { sumFiguresByLoomAndStyle } from '../../db/sql/read/figureSums';
+import { sumFiguresByLoom } from '../../db/sql/read/figureSums';
 import { loadNames, presentPerson } from '../accounts/loadNames';
 import { listBeams } from '../beams/listBeams';
 import { figureRowsOf } from '../figures/calculateRows';
@@ -88,7 +88,7 @@ export const readLoomDetail = async (
   const [{ tiles }, current, ended, { previous, next }] = await Promise.all([
     loadTiles(context, [loomId]),
     describe(recent.currentRun),
-    sumFiguresByLoomAndStyle(context, recent, slots.length),
+    sumFiguresByLoom(context, recent, slots.length),
     runsBeside(context, run ?? { startAt: context.now, endAt: context.now }),
   ]);
   const shown = run?.id === recent.currentRun?.id ? current : await describe(run);

@@ -11,6 +11,27 @@ export const listLooms = async (
   where?: WhereAttributeHash<LoomRow>,
 ): Promise<LoomRow[]> => sortByCode(await Loom.findAll({ ...within(context, where), raw: true }));
 
+const CALCULATED = [
+  'id',
+  'wokeAt',
+  'gatewayId',
+  'counterSeries',
+  'handCountedUntil',
+  'styleId',
+  'ratedPicksPerMin',
+  'picksPerMetre',
+  'setupChangedAt',
+] as const;
+
+/** As much of a loom as its figures depend on. */
+export type CalculatedLoom = Pick<LoomRow, (typeof CALCULATED)[number]>;
+
+export const listLoomsToCalculate = (
+  context: Context,
+  where?: WhereAttributeHash<LoomRow>,
+): Promise<CalculatedLoom[]> =>
+  Loom.findAll({ ...within(context, where), attributes: [...CALCULATED], raw: true });
+
 export const findLoom = async (context: Context, id: string) =>
   orNotFound((await listLooms(context, { id })).at(0));
 

@@ -6,6 +6,7 @@ import type { Context } from '../../db/context';
 import type { LoomRow } from '../../db/models/Loom';
 import { PastCounting } from '../../db/models/PastCounting';
 import { groupByLoom } from '../../db/rows';
+import type { CalculatedLoom } from './listLooms';
 
 /** How a loom was counted for a time: by a gateway, by its dial, or else in amounts. */
 export interface Counting extends Span, Pick<LoomRow, 'gatewayId' | 'counterSeries'> {
@@ -53,11 +54,11 @@ export const loadPastCountings = async (
 };
 
 /** Until when people count a loom in the run under way. */
-export const handCountedUntilOf = (loom: LoomRow) =>
+export const handCountedUntilOf = (loom: CalculatedLoom) =>
   loom.gatewayId ? (loom.handCountedUntil?.getTime() ?? 0) : OPEN;
 
 /** The same for any run. Linking or unlinking a loom later changes nothing about it. */
-export const handCountedUntilIn = (run: Span, loom: LoomRow, past: PastCounting[] = []) => {
+export const handCountedUntilIn = (run: Span, loom: CalculatedLoom, past: PastCounting[] = []) => {
   const atBell = past.find(({ endAt }) => endAt.getTime() >= run.endAt);
   if (!atBell) return handCountedUntilOf(loom);
   return atBell.gatewayId ? 0 : OPEN;

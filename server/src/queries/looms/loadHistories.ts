@@ -2,7 +2,7 @@ import { NEVER } from '@weftwatch/domain/status/history';
 
 import type { Context } from '../../db/context';
 import type { LoomRow } from '../../db/models/Loom';
-import { selectFullHistories } from '../../db/sql/read/selectHistories';
+import { selectFullHistories } from '../../db/sql/read/selectFullHistories';
 
 type HistoryLoom = Pick<LoomRow, 'id' | 'wokeAt'>;
 

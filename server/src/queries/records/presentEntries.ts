@@ -34,13 +34,13 @@ const layEntry = (entry: ProductionEntry, records: LoomRun) => {
   return layCounts(records.run, { ...records, counts }).find(({ count }) => count.id === entry.id);
 };
 
-/** The counts of one loom. */
+/** The counts of one loom, in these runs. */
 export const presentEntries = async (
   context: Context,
   loom: LoomRow,
   entries: readonly ProductionEntry[],
+  runs = uniqBy(entries, ({ runId }) => runId).map(({ run }) => storedRunOf(included(run))),
 ) => {
-  const runs = uniqBy(entries, ({ runId }) => runId).map(({ run }) => storedRunOf(included(run)));
   const allRecords = await loadRunRecords(context, runs, [loom]);
   const names = await loadNames(context, [
     ...entries.flatMap(({ enteredBy, voidedBy, operatorId }) => [enteredBy, voidedBy, operatorId]),

@@ -81,6 +81,18 @@ describe('its push', () => {
     expect(await (await withReader()).pushes()).toEqual([]);
   });
 
+  it('waits for a silent gateway, whose backlog may still come', async () => {
+    const { addLoom, addGateway, countTheRest, pushes } = await withReader();
+    backend.setTime(at('07:00'));
+    const { send } = await addGateway([await addLoom('L03')]);
+    await ok(send([{ loom: 'L03', status: 'running', counter: 0 }]));
+    backend.setTime(at('14:00'));
+
+    await countTheRest();
+
+    expect(await pushes()).toEqual([]);
+  });
+
   it('is sent once by two servers when they are in', async () => {
     const { countTheRest, pushes, run } = await withReader();
     await countTheRest();

@@ -7,11 +7,11 @@ import { Op } from 'sequelize';
 import type { Context } from '../../db/context';
 import { Beam } from '../../db/models/Beam';
 import { groupByLoom } from '../../db/rows';
-import { sumFiguresByBeamAndStyle, type BeamSums } from '../../db/sql/read/figureSums';
+import { sumFiguresByLoom, type BeamSums } from '../../db/sql/read/figureSums';
 import { loadReasonSlots, type ReasonSlot } from '../figures/reasonSlots';
 import { currentFigures } from '../figures/selectFigures';
 import { loadStyleNames, NO_STYLE } from '../settings/listStyles';
-import type { SelectedReport } from './selectReport';
+import { inWholeWeeks, type SelectedReport } from './selectReport';
 
 const figuresOf = (sums: BeamSums[], slots: ReasonSlot[]) => {
   const summary = summarise(sums);
@@ -29,12 +29,12 @@ const figuresOf = (sums: BeamSums[], slots: ReasonSlot[]) => {
 
 export const compareStyles = async (
   context: Context,
-  { selection }: SelectedReport,
+  report: SelectedReport,
 ): Promise<Api.StyleReport> => {
   const slots = await loadReasonSlots(context);
   const [ended, current, names] = await Promise.all([
-    sumFiguresByBeamAndStyle(context, selection, slots.length),
-    currentFigures(context, selection),
+    sumFiguresByLoom(context, inWholeWeeks(context, report), slots.length, { byBeam: true }),
+    currentFigures(context, report.selection),
     loadStyleNames(context),
   ]);
   const sums = [...ended, ...current];

@@ -2,7 +2,7 @@ import { summarise } from '@weftwatch/domain/figures/summary';
 import type { Totals } from '@weftwatch/domain/figures/totals';
 import { sortByCode } from '@weftwatch/domain/loomCodes';
 import { Refusal } from '@weftwatch/domain/refusal';
-import { sortBy, uniqBy } from 'es-toolkit';
+import { compact, sortBy, uniqBy } from 'es-toolkit';
 import type { Attributes } from 'sequelize';
 
 import type { Context } from '../../db/context';
@@ -118,7 +118,8 @@ export const reportTables = async (
   const report = await readReport(context, selected);
   const { looms } = await rankLooms(context, selected);
   const columns = { ...summaryColumns, lostMetres: 'Metres lost' };
-  return [
+  const hasStyles = report.styles.some(({ styleId }) => styleId);
+  return compact<Table | false>([
     reportRows(context, selected),
     { name: 'Days', columns: { date: 'Date', ...columns }, batches: [report.days] },
     { name: 'Operators', columns: { name: 'Operator', ...columns }, batches: [report.operators] },
@@ -127,11 +128,15 @@ export const reportTables = async (
       columns: { code: 'Loom', hall: 'Hall', ...columns },
       batches: [sortByCode(looms)],
     },
-    { name: 'Styles', columns: { name: 'Style', ...columns }, batches: [report.styles] },
+    hasStyles && {
+      name: 'Styles',
+      columns: { name: 'Style', ...columns },
+      batches: [report.styles],
+    },
     {
       name: 'Reasons',
       columns: { label: 'Reason', minutes: 'Downtime minutes', count: 'Stoppages' },
       batches: [report.reasons],
     },
-  ];
+  ]);
 };

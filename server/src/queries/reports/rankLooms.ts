@@ -8,28 +8,26 @@ import { sortBy, sumBy, uniq } from 'es-toolkit';
 import { within, type Context } from '../../db/context';
 import { Loom } from '../../db/models/Loom';
 import { groupByLoom } from '../../db/rows';
-import { sumFiguresByLoomAndStyle } from '../../db/sql/read/figureSums';
+import { sumFiguresByLoom } from '../../db/sql/read/figureSums';
 import { loadReasonSlots } from '../figures/reasonSlots';
 import { reasonTotals } from '../figures/reasonTotals';
 import { currentFigures } from '../figures/selectFigures';
 import { loadStyleNames } from '../settings/listStyles';
 import { countMissingByLoom } from './missingCounts';
-import type { SelectedReport } from './selectReport';
+import { inWholeWeeks, type SelectedReport } from './selectReport';
 
-export const rankLooms = async (
-  context: Context,
-  { selection }: SelectedReport,
-): Promise<Api.Ranking> => {
+export const rankLooms = async (context: Context, report: SelectedReport): Promise<Api.Ranking> => {
+  const { selection } = report;
   const { targetEfficiencyPct } = context.factory;
   const slots = await loadReasonSlots(context);
   const [ended, current, missingByLoom, styleNames, looms] = await Promise.all([
-    sumFiguresByLoomAndStyle(context, selection, slots.length),
+    sumFiguresByLoom(context, inWholeWeeks(context, report), slots.length),
     currentFigures(context, selection),
     countMissingByLoom(selection),
     loadStyleNames(context),
     Loom.findAll({
       ...within(context),
-      attributes: ['id', 'code', 'hall', 'gatewayId'],
+      attributes: ['id', 'code', 'hall'],
       raw: true,
     }),
   ]);
@@ -45,7 +43,7 @@ export const rankLooms = async (
     });
     return percent !== null && percent < targetEfficiencyPct;
   };
-  const ranked = sortByCode(looms).flatMap(({ id, code, hall, gatewayId }): Api.RankedLoom[] => {
+  const ranked = sortByCode(looms).flatMap(({ id, code, hall }): Api.RankedLoom[] => {
     const inEndedRuns = endedByLoom.get(id) ?? [];
     const own = [...inEndedRuns, ...(currentByLoom.get(id) ?? [])];
     if (own.length === 0) return [];

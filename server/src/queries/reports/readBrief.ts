@@ -9,9 +9,10 @@ import { addToDate } from '@weftwatch/domain/time';
 import { Op } from 'sequelize';
 
 import { within, type Context } from '../../db/context';
-import { RunTotal } from '../../db/models/RunTotal';
-import { idsOf, included } from '../../db/rows';
+import { included } from '../../db/rows';
+import { sumFigures } from '../../db/sql/read/figureSums';
 import { listBeamsDue } from '../beams/listBeams';
+import { selectFigures } from '../figures/selectFigures';
 import { loadStoppages } from '../records/presentStoppages';
 import { listHandoverNotes } from '../schedule/listHandoverNotes';
 import {
@@ -47,11 +48,9 @@ export const selectBrief = async (context: Context, { shiftId, date }: Partial<A
   return { run, earlier: earlier.slice(-USUAL_RUNS) };
 };
 
-const readUsual = async (earlier: StoredRun[]) => {
-  const totals = await RunTotal.findAll({
-    where: { runId: idsOf(earlier), picks: { [Op.gt]: 0 } },
-    raw: true,
-  });
+const readUsual = async (context: Context, earlier: StoredRun[]) => {
+  const { byRun } = await sumFigures(context, selectFigures(context, earlier));
+  const totals = byRun.filter(({ picks }) => picks > 0);
   if (totals.length === 0) return null;
   return {
     runs: totals.length,
@@ -94,7 +93,7 @@ export const readBrief = async (
   ] = await Promise.all([
     readReport(context, selected),
     rankLooms(context, selected),
-    readUsual(earlier),
+    readUsual(context, earlier),
     listOpenBreakdowns(context),
     listBeamsDue(context),
     listMissingCounts(context, selected),

@@ -5,12 +5,8 @@ import { sumTotals, type Totals } from '@weftwatch/domain/figures/totals';
 import { groupBy, sortBy, sumBy, uniqBy } from 'es-toolkit';
 
 import type { Context } from '../../db/context';
-import { groupByLoom } from '../../db/rows';
-import {
-  sumFiguresByOperatorAndStyle,
-  sumFiguresByRun,
-  type Credit,
-} from '../../db/sql/read/figureSums';
+import { groupByLoom, idsOf } from '../../db/rows';
+import { sumFigures, sumReasons, type Credit } from '../../db/sql/read/figureSums';
 import { loadNames, presentPerson } from '../accounts/loadNames';
 import { loadReasonSlots } from '../figures/reasonSlots';
 import { reasonTotals } from '../figures/reasonTotals';
@@ -25,7 +21,7 @@ import type { SelectedReport } from './selectReport';
 export const NO_OPERATOR = 'No operator';
 
 /** Whatever wove most comes first, and work with none last. */
-const summariseBy = (field: keyof Credit, sums: (Totals & Credit)[]) => {
+const summariseBy = (field: keyof Credit, sums: (Totals & Partial<Credit>)[]) => {
   const rows = Object.entries(groupBy(sums, (sum) => sum[field] ?? '')).map(([id, own]) => ({
     id: id || null,
     summary: summarise(own),
@@ -33,62 +29,58 @@ const summariseBy = (field: keyof Credit, sums: (Totals & Credit)[]) => {
   return sortBy(rows, [({ id }) => id === null, ({ summary }) => -summary.picks, 'id']);
 };
 
-const operatorsAndStyles = async (context: Context, sums: (Totals & Credit)[]) => {
-  const [names, styleNames] = await Promise.all([
-    loadNames(
-      context,
-      sums.map(({ operatorId }) => operatorId),
-    ),
-    loadStyleNames(context),
-  ]);
-  return {
-    operators: summariseBy('operatorId', sums).map(({ id, summary }) => ({
-      operatorId: id,
-      name: id ? presentPerson(names, id).name : NO_OPERATOR,
-      ...summary,
-    })),
-    styles: summariseBy('styleId', sums).map(({ id, summary }) => ({
-      styleId: id,
-      name: styleNames.get(id) ?? NO_STYLE,
-      ...summary,
-    })),
-  };
+const summariseOperators = async (context: Context, sums: (Totals & Partial<Credit>)[]) => {
+  const rows = summariseBy('operatorId', sums);
+  const names = await loadNames(context, idsOf(rows));
+  return rows.map(({ id, summary }) => ({
+    operatorId: id,
+    name: id ? presentPerson(names, id).name : NO_OPERATOR,
+    ...summary,
+  }));
 };
 
 export const readReport = async (context: Context, report: SelectedReport): Promise<Api.Report> => {
   const { runs, selection } = report;
   const slots = await loadReasonSlots(context);
-  const [byRun, byOperator, current, missingCounts, defects, outside, daysOff] = await Promise.all([
-    sumFiguresByRun(context, selection, slots.length),
-    sumFiguresByOperatorAndStyle(context, selection),
-    currentFigures(context, selection),
-    countMissing(selection),
-    defectsByType(context, report),
-    picksOutsideShifts(context, report),
-    listDaysOff(context, report.query),
-  ]);
+  const [current, ended, endedReasons, styleNames, missingCounts, defects, outside, daysOff] =
+    await Promise.all([
+      currentFigures(context, selection),
+      sumFigures(context, selection),
+      sumReasons(context, selection, slots.length),
+      loadStyleNames(context),
+      countMissing(selection),
+      defectsByType(context, report),
+      picksOutsideShifts(context, report),
+      listDaysOff(context, report.query),
+    ]);
 
-  const sums = [...byRun, ...current];
+  const sums = [...ended.byRun, ...current];
+  const reasonSums = [...endedReasons, ...current];
   const sumsOf = groupBy(sums, ({ runId }) => runId);
   const summariseRuns = (isIncluded: (run: StoredRun) => boolean) =>
     summarise(runs.filter(isIncluded).flatMap((run) => sumsOf[run.id] ?? []));
   const slotsWithLosses = slots.map((slot, index) => ({
     ...slot,
-    lostPicks: sumBy(sums, ({ reasonLostPicks }) => reasonLostPicks[index] ?? 0),
+    lostPicks: sumBy(reasonSums, ({ reasonLostPicks }) => reasonLostPicks[index] ?? 0),
   }));
 
   return {
     ...summarise(sums),
     ...splitCapacity(
       sumTotals(sums),
-      reasonTotals(slotsWithLosses, sums),
+      reasonTotals(slotsWithLosses, reasonSums),
       sumBy(current, (row) => row.gapRunningCapacity),
     ),
     uncountedLooms: groupByLoom(current.filter((row) => row.uncountedCapacity > 0 && !row.hasCount))
       .size,
     targetEfficiencyPct: context.factory.targetEfficiencyPct,
     picksOutsideShifts: outside,
-    ...(await operatorsAndStyles(context, [...byOperator, ...current])),
+    operators: await summariseOperators(context, [...ended.byOperator, ...current]),
+    styles: summariseBy('styleId', [...ended.byStyle, ...current]).map(({ id, summary }) => ({
+      styleId: id,
+      name: styleNames.get(id) ?? NO_STYLE,
+      ...summary,
+    })),
     defects,
     daysOff,
     missingCounts,

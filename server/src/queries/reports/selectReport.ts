@@ -1,6 +1,9 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
 import { exportName } from '@weftwatch/domain/exportName';
 import { fieldRefusal, orNotFound } from '@weftwatch/domain/refusal';
+import { dateAt } from '@weftwatch/domain/schedule/zones';
+import { addToDate, DAY, mondayOf } from '@weftwatch/domain/time';
+import { intersection, partition, uniq } from 'es-toolkit';
 
 import { within, type Context } from '../../db/context';
 import { Shift } from '../../db/models/Shift';
@@ -50,3 +53,21 @@ export const selectReport = async (context: Context, query: Api.ReportQuery) => 
 };
 
 export type SelectedReport = Awaited<ReturnType<typeof selectReport>>;
+
+/** The same selection, with whole past weeks in place of their runs. Weeks know no shifts or operators. */
+export const inWholeWeeks = (context: Context, { query, runs, selection }: SelectedReport) => {
+  if (query.shiftId || query.operatorId) return selection;
+
+  // A run of yesterday may still be under way.
+  const yesterday = dateAt(context.factory.timeZone, context.now - DAY);
+  const [inWeeks, others] = partition(runs, ({ date }) => {
+    const monday = mondayOf(date);
+    const sunday = addToDate(monday, 6);
+    return query.from <= monday && sunday <= query.to && sunday < yesterday;
+  });
+  return {
+    ...selection,
+    endedRunIds: intersection(selection.endedRunIds, idsOf(others)),
+    mondays: uniq(inWeeks.map(({ date }) => mondayOf(date))),
+  };
+};

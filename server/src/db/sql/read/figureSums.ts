@@ -1,11 +1,13 @@
+// Sums of the cached figures of ended runs. Each reads the smallest table that can answer its filter.
+
 import type { Output } from '@weftwatch/domain/efficiency';
+import type { Woven } from '@weftwatch/domain/figures/records';
 import type { Totals } from '@weftwatch/domain/figures/totals';
+import { orNotFound } from '@weftwatch/domain/refusal';
 import { compact, range } from 'es-toolkit';
 
-import type { Connection } from '../../context';
+import type { Connection, Context } from '../../context';
 import { sql } from '../query';
-
-// Sums of the cached figures of ended runs. Each reads the smallest table that can answer its filter.
 
 export interface FigureFilter {
   endedRunIds: number[];
@@ -22,18 +24,15 @@ export interface ReasonSums {
   reasonCounts: PerReason;
 }
 
+export interface Credit {
+  operatorId: string | null;
+  styleId: string | null;
+}
+
 export const TOTALS = `
   sum(picks) AS picks, sum(metres) AS metres, sum(capacity) AS capacity,
   sum(capacity_metres) AS "capacityMetres", sum(downtime_ms)::float8 AS "downtimeMs",
   sum(idle_ms)::float8 AS "idleMs", sum(stoppage_count)::float8 AS "stoppageCount"`;
-
-const matching = ({ operatorId, styleId, loomIds }: FigureFilter) =>
-  compact([
-    'run_id = ANY($endedRunIds)',
-    operatorId && 'operator_id = $operatorId',
-    styleId && 'style_id = $styleId',
-    loomIds && 'loom_id = ANY($loomIds)',
-  ]).join(' AND ');
 
 /** Sums an array column place by place, which is several times faster than unnesting it. */
 export const perReason = (column: string, slotCount: number) =>
@@ -41,65 +40,94 @@ export const perReason = (column: string, slotCount: number) =>
     .map((place) => `sum(${column}[${place}])`)
     .join()}]`;
 
-const reasonSums = (slotCount: number) => `
-  to_json(${perReason('reason_ms', slotCount)}) AS "reasonMs",
-  to_json(${perReason('reason_counts', slotCount)}) AS "reasonCounts"`;
+const matching = (
+  { operatorId, styleId, loomIds }: FigureFilter,
+  time = 'run_id = ANY($endedRunIds)',
+) =>
+  compact([
+    time,
+    operatorId && 'operator_id = $operatorId',
+    styleId && 'style_id = $styleId',
+    loomIds && 'loom_id = ANY($loomIds)',
+  ]).join(' AND ');
 
-export const sumFiguresByRun = (connection: Connection, filter: FigureFilter, slotCount: number) =>
-  sql<Totals & ReasonSums & { runId: number; reasonLostPicks: PerReason }>(
-    connection,
-    `SELECT run_id AS "runId", ${TOTALS}, ${reasonSums(slotCount)},
-       to_json(${perReason('reason_lost_picks', slotCount)}) AS "reasonLostPicks"
-     FROM ${(filter.operatorId ?? filter.styleId ?? filter.loomIds) ? 'run_figures' : 'run_totals'}
-     WHERE ${matching(filter)} GROUP BY run_id`,
-    { ...filter },
-  );
+const rowsWithStyles = (filter: FigureFilter) =>
+  `${filter.operatorId || filter.loomIds ? 'run_figures' : 'style_figures'} WHERE ${matching(filter)}`;
 
-export interface Credit {
-  operatorId: string | null;
-  styleId: string | null;
+const rowsWithOperators = (filter: FigureFilter) =>
+  `${filter.styleId || filter.loomIds ? 'run_figures' : 'operator_figures'} WHERE ${matching(filter)}`;
+
+interface ReportSums {
+  byRun: (Totals & { runId: number })[];
+  byStyle: (Totals & Pick<Credit, 'styleId'>)[];
+  byOperator: (Totals & Pick<Credit, 'operatorId'>)[];
 }
 
-export const sumFiguresByOperatorAndStyle = (connection: Connection, filter: FigureFilter) =>
-  sql<Totals & Credit>(
+const sumsBy = (column: string, field: string, rows: string) =>
+  `(SELECT coalesce(json_agg(sums), '[]') FROM (
+     SELECT ${column} AS "${field}", ${TOTALS} FROM ${rows} GROUP BY ${column}) AS sums)`;
+
+export const sumFigures = async (connection: Connection, filter: FigureFilter) => {
+  const [sums] = await sql<ReportSums>(
     connection,
-    `SELECT operator_id AS "operatorId", style_id AS "styleId", ${TOTALS}
-     FROM ${filter.loomIds ? 'run_figures' : 'operator_figures'}
-     WHERE ${matching(filter)} GROUP BY operator_id, style_id`,
+    `SELECT ${sumsBy('run_id', 'runId', rowsWithStyles(filter))} AS "byRun",
+       ${sumsBy('style_id', 'styleId', rowsWithStyles(filter))} AS "byStyle",
+       ${sumsBy('operator_id', 'operatorId', rowsWithOperators(filter))} AS "byOperator"`,
+    { ...filter },
+  );
+  return orNotFound(sums);
+};
+
+export const sumReasons = (connection: Connection, filter: FigureFilter, slotCount: number) =>
+  sql<ReasonSums & { reasonLostPicks: PerReason }>(
+    connection,
+    `SELECT to_json(${perReason('reason_ms', slotCount)}) AS "reasonMs",
+       to_json(${perReason('reason_counts', slotCount)}) AS "reasonCounts",
+       to_json(${perReason('reason_lost_picks', slotCount)}) AS "reasonLostPicks"
+     FROM ${rowsWithStyles(filter)}`,
     { ...filter },
   );
 
-export const sumFiguresByLoomAndStyle = (
-  connection: Connection,
-  filter: FigureFilter,
-  slotCount: number,
-) =>
-  sql<Totals & ReasonSums & { loomId: string; styleId: string | null; missingCapacity: number }>(
+/** What each operator wove of each style. */
+export const sumWork = (connection: Connection, filter: FigureFilter) =>
+  sql<Woven & Credit>(
     connection,
-    `SELECT loom_id AS "loomId", style_id AS "styleId", ${TOTALS}, ${reasonSums(slotCount)},
-       sum(missing_capacity) AS "missingCapacity"
-     FROM run_figures WHERE ${matching(filter)} GROUP BY loom_id, style_id`,
+    `SELECT operator_id AS "operatorId", style_id AS "styleId", sum(picks) AS picks, sum(metres) AS metres
+     FROM run_figures WHERE ${matching(filter)} GROUP BY operator_id, style_id`,
     { ...filter },
   );
 
-export interface BeamSums extends Totals, Pick<ReasonSums, 'reasonCounts'> {
+export interface BeamSums extends Totals, ReasonSums {
   loomId: string;
   beamId: string | null;
   styleId: string | null;
 }
 
-export const sumFiguresByBeamAndStyle = (
-  connection: Connection,
-  filter: FigureFilter,
+/** For each loom and style, and with `byBeam` for each beam too. `mondays` add whole weeks to the filter's runs. */
+export const sumFiguresByLoom = (
+  context: Context,
+  filter: FigureFilter & { mondays?: string[] },
   slotCount: number,
-) =>
-  sql<BeamSums>(
-    connection,
+  { byBeam = false } = {},
+) => {
+  const columns = `loom_id, ${byBeam ? '' : 'NULL::uuid AS'} beam_id, style_id, picks, metres, capacity,
+    capacity_metres, downtime_ms, idle_ms, stoppage_count, missing_capacity, reason_ms, reason_counts`;
+
+  return sql<BeamSums & { missingCapacity: number }>(
+    context,
     `SELECT loom_id AS "loomId", beam_id AS "beamId", style_id AS "styleId", ${TOTALS},
+       sum(missing_capacity) AS "missingCapacity",
+       to_json(${perReason('reason_ms', slotCount)}) AS "reasonMs",
        to_json(${perReason('reason_counts', slotCount)}) AS "reasonCounts"
-     FROM run_figures WHERE ${matching(filter)} GROUP BY loom_id, beam_id, style_id`,
-    { ...filter },
+     FROM (
+       SELECT ${columns} FROM run_figures WHERE ${matching(filter)}
+       UNION ALL
+       SELECT ${columns} FROM week_figures
+       WHERE ${matching({ ...filter, operatorId: null }, 'factory_id = $factoryId AND monday = ANY($mondays)')}
+     ) AS figures GROUP BY loom_id, beam_id, style_id`,
+    { mondays: [], ...filter, factoryId: context.factory.id },
   );
+};
 
 /** It leaves out the time that nobody counted. */
 export const sumCountedOutputByLoom = (connection: Connection, filter: FigureFilter) =>

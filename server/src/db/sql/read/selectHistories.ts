@@ -1,88 +1,69 @@
-import { latestBelievable } from '@weftwatch/domain/limits';
 import { OPEN, type Span } from '@weftwatch/domain/spans';
-import type { FullHistory } from '@weftwatch/domain/status/changes';
-import type { History } from '@weftwatch/domain/status/history';
+import type { StatusSpan, StoppageSpan } from '@weftwatch/domain/status/history';
 
-import type { Connection, Context } from '../../context';
+import type { Connection } from '../../context';
 import { sql } from '../query';
 
-// One row of JSON for each loom is read several times faster than one row for each stoppage.
+type Column<Value> = (Value | null)[];
 
-export interface LoomSpan extends Span {
+/** A loom's stoppages and status periods, with a list for each field. A stoppage has no kind. */
+interface HistoryColumns {
   loomId: string;
+  starts: number[];
+  ends: Column<number>;
+  kinds: Column<StatusSpan['kind']>;
+  breakdowns: Column<number>;
+  reasonIds: Column<string>;
 }
 
-interface HistoryRow<Of extends History> {
-  loomId: string;
-  stoppages: Of['stoppages'] | null;
-  periods: Of['periods'] | null;
-}
+const toRecords = ({ starts, ends, kinds, breakdowns, reasonIds }: HistoryColumns) => {
+  const stoppages: StoppageSpan[] = [];
+  const periods: StatusSpan[] = [];
 
-const byLoomId = <Of extends History>(rows: HistoryRow<Of>[]) => {
-  for (const { stoppages, periods } of rows) {
-    for (const span of [...(stoppages ?? []), ...(periods ?? [])]) span.endAt ??= OPEN;
-  }
-  return new Map(rows.map((row) => [row.loomId, row]));
+  starts.forEach((startAt, place) => {
+    const kind = kinds[place];
+    const endAt = ends[place] ?? OPEN;
+    if (kind) periods.push({ kind, startAt, endAt });
+    else
+      stoppages.push({
+        startAt,
+        endAt,
+        breakdownAt: breakdowns[place] ?? null,
+        reasonId: reasonIds[place] ?? null,
+      });
+  });
+  return { stoppages, periods };
 };
 
-/** What figures need of each loom's history in a span. `briefIds` get no ended stoppages. */
+/** What figures need of some looms' histories in a span. Only `withEndedIds` get their ended stoppages. */
 export const selectHistories = async (
   connection: Connection,
   { startAt, endAt }: Span,
-  { wholeIds, briefIds }: { wholeIds: string[]; briefIds: string[] },
-) =>
-  byLoomId(
-    await sql<HistoryRow<History>>(
-      connection,
-      `SELECT wanted.id AS "loomId", stoppages, periods
-       FROM (SELECT unnest($wholeIds::uuid[]) AS id, from_ms($startAt) AS earliest_end
-             UNION ALL SELECT unnest($briefIds::uuid[]), 'infinity') AS wanted,
-       LATERAL (SELECT json_agg(stoppage) AS stoppages FROM (
-         SELECT id, to_ms(start_at) AS "startAt", to_ms(end_at) AS "endAt",
-                to_ms(breakdown_at) AS "breakdownAt", reason_id AS "reasonId"
-         FROM stoppages WHERE loom_id = wanted.id AND voided_at IS NULL
-           AND coalesce(end_at, 'infinity') >= earliest_end AND start_at < from_ms($endAt)
-         ORDER BY coalesce(end_at, 'infinity')) AS stoppage) AS stopped,
-       LATERAL (SELECT json_agg(period) AS periods FROM (
-         SELECT kind, to_ms(start_at) AS "startAt", to_ms(end_at) AS "endAt"
-         FROM status_periods WHERE loom_id = wanted.id AND voided_at IS NULL
-           AND coalesce(end_at, 'infinity') >= from_ms($startAt) AND start_at < from_ms($endAt)
-         ORDER BY start_at) AS period) AS rested
-       WHERE stoppages IS NOT NULL OR periods IS NOT NULL`,
-      { wholeIds, briefIds, startAt, endAt },
-    ),
-  );
+  loomIds: string[],
+  withEndedIds: string[],
+) => {
+  if (loomIds.length === 0) return new Map<string, never>();
 
-/** All that is stored of each loom's history, from an instant of its own until now. */
-export const selectFullHistories = async (
-  context: Context,
-  wanted: readonly { loomId: string; from: number }[],
-) =>
-  byLoomId(
-    await sql<HistoryRow<FullHistory>>(
-      context,
-      `SELECT wanted.id AS "loomId", stoppages, periods
-       FROM unnest($loomIds::uuid[], $instants::float8[]) AS wanted (id, ms),
-       LATERAL (SELECT json_agg(stoppage) AS stoppages FROM (
-         SELECT id, 'stoppage' AS kind, to_ms(start_at) AS "startAt", to_ms(end_at) AS "endAt",
-                to_ms(breakdown_at) AS "breakdownAt", reason_id AS "reasonId", note,
-                entered_by AS "enteredBy", floor_stop_id AS "floorStopId",
-                ended_by AS "endedBy", reported, explained_by AS "explainedBy"
-         FROM stoppages WHERE loom_id = wanted.id AND voided_at IS NULL
-           AND coalesce(end_at, 'infinity') >= from_ms(ms)
-             AND (end_at IS NULL OR start_at <= from_ms($latest))
-           ORDER BY coalesce(end_at, 'infinity')) AS stoppage) AS stopped,
-       LATERAL (SELECT json_agg(period) AS periods FROM (
-         SELECT id, kind, to_ms(start_at) AS "startAt", to_ms(end_at) AS "endAt"
-         FROM status_periods WHERE loom_id = wanted.id AND voided_at IS NULL
-           AND coalesce(end_at, 'infinity') >= from_ms(ms)
-             AND (end_at IS NULL OR start_at <= from_ms($latest))
-           ORDER BY start_at) AS period) AS rested
-       WHERE stoppages IS NOT NULL OR periods IS NOT NULL`,
-      {
-        latest: latestBelievable(context.now),
-        loomIds: wanted.map(({ loomId }) => loomId),
-        instants: wanted.map(({ from }) => from),
-      },
-    ),
+  // PostgreSQL writes lists, and Node reads them, several times faster than a row for each stoppage.
+  const rows = await sql<HistoryColumns>(
+    connection,
+    `SELECT loom_id AS "loomId", json_agg(to_ms(start_at)::bigint) AS starts,
+       json_agg(to_ms(end_at)::bigint) AS ends, json_agg(kind) AS kinds,
+       json_agg(to_ms(breakdown_at)) AS breakdowns, json_agg(reason_id) AS "reasonIds"
+     FROM (
+       SELECT loom_id, start_at, end_at, NULL AS kind, breakdown_at, reason_id FROM stoppages
+       WHERE loom_id = ANY($withEndedIds) AND voided_at IS NULL AND end_at IS NOT NULL
+         AND coalesce(end_at, 'infinity') >= from_ms($startAt)
+       UNION ALL
+       SELECT loom_id, start_at, end_at, NULL, breakdown_at, reason_id FROM stoppages
+       WHERE loom_id = ANY($loomIds) AND end_at IS NULL
+       UNION ALL
+       SELECT loom_id, start_at, end_at, kind, NULL, NULL FROM status_periods
+       WHERE loom_id = ANY($loomIds) AND voided_at IS NULL
+         AND coalesce(end_at, 'infinity') >= from_ms($startAt)
+     ) AS record
+     WHERE start_at < from_ms($endAt) GROUP BY loom_id`,
+    { loomIds, withEndedIds, startAt, endAt },
   );
+  return new Map(rows.map((row) => [row.loomId, toRecords(row)]));
+};

@@ -8,10 +8,15 @@ import {
 } from 'sequelize';
 
 import type { Run } from './Run';
+import type { Style } from './Style';
 
-/** A run's `RunFigure`s summed, for a report on the whole floor. */
-export class RunTotal extends Model<InferAttributes<RunTotal>, InferCreationAttributes<RunTotal>> {
+/** A run's `RunFigure`s summed for each style, for a report on the whole floor. */
+export class StyleFigure extends Model<
+  InferAttributes<StyleFigure>,
+  InferCreationAttributes<StyleFigure>
+> {
   declare runId: ForeignKey<Run['id']>;
+  declare styleId: ForeignKey<Style['id']> | null;
   declare picks: number;
   declare metres: number;
   declare capacity: number;
@@ -24,9 +29,10 @@ export class RunTotal extends Model<InferAttributes<RunTotal>, InferCreationAttr
   declare reasonLostPicks: number[];
 
   static bindTo(sequelize: Sequelize) {
-    RunTotal.init(
+    StyleFigure.init(
       {
-        runId: { type: DataTypes.INTEGER, allowNull: false, primaryKey: true },
+        runId: { type: DataTypes.INTEGER, allowNull: false },
+        styleId: { type: DataTypes.UUID, allowNull: true },
         picks: { type: DataTypes.DOUBLE, allowNull: false },
         metres: { type: DataTypes.DOUBLE, allowNull: false },
         capacity: { type: DataTypes.DOUBLE, allowNull: false },
@@ -38,7 +44,9 @@ export class RunTotal extends Model<InferAttributes<RunTotal>, InferCreationAttr
         reasonCounts: { type: DataTypes.ARRAY(DataTypes.DOUBLE), allowNull: false },
         reasonLostPicks: { type: DataTypes.ARRAY(DataTypes.DOUBLE), allowNull: false },
       },
-      { sequelize, tableName: 'run_totals' },
+      { sequelize, tableName: 'style_figures' },
     );
+    // The table has no key, and Sequelize would add one.
+    StyleFigure.removeAttribute('id');
   }
 }
