@@ -1,9 +1,8 @@
 import { SECOND } from '@weftwatch/domain/time';
 import { sum } from 'es-toolkit';
-import { AppState } from 'react-native';
 
 import { drop, slowReply } from '@/tests/app/support/network';
-import { phoneOf } from '@/tests/app/support/phone';
+import { moveApp, phoneOf } from '@/tests/app/support/phone';
 import { holdTimers, runAs, startRuntime } from '@/tests/app/support/runtime';
 import { aWorkingMill, serverForFile } from '@/tests/app/support/server';
 
@@ -12,8 +11,6 @@ import { keysUnder } from './storage/stores';
 
 const server = serverForFile();
 const { ok } = backend;
-
-const moveApp = (state) => AppState.addEventListener.mock.lastCall[1](state);
 
 /** What the phone would open on with no network, if it died now. */
 const afterDying = (app) => {
@@ -35,7 +32,7 @@ describe('sending starts again', () => {
     const app = await runAs(server, operator);
     const mend = app.phone.disturb('POST /production', drop);
     await app.count(loom, 500, shifts.A);
-    await app.runtime.ofMember.sync.fetch();
+    await app.runtime.memberRuntime.sync.fetch();
     mend();
 
     await happen(app.phone);

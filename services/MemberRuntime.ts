@@ -51,7 +51,7 @@ export class MemberRuntime {
 
   afterSending({ wentThrough }: { wentThrough: boolean }) {
     this.save();
-    // If sending went otherwise than the banner says, a fetch finds out which is right.
+    // If sending and the banner disagree about the connection, a fetch settles it.
     if (wentThrough !== Boolean(this.parts.store.getState().connection.isReached))
       void this.sync.fetch();
   }

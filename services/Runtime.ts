@@ -29,14 +29,14 @@ export class Runtime {
   readonly outbox: Outbox;
   readonly outcomes = new WriteOutcomes();
   /** That of the member who is using the phone or, on a shared device, who used it last. */
-  ofMember: MemberRuntime | null = null;
+  memberRuntime: MemberRuntime | null = null;
   private isStopped = false;
 
   constructor(readonly services: AppServices) {
     this.account = new Account(services, (state) => this.handleAccountChange(state));
     this.store = createStore({
       send: this.account.send,
-      onChanged: () => void this.ofMember?.sync.fetch(),
+      onChanged: () => void this.memberRuntime?.sync.fetch(),
     });
     this.device = new SharedDevice(services, this.account, (crew) =>
       this.store.dispatch(crewChanged(crew)),
@@ -58,12 +58,12 @@ export class Runtime {
   watch() {
     this.isStopped = false;
     const wake = () => {
-      this.ofMember?.wake();
+      this.memberRuntime?.wake();
       this.sendWhatWaits();
     };
     const stopWatchingNetwork = this.services.network.onChange(wake);
     const appState = AppState.addEventListener('change', (state) => {
-      if (state !== 'active') return this.ofMember?.save();
+      if (state !== 'active') return this.memberRuntime?.save();
       this.store.dispatch(api.internalActions.onFocus());
       wake();
     });
@@ -90,12 +90,12 @@ export class Runtime {
       onStall: (isStalled) => store.dispatch(stallChanged(isStalled)),
       onChange: (writes) => store.dispatch(outboxChanged(writes)),
       onAttempt: (write, attempt) => {
-        if (attempt.outcome === 'sent') this.ofMember?.sync.takeReply(write, attempt.result);
+        if (attempt.outcome === 'sent') this.memberRuntime?.sync.takeReply(write, attempt.result);
         const isOwn = write.author.userId === account.member?.userId;
         if (isOwn || attempt.outcome === 'waiting') this.outcomes.report(write, attempt);
       },
       onPause: (isAnyWaiting) => {
-        if (this.ofMember) this.ofMember.afterSending({ wentThrough: !isAnyWaiting });
+        if (this.memberRuntime) this.memberRuntime.afterSending({ wentThrough: !isAnyWaiting });
         else this.outbox.forgetSent();
         this.sendSignOuts();
       },
@@ -117,28 +117,32 @@ export class Runtime {
   }
 
   private closeMemberRuntime() {
-    this.ofMember?.close();
-    this.ofMember = null;
+    this.memberRuntime?.close();
+    this.memberRuntime = null;
+  }
+
+  /** Between two operators, a shared device keeps its floor current for whoever comes next. */
+  private keepsMemberRuntime({ member }: AccountState) {
+    const { session, kept } = this.account;
+    const itsSession = this.memberRuntime?.parts.session ?? null;
+    return session ? itsSession === session && member !== null : kept.isStaying(itsSession);
   }
 
   private async handleAccountChange(state: AccountState) {
     const { services, store, clock, device } = this;
     const { session, kept } = this.account;
 
-    // Between two operators, a shared device keeps its floor current for whoever comes next.
-    const running = this.ofMember?.parts.session ?? null;
-    const goesOn = session ? running === session && state.member : kept.isStaying(running);
-    if (device.isShared) this.ofMember?.save();
-    if (!goesOn) this.closeMemberRuntime();
+    if (device.isShared) this.memberRuntime?.save();
+    if (!this.keepsMemberRuntime(state)) this.closeMemberRuntime();
 
-    const reader = session ? { session, member: state.member } : kept.lastStaying;
-    if (reader?.member && !this.ofMember && !this.isStopped) {
-      this.ofMember = new MemberRuntime(
-        { services, store, clock, session: reader.session },
-        reader.member,
+    const floorOwner = session ? { session, member: state.member } : kept.lastStaying;
+    if (floorOwner?.member && !this.memberRuntime && !this.isStopped) {
+      this.memberRuntime = new MemberRuntime(
+        { services, store, clock, session: floorOwner.session },
+        floorOwner.member,
         this.outbox,
       );
-      await this.ofMember.open();
+      await this.memberRuntime.open();
       if (this.account.session !== session) return;
     }
 

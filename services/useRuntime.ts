@@ -12,5 +12,5 @@ export const useRuntime = () => {
 
 export const useFetchFloor = () => {
   const runtime = useRuntime();
-  return async () => runtime.ofMember?.sync.fetch();
+  return async () => runtime.memberRuntime?.sync.fetch();
 };

@@ -1,3 +1,4 @@
+import { alertRulesSchema } from '@weftwatch/domain/contracts/alerts';
 import { problem } from '@weftwatch/domain/messages/catalogue';
 import { z } from 'zod';
 
@@ -44,3 +45,8 @@ export const typedMoney = z
   .transform((typed) => typed.replace(/^\s*(rs\.?|\p{Sc})|\/-\s*$/giu, ''))
   .pipe(typedDecimal)
   .transform(String);
+
+/** The minutes of an alert rule that may be left off. */
+export const optionalMinutes = unlessBlank(
+  typedWhole.pipe(alertRulesSchema.shape.stopMinutes),
+).transform((minutes) => minutes ?? null);

@@ -4,6 +4,8 @@ import { getLocales } from 'expo-localization';
 
 import { i18n } from '@/locales';
 
+import { formatTenths, formatWhole } from './numbers';
+
 /** Short facts on one line. Those that are missing are left out. */
 export const joinFacts = (...facts: (string | false | null | undefined)[]) =>
   facts.filter(Boolean).join(' · ');
@@ -43,3 +45,28 @@ export const describeLength = (
   { startAt, endAt }: { startAt: string; endAt: string | null },
   now: number,
 ) => describeDuration((endAt ? Date.parse(endAt) : now) - Date.parse(startAt));
+
+export const hallName = (hall: string) => hall || i18n.t('looms.noHall');
+
+/** "2 h 15 min", or nothing under an hour. */
+export const inHours = (minutes: number) => {
+  const whole = Math.round(minutes);
+  return whole < 60
+    ? undefined
+    : i18n.t('units.hoursMinutes', {
+        hours: formatWhole(Math.floor(whole / 60)),
+        minutes: whole % 60,
+      });
+};
+
+export const describeMinutes = (minutes: number) => {
+  const exact = i18n.t('units.minutes', { minutes: formatTenths(minutes) });
+  const hours = inHours(minutes);
+  return hours ? `${exact} (${hours})` : exact;
+};
+
+export const describeMetres = (metres: number) =>
+  i18n.t('units.metres', { value: formatTenths(metres) });
+
+export const describePicks = (picks: number) =>
+  i18n.t('units.picks', { value: formatWhole(picks) });

@@ -13,7 +13,10 @@ import { FetchedAlerts } from '@/components/pages/alerts/FetchedAlerts';
 import { selectLooms } from '@/services/floor/selectors';
 import { useAppSelector, usePlan } from '@/services/redux/hooks';
 
+const MOST_WITHOUT_FILTERS = 5;
+
 export const AlertsScreen = () => {
+  const plan = usePlan();
   const { t } = useTranslation();
   const [list, setList] = useState<'active' | 'resolved'>('active');
 
@@ -29,8 +32,14 @@ export const AlertsScreen = () => {
     loomId: loomId ?? undefined,
   };
 
+  const isFiltered = Object.values(filter).some(Boolean);
+  const isLong = useAppSelector(
+    (state) => state.snapshot.alerts.items.length > MOST_WITHOUT_FILTERS,
+  );
+  const types = alertTypeSchema.options.filter((value) => plan?.hasGateways || value !== 'offline');
+
   return (
-    <LiveScreen title={t('alerts.title')} subtitle={usePlan()?.factory.name} scroll={false}>
+    <LiveScreen title={t('alerts.title')} subtitle={plan?.factory.name} scroll={false}>
       <Toolbar>
         <Segments
           label={t('alerts.title')}
@@ -41,28 +50,30 @@ export const AlertsScreen = () => {
           value={list}
           onChange={setList}
         />
-        <ChipRow>
-          <PickerChip
-            label={t('alerts.filterByType')}
-            options={[
-              { value: null, label: t('alerts.allTypes') },
-              ...alertTypeSchema.options.map((value) => ({
-                value,
-                label: t(`alerts.type.${value}`),
-              })),
-            ]}
-            value={type}
-            onChange={setType}
-          />
-          <PickerChip
-            label={t('alerts.filterByLoom')}
-            options={[{ value: null, label: t('alerts.allLooms') }, ...looms]}
-            value={loomId}
-            onChange={setLoomId}
-          />
-        </ChipRow>
+        {(isFiltered || isLong) && (
+          <ChipRow>
+            <PickerChip
+              label={t('alerts.filterByType')}
+              options={[
+                { value: null, label: t('alerts.allTypes') },
+                ...types.map((value) => ({
+                  value,
+                  label: t(`alerts.type.${value}`),
+                })),
+              ]}
+              value={type}
+              onChange={setType}
+            />
+            <PickerChip
+              label={t('alerts.filterByLoom')}
+              options={[{ value: null, label: t('alerts.allLooms') }, ...looms]}
+              value={loomId}
+              onChange={setLoomId}
+            />
+          </ChipRow>
+        )}
       </Toolbar>
-      {Object.values(filter).some(Boolean) ? <FetchedAlerts filter={filter} /> : <ActiveAlerts />}
+      {isFiltered ? <FetchedAlerts filter={filter} /> : <ActiveAlerts />}
     </LiveScreen>
   );
 };

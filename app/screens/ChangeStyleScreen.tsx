@@ -12,7 +12,8 @@ import { LeaveGuard } from '@/components/layout/LeaveGuard';
 import { LiveScreen } from '@/components/layout/LiveScreen';
 import { useSaveForm } from '@/components/layout/useSaveForm';
 import { LoomPicker } from '@/components/pages/looms/LoomPicker';
-import { toastSaved, useFloorWrite } from '@/components/pages/outbox/useFloorWrite';
+import { toastSaved } from '@/components/pages/outbox/toastSaved';
+import { useFloorWrite } from '@/components/pages/outbox/useFloorWrite';
 import { PeriodFields } from '@/components/pages/periods/PeriodFields';
 import { usePeriod } from '@/components/pages/periods/usePeriod';
 import { useStyleOptions } from '@/components/pages/styles/useStyleOptions';
@@ -85,7 +86,7 @@ export const ChangeStyleScreen = ({ navigation, route }: ScreenProps<'ChangeStyl
           tone: loom.styleId === styleId ? tones.info : undefined,
         })}
       />
-      <LeaveGuard isDirty={!!chosenIds?.length && !isSaved} />
+      <LeaveGuard isDirty={(!!chosenIds?.length || form.isDirty || period.isDirty) && !isSaved} />
     </LiveScreen>
   );
 };

@@ -9,13 +9,18 @@ import { FloorGrid } from '@/components/pages/floor/FloorGrid';
 import { FloorMenu } from '@/components/pages/floor/FloorMenu';
 import { JumpSheet } from '@/components/pages/floor/JumpSheet';
 import { Overview } from '@/components/pages/floor/Overview';
-import { usePlan } from '@/services/redux/hooks';
+import { selectLooms } from '@/services/floor/selectors';
+import { useAppSelector, usePlan } from '@/services/redux/hooks';
+
+// So few tiles are found sooner by eye than by their number.
+const MOST_LOOMS_WITHOUT_JUMP = 12;
 
 export const FloorScreen = () => {
   const { t } = useTranslation();
   const [filter, setFilter] = useState(EVERYTHING);
   const [isOverview, setIsOverview] = useState(false);
   const [sheet, setSheet] = useState<'menu' | 'jump' | null>(null);
+  const isLarge = useAppSelector((state) => selectLooms(state).length > MOST_LOOMS_WITHOUT_JUMP);
   const isWallBoard = isOverview && isTablet();
   const Looms = isOverview ? Overview : FloorGrid;
 
@@ -24,6 +29,7 @@ export const FloorScreen = () => {
       title={t('floor.title')}
       subtitle={usePlan()?.factory.name}
       leading={
+        isLarge &&
         !isWallBoard && (
           <IconButton icon="magnify" label={t('floor.jump')} onPress={() => setSheet('jump')} />
         )

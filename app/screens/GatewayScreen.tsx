@@ -10,8 +10,8 @@ import { Notice } from '@/components/common/Notice';
 import { Fetched } from '@/components/layout/Fetched';
 import { LiveScreen } from '@/components/layout/LiveScreen';
 import { useFollowFloor } from '@/components/layout/useFollowFloor';
-import { describeProblem } from '@/components/pages/gateways/describeProblem';
 import { GatewayLoomRow } from '@/components/pages/gateways/GatewayLoomRow';
+import { describeLastHeard, describeProblem } from '@/components/pages/gateways/gatewayWords';
 import {
   useEditGatewayMutation,
   useGatewayLoomsQuery,
@@ -39,10 +39,7 @@ export const GatewayScreen = ({ navigation, route }: ScreenProps<'Gateway'>) => 
   return (
     <LiveScreen
       title={gateway?.name ?? t('gateways.title')}
-      subtitle={
-        gateway &&
-        `${t('gateways.lastHeard')}: ${gateway.lastSeen ? whenOf(gateway.lastSeen) : t('gateways.neverHeard')}`
-      }
+      subtitle={gateway && describeLastHeard(gateway, whenOf)}
       action={
         canEdit && (
           <IconButton

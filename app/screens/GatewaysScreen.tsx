@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { describeProblem } from '@/components/pages/gateways/describeProblem';
+import { describeLastHeard, describeProblem } from '@/components/pages/gateways/gatewayWords';
 import { NewGatewaySheet } from '@/components/pages/gateways/NewGatewaySheet';
 import { useGatewaysQuery } from '@/components/pages/gateways/services/api';
 import { SettingsList } from '@/components/pages/settings/SettingsList';
@@ -22,13 +22,13 @@ export const GatewaysScreen = () => {
       empty={{ title: t('gateways.empty'), message: t('gateways.emptyHint') }}
       query={useGatewaysQuery()}
       describe={(gateway) => {
-        const { name, loomIds, lastSeen, revoked } = gateway;
+        const { name, loomIds, revoked } = gateway;
         const warning = describeProblem(gateway);
         return {
           title: name,
           subtitle: joinFacts(
             t('units.looms', { count: loomIds.length }),
-            `${t('gateways.lastHeard')}: ${lastSeen ? whenOf(lastSeen) : t('gateways.neverHeard')}`,
+            describeLastHeard(gateway, whenOf),
           ),
           ...(warning && { warning, icon: 'alert-outline', iconTone: tones.error }),
           outOfUse: revoked && t('gateways.revoked'),

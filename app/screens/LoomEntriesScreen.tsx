@@ -15,6 +15,7 @@ import { StoppageEntries } from '@/components/pages/corrections/StoppageEntries'
 import { useAnyLoom } from '@/components/pages/loomDetail/useAnyLoom';
 import type { ScreenProps } from '@/constants/routes';
 import type { LoomView } from '@/services/floor/selectors';
+import { usePlan } from '@/services/redux/hooks';
 
 const RepairEntries = ({ loom }: { loom: LoomView }) => (
   <StoppageEntries loom={loom} kind="breakdown" />
@@ -38,8 +39,18 @@ export const LoomEntriesScreen = ({ route }: ScreenProps<'LoomEntries'>) => {
     route.params.list ?? (loom?.gatewayId ? 'stoppages' : 'counts'),
   );
   const List = lists[name];
+  const plan = usePlan();
+  const inUse = compact<ListName | false | undefined>([
+    'counts',
+    'stoppages',
+    plan?.hasFitters && 'repairs',
+    'idle',
+    'defects',
+    plan?.hasBeams && 'beams',
+    !!plan?.styles.length && 'setups',
+  ]);
   // The list that was asked for comes first, or its chip could be out of view.
-  const offered = union(compact([route.params.list]), Object.keys(lists) as ListName[]);
+  const offered = union(compact([route.params.list]), inUse);
 
   return (
     <LiveScreen title={t('entries.title')} subtitle={loom?.code} scroll={false}>

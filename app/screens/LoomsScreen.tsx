@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SheetButton } from '@/components/common/SheetButton';
 import { describeSetup } from '@/components/pages/looms/density';
-import { LoomSheet } from '@/components/pages/looms/LoomSheet';
+import { EditLoomSheet } from '@/components/pages/looms/EditLoomSheet';
 import { RenameHallSheet } from '@/components/pages/looms/RenameHallSheet';
 import { useLoomsQuery } from '@/components/pages/looms/services/api';
 import { SettingsList } from '@/components/pages/settings/SettingsList';
@@ -37,7 +37,7 @@ export const LoomsScreen = () => {
           )
         );
       }}
-      renderSheet={(loom, onClose) => <LoomSheet loom={loom} onClose={onClose} />}
+      renderSheet={(loom, onClose) => <EditLoomSheet loom={loom} onClose={onClose} />}
     />
   );
 };

@@ -37,7 +37,7 @@ export const MyEarningsScreen = () => {
   return (
     <LiveScreen
       title={t('earnings.mine')}
-      subtitle={useMember()?.name}
+      subtitle={useMember()?.shownName}
       width="wide"
       onRefresh={(range ? query : periods).refetch}
     >

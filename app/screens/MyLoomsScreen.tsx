@@ -14,7 +14,7 @@ export const MyLoomsScreen = () => {
   return (
     <LiveScreen
       title={t('myLooms.title')}
-      subtitle={useMember()?.name}
+      subtitle={useMember()?.shownName}
       action={
         isShared && (
           <Button

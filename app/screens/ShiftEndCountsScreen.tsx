@@ -9,7 +9,7 @@ import { RunChoice } from '@/components/pages/production/RunChoice';
 import { useLikelyRun } from '@/components/pages/production/useLikelyRun';
 import { CountRound } from '@/components/pages/shiftEnd/CountRound';
 import type { ScreenProps } from '@/constants/routes';
-import { runKey } from '@/services/floor/runs';
+import { isSameRun, runKey } from '@/services/floor/runs';
 import { selectLooms } from '@/services/floor/selectors';
 import { useAccess } from '@/services/floor/useAccess';
 import { useFactoryTime } from '@/services/floor/useFactoryTime';
@@ -25,11 +25,11 @@ export const ShiftEndCountsScreen = ({ route }: ScreenProps<'ShiftEndCounts'>) =
   const { runs, likely } = useLikelyRun(manual);
 
   // Chosen once: the bell may ring, or the last count come in, in the middle of a round.
-  const [chosenKey, setChosenKey] = useState(runKey(likely ?? {}));
+  const [chosen, setChosen] = useState(likely);
   const [hall, setHall] = useState(
     manual.find((loom) => loom.hall === route.params.hall)?.hall ?? null,
   );
-  const run = runs.find((other) => runKey(other) === chosenKey) ?? runs.at(-1);
+  const run = runs.find((other) => isSameRun(other, chosen)) ?? runs.at(-1);
 
   return (
     <LiveScreen
@@ -47,7 +47,7 @@ export const ShiftEndCountsScreen = ({ route }: ScreenProps<'ShiftEndCounts'>) =
           )}
         >
           {isSupervisor && <HallChips among={manual} value={hall} onChange={setHall} />}
-          <RunChoice runs={runs} value={run} onChange={(chosen) => setChosenKey(runKey(chosen))} />
+          <RunChoice runs={runs} value={run} onChange={setChosen} />
         </CountRound>
       ) : (
         <EmptyState icon="counter" title={t('shiftEnd.empty')} message={t('shiftEnd.emptyHint')} />

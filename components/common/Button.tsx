@@ -32,7 +32,6 @@ export interface Action {
 interface ButtonProps extends Action {
   variant?: keyof typeof variants;
   size?: keyof typeof contentSizes;
-  loading?: boolean;
   disabled?: boolean;
   /** For when several buttons share a label: "Stop L01". */
   accessibilityLabel?: string;
@@ -46,13 +45,11 @@ export const Button = ({
   onPress,
   variant = 'primary',
   size = 'main',
-  loading = false,
   disabled = false,
   accessibilityLabel = label,
   style,
 }: ButtonProps) => {
   const { press, busy } = useSinglePress(onPress);
-  const waiting = loading || busy;
   const colors = variants[variant];
   const ink = disabled ? palette.muted : colors.ink;
   const backgroundColor = disabled ? colors.disabledFill : colors.fill;
@@ -60,15 +57,15 @@ export const Button = ({
   return (
     <Touchable
       aria-label={accessibilityLabel}
-      aria-busy={waiting}
-      disabled={disabled || waiting}
+      aria-busy={busy}
+      disabled={disabled || busy}
       haptic={size === 'glove'}
       onDark={ink === palette.onPrimary}
       onPress={press}
       style={[styles.button, styles[size], { backgroundColor }, style]}
     >
-      {waiting && <ActivityIndicator color={ink} aria-hidden />}
-      {icon && !waiting && <Icon name={icon} size={contentSizes[size].icon} color={ink} />}
+      {busy && <ActivityIndicator color={ink} aria-hidden />}
+      {icon && !busy && <Icon name={icon} size={contentSizes[size].icon} color={ink} />}
       <Text variant={contentSizes[size].text} color={ink} align="center" style={styles.label}>
         {label}
       </Text>

@@ -4,11 +4,12 @@ import { Calendar } from 'react-native-paper-dates';
 import { sizes } from '@/constants/theme';
 
 import { describeDate, fromCalendarDay, toCalendarDay } from './calendarDates';
-import { FieldButton, type ChosenFieldProps } from './FieldButton';
+import type { FieldWords } from './Field';
+import { FieldButton } from './FieldButton';
 import { Sheet } from './Sheet';
 import { useCalendarProps, type DateBounds } from './useCalendarProps';
 
-interface DateFieldProps extends ChosenFieldProps, DateBounds {
+interface DateFieldProps extends FieldWords, DateBounds {
   /** `YYYY-MM-DD`. */
   value?: string;
   onChange: (date: string) => void;

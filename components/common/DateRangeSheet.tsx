@@ -18,7 +18,7 @@ interface TappedDays {
 const rangeOf = ({ startDate, endDate }: TappedDays): DateRange | undefined =>
   startDate && { from: fromCalendarDay(startDate), to: fromCalendarDay(endDate ?? startDate) };
 
-interface DateRangeSheetProps extends DateBounds {
+interface DateRangeSheetProps extends Pick<DateBounds, 'max'> {
   title: string;
   value?: DateRange;
   maxDays?: number;
@@ -29,14 +29,13 @@ interface DateRangeSheetProps extends DateBounds {
 export const DateRangeSheet = ({
   title,
   value,
-  min,
   max,
   maxDays,
   onChange,
   onClose,
 }: DateRangeSheetProps) => {
   const { t } = useTranslation();
-  const calendarProps = useCalendarProps({ min, max });
+  const calendarProps = useCalendarProps({ max });
   const [days, setDays] = useState<TappedDays>({
     startDate: toCalendarDay(value?.from),
     endDate: toCalendarDay(value?.to),

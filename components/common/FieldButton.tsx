@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { opacities, palette, radii, sizes, spacing } from '@/constants/theme';
+import { palette, radii, sizes, spacing } from '@/constants/theme';
 
 import { Field, type FieldWords } from './Field';
 import { Icon, type IconName } from './Icon';
@@ -9,12 +9,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useFieldBox } from './useFieldBox';
 
-export interface ChosenFieldProps extends FieldWords {
-  placeholder?: string;
-  disabled?: boolean;
-}
-
-interface FieldButtonProps extends ChosenFieldProps {
+interface FieldButtonProps extends FieldWords {
   /** What is chosen now, in words. */
   text?: string;
   icon?: IconName;
@@ -24,28 +19,25 @@ interface FieldButtonProps extends ChosenFieldProps {
 /** Looks like a text field, and opens the sheet in which its value is chosen. */
 export const FieldButton = ({
   text,
-  placeholder,
   icon = 'chevron-down',
-  disabled,
   onPress,
   ...words
 }: FieldButtonProps) => {
   const { t } = useTranslation();
   const { backgroundColor, height } = useFieldBox();
-  const shown = text ?? placeholder ?? t('common.choose');
+  const shown = text ?? t('common.choose');
 
   return (
     <Field {...words}>
       <Touchable
         aria-label={words.label}
         aria-valuetext={shown}
-        disabled={disabled}
+
         onPress={onPress}
         style={[
           styles.box,
           { backgroundColor, minHeight: height },
           !!words.error && styles.invalid,
-          disabled && styles.disabled,
         ]}
       >
         <Text tone={text ? 'default' : 'muted'} style={styles.text}>
@@ -70,6 +62,5 @@ const styles = StyleSheet.create({
     borderColor: palette.outline,
   },
   invalid: { borderWidth: sizes.borderStrong, borderColor: palette.destructive },
-  disabled: { opacity: opacities.disabled },
   text: { flex: 1 },
 });

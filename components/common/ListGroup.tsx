@@ -8,13 +8,11 @@ import { Text } from './Text';
 
 interface ListGroupProps {
   title?: string;
-  /** A line of explanation under the card. */
-  hint?: string;
   children: ReactNode;
 }
 
 /** A few rows in one card. For a list that can grow long, use `GroupedList`. */
-export const ListGroup = ({ title, hint, children }: ListGroupProps) => (
+export const ListGroup = ({ title, children }: ListGroupProps) => (
   <View style={styles.group}>
     {!!title && (
       <Text variant="smallStrong" tone="muted" role="heading" style={styles.aside}>
@@ -31,11 +29,6 @@ export const ListGroup = ({ title, hint, children }: ListGroupProps) => (
           </Fragment>
         ))}
     </View>
-    {!!hint && (
-      <Text variant="caption" tone="muted" style={styles.aside}>
-        {hint}
-      </Text>
-    )}
   </View>
 );
 

@@ -7,11 +7,8 @@ import { palette, sizes } from '@/constants/theme';
 
 const MARGIN = 30;
 
-interface MarkProps {
-  size?: number;
-}
-
-export const Mark = ({ size = sizes.emblem }: MarkProps) => {
+export const Mark = () => {
+  const size = sizes.emblem;
   const { t } = useTranslation();
 
   return (

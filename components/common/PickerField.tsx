@@ -1,11 +1,12 @@
 import { useState } from 'react';
 
-import { FieldButton, type ChosenFieldProps } from './FieldButton';
+import type { FieldWords } from './Field';
+import { FieldButton } from './FieldButton';
 import type { OptionValue } from './option';
 import type { PickerOption } from './PickerList';
 import { PickerSheet } from './PickerSheet';
 
-interface PickerFieldProps<Value> extends ChosenFieldProps {
+interface PickerFieldProps<Value> extends FieldWords {
   options: readonly PickerOption<Value>[];
   value?: Value | null;
   onChange: (value: Value) => void;

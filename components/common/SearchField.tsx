@@ -6,13 +6,11 @@ import { Input } from './Input';
 interface SearchFieldProps {
   value: string;
   onChangeText: (text: string) => void;
-  /** Also the placeholder. */
-  label?: string;
 }
 
-export const SearchField = ({ value, onChangeText, label }: SearchFieldProps) => {
+export const SearchField = ({ value, onChangeText }: SearchFieldProps) => {
   const { t } = useTranslation();
-  const prompt = label ?? t('common.search');
+  const prompt = t('common.search');
 
   return (
     <Input

@@ -4,7 +4,7 @@ import { Switch } from 'react-native-paper';
 import { RowContent, type RowContentProps } from './RowContent';
 import { Touchable } from './Touchable';
 
-interface SwitchRowProps extends Pick<RowContentProps, 'title' | 'subtitle' | 'icon' | 'disabled'> {
+interface SwitchRowProps extends Pick<RowContentProps, 'title' | 'subtitle' | 'icon'> {
   value: boolean;
   onChange: (value: boolean) => void;
 }
@@ -16,7 +16,7 @@ export const SwitchRow = ({ value, onChange, ...content }: SwitchRowProps) => (
     aria-label={content.title}
     aria-checked={value}
     accessibilityHint={content.subtitle}
-    disabled={content.disabled}
+
     onPress={() => onChange(!value)}
   >
     <RowContent

@@ -8,7 +8,6 @@ const textColors = {
   default: palette.text,
   muted: palette.muted,
   primary: palette.primary,
-  link: palette.link,
   inverse: palette.onPrimary,
   success: tones.success.text,
   warning: tones.warning.text,

@@ -1,5 +1,7 @@
+import { endOfMonth } from 'date-fns/endOfMonth';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
+import { startOfMonth } from 'date-fns/startOfMonth';
 
 import { dateLocale } from '@/utils/words';
 
@@ -27,3 +29,8 @@ export const describeRange = ({ from, to }: DateRange, language: string) =>
   from === to
     ? describeDate(from, language)
     : `${describeDate(from, language)} – ${describeDate(to, language)}`;
+
+export const monthOf = (date: string): DateRange => ({
+  from: fromCalendarDay(startOfMonth(parseISO(date))),
+  to: fromCalendarDay(endOfMonth(parseISO(date))),
+});

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing, widths } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 
-import { useColumnCount } from './useColumnCount';
+import { useIsWide } from './useColumnCount';
 
 interface ColumnsProps {
   left: ReactNode;
@@ -13,7 +13,7 @@ interface ColumnsProps {
 
 /** Side by side in a wide `Screen` on a tablet. On a phone, `right` follows below `left`. */
 export const Columns = ({ left, right, tight }: ColumnsProps) => {
-  const sideBySide = useColumnCount(widths.column) > 1;
+  const sideBySide = useIsWide();
   const column = [styles.stack, sideBySide && styles.half];
 
   return (

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/common/Notice';
-import { describeError, failureOf } from '@/services/api/failure';
+import { describeError } from '@/services/api/describeError';
+import { failureOf } from '@/services/api/failure';
 
 interface ErrorNoticeProps {
   error: unknown;

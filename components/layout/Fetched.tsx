@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ErrorState } from '@/components/common/ErrorState';
 import { Loading } from '@/components/common/Loading';
-import { describeError } from '@/services/api/failure';
+import { describeError } from '@/services/api/describeError';
 
 import { AgeNotice } from './AgeNotice';
 

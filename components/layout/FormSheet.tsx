@@ -11,6 +11,8 @@ interface FormSheetProps {
   title: string;
   subtitle?: string;
   form: { isDirty: boolean; error: unknown; submit: () => Promise<unknown> };
+  /** Something was entered outside the form, such as a time. */
+  alsoDirty?: boolean;
   saveLabel?: string;
   canSave?: boolean;
   glove?: boolean;
@@ -23,6 +25,7 @@ interface FormSheetProps {
 /** A sheet with a form in it. What went wrong shows above the button, which is always in view. */
 export const FormSheet = ({
   form,
+  alsoDirty,
   saveLabel,
   canSave = true,
   glove,
@@ -33,7 +36,7 @@ export const FormSheet = ({
   return (
     <Sheet
       {...sheetProps}
-      dirty={form.isDirty}
+      dirty={form.isDirty || alsoDirty}
       footer={
         <>
           <ErrorNotice error={form.error} />

@@ -27,7 +27,7 @@ export const useTabBarOptions = (): BottomTabNavigationOptions => {
 export const tabOptions = (
   title: string,
   icon: IconName,
-  activeIcon = icon,
+  activeIcon: IconName,
 ): BottomTabNavigationOptions => ({
   title,
   tabBarAccessibilityLabel: title,

@@ -1,7 +1,7 @@
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useFontScale } from '@/components/common/useFontScale';
-import { spacing } from '@/constants/theme';
+import { spacing, widths } from '@/constants/theme';
 
 /** How many cards of `minWidth` fit across the screen. Larger text makes for fewer. */
 export const useColumnCount = (minWidth: number) => {
@@ -12,3 +12,6 @@ export const useColumnCount = (minWidth: number) => {
 
   return Math.max(1, Math.floor((room + spacing.md) / (cardWidth + spacing.md)));
 };
+
+/** Whether two columns fit side by side, as on a tablet. */
+export const useIsWide = () => useColumnCount(widths.column) > 1;

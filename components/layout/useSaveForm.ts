@@ -5,7 +5,8 @@ import { useForm, type DefaultValues, type FieldValues, type Path } from 'react-
 import type { z } from 'zod';
 
 import { translateProblem } from '@/locales';
-import { failureOf, withNames } from '@/services/api/failure';
+import { withNames } from '@/services/api/describeError';
+import { failureOf } from '@/services/api/failure';
 
 /**
  * A form that checks by its schema, then saves. A refusal shows beside its field, or as `error`.

@@ -70,7 +70,6 @@ export const units = {
     negative: 'The number cannot be negative',
     notANumber: 'That is not a number. Use digits only',
     notWhole: 'Use a whole number, with no decimals',
-    zero: 'Enter a number above 0',
   },
   days_one: '{{count}} day',
   days_other: '{{count}} days',

@@ -108,7 +108,7 @@ export const alerts = {
   ago: '{{duration}} ago',
   swipeHint: 'Swipe an alert left to acknowledge or resolve it.',
   empty: 'No active alerts',
-  emptyHint: 'Long stops, breakdowns, quality issues and silent looms will show here.',
+  emptyHint: 'Long stops, breakdowns and quality issues will show here.',
   noneResolved: 'No resolved alerts yet',
   noneResolvedHint: 'Alerts move here once they are dealt with.',
   note: 'Note',

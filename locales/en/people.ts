@@ -179,7 +179,7 @@ export const rotation = {
   forward: 'The later shift',
   backward: 'The earlier shift',
   from: 'First swap',
-  every: 'Then every',
+  every: 'Days between swaps',
   thenOn: 'Then on {{days}} and so on',
   nobody: 'Nobody repeats yet',
   stop: 'Stop swapping',

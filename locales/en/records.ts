@@ -40,6 +40,7 @@ export const stoppages = {
   longExplained: 'Every longer stoppage has a reason',
   oneReasonFor_one: 'Give {{count}} stoppage a reason',
   oneReasonFor_other: 'Give {{count}} stoppages one reason',
+  usualKind: 'By the reason',
 };
 
 export const powerCuts = {
@@ -51,6 +52,8 @@ export const powerCuts = {
   stopped_other: '{{count}} looms stopped',
   leftAlone: { stopped: 'Already stopped, left alone', idle: 'Idle, left alone' },
   resume: 'Resume',
+  allLooms: 'Stop all looms',
+  allLoomsHint: 'As in a power cut',
 };
 
 export const production = {
@@ -66,7 +69,7 @@ export const production = {
   whichShift: 'Which shift is it for?',
   endedRun: '{{name}}, just ended',
   currentRun: '{{name}}, under way',
-  earlierShift: 'It is for an earlier shift',
+  earlierShift: 'It is for an earlier time or shift',
   sureTitle: 'Is this right?',
   sureMessage: '{{amount}} would put {{code}} at {{percent}} for this shift.',
   sureConfirm: 'Yes, save it',
@@ -90,6 +93,7 @@ export const production = {
   addMine: 'Add mine too',
   shared: 'Shared by running time',
   countFirst: 'Count these looms first',
+  beforeRun: 'That time is before this shift began.',
 };
 
 export const shiftEnd = {
@@ -97,7 +101,7 @@ export const shiftEnd = {
   saveAndNext: 'Save and go to the next loom',
   allCounted: 'Every loom is counted',
   empty: 'Nothing to count now',
-  emptyHint: 'Looms without a gateway show here during a shift, and for an hour after it.',
+  emptyHint: 'Looms to count show here during a shift, and for an hour after it.',
   progress: '{{done}} of {{total}}',
   someRefused: 'Some counts were refused. Tap each red row.',
 };
@@ -163,7 +167,7 @@ export const outbox = {
   waiting: 'Waiting',
   waitingToSend: 'Waiting for a connection',
   includesWaiting: 'With entries waiting to be sent',
-  held: 'Waiting for a refused entry above',
+  held: 'Waiting for an earlier entry',
   notSentEntry: 'Not sent: {{entry}}',
   allSent: 'Everything is sent',
   allSentHint: 'Entries made without a connection wait here.',

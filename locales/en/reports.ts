@@ -28,8 +28,8 @@ export const reports = {
   issues: 'Issues',
   export: 'Export',
   pdf: 'Share as PDF',
-  csv: 'Share as CSV for wages',
-  csvHint: 'The CSV has a row for each date, shift, loom, operator and style, and opens in Excel.',
+  csv: 'Share as CSV',
+  csvHint: 'The workbook and the CSV have a row for each date, shift, loom and operator.',
   pdfTitle: 'Production report from Weftwatch, {{time}}',
   notCounted_one:
     '{{count}} loom is not counted yet in this shift. Its time is left out of the efficiency.',
@@ -62,6 +62,7 @@ export const analytics = {
   missingCounts_other: '{{count}} shifts with no count',
   lost: '{{amount}} lost',
   reasonsAndRepairs: 'Reasons and repairs',
+  reasons: 'Reasons',
 };
 
 export const checks = {

@@ -168,7 +168,7 @@ export const gateways = {
 
 export const alertRules = {
   title: 'Alert rules',
-  summary: 'Stopped {{stopMinutes}} min · Silent {{offlineMinutes}} min',
+  summary: 'Stopped {{stopMinutes}} min',
   summaryBreakdown: 'Breakdowns at once',
   stopMinutes: 'Minutes stopped before an alert',
   offlineMinutes: 'Minutes of silence before a loom is offline',
@@ -177,6 +177,7 @@ export const alertRules = {
   escalateMinutes: 'Tell managers only after (minutes)',
   escalateHint:
     'They hear only of alerts that nobody has taken, or that nobody else would hear. Empty: of all, at once.',
+  summaryOffline: 'Silent {{offlineMinutes}} min',
 };
 
 export const styles = {

@@ -64,7 +64,6 @@ export const units = {
     negative: 'સંખ્યા શૂન્યથી ઓછી ન હોઈ શકે',
     notANumber: 'આ સંખ્યા નથી. ફક્ત અંકો લખો',
     notWhole: 'દશાંશ વગરની પૂર્ણ સંખ્યા લખો',
-    zero: '0 થી મોટી સંખ્યા લખો',
   },
   days_one: '{{count}} દિવસ',
   days_other: '{{count}} દિવસ',

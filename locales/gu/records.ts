@@ -40,6 +40,7 @@ export const stoppages = {
   longExplained: 'દરેક લાંબી રુકાવટનું કારણ નોંધાયું છે',
   oneReasonFor_one: '{{count}} રુકાવટનું કારણ આપો',
   oneReasonFor_other: '{{count}} રુકાવટોનું એક કારણ આપો',
+  usualKind: 'કારણ મુજબ',
 };
 
 export const powerCuts = {
@@ -51,6 +52,8 @@ export const powerCuts = {
   stopped_other: '{{count}} લૂમ બંધ',
   leftAlone: { stopped: 'પહેલેથી બંધ હતી, બદલી નથી', idle: 'ખાલી હતી, બદલી નથી' },
   resume: 'ફરી ચાલુ કરો',
+  allLooms: 'બધાં લૂમ બંધ કરો',
+  allLoomsHint: 'જેમ કે વીજકાપમાં',
 };
 
 export const production = {
@@ -66,7 +69,7 @@ export const production = {
   whichShift: 'આ કઈ પાળીની છે?',
   endedRun: '{{name}}, હમણાં પૂરી',
   currentRun: '{{name}}, ચાલુ',
-  earlierShift: 'આ અગાઉની પાળીની છે',
+  earlierShift: 'આ અગાઉના સમય કે પાળીની છે',
   sureTitle: 'શું આ બરાબર છે?',
   sureMessage: '{{amount}} થી {{code}} આ પાળીમાં {{percent}} પર પહોંચશે.',
   sureConfirm: 'હા, સેવ કરો',
@@ -89,6 +92,7 @@ export const production = {
   addMine: 'મારી પણ ઉમેરો',
   shared: 'ચાલવાના સમય પ્રમાણે વહેંચાશે',
   countFirst: 'પહેલાં આ લૂમની ગણતરી કરો',
+  beforeRun: 'આ સમય આ પાળી શરૂ થયા પહેલાંનો છે.',
 };
 
 export const shiftEnd = {
@@ -96,7 +100,7 @@ export const shiftEnd = {
   saveAndNext: 'સેવ કરો અને પછીની લૂમ પર જાઓ',
   allCounted: 'દરેક લૂમની ગણતરી થઈ ગઈ',
   empty: 'અત્યારે ગણવાનું કંઈ નથી',
-  emptyHint: 'ગેટવે વગરની લૂમ પાળી દરમિયાન અને તેના એક કલાક પછી સુધી અહીં દેખાય છે.',
+  emptyHint: 'ગણવાનાં લૂમ પાળી દરમિયાન અને તે પછી એક કલાક સુધી અહીં દેખાય છે.',
   progress: '{{total}} માંથી {{done}}',
   someRefused: 'કેટલીક ગણતરી નામંજૂર થઈ. દરેક લાલ લીટી દબાવો.',
 };
@@ -162,7 +166,7 @@ export const outbox = {
   waiting: 'બાકી',
   waitingToSend: 'કનેક્શનની રાહ',
   includesWaiting: 'મોકલવાની બાકી એન્ટ્રીઓ સાથે',
-  held: 'ઉપરની નામંજૂર એન્ટ્રીની રાહ',
+  held: 'અગાઉની એન્ટ્રીની રાહ',
   notSentEntry: 'મોકલાઈ નથી: {{entry}}',
   allSent: 'બધું મોકલાઈ ગયું',
   allSentHint: 'કનેક્શન વગર કરેલી એન્ટ્રીઓ અહીં રાહ જુએ છે.',

@@ -26,8 +26,8 @@ export const reports = {
   issues: 'સમસ્યાઓ',
   export: 'એક્સપોર્ટ',
   pdf: 'PDF મોકલો',
-  csv: 'મજૂરી માટે CSV મોકલો',
-  csvHint: 'CSV માં દરેક તારીખ, પાળી, લૂમ, ઑપરેટર અને જાતની એક લીટી હોય છે, અને તે Excel માં ખૂલે છે.',
+  csv: 'CSV મોકલો',
+  csvHint: 'વર્કબુક અને CSV માં દરેક તારીખ, પાળી, લૂમ અને ઑપરેટરની એક લીટી હોય છે.',
   pdfTitle: 'Weftwatch નો ઉત્પાદન રિપોર્ટ, {{time}}',
   notCounted_one: 'આ પાળીમાં {{count}} લૂમની ગણતરી હજી બાકી છે. તેનો સમય કાર્યક્ષમતામાં ગણ્યો નથી.',
   notCounted_other: 'આ પાળીમાં {{count}} લૂમની ગણતરી હજી બાકી છે. તેમનો સમય કાર્યક્ષમતામાં ગણ્યો નથી.',
@@ -53,6 +53,7 @@ export const analytics = {
   missingCounts_other: '{{count}} પાળીઓ ગણતરી વગર',
   lost: '{{amount}} નું નુકસાન',
   reasonsAndRepairs: 'કારણો અને મરામત',
+  reasons: 'કારણો',
 };
 
 export const checks = {

@@ -161,7 +161,7 @@ export const gateways = {
 
 export const alertRules = {
   title: 'એલર્ટના નિયમો',
-  summary: 'બંધ {{stopMinutes}} મિ · શાંત {{offlineMinutes}} મિ',
+  summary: 'બંધ {{stopMinutes}} મિ',
   summaryBreakdown: 'ખરાબી પર તરત',
   stopMinutes: 'કેટલી મિનિટ બંધ રહે તો એલર્ટ',
   offlineMinutes: 'કેટલી મિનિટ રીડિંગ ન આવે તો લૂમ ઑફલાઇન',
@@ -169,6 +169,7 @@ export const alertRules = {
   breakdownHint: 'બંધ હોય તો તે પણ સામાન્ય રુકાવટની જેમ રાહ જોશે.',
   escalateMinutes: 'મેનેજરને આટલી મિનિટ પછી જ જણાવો',
   escalateHint: 'તેમને એ જ એલર્ટ મળશે જે કોઈએ લીધાં નથી, કે બીજા કોઈને મળતાં નથી. ખાલી: બધાં, તરત.',
+  summaryOffline: 'શાંત {{offlineMinutes}} મિ',
 };
 
 export const styles = {

@@ -64,7 +64,6 @@ export const units = {
     negative: 'संख्या शून्य से कम नहीं हो सकती',
     notANumber: 'यह संख्या नहीं है। केवल अंक लिखें',
     notWhole: 'बिना दशमलव की पूरी संख्या लिखें',
-    zero: '0 से बड़ी संख्या लिखें',
   },
   days_one: '{{count}} दिन',
   days_other: '{{count}} दिन',

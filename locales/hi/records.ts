@@ -40,6 +40,7 @@ export const stoppages = {
   longExplained: 'हर लंबी रुकावट का कारण दर्ज है',
   oneReasonFor_one: '{{count}} रुकावट का कारण दें',
   oneReasonFor_other: '{{count}} रुकावटों का एक कारण दें',
+  usualKind: 'कारण के अनुसार',
 };
 
 export const powerCuts = {
@@ -51,6 +52,8 @@ export const powerCuts = {
   stopped_other: '{{count}} लूम रुके',
   leftAlone: { stopped: 'पहले से रुके थे, नहीं बदले', idle: 'खाली थे, नहीं बदले' },
   resume: 'फिर चालू करें',
+  allLooms: 'सभी लूम रोकें',
+  allLoomsHint: 'जैसे बिजली कटौती में',
 };
 
 export const production = {
@@ -66,7 +69,7 @@ export const production = {
   whichShift: 'यह किस शिफ़्ट की है?',
   endedRun: '{{name}}, अभी खत्म',
   currentRun: '{{name}}, चालू',
-  earlierShift: 'यह पहले की शिफ़्ट की है',
+  earlierShift: 'यह पहले के समय या शिफ़्ट की है',
   sureTitle: 'क्या यह सही है?',
   sureMessage: '{{amount}} से {{code}} इस शिफ़्ट में {{percent}} पर पहुँच जाएगा।',
   sureConfirm: 'हाँ, सेव करें',
@@ -89,6 +92,7 @@ export const production = {
   addMine: 'मेरी भी जोड़ें',
   shared: 'चलने के समय के हिसाब से बँटेगा',
   countFirst: 'पहले इन लूम की गिनती करें',
+  beforeRun: 'यह समय इस शिफ़्ट के शुरू होने से पहले का है।',
 };
 
 export const shiftEnd = {
@@ -96,7 +100,7 @@ export const shiftEnd = {
   saveAndNext: 'सेव करें और अगले लूम पर जाएँ',
   allCounted: 'हर लूम की गिनती हो गई',
   empty: 'अभी गिनने को कुछ नहीं',
-  emptyHint: 'बिना गेटवे के लूम शिफ़्ट के दौरान और उसके एक घंटे बाद तक यहाँ दिखते हैं।',
+  emptyHint: 'गिने जाने वाले लूम शिफ़्ट के दौरान और उसके एक घंटे बाद तक यहाँ दिखते हैं।',
   progress: '{{total}} में से {{done}}',
   someRefused: 'कुछ गिनती नामंज़ूर हुईं। हर लाल पंक्ति को दबाएँ।',
 };
@@ -162,7 +166,7 @@ export const outbox = {
   waiting: 'बाकी',
   waitingToSend: 'कनेक्शन का इंतज़ार',
   includesWaiting: 'भेजने को बाकी एंट्री समेत',
-  held: 'ऊपर की नामंज़ूर एंट्री का इंतज़ार',
+  held: 'पहले की एंट्री का इंतज़ार',
   notSentEntry: 'नहीं गई: {{entry}}',
   allSent: 'सब भेज दिया गया',
   allSentHint: 'बिना कनेक्शन की एंट्री यहाँ इंतज़ार करती हैं।',

@@ -26,8 +26,8 @@ export const reports = {
   issues: 'समस्याएँ',
   export: 'एक्सपोर्ट',
   pdf: 'PDF भेजें',
-  csv: 'मज़दूरी के लिए CSV भेजें',
-  csvHint: 'CSV में हर तारीख़, शिफ़्ट, लूम, ऑपरेटर और किस्म की एक पंक्ति होती है, और यह Excel में खुलती है।',
+  csv: 'CSV भेजें',
+  csvHint: 'वर्कबुक और CSV में हर तारीख़, शिफ़्ट, लूम और ऑपरेटर की एक पंक्ति होती है।',
   pdfTitle: 'Weftwatch की उत्पादन रिपोर्ट, {{time}}',
   notCounted_one: 'इस शिफ़्ट में {{count}} लूम की गिनती अभी बाकी है। उसका समय दक्षता में शामिल नहीं है।',
   notCounted_other: 'इस शिफ़्ट में {{count}} लूम की गिनती अभी बाकी है। उनका समय दक्षता में शामिल नहीं है।',
@@ -53,6 +53,7 @@ export const analytics = {
   missingCounts_other: '{{count}} शिफ़्टें बिना गिनती',
   lost: '{{amount}} का नुकसान',
   reasonsAndRepairs: 'कारण और मरम्मत',
+  reasons: 'कारण',
 };
 
 export const checks = {

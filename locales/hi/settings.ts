@@ -163,7 +163,7 @@ export const gateways = {
 
 export const alertRules = {
   title: 'अलर्ट के नियम',
-  summary: 'रुका {{stopMinutes}} मि · चुप {{offlineMinutes}} मि',
+  summary: 'रुका {{stopMinutes}} मि',
   summaryBreakdown: 'खराबी पर तुरंत',
   stopMinutes: 'कितने मिनट रुकने पर अलर्ट',
   offlineMinutes: 'कितने मिनट रीडिंग न आने पर लूम ऑफ़लाइन',
@@ -171,6 +171,7 @@ export const alertRules = {
   breakdownHint: 'बंद हो तो यह भी आम रुकावट की तरह इंतज़ार करेगा।',
   escalateMinutes: 'मैनेजर को इतने मिनट बाद ही बताएँ',
   escalateHint: 'उन्हें वही अलर्ट मिलेंगे जो किसी ने नहीं लिए, या जो और किसी को नहीं मिलते। खाली: सभी, तुरंत।',
+  summaryOffline: 'चुप {{offlineMinutes}} मि',
 };
 
 export const styles = {

@@ -28,12 +28,14 @@ export class Account {
   ) {
     this.http = createHttp(services);
     this.kept = new KeptSessions(services, this.http, {
-      onRenewed: ({ session, member }) =>
-        void (session === this.session && this.use(session, member)),
-      onEnded: ({ session }) =>
-        void (session === this.session
-          ? this.use(null, null)
-          : this.use(this.session, this.member)),
+      onRenewed: ({ session, member }) => {
+        if (session === this.session) void this.handTo(session, member);
+      },
+      onEnded: ({ session }) => {
+        if (session === this.session) void this.handTo(null, null);
+        // The user stays, but the outbox must learn that someone's writes can no longer be sent.
+        else void this.handTo(this.session, this.member);
+      },
     });
   }
 
@@ -42,7 +44,7 @@ export class Account {
   }
 
   /** Hands the phone to someone, or to nobody. Nothing is saved, so it lasts until the app ends. */
-  use(session: Session | null, member: Member | null) {
+  handTo(session: Session | null, member: Member | null) {
     this.session = session;
     this.member = member;
     return this.onChange({ status: session ? 'signedIn' : 'signedOut', member });
@@ -60,7 +62,7 @@ export class Account {
     // tokens must never open another's outbox.
     if (tokens && saved && tokens.userId === saved.member?.userId)
       await this.begin({ ...tokens, ...saved });
-    else await this.use(null, null);
+    else await this.handTo(null, null);
   }
 
   /** Whoever was signed in to a factory is signed out first. */
@@ -82,7 +84,7 @@ export class Account {
     const { session } = this;
     const member = await this.send(request);
     if (this.session !== session) return;
-    await this.use(session, member);
+    await this.handTo(session, member);
     if (!this.kept.isStaying(session))
       await saveValue(this.services.storage, 'account', { member }).catch(warnNotSaved);
   }
@@ -109,7 +111,7 @@ export class Account {
         if (this.session !== session) return false;
         const [saved] = await Promise.allSettled([
           this.save(renewed),
-          this.use(session, renewed.member),
+          this.handTo(session, renewed.member),
         ]);
         return saved.status === 'fulfilled';
       },
@@ -117,14 +119,14 @@ export class Account {
         if (this.session === session) this.end().catch(warnNotSaved);
       },
     });
-    return this.use(session, tokens.member);
+    return this.handTo(session, tokens.member);
   }
 
   private async end() {
     await Promise.all([
       this.services.secrets.deleteItemAsync(TOKENS),
       this.services.storage.removeItem('account'),
-      this.use(null, null),
+      this.handTo(null, null),
     ]);
   }
 }

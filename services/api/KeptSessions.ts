@@ -11,7 +11,7 @@ import { Session } from './Session';
 
 export interface KeptSession extends SavedSession {
   session: Session;
-  /** The server has heard that it only sends. */
+  /** The server knows of the sign-out, and takes only this session's waiting writes. */
   isSendingOnly?: boolean;
 }
 

@@ -20,9 +20,9 @@ export const advanceTile = (tile: Tile, runs: readonly FloorRun[], to: number): 
   const { byHand } = tile;
   const isRunning = tile.baseStatus === 'running';
   // A running gateway loom is weaving picks that we have yet to hear of, so its figure stands.
-  const isStandingStill = tile.baseStatus === 'idle' || (!byHand && tile.status === 'running');
+  const gainsNoCapacity = tile.baseStatus === 'idle' || (!byHand && tile.status === 'running');
   const workedIn = (run?: FloorRun) =>
-    run && !isStandingStill ? overlap(run, { startAt: from, endAt: to }) : 0;
+    run && !gainsNoCapacity ? overlap(run, { startAt: from, endAt: to }) : 0;
 
   const countIn = (run: FloorRun): RunCount => {
     if (run.endAt <= from) return tile.endedRun ?? NO_COUNT;
@@ -30,29 +30,29 @@ export const advanceTile = (tile: Tile, runs: readonly FloorRun[], to: number): 
       ? tile
       : NO_COUNT;
     const added = capacityOf(tile.ratedPicksPerMin, workedIn(run));
-    const awaitsCount = byHand && contains(run, to) && (isRunning || uncountedCapacity > 0);
+    const isUncounted = byHand && contains(run, to) && (isRunning || uncountedCapacity > 0);
     return {
       picks,
       lastCountAt,
       counts,
       capacity: capacity + added,
-      uncountedCapacity: awaitsCount ? uncountedCapacity + added : 0,
+      uncountedCapacity: isUncounted ? uncountedCapacity + added : 0,
     };
   };
 
   const { current, ended } = runsAt(runs, to);
-  const isSameRun = current !== undefined && contains(current, from);
+  const staysInRun = current !== undefined && contains(current, from);
   return {
     ...tile,
     ...(current ? countIn(current) : NO_COUNT),
     asOf: toIso(to),
-    metres: isSameRun ? tile.metres : 0,
-    picksPerMin: isSameRun || !byHand ? tile.picksPerMin : 0,
+    metres: staysInRun ? tile.metres : 0,
+    picksPerMin: staysInRun || !byHand ? tile.picksPerMin : 0,
     endedRun: ended && byHand ? countIn(ended) : null,
     byHand: byHand && {
       ...byHand,
-      picksPerMin: isSameRun ? byHand.picksPerMin : 0,
-      runningMs: (isSameRun ? byHand.runningMs : 0) + (isRunning ? workedIn(current) : 0),
+      picksPerMin: staysInRun ? byHand.picksPerMin : 0,
+      runningMs: (staysInRun ? byHand.runningMs : 0) + (isRunning ? workedIn(current) : 0),
     },
   };
 };

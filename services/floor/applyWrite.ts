@@ -16,6 +16,7 @@ const hasChangedSince = (tile: Tile, write: QueuedWrite) =>
 const withReason = (tile: Tile, { reasonId, kind }: WriteOf<'reason'>['body']): Tile => ({
   ...(kind === 'breakdown' ? withStatus(tile, kind, tile.statusSince) : tile),
   openStoppageId: tile.openStoppageId,
+  openStoppageBy: tile.openStoppageBy,
   openReasonId: reasonId ?? null,
 });
 

@@ -6,6 +6,7 @@ import { localName } from '@/locales';
 
 import { useAppSelector, usePlan } from '../redux/hooks';
 import { selectCurrentRun, selectHalls, selectLoom, selectStyles } from './selectors';
+import { useFactoryTime } from './useFactoryTime';
 
 export const useLoom = (id: string) => useAppSelector((state) => selectLoom(state, id));
 
@@ -35,3 +36,14 @@ export const useOperatorName = (loomId: string) =>
     (state) =>
       spanAt(selectCurrentRun(state)?.operatorPeriods[loomId] ?? [], state.clock.now)?.operatorName,
   );
+
+/** Today. After midnight, the night shift under way still belongs to the date on which it began. */
+export const useWorkingDate = () => {
+  const { today } = useFactoryTime();
+  return useAppSelector(selectCurrentRun)?.date ?? today;
+};
+
+export const useStopReason = () => {
+  const reasons = useAppSelector((state) => state.snapshot.plan?.stopReasons);
+  return (reasonId: unknown) => reasons?.find(({ id }) => id === reasonId);
+};

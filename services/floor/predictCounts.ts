@@ -1,31 +1,55 @@
 import type { RunCount, Tile } from '@weftwatch/domain/contracts/floor';
 import type { NewCount } from '@weftwatch/domain/contracts/production';
+import type { RunName } from '@weftwatch/domain/contracts/shifts';
 import { picksFromPanel } from '@weftwatch/domain/counts';
 import { picksFromDial } from '@weftwatch/domain/dialReadings';
 import { capacityOf, picksFromMetres } from '@weftwatch/domain/efficiency';
 import { picksPerMinute } from '@weftwatch/domain/figures/speed';
+import { countTimeIn } from '@weftwatch/domain/permissions';
 import { lengthOf } from '@weftwatch/domain/spans';
 import { toIso } from '@weftwatch/domain/time';
-import { sortBy, sumBy } from 'es-toolkit';
+import { clamp, sortBy, sumBy } from 'es-toolkit';
 
-import type { WriteOf } from '../outbox/writes';
+import type { Author, QueuedWrite, WriteOf } from '../outbox/writes';
 import { NO_COUNT } from './advanceTile';
 import { capacitySinceCount, wakeTile } from './predictStatus';
-import { runKey, type FloorRun, type runsAt } from './runs';
+import { isSameRun, type FloorRun, type runsAt } from './runs';
 
 type Counts = RunCount['counts'];
 type DialReadings = NonNullable<Tile['byHand']>['dialReadings'];
 type RecentRuns = ReturnType<typeof runsAt>;
 
-/** What a count that is no dial reading adds to a run that has some picks already. */
-export const picksAddedBy = (
+const isFromPanel = ({ picks, metres, reading }: Partial<NewCount>) =>
+  (picks ?? metres ?? reading) === undefined;
+
+/** The picks that a count takes the place of: a panel count, those of an earlier one. */
+export const picksReplacedBy = (count: Partial<NewCount>, earlier: Counts) =>
+  isFromPanel(count) ? sumBy(earlier, ({ fromPanel, picks }) => (fromPanel ? picks : 0)) : 0;
+
+/** What a count that is no dial reading comes to, in a run that has some picks already. */
+export const picksOfCount = (
   count: Partial<NewCount>,
   picksPerMetre: number,
-  picksSoFar: number,
+  run: Pick<RunCount, 'picks' | 'counts'>,
 ) => {
   const { picks, metres, runMinutes = 0, picksPerMin = 0 } = count;
   if (metres !== undefined) return picksFromMetres(metres, picksPerMetre);
-  return picks ?? Math.max(0, picksFromPanel(runMinutes, picksPerMin) - picksSoFar);
+
+  const others = run.picks - picksReplacedBy(count, run.counts);
+  return picks ?? Math.max(0, picksFromPanel(runMinutes, picksPerMin) - others);
+};
+
+/** Where in its run a count stands: at the bell or the handover, if it was made after that. */
+export const placeOfCount = (
+  author: Author | null,
+  run: FloorRun,
+  loomId: string,
+  madeAt: number,
+) => {
+  const own =
+    author?.role &&
+    countTimeIn({ ...author, role: author.role }, run, run.operatorPeriods[loomId] ?? [], madeAt);
+  return own ?? clamp(madeAt, run.startAt, run.endAt);
 };
 
 /** A run with other counts. Each dial reading counts from the one before it. */
@@ -100,10 +124,10 @@ const withBaseline = (tile: Tile, isUnderWay: boolean): Tile =>
 
 export const withCount = (
   known: Tile,
-  { id, at: madeAt, body }: WriteOf<'count'>,
+  { id, at: madeAt, body, author }: WriteOf<'count'>,
   runs: RecentRuns,
 ): Tile => {
-  const run = [runs.current, runs.ended].find((other) => other && runKey(other) === runKey(body));
+  const run = [runs.current, runs.ended].find((other) => isSameRun(body, other));
   // The server may have it already, with the reply lost or still on its way.
   const isStored = [...known.counts, ...(known.endedRun?.counts ?? [])].some(
     (count) => count.id === id,
@@ -113,13 +137,20 @@ export const withCount = (
   const tile = withoutCount(known, body.replaces);
   const isUnderWay = run === runs.current;
   const before = isUnderWay ? tile : (tile.endedRun ?? NO_COUNT);
-  const at = toIso(Math.min(Date.parse(madeAt), run.endAt));
-  const counts = sortBy(
-    [...before.counts, { id, at, picks: picksAddedBy(body, tile.picksPerMetre, before.picks) }],
-    ['at'],
-  );
-  const added = body.reading === undefined ? [] : [{ id, at, reading: body.reading }];
-  const readings = sortBy([...(tile.byHand?.dialReadings ?? []), ...added], ['at']);
+  const at = toIso(placeOfCount(author, run, tile.id, Date.parse(madeAt)));
+  const own = {
+    id,
+    at,
+    picks: picksOfCount(body, tile.picksPerMetre, before),
+    fromPanel: isFromPanel(body),
+  };
+  const others = before.counts.map((count) => ({
+    ...count,
+    picks: count.picks - picksReplacedBy(body, [count]),
+  }));
+  const counts = sortBy([...others, own], ['at']);
+  const added = body.reading === undefined ? [] : [{ id, at, madeAt, reading: body.reading }];
+  const readings = sortBy([...(tile.byHand?.dialReadings ?? []), ...added], ['at', 'madeAt']);
 
   return withCounts(
     readings[0]?.id === id ? withBaseline(tile, isUnderWay) : wakeFor(tile, run, runs),
@@ -129,3 +160,6 @@ export const withCount = (
     readings,
   );
 };
+
+export const isCountFor = (write: QueuedWrite, loomId: string | null, run: RunName | undefined) =>
+  write.kind === 'count' && write.loomId === loomId && isSameRun(write.body, run);

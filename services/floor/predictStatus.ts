@@ -23,6 +23,7 @@ export const withStatus = (tile: Tile, baseStatus: Tile['baseStatus'], at: strin
         picksPerMin: 0,
         openStoppageId: null,
         openReasonId: null,
+        openStoppageBy: null,
         fitterName: null,
       };
 
@@ -45,7 +46,7 @@ export const wakeTile = (tile: Tile, run: FloorRun | undefined, at: string): Til
 
 export const stopTile = (
   tile: Tile,
-  { id, kind, at, body }: WriteOf<'startStoppage' | 'stopFloor'>,
+  { id, kind, at, body, author }: WriteOf<'startStoppage' | 'stopFloor'>,
 ): Tile =>
   body.endAt || tile.baseStatus !== 'running'
     ? tile
@@ -54,4 +55,5 @@ export const stopTile = (
         // The stoppages of a floor stop get their ids from the server.
         openStoppageId: kind === 'startStoppage' ? id : null,
         openReasonId: body.reasonId,
+        openStoppageBy: author.userId,
       };

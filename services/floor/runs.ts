@@ -32,7 +32,10 @@ export const toFloorRun = (run: ShiftRun & Partial<PlannedRun>): FloorRun => {
   };
 };
 
-export const runKey = ({ shiftId, date }: Partial<RunName>) => `${date} ${shiftId}`;
+export const runKey = ({ shiftId, date }: RunName) => `${date} ${shiftId}`;
+
+export const isSameRun = (run: Partial<RunName>, other: RunName | null | undefined) =>
+  !!other && run.shiftId === other.shiftId && run.date === other.date;
 
 /** The run under way, and the one that ended within the last hour and still takes counts. */
 export const runsAt = (runs: readonly FloorRun[], at: number) => ({

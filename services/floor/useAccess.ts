@@ -62,6 +62,9 @@ export const useAccess = () => {
       canSetReason(member, stoppage) &&
       canExplain(member, Date.parse(stoppage.startAt), recentPeriodsOn(stoppage.loomId), now),
     countIn,
+
+    /** Whoever started a stop may end it, even when the loom is no longer theirs. */
+    startedStopOn: (loom: LoomView) => loom.openStoppageBy === member?.userId,
     runsToCount,
     // A supervisor can always name an earlier run.
     canCount: (loom: LoomView) =>

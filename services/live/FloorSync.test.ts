@@ -14,7 +14,12 @@ const aFloor = async (time = '07:00') => {
   const mill = await aWorkingMill(server);
   server.setTime(at(time));
   const app = await runAs(server, mill.supervisor);
-  return { ...mill, app, phone: app.phone, fetchFloor: () => app.runtime.ofMember.sync.fetch() };
+  return {
+    ...mill,
+    app,
+    phone: app.phone,
+    fetchFloor: () => app.runtime.memberRuntime.sync.fetch(),
+  };
 };
 
 beforeEach(() => void holdTimers());

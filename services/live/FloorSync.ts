@@ -1,7 +1,6 @@
 import type { Tile } from '@weftwatch/domain/contracts/floor';
 import type { LiveMessage } from '@weftwatch/domain/contracts/live';
 import { MINUTE, SECOND } from '@weftwatch/domain/time';
-import { clamp } from 'es-toolkit';
 
 import { api, settingsTags } from '../api/api';
 import { requestTo } from '../api/requestTo';
@@ -17,11 +16,11 @@ import { alertsArrived, floorFetched, stillCurrent, tilesArrived } from '../redu
 import type { AppStore } from '../redux/store';
 import type { ServerClock } from '../ServerClock';
 import { fetchAlerts } from './fetchAlerts';
+import { followPaceFor } from './followPace';
 import { LiveSocket } from './LiveSocket';
 
 const POLL_EVERY = 10 * SECOND;
-// Open lists and reports cost more to fetch the more looms there are.
-const followPaceFor = (looms: number) => clamp(looms * 30, SECOND, 30 * SECOND);
+
 // Even with a good socket: the plan must always reach a week ahead.
 const REFETCH_EVERY = 10 * MINUTE;
 

@@ -86,7 +86,14 @@ export class Outbox {
       const position =
         this.writes.find(({ id }) => id === write.id)?.position ?? ++this.lastPosition;
       const mustWait = !this.parts.isReached() || this.without([write.id]).length > 0;
-      await this.store({ ...write, author, position, refusal: undefined, isUnsent: mustWait });
+      await this.store({
+        ...write,
+        author,
+        position,
+        refusal: undefined,
+        needsSignIn: undefined,
+        isUnsent: mustWait,
+      });
       this.crashes.delete(write.id);
     } finally {
       this.saving.release();
@@ -156,7 +163,7 @@ export class Outbox {
     return attempt.outcome !== 'waiting';
   }
 
-  /** A write that got no answer may be on the server. So with no connection, it is not even tried. */
+  /** Once tried, a write can no longer be edited, so it is not tried while there is no connection. */
   private async send(write: QueuedWrite): Promise<Attempt> {
     const { senderFor, isReached, disk } = this.parts;
     const send = senderFor(write.author.userId);
@@ -166,7 +173,7 @@ export class Outbox {
       // Its author may have opened or changed it meanwhile.
       if (!isWorthTrying || this.next() !== write) return { outcome: 'waiting' };
       const tried = { ...write, isUnsent: false };
-      this.show([...this.without([write.id]), tried]);
+      this.showInPlace(tried);
       await disk.save(tried).catch(warnNotSaved);
     }
     return sendWrite(send, write);
@@ -174,6 +181,10 @@ export class Outbox {
 
   private async store(write: QueuedWrite) {
     await this.parts.disk.save(write);
+    this.showInPlace(write);
+  }
+
+  private showInPlace(write: QueuedWrite) {
     this.show([...this.without([write.id]), write]);
   }
 
@@ -190,7 +201,7 @@ export class Outbox {
 
   private async setAside(write: QueuedWrite, failure: Failure) {
     const refused = { ...write, refusal: { ...failure, queueEnd: this.lastPosition } };
-    this.show([...this.without([write.id]), refused]);
+    this.showInPlace(refused);
     // If this fails, the write is sent and refused again after a restart.
     await this.parts.disk.save(refused).catch(warnNotSaved);
   }

@@ -6,22 +6,22 @@ import { floorWriteRoutes } from '@weftwatch/domain/endpoints/floorWrites';
 import type { Failure } from '../api/failure';
 import { requestTo, type ApiRequest } from '../api/requestTo';
 
-type Routes = typeof floorWriteRoutes;
+type WriteRoutes = typeof floorWriteRoutes;
 
-interface DraftOf<Kind extends keyof Routes> {
+interface DraftOf<Kind extends keyof WriteRoutes> {
   kind: Kind;
-  loomId: Routes[Kind] extends `POST /${'floor-stops' | 'style-changes' | 'handover-notes'}${string}`
+  loomId: WriteRoutes[Kind] extends `POST /${'floor-stops' | 'style-changes' | 'handover-notes'}${string}`
     ? string | null
     : string;
-  body: Omit<InputOf<Routes[Kind]>, keyof Write | 'loomId'>;
+  body: Omit<InputOf<WriteRoutes[Kind]>, keyof Write | 'loomId'>;
   /** The record that it acts on. */
   targetId?: string;
 }
 
 /** A write from the floor, as a screen makes it. */
-export type Draft = { [Kind in keyof Routes]: DraftOf<Kind> }[keyof Routes];
+export type Draft = { [Kind in keyof WriteRoutes]: DraftOf<Kind> }[keyof WriteRoutes];
 
-export type WriteReply = OutputOf<Routes[keyof Routes]>;
+export type WriteReply = OutputOf<WriteRoutes[keyof WriteRoutes]>;
 
 /** A write that release 1.0.0 saved has only the id. */
 export type Author = Pick<Member, 'userId'> & Partial<Pick<Member, 'shownName' | 'role'>>;

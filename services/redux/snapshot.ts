@@ -36,9 +36,12 @@ const initialState: Snapshot = {
 const newerOf = (known: Tile | undefined, arrived: Tile) => {
   if (!known || arrived.revision > known.revision) return arrived;
   const readLaterBy = Date.parse(arrived.asOf) - Date.parse(known.asOf);
-  // They overtake by seconds. More means that the database was restored, or the clock put back.
-  if (arrived.revision < known.revision) return readLaterBy > MINUTE ? arrived : known;
-  return readLaterBy >= 0 || readLaterBy <= -MINUTE ? arrived : known;
+  // They overtake by seconds, so a larger difference has another cause.
+  const wasDatabaseRestored = readLaterBy > MINUTE;
+  const wasClockPutBack = readLaterBy <= -MINUTE;
+
+  if (arrived.revision < known.revision) return wasDatabaseRestored ? arrived : known;
+  return readLaterBy >= 0 || wasClockPutBack ? arrived : known;
 };
 
 const keepNewer = (tiles: Snapshot['tiles'], arrived: Tile[]) => {

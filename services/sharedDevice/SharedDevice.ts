@@ -18,7 +18,7 @@ import { readSecret } from '../storage/stores';
 import { isSamePin, newSavedPin, savedPins } from './savedPins';
 
 const CREDENTIAL = 'deviceCredential';
-// A wrong PIN is nearly always just wrong, so its author is not kept waiting to hear whether it is new.
+// A PIN that fails here may have just been set, so the server is asked, but only briefly.
 const TIME_TO_ASK_AGAIN = 3 * SECOND;
 
 const isUnreachable = (error: unknown) => {
@@ -100,7 +100,7 @@ export class SharedDevice {
       ...saved,
       tries: isRight ? NO_TRIES : afterWrongPin(saved.tries, now),
     });
-    if (isRight) return this.handTo(kept, operator);
+    if (isRight) return this.letIn(kept, operator);
 
     // A supervisor may have given them a new PIN just now.
     await this.askServer(operator, pin, { timeout: TIME_TO_ASK_AGAIN }).catch((error: unknown) => {
@@ -109,7 +109,7 @@ export class SharedDevice {
   }
 
   async switchOut() {
-    await this.account.use(null, null);
+    await this.account.handTo(null, null);
     await restoreLanguage(this.services.storage);
   }
 
@@ -124,12 +124,12 @@ export class SharedDevice {
     const { pinSetAt } = this.crew?.operators.find((other) => other.userId === userId) ?? operator;
     await this.pins.save(userId, newSavedPin(pin, pinSetAt));
     await kept.letGo(userId);
-    await this.handTo(await kept.keep(tokens, { isLeaving: false }), operator);
+    await this.letIn(await kept.keep(tokens, { isLeaving: false }), operator);
   }
 
-  private async handTo({ session, member }: KeptSession, { language }: CrewMember) {
+  private async letIn({ session, member }: KeptSession, { language }: CrewMember) {
     await i18n.changeLanguage(language);
-    await this.account.use(session, member);
+    await this.account.handTo(session, member);
   }
 
   private async keepCrew(crew: Crew) {

@@ -6,14 +6,15 @@ import type { Snapshot } from '../redux/snapshot';
 import { keysUnder, readAllUnder, type KeyValueStore } from './stores';
 
 // The snapshot is only a copy. To change its shape, change the number, and the old one is dropped.
+const VERSION = 4;
 const ALL = 'snapshot/';
-const prefixOf = ({ factoryId }: Member) => `${ALL}4/${factoryId}/`;
+const prefixOf = ({ factoryId }: Member) => `${ALL}${VERSION}/${factoryId}/`;
 
 // Android cannot read back a value of more than about 2 MB.
 const TILES_PER_KEY = 500;
 const MOST_ALERTS = 500;
 
-/** The operators of a shared device have one copy of the tiles between them, and the rest each their own. */
+/** Tiles are saved once for the factory. Everything else is saved for each member. */
 export const saveSnapshot = async (store: KeyValueStore, member: Member, snapshot: Snapshot) => {
   const { tiles, ...rest } = snapshot;
   const prefix = prefixOf(member);
@@ -30,11 +31,11 @@ export const saveSnapshot = async (store: KeyValueStore, member: Member, snapsho
   ]);
 
   await store.multiSet(pairs);
-  const unsaved = difference(
+  const staleKeys = difference(
     await keysUnder(store, ALL),
     pairs.map(([key]) => key),
   );
-  await store.multiRemove(unsaved.filter((key) => !key.startsWith(`${prefix}of/`)));
+  await store.multiRemove(staleKeys.filter((key) => !key.startsWith(`${prefix}of/`)));
 };
 
 export const readSnapshot = async (

@@ -97,9 +97,12 @@ describe('the list', () => {
   });
 
   it('is filtered by type', async () => {
-    await openAs(server, (await aBreakdown()).supervisor);
+    const { supervisor, addLooms } = await server.aMill();
+    for (const loom of await addLooms(6))
+      await ok(supervisor.startStoppage(loom, { kind: 'breakdown' }));
+    await openAs(server, supervisor);
 
-    await tap('Alerts, 1 open', 'Filter by type', 'Quality issues');
+    await tap('Alerts, 6 open', 'Filter by type', 'Quality issues');
 
     expect(await shown('No such alerts')).toBeOnTheScreen();
   });

@@ -28,6 +28,30 @@ describe('a count', () => {
     expect(await shown('Picks: 96,000')).toBeOnTheScreen();
   });
 
+  it('is entered by a supervisor for an earlier time', async () => {
+    const { supervisor, storedCounts } = await aWorkingMill(server);
+    await openAs(server, supervisor);
+    await tap(tile('L01'), 'Log production', 'It is for an earlier time or shift', 'Earlier');
+
+    await fill({ Time: '630', 'Picks woven': '9000' });
+    await tap('Save');
+
+    await waitFor(async () => expect(await storedCounts()).toMatchObject([{ at: at('06:30') }]));
+  });
+
+  it('is moved to another time by its correction', async () => {
+    const { supervisor, loom, storedCounts } = await aWorkingMill(server);
+    await ok(supervisor.count(loom, 9000));
+    await openAs(server, supervisor);
+    await openRecords('9,000 picks', 'Correct', 'It is for an earlier time or shift');
+
+    await fill({ Time: '630' });
+    await tap('Save');
+
+    await shown(/Corrected by Test Supervisor/);
+    expect(await storedCounts()).toContainEqual(expect.objectContaining({ at: at('06:30') }));
+  });
+
   it('from a dial is corrected against the reading before it, with no question', async () => {
     const mill = await aWorkingMill(server);
     const { manager, loom } = mill;
@@ -78,6 +102,19 @@ describe('a stoppage', () => {
       status: 'breakdown',
       statusSince: at('06:12:45'),
     });
+  });
+
+  it('keeps an end that its operator gave while it was being corrected', async () => {
+    const { manager, operator, loom } = await aWorkingMill(server);
+    const { id } = await ok(manager.startStoppage(loom, { at: at('06:30') }));
+    await openAs(server, manager);
+    await openRecords('Stoppages', /^Since 06:30/, 'Correct', 'Breakdown');
+    await ok(operator.write(`/stoppages/${id}/end`));
+
+    await tap('Save');
+
+    await shown(/Corrected by Test Manager/);
+    expect((await manager.detail(loom)).status).toBe('running');
   });
 
   const enterEarlier = async (now, times, before?) => {

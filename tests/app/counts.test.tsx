@@ -113,7 +113,7 @@ describe('the round', () => {
     if (isVoided) await ok(supervisor.void('production', entry));
     await openAs(server, supervisor);
 
-    await tap('Actions', 'Shift-end counts');
+    await tap('Shift-end counts');
 
     expect(await shown('Picks · 0 of 1')).toBeOnTheScreen();
   });
@@ -124,7 +124,7 @@ describe('the round', () => {
     await ok(mill.manager.start(await mill.addLoom('L02')));
     server.setTime(at('14:02'));
     const { phone } = await openAs(server, mill.supervisor);
-    await tap('Actions', 'Shift-end counts');
+    await tap('Shift-end counts');
     return { ...mill, phone };
   };
 

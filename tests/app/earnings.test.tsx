@@ -4,6 +4,7 @@ import { i18n } from '@/locales';
 
 import { fill, gone, openAs, shown, tap } from './support/app';
 import { loseReply } from './support/network';
+import { moveApp } from './support/phone';
 import { aWorkingMill, serverForFile } from './support/server';
 
 const server = serverForFile();
@@ -125,6 +126,8 @@ describe('an operator’s own earnings', () => {
 
   it('are not saved on the phone', async () => {
     const { phone } = await openMyEarnings();
+
+    moveApp('background');
 
     expect([...phone.storage.values.values()].join()).not.toContain('185.00');
   });

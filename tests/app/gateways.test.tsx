@@ -1,8 +1,10 @@
-import { openAs, shown, tap } from './support/app';
+import { followAtOnce, openAs, shown, tap } from './support/app';
 import { aWorkingMill, serverForFile } from './support/server';
 
 const server = serverForFile();
 const { at, ok } = backend;
+
+beforeEach(followAtOnce);
 
 const reading = (time, counter) => ({ loom: 'L01', status: 'running', counter, at: at(time) });
 

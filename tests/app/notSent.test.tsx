@@ -154,7 +154,7 @@ describe('a refused stop', () => {
   it('holds back its end, but not a later count', async () => {
     const { storedCounts } = await refusedStop();
 
-    expect(await shown('Waiting for a refused entry above')).toBeOnTheScreen();
+    expect(await shown('Waiting for an earlier entry')).toBeOnTheScreen();
     expect(await storedCounts()).toMatchObject([{ picks: 500 }]);
   });
 
@@ -202,4 +202,21 @@ it('a refused stop for an earlier time opens on that time', async () => {
   await tap('1 not sent', 'L01 · Stoppage · Warp break', 'Edit');
 
   expect(await screen.findByDisplayValue('06:40')).toBeOnTheScreen();
+});
+
+it('idle time that waits can be edited', async () => {
+  const { supervisor } = await aWorkingMill(server);
+  const { phone } = await openAs(server, supervisor);
+  phone.goOffline();
+  await shown(/^Last updated/);
+  await tap(tile('L01'), 'Set idle', 'Yes, set idle');
+  await shown('Saved on this phone');
+  await tap(/1 waiting$/, /^L01 · Idle/, 'Edit');
+  await fill({ From: '640' });
+  await tap('Yes, set idle');
+  await gone('From');
+
+  phone.goOnline();
+
+  await waitFor(async () => expect((await supervisor.report()).idleMinutes).toBe(20));
 });

@@ -47,7 +47,7 @@ describe('shift-end counts', () => {
   it('take 0 for a loom that wove nothing', async () => {
     const { supervisor, loom } = await server.aMill();
     await openAs(server, supervisor);
-    await tap('Actions', 'Shift-end counts');
+    await tap('Shift-end counts');
 
     await enter('0');
 
@@ -62,14 +62,14 @@ describe('shift-end counts', () => {
     await ok(manager.count(loom, 27_000));
     await openAs(server, supervisor);
 
-    await tap('Actions', 'Shift-end counts');
+    await tap('Shift-end counts');
 
     expect(await shown(/^L02 · Picks:$/)).toBeOnTheScreen();
   });
 
   it('show the efficiency that a number implies before it is saved', async () => {
     await openAs(server, (await server.aMill()).supervisor);
-    await tap('Actions', 'Shift-end counts');
+    await tap('Shift-end counts');
 
     await tapKeys('27000');
 
@@ -79,12 +79,12 @@ describe('shift-end counts', () => {
   it('keep a half-typed number through a restart with no network', async () => {
     const { phone, app } = await openAs(server, (await server.aMill()).supervisor);
     phone.goOffline();
-    await tap('Actions', 'Shift-end counts');
+    await tap('Shift-end counts');
     await tapKeys('270');
     app.unmount();
 
     startApp(phone);
-    await tap('Actions', 'Shift-end counts');
+    await tap('Shift-end counts');
 
     expect(await shown(/^L01 · Picks: 270$/)).toBeOnTheScreen();
   });
@@ -95,7 +95,7 @@ describe('shift-end counts', () => {
       await ok(manager.patch(`/looms/${loom.id}`, { counterMultiplier: 100 }));
       await ok(manager.write('/production', { loomId: loom.id, reading, at: at('06:00') }));
       await openAs(server, manager);
-      await tap('Actions', 'Shift-end counts');
+      await tap('Shift-end counts');
       return async () => (await manager.detail(loom)).picks;
     };
 

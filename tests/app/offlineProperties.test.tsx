@@ -58,7 +58,8 @@ it('stores each write once and in order, or shows it as refused, whatever goes w
         if (stopId)
           made.push(await app.write({ kind: 'endStoppage', loomId: loom.id, targetId: stopId }));
       },
-      retry: () => Promise.all([app.runtime.outbox.drain(), app.runtime.ofMember.sync.fetch()]),
+      retry: () =>
+        Promise.all([app.runtime.outbox.drain(), app.runtime.memberRuntime.sync.fetch()]),
       restart: async () => {
         app.kill();
         app = await startRuntime(app.phone);

@@ -4,7 +4,23 @@ import { fill, gone, openAs, serverForFile, shown, tap, tile } from './support/a
 
 const server = serverForFile();
 
-it('shows a recovery screen after a render error, and keeps the outbox', async () => {
+beforeEach(() => {
+  jest.spyOn(reportFilters, 'useReportFilters').mockImplementation(() => {
+    throw new Error('A broken screen');
+  });
+  // React reports every error that a boundary catches.
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+});
+
+it('shows a recovery screen after a render error', async () => {
+  await openAs(server, (await server.aMill()).manager);
+
+  await tap('Reports');
+
+  expect(await shown('Something went wrong')).toBeOnTheScreen();
+});
+
+it('still sends a count that was waiting when a screen broke', async () => {
   const { manager, loom } = await server.aMill();
   const { phone } = await openAs(server, manager);
   phone.goOffline();
@@ -12,18 +28,11 @@ it('shows a recovery screen after a render error, and keeps the outbox', async (
   await fill({ 'Picks woven': '500' });
   await tap('Save');
   await gone('Save');
-  jest.spyOn(reportFilters, 'useReportFilters').mockImplementation(() => {
-    throw new Error('A broken screen');
-  });
-  // React reports every error that a boundary catches.
-  jest.spyOn(console, 'error').mockImplementation(() => {});
+  await tap('Back', 'Reports', 'Retry');
+  await shown(/1 waiting$/);
 
-  await tap('Back', 'Reports');
-  await shown('Something went wrong');
-  await tap('Retry');
-
-  expect(await shown(/1 waiting$/)).toBeOnTheScreen();
   phone.goOnline();
+
   await gone('Waiting');
   expect((await manager.detail(loom)).picks).toBe(500);
 });

@@ -105,8 +105,8 @@ describe('Reports', () => {
 
   it('share a CSV with the mark by which Excel reads non-Latin names', async () => {
     const { phone } = await openAs(server, (await aFinishedShift('रवि पटेल')).manager);
-    await tap('Reports', 'Export', 'Share as CSV for wages');
-    await gone('Share as CSV for wages');
+    await tap('Reports', 'Export', 'Share as CSV');
+    await gone('Share as CSV');
 
     const [[, bytes]] = phone.sharing.shareCsv.mock.calls;
     expect([...bytes.slice(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);

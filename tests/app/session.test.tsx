@@ -146,7 +146,7 @@ describe('a 401', () => {
     const { phone, runtime, state } = await runAs(server, (await server.aMill()).supervisor);
     phone.disturb(/./, answerWith(401, '<h1>Log in</h1>', 'text/html'));
 
-    await runtime.ofMember.sync.fetch();
+    await runtime.memberRuntime.sync.fetch();
 
     expect(state().account.status).toBe('signedIn');
   });

@@ -104,7 +104,10 @@ describe('settings', () => {
   });
 
   it('change all three alert rules', async () => {
-    const { manager } = await openSettings('Alert rules', 'Alert on a breakdown at once');
+    const { manager, loom, addGateway } = await server.aMill();
+    await addGateway([loom]);
+    await openAs(server, manager);
+    await tap('Settings', 'Alert rules', 'Alert on a breakdown at once');
 
     await save({
       'Minutes stopped before an alert': '8',

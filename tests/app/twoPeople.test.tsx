@@ -1,37 +1,25 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { fill, gone, openAs, shown, tap } from './support/app';
+import { fill, followAtOnce, gone, openAs, shown, tap } from './support/app';
 import { drop } from './support/network';
 import { aWorkingMill, serverForFile } from './support/server';
 
 const server = serverForFile();
 const { at, ok } = backend;
 
-const withAGatewayStop = async (mill) => {
-  const gateway = await mill.addGateway([mill.loom]);
-  await ok(
-    gateway.send([
-      { loom: 'L01', status: 'running', counter: 0, at: at('06:50') },
-      { loom: 'L01', status: 'stopped', counter: 600, at: at('06:51') },
-    ]),
-  );
-};
+beforeEach(followAtOnce);
+
+const A_STOP_SINCE_0651 = [
+  { loom: 'L01', status: 'running', counter: 0, at: at('06:50') },
+  { loom: 'L01', status: 'stopped', counter: 600, at: at('06:51') },
+];
 
 describe('an open screen follows a change made elsewhere:', () => {
   const count = ({ manager, loom }) => ok(manager.count(loom, 9000));
-  const loadBeam = ({ manager, loom }) =>
-    ok(manager.write(`/looms/${loom.id}/beams`, { lengthMetres: 60 }));
 
   it.each([
     ['Reports', ['Reports'], 'No production recorded for this selection', count, 'Picks: 9,000'],
-    ['Running out', ['Actions', 'Running out'], 'No beams to follow', loadBeam, '60.0 m left'],
-    [
-      'Needs a reason',
-      ['Actions', 'Needs a reason'],
-      'Every longer stoppage has a reason',
-      withAGatewayStop,
-      'Since 06:51',
-    ],
+
     [
       'Users',
       ['Settings', 'Users'],
@@ -49,6 +37,32 @@ describe('an open screen follows a change made elsewhere:', () => {
     await change(mill);
 
     expect(await shown(after)).toBeOnTheScreen();
+  });
+
+  it('Running out', async () => {
+    const { manager, supervisor, loom, addLoom } = await server.aMill();
+    const loadBeam = ({ id }, lengthMetres) =>
+      ok(manager.write(`/looms/${id}/beams`, { lengthMetres }));
+    await loadBeam(await addLoom('L02'), 90);
+    await openAs(server, supervisor);
+    await tap('Actions', 'Running out');
+    await shown('90.0 m left');
+
+    await loadBeam(loom, 60);
+
+    expect(await shown('60.0 m left')).toBeOnTheScreen();
+  });
+
+  it('Needs a reason', async () => {
+    const { supervisor, loom, addGateway } = await server.aMill();
+    const gateway = await addGateway([loom]);
+    await openAs(server, supervisor);
+    await tap('Actions', 'Needs a reason');
+    await shown('Every longer stoppage has a reason');
+
+    await ok(gateway.send(A_STOP_SINCE_0651));
+
+    expect(await shown('Since 06:51')).toBeOnTheScreen();
   });
 
   it('Machine analytics', async () => {
@@ -131,7 +145,8 @@ it('shows a supervisor the reason that was given since they opened the stop', as
   const mill = await server.aMill();
   const { manager, loom } = mill;
   const weft = await ok(manager.post('/stop-reasons', { label: 'Weft break' }));
-  await withAGatewayStop(mill);
+  const gateway = await mill.addGateway([mill.loom]);
+  await ok(gateway.send(A_STOP_SINCE_0651));
   await openAs(server, mill.supervisor);
   await tap('Actions', 'Needs a reason', 'Since 06:51');
   const [{ id }] = await manager.stoppages(loom);

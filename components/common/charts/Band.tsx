@@ -16,7 +16,7 @@ interface BandProps {
   legend: ReactNode;
 }
 
-/** One bar of coloured pieces over an axis: the drawing behind `TimelineBar` and `StackedBar`. */
+/** One bar of coloured pieces over an axis. */
 export const Band = ({ pieces, ticks, summary, legend }: BandProps) => {
   const clipId = useId();
   const [touchedAt, setTouchedAt] = useState(-1);

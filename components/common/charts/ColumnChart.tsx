@@ -29,7 +29,7 @@ interface ColumnChartProps {
   mark?: { value: number; label: string };
   formatValue: (value: number) => string;
   /** A shorter form for the axis. */
-  formatTick?: (value: number) => string;
+  formatTick: (value: number) => string;
   summary: string;
 }
 
@@ -37,7 +37,7 @@ export const ColumnChart = ({
   columns,
   mark,
   formatValue,
-  formatTick = formatValue,
+  formatTick,
   summary,
 }: ColumnChartProps) => {
   const { t } = useTranslation();

@@ -13,11 +13,11 @@ import { SideBySide } from '@/components/common/SideBySide';
 import { StatusTag } from '@/components/common/StatusTag';
 import { Tag } from '@/components/common/Tag';
 import { Text } from '@/components/common/Text';
-import { describeAmount } from '@/components/pages/production/amounts';
+import { describeAmount } from '@/components/pages/production/countWords';
 import { useLoom, useStyleName } from '@/services/floor/hooks';
 import { useFactoryTime } from '@/services/floor/useFactoryTime';
 import { currentLanguage } from '@/services/language';
-import { useNow, usePermission } from '@/services/redux/hooks';
+import { useNow, usePermission, usePlan } from '@/services/redux/hooks';
 import { describeLength, joinFacts } from '@/utils/words';
 
 import { RepairButtons } from '../repairs/RepairButtons';
@@ -32,7 +32,8 @@ interface AlertViewProps {
 export const AlertView = ({ alert }: AlertViewProps) => {
   const now = useNow();
   const style = useStyleName()(alert.styleId ?? null);
-  const mayRepair = usePermission(canRepair) && alert.type === 'breakdown';
+  const hasFitters = usePlan()?.hasFitters;
+  const mayRepair = usePermission(canRepair) && hasFitters && alert.type === 'breakdown';
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { whenOf } = useFactoryTime();

@@ -11,9 +11,9 @@ import { FormSheet } from '@/components/layout/FormSheet';
 import { useSaveForm } from '@/components/layout/useSaveForm';
 import { useRunsQuery } from '@/components/pages/shifts/services/api';
 import { localName } from '@/locales';
-import { runKey } from '@/services/floor/runs';
+import { useWorkingDate } from '@/services/floor/hooks';
+import { isSameRun } from '@/services/floor/runs';
 import { selectCurrentRun } from '@/services/floor/selectors';
-import { useFactoryTime } from '@/services/floor/useFactoryTime';
 import { useAppSelector, useNow } from '@/services/redux/hooks';
 import { useRuntime } from '@/services/useRuntime';
 import { describeDay, joinFacts } from '@/utils/words';
@@ -46,10 +46,10 @@ export const AssignSheet = ({
   const { clock } = useRuntime();
   const [assign] = useAssignMutation();
   const now = useNow();
-  const { today } = useFactoryTime();
+  const today = useWorkingDate();
   const current = useAppSelector(selectCurrentRun);
   const dated = useRunsQuery({ date: run.date }).data?.find(({ id }) => id === run.shiftId);
-  const isUnderWay = current !== undefined && runKey(current) === runKey(run);
+  const isUnderWay = isSameRun(run, current);
   const wasHandedOver = useAssignmentsQuery(run).currentData?.some(
     ({ loomId, from }) => from && loomIds.includes(loomId),
   );
@@ -60,10 +60,10 @@ export const AssignSheet = ({
     isUnderWay &&
     (takenIds.length > 0 ||
       loomIds.some((id) =>
-        current.operatorPeriods[id]?.some(({ operatorId }) => operatorId !== operator.value),
+        current?.operatorPeriods[id]?.some(({ operatorId }) => operatorId !== operator.value),
       ));
 
-  // To make the handover of an ended run permanent must not undo it.
+  // Repeating from an ended run starts now, or it would erase that run's handover.
   const beginsNow = ({ begins, lasts }: Partial<z.infer<typeof schema>>) =>
     begins === 'now' || (!isUnderWay && wasHandedOver && lasts === 'daily');
 
@@ -72,7 +72,7 @@ export const AssignSheet = ({
     // Someone who steps in during a shift, or is named for a past one, seldom keeps the looms for good.
     canHandOver
       ? { lasts: 'once', begins: 'now' }
-      : { lasts: run.date < (current?.date ?? today) ? 'once' : 'daily', begins: 'start' },
+      : { lasts: run.date < today ? 'once' : 'daily', begins: 'start' },
     async (choice) => {
       const from = beginsNow(choice) ? clock.stamp() : undefined;
       await assign({

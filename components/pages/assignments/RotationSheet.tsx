@@ -1,32 +1,40 @@
 import { newRotationSchema, type Rotation } from '@weftwatch/domain/contracts/crew';
 import type { Shift } from '@weftwatch/domain/contracts/shifts';
 import { addToDate, mondayOf } from '@weftwatch/domain/time';
-import { isEqual, union } from 'es-toolkit';
-import { Controller, useWatch } from 'react-hook-form';
+import { isEqual } from 'es-toolkit';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Field } from '@/components/common/Field';
 import { FormChoice } from '@/components/common/FormChoice';
 import { FormDate } from '@/components/common/FormDate';
-import { Toggles } from '@/components/common/Toggles';
+import { FormField } from '@/components/common/FormField';
+import { FormToggles } from '@/components/common/FormToggles';
+import { SideBySide } from '@/components/common/SideBySide';
 import { FormSheet } from '@/components/layout/FormSheet';
 import { useSaveForm } from '@/components/layout/useSaveForm';
 import { localName } from '@/locales';
 import { useFactoryTime } from '@/services/floor/useFactoryTime';
+import { typedWhole } from '@/utils/typedFields';
 
 import { DestructiveButton } from '../settings/DestructiveButton';
 import { RotationPreview } from './RotationPreview';
 import { useSetRotationMutation, useStopRotationMutation } from './services/api';
 
-const USUAL_DAYS = [7, 14, 28];
+const inOrderOf = (shifts: Shift[], ids?: string[]) =>
+  shifts.map(({ id }) => id).filter((id) => !ids || ids.includes(id));
 
-const schema = newRotationSchema
-  .extend({ direction: z.enum(['forward', 'backward']) })
-  .transform(({ direction, shiftIds, ...dates }) => ({
-    ...dates,
-    shiftIds: direction === 'forward' ? shiftIds : [...shiftIds].reverse(),
-  }));
+/** `shifts` are in the order of their hours. */
+const schemaFor = (shifts: Shift[]) =>
+  newRotationSchema
+    .extend({
+      direction: z.enum(['forward', 'backward']),
+      everyDays: typedWhole.pipe(newRotationSchema.shape.everyDays),
+    })
+    .transform(({ direction, shiftIds, ...dates }) => {
+      const forward = inOrderOf(shifts, shiftIds);
+      return { ...dates, shiftIds: direction === 'forward' ? forward : forward.reverse() };
+    });
 
 interface RotationSheetProps {
   /** In the order of their hours. */
@@ -40,19 +48,16 @@ export const RotationSheet = ({ shifts, rotation, onClose }: RotationSheetProps)
   const { today } = useFactoryTime();
   const [save] = useSetRotationMutation();
   const [stop] = useStopRotationMutation();
-  const inOrder = (ids?: string[]) =>
-    shifts.map(({ id }) => id).filter((id) => ids?.includes(id) ?? true);
+  const schema = schemaFor(shifts);
+  const shiftIds = inOrderOf(shifts, rotation?.shiftIds);
 
   const form = useSaveForm(
     schema,
     {
-      shiftIds: inOrder(rotation?.shiftIds),
-      direction:
-        !rotation || isEqual(rotation.shiftIds, inOrder(rotation.shiftIds))
-          ? 'forward'
-          : 'backward',
+      shiftIds,
+      direction: !rotation || isEqual(rotation.shiftIds, shiftIds) ? 'forward' : 'backward',
       from: rotation?.nextDate ?? addToDate(mondayOf(today), 7),
-      everyDays: rotation?.everyDays ?? 7,
+      everyDays: String(rotation?.everyDays ?? 7),
     },
     (values) => save(values).unwrap().then(onClose),
   );
@@ -67,18 +72,11 @@ export const RotationSheet = ({ shifts, rotation, onClose }: RotationSheetProps)
       onClose={onClose}
     >
       {shifts.length > 2 && (
-        <Controller
+        <FormToggles
           control={control}
           name="shiftIds"
-          render={({ field, fieldState }) => (
-            <Field label={t('shifts.title')} error={fieldState.error?.message}>
-              <Toggles
-                options={shifts.map(({ id, name }) => ({ value: id, label: localName(name) }))}
-                values={field.value}
-                onChange={(ids) => field.onChange(inOrder(ids))}
-              />
-            </Field>
-          )}
+          label={t('shifts.title')}
+          options={shifts.map(({ id, name }) => ({ value: id, label: localName(name) }))}
         />
       )}
       {planned && planned.shiftIds.length > 2 && (
@@ -92,21 +90,20 @@ export const RotationSheet = ({ shifts, rotation, onClose }: RotationSheetProps)
           }))}
         />
       )}
-      <FormDate
-        control={control}
-        name="from"
-        label={t('rotation.from')}
-        min={addToDate(today, 1)}
-      />
-      <FormChoice
-        control={control}
-        name="everyDays"
-        label={t('rotation.every')}
-        options={union(USUAL_DAYS, rotation ? [rotation.everyDays] : []).map((count) => ({
-          value: count,
-          label: t('units.days', { count }),
-        }))}
-      />
+      <SideBySide>
+        <FormDate
+          control={control}
+          name="from"
+          label={t('rotation.from')}
+          min={addToDate(today, 1)}
+        />
+        <FormField
+          control={control}
+          name="everyDays"
+          label={t('rotation.every')}
+          inputMode="numeric"
+        />
+      </SideBySide>
       {planned && <RotationPreview shifts={shifts} rotation={planned} />}
       {rotation && (
         <DestructiveButton

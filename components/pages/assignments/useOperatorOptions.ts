@@ -1,4 +1,5 @@
 import type { Assignment } from '@weftwatch/domain/contracts/assignments';
+import { worksLooms } from '@weftwatch/domain/permissions';
 import { countBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
@@ -10,9 +11,7 @@ export type OperatorOption = PickerOption<string | null>;
 /** Each operator with the number of looms that they have, and last "No operator". */
 export const useOperatorOptions = (assignments: Assignment[]): OperatorOption[] => {
   const { t } = useTranslation();
-  const operators = (useMembersQuery().data ?? []).filter(
-    ({ role, active }) => role === 'operator' && active,
-  );
+  const operators = (useMembersQuery().data ?? []).filter(worksLooms);
   const loomCounts = countBy(assignments, ({ operatorId }) => operatorId);
   return [
     ...operators.map(({ userId, shownName }) => ({

@@ -13,6 +13,8 @@ import { FormPicker } from '@/components/common/FormPicker';
 import { SideBySide } from '@/components/common/SideBySide';
 import { FormSheet } from '@/components/layout/FormSheet';
 import { useSaveForm } from '@/components/layout/useSaveForm';
+import { toastSaved } from '@/components/pages/outbox/toastSaved';
+import { metresUnderstood } from '@/components/pages/production/countWords';
 import { useStyles } from '@/services/floor/hooks';
 import { usePermission } from '@/services/redux/hooks';
 import { toTyped } from '@/utils/numbers';
@@ -20,10 +22,9 @@ import { typedDecimal, unlessBlank } from '@/utils/typedFields';
 
 import { describeSetup } from '../looms/density';
 import type { LoomSheetProps } from '../outbox/loomSheetProps';
-import { toastSaved, useFloorWrite } from '../outbox/useFloorWrite';
+import { useFloorWrite } from '../outbox/useFloorWrite';
 import { PeriodFields } from '../periods/PeriodFields';
 import { usePeriod } from '../periods/usePeriod';
-import { metresUnderstood } from '../production/amounts';
 import { useStyleOptions } from '../styles/useStyleOptions';
 
 const schema = z.object({
@@ -74,6 +75,8 @@ export const BeamSheet = ({ loom, queued, original, carried, onNext, onClose }: 
   const { control } = form;
   const typed = useWatch({ control });
   const isEmpty = !Object.values(typed).some((value) => value?.trim());
+  // A typed name becomes the factory's first style, which is not an operator's decision.
+  const isStyleTyped = !!typed.style || (isSupervisor && options.length === 0);
   const style = styles.find((one) => one.id === typed.styleId);
 
   return (
@@ -81,6 +84,7 @@ export const BeamSheet = ({ loom, queued, original, carried, onNext, onClose }: 
       title={t(original ? 'beams.correct' : 'beams.load')}
       subtitle={loom.code}
       form={form}
+      alsoDirty={period.isDirty}
       canSave={!isEmpty}
       beside={
         onNext && (
@@ -94,7 +98,10 @@ export const BeamSheet = ({ loom, queued, original, carried, onNext, onClose }: 
       }
       onClose={onClose}
     >
-      {options.length > 0 && !typed.style ? (
+      {isStyleTyped && (
+        <FormField control={control} name="style" label={t('beams.optionalStyle')} />
+      )}
+      {!isStyleTyped && options.length > 0 && (
         <FormPicker
           control={control}
           name="styleId"
@@ -104,8 +111,6 @@ export const BeamSheet = ({ loom, queued, original, carried, onNext, onClose }: 
           }
           options={[{ value: null, label: t('beams.sameStyle') }, ...options]}
         />
-      ) : (
-        <FormField control={control} name="style" label={t('beams.optionalStyle')} />
       )}
       <FormNumber
         decimal

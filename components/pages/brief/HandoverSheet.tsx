@@ -1,5 +1,4 @@
 import { newHandoverNoteSchema } from '@weftwatch/domain/contracts/handoverNotes';
-import type { RunName } from '@weftwatch/domain/contracts/shifts';
 import { MAX_HANDOVER_LENGTH } from '@weftwatch/domain/limits';
 import { Refusal } from '@weftwatch/domain/refusal';
 import { partition } from 'es-toolkit';
@@ -9,11 +8,12 @@ import { useTranslation } from 'react-i18next';
 import { FormField } from '@/components/common/FormField';
 import { FormSheet } from '@/components/layout/FormSheet';
 import { useSaveForm } from '@/components/layout/useSaveForm';
-import { runKey, toFloorRun } from '@/services/floor/runs';
+import { toastSaved } from '@/components/pages/outbox/toastSaved';
+import { isSameRun, toFloorRun } from '@/services/floor/runs';
 import { selectCurrentRun, selectEndedRun, selectQueue } from '@/services/floor/selectors';
 import { useAppSelector, useMember, usePlan } from '@/services/redux/hooks';
 
-import { toastSaved, useFloorWrite } from '../outbox/useFloorWrite';
+import { useFloorWrite } from '../outbox/useFloorWrite';
 import { HandoverNotes } from './HandoverNotes';
 
 const schema = newHandoverNoteSchema.pick({ text: true });
@@ -30,13 +30,13 @@ export const HandoverSheet = ({ onClose }: HandoverSheetProps) => {
   const plan = usePlan();
   const latest = useAppSelector((state) => selectEndedRun(state) ?? selectCurrentRun(state));
   const [run] = useState(latest ?? (plan?.lastEndedRun && toFloorRun(plan.lastEndedRun)));
-  const isOfRun = (note: RunName) => runKey(note) === runKey(run ?? {});
+
   const [[own], others] = partition(
     plan?.handoverNotes ?? [],
-    (note) => note.by.userId === userId && isOfRun(note),
+    (note) => note.by.userId === userId && isSameRun(note, run),
   );
   const waiting = useAppSelector(selectQueue).waiting.flatMap(({ kind, body }) =>
-    kind === 'handoverNote' && isOfRun(body) ? body : [],
+    kind === 'handoverNote' && isSameRun(body, run) ? body : [],
   );
 
   const form = useSaveForm(

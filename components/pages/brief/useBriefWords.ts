@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { localName } from '@/locales';
 import { useFactoryTime } from '@/services/floor/useFactoryTime';
 import { formatPercent, formatTenths } from '@/utils/numbers';
-import { describeDay, describeDuration, joinFacts } from '@/utils/words';
+import { describeDay, describeDuration, describeMetres, joinFacts } from '@/utils/words';
 
 import { useRunOutWords } from '../beams/useRunOutWords';
-import { describeMetres, reasonName } from '../reports/reportWords';
+import { reasonName } from '../reports/reportWords';
 
 const MOST_LISTED = 5;
 const MOST_CODES = 24;

@@ -6,7 +6,8 @@ import type { IconName } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
 import { Tag } from '@/components/common/Tag';
 import { statusTones, tones } from '@/constants/theme';
-import { runKey } from '@/services/floor/runs';
+import { isCountFor } from '@/services/floor/predictCounts';
+import { selectQueue } from '@/services/floor/selectors';
 import { useAppSelector } from '@/services/redux/hooks';
 import { joinFacts } from '@/utils/words';
 
@@ -34,13 +35,10 @@ export const CheckRow = ({ check, onPress }: CheckRowProps) => {
   const { navigate } = useNavigation();
   const words = useCheckWords();
   // Its count must not be entered again, but the figure stays doubtful until the server has it.
-  const isQueued = useAppSelector(({ outbox }) =>
-    outbox.some(
-      (write) =>
-        write.kind === 'count' &&
-        write.loomId === check.loomId &&
-        runKey(write.body) === runKey(check.run ?? {}),
-    ),
+  const isQueued = useAppSelector((state) =>
+    Object.values(selectQueue(state))
+      .flat()
+      .some((write) => isCountFor(write, check.loomId, check.run)),
   );
 
   return (

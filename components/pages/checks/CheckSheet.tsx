@@ -10,10 +10,11 @@ import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
 import { ErrorNotice } from '@/components/layout/ErrorNotice';
 import { toastError } from '@/components/layout/toastError';
+import { toastSaved } from '@/components/pages/outbox/toastSaved';
 import { joinFacts } from '@/utils/words';
 
 import { useAnyLoom } from '../loomDetail/useAnyLoom';
-import { toastSaved, useFloorWrite } from '../outbox/useFloorWrite';
+import { useFloorWrite } from '../outbox/useFloorWrite';
 import { CountSheet } from '../production/CountSheet';
 import { StartStoppageSheet } from '../stoppages/StartStoppageSheet';
 import { useConfirmCheckMutation, useStoppageQuery } from './services/api';

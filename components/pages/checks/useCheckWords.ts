@@ -3,6 +3,7 @@ import { impliedPct } from '@weftwatch/domain/efficiency';
 import { mapValues } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
+import { describeAmount } from '@/components/pages/production/countWords';
 import { localName } from '@/locales';
 import { useStyleName } from '@/services/floor/hooks';
 import { useFactoryTime } from '@/services/floor/useFactoryTime';
@@ -10,7 +11,6 @@ import { formatPercent, formatWhole } from '@/utils/numbers';
 import { describeDay, joinFacts } from '@/utils/words';
 
 import { describeDensity } from '../looms/density';
-import { describeAmount } from '../production/amounts';
 
 export const useCheckWords = () => {
   const { t } = useTranslation();

@@ -4,12 +4,11 @@ import { EmptyState } from '@/components/common/EmptyState';
 import type { LoomView } from '@/services/floor/selectors';
 import { useAccess } from '@/services/floor/useAccess';
 import { useFactoryTime } from '@/services/floor/useFactoryTime';
-import { joinFacts } from '@/utils/words';
+import { describeMetres, joinFacts } from '@/utils/words';
 
 import { BeamSheet } from '../beams/BeamSheet';
 import { usePastBeamsInfiniteQuery } from '../beams/services/api';
-import { describeMetres } from '../reports/reportWords';
-import { RecordList, voidBy } from './RecordList';
+import { correctIn, RecordList, voidBy } from './RecordList';
 
 interface BeamEntriesProps {
   loom: LoomView;
@@ -35,12 +34,7 @@ export const BeamEntries = ({ loom }: BeamEntriesProps) => {
       correctionsOf={(beam) =>
         canCorrect({ ...beam, at: beam.loadedAt })
           ? [
-              {
-                label: t('entries.correct'),
-                render: ({ onClose }) => (
-                  <BeamSheet loom={loom} original={beam} onClose={onClose} />
-                ),
-              },
+              correctIn((onClose) => <BeamSheet loom={loom} original={beam} onClose={onClose} />),
               voidBy({ kind: 'voidBeam', loomId: loom.id, targetId: beam.id }),
             ]
           : []

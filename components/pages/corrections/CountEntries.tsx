@@ -1,33 +1,23 @@
-import type { ProductionEntry } from '@weftwatch/domain/contracts/production';
 import { canSupervise } from '@weftwatch/domain/permissions';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/common/EmptyState';
-import { i18n, localName } from '@/locales';
+import { describeAmount, describeShares } from '@/components/pages/production/countWords';
+import { localName } from '@/locales';
 import type { LoomView } from '@/services/floor/selectors';
 import { useAccess } from '@/services/floor/useAccess';
 import { useFactoryTime } from '@/services/floor/useFactoryTime';
 import { usePermission } from '@/services/redux/hooks';
-import { formatTenths, formatWhole } from '@/utils/numbers';
-import { describeDay, joinFacts } from '@/utils/words';
+import { describeDay, describeMetres, joinFacts } from '@/utils/words';
 
-import { amountOf, describeAmount } from '../production/amounts';
+import { amountOf } from '../production/amounts';
 import { CountSheet } from '../production/CountSheet';
 import { useEntriesInfiniteQuery } from '../production/services/api';
-import { RecordList, voidBy } from './RecordList';
+import { correctIn, RecordList, voidBy } from './RecordList';
 
 interface CountEntriesProps {
   loom: LoomView;
 }
-
-const describeShares = ({ shares }: ProductionEntry) =>
-  shares.length > 1 &&
-  shares
-    .map(
-      ({ operator, picks }) =>
-        `${operator?.name ?? i18n.t('assignments.noOperator')} ${formatWhole(picks)}`,
-    )
-    .join(', ');
 
 export const CountEntries = ({ loom }: CountEntriesProps) => {
   const { t } = useTranslation();
@@ -45,19 +35,18 @@ export const CountEntries = ({ loom }: CountEntriesProps) => {
           ['reading', 'panel'].includes(entry.enteredAs) && describeAmount(amountOf(entry)),
           `${localName(entry.shiftName)}, ${describeDay(entry.date)}`,
           timeOf(entry.at),
-          describeShares(entry),
+          describeShares(
+            entry.shares.map(({ operator, picks }) => ({ name: operator?.name, picks })),
+          ),
         ),
-        value: t('units.metres', { value: formatTenths(entry.metres) }),
+        value: describeMetres(entry.metres),
       })}
       correctionsOf={(entry) =>
         canCorrect(entry)
           ? [
-              {
-                label: t('entries.correct'),
-                render: ({ onClose }) => (
-                  <CountSheet loom={loom} glove={glove} original={entry} onClose={onClose} />
-                ),
-              },
+              correctIn((onClose) => (
+                <CountSheet loom={loom} glove={glove} original={entry} onClose={onClose} />
+              )),
               voidBy({ kind: 'voidCount', loomId: loom.id, targetId: entry.id }),
             ]
           : []

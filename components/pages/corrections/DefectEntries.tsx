@@ -2,6 +2,7 @@ import { canSupervise } from '@weftwatch/domain/permissions';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/common/EmptyState';
+import { describeAmount } from '@/components/pages/production/countWords';
 import { localName } from '@/locales';
 import type { LoomView } from '@/services/floor/selectors';
 import { useAccess } from '@/services/floor/useAccess';
@@ -9,9 +10,8 @@ import { useFactoryTime } from '@/services/floor/useFactoryTime';
 import { usePermission } from '@/services/redux/hooks';
 import { joinFacts } from '@/utils/words';
 
-import { describeAmount } from '../production/amounts';
 import { QualitySheet } from '../quality/QualitySheet';
-import { RecordList, voidBy } from './RecordList';
+import { correctIn, RecordList, voidBy } from './RecordList';
 import { useQualityIssuesInfiniteQuery } from './services/api';
 
 interface DefectEntriesProps {
@@ -36,12 +36,9 @@ export const DefectEntries = ({ loom }: DefectEntriesProps) => {
       correctionsOf={(issue) =>
         canCorrect(issue)
           ? [
-              {
-                label: t('entries.correct'),
-                render: ({ onClose }) => (
-                  <QualitySheet loom={loom} glove={glove} original={issue} onClose={onClose} />
-                ),
-              },
+              correctIn((onClose) => (
+                <QualitySheet loom={loom} glove={glove} original={issue} onClose={onClose} />
+              )),
               voidBy({ kind: 'voidQuality', loomId: loom.id, targetId: issue.id }),
             ]
           : []

@@ -10,7 +10,7 @@ import { useNow, usePermission } from '@/services/redux/hooks';
 import { describeLength } from '@/utils/words';
 
 import { IdleSheet } from '../loomDetail/IdleSheet';
-import { RecordList, voidBy } from './RecordList';
+import { correctIn, RecordList, voidBy } from './RecordList';
 import { useIdlePeriodsInfiniteQuery } from './services/api';
 
 interface IdleEntriesProps {
@@ -36,12 +36,7 @@ export const IdleEntries = ({ loom }: IdleEntriesProps) => {
       correctionsOf={(period) =>
         isSupervisor
           ? [
-              {
-                label: t('entries.correct'),
-                render: ({ onClose }) => (
-                  <IdleSheet loom={loom} original={period} onClose={onClose} />
-                ),
-              },
+              correctIn((onClose) => <IdleSheet loom={loom} original={period} onClose={onClose} />),
               voidBy({ kind: 'voidIdle', loomId: loom.id, targetId: period.id }),
             ]
           : []

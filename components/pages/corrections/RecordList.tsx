@@ -18,6 +18,11 @@ export interface Correction {
   render: (sheet: { subtitle: string; onClose: () => void }) => ReactNode;
 }
 
+export const correctIn = (render: (onClose: () => void) => ReactNode): Correction => ({
+  label: i18n.t('entries.correct'),
+  render: ({ onClose }) => render(onClose),
+});
+
 export const voidBy = (voiding: Voiding, label: string = i18n.t('entries.void')): Correction => ({
   label,
   isDestructive: true,

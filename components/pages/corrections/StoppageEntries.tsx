@@ -16,7 +16,7 @@ import { ReasonSheet } from '../stoppages/ReasonSheet';
 import { useStoppagesInfiniteQuery } from '../stoppages/services/api';
 import { StartStoppageSheet } from '../stoppages/StartStoppageSheet';
 import { kindLook } from '../stopReasons/kinds';
-import { RecordList, voidBy, type Correction } from './RecordList';
+import { correctIn, RecordList, voidBy, type Correction } from './RecordList';
 
 interface StoppageEntriesProps {
   loom: LoomView;
@@ -45,12 +45,9 @@ export const StoppageEntries = ({ loom, kind }: StoppageEntriesProps) => {
     };
     if (!isSupervisor) return canExplain(stoppage) ? [giveReason] : [];
     return [
-      {
-        label: t('entries.correct'),
-        render: ({ onClose }) => (
-          <StartStoppageSheet loom={loom} original={stoppage} onClose={onClose} />
-        ),
-      },
+      correctIn((onClose) => (
+        <StartStoppageSheet loom={loom} original={stoppage} onClose={onClose} />
+      )),
       giveReason,
       voidBy({ kind: 'voidStoppage', loomId: loom.id, targetId: stoppage.id }),
       ...(stoppage.floorStopId ? onAllLooms(stoppage.floorStopId) : []),

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { toastSaved } from '@/components/pages/outbox/toastSaved';
 import type { Draft } from '@/services/outbox/writes';
 
-import { toastSaved, useFloorWrite } from '../outbox/useFloorWrite';
+import { useFloorWrite } from '../outbox/useFloorWrite';
 import { VoidNoteSheet } from './VoidNoteSheet';
 
 type WithoutBody<Write> = Write extends Draft ? Omit<Write, 'body'> : never;

@@ -1,12 +1,9 @@
 import type { EarningsQuery } from '@weftwatch/domain/contracts/earnings';
 import { exportName } from '@weftwatch/domain/exportName';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/common/Button';
 import { describeRange } from '@/components/common/calendarDates';
-import { Sheet } from '@/components/common/Sheet';
-import { ErrorNotice } from '@/components/layout/ErrorNotice';
+import { ShareSheet } from '@/components/layout/ShareSheet';
 import { download } from '@/services/api/download';
 import { requestTo } from '@/services/api/requestTo';
 import { usePlan } from '@/services/redux/hooks';
@@ -28,7 +25,6 @@ export const EarningsExportSheet = ({ query, name, onClose }: EarningsExportShee
   const { account, services } = useRuntime();
   const factoryName = usePlan()?.factory.name ?? '';
   const [fetchEarnings] = useLazyEarningsQuery();
-  const [error, setError] = useState<unknown>(null);
 
   const shareWorkbook = async () =>
     services.sharing.shareWorkbook(
@@ -42,23 +38,13 @@ export const EarningsExportSheet = ({ query, name, onClose }: EarningsExportShee
     );
 
   return (
-    <Sheet
-      title={t('reports.export')}
+    <ShareSheet
       subtitle={joinFacts(name, describeRange(query, i18n.language))}
+      forms={[
+        { label: t('reports.workbook'), icon: 'file-table-outline', share: shareWorkbook },
+        { label: t('earnings.slips'), icon: 'file-document-outline', share: shareSlips },
+      ]}
       onClose={onClose}
-    >
-      <Button
-        label={t('reports.workbook')}
-        icon="file-table-outline"
-        onPress={() => shareWorkbook().then(onClose, setError)}
-      />
-      <Button
-        label={t('earnings.slips')}
-        icon="file-document-outline"
-        variant="secondary"
-        onPress={() => shareSlips().then(onClose, setError)}
-      />
-      <ErrorNotice error={error} />
-    </Sheet>
+    />
   );
 };

@@ -1,9 +1,6 @@
 import { newPayAdjustmentSchema, type Earnings } from '@weftwatch/domain/contracts/earnings';
 import { worksLooms } from '@weftwatch/domain/permissions';
-import { memoize } from 'es-toolkit';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import uuid from 'react-native-uuid';
 
 import { FormChoice } from '@/components/common/FormChoice';
 import { FormDate } from '@/components/common/FormDate';
@@ -13,6 +10,7 @@ import { SideBySide } from '@/components/common/SideBySide';
 import { toast } from '@/components/common/toast';
 import { FormSheet } from '@/components/layout/FormSheet';
 import { useSaveForm } from '@/components/layout/useSaveForm';
+import { useStableIds } from '@/components/layout/useStableIds';
 import { useFactoryTime } from '@/services/floor/useFactoryTime';
 import { typedMoney } from '@/utils/typedFields';
 
@@ -42,8 +40,7 @@ export const PayAdjustmentSheet = ({
   const operators = (useMembersQuery().data ?? []).filter(
     (member) => worksLooms(member) || member.userId === operatorId,
   );
-  // The same values keep their id, so that saving again after a lost reply adds nothing twice.
-  const [idOf] = useState(() => memoize((_values: string) => uuid.v4()));
+  const idOf = useStableIds();
   const date = period.state === 'open' && period.to < today ? period.to : today;
 
   const form = useSaveForm(

@@ -2,6 +2,8 @@ import type { Dates } from '@weftwatch/domain/contracts/reports';
 import { addToDate, countDates, mondayOf } from '@weftwatch/domain/time';
 import { isEqual } from 'es-toolkit';
 
+import { monthOf } from '@/components/common/calendarDates';
+
 export const payPresets = ['week', 'halfMonth', 'month'] as const;
 export type PayPreset = (typeof payPresets)[number];
 
@@ -10,10 +12,7 @@ const dayOfMonth = (date: string, day: string) => `${date.slice(0, 8)}${day}`;
 /** The week from Monday, the half of the month, or the month, that holds a date. */
 export const payRangeAround = (date: string, preset: PayPreset): Dates => {
   const monday = mondayOf(date);
-  const month = {
-    from: dayOfMonth(date, '01'),
-    to: addToDate(dayOfMonth(addToDate(dayOfMonth(date, '28'), 4), '01'), -1),
-  };
+  const month = monthOf(date);
   return {
     week: { from: monday, to: addToDate(monday, 6) },
     halfMonth:

@@ -9,18 +9,10 @@ import { statusIcons } from '@/components/common/icons';
 import { PickerChip } from '@/components/common/PickerChip';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
-import { useColumnCount } from '@/components/layout/useColumnCount';
-import {
-  maxFontScales,
-  palette,
-  radii,
-  sizes,
-  spacing,
-  statusTones,
-  widths,
-} from '@/constants/theme';
+import { useIsWide } from '@/components/layout/useColumnCount';
+import { maxFontScales, palette, radii, sizes, spacing, statusTones } from '@/constants/theme';
 import { useHalls } from '@/services/floor/hooks';
-import { useAppSelector } from '@/services/redux/hooks';
+import { useAppSelector, usePlan } from '@/services/redux/hooks';
 
 import { selectHallLooms, type FilterProps } from './floorFilter';
 import { hallOptions } from './HallChips';
@@ -29,7 +21,10 @@ import { hallOptions } from './HallChips';
 export const FloorFilters = ({ filter, onChange }: FilterProps) => {
   const { t } = useTranslation();
   const halls = useHalls();
-  const hasRoomForWords = useColumnCount(widths.column) > 1;
+  const hasGateways = usePlan()?.hasGateways;
+  const statuses = loomStatusSchema.options.filter((status) => hasGateways || status !== 'offline');
+  const hasHalls = halls.length > 1 || filter.hall !== null;
+  const hasRoomForWords = useIsWide() || !(hasHalls || hasGateways);
   const counts = useAppSelector(
     (state) => countBy(selectHallLooms(state, filter.hall), ({ status }) => status),
     shallowEqual,
@@ -40,28 +35,35 @@ export const FloorFilters = ({ filter, onChange }: FilterProps) => {
     const { tint, text } = statusTones[status];
     const color = checked ? palette.onPrimary : text;
     const count = counts[status] ?? 0;
-    const label = `${t(`common.status.${status}`)} ${count}`;
+    const word = t(`common.status.${status}`);
     return (
       <Touchable
         key={status}
         role="checkbox"
-        aria-label={label}
+        aria-label={`${word} ${count}`}
         aria-checked={checked}
         onDark={checked}
         onPress={() => onChange({ ...filter, status: checked ? null : status })}
         style={[styles.status, { backgroundColor: checked ? text : tint }]}
       >
-        <Icon name={statusIcons[status]} size={sizes.iconSmall} color={color} />
-        <Text variant="smallStrong" color={color} maxFontSizeMultiplier={maxFontScales.bar}>
-          {hasRoomForWords ? label : count}
-        </Text>
+        <View style={styles.count}>
+          <Icon name={statusIcons[status]} size={sizes.iconSmall} color={color} />
+          <Text variant="smallStrong" color={color} maxFontSizeMultiplier={maxFontScales.bar}>
+            {count}
+          </Text>
+        </View>
+        {hasRoomForWords && (
+          <Text variant="caption" color={color} maxFontSizeMultiplier={maxFontScales.bar}>
+            {word}
+          </Text>
+        )}
       </Touchable>
     );
   };
 
   return (
     <View style={styles.row}>
-      {(halls.length > 1 || filter.hall !== null) && (
+      {hasHalls && (
         <PickerChip
           label={t('floor.filterByHall')}
           options={hallOptions(halls)}
@@ -69,19 +71,18 @@ export const FloorFilters = ({ filter, onChange }: FilterProps) => {
           onChange={(hall) => onChange({ ...filter, hall })}
         />
       )}
-      {loomStatusSchema.options.map(renderStatus)}
+      {statuses.map(renderStatus)}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.xs },
+  count: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
   status: {
     flexGrow: 1,
-    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xxs,
     minWidth: sizes.touch,
     minHeight: sizes.touch,
     borderRadius: radii.card,

@@ -6,7 +6,8 @@ import { ListGroup } from '@/components/common/ListGroup';
 import { ListRow } from '@/components/common/ListRow';
 import { Segments } from '@/components/common/Segments';
 import { Sheet } from '@/components/common/Sheet';
-import { useStyles } from '@/services/floor/hooks';
+import { useHalls, useStyles } from '@/services/floor/hooks';
+import { usePlan } from '@/services/redux/hooks';
 
 import { HandoverSheet } from '../brief/HandoverSheet';
 import { FloorStopSheet } from '../powerCuts/FloorStopSheet';
@@ -20,7 +21,9 @@ interface FloorMenuProps extends FilterProps {
 export const FloorMenu = ({ filter, onChange, onClose }: FloorMenuProps) => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
+  const { hasGateways, hasBeams } = usePlan() ?? {};
   const hasStyles = useStyles().length > 0;
+  const hasHalls = useHalls().length > 1;
   const [sheet, setSheet] = useState<'stop' | 'note' | null>(null);
   if (sheet === 'stop') return <FloorStopSheet firstHall={filter.hall} onClose={onClose} />;
   if (sheet === 'note') return <HandoverSheet onClose={onClose} />;
@@ -39,17 +42,15 @@ export const FloorMenu = ({ filter, onChange, onClose }: FloorMenuProps) => {
           { value: 'attention', label: t('floor.byAttention') },
         ]}
         value={filter.order}
-        onChange={(order) => closeAnd(() => onChange({ ...filter, order }))()}
+        onChange={(order) => {
+          onClose();
+          onChange({ ...filter, order });
+        }}
       />
       <ListGroup>
         <ListRow
-          icon="counter"
-          title={t('shiftEnd.title')}
-          onPress={closeAnd(() => navigate('ShiftEndCounts', { hall: filter.hall }))}
-        />
-        <ListRow
           icon="power-plug-off-outline"
-          title={t('powerCuts.title')}
+          title={t(hasHalls ? 'powerCuts.title' : 'powerCuts.allLooms')}
           onPress={() => setSheet('stop')}
         />
         <ListRow
@@ -69,21 +70,25 @@ export const FloorMenu = ({ filter, onChange, onClose }: FloorMenuProps) => {
           title={t('brief.handover')}
           onPress={() => setSheet('note')}
         />
-        <ListRow
-          icon="help-circle-outline"
-          title={t('stoppages.needsReason')}
-          onPress={closeAnd(() => navigate('NeedsReason'))}
-        />
+        {hasGateways && (
+          <ListRow
+            icon="help-circle-outline"
+            title={t('stoppages.needsReason')}
+            onPress={closeAnd(() => navigate('NeedsReason'))}
+          />
+        )}
         <ListRow
           icon="clipboard-alert-outline"
           title={t('checks.title')}
           onPress={closeAnd(() => navigate('ToCheck'))}
         />
-        <ListRow
-          icon="timer-sand"
-          title={t('beams.runningOut')}
-          onPress={closeAnd(() => navigate('RunningOut'))}
-        />
+        {hasBeams && (
+          <ListRow
+            icon="timer-sand"
+            title={t('beams.runningOut')}
+            onPress={closeAnd(() => navigate('RunningOut'))}
+          />
+        )}
       </ListGroup>
     </Sheet>
   );

@@ -1,5 +1,6 @@
 import { awaitsFirstCount } from '@weftwatch/domain/counts';
 import { countedEfficiencyPct, sumOutput } from '@weftwatch/domain/efficiency';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useTarget } from '@/services/floor/hooks';
@@ -13,10 +14,11 @@ import { ShiftStrip } from './ShiftStrip';
 
 interface FloorStripProps {
   hall: string | null;
+  children?: ReactNode;
 }
 
 /** The shift, and the efficiency of the floor or of the chosen hall. */
-export const FloorStrip = ({ hall }: FloorStripProps) => {
+export const FloorStrip = ({ hall, children }: FloorStripProps) => {
   const { t } = useTranslation();
   const target = useTarget();
   const percent = useAppSelector((state) =>
@@ -38,6 +40,8 @@ export const FloorStrip = ({ hall }: FloorStripProps) => {
           ? t('floor.notCounted', { total })
           : t('figures.target', { target: formatPercent(target) })
       }
-    />
+    >
+      {children}
+    </ShiftStrip>
   );
 };

@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { FilterChips } from '@/components/common/FilterChips';
 import { i18n } from '@/locales';
 import { useHalls } from '@/services/floor/hooks';
+import { hallName } from '@/utils/words';
 
 export const hallOptions = (halls: string[]) => [
   { value: null, label: i18n.t('floor.allHalls') },
-  ...halls.map((hall) => ({ value: hall, label: hall || i18n.t('looms.noHall') })),
+  ...halls.map((hall) => ({ value: hall, label: hallName(hall) })),
 ];
 
 interface HallChipsProps {

@@ -14,6 +14,7 @@ import { isTablet } from '@/components/layout/isTablet';
 import { spacing, widths } from '@/constants/theme';
 import { useHalls } from '@/services/floor/hooks';
 import { useAppSelector } from '@/services/redux/hooks';
+import { hallName } from '@/utils/words';
 
 import { selectShownLooms, type FilterProps } from './floorFilter';
 import { FloorFilters } from './FloorFilters';
@@ -70,7 +71,7 @@ export const Overview = ({ filter, onChange }: FilterProps) => {
       </View>
     ) : (
       <Text variant="smallStrong" tone="muted" role="heading" style={styles.cell}>
-        {row.hall || t('looms.noHall')}
+        {hallName(row.hall)}
       </Text>
     );
 

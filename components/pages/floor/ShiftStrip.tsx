@@ -1,4 +1,5 @@
 import { lengthOf } from '@weftwatch/domain/spans';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,9 +18,11 @@ interface ShiftStripProps {
   value: string;
   hint?: string;
   tone?: TextTone;
+  /** `Shortcut`s, which stand beside it. */
+  children?: ReactNode;
 }
 
-export const ShiftStrip = ({ label, value, hint, tone }: ShiftStripProps) => {
+export const ShiftStrip = ({ label, value, hint, tone, children }: ShiftStripProps) => {
   const { t } = useTranslation();
   const { hoursOf, whenOf, today } = useFactoryTime();
   const now = useNow();
@@ -28,45 +31,51 @@ export const ShiftStrip = ({ label, value, hint, tone }: ShiftStripProps) => {
   const dayOff = usePlan()?.daysOff.find(({ date }) => date === today);
 
   return (
-    <Card style={styles.card}>
-      <View style={styles.row}>
-        <View style={styles.shift}>
-          <Text variant="bodyStrong" role="heading">
-            {run?.name ??
-              (dayOff ? t('floor.dayOff', { label: dayOff.label }) : t('floor.noShift'))}
-          </Text>
-          <Text variant="caption" tone="muted">
-            {run &&
-              joinFacts(
-                hint && hoursOf(run),
-                t('floor.left', { duration: describeDuration(run.endAt - now) }),
-              )}
-            {!run && next && t('floor.nextShift', { name: next.name, time: whenOf(next.startAt) })}
-          </Text>
-        </View>
-        <View accessible aria-label={`${label}: ${joinFacts(value, hint)}`} style={styles.figure}>
-          <Text variant={hint ? 'title' : 'bodyStrong'} tone={tone} align="right">
-            {value}
-          </Text>
-          {hint && (
-            <Text variant="caption" tone="muted" align="right">
-              {hint}
+    <View style={styles.strip}>
+      <Card style={styles.card}>
+        <View style={styles.row}>
+          <View style={styles.shift}>
+            <Text variant="bodyStrong" role="heading">
+              {run?.name ??
+                (dayOff ? t('floor.dayOff', { label: dayOff.label }) : t('floor.noShift'))}
             </Text>
-          )}
+            <Text variant="caption" tone="muted">
+              {run &&
+                joinFacts(
+                  hint && hoursOf(run),
+                  t('floor.left', { duration: describeDuration(run.endAt - now) }),
+                )}
+              {!run &&
+                next &&
+                t('floor.nextShift', { name: next.name, time: whenOf(next.startAt) })}
+            </Text>
+          </View>
+          <View accessible aria-label={`${label}: ${joinFacts(value, hint)}`} style={styles.figure}>
+            <Text variant={hint ? 'title' : 'bodyStrong'} tone={tone} align="right">
+              {value}
+            </Text>
+            {hint && (
+              <Text variant="caption" tone="muted" align="right">
+                {hint}
+              </Text>
+            )}
+          </View>
         </View>
-      </View>
-      {run && (
-        <ProgressBar
-          thin
-          label={t('floor.progress')}
-          progress={(now - run.startAt) / lengthOf(run)}
-        />
-      )}
-    </Card>
+        {run && (
+          <ProgressBar
+            thin
+            label={t('floor.progress')}
+            progress={(now - run.startAt) / lengthOf(run)}
+          />
+        )}
+      </Card>
+      {children}
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
+  strip: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm },
   card: {
     flexGrow: 1,
     flexShrink: 1,

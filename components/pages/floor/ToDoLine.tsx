@@ -9,6 +9,7 @@ import type { Action } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
 import { ListGroup } from '@/components/common/ListGroup';
 import { ListRow } from '@/components/common/ListRow';
+import { Loading } from '@/components/common/Loading';
 import { Notice } from '@/components/common/Notice';
 import { Sheet } from '@/components/common/Sheet';
 import { Tag } from '@/components/common/Tag';
@@ -42,7 +43,7 @@ const Line = ({ icon, label, onPress, isUrgent }: Required<Action> & { isUrgent:
 export const ToDoLine = () => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const jobs = useToDo()?.filter(({ count }) => count > 0);
+  const { jobs, isError } = useToDo();
   const note = usePlan()?.handoverNotes.at(-1);
   const [sheet, setSheet] = useState<'jobs' | 'note' | null>(null);
   const total = jobs && sumBy(jobs, ({ count }) => count);
@@ -71,7 +72,8 @@ export const ToDoLine = () => {
       {sheet === 'note' && <HandoverSheet onClose={() => setSheet(null)} />}
       {sheet === 'jobs' && (
         <Sheet title={t('floor.toDo')} onClose={() => setSheet(null)}>
-          {!jobs && <Notice tone="neutral" message={t('connection.unreachable')} />}
+          {!jobs && !isError && <Loading />}
+          {isError && <Notice tone="neutral" message={t('connection.unreachable')} />}
           {total === 0 && <Notice tone="success" message={t('floor.nothingToDo')} />}
           <ListGroup>
             {jobs?.map(({ screen, count, ...row }) => (

@@ -4,9 +4,10 @@ import { MINUTE } from '@weftwatch/domain/time';
 import { useTranslation } from 'react-i18next';
 
 import { localName } from '@/locales';
+import { useStopReason } from '@/services/floor/hooks';
 import type { LoomView } from '@/services/floor/selectors';
 import { useFactoryTime } from '@/services/floor/useFactoryTime';
-import { useAppSelector, useNow } from '@/services/redux/hooks';
+import { useNow } from '@/services/redux/hooks';
 import { formatPercent, formatWhole, NO_FIGURE } from '@/utils/numbers';
 import { describeDuration, joinFacts } from '@/utils/words';
 
@@ -24,7 +25,7 @@ export const useLoomWords = () => {
   const { t } = useTranslation();
   const { timeOf } = useFactoryTime();
   const now = useNow();
-  const reasons = useAppSelector((state) => state.snapshot.plan?.stopReasons);
+  const reasonWith = useStopReason();
 
   return {
     status: (loom: LoomView) =>
@@ -36,9 +37,7 @@ export const useLoomWords = () => {
       isStopped(loom) &&
       joinFacts(
         loom.fitterName && t('repairs.isOnIt', { name: loom.fitterName }),
-        localName(
-          reasons?.find(({ id }) => id === loom.openReasonId)?.label ?? t('stoppages.noReasonYet'),
-        ),
+        localName(reasonWith(loom.openReasonId)?.label ?? t('stoppages.noReasonYet')),
       ),
     /** Its figure sinks as an old count falls behind, so this gives the one that it had then. */
     atLastCount: (loom: LoomView) =>

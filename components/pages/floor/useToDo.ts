@@ -27,17 +27,17 @@ const countWithoutOperator = (state: AppState) => {
   ).length;
 };
 
-/** What waits for a supervisor. It is `undefined` while the server has not said, or cannot. */
-export const useToDo = (): Job[] | undefined => {
+/** What waits for a supervisor. There are no `jobs` while the server has not said, or cannot. */
+export const useToDo = (): { jobs?: Job[]; isError: boolean } => {
   const { t } = useTranslation();
   const { data, isError } = useToDoQuery(undefined, {
     skip: !useIsFocused(),
     pollingInterval: MINUTE,
   });
   const withoutOperator = useAppSelector(countWithoutOperator);
-  if (!data || isError) return undefined;
+  if (!data || isError) return { isError };
 
-  return [
+  const jobs: Job[] = [
     {
       icon: 'help-circle-outline',
       title: t('stoppages.needsReason'),
@@ -58,4 +58,5 @@ export const useToDo = (): Job[] | undefined => {
       screen: 'Assignments',
     },
   ];
+  return { isError, jobs: jobs.filter(({ count }) => count > 0) };
 };

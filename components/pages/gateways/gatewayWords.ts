@@ -9,3 +9,6 @@ export const describeProblem = ({ revoked, silent, lastSeen, problem, doubtfulLo
   if (problem) return i18n.t(`gateways.problem.${problem.kind}`, { minutes: problem.minutes });
   return doubtfulLooms > 0 ? i18n.t('gateways.doubtful', { count: doubtfulLooms }) : null;
 };
+
+export const describeLastHeard = ({ lastSeen }: Gateway, whenOf: (at: string) => string) =>
+  `${i18n.t('gateways.lastHeard')}: ${lastSeen ? whenOf(lastSeen) : i18n.t('gateways.neverHeard')}`;

@@ -1,3 +1,4 @@
+import type { LoomDetail } from '@weftwatch/domain/contracts/floor';
 import type { RunName } from '@weftwatch/domain/contracts/shifts';
 import { useTranslation } from 'react-i18next';
 
@@ -11,12 +12,10 @@ import { selectCurrentRun, type LoomView } from '@/services/floor/selectors';
 import { useFactoryTime } from '@/services/floor/useFactoryTime';
 import { useAppSelector } from '@/services/redux/hooks';
 import { formatTenths, formatWhole, NO_FIGURE } from '@/utils/numbers';
-import { describeDay, joinFacts } from '@/utils/words';
+import { describeDay, inHours, joinFacts } from '@/utils/words';
 
 import { EfficiencyFigure } from '../floor/EfficiencyFigure';
 import { awaitsCount, useLoomWords } from '../floor/useLoomWords';
-import { inHours } from '../reports/reportWords';
-import type { LoomDetail } from '@weftwatch/domain/contracts/floor';
 
 interface ShiftTotalsProps {
   loom: LoomView;

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Action } from '@/components/common/Button';
-import { useQuickWrite } from '@/components/pages/outbox/useFloorWrite';
+import { useQuickWrite } from '@/components/pages/outbox/useQueueWrite';
 import { CountSheet } from '@/components/pages/production/CountSheet';
 import { QualitySheet } from '@/components/pages/quality/QualitySheet';
 import { ReasonSheet } from '@/components/pages/stoppages/ReasonSheet';
@@ -40,7 +40,7 @@ export type LoomActions = Partial<
 /** The actions that the member may take on a loom now, and the sheet that one of them opened. */
 export const useLoomActions = ({ glove }: { glove: boolean }) => {
   const { t } = useTranslation();
-  const { canWrite, canCount } = useAccess();
+  const { canWrite, canCount, startedStopOn } = useAccess();
   const write = useQuickWrite();
   const isFitter = useMember()?.fitter;
   const [opened, setOpened] = useState<Opened | null>(null);
@@ -67,7 +67,12 @@ export const useLoomActions = ({ glove }: { glove: boolean }) => {
             },
           }
         : {};
-    if (!canWrite(loom)) return { count, ...repairs };
+    const end: LoomActions['end'] = stoppageId !== null && {
+      icon: 'play',
+      label: t('stoppages.end'),
+      onPress: () => write({ kind: 'endStoppage', loomId, targetId: stoppageId, body: {} }),
+    };
+    if (!canWrite(loom)) return { count, ...repairs, end: startedStopOn(loom) && end };
 
     return {
       count,
@@ -77,11 +82,7 @@ export const useLoomActions = ({ glove }: { glove: boolean }) => {
         label: t('stoppages.start'),
         onPress: open('stop'),
       },
-      end: stoppageId !== null && {
-        icon: 'play',
-        label: t('stoppages.end'),
-        onPress: () => write({ kind: 'endStoppage', loomId, targetId: stoppageId, body: {} }),
-      },
+      end,
       reason: stoppageId !== null &&
         loom.openReasonId === null && {
           icon: 'help-circle-outline',

@@ -2,7 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 
 import type { Routes } from '@/constants/routes';
-import { runKey, toFloorRun } from '@/services/floor/runs';
+import { isSameRun, toFloorRun } from '@/services/floor/runs';
 import { selectCurrentRun } from '@/services/floor/selectors';
 import { useAppSelector, useNow } from '@/services/redux/hooks';
 
@@ -22,7 +22,7 @@ export const useShownRun = ({ run, range }: Routes['LoomDetail']) => {
 
   return {
     pastRun:
-      shown && runKey(shown) !== runKey(current ?? {})
+      shown && !isSameRun(shown, current)
         ? { shiftId: shown.shiftId, date: shown.date }
         : undefined,
     showRun: setChosen,

@@ -15,12 +15,12 @@ import { useAddLoomsMutation, useEditLoomMutation } from './services/api';
 
 const codeInput = { autoCapitalize: 'characters', autoCorrect: false } as const;
 
-interface LoomSheetProps {
+interface EditLoomSheetProps {
   loom?: Loom;
   onClose: () => void;
 }
 
-export const LoomSheet = ({ loom, onClose }: LoomSheetProps) => {
+export const EditLoomSheet = ({ loom, onClose }: EditLoomSheetProps) => {
   const { t } = useTranslation();
   const [addLooms] = useAddLoomsMutation();
   const [editLoom] = useEditLoomMutation();

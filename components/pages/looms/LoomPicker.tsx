@@ -15,6 +15,7 @@ import { spacing, widths } from '@/constants/theme';
 import { useHalls } from '@/services/floor/hooks';
 import { selectLooms, type LoomView } from '@/services/floor/selectors';
 import { useAppSelector } from '@/services/redux/hooks';
+import { hallName } from '@/utils/words';
 
 import { PickerCell, type Caption } from './PickerCell';
 
@@ -32,7 +33,8 @@ export const LoomPicker = ({ selectedIds, onChange, captionOf, header }: LoomPic
   const { t } = useTranslation();
   const looms = useAppSelector(selectLooms);
   const [shownHall, setShownHall] = useState<string | null>(null);
-  const halls = useHalls()
+  const allHalls = useHalls();
+  const halls = allHalls
     .filter((hall) => shownHall === null || hall === shownHall)
     .map((hall) => ({
       hall,
@@ -51,7 +53,7 @@ export const LoomPicker = ({ selectedIds, onChange, captionOf, header }: LoomPic
   };
 
   const renderHall = (hall: string, ids: string[]) => {
-    const name = hall || t('looms.noHall');
+    const name = allHalls.length > 1 ? hallName(hall) : t('looms.title');
     const isWhole = difference(ids, selectedIds).length === 0;
     const label = t(isWhole ? 'looms.clearAll' : 'looms.selectAll');
     return (

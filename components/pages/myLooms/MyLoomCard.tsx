@@ -18,9 +18,8 @@ import { palette, radii, sizes, spacing } from '@/constants/theme';
 import { useStyleName } from '@/services/floor/hooks';
 import { useFactoryTime } from '@/services/floor/useFactoryTime';
 import { formatPercent } from '@/utils/numbers';
-import { joinFacts } from '@/utils/words';
+import { describeMetres, joinFacts } from '@/utils/words';
 
-import { describeMetres } from '../reports/reportWords';
 import type { MyLoom } from './useMyLooms';
 
 interface MyLoomCardProps extends MyLoom {

@@ -1,40 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { keyBy, sumBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import type { Action } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
-import { Icon } from '@/components/common/Icon';
-import { Text } from '@/components/common/Text';
-import { Touchable } from '@/components/common/Touchable';
+import { Shortcut } from '@/components/common/Shortcut';
 import { CardGrid } from '@/components/layout/CardGrid';
 import { ShiftStrip } from '@/components/pages/floor/ShiftStrip';
 import { useLoomActions } from '@/components/pages/loomDetail/useLoomActions';
-import { maxFontScales, palette, radii, sizes, spacing, widths } from '@/constants/theme';
+import { widths } from '@/constants/theme';
 import { localName } from '@/locales';
 import { selectLooms } from '@/services/floor/selectors';
 import { useAccess } from '@/services/floor/useAccess';
 import { useFactoryTime } from '@/services/floor/useFactoryTime';
 import { useAppSelector, useNow, usePlan } from '@/services/redux/hooks';
+import { describeMetres } from '@/utils/words';
 
-import { describeMetres } from '../reports/reportWords';
 import { MyLoomCard } from './MyLoomCard';
 import { useMyLooms } from './useMyLooms';
-
-const Shortcut = ({ icon, label, onPress }: Required<Action>) => (
-  <Touchable haptic aria-label={label} onPress={onPress} style={styles.shortcut}>
-    <Icon name={icon} color={palette.primary} />
-    <Text
-      variant="captionStrong"
-      tone="primary"
-      align="center"
-      maxFontSizeMultiplier={maxFontScales.bar}
-    >
-      {label}
-    </Text>
-  </Touchable>
-);
 
 export const MyLoomsGrid = () => {
   const { t } = useTranslation();
@@ -67,11 +49,10 @@ export const MyLoomsGrid = () => {
           <EmptyState icon="account-clock-outline" title={t('myLooms.empty')} message={emptyHint} />
         }
         header={
-          <View style={styles.top}>
-            <ShiftStrip
-              label={t('figures.metres')}
-              value={describeMetres(sumBy(mine, ({ loom }) => (canWrite(loom) ? loom.metres : 0)))}
-            />
+          <ShiftStrip
+            label={t('figures.metres')}
+            value={describeMetres(sumBy(mine, ({ loom }) => (canWrite(loom) ? loom.metres : 0)))}
+          >
             {mine.some(({ loom }) => canCount(loom)) && (
               <Shortcut
                 icon="counter"
@@ -86,23 +67,10 @@ export const MyLoomsGrid = () => {
                 onPress={() => navigate('NeedsReason')}
               />
             )}
-          </View>
+          </ShiftStrip>
         }
       />
       {sheet}
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  top: { flexDirection: 'row', gap: spacing.sm },
-  shortcut: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: sizes.emblem,
-    minHeight: sizes.glove,
-    padding: spacing.xxs,
-    borderRadius: radii.card,
-    backgroundColor: palette.tintStrong,
-  },
-});

@@ -13,14 +13,14 @@ export interface MyLoom {
 
 /** An operator's looms: those to work or count now, in a steady order, then those of later today. */
 export const useMyLooms = (): MyLoom[] => {
-  const { canWrite, canCount, runsToCount } = useAccess();
+  const { canWrite, canCount, runsToCount, startedStopOn } = useAccess();
   const { dateOf, today } = useFactoryTime();
   const userId = useMember()?.userId;
   const now = useNow();
   const runs = useAppSelector(selectRuns);
   const looms = useAppSelector(selectLooms);
 
-  const isMine = (loom: LoomView) => canWrite(loom) || canCount(loom);
+  const isMine = (loom: LoomView) => canWrite(loom) || canCount(loom) || startedStopOn(loom);
   const later = looms.flatMap((loom) => {
     const period = runs
       .flatMap((run) => run.operatorPeriods[loom.id] ?? [])

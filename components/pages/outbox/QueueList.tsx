@@ -4,7 +4,7 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { GroupedList } from '@/components/common/GroupedList';
 import { ListRow } from '@/components/common/ListRow';
 import { tones } from '@/constants/theme';
-import { describeError } from '@/services/api/failure';
+import { describeError } from '@/services/api/describeError';
 import { selectQueue } from '@/services/floor/selectors';
 import { useFactoryTime } from '@/services/floor/useFactoryTime';
 import type { QueuedWrite } from '@/services/outbox/writes';
@@ -39,7 +39,7 @@ const QueueRow = ({ write, onOpen }: QueueListProps & { write: QueuedWrite }) =>
       subtitle={
         isHeld
           ? t('outbox.held')
-          : t(write.isUnsent ? 'outbox.waitingToSend' : 'outbox.waitingForAnswer')
+          : t(write.isUnsent === false ? 'outbox.waitingForAnswer' : 'outbox.waitingToSend')
       }
       onPress={write.isUnsent ? () => onOpen(write) : undefined}
     />

@@ -1,4 +1,5 @@
 import { canSupervise } from '@weftwatch/domain/permissions';
+import { orNotFound } from '@weftwatch/domain/refusal';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +7,8 @@ import { Button } from '@/components/common/Button';
 import { Sheet } from '@/components/common/Sheet';
 import { ConfirmAction } from '@/components/layout/ConfirmAction';
 import { toastError } from '@/components/layout/toastError';
+import { IdleSheet } from '@/components/pages/loomDetail/IdleSheet';
+import { ReasonSheet } from '@/components/pages/stoppages/ReasonSheet';
 import type { LoomView } from '@/services/floor/selectors';
 import type { QueuedWrite } from '@/services/outbox/writes';
 import { useAppSelector, usePermission } from '@/services/redux/hooks';
@@ -42,6 +45,23 @@ const editorFor = (
       return <QualitySheet {...props} loom={loom} queued={write} />;
     case 'beam':
       return <BeamSheet {...props} loom={loom} queued={write} />;
+    case 'status':
+      return write.body.status === 'idle' && <IdleSheet {...props} loom={loom} queued={write} />;
+    case 'reason': {
+      const stoppage = {
+        id: orNotFound(write.targetId),
+        loomId: loom.id,
+        reasonId: write.body.seenReasonId ?? null,
+      };
+      return (
+        <ReasonSheet
+          stoppage={stoppage}
+          queued={write}
+          subtitle={loom.code}
+          onClose={props.onClose}
+        />
+      );
+    }
     default:
       return null;
   }

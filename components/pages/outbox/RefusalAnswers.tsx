@@ -1,7 +1,7 @@
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { toastError } from '@/components/layout/toastError';
-import { describeError } from '@/services/api/failure';
+import { describeError } from '@/services/api/describeError';
 import type { QueuedWrite } from '@/services/outbox/writes';
 
 import { useRefusalAnswers } from './useRefusalAnswers';

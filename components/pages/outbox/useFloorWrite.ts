@@ -1,31 +1,10 @@
 import { useEffect, useRef } from 'react';
 import uuid from 'react-native-uuid';
 
-import { toast } from '@/components/common/toast';
 import { toastError } from '@/components/layout/toastError';
-import { i18n } from '@/locales';
 import { ApiError, type Failure } from '@/services/api/failure';
-import type { Attempt } from '@/services/outbox/sendWrite';
 import type { Draft, QueuedWrite } from '@/services/outbox/writes';
 import { useRuntime } from '@/services/useRuntime';
-
-export const toastSaved = ({ outcome }: Attempt) => {
-  if (outcome === 'sent') toast.success(i18n.t('outbox.saved'));
-  else toast.success(i18n.t('outbox.savedHere'), i18n.t('outbox.sentLater'));
-};
-
-/** A write that nobody waits for. It resolves once it is on disk, and a refusal goes to "Not sent". */
-export const useQueueWrite = () => {
-  const runtime = useRuntime();
-  return (draft: Draft) =>
-    runtime.outbox.put({ ...draft, id: uuid.v4(), at: runtime.clock.stamp() });
-};
-
-/** The same for one tap, which has no place to show that the disk failed. */
-export const useQuickWrite = () => {
-  const queue = useQueueWrite();
-  return (draft: Draft) => queue(draft).catch(toastError);
-};
 
 export class WriteRefused extends ApiError {
   constructor(
@@ -54,14 +33,11 @@ export const useFloorWrite = (queued?: QueuedWrite) => {
     () => () => {
       const write = latest.current;
       if (write.state === 'sending') runtime.outcomes.stopWaitingFor(write.id);
-      // Its author read the refusal in the form, and chose to leave.
-      const isUnanswered = ({ id, refusal }: QueuedWrite) =>
-        write.state === 'refused' && id === write.id && refusal;
-      if (
-        write.state === 'refused' &&
-        !isEdit &&
-        runtime.store.getState().outbox.some(isUnanswered)
-      ) {
+      if (write.state !== 'refused' || isEdit) return;
+
+      // Its author read the refusal and closed the form. If the device switched them out, it stays.
+      const stored = runtime.store.getState().outbox.find(({ id }) => id === write.id);
+      if (stored?.refusal && stored.author.userId === runtime.account.member?.userId) {
         runtime.outbox.discard(write.id).catch(toastError);
       }
     },

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { describeAmount } from '@/components/pages/production/countWords';
 import { useFactoryTime } from '@/services/floor/useFactoryTime';
 import type { QueuedWrite } from '@/services/outbox/writes';
 import { useAppSelector } from '@/services/redux/hooks';
 import { useRuntime } from '@/services/useRuntime';
-
-import { describeAmount } from '../production/amounts';
 
 interface Answers {
   /** What the other person entered. */
@@ -19,7 +18,10 @@ export const useRefusalAnswers = (write: QueuedWrite | undefined): Answers => {
   const { whenOf } = useFactoryTime();
   const runtime = useRuntime();
   const end = useAppSelector(({ outbox }) =>
-    outbox.find(({ kind, targetId }) => kind === 'endStoppage' && targetId === write?.id),
+    outbox.find(
+      ({ kind, targetId }) =>
+        (kind === 'endStoppage' || kind === 'repair') && targetId === write?.id,
+    ),
   );
   if (!write?.refusal) return { answers: [] };
 
@@ -56,7 +58,10 @@ export const useRefusalAnswers = (write: QueuedWrite | undefined): Answers => {
   }
   // Someone else logged the stop first, but this phone may be the only one that saw it end.
   if (stoppage && end) {
-    const give = () => runtime.outbox.put({ ...end, targetId: stoppage.id }).then(discard);
+    // Only a breakdown takes a repair.
+    const ending = stoppage.isBreakdown ? end : { ...end, kind: 'endStoppage', body: {} };
+    const give = () =>
+      runtime.outbox.put({ ...ending, targetId: stoppage.id } as QueuedWrite).then(discard);
     return { answers: [{ label: t('outbox.endInstead', { time: whenOf(end.at) }), give }] };
   }
   return { answers: [] };

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { toast } from '@/components/common/toast';
 import { i18n } from '@/locales';
-import { describeError } from '@/services/api/failure';
+import { describeError } from '@/services/api/describeError';
 import { useRuntime } from '@/services/useRuntime';
 
 import { describeWrite } from './describeWrite';

@@ -29,7 +29,9 @@ export const usePeriod = (initial: EnteredPeriod = {}) => {
       form.clearErrors();
       if (problem)
         form.setError(problem.field, { message: problem.message }, { shouldFocus: true });
-      return problem ? null : { at, endAt };
+      // `null` takes an end away. Where there was none, one that was given meanwhile must stand.
+      const noEnd = initial.endAt === undefined ? undefined : null;
+      return problem ? null : { at, endAt: endAt ?? noEnd };
     },
   };
 };

@@ -2,19 +2,21 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/common/Notice';
 import { isStopped } from '@/components/pages/floor/useLoomWords';
-import { useQuickWrite } from '@/components/pages/outbox/useFloorWrite';
+import { useQuickWrite } from '@/components/pages/outbox/useQueueWrite';
 import { localName } from '@/locales';
 import type { OpenFloorStop } from '@/services/floor/floorStops';
+import { useStopReason } from '@/services/floor/hooks';
 import { selectFloorStops, selectLoom } from '@/services/floor/selectors';
 import { useFactoryTime } from '@/services/floor/useFactoryTime';
-import { useAppSelector, usePlan } from '@/services/redux/hooks';
+import { useAppSelector } from '@/services/redux/hooks';
 import { joinFacts } from '@/utils/words';
 
 const FloorStopNotice = ({ stop }: { stop: OpenFloorStop }) => {
   const { t } = useTranslation();
   const { whenOf } = useFactoryTime();
   const write = useQuickWrite();
-  const reason = usePlan()?.stopReasons.find(({ id }) => id === stop.reasonId);
+  const reasonWith = useStopReason();
+  const reason = reasonWith(stop.reasonId);
   const count = useAppSelector(
     (state) =>
       stop.openLoomIds.flatMap((id) => selectLoom(state, id) ?? []).filter(isStopped).length,

@@ -7,9 +7,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HallChips } from '@/components/pages/floor/HallChips';
-import { toastSaved, useFloorWrite } from '@/components/pages/outbox/useFloorWrite';
+import { toastSaved } from '@/components/pages/outbox/toastSaved';
+import { useFloorWrite } from '@/components/pages/outbox/useFloorWrite';
 import { StoppageSheet } from '@/components/pages/stoppages/StoppageSheet';
+import { useHalls } from '@/services/floor/hooks';
 import type { WriteOf } from '@/services/outbox/writes';
+import { hallName } from '@/utils/words';
 
 import { toCorrect, type EnteredStoppage } from '../stoppages/StoppageSheet';
 import { FloorStopResultSheet } from './FloorStopResultSheet';
@@ -30,6 +33,7 @@ export const FloorStopSheet = ({
 }: FloorStopSheetProps) => {
   const { t } = useTranslation();
   const write = useFloorWrite(queued);
+  const hasHalls = useHalls().length > 1;
   const [hall, setHall] = useState(original?.hall ?? queued?.body.hall ?? firstHall);
   const [result, setResult] = useState<FloorStopResult | null>(null);
 
@@ -46,12 +50,10 @@ export const FloorStopSheet = ({
   if (result) return <FloorStopResultSheet result={result} onClose={onClose} />;
   return (
     <StoppageSheet
-      title={t('powerCuts.title')}
-      subtitle={t('powerCuts.hint')}
+      title={t(hasHalls ? 'powerCuts.title' : 'powerCuts.allLooms')}
+      subtitle={t(hasHalls ? 'powerCuts.hint' : 'powerCuts.allLoomsHint')}
       saveLabel={
-        hall === null
-          ? t('powerCuts.stopFloor')
-          : t('powerCuts.stopHall', { hall: hall || t('looms.noHall') })
+        hall === null ? t('powerCuts.stopFloor') : t('powerCuts.stopHall', { hall: hallName(hall) })
       }
       initial={original ? toCorrect(original) : { ...queued?.body, at: queued?.at }}
       onSave={stop}

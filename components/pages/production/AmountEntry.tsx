@@ -8,10 +8,11 @@ import { Notice } from '@/components/common/Notice';
 import { Text } from '@/components/common/Text';
 import type { LoomView } from '@/services/floor/selectors';
 
-import { amountSchemas, describePrevious, type Amount, type Typed, type Unit } from './amounts';
+import { amountSchemas, type Amount, type Typed, type Unit } from './amounts';
 import type { CountBasis } from './countBasis';
+import { describePrevious } from './countWords';
 import { PanelReadouts } from './PanelReadouts';
-import { describeShares, reviewCount } from './reviewCount';
+import { describeComingShares, reviewCount } from './reviewCount';
 
 interface AmountEntryProps {
   control: Control<Typed, unknown, Amount>;
@@ -43,7 +44,7 @@ export const AmountEntry = ({
   const review = amount && reviewCount(loom, amount, basis);
   const hint = review?.summary ?? t(`production.hint.${unit}`);
   const isShared = !isOwn || unit === 'reading' || unit === 'panel';
-  const shares = isShared && basis && !!review?.picks && describeShares(review.picks, basis);
+  const shares = isShared && basis && !!review?.picks && describeComingShares(review.picks, basis);
 
   return (
     <>

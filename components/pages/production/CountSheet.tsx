@@ -7,18 +7,22 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
+import { Notice } from '@/components/common/Notice';
 import { Segments } from '@/components/common/Segments';
 import { useIsShort } from '@/components/common/useIsShort';
 import { FormSheet } from '@/components/layout/FormSheet';
 import { useSaveForm } from '@/components/layout/useSaveForm';
-import { runKey } from '@/services/floor/runs';
+import { toastSaved } from '@/components/pages/outbox/toastSaved';
+import { PeriodFields } from '@/components/pages/periods/PeriodFields';
+import { usePeriod } from '@/components/pages/periods/usePeriod';
+import { isSameRun, runKey } from '@/services/floor/runs';
 import { useFactoryTime } from '@/services/floor/useFactoryTime';
 import { usePermission } from '@/services/redux/hooks';
 import { describeDay, joinFacts } from '@/utils/words';
 
 import type { LoomSheetProps } from '../outbox/loomSheetProps';
 import { RefusalQuestion } from '../outbox/RefusalQuestion';
-import { toastSaved, useFloorWrite } from '../outbox/useFloorWrite';
+import { useFloorWrite } from '../outbox/useFloorWrite';
 import { RunPicker } from '../shifts/RunPicker';
 import { AmountEntry } from './AmountEntry';
 import {
@@ -47,7 +51,7 @@ export const CountSheet = ({
   glove,
   queued,
   original,
-  run: givenRun = original,
+  run: givenRun,
   onClose,
 }: CountSheetProps) => {
   const { t } = useTranslation();
@@ -59,21 +63,25 @@ export const CountSheet = ({
   const { runs: recentRuns, likely } = useLikelyRun([loom]);
 
   const [run, setRun] = useState<RunName>(() => {
-    const { shiftId = '', date = today } = givenRun ?? queued?.body ?? likely ?? {};
+    const { shiftId = '', date = today } = givenRun ?? original ?? queued?.body ?? likely ?? {};
     return { shiftId, date };
   });
-  const recent = recentRuns.find((other) => runKey(other) === runKey(run));
+  const recent = recentRuns.find((other) => isSameRun(other, run));
   const canNameAnyRun = isSupervisor && !givenRun;
-  const [isNaming, setIsNaming] = useState(canNameAnyRun && !recent);
+  const [isNaming, setIsNaming] = useState(canNameAnyRun && !recent && !original);
 
   const replaces = original?.id ?? queued?.body.replaces;
-  const at = givenRun?.at ?? queued?.at;
-  const stored = useCountBasis(loom, run, original?.countedAt ?? at);
-  const basis = stored && basisWithout(stored, [replaces, queued?.id]);
+  const period = usePeriod({ at: (givenRun ?? original ?? queued)?.at });
+  const { at } = period;
+  const stored = useCountBasis(loom, run, at);
+  const keepsItsPlace = original && original.at === at && isSameRun(original, run);
+  const basis = stored && {
+    ...basisWithout(stored, [replaces, queued?.id]),
+    ...(keepsItsPlace && { at: Date.parse(original.countedAt) }),
+  };
+  const isBeforeRun = isNaming && !!basis && basis.madeAt < basis.run.startAt;
   // A count that arrives while the sheet is open has not been seen.
-  const [seen, setSeen] = useState(
-    queued && { key: runKey(queued.body), picks: queued.body.seenPicks },
-  );
+  const [seen, setSeen] = useState(queued && { key: runKey(run), picks: queued.body.seenPicks });
   if (basis && seen?.key !== runKey(run)) setSeen({ key: runKey(run), picks: basis.picks });
 
   const entered = original ? amountOf(original) : queued?.body;
@@ -86,6 +94,9 @@ export const CountSheet = ({
     amountSchemas[unit],
     entered ? typedOf(entered) : blankFor(loom),
     async (amount) => {
+      const times = period.check();
+      if (!times) return;
+
       const draft = await confirm({
         loom,
         run,
@@ -95,7 +106,7 @@ export const CountSheet = ({
         isCorrection: !!entered,
       });
       if (!draft) return;
-      toastSaved(await write({ ...draft, body: { ...draft.body, replaces } }, at));
+      toastSaved(await write({ ...draft, body: { ...draft.body, replaces } }, times.at));
       onClose();
     },
   );
@@ -108,13 +119,16 @@ export const CountSheet = ({
         title={t(original ? 'entries.correctCount' : 'production.title')}
         subtitle={joinFacts(loom.code, recent?.name ?? describeDay(run.date))}
         form={nextField ? { ...form, submit: async () => setField(nextField) } : form}
+        alsoDirty={period.isDirty}
         saveLabel={nextField ? t('common.next') : undefined}
-        canSave={run.shiftId !== ''}
+        canSave={run.shiftId !== '' && !isBeforeRun}
         glove={glove}
         onClose={onClose}
       >
         {isNaming && <RunPicker pastOnly value={run} onChange={setRun} />}
-        {!isNaming && !givenRun && (
+        {isNaming && <PeriodFields period={period} />}
+        {isBeforeRun && <Notice tone="error" message={t('production.beforeRun')} />}
+        {!isNaming && !givenRun && !original && (
           <RunChoice glove={glove && isRoomy} runs={recentRuns} value={run} onChange={setRun} />
         )}
         {units.length > 1 && (

@@ -1,4 +1,5 @@
 import type { RunName } from '@weftwatch/domain/contracts/shifts';
+import { orNotFound } from '@weftwatch/domain/refusal';
 import { useTranslation } from 'react-i18next';
 
 import { Segments } from '@/components/common/Segments';
@@ -29,7 +30,7 @@ export const RunChoice = ({ runs, value, onChange, glove }: RunChoiceProps) => {
         }),
       }))}
       value={runKey(value)}
-      onChange={(key) => runs.filter((run) => runKey(run) === key).forEach(onChange)}
+      onChange={(key) => onChange(orNotFound(runs.find((run) => runKey(run) === key)))}
     />
   );
 };

@@ -1,4 +1,3 @@
-import { metres } from '@weftwatch/domain/contracts/fields';
 import {
   panelSpeed,
   picks,
@@ -8,19 +7,14 @@ import {
   type NewCount,
   type ProductionEntry,
 } from '@weftwatch/domain/contracts/production';
-import { neighboursAt } from '@weftwatch/domain/dialReadings';
 import { MAX_METRES } from '@weftwatch/domain/limits';
 import { problem } from '@weftwatch/domain/messages/catalogue';
-import { MINUTE } from '@weftwatch/domain/time';
 import { z } from 'zod';
 
 import { i18n } from '@/locales';
 import type { LoomView } from '@/services/floor/selectors';
-import { formatExact, formatWhole, toTyped } from '@/utils/numbers';
+import { toTyped } from '@/utils/numbers';
 import { typedDecimal, typedWhole } from '@/utils/typedFields';
-import { describeDuration } from '@/utils/words';
-
-import type { CountBasis } from './countBasis';
 
 export type Unit = 'picks' | 'metres' | 'reading' | 'panel';
 export type Amount = Pick<
@@ -113,30 +107,3 @@ export const amountOf = (entry: ProductionEntry): Amount =>
       picksPerMin: entry.picksPerMin ?? 0,
     },
   })[entry.enteredAs];
-
-export const describeAmount = (amount: Amount) => {
-  switch (unitOf(amount)) {
-    case 'picks':
-      return i18n.t('units.picks', { value: formatWhole(amount.picks ?? 0) });
-    case 'metres':
-      return i18n.t('units.metres', { value: formatExact(amount.metres ?? 0) });
-    case 'reading':
-      return i18n.t('production.readingOf', { value: amount.reading });
-    case 'panel':
-      return `${describeDuration((amount.runMinutes ?? 0) * MINUTE)} × ${amount.picksPerMin}`;
-  }
-};
-
-/** For a loom that takes readings: what the new one will be compared with. */
-export const describePrevious = ({ readings, at, multiplier }: CountBasis) => {
-  const { previous } = neighboursAt(readings, at);
-  return previous
-    ? i18n.t('production.previous', { value: previous.reading, step: multiplier })
-    : i18n.t('production.noPrevious');
-};
-
-/** Shows typed metres back, since "1,250" means different things in different regions. */
-export const metresUnderstood = (text: string) => {
-  const { data } = typedDecimal.pipe(metres).safeParse(text);
-  return data === undefined ? undefined : describeAmount({ metres: data });
-};

@@ -6,8 +6,10 @@ import { parseSpan, type Span } from '@weftwatch/domain/spans';
 import { MINUTE } from '@weftwatch/domain/time';
 import { clamp, partition, pick, sumBy } from 'es-toolkit';
 
+import { placeOfCount } from '@/services/floor/predictCounts';
 import type { FloorRun } from '@/services/floor/runs';
 import type { LoomView } from '@/services/floor/selectors';
+import type { Author } from '@/services/outbox/writes';
 
 import type { Unit } from './amounts';
 
@@ -21,6 +23,8 @@ export interface CountBasis extends Pick<
   run: Span;
   /** Where in the run the new count will stand. */
   at: number;
+  madeAt: number;
+  picksPerMetre: number;
   /** The picks in one step of the dial that the loom had then. */
   multiplier: number | null;
   readings: (DialReading & { id: string })[];
@@ -29,30 +33,37 @@ export interface CountBasis extends Pick<
 }
 
 const parseReadings = (readings: CountSetting['dialReadings'] = []) =>
-  readings.map((reading) => ({ ...reading, at: Date.parse(reading.at) }));
+  readings.map((reading) => ({
+    ...reading,
+    at: Date.parse(reading.at),
+    madeAt: Date.parse(reading.madeAt),
+  }));
 
 /** For one of the two runs that a tile knows. A tile does not say when its loom stood. */
 export const basisFromTile = (
   loom: LoomView,
   run: FloorRun,
   count: RunCount,
-  at: number,
+  { author, madeAt }: { author: Author | null; madeAt: number },
 ): CountBasis => ({
   ...pick(count, ['picks', 'capacity', 'counts', 'lastCountAt']),
   run,
-  at: clamp(at, run.startAt, run.endAt),
+  at: placeOfCount(author, run, loom.id, madeAt),
+  madeAt,
+  picksPerMetre: loom.picksPerMetre,
   multiplier: dialStepOf(loom),
   readings: parseReadings(loom.byHand?.dialReadings),
   running: [run],
   operators: run.operatorPeriods[loom.id] ?? [],
 });
 
-export const basisFromServer = (setting: CountSetting, at: number): CountBasis => {
+export const basisFromServer = (setting: CountSetting, madeAt: number): CountBasis => {
   const run = parseSpan(setting.run);
   return {
-    ...pick(setting, ['picks', 'capacity', 'counts', 'lastCountAt']),
+    ...pick(setting, ['picks', 'capacity', 'counts', 'lastCountAt', 'picksPerMetre']),
     run,
-    at: clamp(at, run.startAt, run.endAt),
+    at: clamp(madeAt, run.startAt, run.endAt),
+    madeAt,
     multiplier: setting.counterMultiplier,
     readings: parseReadings(setting.dialReadings),
     running: setting.running.map(parseSpan),

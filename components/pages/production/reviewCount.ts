@@ -1,5 +1,5 @@
 import { mostPicksIn } from '@weftwatch/domain/counts';
-import { neighboursAt, placeDialReading } from '@weftwatch/domain/dialReadings';
+import { neighboursOf, placeDialReading } from '@weftwatch/domain/dialReadings';
 import { capacityOf, impliedPct } from '@weftwatch/domain/efficiency';
 import { piecesOf, sharesOf, spanOfNextCount } from '@weftwatch/domain/figures/layCounts';
 import { shareOut } from '@weftwatch/domain/figures/shareOut';
@@ -10,13 +10,14 @@ import { attempt, compact } from 'es-toolkit';
 
 import type { Question } from '@/components/layout/useQuestion';
 import { i18n } from '@/locales';
-import { picksAddedBy } from '@/services/floor/predictCounts';
+import { picksOfCount, picksReplacedBy } from '@/services/floor/predictCounts';
 import type { LoomView } from '@/services/floor/selectors';
-import { formatPercent, formatTenths, formatWhole } from '@/utils/numbers';
-import { joinFacts } from '@/utils/words';
+import { formatPercent } from '@/utils/numbers';
+import { describeMetres, joinFacts } from '@/utils/words';
 
-import { describeAmount, unitOf, type Amount } from './amounts';
+import { unitOf, type Amount } from './amounts';
 import type { CountBasis } from './countBasis';
+import { describeAmount, describeShares } from './countWords';
 
 /** Without a connection, the server's own refusal would come hours later. */
 const refusalOf = (picks: number, runMinutes: number, run: Span) => {
@@ -25,25 +26,25 @@ const refusalOf = (picks: number, runMinutes: number, run: Span) => {
 };
 
 /** What a count says was woven, and what that adds to its run. It throws on an impossible reading. */
-const workOut = (loom: LoomView, amount: Amount, basis: CountBasis) => {
+const workOut = (amount: Amount, basis: CountBasis) => {
   const { reading, runMinutes = 0 } = amount;
-  const { at, readings, run } = basis;
+  const { at, madeAt, readings, run } = basis;
 
   if (reading === undefined) {
-    const picks = picksAddedBy(amount, loom.picksPerMetre, basis.picks);
+    const picks = picksOfCount(amount, basis.picksPerMetre, basis);
     return {
       picks,
-      added: picks,
+      added: picks - picksReplacedBy(amount, basis.counts),
       baseline: false,
       isReset: false,
       refusal: refusalOf(picks, runMinutes, run),
     };
   }
 
-  const isReset = reading < (neighboursAt(readings, at).previous?.reading ?? 0);
+  const isReset = reading < (neighboursOf(readings, basis).previous?.reading ?? 0);
   const dial = { multiplier: basis.multiplier ?? 1, runLength: lengthOf(run) };
   const { picks, baseline, next } = placeDialReading(
-    { reading, at, counterReset: isReset },
+    { reading, at, madeAt, counterReset: isReset },
     readings,
     dial,
   );
@@ -80,7 +81,7 @@ export const reviewCount = (
     questions: [],
   };
   if (!basis) return unchecked;
-  const [refusal, result] = attempt(() => workOut(loom, amount, basis));
+  const [refusal, result] = attempt(() => workOut(amount, basis));
   if (!result) return { ...unchecked, refusal };
   if (result.baseline)
     return { ...unchecked, summary: joinFacts(unchecked.summary, t('production.baseline')) };
@@ -92,10 +93,7 @@ export const reviewCount = (
     basis.capacity || capacityOf(loom.ratedPicksPerMin, basis.at - basis.run.startAt);
   const percent = impliedPct({ picks: basis.picks + added, capacity });
   const inPicks = describeAmount({ picks: unit === 'panel' ? basis.picks + added : picks });
-  const equivalent =
-    unit === 'picks'
-      ? t('units.metres', { value: formatTenths(picks / loom.picksPerMetre) })
-      : inPicks;
+  const equivalent = unit === 'picks' ? describeMetres(picks / basis.picksPerMetre) : inPicks;
 
   const questions = compact([
     isReset && {
@@ -126,7 +124,7 @@ export const reviewCount = (
 };
 
 /** How picks will be shared out, if more than one operator had the loom in the time that they cover. */
-export const describeShares = (
+export const describeComingShares = (
   picks: number,
   { run, at, counts, running, operators }: CountBasis,
 ) => {
@@ -142,9 +140,10 @@ export const describeShares = (
   const parts = shareOut(picks, piecesOf(span, runningInSpan, operators), lengthOf).map(
     ({ item, ...share }) => ({ ...item, ...share }),
   );
-  const shares = sharesOf(parts, operators, null).map((share) => {
-    const name = operators.find(({ operatorId }) => operatorId === share.operatorId)?.operatorName;
-    return `${name ?? i18n.t('assignments.noOperator')} ${formatWhole(share.picks)}`;
-  });
-  return shares.length > 1 && joinFacts(...shares);
+  return describeShares(
+    sharesOf(parts, operators, null).map((share) => ({
+      name: operators.find(({ operatorId }) => operatorId === share.operatorId)?.operatorName,
+      picks: share.picks,
+    })),
+  );
 };

@@ -6,8 +6,9 @@ import { useQuestion } from '@/components/layout/useQuestion';
 import type { LoomView } from '@/services/floor/selectors';
 import type { Draft } from '@/services/outbox/writes';
 
-import { describeAmount, type Amount } from './amounts';
+import type { Amount } from './amounts';
 import { wasJustCounted, type CountBasis } from './countBasis';
+import { describeAmount } from './countWords';
 import { reviewCount } from './reviewCount';
 
 interface Count {

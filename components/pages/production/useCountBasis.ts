@@ -1,9 +1,10 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { RunName } from '@weftwatch/domain/contracts/shifts';
 
-import { runKey } from '@/services/floor/runs';
+import { isSameRun } from '@/services/floor/runs';
 import type { LoomView } from '@/services/floor/selectors';
 import { useAccess } from '@/services/floor/useAccess';
+import { useMember } from '@/services/redux/hooks';
 
 import { basisFromServer, basisFromTile, type CountBasis } from './countBasis';
 import { useRunCountQuery } from './services/api';
@@ -18,16 +19,17 @@ export const useCountBasis = (
   at?: string,
 ): CountBasis | undefined => {
   const { countIn, runsToCount } = useAccess();
-  const time = Date.parse(at ?? loom.asOf);
-  const run = runsToCount(loom).find((other) => runKey(other) === runKey({ shiftId, date }));
+  const author = useMember();
+  const madeAt = Date.parse(at ?? loom.asOf);
+  const run = runsToCount(loom).find((other) => isSameRun(other, { shiftId, date }));
   const count = run && !loom.gatewayId && countIn(loom, run);
-  const known = run && count ? basisFromTile(loom, run, count, time) : undefined;
+  const known = run && count ? basisFromTile(loom, run, count, { author, madeAt }) : undefined;
 
   // Sharing a count between operators needs the times at which the loom stood.
   const isNeeded = shiftId !== '' && (!known || known.operators.length > 1);
   const { currentData: setting } = useRunCountQuery(
     isNeeded ? { id: loom.id, shiftId, date, at } : skipToken,
   );
-  const fetched = setting && basisFromServer(setting, time);
+  const fetched = setting && basisFromServer(setting, madeAt);
   return known ? { ...known, running: fetched?.running ?? known.running } : fetched;
 };

@@ -16,7 +16,9 @@ import { FormSheet } from '@/components/layout/FormSheet';
 import { useQuestion } from '@/components/layout/useQuestion';
 import { useSaveForm } from '@/components/layout/useSaveForm';
 import type { LoomSheetProps } from '@/components/pages/outbox/loomSheetProps';
-import { toastSaved, useFloorWrite } from '@/components/pages/outbox/useFloorWrite';
+import { toastSaved } from '@/components/pages/outbox/toastSaved';
+import { useFloorWrite } from '@/components/pages/outbox/useFloorWrite';
+import { describeAmount, metresUnderstood } from '@/components/pages/production/countWords';
 import { EmptyListNotice } from '@/components/pages/settings/EmptyListNotice';
 import { useChoices } from '@/services/floor/hooks';
 import { selectCurrentRun } from '@/services/floor/selectors';
@@ -27,7 +29,6 @@ import { joinFacts } from '@/utils/words';
 
 import { PeriodFields } from '../periods/PeriodFields';
 import { usePeriod } from '../periods/usePeriod';
-import { describeAmount, metresUnderstood } from '../production/amounts';
 import { StarterButton } from '../settings/StarterButton';
 
 const schema = z.object({ defectTypeId: id, metres: typedDecimal.pipe(metres), note });
@@ -86,6 +87,7 @@ export const QualitySheet = ({
         title={t('quality.title')}
         subtitle={joinFacts(loom.code, chosen?.label)}
         form={form}
+        alsoDirty={period.isDirty}
         saveLabel={t(original ? 'common.save' : 'quality.raise')}
         canSave={chosen !== undefined}
         glove={glove}

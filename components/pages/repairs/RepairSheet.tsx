@@ -5,8 +5,9 @@ import { FormField } from '@/components/common/FormField';
 import { NoteField } from '@/components/common/NoteField';
 import { FormSheet } from '@/components/layout/FormSheet';
 import { useSaveForm } from '@/components/layout/useSaveForm';
+import { toastSaved } from '@/components/pages/outbox/toastSaved';
 
-import { toastSaved, useFloorWrite } from '../outbox/useFloorWrite';
+import { useFloorWrite } from '../outbox/useFloorWrite';
 
 const schema = newRepairSchema.pick({ note: true, part: true });
 

@@ -1,11 +1,7 @@
 import { exportName } from '@weftwatch/domain/exportName';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/common/Button';
-import { Sheet } from '@/components/common/Sheet';
-import { Text } from '@/components/common/Text';
-import { ErrorNotice } from '@/components/layout/ErrorNotice';
+import { ShareSheet } from '@/components/layout/ShareSheet';
 import { download } from '@/services/api/download';
 import { requestTo } from '@/services/api/requestTo';
 import { useFactoryTime } from '@/services/floor/useFactoryTime';
@@ -29,7 +25,6 @@ export const ExportSheet = ({ filters, onClose }: ExportSheetProps) => {
   const [fetchReport] = useLazyReportQuery();
   const factoryName = usePlan()?.factory.name ?? '';
   const [fetchRanking] = useLazyRankingQuery();
-  const [error, setError] = useState<unknown>(null);
 
   const { query } = filters;
   const selection = joinFacts(filters.dates, ...filters.names);
@@ -59,28 +54,15 @@ export const ExportSheet = ({ filters, onClose }: ExportSheetProps) => {
     );
 
   return (
-    <Sheet title={t('reports.export')} subtitle={selection} onClose={onClose}>
-      <Button
-        label={t('reports.workbook')}
-        icon="file-table-outline"
-        onPress={() => shareWorkbook().then(onClose, setError)}
-      />
-      <Button
-        label={t('reports.pdf')}
-        icon="file-document-outline"
-        variant="secondary"
-        onPress={() => sharePdf().then(onClose, setError)}
-      />
-      <Button
-        label={t('reports.csv')}
-        icon="table"
-        variant="secondary"
-        onPress={() => shareCsv().then(onClose, setError)}
-      />
-      <Text variant="small" tone="muted">
-        {t('reports.csvHint')}
-      </Text>
-      <ErrorNotice error={error} />
-    </Sheet>
+    <ShareSheet
+      subtitle={selection}
+      forms={[
+        { label: t('reports.workbook'), icon: 'file-table-outline', share: shareWorkbook },
+        { label: t('reports.pdf'), icon: 'file-document-outline', share: sharePdf },
+        { label: t('reports.csv'), icon: 'table', share: shareCsv },
+      ]}
+      hint={t('reports.csvHint')}
+      onClose={onClose}
+    />
   );
 };

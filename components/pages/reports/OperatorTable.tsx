@@ -6,10 +6,10 @@ import { Card } from '@/components/common/Card';
 import { Text } from '@/components/common/Text';
 import { palette, sizes, spacing } from '@/constants/theme';
 import { formatPercent } from '@/utils/numbers';
-import { joinFacts } from '@/utils/words';
+import { describeMetres, describeMinutes, describePicks, joinFacts } from '@/utils/words';
 
 import { toneAgainst } from '../floor/EfficiencyFigure';
-import { describeMetres, describeMinutes, describePicks, operatorName } from './reportWords';
+import { operatorName } from './reportWords';
 
 interface OperatorTableProps {
   operators: Report['operators'];

@@ -9,15 +9,9 @@ import { Tag } from '@/components/common/Tag';
 import { Text } from '@/components/common/Text';
 import { tones } from '@/constants/theme';
 import { formatPercent } from '@/utils/numbers';
-import { joinFacts } from '@/utils/words';
+import { describeMetres, describeMinutes, inHours, joinFacts } from '@/utils/words';
 
-import {
-  describeMetres,
-  describeMinutes,
-  describeStopRate,
-  inHours,
-  reasonName,
-} from './reportWords';
+import { describeStopRate, reasonName } from './reportWords';
 
 interface RankedLoomRowProps {
   loom: RankedLoom;

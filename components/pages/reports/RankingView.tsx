@@ -8,8 +8,9 @@ import { GroupedList } from '@/components/common/GroupedList';
 import { Segments } from '@/components/common/Segments';
 import { AgeNotice } from '@/components/layout/AgeNotice';
 import { Fetched, type Query } from '@/components/layout/Fetched';
-import { useColumnCount } from '@/components/layout/useColumnCount';
-import { spacing, widths } from '@/constants/theme';
+import { useIsWide } from '@/components/layout/useColumnCount';
+import { spacing } from '@/constants/theme';
+import { usePlan } from '@/services/redux/hooks';
 
 import { RepairCard } from '../repairs/RepairCard';
 import { RankedLoomRow } from './RankedLoomRow';
@@ -25,25 +26,28 @@ interface RankingViewProps {
 /** The looms and the reasons: side by side on a tablet, one at a time on a phone. */
 export const RankingView = ({ filters, query }: RankingViewProps) => {
   const { t } = useTranslation();
-  const isWide = useColumnCount(widths.column) > 1;
+  const isWide = useIsWide();
   const [part, setPart] = useState<'looms' | 'reasons'>('looms');
+  const hasFitters = usePlan()?.hasFitters;
   const ranking = query.currentData;
   const reasons = ranking && (
     <View style={styles.cards}>
       <ReasonBars title={t('reports.byReason')} reasons={ranking.reasons} />
-      <RepairCard query={filters.query} />
+      {hasFitters && <RepairCard query={filters.query} />}
     </View>
   );
   const showsLooms = isWide || part === 'looms';
-  const nothing = (
-    <EmptyState
-      icon="chart-box-outline"
-      title={t('reports.empty')}
-      message={t('reports.emptyHint')}
-    />
-  );
-
-  const instead = showsLooms ? nothing : reasons;
+  const renderWithoutRows = () => {
+    if (!ranking) return <Fetched query={query}>{() => null}</Fetched>;
+    if (!showsLooms) return reasons;
+    return (
+      <EmptyState
+        icon="chart-box-outline"
+        title={t('reports.empty')}
+        message={t('reports.emptyHint')}
+      />
+    );
+  };
 
   return (
     <View style={styles.across}>
@@ -52,7 +56,7 @@ export const RankingView = ({ filters, query }: RankingViewProps) => {
           items={showsLooms ? (ranking?.looms ?? []) : []}
           keyOf={({ loomId }) => loomId}
           renderRow={(loom) => <RankedLoomRow loom={loom} range={filters.query} />}
-          empty={reasons ? instead : <Fetched query={query}>{() => null}</Fetched>}
+          empty={renderWithoutRows()}
           onRefresh={query.refetch}
           header={
             <>
@@ -63,7 +67,10 @@ export const RankingView = ({ filters, query }: RankingViewProps) => {
                   label={t('analytics.title')}
                   options={[
                     { value: 'looms', label: t('analytics.worstFirst') },
-                    { value: 'reasons', label: t('analytics.reasonsAndRepairs') },
+                    {
+                      value: 'reasons',
+                      label: t(hasFitters ? 'analytics.reasonsAndRepairs' : 'analytics.reasons'),
+                    },
                   ]}
                   value={part}
                   onChange={setPart}

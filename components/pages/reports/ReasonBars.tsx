@@ -5,8 +5,9 @@ import { Card } from '@/components/common/Card';
 import { BarList } from '@/components/common/charts/BarList';
 import { Text } from '@/components/common/Text';
 import { statusTones } from '@/constants/theme';
+import { describeMinutes } from '@/utils/words';
 
-import { describeMinutes, reasonName } from './reportWords';
+import { reasonName } from './reportWords';
 
 interface ReasonBarsProps {
   title: string;

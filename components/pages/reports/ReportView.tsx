@@ -12,20 +12,18 @@ import { Notice } from '@/components/common/Notice';
 import { Columns } from '@/components/layout/Columns';
 import { EfficiencyFigure } from '@/components/pages/floor/EfficiencyFigure';
 import { localName } from '@/locales';
-import { selectCurrentRun } from '@/services/floor/selectors';
-import { useFactoryTime } from '@/services/floor/useFactoryTime';
-import { useAppSelector } from '@/services/redux/hooks';
+import { useWorkingDate } from '@/services/floor/hooks';
 import { formatPercent } from '@/utils/numbers';
+import { describeMetres } from '@/utils/words';
 
 import { DayChart } from './DayChart';
+import { lossesOf } from './lossesOf';
 import { OperatorTable } from './OperatorTable';
 import {
   colorAgainst,
   describeEfficiencyChange,
-  describeMetres,
   headlineFigures,
   isEmpty,
-  lossesOf,
   noticesOf,
   styleName,
   stylesOf,
@@ -43,8 +41,7 @@ export const ReportView = ({ report, query }: ReportViewProps) => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { missingCounts, notCounted, outsideShifts, daysOff } = noticesOf(report);
-  const { today } = useFactoryTime();
-  const firstUnfinished = useAppSelector(selectCurrentRun)?.date ?? today;
+  const firstUnfinished = useWorkingDate();
   const days = countDates(query.from, query.to);
   const before = useReportQuery({
     ...query,

@@ -5,8 +5,9 @@ import { Card } from '@/components/common/Card';
 import { BarList } from '@/components/common/charts/BarList';
 import { localName } from '@/locales';
 import { formatPercent } from '@/utils/numbers';
+import { describeMetres } from '@/utils/words';
 
-import { colorAgainst, describeMetres } from './reportWords';
+import { colorAgainst } from './reportWords';
 
 interface ShiftComparisonProps {
   shifts: (Summary & { name: string })[];

@@ -1,13 +1,11 @@
 import { addToDate } from '@weftwatch/domain/time';
 
-import type { DateRange } from '@/components/common/calendarDates';
+import { monthOf, type DateRange } from '@/components/common/calendarDates';
 
 export const presets = ['today', 'yesterday', 'week', 'thisMonth', 'lastMonth'] as const;
 
 /** A preset moves on with the date. Chosen days stay. */
 export type Period = (typeof presets)[number] | DateRange;
-
-const monthUpTo = (date: string): DateRange => ({ from: `${date.slice(0, 8)}01`, to: date });
 
 export const rangeOf = (period: Period, today: string): DateRange => {
   if (typeof period !== 'string') return period;
@@ -16,7 +14,7 @@ export const rangeOf = (period: Period, today: string): DateRange => {
     today: { from: today, to: today },
     yesterday: { from: yesterday, to: yesterday },
     week: { from: addToDate(today, -6), to: today },
-    thisMonth: monthUpTo(today),
-    lastMonth: monthUpTo(addToDate(monthUpTo(today).from, -1)),
+    thisMonth: { from: monthOf(today).from, to: today },
+    lastMonth: monthOf(addToDate(monthOf(today).from, -1)),
   }[period];
 };

@@ -1,12 +1,11 @@
 import type { ReasonTotal } from '@weftwatch/domain/contracts/floor';
 import type { RankedLoom, Report } from '@weftwatch/domain/contracts/reports';
 import { roundTenth } from '@weftwatch/domain/efficiency';
-import { compact, sortBy, sumBy } from 'es-toolkit';
 
-import { palette, statusTones, tones } from '@/constants/theme';
+import { palette, tones } from '@/constants/theme';
 import { i18n, localName } from '@/locales';
 import { formatTenths, formatWhole } from '@/utils/numbers';
-import { describeDay } from '@/utils/words';
+import { describeDay, describePicks, inHours } from '@/utils/words';
 
 // What the screens and the PDF say alike.
 
@@ -22,31 +21,6 @@ export const styleName = ({ styleId, name }: Report['styles'][number]) =>
 /** None in a mill that does not use styles. */
 export const stylesOf = ({ styles }: Report) =>
   styles.some(({ styleId }) => styleId) ? styles : [];
-
-/** "2 h 15 min", or nothing under an hour. */
-export const inHours = (minutes: number) => {
-  const whole = Math.round(minutes);
-  return whole < 60
-    ? undefined
-    : i18n.t('units.hoursMinutes', {
-        hours: formatWhole(Math.floor(whole / 60)),
-        minutes: whole % 60,
-      });
-};
-
-export const describeMinutes = (minutes: number) => {
-  const [exact, hours] = [
-    i18n.t('units.minutes', { minutes: formatTenths(minutes) }),
-    inHours(minutes),
-  ];
-  return hours ? `${exact} (${hours})` : exact;
-};
-
-export const describeMetres = (metres: number) =>
-  i18n.t('units.metres', { value: formatTenths(metres) });
-
-export const describePicks = (picks: number) =>
-  i18n.t('units.picks', { value: formatWhole(picks) });
 
 export const describeStopRate = ({ stopsPer100kPicks }: Pick<RankedLoom, 'stopsPer100kPicks'>) =>
   stopsPer100kPicks !== null &&
@@ -87,32 +61,6 @@ export const headlineFigures = (report: Report, before?: Report) => [
   { label: i18n.t('figures.stoppages'), value: formatWhole(report.stoppageCount) },
   ...(report.idleMinutes > 0 ? [timeFigure(i18n.t('figures.idle'), report.idleMinutes)] : []),
 ];
-
-const LOSSES_NAMED = 5;
-
-/** As percentages of capacity: the five costliest reasons, the rest together, and what no stop explains. */
-export const lossesOf = ({ capacity, reasons }: Report) => {
-  const shareOf = (picks: number) => (capacity.total > 0 ? (picks / capacity.total) * 100 : 0);
-  const lossTo = (label: string, some: Report['reasons']) => ({
-    label,
-    value: shareOf(sumBy(some, ({ lostPicks }) => lostPicks)),
-    detail: describeMinutes(sumBy(some, ({ minutes }) => minutes)),
-    color: statusTones.stopped.edge,
-  });
-  const ranked = sortBy(reasons, [({ lostPicks }) => -lostPicks]);
-  const rest = ranked.slice(LOSSES_NAMED);
-
-  return compact([
-    ...ranked.slice(0, LOSSES_NAMED).map((reason) => lossTo(reasonName(reason), [reason])),
-    rest.length > 0 && lossTo(i18n.t('reports.otherReasons'), rest),
-    capacity.unexplained > 0 && {
-      label: i18n.t('reports.unexplained'),
-      value: shareOf(capacity.unexplained),
-      detail: '',
-      color: statusTones.idle.edge,
-    },
-  ]);
-};
 
 export const isEmpty = (report: Report) =>
   report.picks + report.downtimeMinutes + report.stoppageCount + report.defects.length === 0;

@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 
 import { describeRange } from '@/components/common/calendarDates';
 import { localName } from '@/locales';
-import { selectCurrentRun, selectStyles } from '@/services/floor/selectors';
-import { useFactoryTime } from '@/services/floor/useFactoryTime';
+import { useWorkingDate } from '@/services/floor/hooks';
+import { selectStyles } from '@/services/floor/selectors';
 import { useAppSelector } from '@/services/redux/hooks';
+import { hallName } from '@/utils/words';
 
 import { presets, rangeOf, type Period } from './dateRanges';
 import { useReportChoicesQuery } from './services/api';
@@ -17,9 +18,7 @@ const FIELDS = ['shiftId', 'operatorId', 'styleId', 'hall'] as const;
 /** The dates, shift, operator, style and hall of a report, with what there is to choose from. */
 export const useReportFilters = (initial?: ReportQuery) => {
   const { t, i18n } = useTranslation();
-  const calendarToday = useFactoryTime().today;
-  // After midnight, the night shift under way still belongs to the date on which it began.
-  const today = useAppSelector(selectCurrentRun)?.date ?? calendarToday;
+  const today = useWorkingDate();
 
   const [period, setPeriod] = useState<Period>(() => {
     if (!initial) return 'today';
@@ -40,10 +39,7 @@ export const useReportFilters = (initial?: ReportQuery) => {
     shiftId: shifts.map(({ id, name }) => ({ value: id, label: localName(name) })),
     operatorId: operators.map(({ userId, name }) => ({ value: userId, label: name })),
     styleId: styles.map(({ id, name }) => ({ value: id, label: name })),
-    hall:
-      halls.length > 1
-        ? halls.map((hall) => ({ value: hall, label: hall || t('looms.noHall') }))
-        : [],
+    hall: halls.length > 1 ? halls.map((hall) => ({ value: hall, label: hallName(hall) })) : [],
   };
   const pickers = FIELDS.map((field) => {
     // One who did not work on the new dates is no longer on offer, and so no longer chosen.

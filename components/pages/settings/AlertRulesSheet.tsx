@@ -5,14 +5,11 @@ import { FormField } from '@/components/common/FormField';
 import { FormSwitch } from '@/components/common/FormSwitch';
 import { FormSheet } from '@/components/layout/FormSheet';
 import { useSaveForm } from '@/components/layout/useSaveForm';
+import { usePlan } from '@/services/redux/hooks';
 import { toTyped } from '@/utils/numbers';
-import { typedWhole, unlessBlank } from '@/utils/typedFields';
+import { optionalMinutes, typedWhole } from '@/utils/typedFields';
 
 import { useEditAlertRulesMutation } from './services/api';
-
-export const optionalMinutes = unlessBlank(
-  typedWhole.pipe(alertRulesSchema.shape.stopMinutes),
-).transform((minutes) => minutes ?? null);
 
 const schema = alertRulesSchema.extend({
   stopMinutes: typedWhole.pipe(alertRulesSchema.shape.stopMinutes),
@@ -27,6 +24,7 @@ interface AlertRulesSheetProps {
 
 export const AlertRulesSheet = ({ rules, onClose }: AlertRulesSheetProps) => {
   const { t } = useTranslation();
+  const hasGateways = usePlan()?.hasGateways;
   const [edit] = useEditAlertRulesMutation();
   const form = useSaveForm(
     schema,
@@ -47,12 +45,14 @@ export const AlertRulesSheet = ({ rules, onClose }: AlertRulesSheetProps) => {
         label={t('alertRules.stopMinutes')}
         inputMode="numeric"
       />
-      <FormField
-        control={form.control}
-        name="offlineMinutes"
-        label={t('alertRules.offlineMinutes')}
-        inputMode="numeric"
-      />
+      {hasGateways && (
+        <FormField
+          control={form.control}
+          name="offlineMinutes"
+          label={t('alertRules.offlineMinutes')}
+          inputMode="numeric"
+        />
+      )}
       <FormSwitch
         control={form.control}
         name="breakdownImmediate"

@@ -5,8 +5,7 @@ import { FormField } from '@/components/common/FormField';
 import { Pair } from '@/components/common/Pair';
 import { FormSheet } from '@/components/layout/FormSheet';
 import { useSaveForm } from '@/components/layout/useSaveForm';
-import { factoryFormSchema } from '@/components/pages/signIn/FactoryForm';
-import { factoryNameField, targetField } from '@/components/pages/signIn/fields';
+import { factoryFormSchema, factoryNameField, targetField } from '@/components/pages/signIn/fields';
 import { toTyped } from '@/utils/numbers';
 
 import { useEditFactoryMutation } from './services/api';

@@ -20,7 +20,7 @@ export const SettingsMenu = () => {
   const { navigate } = useNavigation();
   const member = useMember();
   const isManager = usePermission(canManage);
-  const factory = usePlan()?.factory;
+  const { factory, hasGateways } = usePlan() ?? {};
   const rules = useAlertRulesQuery().data;
   const [sheet, setSheet] = useState<'factory' | 'rules' | null>(null);
   if (!factory) return null;
@@ -90,6 +90,7 @@ export const SettingsMenu = () => {
             rules &&
             joinFacts(
               t('alertRules.summary', { ...rules }),
+              hasGateways && t('alertRules.summaryOffline', { ...rules }),
               rules.breakdownImmediate && t('alertRules.summaryBreakdown'),
             )
           }

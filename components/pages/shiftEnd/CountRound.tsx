@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { GroupedList } from '@/components/common/GroupedList';
 import { Loading } from '@/components/common/Loading';
 import { Segments } from '@/components/common/Segments';
-import { useColumnCount } from '@/components/layout/useColumnCount';
+import { useIsWide } from '@/components/layout/useColumnCount';
 import { unitOptions } from '@/components/pages/production/amounts';
 import { palette, radii, shadows, spacing, widths } from '@/constants/theme';
 import type { FloorRun } from '@/services/floor/runs';
@@ -28,7 +28,7 @@ interface CountRoundProps {
 /** The looms, and below or beside them a keypad that stays open. */
 export const CountRound = ({ run, looms, children }: CountRoundProps) => {
   const { t } = useTranslation();
-  const isWide = useColumnCount(widths.column) > 1;
+  const isWide = useIsWide();
   const round = useCountRound(run, looms);
   const list = useRef<FlashListRef<RoundRow>>(null);
 

@@ -2,13 +2,13 @@ import { efficiencyPct } from '@weftwatch/domain/efficiency';
 
 import { ListRow } from '@/components/common/ListRow';
 import { Tag } from '@/components/common/Tag';
+import { describeAmount, describePrevious } from '@/components/pages/production/countWords';
 import { tones } from '@/constants/theme';
-import { describeError } from '@/services/api/failure';
+import { describeError } from '@/services/api/describeError';
 import { formatPercent } from '@/utils/numbers';
 import { joinFacts } from '@/utils/words';
 
 import { useLoomWords } from '../floor/useLoomWords';
-import { describeAmount, describePrevious } from '../production/amounts';
 import type { RoundRow } from './useCountRound';
 
 interface CountRowProps {

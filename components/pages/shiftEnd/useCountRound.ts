@@ -2,15 +2,16 @@ import { isClosingTime } from '@weftwatch/domain/counts';
 import { omit } from 'es-toolkit';
 import { useState } from 'react';
 
-import { describeError } from '@/services/api/failure';
+import { useQueueWrite } from '@/components/pages/outbox/useQueueWrite';
+import { describeError } from '@/services/api/describeError';
 import { NO_COUNT } from '@/services/floor/advanceTile';
-import { runKey, type FloorRun } from '@/services/floor/runs';
+import { isCountFor } from '@/services/floor/predictCounts';
+import type { FloorRun } from '@/services/floor/runs';
 import { selectQueue, type LoomView } from '@/services/floor/selectors';
 import { useAccess } from '@/services/floor/useAccess';
-import { useAppSelector, useNow } from '@/services/redux/hooks';
+import { useAppSelector, useMember, useNow } from '@/services/redux/hooks';
 import type { CountDraft } from '@/services/storage/savedValues';
 
-import { useQueueWrite } from '../outbox/useFloorWrite';
 import { amountSchemas, blankFor, fieldsOf, nextFieldOf, type Typed } from '../production/amounts';
 import { basisFromTile, hasClosingCount, unitsFor, wasJustCounted } from '../production/countBasis';
 import { reviewCount } from '../production/reviewCount';
@@ -24,6 +25,7 @@ export const useCountRound = (run: FloorRun, looms: LoomView[]) => {
   const queue = useQueueWrite();
   const { draft, change } = useCountDraft(run);
   const { stuck } = useAppSelector(selectQueue);
+  const author = useMember();
   const now = useNow();
   const [openedAt] = useState(now);
   const [place, setPlace] = useState<{ loomId?: string; field?: keyof Typed }>({});
@@ -31,7 +33,10 @@ export const useCountRound = (run: FloorRun, looms: LoomView[]) => {
   if (!draft) return null;
 
   const rows = looms.map((loom) => {
-    const basis = basisFromTile(loom, run, countIn(loom, run) ?? NO_COUNT, Date.parse(loom.asOf));
+    const basis = basisFromTile(loom, run, countIn(loom, run) ?? NO_COUNT, {
+      author,
+      madeAt: Date.parse(loom.asOf),
+    });
     const [usualUnit = 'picks'] = unitsFor(loom, basis);
     const unit = usualUnit === 'picks' ? draft.unit : usualUnit;
     const entry = draft.entries[loom.id];
@@ -48,10 +53,7 @@ export const useCountRound = (run: FloorRun, looms: LoomView[]) => {
       isDone: isClosingTime(run, now) ? isClosed : wasJustCounted(basis, openedAt),
       seenPicks: entry?.seenPicks ?? basis.picks,
       review: amount && reviewCount(loom, amount, basis),
-      refused: stuck.find(
-        (write) =>
-          write.kind === 'count' && write.loomId === loom.id && runKey(write.body) === runKey(run),
-      ),
+      refused: stuck.find((write) => isCountFor(write, loom.id, run)),
     };
   });
   type Row = (typeof rows)[number];

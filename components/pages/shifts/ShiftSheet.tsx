@@ -1,11 +1,9 @@
 import { EVERY_WEEKDAY, shiftSchema, type Shift } from '@weftwatch/domain/contracts/shifts';
-import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Field } from '@/components/common/Field';
 import { FormField } from '@/components/common/FormField';
+import { FormToggles } from '@/components/common/FormToggles';
 import { SideBySide } from '@/components/common/SideBySide';
-import { Toggles } from '@/components/common/Toggles';
 import { FormSheet } from '@/components/layout/FormSheet';
 import { useSaveForm } from '@/components/layout/useSaveForm';
 import { RetireButton } from '@/components/pages/settings/RetireButton';
@@ -55,14 +53,11 @@ export const ShiftSheet = ({ shift, onClose }: ShiftSheetProps) => {
         <FormField control={form.control} name="start" label={t('shifts.start')} {...timeInput} />
         <FormField control={form.control} name="end" label={t('shifts.end')} {...timeInput} />
       </SideBySide>
-      <Controller
+      <FormToggles
         control={form.control}
         name="weekdays"
-        render={({ field, fieldState }) => (
-          <Field label={t('shifts.weekdays')} error={fieldState.error?.message}>
-            <Toggles options={weekdayOptions()} values={field.value} onChange={field.onChange} />
-          </Field>
-        )}
+        label={t('shifts.weekdays')}
+        options={weekdayOptions()}
       />
       {shift && (
         <RetireButton

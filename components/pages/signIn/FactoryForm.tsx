@@ -1,27 +1,17 @@
-import {
-  newFactorySchema,
-  type NewFactory,
-  type TimeZone,
-} from '@weftwatch/domain/contracts/factory';
+import type { NewFactory, TimeZone } from '@weftwatch/domain/contracts/factory';
 import { getCalendars } from 'expo-localization';
 import type { ReactNode } from 'react';
-import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormField } from '@/components/common/FormField';
-import { PickerField } from '@/components/common/PickerField';
+import { FormPicker } from '@/components/common/FormPicker';
 import { ErrorNotice } from '@/components/layout/ErrorNotice';
 import { useSaveForm } from '@/components/layout/useSaveForm';
-import { typedDecimal } from '@/utils/typedFields';
 import { joinFacts } from '@/utils/words';
 
-import { factoryNameField, targetField } from './fields';
+import { factoryFormSchema, factoryNameField, targetField } from './fields';
 import { FormScreen } from './FormScreen';
 import { useTimeZonesQuery } from './services/api';
-
-export const factoryFormSchema = newFactorySchema.extend({
-  targetEfficiencyPct: typedDecimal.pipe(newFactorySchema.shape.targetEfficiencyPct),
-});
 
 const describeOffset = (minutes: number) => {
   const size = Math.abs(minutes);
@@ -66,19 +56,12 @@ export const FactoryForm = ({ onSave, notice, children }: FactoryFormProps) => {
     >
       {notice}
       <FormField control={form.control} name="name" {...factoryNameField()} />
-      <Controller
+      <FormPicker
         control={form.control}
         name="timeZone"
-        render={({ field, fieldState }) => (
-          <PickerField
-            label={t('factory.timeZone')}
-            hint={t('factory.timeZoneHint')}
-            error={fieldState.error?.message}
-            options={optionsFor(zones.data ?? [], phoneZone)}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
+        label={t('factory.timeZone')}
+        hint={t('factory.timeZoneHint')}
+        options={optionsFor(zones.data ?? [], phoneZone)}
       />
       <ErrorNotice error={zones.error} onRetry={zones.refetch} />
       <FormField control={form.control} name="targetEfficiencyPct" {...targetField()} />

@@ -1,4 +1,7 @@
+import { newFactorySchema } from '@weftwatch/domain/contracts/factory';
+
 import { i18n } from '@/locales';
+import { typedDecimal } from '@/utils/typedFields';
 
 // The words, keyboard and autofill of the fields that several forms share.
 
@@ -34,3 +37,7 @@ export const targetField = () =>
     hint: i18n.t('factory.targetHint'),
     inputMode: 'decimal',
   }) as const;
+
+export const factoryFormSchema = newFactorySchema.extend({
+  targetEfficiencyPct: typedDecimal.pipe(newFactorySchema.shape.targetEfficiencyPct),
+});

@@ -8,9 +8,10 @@ import { FormSheet } from '@/components/layout/FormSheet';
 import { useSaveForm } from '@/components/layout/useSaveForm';
 import { RetireButton } from '@/components/pages/settings/RetireButton';
 import { localName } from '@/locales';
+import { usePlan } from '@/services/redux/hooks';
 import { toTyped } from '@/utils/numbers';
+import { optionalMinutes } from '@/utils/typedFields';
 
-import { optionalMinutes } from '../settings/AlertRulesSheet';
 import { kindOptions } from './kinds';
 import { useSaveStopReasonMutation } from './services/api';
 
@@ -26,6 +27,7 @@ interface StopReasonSheetProps {
 export const StopReasonSheet = ({ reason, onClose }: StopReasonSheetProps) => {
   const { t } = useTranslation();
   const [saveReason] = useSaveStopReasonMutation();
+  const hasGateways = usePlan()?.hasGateways;
   const label = localName(reason?.label ?? '');
   const form = useSaveForm(
     schema,
@@ -57,14 +59,16 @@ export const StopReasonSheet = ({ reason, onClose }: StopReasonSheetProps) => {
         hint={t('stopReasons.minutesHint')}
         inputMode="numeric"
       />
-      <FormField
-        control={form.control}
-        name="code"
-        label={t('stopReasons.code')}
-        hint={t('stopReasons.codeHint')}
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
+      {hasGateways && (
+        <FormField
+          control={form.control}
+          name="code"
+          label={t('stopReasons.code')}
+          hint={t('stopReasons.codeHint')}
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+      )}
       {reason && (
         <RetireButton
           name={label}

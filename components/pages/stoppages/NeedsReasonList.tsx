@@ -30,7 +30,11 @@ export const NeedsReasonList = () => {
   const [ticked, setTicked] = useState<Stoppage[]>([]);
   const [asked, setAsked] = useState<Stoppage[]>([]);
   // An answered row leaves at once, without waiting for the list to be fetched again.
-  const [answeredIds, setAnsweredIds] = useState(() => queued.map((write) => write.targetId));
+  const [answeredIds, setAnsweredIds] = useState(() =>
+    queued
+      .filter(({ kind, refusal }) => kind === 'reason' && !refusal)
+      .map(({ targetId }) => targetId),
+  );
   const [first, ...others] = asked;
 
   const renderRow = (stoppage: Stoppage) => {

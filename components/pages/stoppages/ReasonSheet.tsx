@@ -1,16 +1,20 @@
 import type { Stoppage } from '@weftwatch/domain/contracts/stoppages';
+import type { StoppageKind } from '@weftwatch/domain/contracts/stopReasons';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceGrid } from '@/components/common/ChoiceGrid';
+import { Segments } from '@/components/common/Segments';
 import { Sheet } from '@/components/common/Sheet';
 import { useSinglePress } from '@/components/common/useSinglePress';
 import { ErrorNotice } from '@/components/layout/ErrorNotice';
-import { toastSaved, useFloorWrite, useQueueWrite } from '@/components/pages/outbox/useFloorWrite';
+import { toastSaved } from '@/components/pages/outbox/toastSaved';
+import { useFloorWrite } from '@/components/pages/outbox/useFloorWrite';
+import { useQueueWrite } from '@/components/pages/outbox/useQueueWrite';
 import { EmptyListNotice } from '@/components/pages/settings/EmptyListNotice';
-import { useChoices } from '@/services/floor/hooks';
-import type { Draft } from '@/services/outbox/writes';
-import { usePlan } from '@/services/redux/hooks';
+import { kindOptions } from '@/components/pages/stopReasons/kinds';
+import { useChoices, useStopReason } from '@/services/floor/hooks';
+import type { Draft, WriteOf } from '@/services/outbox/writes';
 
 import { RefusalQuestion } from '../outbox/RefusalQuestion';
 import { StarterButton } from '../settings/StarterButton';
@@ -21,6 +25,7 @@ interface ReasonSheetProps {
   stoppage: Explained;
   /** They get the same reason. If one is refused, it goes to "Not sent". */
   others?: Explained[];
+  queued?: WriteOf<'reason'>;
   subtitle: string;
   onGiven?: () => void;
   onClose: () => void;
@@ -30,24 +35,26 @@ interface ReasonSheetProps {
 export const ReasonSheet = ({
   stoppage,
   others = [],
+  queued,
   subtitle,
   onGiven,
   onClose,
 }: ReasonSheetProps) => {
   const { t } = useTranslation();
-  const write = useFloorWrite();
+  const write = useFloorWrite(queued);
   const queue = useQueueWrite();
   const choices = useChoices('stopReasons');
   const [error, setError] = useState<unknown>(null);
 
-  const reasons = usePlan()?.stopReasons;
+  const [chosenKind, setChosenKind] = useState<StoppageKind | null>(null);
+  const reasonWith = useStopReason();
 
   const finish = () => {
     onGiven?.();
     onClose();
   };
   const give = async (reasonId: string) => {
-    const kind = reasons?.find(({ id }) => id === reasonId)?.kind;
+    const kind = chosenKind ?? reasonWith(reasonId)?.kind;
     const draftFor = ({ id: targetId, loomId, reasonId: seenReasonId }: Explained): Draft => ({
       kind: 'reason',
       loomId,
@@ -74,6 +81,13 @@ export const ReasonSheet = ({
             starter={<StarterButton list="stopReasons" />}
           />
         )}
+        <Segments
+          glove
+          label={t('stoppages.kindLabel')}
+          options={[{ value: null, label: t('stoppages.usualKind') }, ...kindOptions()]}
+          value={chosenKind}
+          onChange={setChosenKind}
+        />
         <ChoiceGrid
           label={t('stoppages.reason')}
           options={choices}

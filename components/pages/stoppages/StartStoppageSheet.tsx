@@ -1,8 +1,10 @@
 import type { Stoppage } from '@weftwatch/domain/contracts/stoppages';
 import { useTranslation } from 'react-i18next';
 
+import { toastSaved } from '@/components/pages/outbox/toastSaved';
+
 import type { LoomSheetProps } from '../outbox/loomSheetProps';
-import { toastSaved, useFloorWrite } from '../outbox/useFloorWrite';
+import { useFloorWrite } from '../outbox/useFloorWrite';
 import { StoppageSheet, toCorrect } from './StoppageSheet';
 
 export const StartStoppageSheet = ({

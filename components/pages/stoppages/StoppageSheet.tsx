@@ -15,8 +15,8 @@ import { NoteField } from '@/components/common/NoteField';
 import { FormSheet } from '@/components/layout/FormSheet';
 import { useQuestion } from '@/components/layout/useQuestion';
 import { useSaveForm } from '@/components/layout/useSaveForm';
-import { useChoices } from '@/services/floor/hooks';
-import { useNow, usePlan } from '@/services/redux/hooks';
+import { useChoices, useStopReason } from '@/services/floor/hooks';
+import { useNow } from '@/services/redux/hooks';
 import { describeDuration } from '@/utils/words';
 
 import { PeriodFields } from '../periods/PeriodFields';
@@ -32,7 +32,8 @@ export type EnteredStoppage = Omit<NewStoppage, 'id'>;
 
 /** A stored stoppage or floor stop as the first values of its correction. */
 export const toCorrect = (original: Stoppage | FloorStop): Partial<EnteredStoppage> => ({
-  ...pick(original, ['kind', 'note', 'endAt']),
+  ...pick(original, ['kind', 'note']),
+  endAt: original.endAt ?? undefined,
   reasonId: original.reasonId ?? undefined,
   at: original.startAt,
   replaces: original.id,
@@ -62,7 +63,7 @@ export const StoppageSheet = ({
 }: StoppageSheetProps) => {
   const { t } = useTranslation();
   const now = useNow();
-  const reasons = usePlan()?.stopReasons;
+  const reasonWith = useStopReason();
   const choices = useChoices('stopReasons');
   const period = usePeriod(initial);
   const { ask, sheet: questionSheet } = useQuestion();
@@ -109,9 +110,7 @@ export const StoppageSheet = ({
           label={t('stoppages.reason')}
           chooser={ChoiceGrid}
           options={choices}
-          onChosen={(chosen) =>
-            form.setValue('kind', reasons?.find((reason) => reason.id === chosen)?.kind ?? 'stop')
-          }
+          onChosen={(chosen) => form.setValue('kind', reasonWith(chosen)?.kind ?? 'stop')}
         />
         <FormChoice
           control={control}

@@ -7,9 +7,9 @@ import { Pair } from '@/components/common/Pair';
 import { Text } from '@/components/common/Text';
 import { spacing } from '@/constants/theme';
 import { formatPercent, formatTenths } from '@/utils/numbers';
-import { joinFacts } from '@/utils/words';
+import { describeMetres, joinFacts } from '@/utils/words';
 
-import { describeMetres, describeStopRate, reasonName } from '../reports/reportWords';
+import { describeStopRate, reasonName } from '../reports/reportWords';
 
 const REASONS_SHOWN = 5;
 

@@ -8,6 +8,7 @@ import { FormField } from '@/components/common/FormField';
 import { FormSheet } from '@/components/layout/FormSheet';
 import { useQuestion } from '@/components/layout/useQuestion';
 import { useSaveForm } from '@/components/layout/useSaveForm';
+import { toastSaved } from '@/components/pages/outbox/toastSaved';
 import { selectLooms } from '@/services/floor/selectors';
 import { useAppSelector } from '@/services/redux/hooks';
 import { toTyped } from '@/utils/numbers';
@@ -20,7 +21,7 @@ import {
   describeSetup,
   toPicksPerMetre,
 } from '../looms/density';
-import { toastSaved, useFloorWrite } from '../outbox/useFloorWrite';
+import { useFloorWrite } from '../outbox/useFloorWrite';
 import { RetireButton } from '../settings/RetireButton';
 import { useSaveStyleMutation } from './services/api';
 

@@ -1,11 +1,8 @@
 import { newOperatorsSchema } from '@weftwatch/domain/contracts/crew';
 import { languageSchema } from '@weftwatch/domain/contracts/members';
 import { nameKey } from '@weftwatch/domain/names';
-import { memoize } from 'es-toolkit';
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import uuid from 'react-native-uuid';
 import { z } from 'zod';
 
 import { FormChoice } from '@/components/common/FormChoice';
@@ -13,6 +10,7 @@ import { FormField } from '@/components/common/FormField';
 import { Notice } from '@/components/common/Notice';
 import { FormSheet } from '@/components/layout/FormSheet';
 import { useSaveForm } from '@/components/layout/useSaveForm';
+import { useStableIds } from '@/components/layout/useStableIds';
 import { currentLanguage } from '@/services/language';
 
 import { languageOptions } from '../profile/LanguageSheet';
@@ -37,8 +35,7 @@ export const AddOperatorsSheet = ({ onClose }: AddOperatorsSheetProps) => {
   const { t } = useTranslation();
   const [add] = useAddOperatorsMutation();
   const members = useMembersQuery().data ?? [];
-  // A line keeps its id, so that saving again after a lost reply adds nobody twice.
-  const [idOf] = useState(() => memoize((_line: string) => uuid.v4()));
+  const idOf = useStableIds();
 
   const form = useSaveForm(
     schema,

@@ -1,6 +1,7 @@
 import { newInviteSchema, type Invite } from '@weftwatch/domain/contracts/accounts';
 import { useTranslation } from 'react-i18next';
 
+import { FieldNote } from '@/components/common/FieldNote';
 import { FormChoice } from '@/components/common/FormChoice';
 import { FormField } from '@/components/common/FormField';
 import { toast } from '@/components/common/toast';
@@ -9,7 +10,7 @@ import { useSaveForm } from '@/components/layout/useSaveForm';
 import { DestructiveButton } from '@/components/pages/settings/DestructiveButton';
 import { emailField } from '@/components/pages/signIn/fields';
 
-import { roleOptions } from './roles';
+import { roleField } from './roles';
 import { useEditInviteMutation, useSendInviteMutation } from './services/api';
 
 interface InviteSheetProps {
@@ -34,6 +35,8 @@ export const InviteSheet = ({ invite, userId = invite?.userId, onClose }: Invite
     },
   );
 
+  const { errors } = form.formState;
+
   return (
     <FormSheet
       title={t(invite ? 'users.pendingInvite' : 'users.invite')}
@@ -45,14 +48,13 @@ export const InviteSheet = ({ invite, userId = invite?.userId, onClose }: Invite
       {!invite && (
         <FormField control={form.control} name="email" {...emailField()} autoComplete="off" />
       )}
-      {!userId && (
-        <FormChoice
-          control={form.control}
-          name="role"
-          label={t('users.roleLabel')}
-          hint={t('users.roleHint')}
-          options={roleOptions()}
-        />
+      {!userId && <FormChoice control={form.control} name="role" {...roleField()} />}
+      {/* Their fields are not shown, so their refusals are. */}
+      {invite && errors.email && (
+        <FieldNote label={t('signIn.email')} error={errors.email.message} />
+      )}
+      {userId && errors.role && (
+        <FieldNote label={t('users.roleLabel')} error={errors.role.message} />
       )}
       {invite && (
         <DestructiveButton

@@ -1,14 +1,13 @@
 import { memberSchema, type Member } from '@weftwatch/domain/contracts/members';
 import { worksLooms } from '@weftwatch/domain/permissions';
-import { Controller, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Field } from '@/components/common/Field';
 import { FormChoice } from '@/components/common/FormChoice';
 import { FormField } from '@/components/common/FormField';
 import { FormSwitch } from '@/components/common/FormSwitch';
+import { FormToggles } from '@/components/common/FormToggles';
 import { SideBySide } from '@/components/common/SideBySide';
-import { Toggles } from '@/components/common/Toggles';
 import { FormSheet } from '@/components/layout/FormSheet';
 import { useQuestion } from '@/components/layout/useQuestion';
 import { useSaveForm } from '@/components/layout/useSaveForm';
@@ -19,7 +18,7 @@ import { useMember } from '@/services/redux/hooks';
 
 import { languageOptions } from '../profile/LanguageSheet';
 import { OperatorAccess } from './OperatorAccess';
-import { roleOptions } from './roles';
+import { roleField } from './roles';
 import { useEditMemberMutation } from './services/api';
 
 const schema = memberSchema.pick({
@@ -90,15 +89,7 @@ export const MemberSheet = ({ member, onClose }: MemberSheetProps) => {
             options={languageOptions}
           />
         )}
-        {member.email && (
-          <FormChoice
-            control={form.control}
-            name="role"
-            label={t('users.roleLabel')}
-            hint={t('users.roleHint')}
-            options={roleOptions()}
-          />
-        )}
+        {member.email && <FormChoice control={form.control} name="role" {...roleField()} />}
         <FormSwitch
           control={form.control}
           name="fitter"
@@ -106,24 +97,18 @@ export const MemberSheet = ({ member, onClose }: MemberSheetProps) => {
           subtitle={t('repairs.fitterHint')}
         />
         {(role === 'supervisor' || fitter) && shifts.length > 0 && (
-          <Controller
+          <FormToggles
             control={form.control}
             name="shiftIds"
-            render={({ field }) => (
-              <Field label={t('users.shifts')} hint={t('users.shiftsHint')}>
-                <Toggles
-                  options={shifts.map(({ id, name }) => ({ value: id, label: localName(name) }))}
-                  values={field.value}
-                  onChange={field.onChange}
-                />
-              </Field>
-            )}
+            label={t('users.shifts')}
+            hint={t('users.shiftsHint')}
+            options={shifts.map(({ id, name }) => ({ value: id, label: localName(name) }))}
           />
         )}
         {member.active && (
           <DestructiveButton
             label={t('users.remove')}
-            question={t('users.removeTitle', { name: member.name })}
+            question={t('users.removeTitle', { name: member.shownName })}
             message={t('users.removeMessage')}
             action={() => form.submitWith({ active: false })}
           />

@@ -9,8 +9,11 @@ export const roleIcons: Record<Role, IconName> = {
   operator: 'account-hard-hat',
 };
 
-export const roleOptions = () =>
-  (['operator', 'supervisor', 'manager'] as const).map((value) => ({
+export const roleField = () => ({
+  label: i18n.t('users.roleLabel'),
+  hint: i18n.t('users.roleHint'),
+  options: (['operator', 'supervisor', 'manager'] as const).map((value) => ({
     value,
     label: i18n.t(`users.role.${value}`),
-  }));
+  })),
+});

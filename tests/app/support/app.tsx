@@ -1,9 +1,9 @@
 import { fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 
 import { App } from '@/app/App';
+import * as followPace from '@/services/live/followPace';
 
 import { phoneOf } from './phone';
-import { serverForFile } from './server';
 
 export { phoneOf };
 export { serverForFile } from './server';
@@ -18,6 +18,9 @@ export const openAs = async (server, person, overrides?) => {
   await waitFor(() => expect(app.queryAllByLabelText('Loading').length).toBe(0));
   return { phone, app };
 };
+
+/** Open screens follow a change without their usual pause, which a test would have to sit out. */
+export const followAtOnce = () => void jest.spyOn(followPace, 'followPaceFor').mockReturnValue(0);
 
 /** Of several matches the last is on top: a sheet comes after its screen. */
 const topmost = (words, options?) => {

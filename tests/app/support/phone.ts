@@ -1,3 +1,4 @@
+import { AppState } from 'react-native';
 import { WebSocket } from 'ws';
 
 import { fakePush } from '@/dev/phone/fakePush';
@@ -67,6 +68,9 @@ export const phoneFor = (server, overrides = {}) => {
     ...overrides,
   };
 };
+
+/** Sends the app to the "background", or makes it "active". */
+export const moveApp = (state) => AppState.addEventListener.mock.lastCall[1](state);
 
 export const tokensOf = (server, { email }) =>
   backend.ok(backend.call(server, 'POST', '/auth/login', { email, password: backend.PASSWORD }));

@@ -64,7 +64,7 @@ export const startRuntime = async (phone) => {
     /** Waits until nothing is left to send, and the floor is the server's own. */
     settle: async () => {
       await eventually(() => expect(selectQueue(state()).waiting).toEqual([]));
-      await runtime.ofMember.sync.fetch();
+      await runtime.memberRuntime.sync.fetch();
     },
     /** As a flat battery does: nothing more reaches the disk. */
     kill: () => {

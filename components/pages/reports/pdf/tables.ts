@@ -1,10 +1,11 @@
 import type { Ranking, Report, Summary } from '@weftwatch/domain/contracts/reports';
 
+import { lossesOf } from '@/components/pages/reports/lossesOf';
 import { i18n, localName } from '@/locales';
 import { formatPercent, formatTenths, formatWhole, NO_FIGURE } from '@/utils/numbers';
 import { joinFacts } from '@/utils/words';
 
-import { lossesOf, operatorName, reasonName, styleName, stylesOf } from '../reportWords';
+import { operatorName, reasonName, styleName, stylesOf } from '../reportWords';
 import { html } from './html';
 
 // A longer table may run over pages, and then its head is repeated.
