@@ -43,11 +43,11 @@ export const LoomEntriesScreen = ({ route }: ScreenProps<'LoomEntries'>) => {
   const inUse = compact<ListName | false | undefined>([
     'counts',
     'stoppages',
-    plan?.hasFitters && 'repairs',
+    plan?.hasRepairs && 'repairs',
     'idle',
     'defects',
     plan?.hasBeams && 'beams',
-    !!plan?.styles.length && 'setups',
+    'setups',
   ]);
   // The list that was asked for comes first, or its chip could be out of view.
   const offered = union(compact([route.params.list]), inUse);

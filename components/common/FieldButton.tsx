@@ -32,7 +32,6 @@ export const FieldButton = ({
       <Touchable
         aria-label={words.label}
         aria-valuetext={shown}
-
         onPress={onPress}
         style={[
           styles.box,

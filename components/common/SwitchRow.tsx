@@ -16,7 +16,6 @@ export const SwitchRow = ({ value, onChange, ...content }: SwitchRowProps) => (
     aria-label={content.title}
     aria-checked={value}
     accessibilityHint={content.subtitle}
-
     onPress={() => onChange(!value)}
   >
     <RowContent

@@ -103,6 +103,7 @@ export const tour = (t: Translation): Record<Visitor, Record<string, Step[]>> =>
         t.production.title,
         type(t.production.label.picks, '2,700'),
       ],
+      'earlier-count': [manualHall, loom('C01'), t.production.title, t.production.earlierShift],
       'is-this-right': [
         manualHall,
         loom('C01'),
@@ -124,6 +125,7 @@ export const tour = (t: Translation): Record<Visitor, Record<string, Step[]>> =>
       ],
       'correct-panel': [manualHall, loom('C03'), t.entries.title, / × \d+/, t.entries.correct],
       'needs-reason': [actions, t.stoppages.needsReason],
+      'give-reason': [actions, t.stoppages.needsReason, /^\d\d:\d\d–/],
       'running-out': [actions, t.beams.runningOut],
       'stop-hall': [actions, t.powerCuts.title],
       assignments: [actions, t.floor.assignLooms, /^A02, /, /^A03, /],

@@ -1,9 +1,10 @@
-import { clamp, partition } from 'es-toolkit';
+import { clamp, sortBy } from 'es-toolkit';
 
 import type { Loom } from './contracts/looms';
 import { mostPicksIn } from './counts';
 import { MAX_WRITE_AGE } from './limits';
 import { fieldRefusal } from './refusal';
+import type { Span } from './spans';
 import { DAY } from './time';
 
 /** What a person read off a loom's counter. */
@@ -11,9 +12,29 @@ export interface DialReading {
   reading: number;
   /** Where it stands in its run. */
   at: number;
-  /** When it was read. This orders those that stand together at a bell. */
+  /** It stands at the very start of its run. */
+  opensRun: boolean;
   madeAt: number;
 }
+
+/** At a bell, the ending run's readings come first, in the order in which they were made. */
+export const READING_ORDER = ['at', 'opensRun', 'madeAt'] as const;
+
+type ReadingPlace = Omit<DialReading, 'reading'>;
+
+export const placeOfReading = ({
+  run,
+  at,
+  madeAt,
+}: {
+  run: Span;
+  at: number;
+  madeAt: number;
+}): ReadingPlace => ({
+  at,
+  opensRun: at === run.startAt,
+  madeAt,
+});
 
 interface Dial {
   /** The picks in one step of the dial. */
@@ -50,12 +71,10 @@ const drops = (earlier: DialReading | null, later: DialReading | null) =>
 /** The readings just before and just after a new one. `readings` are in time order. */
 export const neighboursOf = <Stored extends DialReading>(
   readings: readonly Stored[],
-  { at, madeAt }: Pick<DialReading, 'at' | 'madeAt'>,
+  place: ReadingPlace,
 ) => {
-  const [later, earlier] = partition(readings, (other) =>
-    other.at === at ? other.madeAt > madeAt : other.at > at,
-  );
-  return { previous: earlier.pop() ?? null, next: later[0] ?? null };
+  const index = sortBy([...readings, place], [...READING_ORDER]).indexOf(place);
+  return { previous: readings[index - 1] ?? null, next: readings[index] ?? null };
 };
 
 /**

@@ -71,8 +71,6 @@ export const units = {
     notANumber: 'That is not a number. Use digits only',
     notWhole: 'Use a whole number, with no decimals',
   },
-  days_one: '{{count}} day',
-  days_other: '{{count}} days',
   perMin: '{{value}}/min',
 };
 

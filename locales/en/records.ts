@@ -46,7 +46,6 @@ export const stoppages = {
 export const powerCuts = {
   title: 'Stop a hall',
   hint: 'Or the whole floor, as in a power cut',
-  stopFloor: 'Stop the whole floor',
   stopHall: 'Stop {{hall}}',
   stopped_one: '{{count}} loom stopped',
   stopped_other: '{{count}} looms stopped',
@@ -93,7 +92,9 @@ export const production = {
   addMine: 'Add mine too',
   shared: 'Shared by running time',
   countFirst: 'Count these looms first',
-  beforeRun: 'That time is before this shift began.',
+  outsideRun: 'That time is not in this shift',
+  countedAt: 'Counted at (optional)',
+  countedAtHint: 'Empty means now, or the end of a shift that is over.',
 };
 
 export const shiftEnd = {
@@ -206,6 +207,8 @@ export const outbox = {
   entriesRefused_other: '{{count}} entries refused',
   needsAuthor: 'Entries stay on this phone until their author signs in here.',
   sentInTheirName: 'Entries are sent in their author’s name as soon as there is a connection.',
+  takesNoRepair:
+    'That stoppage is not a breakdown, so what you wrote about the repair will not be kept.',
 };
 
 export const repairs = {

@@ -29,7 +29,7 @@ export const reports = {
   export: 'Export',
   pdf: 'Share as PDF',
   csv: 'Share as CSV',
-  csvHint: 'The workbook and the CSV have a row for each date, shift, loom and operator.',
+  csvHint: 'The workbook and the CSV have a row for each date, shift, loom, operator and style.',
   pdfTitle: 'Production report from Weftwatch, {{time}}',
   notCounted_one:
     '{{count}} loom is not counted yet in this shift. Its time is left out of the efficiency.',

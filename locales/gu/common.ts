@@ -65,8 +65,6 @@ export const units = {
     notANumber: 'આ સંખ્યા નથી. ફક્ત અંકો લખો',
     notWhole: 'દશાંશ વગરની પૂર્ણ સંખ્યા લખો',
   },
-  days_one: '{{count}} દિવસ',
-  days_other: '{{count}} દિવસ',
   perMin: '{{value}}/મિ',
 };
 

@@ -117,7 +117,7 @@ export const alerts = {
   filterByType: 'પ્રકાર પ્રમાણે જુઓ',
   filterByLoom: 'લૂમ પ્રમાણે જુઓ',
   allTypes: 'બધા પ્રકાર',
-  allLooms: 'બધાં લૂમ',
+  allLooms: 'બધી લૂમ',
   noneMatch: 'આવું કોઈ એલર્ટ નથી',
   type: {
     stoppage: 'લાંબી રુકાવટો',

@@ -46,13 +46,12 @@ export const stoppages = {
 export const powerCuts = {
   title: 'હૉલ બંધ કરો',
   hint: 'અથવા આખો ફ્લોર, જેમ કે વીજકાપ વખતે',
-  stopFloor: 'આખો ફ્લોર બંધ કરો',
   stopHall: '{{hall}} બંધ કરો',
   stopped_one: '{{count}} લૂમ બંધ',
   stopped_other: '{{count}} લૂમ બંધ',
   leftAlone: { stopped: 'પહેલેથી બંધ હતી, બદલી નથી', idle: 'ખાલી હતી, બદલી નથી' },
   resume: 'ફરી ચાલુ કરો',
-  allLooms: 'બધાં લૂમ બંધ કરો',
+  allLooms: 'બધી લૂમ બંધ કરો',
   allLoomsHint: 'જેમ કે વીજકાપમાં',
 };
 
@@ -92,7 +91,9 @@ export const production = {
   addMine: 'મારી પણ ઉમેરો',
   shared: 'ચાલવાના સમય પ્રમાણે વહેંચાશે',
   countFirst: 'પહેલાં આ લૂમની ગણતરી કરો',
-  beforeRun: 'આ સમય આ પાળી શરૂ થયા પહેલાંનો છે.',
+  outsideRun: 'આ સમય આ પાળીમાં નથી',
+  countedAt: 'ગણતરીનો સમય (જરૂરી નથી)',
+  countedAtHint: 'ખાલી રાખો તો અત્યારનો સમય, અથવા પૂરી થયેલી પાળીનો અંત ગણાય છે.',
 };
 
 export const shiftEnd = {
@@ -100,7 +101,7 @@ export const shiftEnd = {
   saveAndNext: 'સેવ કરો અને પછીની લૂમ પર જાઓ',
   allCounted: 'દરેક લૂમની ગણતરી થઈ ગઈ',
   empty: 'અત્યારે ગણવાનું કંઈ નથી',
-  emptyHint: 'ગણવાનાં લૂમ પાળી દરમિયાન અને તે પછી એક કલાક સુધી અહીં દેખાય છે.',
+  emptyHint: 'ગણવાની લૂમ પાળી દરમિયાન અને તે પછી એક કલાક સુધી અહીં દેખાય છે.',
   progress: '{{total}} માંથી {{done}}',
   someRefused: 'કેટલીક ગણતરી નામંજૂર થઈ. દરેક લાલ લીટી દબાવો.',
 };
@@ -205,6 +206,7 @@ export const outbox = {
   entriesRefused_other: '{{count}} એન્ટ્રી નામંજૂર',
   needsAuthor: 'એન્ટ્રી કરનાર અહીં સાઇન ઇન કરે ત્યાં સુધી તે આ ફોન પર રહેશે.',
   sentInTheirName: 'કનેક્શન મળતાં જ એન્ટ્રી તે કરનારના નામે મોકલાશે.',
+  takesNoRepair: 'તે રુકાવટ ખરાબી નથી, તેથી રિપેર વિશે તમે જે લખ્યું છે તે સચવાશે નહીં.',
 };
 
 export const repairs = {

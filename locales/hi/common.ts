@@ -65,8 +65,6 @@ export const units = {
     notANumber: 'यह संख्या नहीं है। केवल अंक लिखें',
     notWhole: 'बिना दशमलव की पूरी संख्या लिखें',
   },
-  days_one: '{{count}} दिन',
-  days_other: '{{count}} दिन',
   perMin: '{{value}}/मि',
 };
 

@@ -46,7 +46,6 @@ export const stoppages = {
 export const powerCuts = {
   title: 'हॉल रोकें',
   hint: 'या पूरा फ़्लोर, जैसे बिजली जाने पर',
-  stopFloor: 'पूरा फ़्लोर रोकें',
   stopHall: '{{hall}} रोकें',
   stopped_one: '{{count}} लूम रुका',
   stopped_other: '{{count}} लूम रुके',
@@ -92,7 +91,9 @@ export const production = {
   addMine: 'मेरी भी जोड़ें',
   shared: 'चलने के समय के हिसाब से बँटेगा',
   countFirst: 'पहले इन लूम की गिनती करें',
-  beforeRun: 'यह समय इस शिफ़्ट के शुरू होने से पहले का है।',
+  outsideRun: 'यह समय इस शिफ़्ट में नहीं है',
+  countedAt: 'गिनती का समय (ज़रूरी नहीं)',
+  countedAtHint: 'खाली छोड़ने पर अभी का समय, या बीत चुकी शिफ़्ट का अंत माना जाता है।',
 };
 
 export const shiftEnd = {
@@ -205,6 +206,7 @@ export const outbox = {
   entriesRefused_other: '{{count}} एंट्री नामंज़ूर',
   needsAuthor: 'एंट्री इस फ़ोन पर रहेंगी, जब तक उन्हें करने वाले यहाँ साइन इन न करें।',
   sentInTheirName: 'कनेक्शन मिलते ही एंट्री उन्हें करने वाले के नाम से भेज दी जाएँगी।',
+  takesNoRepair: 'वह रुकावट खराबी नहीं है, इसलिए मरम्मत के बारे में आपने जो लिखा है वह नहीं रखा जाएगा।',
 };
 
 export const repairs = {

@@ -58,6 +58,30 @@ describe('idle time that ended a stop, on a loom that has been started since,', 
   });
 });
 
+it('idle time that is corrected to begin after the bell makes the stop that it ended last until then', async () => {
+  const { manager, loom } = await backend.aMill();
+  backend.setTime(at('19:00'));
+  await ok(manager.startStoppage(loom, { at: at('13:00') }));
+  const idle = await ok(manager.idle(loom, { at: at('13:30') }));
+  await ok(manager.start(loom, { at: at('18:00') }));
+
+  await ok(manager.idle(loom, { replaces: idle.id, at: at('14:30') }));
+
+  expect((await manager.report()).downtimeMinutes).toBe(90);
+});
+
+it('a gateway’s backlog ends idle time whose end was only a guess', async () => {
+  const { manager, loom, send, detail } = await aGatewayLoom(backend);
+  await send(reading('07:00', 0));
+  backend.setTime(at('10:30'));
+  await ok(manager.startStoppage(loom, { at: at('10:00') }));
+  await ok(manager.idle(loom, { at: at('08:00') }));
+
+  await send(reading('08:30', 30_000));
+
+  expect((await detail()).idleMinutes).toBe(30);
+});
+
 it('a gateway’s backlog does not cut idle time to which a person gave an end', async () => {
   const { manager, loom, send, detail } = await aGatewayLoom(backend);
   await send(reading('07:00', 0));
@@ -92,6 +116,17 @@ describe('a hall stop', () => {
     expect(await manager.detail(loom)).toMatchObject({ status: 'running', downtimeMinutes: 20 });
   });
 
+  it('that is corrected keeps what was corrected for one loom', async () => {
+    const { manager, loom, id, stoppage, stopHall } = await sinceHalfPastSix();
+    await ok(
+      manager.startStoppage(loom, { replaces: stoppage.id, at: at('06:20'), kind: 'breakdown' }),
+    );
+
+    await stopHall({ replaces: id, note: 'The feeder' });
+
+    expect(await manager.detail(loom)).toMatchObject({ status: 'breakdown', downtimeMinutes: 40 });
+  });
+
   it('is resumed on a loom whose part of it was corrected', async () => {
     const { manager, loom, id, stoppage } = await sinceHalfPastSix();
     await ok(manager.startStoppage(loom, { replaces: stoppage.id, at: at('06:28') }));
@@ -109,6 +144,7 @@ describe('a dial reading that waited on a phone', () => {
     const ofRun = { loomId: loom.id, shiftId: shifts.A.id, date: TODAY };
     backend.setTime(at('14:10'));
     return {
+      shifts,
       enter: (count) => manager.write('/production', { ...ofRun, ...count }),
       picks: async () => (await manager.report({ shiftId: shifts.A.id })).picks,
     };
@@ -122,6 +158,16 @@ describe('a dial reading that waited on a phone', () => {
     await ok(enter({ reading: 5600, at: at('14:03') }));
 
     expect(await picks()).toBe(260_500);
+  });
+
+  it('that opens a run takes nothing from the run that closed at the same bell', async () => {
+    const { enter, picks, shifts } = await readAfterTheBell();
+    await ok(enter({ reading: 3000, at: at('06:00') }));
+    await ok(enter({ reading: 5600 }));
+
+    await ok(enter({ reading: 5600, shiftId: shifts.B.id, at: at('14:00') }));
+
+    expect(await picks()).toBe(260_000);
   });
 
   it('is asked about if its time has been counted as an amount since', async () => {

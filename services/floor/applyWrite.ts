@@ -1,4 +1,5 @@
 import type { Tile } from '@weftwatch/domain/contracts/floor';
+import type { StoppageKind } from '@weftwatch/domain/contracts/stopReasons';
 import type { Style } from '@weftwatch/domain/contracts/styles';
 import { canSupervise } from '@weftwatch/domain/permissions';
 import { applySetupChange, changeToStyle } from '@weftwatch/domain/setups';
@@ -13,8 +14,14 @@ import { runsAt, type FloorRun } from './runs';
 const hasChangedSince = (tile: Tile, write: QueuedWrite) =>
   tile.status !== 'offline' && !tile.isNew && Date.parse(tile.statusSince) > Date.parse(write.at);
 
+/** A gateway's breakdown stays one, whatever a person says. */
+const withKind = (tile: Tile, kind: StoppageKind | undefined) => {
+  if (kind === 'breakdown') return withStatus(tile, kind, tile.statusSince);
+  return kind && tile.byHand ? withStatus(tile, 'stopped', tile.statusSince) : tile;
+};
+
 const withReason = (tile: Tile, { reasonId, kind }: WriteOf<'reason'>['body']): Tile => ({
-  ...(kind === 'breakdown' ? withStatus(tile, kind, tile.statusSince) : tile),
+  ...withKind(tile, kind),
   openStoppageId: tile.openStoppageId,
   openStoppageBy: tile.openStoppageBy,
   openReasonId: reasonId ?? null,

@@ -2,13 +2,13 @@ import type { RunCount, Tile } from '@weftwatch/domain/contracts/floor';
 import type { NewCount } from '@weftwatch/domain/contracts/production';
 import type { RunName } from '@weftwatch/domain/contracts/shifts';
 import { picksFromPanel } from '@weftwatch/domain/counts';
-import { picksFromDial } from '@weftwatch/domain/dialReadings';
+import { picksFromDial, READING_ORDER } from '@weftwatch/domain/dialReadings';
 import { capacityOf, picksFromMetres } from '@weftwatch/domain/efficiency';
 import { picksPerMinute } from '@weftwatch/domain/figures/speed';
 import { countTimeIn } from '@weftwatch/domain/permissions';
 import { lengthOf } from '@weftwatch/domain/spans';
 import { toIso } from '@weftwatch/domain/time';
-import { clamp, sortBy, sumBy } from 'es-toolkit';
+import { clamp, partition, sortBy, sumBy } from 'es-toolkit';
 
 import type { Author, QueuedWrite, WriteOf } from '../outbox/writes';
 import { NO_COUNT } from './advanceTile';
@@ -19,24 +19,32 @@ type Counts = RunCount['counts'];
 type DialReadings = NonNullable<Tile['byHand']>['dialReadings'];
 type RecentRuns = ReturnType<typeof runsAt>;
 
-const isFromPanel = ({ picks, metres, reading }: Partial<NewCount>) =>
-  (picks ?? metres ?? reading) === undefined;
+/** What a count says by itself. A dial reading's picks depend on its neighbours. */
+export const amountOfCount = (count: Partial<NewCount>, picksPerMetre: number) => {
+  const { picks, metres, reading, runMinutes = 0, picksPerMin = 0 } = count;
+  const isFromPanel = (picks ?? metres ?? reading) === undefined;
+  return {
+    picks: picks ?? picksFromMetres(metres ?? 0, picksPerMetre),
+    panelPicks: isFromPanel ? picksFromPanel(runMinutes, picksPerMin) : null,
+  };
+};
 
-/** The picks that a count takes the place of: a panel count, those of an earlier one. */
-export const picksReplacedBy = (count: Partial<NewCount>, earlier: Counts) =>
-  isFromPanel(count) ? sumBy(earlier, ({ fromPanel, picks }) => (fromPanel ? picks : 0)) : 0;
+const picksIn = (counts: Counts) => sumBy(counts, ({ picks }) => picks);
 
-/** What a count that is no dial reading comes to, in a run that has some picks already. */
-export const picksOfCount = (
-  count: Partial<NewCount>,
-  picksPerMetre: number,
-  run: Pick<RunCount, 'picks' | 'counts'>,
-) => {
-  const { picks, metres, runMinutes = 0, picksPerMin = 0 } = count;
-  if (metres !== undefined) return picksFromMetres(metres, picksPerMetre);
-
-  const others = run.picks - picksReplacedBy(count, run.counts);
-  return picks ?? Math.max(0, picksFromPanel(runMinutes, picksPerMin) - others);
+/** A run's picks with other counts. The latest panel count brings them up to its own total. */
+export const addUpCounts = (before: Pick<RunCount, 'picks' | 'counts'>, counts: Counts) => {
+  const [amounts, fromPanel] = partition(counts, ({ panelPicks }) => panelPicks === null);
+  const latest = fromPanel.at(-1);
+  const others = before.picks - picksIn(before.counts) + picksIn(amounts);
+  const picks = Math.max(others, latest?.panelPicks ?? 0);
+  return {
+    picks,
+    counts: counts.map((count) =>
+      count.panelPicks === null
+        ? count
+        : { ...count, picks: count === latest ? picks - others : 0 },
+    ),
+  };
 };
 
 /** Where in its run a count stands: at the bell or the handover, if it was made after that. */
@@ -62,11 +70,7 @@ const recount = (before: RunCount, entered: Counts, readings: DialReadings, mult
       : count;
   });
   return {
-    counts,
-    picks:
-      before.picks -
-      sumBy(before.counts, ({ picks }) => picks) +
-      sumBy(counts, ({ picks }) => picks),
+    ...addUpCounts(before, counts),
     lastCountAt: counts.filter(({ id }) => id !== readings[0]?.id).pop()?.at ?? null,
   };
 };
@@ -138,19 +142,12 @@ export const withCount = (
   const isUnderWay = run === runs.current;
   const before = isUnderWay ? tile : (tile.endedRun ?? NO_COUNT);
   const at = toIso(placeOfCount(author, run, tile.id, Date.parse(madeAt)));
-  const own = {
-    id,
-    at,
-    picks: picksOfCount(body, tile.picksPerMetre, before),
-    fromPanel: isFromPanel(body),
-  };
-  const others = before.counts.map((count) => ({
-    ...count,
-    picks: count.picks - picksReplacedBy(body, [count]),
-  }));
-  const counts = sortBy([...others, own], ['at']);
-  const added = body.reading === undefined ? [] : [{ id, at, madeAt, reading: body.reading }];
-  const readings = sortBy([...(tile.byHand?.dialReadings ?? []), ...added], ['at', 'madeAt']);
+  const own = { id, at, ...amountOfCount(body, tile.picksPerMetre) };
+  const counts = sortBy([...before.counts, own], ['at']);
+  const { reading } = body;
+  const added =
+    reading === undefined ? [] : [{ id, at, opensRun: at === toIso(run.startAt), madeAt, reading }];
+  const readings = sortBy([...(tile.byHand?.dialReadings ?? []), ...added], [...READING_ORDER]);
 
   return withCounts(
     readings[0]?.id === id ? withBaseline(tile, isUnderWay) : wakeFor(tile, run, runs),

@@ -12,6 +12,49 @@ const reportBecomes = ({ manager }, figures) =>
   waitFor(async () => expect(await manager.report({ from: TODAY })).toMatchObject(figures));
 
 describe('a count', () => {
+  const COUNTED_AT = 'Counted at (optional)';
+
+  const onADialFirstReadAtSeven = async () => {
+    const mill = await aWorkingMill(server);
+    await ok(mill.manager.patch(`/looms/${mill.loom.id}`, { counterMultiplier: 1 }));
+    await ok(mill.manager.count(mill.loom, undefined, { reading: 50_000 }));
+    return mill;
+  };
+
+  const enterTheReadingOfSix = async ({ manager }) => {
+    server.setTime(at('08:00'));
+    await openAs(server, manager);
+    await tap(tile('L01'), 'Log production', 'It is for an earlier time or shift');
+    await fill({ 'Counter reading': '20000', [COUNTED_AT]: '600' });
+    await tap('Save');
+  };
+
+  it('that was typed as a dial reading stays one when its time changes', async () => {
+    const mill = await onADialFirstReadAtSeven();
+
+    await enterTheReadingOfSix(mill);
+
+    await reportBecomes(mill, { picks: 30_000 });
+  });
+
+  it('from a dial is asked about if its time has been counted in picks', async () => {
+    const mill = await onADialFirstReadAtSeven();
+    await ok(mill.manager.count(mill.loom, 29_000));
+
+    await enterTheReadingOfSix(mill);
+
+    expect(await shown(/29,000 picks|1 not sent/)).toBeOnTheScreen();
+    await reportBecomes(mill, { picks: 29_000 });
+  });
+
+  it('cannot be given a time outside its shift', async () => {
+    await openAs(server, (await aWorkingMill(server)).supervisor);
+    await tap(tile('L01'), 'Log production', 'It is for an earlier time or shift');
+
+    await fill({ [COUNTED_AT]: '530' });
+
+    expect(await shown('That time is not in this shift')).toBeOnTheScreen();
+  });
   it('that is corrected offline shows once on its tile', async () => {
     const mill = await aWorkingMill(server);
     server.setTime(at('10:00'));
@@ -31,9 +74,9 @@ describe('a count', () => {
   it('is entered by a supervisor for an earlier time', async () => {
     const { supervisor, storedCounts } = await aWorkingMill(server);
     await openAs(server, supervisor);
-    await tap(tile('L01'), 'Log production', 'It is for an earlier time or shift', 'Earlier');
+    await tap(tile('L01'), 'Log production', 'It is for an earlier time or shift');
 
-    await fill({ Time: '630', 'Picks woven': '9000' });
+    await fill({ [COUNTED_AT]: '630', 'Picks woven': '9000' });
     await tap('Save');
 
     await waitFor(async () => expect(await storedCounts()).toMatchObject([{ at: at('06:30') }]));
@@ -45,7 +88,7 @@ describe('a count', () => {
     await openAs(server, supervisor);
     await openRecords('9,000 picks', 'Correct', 'It is for an earlier time or shift');
 
-    await fill({ Time: '630' });
+    await fill({ [COUNTED_AT]: '630' });
     await tap('Save');
 
     await shown(/Corrected by Test Supervisor/);
@@ -185,7 +228,7 @@ it('corrects a hall stop on all of its looms', async () => {
 
   await openRecords('Stoppages', /^06:00–06:50/, 'Correct on all its looms');
   await fill({ Until: '605' });
-  await tap('Stop the whole floor');
+  await tap('Stop all looms');
 
   await reportBecomes(mill, { downtimeMinutes: 10 });
 });

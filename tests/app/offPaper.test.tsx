@@ -189,7 +189,7 @@ describe('a power cut', () => {
 
   it('is resumed in one action, which leaves other stoppages open', async () => {
     const manager = await aHall();
-    await tap('Actions', 'Stop a hall', 'Power cut', 'Stop the whole floor', 'Done');
+    await tap('Actions', 'Stop a hall', 'Power cut', 'Stop all looms', 'Done');
     server.passMinutes(10);
 
     await tap('Resume');
@@ -205,7 +205,7 @@ describe('a power cut', () => {
     await tap('Actions', 'Stop a hall', 'Power cut', 'Earlier');
 
     await fill({ From: '6.10', Until: '640' });
-    await tap('Stop the whole floor', 'Done');
+    await tap('Stop all looms', 'Done');
 
     expect((await manager.report()).reasons[0]).toMatchObject({
       label: 'Power cut',

@@ -32,8 +32,8 @@ interface AlertViewProps {
 export const AlertView = ({ alert }: AlertViewProps) => {
   const now = useNow();
   const style = useStyleName()(alert.styleId ?? null);
-  const hasFitters = usePlan()?.hasFitters;
-  const mayRepair = usePermission(canRepair) && hasFitters && alert.type === 'breakdown';
+  const hasRepairs = usePlan()?.hasRepairs;
+  const mayRepair = usePermission(canRepair) && hasRepairs && alert.type === 'breakdown';
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { whenOf } = useFactoryTime();

@@ -11,6 +11,7 @@ import { useSaveForm } from '@/components/layout/useSaveForm';
 import { toastSaved } from '@/components/pages/outbox/toastSaved';
 import { isSameRun, toFloorRun } from '@/services/floor/runs';
 import { selectCurrentRun, selectEndedRun, selectQueue } from '@/services/floor/selectors';
+import type { WriteOf } from '@/services/outbox/writes';
 import { useAppSelector, useMember, usePlan } from '@/services/redux/hooks';
 
 import { useFloorWrite } from '../outbox/useFloorWrite';
@@ -19,13 +20,14 @@ import { HandoverNotes } from './HandoverNotes';
 const schema = newHandoverNoteSchema.pick({ text: true });
 
 interface HandoverSheetProps {
+  queued?: WriteOf<'handoverNote'>;
   onClose: () => void;
 }
 
 /** Shows the notes of the others, and takes one's own. For an hour after the bell, it is on the run that ended. */
-export const HandoverSheet = ({ onClose }: HandoverSheetProps) => {
+export const HandoverSheet = ({ queued, onClose }: HandoverSheetProps) => {
   const { t } = useTranslation();
-  const write = useFloorWrite();
+  const write = useFloorWrite(queued);
   const userId = useMember()?.userId;
   const plan = usePlan();
   const latest = useAppSelector((state) => selectEndedRun(state) ?? selectCurrentRun(state));
@@ -41,15 +43,16 @@ export const HandoverSheet = ({ onClose }: HandoverSheetProps) => {
 
   const form = useSaveForm(
     schema,
-    { text: (waiting.at(-1) ?? own)?.text ?? '' },
-    async (_values, { text }) => {
+    { text: (queued?.body ?? waiting.at(-1) ?? own)?.text ?? '' },
+    async ({ text }, changed) => {
       if (!run) throw new Refusal('no_shift_running');
-      if (text !== undefined)
+      const { shiftId, date } = queued?.body ?? run;
+      if (queued || changed.text !== undefined)
         toastSaved(
           await write({
             kind: 'handoverNote',
             loomId: null,
-            body: { shiftId: run.shiftId, date: run.date, text },
+            body: { shiftId, date, text },
           }),
         );
       onClose();
@@ -65,7 +68,7 @@ export const HandoverSheet = ({ onClose }: HandoverSheetProps) => {
         control={form.control}
         name="text"
         label={t('brief.yourNote')}
-        hint={run?.name}
+        hint={queued ? undefined : run?.name}
         maxLength={MAX_HANDOVER_LENGTH}
       />
     </FormSheet>

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 
 import { EmptyState } from '@/components/common/EmptyState';
-import { Shortcut } from '@/components/common/Shortcut';
 import { CardGrid } from '@/components/layout/CardGrid';
 import { Columns } from '@/components/layout/Columns';
 import { FloorStopNotices } from '@/components/pages/powerCuts/FloorStopNotices';
@@ -12,7 +11,7 @@ import { widths } from '@/constants/theme';
 import { selectLooms } from '@/services/floor/selectors';
 import { useAppSelector, usePermission } from '@/services/redux/hooks';
 
-import { EVERYTHING, selectHallLooms, selectShownLooms, type FilterProps } from './floorFilter';
+import { EVERYTHING, selectShownLooms, type FilterProps } from './floorFilter';
 import { FloorFilters } from './FloorFilters';
 import { FloorStrip } from './FloorStrip';
 import { LoomTile } from './LoomTile';
@@ -29,21 +28,6 @@ export const FloorGrid = ({ filter, onChange }: FilterProps) => {
     shallowEqual,
   );
 
-  const hasManualLooms = useAppSelector((state) =>
-    selectHallLooms(state, filter.hall).some((loom) => !loom.gatewayId),
-  );
-
-  const strip = (
-    <FloorStrip hall={filter.hall}>
-      {hasManualLooms && (
-        <Shortcut
-          icon="counter"
-          label={t('shiftEnd.title')}
-          onPress={() => navigate('ShiftEndCounts', { hall: filter.hall })}
-        />
-      )}
-    </FloorStrip>
-  );
   const noneAdded = isManager ? (
     <EmptyState
       icon="grid"
@@ -74,7 +58,7 @@ export const FloorGrid = ({ filter, onChange }: FilterProps) => {
 
           {hasLooms && (
             <>
-              <Columns tight left={strip} right={<ToDoLine />} />
+              <Columns tight left={<FloorStrip hall={filter.hall} />} right={<ToDoLine />} />
               <FloorStopNotices />
               <FloorFilters filter={filter} onChange={onChange} />
             </>

@@ -1,8 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { awaitsFirstCount } from '@weftwatch/domain/counts';
 import { countedEfficiencyPct, sumOutput } from '@weftwatch/domain/efficiency';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Shortcut } from '@/components/common/Shortcut';
 import { useTarget } from '@/services/floor/hooks';
 import { selectCurrentRun, selectFloorEfficiency } from '@/services/floor/selectors';
 import { useAppSelector } from '@/services/redux/hooks';
@@ -14,12 +15,17 @@ import { ShiftStrip } from './ShiftStrip';
 
 interface FloorStripProps {
   hall: string | null;
-  children?: ReactNode;
+  /** On the wall board, nothing leads elsewhere. */
+  isReadOnly?: boolean;
 }
 
 /** The shift, and the efficiency of the floor or of the chosen hall. */
-export const FloorStrip = ({ hall, children }: FloorStripProps) => {
+export const FloorStrip = ({ hall, isReadOnly }: FloorStripProps) => {
   const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const hasManualLooms = useAppSelector((state) =>
+    selectHallLooms(state, hall).some((loom) => !loom.gatewayId),
+  );
   const target = useTarget();
   const percent = useAppSelector((state) =>
     hall === null
@@ -41,7 +47,13 @@ export const FloorStrip = ({ hall, children }: FloorStripProps) => {
           : t('figures.target', { target: formatPercent(target) })
       }
     >
-      {children}
+      {hasManualLooms && !isReadOnly && (
+        <Shortcut
+          icon="counter"
+          label={t('shiftEnd.title')}
+          onPress={() => navigate('ShiftEndCounts', { hall })}
+        />
+      )}
     </ShiftStrip>
   );
 };

@@ -86,7 +86,7 @@ export const Overview = ({ filter, onChange }: FilterProps) => {
           renderItem={({ item }) => renderRow(item)}
           ListHeaderComponent={
             <View style={styles.header}>
-              <FloorStrip hall={filter.hall} />
+              <FloorStrip hall={filter.hall} isReadOnly={isWallBoard} />
               <FloorFilters filter={filter} onChange={onChange} />
             </View>
           }

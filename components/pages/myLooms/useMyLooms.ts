@@ -7,7 +7,7 @@ export interface MyLoom {
   loom: LoomView;
   /** On a loom that is not theirs yet: when it will be, later today. */
   startsAt?: number;
-  /** It is theirs only for the count of the run that just ended. */
+  /** Their shift is over: they may only count it, or end a stop that they began. */
   isAfterShift?: boolean;
 }
 

@@ -7,7 +7,9 @@ import { Button } from '@/components/common/Button';
 import { Sheet } from '@/components/common/Sheet';
 import { ConfirmAction } from '@/components/layout/ConfirmAction';
 import { toastError } from '@/components/layout/toastError';
+import { HandoverSheet } from '@/components/pages/brief/HandoverSheet';
 import { IdleSheet } from '@/components/pages/loomDetail/IdleSheet';
+import { RepairSheet } from '@/components/pages/repairs/RepairSheet';
 import { ReasonSheet } from '@/components/pages/stoppages/ReasonSheet';
 import type { LoomView } from '@/services/floor/selectors';
 import type { QueuedWrite } from '@/services/outbox/writes';
@@ -35,6 +37,8 @@ const editorFor = (
   { loom, ...props }: { loom?: LoomView; glove: boolean; onClose: () => void },
 ) => {
   if (write.kind === 'stopFloor') return <FloorStopSheet queued={write} onClose={props.onClose} />;
+  if (write.kind === 'handoverNote')
+    return <HandoverSheet queued={write} onClose={props.onClose} />;
   if (!loom) return null;
   switch (write.kind) {
     case 'count':
@@ -47,6 +51,16 @@ const editorFor = (
       return <BeamSheet {...props} loom={loom} queued={write} />;
     case 'status':
       return write.body.status === 'idle' && <IdleSheet {...props} loom={loom} queued={write} />;
+    case 'repair':
+      return (
+        <RepairSheet
+          loomId={loom.id}
+          stoppageId={orNotFound(write.targetId)}
+          queued={write}
+          subtitle={loom.code}
+          onClose={props.onClose}
+        />
+      );
     case 'reason': {
       const stoppage = {
         id: orNotFound(write.targetId),

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
 import { describeAmount } from '@/components/pages/production/countWords';
@@ -17,12 +18,7 @@ export const useRefusalAnswers = (write: QueuedWrite | undefined): Answers => {
   const { t } = useTranslation();
   const { whenOf } = useFactoryTime();
   const runtime = useRuntime();
-  const end = useAppSelector(({ outbox }) =>
-    outbox.find(
-      ({ kind, targetId }) =>
-        (kind === 'endStoppage' || kind === 'repair') && targetId === write?.id,
-    ),
-  );
+  const outbox = useAppSelector((state) => state.outbox);
   if (!write?.refusal) return { answers: [] };
 
   const { code, details: { stoppage, picks, counts = [] } = {} } = write.refusal;
@@ -56,13 +52,23 @@ export const useRefusalAnswers = (write: QueuedWrite | undefined): Answers => {
       answers: [{ label: t('production.resetConfirm'), give: resendWith({ counterReset: true }) }],
     };
   }
+  const following = outbox.filter(({ targetId }) => targetId === write.id);
+  const take = following.find(({ kind }) => kind === 'take');
+  const end = following.find(({ kind }) => kind === 'endStoppage' || kind === 'repair');
   // Someone else logged the stop first, but this phone may be the only one that saw it end.
   if (stoppage && end) {
-    // Only a breakdown takes a repair.
-    const ending = stoppage.isBreakdown ? end : { ...end, kind: 'endStoppage', body: {} };
-    const give = () =>
-      runtime.outbox.put({ ...ending, targetId: stoppage.id } as QueuedWrite).then(discard);
-    return { answers: [{ label: t('outbox.endInstead', { time: whenOf(end.at) }), give }] };
+    const moved = stoppage.isBreakdown
+      ? compact([take, end])
+      : [{ ...end, kind: 'endStoppage', body: {} }];
+    const give = async () => {
+      for (const own of moved)
+        await runtime.outbox.put({ ...own, targetId: stoppage.id } as QueuedWrite);
+      await discard();
+    };
+    return {
+      facts: end.kind === 'repair' && !stoppage.isBreakdown ? t('outbox.takesNoRepair') : undefined,
+      answers: [{ label: t('outbox.endInstead', { time: whenOf(end.at) }), give }],
+    };
   }
   return { answers: [] };
 };

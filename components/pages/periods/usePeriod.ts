@@ -29,7 +29,7 @@ export const usePeriod = (initial: EnteredPeriod = {}) => {
       form.clearErrors();
       if (problem)
         form.setError(problem.field, { message: problem.message }, { shouldFocus: true });
-      // `null` takes an end away. Where there was none, one that was given meanwhile must stand.
+      // `null` removes the end. `undefined` keeps one that somebody gave while this form was open.
       const noEnd = initial.endAt === undefined ? undefined : null;
       return problem ? null : { at, endAt: endAt ?? noEnd };
     },

@@ -53,7 +53,7 @@ export const FloorStopSheet = ({
       title={t(hasHalls ? 'powerCuts.title' : 'powerCuts.allLooms')}
       subtitle={t(hasHalls ? 'powerCuts.hint' : 'powerCuts.allLoomsHint')}
       saveLabel={
-        hall === null ? t('powerCuts.stopFloor') : t('powerCuts.stopHall', { hall: hallName(hall) })
+        hall === null ? t('powerCuts.allLooms') : t('powerCuts.stopHall', { hall: hallName(hall) })
       }
       initial={original ? toCorrect(original) : { ...queued?.body, at: queued?.at }}
       onSave={stop}

@@ -44,7 +44,8 @@ export const AmountEntry = ({
   const review = amount && reviewCount(loom, amount, basis);
   const hint = review?.summary ?? t(`production.hint.${unit}`);
   const isShared = !isOwn || unit === 'reading' || unit === 'panel';
-  const shares = isShared && basis && !!review?.picks && describeComingShares(review.picks, basis);
+  const shares =
+    isShared && basis && !!review?.picks && describeComingShares(review.picks, basis, unit);
 
   return (
     <>

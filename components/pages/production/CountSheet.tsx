@@ -1,23 +1,22 @@
 import type { ProductionEntry } from '@weftwatch/domain/contracts/production';
 import type { RunName } from '@weftwatch/domain/contracts/shifts';
 import { canSupervise } from '@weftwatch/domain/permissions';
-import { uniq } from 'es-toolkit';
+import { compact, uniq } from 'es-toolkit';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
-import { Notice } from '@/components/common/Notice';
 import { Segments } from '@/components/common/Segments';
+import { TextField } from '@/components/common/TextField';
 import { useIsShort } from '@/components/common/useIsShort';
 import { FormSheet } from '@/components/layout/FormSheet';
 import { useSaveForm } from '@/components/layout/useSaveForm';
 import { toastSaved } from '@/components/pages/outbox/toastSaved';
-import { PeriodFields } from '@/components/pages/periods/PeriodFields';
-import { usePeriod } from '@/components/pages/periods/usePeriod';
 import { isSameRun, runKey } from '@/services/floor/runs';
 import { useFactoryTime } from '@/services/floor/useFactoryTime';
 import { usePermission } from '@/services/redux/hooks';
+import { timeInput } from '@/utils/typedFields';
 import { describeDay, joinFacts } from '@/utils/words';
 
 import type { LoomSheetProps } from '../outbox/loomSheetProps';
@@ -39,6 +38,7 @@ import { basisWithout, unitsFor } from './countBasis';
 import { RunChoice } from './RunChoice';
 import { useConfirmCount } from './useConfirmCount';
 import { useCountBasis } from './useCountBasis';
+import { useCountTime } from './useCountTime';
 import { useLikelyRun } from './useLikelyRun';
 
 interface CountSheetProps extends LoomSheetProps<'count', ProductionEntry> {
@@ -71,32 +71,31 @@ export const CountSheet = ({
   const [isNaming, setIsNaming] = useState(canNameAnyRun && !recent && !original);
 
   const replaces = original?.id ?? queued?.body.replaces;
-  const period = usePeriod({ at: (givenRun ?? original ?? queued)?.at });
-  const { at } = period;
+  const earlier = givenRun ?? original ?? { ...queued?.body, at: queued?.at };
+  const time = useCountTime(run, earlier, { isAsked: isNaming });
+  const { at } = time;
   const stored = useCountBasis(loom, run, at);
-  const keepsItsPlace = original && original.at === at && isSameRun(original, run);
+
   const basis = stored && {
     ...basisWithout(stored, [replaces, queued?.id]),
-    ...(keepsItsPlace && { at: Date.parse(original.countedAt) }),
+    ...(original && time.isUnchanged && { at: Date.parse(original.countedAt) }),
   };
-  const isBeforeRun = isNaming && !!basis && basis.madeAt < basis.run.startAt;
+  const isOutsideRun = !time.isUnchanged && at && basis && basis.at !== basis.madeAt;
+  const timeError = isOutsideRun ? t('production.outsideRun') : time.error;
   // A count that arrives while the sheet is open has not been seen.
   const [seen, setSeen] = useState(queued && { key: runKey(run), picks: queued.body.seenPicks });
   if (basis && seen?.key !== runKey(run)) setSeen({ key: runKey(run), picks: basis.picks });
 
   const entered = original ? amountOf(original) : queued?.body;
-  const units = uniq([...unitsFor(loom, basis), ...(original ? [original.enteredAs] : [])]);
   const [chosenUnit, setUnit] = useState(entered && unitOf(entered));
-  const unit = units.find((offered) => offered === chosenUnit) ?? units[0] ?? 'picks';
+  const units = uniq(compact([...unitsFor(loom, basis), original?.enteredAs, chosenUnit]));
+  const unit = chosenUnit ?? units[0] ?? 'picks';
   const [field, setField] = useState<keyof Typed>('runTime');
 
   const form = useSaveForm(
     amountSchemas[unit],
     entered ? typedOf(entered) : blankFor(loom),
     async (amount) => {
-      const times = period.check();
-      if (!times) return;
-
       const draft = await confirm({
         loom,
         run,
@@ -106,11 +105,13 @@ export const CountSheet = ({
         isCorrection: !!entered,
       });
       if (!draft) return;
-      toastSaved(await write({ ...draft, body: { ...draft.body, replaces } }, times.at));
+      toastSaved(await write({ ...draft, body: { ...draft.body, replaces } }, at));
       onClose();
     },
   );
   const typed = useWatch({ control: form.control }) as Typed;
+  // Another run or time may bring other units, and a typed number must not change its meaning.
+  if (form.isDirty && !chosenUnit) setUnit(unit);
   const nextField = unit === 'panel' && nextFieldOf(unit, typed, field);
 
   return (
@@ -119,15 +120,23 @@ export const CountSheet = ({
         title={t(original ? 'entries.correctCount' : 'production.title')}
         subtitle={joinFacts(loom.code, recent?.name ?? describeDay(run.date))}
         form={nextField ? { ...form, submit: async () => setField(nextField) } : form}
-        alsoDirty={period.isDirty}
+        alsoDirty={time.isDirty}
         saveLabel={nextField ? t('common.next') : undefined}
-        canSave={run.shiftId !== '' && !isBeforeRun}
+        canSave={run.shiftId !== '' && !timeError}
         glove={glove}
         onClose={onClose}
       >
         {isNaming && <RunPicker pastOnly value={run} onChange={setRun} />}
-        {isNaming && <PeriodFields period={period} />}
-        {isBeforeRun && <Notice tone="error" message={t('production.beforeRun')} />}
+        {isNaming && (
+          <TextField
+            {...timeInput}
+            label={t('production.countedAt')}
+            hint={t('production.countedAtHint')}
+            error={timeError}
+            value={time.text}
+            onChangeText={time.setText}
+          />
+        )}
         {!isNaming && !givenRun && !original && (
           <RunChoice glove={glove && isRoomy} runs={recentRuns} value={run} onChange={setRun} />
         )}

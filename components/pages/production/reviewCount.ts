@@ -1,21 +1,21 @@
 import { mostPicksIn } from '@weftwatch/domain/counts';
-import { neighboursOf, placeDialReading } from '@weftwatch/domain/dialReadings';
+import { neighboursOf, placeDialReading, placeOfReading } from '@weftwatch/domain/dialReadings';
 import { capacityOf, impliedPct } from '@weftwatch/domain/efficiency';
 import { piecesOf, sharesOf, spanOfNextCount } from '@weftwatch/domain/figures/layCounts';
 import { shareOut } from '@weftwatch/domain/figures/shareOut';
 import { Refusal } from '@weftwatch/domain/refusal';
 import { intersect, lengthOf, type Span } from '@weftwatch/domain/spans';
-import { MINUTE } from '@weftwatch/domain/time';
-import { attempt, compact } from 'es-toolkit';
+import { MINUTE, toIso } from '@weftwatch/domain/time';
+import { attempt, compact, sortBy } from 'es-toolkit';
 
 import type { Question } from '@/components/layout/useQuestion';
 import { i18n } from '@/locales';
-import { picksOfCount, picksReplacedBy } from '@/services/floor/predictCounts';
+import { addUpCounts, amountOfCount } from '@/services/floor/predictCounts';
 import type { LoomView } from '@/services/floor/selectors';
 import { formatPercent } from '@/utils/numbers';
 import { describeMetres, joinFacts } from '@/utils/words';
 
-import { unitOf, type Amount } from './amounts';
+import { unitOf, type Amount, type Unit } from './amounts';
 import type { CountBasis } from './countBasis';
 import { describeAmount, describeShares } from './countWords';
 
@@ -28,23 +28,26 @@ const refusalOf = (picks: number, runMinutes: number, run: Span) => {
 /** What a count says was woven, and what that adds to its run. It throws on an impossible reading. */
 const workOut = (amount: Amount, basis: CountBasis) => {
   const { reading, runMinutes = 0 } = amount;
-  const { at, madeAt, readings, run } = basis;
+  const { readings, run } = basis;
 
   if (reading === undefined) {
-    const picks = picksOfCount(amount, basis.picksPerMetre, basis);
+    const own = { id: '', at: toIso(basis.at), ...amountOfCount(amount, basis.picksPerMetre) };
+    const after = addUpCounts(basis, sortBy([...basis.counts, own], ['at']));
+    const { picks } = after.counts.find(({ id }) => id === own.id) ?? own;
     return {
       picks,
-      added: picks - picksReplacedBy(amount, basis.counts),
+      added: after.picks - basis.picks,
       baseline: false,
       isReset: false,
       refusal: refusalOf(picks, runMinutes, run),
     };
   }
 
-  const isReset = reading < (neighboursOf(readings, basis).previous?.reading ?? 0);
+  const place = placeOfReading(basis);
+  const isReset = reading < (neighboursOf(readings, place).previous?.reading ?? 0);
   const dial = { multiplier: basis.multiplier ?? 1, runLength: lengthOf(run) };
   const { picks, baseline, next } = placeDialReading(
-    { reading, at, madeAt, counterReset: isReset },
+    { reading, ...place, counterReset: isReset },
     readings,
     dial,
   );
@@ -127,10 +130,13 @@ export const reviewCount = (
 export const describeComingShares = (
   picks: number,
   { run, at, counts, running, operators }: CountBasis,
+  unit: Unit,
 ) => {
+  // A panel count takes the place of an earlier one.
+  const standing = counts.filter(({ panelPicks }) => unit !== 'panel' || panelPicks === null);
   const span = spanOfNextCount(
     run,
-    counts.map((count) => Date.parse(count.at)),
+    standing.map((count) => Date.parse(count.at)),
     at,
     operators,
   );

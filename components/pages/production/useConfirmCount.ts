@@ -38,8 +38,8 @@ export const useConfirmCount = () => {
     if (refusal) throw refusal;
 
     // Neither a dial nor a panel can count the same picks twice. The server asks about unseen counts.
-    const mayBeSecond =
-      (amount.picks ?? amount.metres) !== undefined && !isCorrection && basis?.picks === seenPicks;
+    const canDouble = (amount.picks ?? amount.metres) !== undefined;
+    const mayBeSecond = canDouble && !isCorrection && basis?.picks === seenPicks;
     const again = mayBeSecond &&
       seenPicks > 0 &&
       wasJustCounted(basis, basis.at) && {
@@ -52,7 +52,13 @@ export const useConfirmCount = () => {
       };
     for (const question of compact([again, ...questions])) if (!(await ask(question))) return null;
 
-    const body = { ...amount, shiftId, date, seenPicks, counterReset: isReset };
+    const body = {
+      ...amount,
+      shiftId,
+      date,
+      ...(canDouble && { seenPicks }),
+      counterReset: isReset,
+    };
     return { kind: 'count', loomId: loom.id, body } satisfies Draft;
   };
 

@@ -1,5 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { RunName } from '@weftwatch/domain/contracts/shifts';
+import { pick } from 'es-toolkit';
 
 import { isSameRun } from '@/services/floor/runs';
 import type { LoomView } from '@/services/floor/selectors';
@@ -25,11 +26,14 @@ export const useCountBasis = (
   const count = run && !loom.gatewayId && countIn(loom, run);
   const known = run && count ? basisFromTile(loom, run, count, { author, madeAt }) : undefined;
 
-  // Sharing a count between operators needs the times at which the loom stood.
-  const isNeeded = shiftId !== '' && (!known || known.operators.length > 1);
+  // The tile lacks the density of an earlier time, and the stops that a shared count goes by.
+  const isTileEnough = known?.at === Date.parse(loom.asOf) && known.operators.length <= 1;
+  const isNeeded = shiftId !== '' && !isTileEnough;
   const { currentData: setting } = useRunCountQuery(
     isNeeded ? { id: loom.id, shiftId, date, at } : skipToken,
   );
   const fetched = setting && basisFromServer(setting, madeAt);
-  return known ? { ...known, running: fetched?.running ?? known.running } : fetched;
+  return known
+    ? { ...known, ...(fetched && pick(fetched, ['running', 'picksPerMetre'])) }
+    : fetched;
 };

@@ -6,6 +6,7 @@ import { NoteField } from '@/components/common/NoteField';
 import { FormSheet } from '@/components/layout/FormSheet';
 import { useSaveForm } from '@/components/layout/useSaveForm';
 import { toastSaved } from '@/components/pages/outbox/toastSaved';
+import type { WriteOf } from '@/services/outbox/writes';
 
 import { useFloorWrite } from '../outbox/useFloorWrite';
 
@@ -14,14 +15,20 @@ const schema = newRepairSchema.pick({ note: true, part: true });
 interface RepairSheetProps {
   loomId: string;
   stoppageId: string;
+  queued?: WriteOf<'repair'>;
   subtitle: string;
   onClose: () => void;
 }
 
-export const RepairSheet = ({ loomId, stoppageId: targetId, ...sheet }: RepairSheetProps) => {
+export const RepairSheet = ({
+  loomId,
+  stoppageId: targetId,
+  queued,
+  ...sheet
+}: RepairSheetProps) => {
   const { t } = useTranslation();
-  const write = useFloorWrite();
-  const form = useSaveForm(schema, { note: '', part: '' }, (body) =>
+  const write = useFloorWrite(queued);
+  const form = useSaveForm(schema, { note: '', part: '', ...queued?.body }, (body) =>
     write({ kind: 'repair', loomId, targetId, body }).then(toastSaved).then(sheet.onClose),
   );
 

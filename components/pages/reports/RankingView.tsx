@@ -28,12 +28,12 @@ export const RankingView = ({ filters, query }: RankingViewProps) => {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const [part, setPart] = useState<'looms' | 'reasons'>('looms');
-  const hasFitters = usePlan()?.hasFitters;
+  const hasRepairs = usePlan()?.hasRepairs;
   const ranking = query.currentData;
   const reasons = ranking && (
     <View style={styles.cards}>
       <ReasonBars title={t('reports.byReason')} reasons={ranking.reasons} />
-      {hasFitters && <RepairCard query={filters.query} />}
+      {hasRepairs && <RepairCard query={filters.query} />}
     </View>
   );
   const showsLooms = isWide || part === 'looms';
@@ -69,7 +69,7 @@ export const RankingView = ({ filters, query }: RankingViewProps) => {
                     { value: 'looms', label: t('analytics.worstFirst') },
                     {
                       value: 'reasons',
-                      label: t(hasFitters ? 'analytics.reasonsAndRepairs' : 'analytics.reasons'),
+                      label: t(hasRepairs ? 'analytics.reasonsAndRepairs' : 'analytics.reasons'),
                     },
                   ]}
                   value={part}

@@ -46,8 +46,11 @@ export const ReasonSheet = ({
   const choices = useChoices('stopReasons');
   const [error, setError] = useState<unknown>(null);
 
-  const [chosenKind, setChosenKind] = useState<StoppageKind | null>(null);
   const reasonWith = useStopReason();
+  const given = queued?.body;
+  const [chosenKind, setChosenKind] = useState<StoppageKind | null>(
+    given?.kind && given.kind !== reasonWith(given.reasonId)?.kind ? given.kind : null,
+  );
 
   const finish = () => {
     onGiven?.();
@@ -91,7 +94,7 @@ export const ReasonSheet = ({
         <ChoiceGrid
           label={t('stoppages.reason')}
           options={choices}
-          value={stoppage.reasonId}
+          value={given?.reasonId ?? stoppage.reasonId}
           onChange={press}
         />
       </Sheet>

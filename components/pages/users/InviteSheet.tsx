@@ -49,7 +49,7 @@ export const InviteSheet = ({ invite, userId = invite?.userId, onClose }: Invite
         <FormField control={form.control} name="email" {...emailField()} autoComplete="off" />
       )}
       {!userId && <FormChoice control={form.control} name="role" {...roleField()} />}
-      {/* Their fields are not shown, so their refusals are. */}
+      {/* An invite that is sent again has no email field to show its error beside. */}
       {invite && errors.email && (
         <FieldNote label={t('signIn.email')} error={errors.email.message} />
       )}

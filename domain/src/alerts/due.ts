@@ -21,7 +21,7 @@ export interface OpenStoppage {
 const awaitsBacklog = ({ startAt, receivedAt, readingLag, heardAt }: OpenStoppage, now: number) => {
   const cameLate = receivedAt - startAt > LATE_AFTER;
   if (readingLag === null) return cameLate && now < receivedAt + WAIT_FOR_PHONE;
-  // A gateway with a slow clock never catches up, so the wait is timed from the stop's arrival.
+  // A gateway with a slow clock never catches up, so a late stop waits from its own arrival.
   return readingLag > LATE_AFTER && now < (cameLate ? receivedAt : heardAt) + WAIT_FOR_GATEWAY;
 };
 

@@ -19,12 +19,22 @@ export const runCountSchema = z.object({
   uncountedCapacity: z.number(),
   lastCountAt: instant.nullable(),
   /** The standing counts that people entered, oldest first. */
-  counts: z.array(z.object({ id, at: instant, picks: z.number(), fromPanel: flag })),
+  counts: z.array(
+    z.object({
+      id,
+      at: instant,
+      picks: z.number(),
+      /** Run time × speed, if it was copied from a panel. The latest one brings the run's picks up to this. */
+      panelPicks: z.number().nullable(),
+    }),
+  ),
 });
 export type RunCount = z.infer<typeof runCountSchema>;
 
 /** A dial's standing readings in time order, with the one before them and any one after. */
-const dialReadings = z.array(z.object({ id, at: instant, madeAt: instant, reading: z.number() }));
+const dialReadings = z.array(
+  z.object({ id, at: instant, opensRun: flag, madeAt: instant, reading: z.number() }),
+);
 
 const span = z.object({ startAt: instant, endAt: instant });
 
@@ -127,11 +137,11 @@ export const floorPlanSchema = z.object({
   /** An operator's next run with looms that has not begun, up to 14 days ahead. */
   nextAssignedRun: shiftRunSchema.nullable(),
   hasShifts: flag,
-  /** The app offers little or nothing of a feature that the factory has never used. */
+  /** The app offers little or nothing of a feature that the factory does not use. */
   hasPieceRates: flag,
   hasBeams: flag,
   hasGateways: flag,
-  hasFitters: flag,
+  hasRepairs: flag,
 
   /** From yesterday to a week ahead. */
   daysOff: z.array(dayOffSchema),

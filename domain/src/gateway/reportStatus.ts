@@ -24,7 +24,8 @@ export const reportRunning = (history: FullHistory, at: number): Changes => {
     )
     .map((stoppage) => ({ ...stoppage, endAt: at, endedBy: null }));
   const idle = periodAt(history, 'idle', at);
-  const endedIdle = idle && isOpen(idle) ? [{ ...idle, endAt: at }] : [];
+  const endedIdle =
+    idle && (isOpen(idle) || idle.endedBy) ? [{ ...idle, endAt: at, endedBy: null }] : [];
   const woken = at < history.wokeAt ? { wokeAt: at, startedAt: at } : {};
   return { changed: [...ended, ...endedIdle], ...woken };
 };

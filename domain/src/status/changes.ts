@@ -21,6 +21,8 @@ export interface PeriodRecord extends StatusSpan {
   id: string;
   /** Set on idle time that a person entered. */
   enteredBy?: string;
+  /** Set on idle time that arrived late, with no end, and was ended at the loom's next record. */
+  endedBy?: 'guess' | null;
 }
 
 export type HistoryRecord = StoppageRecord | PeriodRecord;

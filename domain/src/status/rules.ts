@@ -46,14 +46,17 @@ export const idleLoom = (history: FullHistory, moment: Moment, period: PeriodRec
 
   const nextRecordAt = nextStartOf([...history.stoppages, ...timeOffOf(history)], at);
   const endAt = Math.min(nextRecordAt, weavingAgainBy ?? OPEN);
-  return combine([endByIdling(history.stoppages, at), beginPeriod(history, { ...period, endAt })]);
+  const endedBy = endAt === OPEN ? null : 'guess';
+  return combine([
+    endByIdling(history.stoppages, at),
+    beginPeriod(history, { ...period, endAt, endedBy }),
+  ]);
 };
 
 /** A stoppage that the idle period ended goes on, until the loom was started. `moment` is the period's start. */
 export const removeIdlePeriod = (history: FullHistory, moment: Moment, period: PeriodRecord) => {
-  const weavingAgainBy = isOpen(period)
-    ? moment.weavingAgainBy
-    : Math.min(period.endAt, moment.weavingAgainBy ?? OPEN);
+  const weavingAgainBy = Math.min(period.endAt, moment.weavingAgainBy ?? OPEN);
+  const untilThen = { ...moment, weavingAgainBy, runEndAt: null };
 
   return andThen(history, { voided: [period] }, (rest) => ({
     changed: rest.stoppages
@@ -61,7 +64,7 @@ export const removeIdlePeriod = (history: FullHistory, moment: Moment, period: P
         ({ endAt, endedBy }) =>
           endedBy === 'idle' && endAt === period.startAt && baseStatusAt(rest, endAt) === 'running',
       )
-      .map((stoppage) => ({ ...stoppage, ...endOfLateStop(rest, { ...moment, weavingAgainBy }) })),
+      .map((stoppage) => ({ ...stoppage, ...endOfLateStop(rest, untilThen) })),
   }));
 };
 

@@ -51,7 +51,7 @@ export const beginPeriod = (history: History, period: PeriodRecord): Changes =>
 export const endPeriod = (history: FullHistory, kind: StatusSpan['kind'], at: number): Changes => ({
   changed: history.periods
     .filter((period) => period.kind === kind && contains(period, at))
-    .map((period) => ({ ...period, endAt: at })),
+    .map((period) => ({ ...period, endAt: at, endedBy: null })),
 });
 
 /** What a clock that was ahead began, and left open, never happened. */

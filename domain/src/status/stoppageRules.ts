@@ -1,7 +1,13 @@
 import { Refusal } from '../refusal';
 import { isOpen, spanAt, without, type Span } from '../spans';
 import { toIso, toIsoOrNull } from '../time';
-import { combine, type Changes, type FullHistory, type StoppageRecord } from './changes';
+import {
+  applyChanges,
+  combine,
+  type Changes,
+  type FullHistory,
+  type StoppageRecord,
+} from './changes';
 import { inOrderOfStart, timeOffOf, type History } from './history';
 import {
   asReported,
@@ -90,10 +96,35 @@ export const giveReason = (
 export const removeStoppage = (history: FullHistory, stoppage: StoppageRecord) =>
   withSharedReasons(history, { voided: [stoppage] });
 
+export const partOfFloorStop = (history: FullHistory, floorStopId: string) =>
+  history.stoppages.find((stoppage) => stoppage.floorStopId === floorStopId);
+
 /** Takes back a floor stop from one loom. A stop that its gateway reported only loses the reason. */
 export const removeFloorStop = (history: FullHistory, floorStopId: string): Changes => {
-  const stoppage = history.stoppages.find((other) => other.floorStopId === floorStopId);
+  const stoppage = partOfFloorStop(history, floorStopId);
   if (!stoppage) return {};
   if (!isFromGateway(stoppage)) return removeStoppage(history, stoppage);
   return withSharedReasons(history, { changed: [asReported(stoppage)] });
+};
+
+/** What a floor stop's correction does to one loom. What was entered for this loom alone stands. */
+export const correctWithFloor = (
+  history: FullHistory,
+  moment: Moment,
+  stoppage: StoppageRecord & { floorStopId: string },
+  original: Span & { id: string },
+): ReturnType<typeof stopWithFloor> => {
+  const part = partOfFloorStop(history, original.id);
+  if (!part) return stopWithFloor(history, moment, stoppage);
+  if (part.explainedBy === part.id) {
+    const kept = { ...part, floorStopId: stoppage.floorStopId };
+    return { changes: { changed: [kept] }, skipped: 'stopped' };
+  }
+
+  const wasRestartedEarly =
+    part.endedBy === null && stoppage.startAt < part.endAt && part.endAt < original.endAt;
+  const endAt = wasRestartedEarly ? Math.min(part.endAt, stoppage.endAt) : stoppage.endAt;
+  const removal = removeFloorStop(history, original.id);
+  const result = stopWithFloor(applyChanges(history, removal), moment, { ...stoppage, endAt });
+  return { ...result, changes: combine([removal, result.changes]) };
 };

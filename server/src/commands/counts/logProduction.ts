@@ -1,6 +1,6 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
 import { isClosingTime, mostPicksIn } from '@weftwatch/domain/counts';
-import { placeDialReading, takesAmountAt } from '@weftwatch/domain/dialReadings';
+import { placeDialReading, placeOfReading, takesAmountAt } from '@weftwatch/domain/dialReadings';
 import { picksFromMetres } from '@weftwatch/domain/efficiency';
 import { canSupervise } from '@weftwatch/domain/permissions';
 import { fieldRefusal, orNotFound, Refusal } from '@weftwatch/domain/refusal';
@@ -44,7 +44,11 @@ const decideDialReading = async (
   if (!dial?.multiplier) throw new Refusal('reading_not_taken');
   const { multiplier, counterSeries } = dial;
   const { next, ...counted } = placeDialReading(
-    { reading, at: countedAt, madeAt: at, counterReset: input.counterReset },
+    {
+      reading,
+      ...placeOfReading({ run, at: countedAt, madeAt: at }),
+      counterReset: input.counterReset,
+    },
     await readingsAround(context, dial, countedAt),
     { multiplier, runLength: lengthOf(run) },
   );

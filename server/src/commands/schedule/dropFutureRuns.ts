@@ -1,3 +1,4 @@
+import { dateAt } from '@weftwatch/domain/schedule/zones';
 import { partition } from 'es-toolkit';
 import { Op } from 'sequelize';
 
@@ -44,7 +45,8 @@ export const dropFutureRuns = async (context: Context) => {
   await Run.update({ briefPushedAt: null }, within(context, { id: idsOf(kept) }));
   await markRunsStale(context, idsOf(kept.filter(({ dayOff }) => !dayOff)));
 
-  await undoFutureSwaps(context, factory);
+  const keptUntil = Math.max(now, ...kept.map(({ startAt }) => startAt.getTime()));
+  await undoFutureSwaps(context, factory, dateAt(factory.timeZone, keptUntil));
   await factory.update(
     { runsStoredAt: new Date(now), nextRunAt: dropped[0]?.startAt ?? factory.nextRunAt },
     { transaction },

@@ -1,5 +1,4 @@
 import { nextSwapAfter } from '@weftwatch/domain/schedule/rotation';
-import { dateAt } from '@weftwatch/domain/schedule/zones';
 import { addToDate } from '@weftwatch/domain/time';
 import { groupBy } from 'es-toolkit';
 import { Op, type Attributes } from 'sequelize';
@@ -20,26 +19,28 @@ const withoutSwapsAfter = (date: string, inOrder: Attributes<Assignment>[]) => {
   return kept;
 };
 
-/** Takes back the swaps of runs that have been dropped. The factory must be locked. */
-export const undoFutureSwaps = async (context: Context, factory: Factory) => {
-  const { transaction, now } = context;
-  const { rotation, timeZone } = factory;
+/** Takes back the swaps that were stored for dates after `lastDate`. The factory must be locked. */
+export const undoFutureSwaps = async (
+  { transaction }: Context,
+  factory: Factory,
+  lastDate: string,
+) => {
+  const { rotation } = factory;
   if (!rotation) return;
 
-  const today = dateAt(timeZone, now);
   const ofShifts = { shiftId: rotation.shiftIds, repeats: true };
   const futureSwaps = {
-    where: { ...ofShifts, bySwap: true, date: { [Op.gt]: today } },
+    where: { ...ofShifts, bySwap: true, date: { [Op.gt]: lastDate } },
     transaction,
   };
   const repeating = await Assignment.findAll({
-    where: { ...ofShifts, lastDate: { [Op.gte]: today } },
+    where: { ...ofShifts, lastDate: { [Op.gte]: lastDate } },
     order: ['date'],
     raw: true,
     transaction,
   });
   const kept = Object.values(groupBy(repeating, ({ loomId, shiftId }) => loomId + shiftId)).flatMap(
-    (inOrder) => withoutSwapsAfter(today, inOrder),
+    (inOrder) => withoutSwapsAfter(lastDate, inOrder),
   );
 
   await Assignment.destroy(futureSwaps);
@@ -49,7 +50,7 @@ export const undoFutureSwaps = async (context: Context, factory: Factory) => {
     transaction,
   });
 
-  const nextDate = nextSwapAfter(rotation, today);
+  const nextDate = nextSwapAfter(rotation, lastDate);
   if (nextDate < rotation.nextDate)
     await factory.update({ rotation: { ...rotation, nextDate } }, { transaction });
 };

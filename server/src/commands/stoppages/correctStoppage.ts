@@ -34,6 +34,7 @@ export const correctStoppage = async (
   const stoppage = {
     ...(await stoppageFromInput(context, input, span)),
     floorStopId: original.floorStopId,
+    explainedBy: input.id,
   };
   const { history, moment } = await loadMoment(
     context,

@@ -1,11 +1,9 @@
-import { fieldRefusal, orNotFound } from '@weftwatch/domain/refusal';
-import { resumeLoom } from '@weftwatch/domain/status/stoppageRules';
-import { compact } from 'es-toolkit';
+import { fieldRefusal } from '@weftwatch/domain/refusal';
+import { partOfFloorStop, resumeLoom } from '@weftwatch/domain/status/stoppageRules';
 
-import { within, type Context } from '../../db/context';
+import type { Context } from '../../db/context';
 import { lockLooms } from '../../db/locks';
 import { FloorStop } from '../../db/models/FloorStop';
-import { Stoppage } from '../../db/models/Stoppage';
 import { idsOf, spanOf } from '../../db/rows';
 import { loadHistories } from '../../queries/looms/loadHistories';
 import { readFloorStop } from '../../queries/records/listFloorStops';
@@ -13,22 +11,12 @@ import { updateAlerts } from '../alerts/updateAlerts';
 import { saveChanges } from '../history/saveChanges';
 import { publishLooms, publishResync } from '../notices/publish';
 import type { WriteContext } from '../writes/writeOnce';
-import { lockFloorStop } from './voidFloorStop';
+import { lockFloorStop, loomIdsOfFloorStop } from './voidFloorStop';
 
 /** A write that waited on a phone may name a floor stop that has been corrected since. */
 const lockLatestVersion = async (context: Context, id: string): Promise<FloorStop> => {
   const stop = await lockFloorStop(context, id);
-  if (!stop.voidedAt) return stop;
-  const voided = await Stoppage.findAll({
-    ...within(context, { floorStopId: id }),
-    attributes: ['replacedBy'],
-    group: ['replacedBy'],
-    raw: true,
-  });
-  const replacement = await FloorStop.findOne(
-    within(context, { id: compact(voided.map(({ replacedBy }) => replacedBy)) }),
-  );
-  return replacement ? lockLatestVersion(context, replacement.id) : stop;
+  return stop.replacedBy ? lockLatestVersion(context, stop.replacedBy) : stop;
 };
 
 /** Ends the stoppages that a floor stop began, and no others. */
@@ -37,23 +25,18 @@ export const resumeFloor = async (context: WriteContext, namedId: string) => {
   const stop = await lockLatestVersion(context, namedId);
   if (at <= stop.startAt.getTime()) throw fieldRefusal('end_before_start', 'at');
 
-  const stoppages = await Stoppage.findAll({
-    ...within(context, { floorStopId: stop.id, voidedAt: null }),
-    raw: true,
-  });
-  const stoppageByLoom = new Map(stoppages.map((stoppage) => [stoppage.loomId, stoppage]));
-  const looms = await lockLooms(context, [...stoppageByLoom.keys()]);
+  const looms = await lockLooms(context, await loomIdsOfFloorStop(context, stop.id));
   const updates = (await loadHistories(context, looms, stop.startAt.getTime())).map(
     ({ loom, history }) => {
-      const stoppage = orNotFound(stoppageByLoom.get(loom.id));
+      const stoppage = partOfFloorStop(history, stop.id);
       // Looms are restarted one by one, and a gateway that reported the stop will report that too.
       const isLeftToGateway =
-        stoppage.enteredBy === null && loom.gatewayId !== null && loom.status !== 'offline';
+        stoppage?.enteredBy === null && loom.gatewayId !== null && loom.status !== 'offline';
       return {
         loom,
         history,
         at,
-        changes: isLeftToGateway ? {} : resumeLoom(history, stoppage.id, at),
+        changes: !stoppage || isLeftToGateway ? {} : resumeLoom(history, stoppage.id, at),
       };
     },
   );

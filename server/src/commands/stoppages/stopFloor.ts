@@ -4,14 +4,13 @@ import type * as Api from '@weftwatch/domain/contracts/types';
 import { sortByCode } from '@weftwatch/domain/loomCodes';
 import { fieldRefusal, Refusal } from '@weftwatch/domain/refusal';
 import { isOpen, OPEN } from '@weftwatch/domain/spans';
-import {
-  applyChanges,
-  combine,
-  hasChanges,
-  type FullHistory,
-} from '@weftwatch/domain/status/changes';
+import { hasChanges } from '@weftwatch/domain/status/changes';
 import { periodAt } from '@weftwatch/domain/status/history';
-import { removeFloorStop, stopWithFloor } from '@weftwatch/domain/status/stoppageRules';
+import {
+  correctWithFloor,
+  removeFloorStop,
+  stopWithFloor,
+} from '@weftwatch/domain/status/stoppageRules';
 
 import { lockLoomsWhere } from '../../db/locks';
 import { FloorStop } from '../../db/models/FloorStop';
@@ -27,13 +26,6 @@ import { replacementBy, spanOfInput } from '../writes/voiding';
 import type { WriteContext, Written } from '../writes/writeOnce';
 import { stoppageFromInput } from './startStoppage';
 import { lockFloorStop, markFloorStopVoid } from './voidFloorStop';
-
-/** When a loom was restarted ahead of the others. Correcting the floor stop must not undo that. */
-const ownEndIn = (stop: FloorStop, history: FullHistory) =>
-  history.stoppages.find(
-    ({ floorStopId, endAt, endedBy }) =>
-      floorStopId === stop.id && endAt < spanOf(stop).endAt && endedBy === null,
-  )?.endAt ?? OPEN;
 
 /** Stops the looms of a hall, or of the floor, as a power cut does. It may replace an earlier one. */
 export const stopFloor = async (
@@ -64,18 +56,19 @@ export const stopFloor = async (
     original?.startAt.getTime(),
   );
   const updates = moments.map(({ loom, history, moment }) => {
-    const removal = original ? removeFloorStop(history, original.id) : {};
-    const endAt = Math.min(span.endAt, original ? ownEndIn(original, history) : OPEN);
-    const own = { ...stoppage, id: randomUUID(), floorStopId: id, endAt };
-    const isChosen = isInHall(loom) && !periodAt(history, 'retired', span.startAt);
-    const result = isChosen ? stopWithFloor(applyChanges(history, removal), moment, own) : null;
-    return {
-      loom,
-      history,
-      at: span.startAt,
-      changes: combine([removal, result?.changes ?? {}]),
-      result,
-    };
+    const own = { ...stoppage, id: randomUUID(), floorStopId: id };
+    const update = { loom, history, at: span.startAt };
+    if (!isInHall(loom) || periodAt(history, 'retired', span.startAt))
+      return {
+        ...update,
+        changes: original ? removeFloorStop(history, original.id) : {},
+        result: null,
+      };
+
+    const result = original
+      ? correctWithFloor(history, moment, own, { id: original.id, ...spanOf(original) })
+      : stopWithFloor(history, moment, own);
+    return { ...update, changes: result.changes, result };
   });
 
   if (original) await markFloorStopVoid(context, original, updates, replacementBy(context, id));

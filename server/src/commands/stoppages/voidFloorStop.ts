@@ -1,5 +1,6 @@
 import { orNotFound } from '@weftwatch/domain/refusal';
 import { removeFloorStop } from '@weftwatch/domain/status/stoppageRules';
+import { pick } from 'es-toolkit';
 
 import { within, type Context } from '../../db/context';
 import { lock, lockLooms } from '../../db/locks';
@@ -32,10 +33,10 @@ export const markFloorStopVoid = async (
   updates: LoomChanges[],
   voiding: Voiding,
 ) => {
-  await stop.update(
-    { voidedAt: stop.voidedAt ?? voiding.voidedAt },
-    { transaction: context.transaction },
-  );
+  if (!stop.voidedAt)
+    await stop.update(pick(voiding, ['voidedAt', 'replacedBy']), {
+      transaction: context.transaction,
+    });
   await markStoppagesVoid(
     context,
     updates.flatMap(({ changes }) => changes.voided ?? []),

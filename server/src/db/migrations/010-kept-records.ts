@@ -25,9 +25,15 @@ const addRecordColumns: MigrationStep = (queryInterface, options) => {
       reported: { type: JSONB },
       explained_by: { type: UUID },
     },
-    status_periods: { entered_by: uuidOf('users'), received_at: { type: DATE }, ...voiding },
+    status_periods: {
+      entered_by: uuidOf('users'),
+      received_at: { type: DATE },
+      ended_by: { type: TEXT },
+      ...voiding,
+    },
     quality_issues: voiding,
     floor_stops: {
+      replaced_by: { type: UUID },
       kind: { type: TEXT, allowNull: false, defaultValue: 'stop' },
       note: { type: TEXT, allowNull: false, defaultValue: '' },
       voided_at: { type: DATE },

@@ -29,6 +29,7 @@ export class FloorStop extends Model<
   declare kind: Api.StoppageKind;
   declare note: string;
   declare voidedAt: Date | null;
+  declare replacedBy: string | null;
 
   declare reason?: NonAttribute<StopReason>;
   declare stoppages?: NonAttribute<Stoppage[]>;
@@ -44,6 +45,7 @@ export class FloorStop extends Model<
         endAt: { type: DataTypes.DATE, allowNull: true },
         kind: { type: DataTypes.TEXT, allowNull: false },
         note: { type: DataTypes.TEXT, allowNull: false },
+        replacedBy: { type: DataTypes.UUID, allowNull: true },
         voidedAt: { type: DataTypes.DATE, allowNull: true },
       },
       { sequelize, tableName: 'floor_stops' },

@@ -24,6 +24,7 @@ export class StatusPeriod extends Model<
   declare kind: StatusSpan['kind'];
   declare startAt: Date;
   declare endAt: Date | null;
+  declare endedBy: 'guess' | null;
   /** Set on idle time that a person entered. */
   declare enteredBy: ForeignKey<User['id']> | null;
   declare receivedAt: Date | null;
@@ -40,6 +41,7 @@ export class StatusPeriod extends Model<
         kind: { type: DataTypes.TEXT, allowNull: false },
         startAt: { type: DataTypes.DATE, allowNull: false },
         endAt: { type: DataTypes.DATE, allowNull: true },
+        endedBy: { type: DataTypes.TEXT, allowNull: true },
         enteredBy: { type: DataTypes.UUID, allowNull: true },
         receivedAt: { type: DataTypes.DATE, allowNull: true },
         ...voidingAttributes(),

@@ -7,6 +7,7 @@ import {
   type Work,
 } from '@weftwatch/domain/earnings/lines';
 import { groupBy, mapValues, pick, sumBy } from 'es-toolkit';
+import { col, fn } from 'sequelize';
 
 import { readTogether, type Context } from '../../db/context';
 import { RunFigure } from '../../db/models/RunFigure';
@@ -83,7 +84,14 @@ export const calculateShifts = async (
 ) => {
   const ended = await RunFigure.findAll({
     where: { ...where, runId: selectFigures(context, runs).endedRunIds },
-    attributes: ['runId', 'operatorId', 'styleId', 'picks', 'metres'],
+    attributes: [
+      'runId',
+      'operatorId',
+      'styleId',
+      [fn('sum', col('picks')), 'picks'],
+      [fn('sum', col('metres')), 'metres'],
+    ],
+    group: ['runId', 'operatorId', 'styleId'],
     raw: true,
     transaction: context.transaction,
   });

@@ -3,6 +3,7 @@ import { Beam } from '../../db/models/Beam';
 import { Gateway } from '../../db/models/Gateway';
 import { Member } from '../../db/models/Member';
 import { PieceRate } from '../../db/models/PieceRate';
+import { Stoppage } from '../../db/models/Stoppage';
 
 export const hasBeams = async ({ factory, transaction }: Context) => {
   const beam = await Beam.findOne({
@@ -13,9 +14,19 @@ export const hasBeams = async ({ factory, transaction }: Context) => {
   return beam !== null;
 };
 
+const hasRepairs = async (context: Context) => {
+  if (await Member.findOne(within(context, { fitter: true }))) return true;
+  const repaired = await Stoppage.findOne({
+    ...within(context),
+    attributes: ['id'],
+    include: { association: 'repair', attributes: [], required: true },
+  });
+  return repaired !== null;
+};
+
 export const findFeaturesInUse = async (context: Context) => ({
   hasBeams: await hasBeams(context),
   hasPieceRates: (await PieceRate.findOne(within(context))) !== null,
   hasGateways: (await Gateway.findOne(within(context))) !== null,
-  hasFitters: (await Member.findOne(within(context, { fitter: true }))) !== null,
+  hasRepairs: await hasRepairs(context),
 });

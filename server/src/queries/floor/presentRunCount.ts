@@ -1,4 +1,5 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
+import { picksFromPanel } from '@weftwatch/domain/counts';
 import { sumOutput } from '@weftwatch/domain/efficiency';
 import { addedPicksOf, hasAmount } from '@weftwatch/domain/figures/layCounts';
 import type { Count } from '@weftwatch/domain/figures/records';
@@ -22,14 +23,17 @@ export const presentRunCount = (figures: RunFigures, counts: readonly Count[]): 
       id: count.id,
       at: toIso(count.at),
       picks: added.get(count.id) ?? 0,
-      fromPanel: !hasAmount(count),
+      panelPicks: hasAmount(count)
+        ? null
+        : picksFromPanel(count.runMinutes ?? 0, count.picksPerMin ?? 0),
     })),
   };
 };
 
-export const presentDialReading = ({ id, at, madeAt, reading }: StoredDialReading) => ({
+export const presentDialReading = ({ id, at, opensRun, madeAt, reading }: StoredDialReading) => ({
   id,
   at: toIso(at),
+  opensRun,
   madeAt: toIso(madeAt),
   reading,
 });

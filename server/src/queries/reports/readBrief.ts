@@ -10,7 +10,7 @@ import { Op } from 'sequelize';
 
 import { within, type Context } from '../../db/context';
 import { included } from '../../db/rows';
-import { sumFigures } from '../../db/sql/read/figureSums';
+import { sumFiguresByRun } from '../../db/sql/read/figureSums';
 import { listBeamsDue } from '../beams/listBeams';
 import { selectFigures } from '../figures/selectFigures';
 import { loadStoppages } from '../records/presentStoppages';
@@ -49,7 +49,7 @@ export const selectBrief = async (context: Context, { shiftId, date }: Partial<A
 };
 
 const readUsual = async (context: Context, earlier: StoredRun[]) => {
-  const { byRun } = await sumFigures(context, selectFigures(context, earlier));
+  const byRun = await sumFiguresByRun(context, selectFigures(context, earlier));
   const totals = byRun.filter(({ picks }) => picks > 0);
   if (totals.length === 0) return null;
   return {

@@ -6,7 +6,7 @@ import { groupBy, sortBy, sumBy, uniqBy } from 'es-toolkit';
 
 import type { Context } from '../../db/context';
 import { groupByLoom, idsOf } from '../../db/rows';
-import { sumFigures, sumReasons, type Credit } from '../../db/sql/read/figureSums';
+import { sumFigures, type Credit } from '../../db/sql/read/figureSums';
 import { loadNames, presentPerson } from '../accounts/loadNames';
 import { loadReasonSlots } from '../figures/reasonSlots';
 import { reasonTotals } from '../figures/reasonTotals';
@@ -42,20 +42,18 @@ const summariseOperators = async (context: Context, sums: (Totals & Partial<Cred
 export const readReport = async (context: Context, report: SelectedReport): Promise<Api.Report> => {
   const { runs, selection } = report;
   const slots = await loadReasonSlots(context);
-  const [current, ended, endedReasons, styleNames, missingCounts, defects, outside, daysOff] =
-    await Promise.all([
-      currentFigures(context, selection),
-      sumFigures(context, selection),
-      sumReasons(context, selection, slots.length),
-      loadStyleNames(context),
-      countMissing(selection),
-      defectsByType(context, report),
-      picksOutsideShifts(context, report),
-      listDaysOff(context, report.query),
-    ]);
+  const [current, ended, styleNames, missingCounts, defects, outside, daysOff] = await Promise.all([
+    currentFigures(context, selection),
+    sumFigures(context, selection, slots.length),
+    loadStyleNames(context),
+    countMissing(selection),
+    defectsByType(context, report),
+    picksOutsideShifts(context, report),
+    listDaysOff(context, report.query),
+  ]);
 
   const sums = [...ended.byRun, ...current];
-  const reasonSums = [...endedReasons, ...current];
+  const reasonSums = [ended.reasons, ...current];
   const sumsOf = groupBy(sums, ({ runId }) => runId);
   const summariseRuns = (isIncluded: (run: StoredRun) => boolean) =>
     summarise(runs.filter(isIncluded).flatMap((run) => sumsOf[run.id] ?? []));

@@ -61,30 +61,38 @@ interface ReportSums {
   byRun: (Totals & { runId: number })[];
   byStyle: (Totals & Pick<Credit, 'styleId'>)[];
   byOperator: (Totals & Pick<Credit, 'operatorId'>)[];
+  reasons: ReasonSums & { reasonLostPicks: PerReason };
 }
 
 const sumsBy = (column: string, field: string, rows: string) =>
   `(SELECT coalesce(json_agg(sums), '[]') FROM (
      SELECT ${column} AS "${field}", ${TOTALS} FROM ${rows} GROUP BY ${column}) AS sums)`;
 
-export const sumFigures = async (connection: Connection, filter: FigureFilter) => {
+/** One statement, so that its parts agree with each other while the cache is being filled. */
+export const sumFigures = async (
+  connection: Connection,
+  filter: FigureFilter,
+  slotCount: number,
+) => {
   const [sums] = await sql<ReportSums>(
     connection,
     `SELECT ${sumsBy('run_id', 'runId', rowsWithStyles(filter))} AS "byRun",
        ${sumsBy('style_id', 'styleId', rowsWithStyles(filter))} AS "byStyle",
-       ${sumsBy('operator_id', 'operatorId', rowsWithOperators(filter))} AS "byOperator"`,
+       ${sumsBy('operator_id', 'operatorId', rowsWithOperators(filter))} AS "byOperator",
+       (SELECT json_build_object(
+          'reasonMs', ${perReason('reason_ms', slotCount)},
+          'reasonCounts', ${perReason('reason_counts', slotCount)},
+          'reasonLostPicks', ${perReason('reason_lost_picks', slotCount)})
+        FROM ${rowsWithStyles(filter)}) AS reasons`,
     { ...filter },
   );
   return orNotFound(sums);
 };
 
-export const sumReasons = (connection: Connection, filter: FigureFilter, slotCount: number) =>
-  sql<ReasonSums & { reasonLostPicks: PerReason }>(
+export const sumFiguresByRun = (connection: Connection, filter: FigureFilter) =>
+  sql<Totals & { runId: number }>(
     connection,
-    `SELECT to_json(${perReason('reason_ms', slotCount)}) AS "reasonMs",
-       to_json(${perReason('reason_counts', slotCount)}) AS "reasonCounts",
-       to_json(${perReason('reason_lost_picks', slotCount)}) AS "reasonLostPicks"
-     FROM ${rowsWithStyles(filter)}`,
+    `SELECT run_id AS "runId", ${TOTALS} FROM ${rowsWithStyles(filter)} GROUP BY run_id`,
     { ...filter },
   );
 
@@ -113,19 +121,19 @@ export const sumFiguresByLoom = (
   const columns = `loom_id, ${byBeam ? '' : 'NULL::uuid AS'} beam_id, style_id, picks, metres, capacity,
     capacity_metres, downtime_ms, idle_ms, stoppage_count, missing_capacity, reason_ms, reason_counts`;
 
+  const ofWeeks = matching(filter, 'factory_id = $factoryId AND monday = ANY($mondays)');
+  const sources = compact([
+    `SELECT ${columns} FROM run_figures WHERE ${matching(filter)}`,
+    filter.mondays?.length && `SELECT ${columns} FROM week_figures WHERE ${ofWeeks}`,
+  ]);
   return sql<BeamSums & { missingCapacity: number }>(
     context,
     `SELECT loom_id AS "loomId", beam_id AS "beamId", style_id AS "styleId", ${TOTALS},
        sum(missing_capacity) AS "missingCapacity",
        to_json(${perReason('reason_ms', slotCount)}) AS "reasonMs",
        to_json(${perReason('reason_counts', slotCount)}) AS "reasonCounts"
-     FROM (
-       SELECT ${columns} FROM run_figures WHERE ${matching(filter)}
-       UNION ALL
-       SELECT ${columns} FROM week_figures
-       WHERE ${matching({ ...filter, operatorId: null }, 'factory_id = $factoryId AND monday = ANY($mondays)')}
-     ) AS figures GROUP BY loom_id, beam_id, style_id`,
-    { mondays: [], ...filter, factoryId: context.factory.id },
+     FROM (${sources.join(' UNION ALL ')}) AS figures GROUP BY loom_id, beam_id, style_id`,
+    { ...filter, factoryId: context.factory.id },
   );
 };
 

@@ -46,7 +46,7 @@ export const selectGatewayOutput = async (
   return { sums: found?.sums ?? {}, speeds: found?.speeds ?? {} };
 };
 
-/** The same buckets, each apart. The model would spend longer on their dates than PostgreSQL on the rest. */
+/** Gateways' buckets, one by one. This is SQL because parsing their dates in the model is slow. */
 export const selectBuckets = (connection: Connection, runIds: number[], loomIds: string[]) =>
   sql<Bucket & { loomId: string; runId: number }>(
     connection,

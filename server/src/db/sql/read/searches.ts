@@ -88,19 +88,22 @@ export const findDialReadings = async (
   return sql<StoredDialReading>(
     connection,
     `SELECT id, loom AS "loomId", run_id AS "runId", reading, to_ms(counted_at) AS at,
-       to_ms(made_at) AS "madeAt"
+       opens_run AS "opensRun", to_ms(made_at) AS "madeAt"
      FROM unnest($loomIds::uuid[], $numbers::integer[]) AS series (loom, number), LATERAL (
        WITH standing AS NOT MATERIALIZED (
-         SELECT id, run_id, reading, counted_at, at AS made_at, position FROM production_entries
+         SELECT id, run_id, reading, counted_at, at AS made_at, position,
+           counted_at = (SELECT start_at FROM runs WHERE runs.id = run_id) AS opens_run
+         FROM production_entries
          WHERE loom_id = loom AND counter_series = number AND voided_at IS NULL)
        (SELECT * FROM standing WHERE counted_at < from_ms($startAt)
-        ORDER BY counted_at DESC, made_at DESC, position DESC LIMIT 1)
+        ORDER BY counted_at DESC, opens_run DESC, made_at DESC, position DESC LIMIT 1)
        UNION ALL
        SELECT * FROM standing WHERE counted_at BETWEEN from_ms($startAt) AND from_ms($endAt)
        UNION ALL
-       (SELECT * FROM standing WHERE counted_at > from_ms($endAt) ORDER BY counted_at, made_at, position LIMIT 1)
+       (SELECT * FROM standing WHERE counted_at > from_ms($endAt)
+        ORDER BY counted_at, opens_run, made_at, position LIMIT 1)
      ) AS found
-     ORDER BY counted_at, made_at, position`,
+     ORDER BY counted_at, opens_run, made_at, position`,
     {
       loomIds: series.map(({ loomId }) => loomId),
       numbers: series.map(({ counterSeries }) => counterSeries),

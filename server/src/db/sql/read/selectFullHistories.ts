@@ -31,7 +31,8 @@ export const selectFullHistories = async (
            AND (end_at IS NULL OR start_at <= from_ms($latest))
          ORDER BY coalesce(end_at, 'infinity')) AS stoppage) AS stopped,
        LATERAL (SELECT json_agg(period) AS periods FROM (
-         SELECT id, kind, to_ms(start_at) AS "startAt", to_ms(end_at) AS "endAt"
+         SELECT id, kind, to_ms(start_at) AS "startAt", to_ms(end_at) AS "endAt",
+           ended_by AS "endedBy"
          FROM status_periods
          WHERE loom_id = wanted.id AND voided_at IS NULL
            AND coalesce(end_at, 'infinity') >= from_ms(ms)

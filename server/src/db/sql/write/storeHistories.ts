@@ -42,10 +42,13 @@ export const updateStoppages = (context: Context, stoppages: StoppageRecord[]) =
 export const insertPeriods = (context: Context, periods: OfLoom<PeriodRecord>[]) =>
   writeRows(
     context,
-    `INSERT INTO status_periods (id, loom_id, kind, start_at, end_at, entered_by, received_at)
-     SELECT id, "loomId", kind, from_ms("startAt"), from_ms("endAt"), "enteredBy", from_ms($now)
+    `INSERT INTO status_periods (id, loom_id, kind, start_at, end_at, ended_by, entered_by,
+                                 received_at)
+     SELECT id, "loomId", kind, from_ms("startAt"), from_ms("endAt"), "endedBy", "enteredBy",
+            from_ms($now)
      FROM json_to_recordset($rows) AS added (
-       id uuid, "loomId" uuid, kind text, "startAt" float8, "endAt" float8, "enteredBy" uuid)`,
+       id uuid, "loomId" uuid, kind text, "startAt" float8, "endAt" float8, "endedBy" text,
+       "enteredBy" uuid)`,
     periods,
     { now: context.now },
   );
@@ -53,8 +56,8 @@ export const insertPeriods = (context: Context, periods: OfLoom<PeriodRecord>[])
 export const updatePeriods = (context: Context, periods: PeriodRecord[]) =>
   writeRows(
     context,
-    `UPDATE status_periods SET end_at = from_ms("endAt")
-     FROM json_to_recordset($rows) AS changed (id uuid, "endAt" float8)
+    `UPDATE status_periods SET end_at = from_ms("endAt"), ended_by = "endedBy"
+     FROM json_to_recordset($rows) AS changed (id uuid, "endAt" float8, "endedBy" text)
      WHERE status_periods.id = changed.id`,
     periods,
   );
