@@ -38,5 +38,8 @@ export const figureSums: MigrationStep = async (queryInterface, options) => {
   );
   await queryInterface.addIndex('week_figures', ['factory_id', 'monday', 'loom_id'], options);
 
+  // A whole run's buckets are read faster in the order in which they were stored.
+  await queryInterface.addIndex('gateway_buckets', ['run_id'], options);
+
   await queryInterface.sequelize.query(MARK_ALL_FIGURES_STALE, options);
 };
