@@ -127,6 +127,26 @@ describe('a hall stop', () => {
     expect(await manager.detail(loom)).toMatchObject({ status: 'breakdown', downtimeMinutes: 40 });
   });
 
+  it('that is given an end by its correction ends on a loom with a reason of its own', async () => {
+    const { manager, loom, id, stoppage, stopHall } = await sinceHalfPastSix();
+    await ok(manager.startStoppage(loom, { replaces: stoppage.id, kind: 'breakdown' }));
+
+    await stopHall({ replaces: id, at: at('06:30'), endAt: at('06:45') });
+
+    expect(await manager.detail(loom)).toMatchObject({ status: 'running', downtimeMinutes: 15 });
+  });
+
+  it('that is corrected keeps a loom’s repair', async () => {
+    const { manager, loom, id, stoppage, stopHall } = await sinceHalfPastSix();
+    const own = await ok(manager.startStoppage(loom, { replaces: stoppage.id, kind: 'breakdown' }));
+    await ok(manager.write(`/stoppages/${own.id}/repair`, { note: 'New fuse' }));
+
+    await stopHall({ replaces: id, note: 'The feeder' });
+
+    const standing = (await manager.stoppages(loom)).filter(({ voided }) => !voided);
+    expect(standing).toMatchObject([{ repair: { note: 'New fuse' } }]);
+  });
+
   it('is resumed on a loom whose part of it was corrected', async () => {
     const { manager, loom, id, stoppage } = await sinceHalfPastSix();
     await ok(manager.startStoppage(loom, { replaces: stoppage.id, at: at('06:28') }));

@@ -2,7 +2,7 @@ import type { RunCount, Tile } from '@weftwatch/domain/contracts/floor';
 import type { NewCount } from '@weftwatch/domain/contracts/production';
 import type { RunName } from '@weftwatch/domain/contracts/shifts';
 import { picksFromPanel } from '@weftwatch/domain/counts';
-import { picksFromDial, READING_ORDER } from '@weftwatch/domain/dialReadings';
+import { picksFromDial, placeOfReading, READING_ORDER } from '@weftwatch/domain/dialReadings';
 import { capacityOf, picksFromMetres } from '@weftwatch/domain/efficiency';
 import { picksPerMinute } from '@weftwatch/domain/figures/speed';
 import { countTimeIn } from '@weftwatch/domain/permissions';
@@ -141,12 +141,13 @@ export const withCount = (
   const tile = withoutCount(known, body.replaces);
   const isUnderWay = run === runs.current;
   const before = isUnderWay ? tile : (tile.endedRun ?? NO_COUNT);
-  const at = toIso(placeOfCount(author, run, tile.id, Date.parse(madeAt)));
+  const standsAt = placeOfCount(author, run, tile.id, Date.parse(madeAt));
+  const { opensRun } = placeOfReading({ run, at: standsAt, madeAt: Date.parse(madeAt) });
+  const at = toIso(standsAt);
   const own = { id, at, ...amountOfCount(body, tile.picksPerMetre) };
   const counts = sortBy([...before.counts, own], ['at']);
   const { reading } = body;
-  const added =
-    reading === undefined ? [] : [{ id, at, opensRun: at === toIso(run.startAt), madeAt, reading }];
+  const added = reading === undefined ? [] : [{ id, at, opensRun, madeAt, reading }];
   const readings = sortBy([...(tile.byHand?.dialReadings ?? []), ...added], [...READING_ORDER]);
 
   return withCounts(

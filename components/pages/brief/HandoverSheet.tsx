@@ -45,8 +45,9 @@ export const HandoverSheet = ({ queued, onClose }: HandoverSheetProps) => {
     schema,
     { text: (queued?.body ?? waiting.at(-1) ?? own)?.text ?? '' },
     async ({ text }, changed) => {
-      if (!run) throw new Refusal('no_shift_running');
-      const { shiftId, date } = queued?.body ?? run;
+      const named = queued?.body ?? run;
+      if (!named) throw new Refusal('no_shift_running');
+      const { shiftId, date } = named;
       if (queued || changed.text !== undefined)
         toastSaved(
           await write({

@@ -1,6 +1,7 @@
 import type { ProductionEntry } from '@weftwatch/domain/contracts/production';
 import type { RunName } from '@weftwatch/domain/contracts/shifts';
 import { canSupervise } from '@weftwatch/domain/permissions';
+import { Refusal } from '@weftwatch/domain/refusal';
 import { compact, uniq } from 'es-toolkit';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -16,6 +17,7 @@ import { toastSaved } from '@/components/pages/outbox/toastSaved';
 import { isSameRun, runKey } from '@/services/floor/runs';
 import { useFactoryTime } from '@/services/floor/useFactoryTime';
 import { usePermission } from '@/services/redux/hooks';
+import { useRuntime } from '@/services/useRuntime';
 import { timeInput } from '@/utils/typedFields';
 import { describeDay, joinFacts } from '@/utils/words';
 
@@ -41,6 +43,14 @@ import { useCountBasis } from './useCountBasis';
 import { useCountTime } from './useCountTime';
 import { useLikelyRun } from './useLikelyRun';
 
+/** Why a loom may not take a unit at some time. */
+const REFUSALS = {
+  picks: 'reading_required',
+  metres: 'reading_required',
+  reading: 'reading_not_taken',
+  panel: 'panel_too_early',
+} as const;
+
 interface CountSheetProps extends LoomSheetProps<'count', ProductionEntry> {
   /** Settles which run is counted, and with `at` up to when. */
   run?: RunName & { at?: string };
@@ -56,6 +66,7 @@ export const CountSheet = ({
 }: CountSheetProps) => {
   const { t } = useTranslation();
   const { today } = useFactoryTime();
+  const { clock } = useRuntime();
   const write = useFloorWrite(queued);
   const { confirm, questionSheet } = useConfirmCount();
   const isSupervisor = usePermission(canSupervise);
@@ -72,23 +83,25 @@ export const CountSheet = ({
 
   const replaces = original?.id ?? queued?.body.replaces;
   const earlier = givenRun ?? original ?? { ...queued?.body, at: queued?.at };
-  const time = useCountTime(run, earlier, { isAsked: isNaming });
+  const time = useCountTime(run, useCountBasis(loom, run)?.run ?? recent, earlier);
   const { at } = time;
   const stored = useCountBasis(loom, run, at);
 
+  const keepsItsPlace = original && !time.isDirty && isSameRun(original, run);
   const basis = stored && {
     ...basisWithout(stored, [replaces, queued?.id]),
-    ...(original && time.isUnchanged && { at: Date.parse(original.countedAt) }),
+    ...(keepsItsPlace && { at: Date.parse(original.countedAt) }),
   };
-  const isOutsideRun = !time.isUnchanged && at && basis && basis.at !== basis.madeAt;
-  const timeError = isOutsideRun ? t('production.outsideRun') : time.error;
+  const timeError = isNaming ? time.error : undefined;
   // A count that arrives while the sheet is open has not been seen.
-  const [seen, setSeen] = useState(queued && { key: runKey(run), picks: queued.body.seenPicks });
-  if (basis && seen?.key !== runKey(run)) setSeen({ key: runKey(run), picks: basis.picks });
+  const [seen, setSeen] = useState({ key: runKey(run), picks: queued?.body.seenPicks });
+  if (basis && (seen.key !== runKey(run) || seen.picks === undefined))
+    setSeen({ key: runKey(run), picks: basis.picks });
 
   const entered = original ? amountOf(original) : queued?.body;
   const [chosenUnit, setUnit] = useState(entered && unitOf(entered));
-  const units = uniq(compact([...unitsFor(loom, basis), original?.enteredAs, chosenUnit]));
+  const taken = unitsFor(loom, basis);
+  const units = uniq(compact([...taken, original?.enteredAs, chosenUnit]));
   const unit = chosenUnit ?? units[0] ?? 'picks';
   const [field, setField] = useState<keyof Typed>('runTime');
 
@@ -96,16 +109,18 @@ export const CountSheet = ({
     amountSchemas[unit],
     entered ? typedOf(entered) : blankFor(loom),
     async (amount) => {
+      if (basis && !entered && !taken.includes(unit)) throw new Refusal(REFUSALS[unit]);
+
       const draft = await confirm({
         loom,
         run,
         basis,
         amount,
-        seenPicks: seen?.picks ?? 0,
+        seenPicks: seen.picks ?? 0,
         isCorrection: !!entered,
       });
       if (!draft) return;
-      toastSaved(await write({ ...draft, body: { ...draft.body, replaces } }, at));
+      toastSaved(await write({ ...draft, body: { ...draft.body, replaces } }, at ?? clock.stamp()));
       onClose();
     },
   );

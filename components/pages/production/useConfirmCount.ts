@@ -37,7 +37,7 @@ export const useConfirmCount = () => {
     const { questions, isReset, refusal } = reviewCount(loom, amount, basis);
     if (refusal) throw refusal;
 
-    // Neither a dial nor a panel can count the same picks twice. The server asks about unseen counts.
+    // Only picks and metres add up when entered twice. The server asks about any beyond `seenPicks`.
     const canDouble = (amount.picks ?? amount.metres) !== undefined;
     const mayBeSecond = canDouble && !isCorrection && basis?.picks === seenPicks;
     const again = mayBeSecond &&

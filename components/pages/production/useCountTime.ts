@@ -1,10 +1,10 @@
 import type { RunName } from '@weftwatch/domain/contracts/shifts';
 import { problem } from '@weftwatch/domain/messages/catalogue';
+import type { Span } from '@weftwatch/domain/spans';
 import { addToDate, toIso } from '@weftwatch/domain/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useShiftsQuery } from '@/components/pages/shifts/services/api';
 import { isSameRun } from '@/services/floor/runs';
 import { useFactoryTime } from '@/services/floor/useFactoryTime';
 import { useNow } from '@/services/redux/hooks';
@@ -13,29 +13,35 @@ import { readClockTime } from '@/utils/typedTime';
 /** A count as it was entered before. It may have been made later than the time that it counts to. */
 type Earlier = Partial<RunName> & { at?: string; countedAt?: string };
 
-/** A count's time, typed as a clock time. Its date follows from the run. With none, it is now. */
-export const useCountTime = (run: RunName, earlier: Earlier, { isAsked }: { isAsked: boolean }) => {
+/** A count's time, as a clock time within its run. With no `at`, it is now. */
+export const useCountTime = (run: RunName, span: Span | undefined, earlier: Earlier) => {
   const { t } = useTranslation();
   const { timeOf, instantOf } = useFactoryTime();
   const now = useNow();
-  const shownAt = earlier.countedAt ?? earlier.at;
-  const initial = shownAt ? timeOf(shownAt) : '';
-  const [text, setText] = useState(initial);
-  const field = { text, setText, isDirty: text !== initial };
-  const isUnchanged = !isAsked || (!field.isDirty && isSameRun(earlier, run));
-  const isEmpty = text.trim() === '';
-  const { data: shifts } = useShiftsQuery(undefined, { skip: isUnchanged || isEmpty });
+  const [typed, setText] = useState<string | null>(null);
 
-  const read = (): { at?: string; error?: string } => {
-    if (isUnchanged) return { at: earlier.at };
-    if (isEmpty) return {};
+  const asEntered = ({ at, countedAt }: Earlier) => {
+    const madeAt = at ? Date.parse(at) : now;
+    const standsAt =
+      (isSameRun(earlier, run) && countedAt) || toIso(Math.min(madeAt, span?.endAt ?? madeAt));
+    const error = span && madeAt < span.startAt ? t('production.outsideRun') : undefined;
+    return { at, text: at ? timeOf(standsAt) : '', error };
+  };
+
+  const asTyped = (text: string): { at?: string; error?: string } => {
     const clock = readClockTime(text);
     if (!clock) return { error: problem('bad_clock_time') };
+    if (!span) return { error: t('connection.unreachable') };
 
-    const shift = shifts?.find(({ id }) => id === run.shiftId);
-    const isAfterMidnight = shift !== undefined && clock < shift.start;
-    const at = instantOf(addToDate(run.date, isAfterMidnight ? 1 : 0), clock);
-    return { at: toIso(at), error: at > now ? t('stoppages.notYet') : undefined };
+    const at = [run.date, addToDate(run.date, 1)]
+      .map((date) => instantOf(date, clock))
+      .find((instant) => span.startAt <= instant && instant <= span.endAt);
+    if (at === undefined) return { error: t('production.outsideRun') };
+    return at > now ? { error: t('stoppages.notYet') } : { at: toIso(at) };
   };
-  return { ...field, isUnchanged, ...read() };
+
+  const time = typed?.trim()
+    ? { text: typed, ...asTyped(typed) }
+    : asEntered(typed === null ? earlier : {});
+  return { ...time, setText, isDirty: typed !== null };
 };

@@ -13,7 +13,7 @@ export interface StoppageRecord extends StoppageSpan {
   endedBy: 'guess' | 'idle' | null;
   /** What a gateway said, kept once a person's reason or kind has taken its place. */
   reported: Cause | null;
-  /** Where that reason came from: a person's stoppage, a floor stop, or this stoppage itself. */
+  /** Where that reason came from: a person's stoppage, a floor stop, or a change to this stoppage itself. */
   explainedBy: string | null;
 }
 

@@ -12,6 +12,8 @@ import { inOrderOfStart } from './history';
 
 export const isFromGateway = (stoppage: StoppageRecord) => stoppage.enteredBy === null;
 
+export const hasOwnReason = (stoppage: StoppageRecord) => stoppage.explainedBy === stoppage.id;
+
 const NO_CAUSE: Cause = { reasonId: null, breakdownAt: null };
 
 /** What a gateway itself said about a stoppage. */

@@ -56,7 +56,9 @@ export const idleLoom = (history: FullHistory, moment: Moment, period: PeriodRec
 /** A stoppage that the idle period ended goes on, until the loom was started. `moment` is the period's start. */
 export const removeIdlePeriod = (history: FullHistory, moment: Moment, period: PeriodRecord) => {
   const weavingAgainBy = Math.min(period.endAt, moment.weavingAgainBy ?? OPEN);
-  const untilThen = { ...moment, weavingAgainBy, runEndAt: null };
+  // Whoever started the loom said that it stood until then, past any bell.
+  const wasStarted = !isOpen(period) && !period.endedBy;
+  const untilThen = wasStarted ? { ...moment, weavingAgainBy, runEndAt: null } : moment;
 
   return andThen(history, { voided: [period] }, (rest) => ({
     changed: rest.stoppages

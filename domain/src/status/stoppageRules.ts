@@ -13,6 +13,7 @@ import {
   asReported,
   explained,
   explanationOf,
+  hasOwnReason,
   isFromGateway,
   withSharedReasons,
   type Explanation,
@@ -107,7 +108,23 @@ export const removeFloorStop = (history: FullHistory, floorStopId: string): Chan
   return withSharedReasons(history, { changed: [asReported(stoppage)] });
 };
 
-/** What a floor stop's correction does to one loom. What was entered for this loom alone stands. */
+/** A corrected floor stop, with whatever was entered for one loom's part of the original. */
+const withOwnFacts = (stoppage: StoppageRecord, part: StoppageRecord, original: Span) => {
+  const hasOwnEnd = part.endedBy === null && stoppage.startAt < part.endAt;
+  const endAt =
+    hasOwnEnd && part.endAt < original.endAt
+      ? Math.min(part.endAt, stoppage.endAt)
+      : stoppage.endAt;
+  if (!hasOwnReason(part)) return { ...stoppage, endAt };
+
+  const span = {
+    startAt: part.startAt === original.startAt ? stoppage.startAt : part.startAt,
+    endAt: hasOwnEnd && part.endAt > original.endAt ? part.endAt : endAt,
+  };
+  return explained({ ...stoppage, ...span }, explanationOf(part), stoppage.id);
+};
+
+/** What a floor stop's correction does to one loom. */
 export const correctWithFloor = (
   history: FullHistory,
   moment: Moment,
@@ -116,15 +133,12 @@ export const correctWithFloor = (
 ): ReturnType<typeof stopWithFloor> => {
   const part = partOfFloorStop(history, original.id);
   if (!part) return stopWithFloor(history, moment, stoppage);
-  if (part.explainedBy === part.id) {
-    const kept = { ...part, floorStopId: stoppage.floorStopId };
-    return { changes: { changed: [kept] }, skipped: 'stopped' };
-  }
+  const { floorStopId } = stoppage;
+  if (isFromGateway(part) && hasOwnReason(part))
+    return { changes: { changed: [{ ...part, floorStopId }] }, skipped: 'stopped' };
 
-  const wasRestartedEarly =
-    part.endedBy === null && stoppage.startAt < part.endAt && part.endAt < original.endAt;
-  const endAt = wasRestartedEarly ? Math.min(part.endAt, stoppage.endAt) : stoppage.endAt;
   const removal = removeFloorStop(history, original.id);
-  const result = stopWithFloor(applyChanges(history, removal), moment, { ...stoppage, endAt });
+  const own = { ...withOwnFacts(stoppage, part, original), floorStopId };
+  const result = stopWithFloor(applyChanges(history, removal), moment, own);
   return { ...result, changes: combine([removal, result.changes]) };
 };

@@ -179,3 +179,14 @@ describe('a rotation, after the clock was briefly a month ahead,', () => {
     expect([await crewOn(day(7)), await crewOn(day(40))]).toEqual(['Asha Bina -', 'Asha Bina -']);
   });
 });
+
+it('a clock that is set back keeps the swap under which a run was counted', async () => {
+  const { manager, loom, rotation, crewOn } = await aRotatingMill();
+  backend.setTime(at('07:00', day(8)));
+  await ok(manager.count(loom, 100));
+  backend.setTime(at('07:01'));
+
+  await ok(manager.call('DELETE', `/rotations/${rotation.id}`));
+
+  expect(await crewOn(day(8))).toBe('Bina Asha -');
+});

@@ -116,7 +116,7 @@ export const logProduction = async (context: WriteContext, input: Api.NewCount) 
     input.reading === undefined
       ? await decideAmount(context, loom, input, place, countings)
       : await decideDialReading(context, input.reading, input, place, countings);
-  // Neither a dial nor a panel can count the same picks twice.
+  // A dial or a panel that is read twice adds nothing the second time.
   if (input.seenPicks !== undefined && (input.picks ?? input.metres) !== undefined) {
     await refuseSecondCount(context, loom, run, input.seenPicks);
   }

@@ -11,21 +11,36 @@ import {
   removeFloorStop,
   stopWithFloor,
 } from '@weftwatch/domain/status/stoppageRules';
+import { compact, zip } from 'es-toolkit';
 
 import { lockLoomsWhere } from '../../db/locks';
 import { FloorStop } from '../../db/models/FloorStop';
 import type { LoomRow } from '../../db/models/Loom';
-import { spanOf } from '../../db/rows';
+import { Repair } from '../../db/models/Repair';
+import { idsOf, spanOf } from '../../db/rows';
 import { knownHall } from '../../queries/looms/knownHall';
 import { loadMoments } from '../../queries/looms/loadMoments';
 import { readFloorStop } from '../../queries/records/listFloorStops';
 import { groupAlertsOf, updateAlerts } from '../alerts/updateAlerts';
-import { saveChanges } from '../history/saveChanges';
+import { saveChanges, type LoomChanges } from '../history/saveChanges';
 import { publishLooms, publishResync } from '../notices/publish';
 import { replacementBy, spanOfInput } from '../writes/voiding';
 import type { WriteContext, Written } from '../writes/writeOnce';
 import { stoppageFromInput } from './startStoppage';
 import { lockFloorStop, markFloorStopVoid } from './voidFloorStop';
+
+/** A repair follows its stoppage to the one that takes its place. */
+const moveRepairs = async ({ transaction }: WriteContext, updates: LoomChanges[]) => {
+  const replacements = new Map(
+    updates.flatMap(({ changes: { voided = [], added = [] } }) => zip(idsOf(voided), idsOf(added))),
+  );
+  const where = { stoppageId: compact([...replacements.keys()]) };
+  for (const { stoppageId } of await Repair.findAll({ where, transaction })) {
+    const replacement = replacements.get(stoppageId);
+    if (replacement)
+      await Repair.update({ stoppageId: replacement }, { where: { stoppageId }, transaction });
+  }
+};
 
 /** Stops the looms of a hall, or of the floor, as a power cut does. It may replace an earlier one. */
 export const stopFloor = async (
@@ -86,6 +101,7 @@ export const stopFloor = async (
     { transaction: context.transaction },
   );
   await saveChanges(context, updates);
+  if (original) await moveRepairs(context, updates);
   await updateAlerts(context, updates);
   await groupAlertsOf(context, id, updates);
   const loomIds = updates.filter(({ changes }) => hasChanges(changes)).map(({ loom }) => loom.id);
