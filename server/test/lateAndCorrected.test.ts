@@ -136,6 +136,18 @@ describe('a hall stop', () => {
     expect(await manager.detail(loom)).toMatchObject({ status: 'running', downtimeMinutes: 15 });
   });
 
+  it.each([
+    ['to end before it', { at: at('06:30'), endAt: at('06:45') }],
+    ['to another hour', { at: at('06:00'), endAt: at('06:10') }],
+  ])('leaves a loom’s own later stop alone when it is corrected %s', async (_name, times) => {
+    const { manager, loom, id, stoppage, stopHall } = await sinceHalfPastSix();
+    await ok(manager.startStoppage(loom, { replaces: stoppage.id, at: at('06:50') }));
+
+    await stopHall({ replaces: id, ...times });
+
+    expect(await manager.detail(loom)).toMatchObject({ status: 'stopped', downtimeMinutes: 10 });
+  });
+
   it('that is corrected keeps a loom’s repair', async () => {
     const { manager, loom, id, stoppage, stopHall } = await sinceHalfPastSix();
     const own = await ok(manager.startStoppage(loom, { replaces: stoppage.id, kind: 'breakdown' }));

@@ -83,6 +83,26 @@ describe('a count', () => {
     );
   });
 
+  it('for an older shift, entered offline, is asked about if that shift has a count', async () => {
+    const { supervisor, loom, shifts } = await aWorkingMill(server);
+    server.setTime(at('20:00'));
+    await ok(supervisor.count(loom, 9000, { shiftId: shifts.A.id, date: TODAY }));
+    await ok(supervisor.count(loom, 50_000));
+    const { phone } = await openAs(server, supervisor);
+    await tap(tile('L01'), 'Log production', 'It is for an earlier time or shift', 'Shift');
+    await shown('06:00–14:00');
+    phone.goOffline();
+    await tap('06:00–14:00');
+    await fill({ [COUNTED_AT]: '1300', 'Picks woven': '9000' });
+    await tap('Save');
+    await gone('Save');
+
+    phone.goOnline();
+
+    await tap('1 not sent', /^L01 · Count/);
+    expect(await shown('Add mine too')).toBeOnTheScreen();
+  });
+
   it('cannot be given a time outside its shift', async () => {
     await openAs(server, (await aWorkingMill(server)).supervisor);
     await tap(tile('L01'), 'Log production', 'It is for an earlier time or shift');

@@ -83,7 +83,7 @@ export const CountSheet = ({
 
   const replaces = original?.id ?? queued?.body.replaces;
   const earlier = givenRun ?? original ?? { ...queued?.body, at: queued?.at };
-  const time = useCountTime(run, useCountBasis(loom, run)?.run ?? recent, earlier);
+  const time = useCountTime(run, useCountBasis(loom, run)?.run, earlier);
   const { at } = time;
   const stored = useCountBasis(loom, run, at);
 
@@ -95,8 +95,8 @@ export const CountSheet = ({
   const timeError = isNaming ? time.error : undefined;
   // A count that arrives while the sheet is open has not been seen.
   const [seen, setSeen] = useState({ key: runKey(run), picks: queued?.body.seenPicks });
-  if (basis && (seen.key !== runKey(run) || seen.picks === undefined))
-    setSeen({ key: runKey(run), picks: basis.picks });
+  if (seen.key !== runKey(run) || (basis && seen.picks === undefined))
+    setSeen({ key: runKey(run), picks: basis?.picks });
 
   const entered = original ? amountOf(original) : queued?.body;
   const [chosenUnit, setUnit] = useState(entered && unitOf(entered));

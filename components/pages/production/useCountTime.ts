@@ -1,24 +1,33 @@
 import type { RunName } from '@weftwatch/domain/contracts/shifts';
 import { problem } from '@weftwatch/domain/messages/catalogue';
-import type { Span } from '@weftwatch/domain/spans';
+import { lengthOf, type Span } from '@weftwatch/domain/spans';
 import { addToDate, toIso } from '@weftwatch/domain/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isSameRun } from '@/services/floor/runs';
+import { selectRuns } from '@/services/floor/selectors';
 import { useFactoryTime } from '@/services/floor/useFactoryTime';
-import { useNow } from '@/services/redux/hooks';
+import { useAppSelector, useNow } from '@/services/redux/hooks';
 import { readClockTime } from '@/utils/typedTime';
 
 /** A count as it was entered before. It may have been made later than the time that it counts to. */
 type Earlier = Partial<RunName> & { at?: string; countedAt?: string };
 
 /** A count's time, as a clock time within its run. With no `at`, it is now. */
-export const useCountTime = (run: RunName, span: Span | undefined, earlier: Earlier) => {
+export const useCountTime = (run: RunName, knownSpan: Span | undefined, earlier: Earlier) => {
   const { t } = useTranslation();
   const { timeOf, instantOf } = useFactoryTime();
   const now = useNow();
   const [typed, setText] = useState<string | null>(null);
+
+  const sameShift = useAppSelector(selectRuns).find(({ shiftId }) => shiftId === run.shiftId);
+  const onItsDate = (other: Span) => {
+    const startAt = instantOf(run.date, timeOf(toIso(other.startAt)));
+    return { startAt, endAt: startAt + lengthOf(other) };
+  };
+  // Offline, an older run is taken to have had its shift's present hours.
+  const span = knownSpan ?? (sameShift && onItsDate(sameShift));
 
   const asEntered = ({ at, countedAt }: Earlier) => {
     const madeAt = at ? Date.parse(at) : now;

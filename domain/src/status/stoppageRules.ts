@@ -1,5 +1,5 @@
 import { Refusal } from '../refusal';
-import { isOpen, spanAt, without, type Span } from '../spans';
+import { contains, isOpen, overlap, spanAt, without, type Span } from '../spans';
 import { toIso, toIsoOrNull } from '../time';
 import {
   applyChanges,
@@ -108,21 +108,23 @@ export const removeFloorStop = (history: FullHistory, floorStopId: string): Chan
   return withSharedReasons(history, { changed: [asReported(stoppage)] });
 };
 
-/** A corrected floor stop, with whatever was entered for one loom's part of the original. */
+/** A corrected floor stop, with one loom's earlier restart, its own reason, and what its gateway said. */
 const withOwnFacts = (stoppage: StoppageRecord, part: StoppageRecord, original: Span) => {
-  const hasOwnEnd = part.endedBy === null && stoppage.startAt < part.endAt;
-  const endAt =
-    hasOwnEnd && part.endAt < original.endAt
-      ? Math.min(part.endAt, stoppage.endAt)
-      : stoppage.endAt;
-  if (!hasOwnReason(part)) return { ...stoppage, endAt };
-
-  const span = {
-    startAt: part.startAt === original.startAt ? stoppage.startAt : part.startAt,
-    endAt: hasOwnEnd && part.endAt > original.endAt ? part.endAt : endAt,
+  const wasRestartedEarly =
+    part.endedBy === null && stoppage.startAt < part.endAt && part.endAt < original.endAt;
+  const endAt = wasRestartedEarly ? Math.min(part.endAt, stoppage.endAt) : stoppage.endAt;
+  const reported = isFromGateway(part) || overlap(part, stoppage) === 0 ? null : part.reported;
+  const own = {
+    ...stoppage,
+    endAt,
+    reported,
+    breakdownAt: stoppage.breakdownAt ?? reported?.breakdownAt ?? null,
   };
-  return explained({ ...stoppage, ...span }, explanationOf(part), stoppage.id);
+  return hasOwnReason(part) ? explained(own, explanationOf(part), own.id) : own;
 };
+
+const hasOwnTimes = (part: StoppageRecord, original: Span) =>
+  part.startAt !== original.startAt || (part.endedBy === null && part.endAt !== original.endAt);
 
 /** What a floor stop's correction does to one loom. */
 export const correctWithFloor = (
@@ -134,8 +136,12 @@ export const correctWithFloor = (
   const part = partOfFloorStop(history, original.id);
   if (!part) return stopWithFloor(history, moment, stoppage);
   const { floorStopId } = stoppage;
-  if (isFromGateway(part) && hasOwnReason(part))
-    return { changes: { changed: [{ ...part, floorStopId }] }, skipped: 'stopped' };
+  if (hasOwnReason(part) && (isFromGateway(part) || hasOwnTimes(part, original))) {
+    const endsWithFloor =
+      !isFromGateway(part) && part.endAt === original.endAt && contains(part, stoppage.endAt);
+    const kept = { ...part, floorStopId, endAt: endsWithFloor ? stoppage.endAt : part.endAt };
+    return { changes: { changed: [kept] }, skipped: 'stopped' };
+  }
 
   const removal = removeFloorStop(history, original.id);
   const own = { ...withOwnFacts(stoppage, part, original), floorStopId };
