@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
 import { FormPicker } from '@/components/common/FormPicker';
+import { toast } from '@/components/common/toast';
 import { Columns } from '@/components/layout/Columns';
 import { ErrorNotice } from '@/components/layout/ErrorNotice';
 import { LeaveGuard } from '@/components/layout/LeaveGuard';
@@ -20,11 +21,14 @@ import { useStyleOptions } from '@/components/pages/styles/useStyleOptions';
 import type { ScreenProps } from '@/constants/routes';
 import { tones } from '@/constants/theme';
 import { useStyleName } from '@/services/floor/hooks';
+import { selectLooms } from '@/services/floor/selectors';
+import { useRuntime } from '@/services/useRuntime';
 
 const schema = newStyleChangeSchema.pick({ styleId: true });
 
 export const ChangeStyleScreen = ({ navigation, route }: ScreenProps<'ChangeStyle'>) => {
   const { t } = useTranslation();
+  const { store } = useRuntime();
   const write = useFloorWrite();
   const period = usePeriod();
   const styleNameOf = useStyleName();
@@ -32,12 +36,21 @@ export const ChangeStyleScreen = ({ navigation, route }: ScreenProps<'ChangeStyl
   const [isSaved, setIsSaved] = useState(false);
   const loomIds = chosenIds ?? compact([route.params.loomId]);
 
+  const tellOfLaterChanges = (styleId: string) => {
+    const codes = selectLooms(store.getState())
+      .filter((loom) => loomIds.includes(loom.id) && loom.styleId !== styleId)
+      .map(({ code }) => code);
+    if (codes.length > 0)
+      toast.info(t('styles.laterChange', { codes: codes.join(', ') }), t('styles.laterChangeHint'));
+  };
+
   const form = useSaveForm(schema, { styleId: '' }, async (body) => {
     const times = period.check();
     if (!times) return;
     toastSaved(
       await write({ kind: 'changeStyle', loomId: null, body: { ...body, loomIds } }, times.at),
     );
+    tellOfLaterChanges(body.styleId);
     setIsSaved(true);
   });
   const styleId = useWatch({ control: form.control, name: 'styleId' });

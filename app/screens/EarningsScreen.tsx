@@ -101,7 +101,11 @@ export const EarningsScreen = ({ navigation }: ScreenProps<'Earnings'>) => {
         <EarningsExportSheet query={range} onClose={() => setSheet(null)} />
       )}
       {sheet === 'close' && earnings && (
-        <ClosePeriodSheet earnings={earnings} onClose={() => setSheet(null)} />
+        <ClosePeriodSheet
+          earnings={earnings}
+          isFirst={!lastClosed}
+          onClose={() => setSheet(null)}
+        />
       )}
     </LiveScreen>
   );

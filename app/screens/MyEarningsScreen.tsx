@@ -10,7 +10,7 @@ import { describeRange } from '@/components/common/calendarDates';
 import { Stepper } from '@/components/common/Stepper';
 import { Fetched } from '@/components/layout/Fetched';
 import { LiveScreen } from '@/components/layout/LiveScreen';
-import { firstOpenRange } from '@/components/pages/earnings/payRanges';
+import { firstOpenRange, stepRange } from '@/components/pages/earnings/payRanges';
 import { useEarningsQuery, usePayPeriodsQuery } from '@/components/pages/earnings/services/api';
 import { SlipView } from '@/components/pages/earnings/SlipView';
 import { useFactoryTime } from '@/services/floor/useFactoryTime';
@@ -25,12 +25,18 @@ const openRangeOf = (closed: Dates[], today: string) => {
     : firstOpenRange([], today);
 };
 
+/** The latest first. Until a period has been closed, the last half month may be unpaid too. */
+const rangesOf = (closed: Dates[], today: string) => {
+  const open = openRangeOf(closed, today);
+  return closed.length > 0 ? [open, ...closed] : [open, stepRange(open, -1)];
+};
+
 export const MyEarningsScreen = () => {
   const { t, i18n } = useTranslation();
   const { today } = useFactoryTime();
   const periods = usePayPeriodsQuery();
   const [stepsBack, setStepsBack] = useState(0);
-  const ranges = periods.data ? [openRangeOf(periods.data, today), ...periods.data] : [];
+  const ranges = periods.data ? rangesOf(periods.data, today) : [];
   const range = ranges[stepsBack];
   const query = useEarningsQuery(range ? pick(range, ['from', 'to']) : skipToken);
 
@@ -45,7 +51,9 @@ export const MyEarningsScreen = () => {
         <>
           <Stepper
             title={describeRange(range, i18n.language)}
-            subtitle={t(stepsBack > 0 ? 'earnings.state.closed' : 'earnings.notFinal')}
+            subtitle={t(
+              query.currentData?.state === 'closed' ? 'earnings.state.closed' : 'earnings.notFinal',
+            )}
             onEarlier={
               stepsBack < ranges.length - 1 ? () => setStepsBack(stepsBack + 1) : undefined
             }

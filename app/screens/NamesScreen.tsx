@@ -8,6 +8,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { Notice } from '@/components/common/Notice';
 import { DigitsSheet } from '@/components/layout/DigitsSheet';
 import { Screen } from '@/components/layout/Screen';
+import { UnsentNotices } from '@/components/pages/outbox/UnsentNotices';
 import { NamePicker } from '@/components/pages/sharedDevices/NamePicker';
 import { StopSharingSheet } from '@/components/pages/sharedDevices/StopSharingSheet';
 import { useAppSelector } from '@/services/redux/hooks';
@@ -30,11 +31,13 @@ export const NamesScreen = () => {
       device.fetchCrew().then((answered) => setChecked({ now: clock.now(), isReached: answered })),
     [device, clock],
   );
+  // Entries that have gone are the first sign that the connection is back.
+  const hasUnsent = useAppSelector((state) => state.outbox.length > 0);
   useEffect(() => {
     void fetchCrew();
     const timer = setInterval(() => void fetchCrew(), FETCH_EVERY);
     return () => clearInterval(timer);
-  }, [fetchCrew]);
+  }, [fetchCrew, hasUnsent]);
 
   return (
     <Screen
@@ -58,6 +61,7 @@ export const NamesScreen = () => {
           action={{ label: t('common.retry'), onPress: fetchCrew }}
         />
       )}
+      <UnsentNotices exceptIds={crew?.operators.map(({ userId }) => userId)} />
       <NamePicker operators={crew?.operators ?? []} now={now} onChoose={setChosenId} />
 
       {chosen && (

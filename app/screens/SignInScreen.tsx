@@ -15,12 +15,13 @@ import { FormScreen } from '@/components/pages/signIn/FormScreen';
 import { signInBy } from '@/components/pages/signIn/services/api';
 import { Welcome } from '@/components/pages/signIn/Welcome';
 import type { ScreenProps } from '@/constants/routes';
+import { currentLanguage, chooseLanguage } from '@/services/language';
 import { useRuntime } from '@/services/useRuntime';
 import { inGroups } from '@/utils/numbers';
 
 export const SignInScreen = ({ navigation, route }: ScreenProps<'SignIn'>) => {
   const { t } = useTranslation();
-  const { account } = useRuntime();
+  const { account, services } = useRuntime();
   const [isJoining, setIsJoining] = useState(false);
   const form = useSaveForm(
     signInSchema,
@@ -34,6 +35,13 @@ export const SignInScreen = ({ navigation, route }: ScreenProps<'SignIn'>) => {
   useEffect(() => {
     if (knownEmail) setValue('email', knownEmail);
   }, [knownEmail, setValue]);
+
+  const join = async (code: string) => {
+    await signInBy(account, 'POST /auth/join')({ code });
+    // Many phones are left in English by people who do not read it.
+    if (account.member && currentLanguage() === 'en')
+      await chooseLanguage(services.storage, account.member.language);
+  };
 
   return (
     <FormScreen form={form} submitLabel={t('signIn.title')}>
@@ -82,7 +90,7 @@ export const SignInScreen = ({ navigation, route }: ScreenProps<'SignIn'>) => {
           field={joinSchema.shape.code}
           maxLength={JOIN_CODE_DIGITS}
           show={inGroups}
-          onSave={(code) => signInBy(account, 'POST /auth/join')({ code })}
+          onSave={join}
           onClose={() => setIsJoining(false)}
         />
       )}

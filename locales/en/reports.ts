@@ -80,6 +80,7 @@ export const checks = {
     counter: 'Counter not believed',
     gateway: 'Readings refused',
     density: 'Density differs',
+    style: 'Style changed by a beam',
   },
   why: {
     missing_count: 'It ran, but nothing was counted for {{period}}. If it wove nothing, enter 0.',
@@ -95,6 +96,7 @@ export const checks = {
       'Its gateway says that it is running, but its counter has given no picks since {{time}}.',
     gateway: 'Nothing that this gateway has sent since {{time}} could be used.',
     density: 'Its beam is {{style}}, at {{wanted}}, but its metres are counted at {{actual}}.',
+    style: 'Its beam changed the style to {{style}}, which is paid at another rate.',
   },
   counterBroke:
     'Its counter went from {{from}} to {{to}}, and on from there. What it wove in between is not counted.',
@@ -146,7 +148,12 @@ export const earnings = {
   uncredited_one: '{{metres}} m in {{count}} shift have no operator.',
   uncredited_other: '{{metres}} m in {{count}} shifts have no operator.',
   adjust: 'Advance, deduction or bonus',
-  kind: { advance: 'Advance', deduction: 'Deduction', bonus: 'Bonus' },
+  kind: {
+    advance: 'Advance',
+    deduction: 'Deduction',
+    bonus: 'Bonus',
+    debt: 'Owed from the last period',
+  },
   voidTitle: 'Void this amount',
   carried: 'Correction for {{dates}}',
   cause: {
@@ -165,6 +172,15 @@ export const earnings = {
   slips: 'Share slips as PDF',
   signature: 'Received',
   kindLabel: 'What it is',
+  correctRateHint: 'To correct a mistake in it, set From to {{date}}.',
+  closedRateTitle: 'Change the rate of a closed period?',
+  closedRateMessage: '{{rate}} from {{date}}. The difference goes on the next slips.',
+  toPay: 'To pay',
+  owes: 'Owes the mill',
+  owed_one: '{{count}} operator owes {{amount}}',
+  owed_other: '{{count}} operators owe {{amount}}',
+  carryDebts: 'Take it from their next wages',
+  workBefore: 'Rates begin on {{date}}. Work before this first period will be on no closed slip.',
 };
 
 export const brief = {

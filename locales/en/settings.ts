@@ -187,7 +187,7 @@ export const styles = {
   emptyHint:
     'A style is a quality of cloth, with its density. Add yours to change many looms at once, and to report by style.',
   none: 'No style',
-  speedHint: 'Leave it empty, and each loom keeps its own.',
+  speedHint: 'Leave it empty, and a loom’s speed stays as it is.',
   change: 'Change style',
   choose: 'Choose a style first',
   changeCount_one: 'Change {{count}} loom',
@@ -204,4 +204,6 @@ export const styles = {
   warpLots: 'Warp lots',
   noLots: 'No warp lots on these dates',
   noLotsHint: 'Give each beam its warp lot when you load it, and bad yarn will show here.',
+  laterChange: 'A later change of style still holds on {{codes}}',
+  laterChangeHint: 'If it was a mistake, void it under the loom’s Set-ups.',
 };

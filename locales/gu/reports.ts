@@ -71,6 +71,7 @@ export const checks = {
     counter: 'કાઉન્ટર પર ભરોસો નથી',
     gateway: 'રીડિંગ નામંજૂર',
     density: 'પિક ઘનતા જુદી છે',
+    style: 'બીમથી જાત બદલાઈ',
   },
   why: {
     missing_count: 'તે ચાલી, પણ {{period}} ની કોઈ ગણતરી નથી. કંઈ ન વણ્યું હોય તો 0 લખો.',
@@ -84,6 +85,7 @@ export const checks = {
     counter: 'ગેટવે મુજબ તે ચાલુ છે, પણ {{time}} થી કાઉન્ટરે કોઈ પિક આપ્યા નથી.',
     gateway: '{{time}} થી આ ગેટવેએ મોકલેલું કંઈ પણ કામ આવ્યું નથી.',
     density: 'તેનો બીમ {{style}} છે, {{wanted}} પર, પણ મીટર {{actual}} થી ગણાય છે.',
+    style: 'તેના બીમથી જાત {{style}} થઈ, જેનો દર જુદો છે.',
   },
   counterBroke: 'તેનું કાઉન્ટર {{from}} થી {{to}} થયું અને ત્યાંથી આગળ ચાલ્યું. વચ્ચેનું વણાટ ગણાયું નથી.',
   enterCount: 'ગણતરી લખો',
@@ -133,7 +135,7 @@ export const earnings = {
   uncredited_one: '{{count}} પાળીના {{metres}} મીનો કોઈ ઑપરેટર નથી.',
   uncredited_other: '{{count}} પાળીના {{metres}} મીનો કોઈ ઑપરેટર નથી.',
   adjust: 'ઉપાડ, કપાત કે બોનસ',
-  kind: { advance: 'ઉપાડ', deduction: 'કપાત', bonus: 'બોનસ' },
+  kind: { advance: 'ઉપાડ', deduction: 'કપાત', bonus: 'બોનસ', debt: 'ગયા ગાળાનું બાકી' },
   voidTitle: 'આ રકમ રદ કરો',
   carried: '{{dates}} નો સુધારો',
   cause: {
@@ -151,6 +153,15 @@ export const earnings = {
   slips: 'ચિઠ્ઠીઓની PDF મોકલો',
   signature: 'રકમ મળી',
   kindLabel: 'આ શું છે',
+  correctRateHint: 'તેની ભૂલ સુધારવી હોય તો તારીખ {{date}} પસંદ કરો.',
+  closedRateTitle: 'બંધ ગાળાનો દર બદલવો છે?',
+  closedRateMessage: '{{date}} થી {{rate}}. તફાવત આગલી સ્લિપમાં આવશે.',
+  toPay: 'ચૂકવવાના',
+  owes: 'મિલને આપવાના બાકી',
+  owed_one: '{{count}} ઑપરેટર પાસે {{amount}} બાકી છે',
+  owed_other: '{{count}} ઑપરેટર પાસે {{amount}} બાકી છે',
+  carryDebts: 'તે આગલી મજૂરીમાંથી કાપો',
+  workBefore: 'દર {{date}} થી શરૂ થાય છે. આ પહેલા ગાળા અગાઉનું કામ કોઈ બંધ સ્લિપમાં નહીં આવે.',
 };
 
 export const brief = {

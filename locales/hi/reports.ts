@@ -71,6 +71,7 @@ export const checks = {
     counter: 'काउंटर पर भरोसा नहीं',
     gateway: 'रीडिंग नामंज़ूर',
     density: 'पिक घनत्व अलग है',
+    style: 'बीम से किस्म बदली',
   },
   why: {
     missing_count: 'यह चला, पर {{period}} की कोई गिनती नहीं है। कुछ न बुना हो तो 0 लिखें।',
@@ -84,6 +85,7 @@ export const checks = {
     counter: 'गेटवे के हिसाब से यह चालू है, पर {{time}} से काउंटर ने कोई पिक नहीं दिया।',
     gateway: '{{time}} से इस गेटवे का भेजा कुछ भी काम नहीं आया।',
     density: 'इसका बीम {{style}} है, {{wanted}} पर, लेकिन मीटर {{actual}} से गिने जा रहे हैं।',
+    style: 'इसके बीम से किस्म {{style}} हो गई, जिसकी दर अलग है।',
   },
   counterBroke: 'इसका काउंटर {{from}} से {{to}} हुआ और वहीं से आगे चला। बीच की बुनाई गिनी नहीं गई।',
   enterCount: 'गिनती लिखें',
@@ -134,7 +136,7 @@ export const earnings = {
   uncredited_one: '{{count}} शिफ़्ट के {{metres}} मी का कोई ऑपरेटर नहीं है।',
   uncredited_other: '{{count}} शिफ़्ट के {{metres}} मी का कोई ऑपरेटर नहीं है।',
   adjust: 'पेशगी, कटौती या बोनस',
-  kind: { advance: 'पेशगी', deduction: 'कटौती', bonus: 'बोनस' },
+  kind: { advance: 'पेशगी', deduction: 'कटौती', bonus: 'बोनस', debt: 'पिछली अवधि का बकाया' },
   voidTitle: 'यह रकम रद्द करें',
   carried: '{{dates}} का सुधार',
   cause: {
@@ -152,6 +154,15 @@ export const earnings = {
   slips: 'पर्चियों की PDF भेजें',
   signature: 'रकम मिली',
   kindLabel: 'यह क्या है',
+  correctRateHint: 'इसकी गलती सुधारनी हो तो तारीख {{date}} चुनें।',
+  closedRateTitle: 'बंद अवधि की दर बदलें?',
+  closedRateMessage: '{{date}} से {{rate}}। फ़र्क अगली पर्चियों में आएगा।',
+  toPay: 'देना है',
+  owes: 'मिल को देना बाकी',
+  owed_one: '{{count}} ऑपरेटर पर {{amount}} बकाया है',
+  owed_other: '{{count}} ऑपरेटरों पर {{amount}} बकाया है',
+  carryDebts: 'इसे अगली मज़दूरी से काटें',
+  workBefore: 'दरें {{date}} से शुरू होती हैं। इस पहली अवधि से पहले का काम किसी बंद पर्ची में नहीं आएगा।',
 };
 
 export const brief = {

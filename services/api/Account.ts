@@ -116,7 +116,10 @@ export class Account {
         return saved.status === 'fulfilled';
       },
       onRevoked: () => {
-        if (this.session === session) this.end().catch(warnNotSaved);
+        if (this.session !== session) return;
+        // Someone who has joined on another phone can still send what waits on this one.
+        const left = { ...session.tokens, member: this.member };
+        Promise.all([this.kept.keep(left, { isLeaving: true }), this.end()]).catch(warnNotSaved);
       },
     });
     return this.handTo(session, tokens.member);

@@ -57,6 +57,38 @@ it('an operator joins with the code that a supervisor shows', async () => {
   expect(await shown('No looms assigned to you now')).toBeOnTheScreen();
 });
 
+describe('an operator who joins by code', () => {
+  const joinedAs = async (person) => {
+    const mill = await aWorkingMill(server);
+    const asha = await ok(mill.manager.post('/members', person));
+    await mill.assign(asha, [mill.loom]);
+    const newCode = () => ok(mill.manager.post(`/members/${asha.userId}/join-code`, {}));
+    const phone = phoneFor(server);
+    startApp(phone);
+    await tap('I have a join code', ...(await newCode()).code, 'Join the factory');
+    await shown(tile('L01'));
+    return { ...mill, phone, newCode };
+  };
+
+  it('gets their own language on a phone that is in English', async () => {
+    await joinedAs({ name: 'Asha', language: 'hi' });
+
+    expect(await shown(i18n.t('myLooms.title', { lng: 'hi' }))).toBeOnTheScreen();
+  });
+
+  it('on a second phone loses no count that waits on the first', async () => {
+    const { phone, manager, newCode, storedCounts } = await joinedAs({ name: 'Asha' });
+    phone.goOffline();
+    await logPicks('500');
+    await gone('Save');
+    await ok(manager.post('/auth/join', await newCode()));
+
+    phone.goOnline();
+
+    await waitFor(async () => expect(await storedCounts()).toMatchObject([{ picks: 500 }]));
+  });
+});
+
 describe('a shared device', () => {
   const share = async () => {
     await tap('Settings', 'Shared devices', 'Share this device');
@@ -119,6 +151,22 @@ describe('a shared device', () => {
         { name: 'Bina', picks: 900, downtimeMinutes: 30 },
       ]),
     );
+  });
+
+  it('shows that an entry waits whose author has been removed', async () => {
+    const { phone, manager, asha } = await usedByBoth();
+    phone.goOffline();
+    await givePin('Asha');
+    await logPicks('500');
+    await gone('Save');
+    await tap('Switch');
+    await shown('Retry');
+    await ok(manager.patch(`/members/${asha.userId}`, { active: false }));
+
+    phone.goOnline();
+    await tap('Retry');
+
+    expect(await shown('Asha · 1 entry waiting')).toBeOnTheScreen();
   });
 
   it('locks a PIN after five wrong tries with no network', async () => {

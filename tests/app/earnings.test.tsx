@@ -100,6 +100,32 @@ describe('a period', () => {
   });
 });
 
+it('what an operator still owes at closing is taken from the next period', async () => {
+  const { manager, operator } = await aShiftPaid();
+  const advance = { operatorId: operator.userId, date: TODAY, amount: '-200', note: 'Rent' };
+  await ok(manager.write('/pay-adjustments', advance));
+  server.setTime(AFTER_THE_PERIOD);
+  await openAs(server, manager);
+
+  await tap('Reports', 'Earnings', 'Previous', 'Close the period', 'Close at ₹0.00');
+  await shown('Closed');
+  await tap('Following');
+  await shown('Not closed');
+  await tap('Test Operator');
+
+  expect(await shown('Owed from the last period')).toBeOnTheScreen();
+});
+
+it('an operator sees the last half month before any period is closed', async () => {
+  const { operator } = await aShiftPaid();
+  server.setTime(AFTER_THE_PERIOD);
+  await openAs(server, operator);
+
+  await tap('Profile', 'My earnings', 'Previous');
+
+  expect(await shown(/^Total: ₹185\.00/)).toBeOnTheScreen();
+});
+
 it('a slip is shared in its operator’s language', async () => {
   const { manager, operator } = await aShiftPaid();
   await ok(operator.patch('/me', { language: 'hi' }));

@@ -70,6 +70,19 @@ describe('a change of style', () => {
     await reportBecomes(mill, { metres: 8 + 4 });
   });
 
+  it('that is backdated names a loom on which a later one still holds', async () => {
+    const { manager, loom } = await withSatin();
+    const voile = await ok(manager.post('/styles', { name: 'Voile', picksPerMetre: 3000 }));
+    await ok(manager.write('/style-changes', { styleId: voile.id, loomIds: [loom.id] }));
+    await openAs(server, manager);
+
+    await tap(tile('L01'), 'Change style', 'Style', 'Satin', 'Earlier');
+    await fill({ Time: '630' });
+    await tap('Change 1 loom');
+
+    expect(await shown('A later change of style still holds on L01')).toBeOnTheScreen();
+  });
+
   it('shows on its tile with no connection', async () => {
     const { phone } = await openAs(server, (await withSatin()).supervisor);
     phone.goOffline();
@@ -94,6 +107,38 @@ describe('a change of style', () => {
     await tap('Void it');
 
     await reportBecomes(mill, { metres: 16 });
+  });
+});
+
+describe('“Save and next” on a beam', () => {
+  const walkOnFromL01 = async () => {
+    const mill = await withSatin();
+    const next = await mill.addLoom('L02');
+    await openAs(server, mill.supervisor);
+    await tap(tile('L01'), 'Load a beam', 'Earlier');
+    await fill({ 'Warp lot': 'Lot 7', Time: '630' });
+    await tap('Save and next');
+    await shown(/^Skip L02/);
+    return { ...mill, next };
+  };
+
+  it('saves nothing that was only carried over', async () => {
+    await walkOnFromL01();
+
+    expect(await shown('Save')).toBeDisabled();
+  });
+
+  it('carries its earlier time over', async () => {
+    const { manager, next } = await walkOnFromL01();
+
+    await fill({ 'Beam number': 'B-2' });
+    await tap('Save');
+
+    await waitFor(async () =>
+      expect((await ok(manager.get(`/looms/${next.id}/beams`))).items).toMatchObject([
+        { warpLot: 'Lot 7', loadedAt: at('06:30') },
+      ]),
+    );
   });
 });
 

@@ -36,7 +36,7 @@ const schema = z.object({
 });
 
 interface BeamSheetProps extends LoomSheetProps<'beam', BeamRecord> {
-  /** Moves on to the hall's next loom, which starts with this one's style and warp lot. */
+  /** Moves on to the hall's next loom, with this one's style, warp lot and earlier time. */
   onNext?: (carried: Partial<NewBeam>) => void;
   carried?: Partial<NewBeam>;
 }
@@ -44,9 +44,9 @@ interface BeamSheetProps extends LoomSheetProps<'beam', BeamRecord> {
 export const BeamSheet = ({ loom, queued, original, carried, onNext, onClose }: BeamSheetProps) => {
   const { t } = useTranslation();
   const write = useFloorWrite(queued);
-  const period = usePeriod({ at: original?.loadedAt ?? queued?.at });
+  const period = usePeriod({ at: original?.loadedAt ?? queued?.at ?? carried?.at });
   const styles = useStyles();
-  const options = useStyleOptions();
+  const options = useStyleOptions(original?.styleId);
   const isSupervisor = usePermission(canSupervise);
   const entered = original ?? queued?.body ?? carried;
 
@@ -68,13 +68,16 @@ export const BeamSheet = ({ loom, queued, original, carried, onNext, onClose }: 
         replaces: original?.id ?? queued?.body.replaces,
       };
       toastSaved(await write({ kind: 'beam', loomId: loom.id, body }, times.at));
-      if (goesOn) onNext?.(pick(body, ['styleId', 'style', 'warpLot']));
+      const at = period.isEarlier ? times.at : undefined;
+      if (goesOn) onNext?.({ ...pick(body, ['styleId', 'style', 'warpLot']), at });
       else onClose();
     },
   );
   const { control } = form;
   const typed = useWatch({ control });
-  const isEmpty = !Object.values(typed).some((value) => value?.trim());
+  // What was only carried over must not take off a beam that is running.
+  const isUntouched = carried !== undefined && !form.isDirty;
+  const isEmpty = isUntouched || !Object.values(typed).some((value) => value?.trim());
   // A typed name becomes the factory's first style, which is not an operator's decision.
   const isStyleTyped = !!typed.style || (isSupervisor && options.length === 0);
   const style = styles.find((one) => one.id === typed.styleId);
@@ -129,7 +132,7 @@ export const BeamSheet = ({ loom, queued, original, carried, onNext, onClose }: 
         />
       </SideBySide>
       <PeriodFields period={period} />
-      {onNext && carried && !form.isDirty && (
+      {onNext && isUntouched && (
         <Button
           label={t('beams.skip', { code: loom.code })}
           variant="text"

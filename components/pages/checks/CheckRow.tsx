@@ -21,6 +21,7 @@ const icons: Record<Check['kind'], IconName> = {
   covers_other_operator: 'account-switch-outline',
   unknown_end: 'timer-alert-outline',
   density: 'texture',
+  style: 'texture',
   counter: 'counter',
   gateway: 'router-wireless-off',
 };

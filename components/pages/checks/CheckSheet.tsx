@@ -31,7 +31,7 @@ const confirmationOf = ({
 }: Check): Confirmation | undefined => {
   if (!loomId || kind === 'gateway') return undefined;
   if (kind === 'counter') return counter && { kind, loomId };
-  if (kind === 'density') return beam && { kind, loomId, beamId: beam.id };
+  if (kind === 'density' || kind === 'style') return beam && { kind, loomId, beamId: beam.id };
   if (kind === 'unknown_end') return stoppageId ? { kind, loomId, stoppageId } : undefined;
   return run && { kind, loomId, ...pick(run, ['shiftId', 'date', 'picks']) };
 };
@@ -101,7 +101,10 @@ export const CheckSheet = ({ check, onClose }: CheckSheetProps) => {
         renderLink(t('checks.openCounts'), () =>
           navigate('LoomEntries', { loomId, list: 'counts' }),
         )}
-      {beam && loomId && (
+      {loomId &&
+        kind === 'style' &&
+        renderLink(t('beams.past'), () => navigate('LoomEntries', { loomId, list: 'beams' }))}
+      {beam && loomId && kind === 'density' && (
         <Button
           label={t('checks.useDensity')}
           onPress={() =>

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Earnings } from '@weftwatch/domain/contracts/earnings';
+import { payoutOf } from '@weftwatch/domain/earnings/lines';
 import { pick } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
@@ -10,7 +11,7 @@ import { SheetButton } from '@/components/common/SheetButton';
 import { formatDecimal } from '@/utils/numbers';
 
 import { PayAdjustmentSheet } from './PayAdjustmentSheet';
-import { gapsOf } from './payWords';
+import { describeDebts, gapsOf } from './payWords';
 
 interface EarningsSummaryProps {
   earnings: Earnings;
@@ -21,6 +22,7 @@ export const EarningsSummary = ({ earnings }: EarningsSummaryProps) => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { unrated, uncredited } = gapsOf(earnings);
+  const debts = describeDebts(earnings);
   const [firstUncredited] = earnings.withoutOperator;
 
   return (
@@ -28,8 +30,9 @@ export const EarningsSummary = ({ earnings }: EarningsSummaryProps) => {
       <Card>
         <Figure
           large
-          label={t('earnings.total')}
-          value={formatDecimal(earnings.amount, earnings.currency)}
+          label={t(debts ? 'earnings.toPay' : 'earnings.total')}
+          value={formatDecimal(payoutOf(earnings).toPay, earnings.currency)}
+          hint={debts}
         />
         <SheetButton
           label={t('earnings.adjust')}

@@ -1,11 +1,18 @@
-import { newPieceRateSchema, type PieceRate } from '@weftwatch/domain/contracts/earnings';
+import {
+  newPieceRateSchema,
+  type NewPieceRate,
+  type PieceRate,
+} from '@weftwatch/domain/contracts/earnings';
 import { useTranslation } from 'react-i18next';
 
+import { describeDate } from '@/components/common/calendarDates';
 import { FormChoice } from '@/components/common/FormChoice';
 import { FormDate } from '@/components/common/FormDate';
 import { FormPicker } from '@/components/common/FormPicker';
 import { SideBySide } from '@/components/common/SideBySide';
+import { Text } from '@/components/common/Text';
 import { FormSheet } from '@/components/layout/FormSheet';
+import { useQuestion } from '@/components/layout/useQuestion';
 import { useSaveForm } from '@/components/layout/useSaveForm';
 import { useFactoryTime } from '@/services/floor/useFactoryTime';
 import { toTyped } from '@/utils/numbers';
@@ -14,7 +21,12 @@ import { typedMoney } from '@/utils/typedFields';
 import { DestructiveButton } from '../settings/DestructiveButton';
 import { useStyleOptions } from '../styles/useStyleOptions';
 import { FormMoney } from './FormMoney';
-import { useRemovePieceRateMutation, useSetPieceRateMutation } from './services/api';
+import { describePieceRate } from './payWords';
+import {
+  usePayPeriodsQuery,
+  useRemovePieceRateMutation,
+  useSetPieceRateMutation,
+} from './services/api';
 
 const schema = newPieceRateSchema.extend({
   amount: typedMoney.pipe(newPieceRateSchema.shape.amount),
@@ -28,11 +40,24 @@ interface PieceRateSheetProps {
 }
 
 export const PieceRateSheet = ({ rate, currency, onClose }: PieceRateSheetProps) => {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { today } = useFactoryTime();
   const [save] = useSetPieceRateMutation();
   const [remove] = useRemovePieceRateMutation();
-  const styles = useStyleOptions();
+  const styles = useStyleOptions(rate?.styleId);
+  const closedUntil = usePayPeriodsQuery().data?.[0]?.to;
+  const { ask, sheet: questionSheet } = useQuestion();
+
+  const askAboutClosedPeriod = ({ amount, per, from }: NewPieceRate) =>
+    ask({
+      title: t('earnings.closedRateTitle'),
+      message: t('earnings.closedRateMessage', {
+        rate: describePieceRate(t, amount, per, currency),
+        date: describeDate(from, i18n.language),
+      }),
+      confirmLabel: t('earnings.changeRate'),
+    });
+
   const form = useSaveForm(
     schema,
     {
@@ -41,46 +66,59 @@ export const PieceRateSheet = ({ rate, currency, onClose }: PieceRateSheetProps)
       amount: toTyped(rate && Number(rate.amount)),
       from: rate && rate.from > today ? rate.from : today,
     },
-    (values) => save(values).unwrap().then(onClose),
+    async (values) => {
+      if (closedUntil && values.from <= closedUntil && !(await askAboutClosedPeriod(values)))
+        return;
+      await save(values).unwrap();
+      onClose();
+    },
   );
   const { control } = form;
 
   return (
-    <FormSheet
-      title={t(rate ? 'earnings.changeRate' : 'earnings.addRate')}
-      subtitle={t('earnings.rateHint')}
-      form={form}
-      onClose={onClose}
-    >
-      {styles.length > 0 && (
-        <FormPicker
+    <>
+      <FormSheet
+        title={t(rate ? 'earnings.changeRate' : 'earnings.addRate')}
+        subtitle={t('earnings.rateHint')}
+        form={form}
+        onClose={onClose}
+      >
+        {styles.length > 0 && (
+          <FormPicker
+            control={control}
+            name="styleId"
+            label={t('beams.style')}
+            options={[{ value: null, label: t('earnings.anyStyle') }, ...styles]}
+          />
+        )}
+        <FormChoice
           control={control}
-          name="styleId"
-          label={t('beams.style')}
-          options={[{ value: null, label: t('earnings.anyStyle') }, ...styles]}
+          name="per"
+          label={t('earnings.paid')}
+          options={schema.shape.per.options.map((value) => ({
+            value,
+            label: t(`earnings.per.${value}`),
+          }))}
         />
-      )}
-      <FormChoice
-        control={control}
-        name="per"
-        label={t('earnings.paid')}
-        options={schema.shape.per.options.map((value) => ({
-          value,
-          label: t(`earnings.per.${value}`),
-        }))}
-      />
-      <SideBySide>
-        <FormMoney control={control} name="amount" currency={currency} />
-        <FormDate control={control} name="from" label={t('earnings.from')} />
-      </SideBySide>
-      {rate && (
-        <DestructiveButton
-          label={t('users.remove')}
-          question={t('earnings.removeTitle')}
-          message={t('earnings.removeMessage')}
-          action={() => remove({ id: rate.id }).unwrap().then(onClose)}
-        />
-      )}
-    </FormSheet>
+        <SideBySide>
+          <FormMoney control={control} name="amount" currency={currency} />
+          <FormDate control={control} name="from" label={t('earnings.from')} />
+        </SideBySide>
+        {rate && rate.from < today && (
+          <Text variant="small" tone="muted">
+            {t('earnings.correctRateHint', { date: describeDate(rate.from, i18n.language) })}
+          </Text>
+        )}
+        {rate && (
+          <DestructiveButton
+            label={t('users.remove')}
+            question={t('earnings.removeTitle')}
+            message={t('earnings.removeMessage')}
+            action={() => remove({ id: rate.id }).unwrap().then(onClose)}
+          />
+        )}
+      </FormSheet>
+      {questionSheet}
+    </>
   );
 };

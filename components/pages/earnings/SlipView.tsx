@@ -15,7 +15,7 @@ import { runKey } from '@/services/floor/runs';
 import { formatDecimal } from '@/utils/numbers';
 import { describeDay, joinFacts } from '@/utils/words';
 
-import { describeLine, describePay } from './payWords';
+import { describeLine, describePay, describeTotal } from './payWords';
 
 interface SlipViewProps {
   /** Of one operator. */
@@ -71,7 +71,7 @@ export const SlipView = ({
           <Card>
             <Figure
               large
-              label={t('earnings.total')}
+              label={describeTotal(t, slip)}
               value={formatDecimal(slip.amount, currency)}
               hint={metresOf(slip)}
             />

@@ -1,5 +1,5 @@
 import type { Earnings, PayLine, PieceRate, Slip } from '@weftwatch/domain/contracts/earnings';
-import { metresIn, sumDecimals } from '@weftwatch/domain/earnings/lines';
+import { isInDebt, metresIn, payoutOf, sumDecimals } from '@weftwatch/domain/earnings/lines';
 import type { TFunction } from 'i18next';
 
 import { describeDate, describeRange } from '@/components/common/calendarDates';
@@ -50,6 +50,18 @@ export const describeLine = (line: PayLine, currency: string, language: string) 
         value,
       };
   }
+};
+
+export const describeTotal = (t: TFunction, slip: Slip) =>
+  t(isInDebt(slip) ? 'earnings.owes' : 'earnings.total');
+
+export const describeDebts = (earnings: Earnings) => {
+  const { owed, debtors } = payoutOf(earnings);
+  if (debtors.length === 0) return undefined;
+  return i18n.t('earnings.owed', {
+    count: debtors.length,
+    amount: formatDecimal(owed, earnings.currency),
+  });
 };
 
 export const lacksRate = ({ lines }: Slip) => lines.some(({ amount }) => amount === null);

@@ -8,7 +8,7 @@ import { joinFacts } from '@/utils/words';
 import { html } from '../reports/pdf/html';
 import { printedHeader, printedPage } from '../reports/pdf/page';
 import { table } from '../reports/pdf/tables';
-import { describeLine } from './payWords';
+import { describeLine, describeTotal } from './payWords';
 
 const slipOf = (slip: Slip, earnings: Earnings, factoryName: string) => {
   const { language } = slip;
@@ -27,7 +27,7 @@ const slipOf = (slip: Slip, earnings: Earnings, factoryName: string) => {
       { head: t('earnings.amount'), cell: (line) => line.value },
     ])}
     <div class="total">
-      <strong>${t('earnings.total')}</strong
+      <strong>${describeTotal(t, slip)}</strong
       ><strong>${formatDecimal(slip.amount, earnings.currency)}</strong>
     </div>
     <p class="muted signature">${t('earnings.signature')} ______________________</p>

@@ -5,10 +5,18 @@ import { joinFacts } from '@/utils/words';
 
 import { useUnsentByAuthor } from './useUnsentByAuthor';
 
-/** For the sign-in screen. */
-export const UnsentNotices = () => {
+interface UnsentNoticesProps {
+  /** The authors whose entries the screen shows in another way. */
+  exceptIds?: string[];
+}
+
+/** For the screens on which nobody is signed in. */
+export const UnsentNotices = ({ exceptIds = [] }: UnsentNoticesProps) => {
   const { t } = useTranslation();
-  return Object.entries(useUnsentByAuthor()).map(([userId, { name, summary, needsAuthor }]) => (
+  const unsent = Object.entries(useUnsentByAuthor()).filter(
+    ([userId]) => !exceptIds.includes(userId),
+  );
+  return unsent.map(([userId, { name, summary, needsAuthor }]) => (
     <Notice
       key={userId}
       tone={needsAuthor ? 'warning' : 'info'}

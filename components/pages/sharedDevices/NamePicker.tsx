@@ -86,7 +86,10 @@ export const NamePicker = ({ operators, now, onChoose }: NamePickerProps) => {
         <SearchField value={query} onChangeText={setQuery} />
       )}
       {renderGroup(t('loom.thisShift'), onShift)}
-      {renderGroup(t('devices.otherShifts'), others.slice(0, MOST_OTHERS_SHOWN))}
+      {renderGroup(
+        t(onShift.length > 0 ? 'devices.otherShifts' : 'reports.operators'),
+        others.slice(0, MOST_OTHERS_SHOWN),
+      )}
       {onShift.length + others.length === 0 && (
         <EmptyState
           icon="magnify"

@@ -6,7 +6,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { Pair } from '@/components/common/Pair';
 import { Text } from '@/components/common/Text';
 import { spacing } from '@/constants/theme';
-import { formatPercent, formatTenths } from '@/utils/numbers';
+import { formatPercent, formatTenths, formatWhole } from '@/utils/numbers';
 import { describeMetres, joinFacts } from '@/utils/words';
 
 import { describeStopRate, reasonName } from '../reports/reportWords';
@@ -37,7 +37,7 @@ export const ClothRow = ({ figures }: ClothRowProps) => {
           {figures.reasons.slice(0, REASONS_SHOWN).map((reason) => (
             <Pair
               key={reason.reasonId}
-              label={reasonName(reason)}
+              label={`${reasonName(reason)} (${formatWhole(reason.count)})`}
               value={formatTenths(reason.per100kPicks ?? 0)}
             />
           ))}

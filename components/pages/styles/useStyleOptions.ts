@@ -1,11 +1,14 @@
 import type { PickerOption } from '@/components/common/PickerList';
-import { useStyles } from '@/services/floor/hooks';
+import { usePlan } from '@/services/redux/hooks';
 
 import { describeSetup } from '../looms/density';
 
-export const useStyleOptions = () =>
-  useStyles().map((style): PickerOption<string | null> => ({
-    value: style.id,
-    label: style.name,
-    subtitle: describeSetup(style),
-  }));
+/** The styles in use, and the one that a record already has, even if it is retired. */
+export const useStyleOptions = (chosenId?: string | null) =>
+  (usePlan()?.styles ?? [])
+    .filter(({ id, active }) => active || id === chosenId)
+    .map((style): PickerOption<string | null> => ({
+      value: style.id,
+      label: style.name,
+      subtitle: describeSetup(style),
+    }));

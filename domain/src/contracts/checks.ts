@@ -18,7 +18,7 @@ export type RunCheckKind = (typeof runCheckKinds)[number];
 export const checkSchema = z.object({
   /** The same for as long as the row is listed. */
   id: z.string(),
-  kind: z.enum([...runCheckKinds, 'unknown_end', 'density', 'counter', 'gateway']),
+  kind: z.enum([...runCheckKinds, 'unknown_end', 'density', 'style', 'counter', 'gateway']),
   /** `null` on a row about a whole gateway. */
   loomId: id.nullable(),
   /** The loom's code, or the gateway's name. */
@@ -31,7 +31,7 @@ export const checkSchema = z.object({
     .optional(),
   stoppageId: id.optional(),
   gatewayId: id.optional(),
-  /** A beam whose style has another density than its loom had. Both are in picks per metre. */
+  /** A beam whose style has another density or piece rate than its loom had. Densities are in picks per metre. */
   beam: z.object({ id, styleId: id, styleDensity: z.number(), loomDensity: z.number() }).optional(),
   /** The two values between which a counter broke. */
   counter: z.object({ from: z.number(), to: z.number() }).optional(),
@@ -61,7 +61,7 @@ export const confirmationSchema = z.discriminatedUnion(
       picks: z.int(problem('bad_picks')).min(0),
     }),
     ofLoom.extend({ kind: z.literal('unknown_end'), stoppageId: id }),
-    ofLoom.extend({ kind: z.literal('density'), beamId: id }),
+    ofLoom.extend({ kind: z.enum(['density', 'style']), beamId: id }),
     ofLoom.extend({ kind: z.literal('counter') }),
   ],
   problem('bad_choice'),

@@ -43,7 +43,19 @@ export const newPayAdjustmentSchema = z.object({
 });
 export type NewPayAdjustment = z.infer<typeof newPayAdjustmentSchema>;
 
-export const payAdjustmentSchema = newPayAdjustmentSchema.required().extend(auditSchema.shape);
+const adjustmentLineSchema = z.object({
+  id,
+  /** A `debt` is what the operator still owed when the period before was closed. */
+  kind: z.enum(['advance', 'deduction', 'bonus', 'debt']),
+  date,
+  amount: money,
+  note,
+});
+
+export const payAdjustmentSchema = adjustmentLineSchema.extend({
+  operatorId: id,
+  ...auditSchema.shape,
+});
 export type PayAdjustment = z.infer<typeof payAdjustmentSchema>;
 
 const workLineSchema = z.object({
@@ -74,11 +86,7 @@ const carriedLineSchema = z.object({
 });
 export type CarriedLine = z.infer<typeof carriedLineSchema>;
 
-const payLineSchema = z.union([
-  workLineSchema,
-  carriedLineSchema,
-  newPayAdjustmentSchema.required().omit({ operatorId: true }),
-]);
+const payLineSchema = z.union([workLineSchema, carriedLineSchema, adjustmentLineSchema]);
 export type PayLine = z.infer<typeof payLineSchema>;
 
 const shiftWorkSchema = runNameSchema.extend({
@@ -120,6 +128,12 @@ export const earningsSchema = z.object({
   withoutOperator: z.array(shiftWorkSchema),
 });
 export type Earnings = z.infer<typeof earningsSchema>;
+
+export const newPayPeriodSchema = dateRangeSchema.safeExtend({
+  /** Whether each slip that comes to less than nothing becomes a `debt` in the next period. */
+  carryDebts: z.boolean(problem('bad_choice')).optional(),
+});
+export type NewPayPeriod = z.infer<typeof newPayPeriodSchema>;
 
 export const payPeriodSchema = z.object({ id, from: date, to: date, closedAt: instant });
 export type PayPeriod = z.infer<typeof payPeriodSchema>;

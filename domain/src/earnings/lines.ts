@@ -1,7 +1,7 @@
 import { Big } from 'big.js';
-import { groupBy, maxBy, sortBy, sumBy } from 'es-toolkit';
+import { groupBy, maxBy, partition, sortBy, sumBy } from 'es-toolkit';
 
-import type { PayLine, PieceRate, WorkLine } from '../contracts/earnings';
+import type { Earnings, PayLine, PieceRate, Slip, WorkLine } from '../contracts/earnings';
 import type { Woven } from '../figures/records';
 import { orNotFound } from '../refusal';
 
@@ -85,3 +85,16 @@ export const metresIn = (lines: readonly PayLine[]) =>
     lines.filter(isWork).map(({ metres }) => metres),
     2,
   );
+
+export const isInDebt = ({ amount }: Slip) => new Big(amount).lt(0);
+
+/** One operator's debt makes nobody else's wage smaller, so the two are summed apart. */
+export const payoutOf = ({ operators, amount }: Earnings) => {
+  const [, fraction = ''] = amount.split('.');
+  const [debtors, others] = partition(operators, isInDebt);
+  return {
+    toPay: totalOf(others, fraction.length),
+    owed: new Big(totalOf(debtors, fraction.length)).abs().toFixed(fraction.length),
+    debtors,
+  };
+};

@@ -5,12 +5,12 @@ import {
   earningsQuerySchema,
   earningsSchema,
   newPayAdjustmentSchema,
+  newPayPeriodSchema,
   newPieceRateSchema,
   payAdjustmentSchema,
   payPeriodSchema,
   pieceRateSchema,
 } from '../contracts/earnings';
-import { dateRangeSchema } from '../contracts/reports';
 import { XLSX_TYPE } from '../exportName';
 import type { Endpoints } from './endpoint';
 
@@ -72,7 +72,7 @@ export const earningsEndpoints = {
   'POST /pay-periods': {
     caller: 'manager',
     summary: 'Close a period, which freezes its statement',
-    input: dateRangeSchema,
+    input: newPayPeriodSchema,
     status: 201,
     output: payPeriodSchema,
   },

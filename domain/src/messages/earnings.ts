@@ -20,7 +20,7 @@ export const refusals = {
   },
   rate_was_paid: {
     status: 409,
-    message: 'This rate reaches into a closed period. Set a new rate instead',
+    message: 'A closed period has no other rate. To correct this one, save it with its own date',
   },
   before_first_period: { status: 409, message: 'No slip would show this date. The earliest is' },
   adjusted_before_period: {

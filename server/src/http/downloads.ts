@@ -11,6 +11,8 @@ export interface Table {
   name: string;
   /** Each column's heading, by the field that it shows. The field `date` holds a `YYYY-MM-DD`. */
   columns: Record<string, string>;
+  /** The fields that hold numbers, each with its format in a workbook. */
+  numbers: Record<string, string>;
   batches: AsyncIterable<object[]> | Iterable<object[]>;
 }
 
@@ -34,7 +36,18 @@ export const sendCsv = (response: Response, fileName: string, { columns, batches
 };
 
 const ROWS_BETWEEN_PAUSES = 100;
-const LEAST_COLUMN_WIDTH = 16;
+const LEAST_NUMBER_WIDTH = 14;
+const TEXT_WIDTH = 22;
+
+const columnOf = (key: string, header: string, numFmt?: string): Partial<ExcelJS.Column> =>
+  numFmt
+    ? {
+        key,
+        header,
+        width: Math.max(LEAST_NUMBER_WIDTH, header.length + 3),
+        style: { numFmt, alignment: { horizontal: 'right' } },
+      }
+    : { key, header, width: TEXT_WIDTH, style: { alignment: { horizontal: 'left', indent: 1 } } };
 
 const writeWorkbook = async (stream: PassThrough, tables: Table[]) => {
   const workbook = new ExcelJS.stream.xlsx.WorkbookWriter({
@@ -42,14 +55,11 @@ const writeWorkbook = async (stream: PassThrough, tables: Table[]) => {
     useStyles: true,
     useSharedStrings: true,
   });
-  for (const { name, columns, batches } of tables) {
+  for (const { name, columns, numbers, batches } of tables) {
     const sheet = workbook.addWorksheet(name, { views: [{ state: 'frozen', ySplit: 1 }] });
-    sheet.columns = Object.entries(columns).map(([key, header]) => ({
-      key,
-      header,
-      width: Math.max(LEAST_COLUMN_WIDTH, header.length + 3),
-      style: key === 'date' ? { numFmt: 'yyyy-mm-dd' } : undefined,
-    }));
+    sheet.columns = Object.entries(columns).map(([key, header]) =>
+      columnOf(key, header, key === 'date' ? 'yyyy-mm-dd' : numbers[key]),
+    );
     sheet.getRow(1).font = { bold: true };
 
     for await (const batch of batches) {

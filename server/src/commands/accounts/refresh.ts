@@ -7,7 +7,7 @@ import { RefreshToken } from '../../db/models/RefreshToken';
 import { Session } from '../../db/models/Session';
 import { hashSecret } from '../../secrets';
 import type { Services } from '../../services';
-import { endSessions, issueTokens, recheckSockets } from './sessions';
+import { endSessions, issueTokens, leaveSending } from './sessions';
 
 const findChain = async (transaction: Transaction, refreshToken: string) => {
   const token = await RefreshToken.findByPk(hashSecret(refreshToken), { transaction });
@@ -41,7 +41,6 @@ export const signOut = (services: Services, { refreshToken, keepSending }: Api.S
   services.db.sequelize.transaction(async (transaction) => {
     const session = (await findChain(transaction, refreshToken))?.session;
     if (!session) return;
-    if (keepSending) await session.update({ sendsOnly: true, pushToken: null }, { transaction });
-    else await session.destroy({ transaction });
-    await recheckSockets(services, transaction, session.userId);
+    const leave = keepSending ? leaveSending : endSessions;
+    await leave(services, transaction, session.userId, { id: session.id });
   });

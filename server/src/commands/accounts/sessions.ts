@@ -63,6 +63,20 @@ export const recheckSockets = async (
     await publish({ db, transaction, factory: { id: member.factoryId } }, 'members', [userId]);
 };
 
+/** Signs a user out of some sessions, which may still send the writes that wait on their phones. */
+export const leaveSending = async (
+  services: Services,
+  transaction: Transaction,
+  userId: string,
+  which: WhereOptions,
+) => {
+  await Session.update(
+    { sendsOnly: true, pushToken: null },
+    { where: { ...which, userId }, transaction },
+  );
+  await recheckSockets(services, transaction, userId);
+};
+
 /** Signs a user out of some sessions, or all: their tokens, sockets and push tokens go too. */
 export const endSessions = async (
   services: Services,

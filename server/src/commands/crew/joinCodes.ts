@@ -9,7 +9,7 @@ import { JoinCode } from '../../db/models/JoinCode';
 import { hashDigits, newDigits } from '../../secrets';
 import type { Services } from '../../services';
 import { checkWithinLimits, limitOn } from '../accounts/limits';
-import { endSessions, openSession } from '../accounts/sessions';
+import { leaveSending, openSession } from '../accounts/sessions';
 import { grantAccess } from './grantAccess';
 
 const hashCode = ({ tokenSecret }: Services, code: string) =>
@@ -47,8 +47,8 @@ export const signInByCode = async (services: Services, code: string, address: st
       if (!found) return null;
       const { userId } = found;
       await found.destroy({ transaction });
-      // Their last phone may be lost, so it is signed out, as after a new password.
-      await endSessions(services, transaction, userId, { madeWith: 'code' });
+      // Their last phone may be lost, or it may only be out of reach with entries waiting.
+      await leaveSending(services, transaction, userId, { madeWith: 'code' });
       return openSession(services, transaction, userId, { madeWith: 'code' });
     }),
   );

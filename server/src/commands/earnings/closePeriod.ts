@@ -1,4 +1,7 @@
+import { randomUUID } from 'node:crypto';
+
 import type * as Api from '@weftwatch/domain/contracts/types';
+import { isInDebt } from '@weftwatch/domain/earnings/lines';
 import { fieldRefusal, namingRefusal, Refusal } from '@weftwatch/domain/refusal';
 import { dateAt } from '@weftwatch/domain/schedule/zones';
 import { addToDate, DAY } from '@weftwatch/domain/time';
@@ -30,7 +33,27 @@ const refuseIfAdjustedBefore = async (context: Context, from: string) => {
   if (earliest) throw namingRefusal('adjusted_before_period', [earliest.date], 'from');
 };
 
-export const closePeriod = async (context: MemberContext, { from, to }: Api.Dates) => {
+/** Each can be voided like an advance, as when it is paid back in cash. */
+const addDebts = ({ factory, member, now, transaction }: MemberContext, closed: Api.Earnings) =>
+  PayAdjustment.bulkCreate(
+    closed.operators.filter(isInDebt).map(({ operatorId, amount }) => ({
+      id: randomUUID(),
+      factoryId: factory.id,
+      operatorId,
+      kind: 'debt',
+      date: addToDate(closed.to, 1),
+      amount,
+      note: '',
+      enteredBy: member.userId,
+      receivedAt: new Date(now),
+    })),
+    { transaction },
+  );
+
+export const closePeriod = async (
+  context: MemberContext,
+  { from, to, carryDebts }: Api.NewPayPeriod,
+) => {
   const { factory, member, now, transaction } = context;
   await lockFactory(context, factory.id);
   const periods = await listPayPeriods(context);
@@ -65,6 +88,7 @@ export const closePeriod = async (context: MemberContext, { from, to }: Api.Date
     },
     { transaction },
   );
+  if (carryDebts) await addDebts(context, statement);
   await publishResync(context);
   return presentPayPeriod(period);
 };

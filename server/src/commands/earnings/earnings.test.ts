@@ -180,6 +180,36 @@ describe('a period', () => {
   });
 });
 
+describe('an advance that is larger than the wages', () => {
+  const closedInDebt = async (carryDebts) => {
+    const mill = await aWorkedDay();
+    await ok(mill.adjust({ amount: '-200' }));
+    await ok(mill.manager.post('/pay-periods', { from: TODAY, to: TODAY, carryDebts }));
+    return mill.earnings(TOMORROW);
+  };
+
+  it('is owed in the next period', async () => {
+    expect((await closedInDebt(true)).operators).toMatchObject([
+      { lines: [{ kind: 'debt', date: TOMORROW, amount: '-14.07' }] },
+    ]);
+  });
+
+  it('can be settled with the period instead', async () => {
+    expect((await closedInDebt(false)).operators).toEqual([]);
+  });
+});
+
+it('a mistyped rate in a closed period carries nothing once it is removed', async () => {
+  const { manager, setRate, close, earnings } = await aWorkedDay('');
+  await setRate({ amount: '1.85', from: addToDate(TODAY, -1) });
+  await ok(close());
+  const mistyped = await setRate({ amount: '185' });
+
+  await ok(manager.call('DELETE', `/piece-rates/${mistyped.id}`));
+
+  expect((await earnings(TOMORROW)).operators).toEqual([]);
+});
+
 describe('a workbook', () => {
   const download = async ({ manager }, path, filters = '') => {
     const response = await fetch(`${backend.url}${path}?from=${TODAY}&to=${TODAY}${filters}`, {
@@ -219,6 +249,12 @@ describe('a workbook', () => {
     );
 
     expect(disposition).toContain('weftwatch-2027-01-11-2027-01-11-Test_Operator.xlsx');
+  });
+
+  it('of earnings shows money to the smallest unit', async () => {
+    const { sheet } = await download(await aWorkedDay(), '/earnings/export.xlsx');
+
+    expect(sheet.getCell('D2').numFmt).toBe('0.00');
   });
 
   it('of earnings has a row for each operator', async () => {

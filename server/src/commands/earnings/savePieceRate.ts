@@ -1,4 +1,5 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
+import { rateFor } from '@weftwatch/domain/earnings/lines';
 import { orNotFound, Refusal } from '@weftwatch/domain/refusal';
 import { Big } from 'big.js';
 import { Op } from 'sequelize';
@@ -8,7 +9,7 @@ import { lockFactory } from '../../db/locks';
 import { PayPeriod } from '../../db/models/PayPeriod';
 import { PieceRate } from '../../db/models/PieceRate';
 import { Style } from '../../db/models/Style';
-import { decimalsOf } from '../../queries/earnings/payRecords';
+import { decimalsOf, listPieceRates } from '../../queries/earnings/payRecords';
 import { markPayChanged } from '../figures/markStale';
 import { publishResync } from '../notices/publish';
 
@@ -33,8 +34,14 @@ export const setPieceRate = async (
 export const removePieceRate = async (context: Context, id: string) => {
   await lockFactory(context, context.factory.id);
   const rate = orNotFound(await PieceRate.findOne(within(context, { id })));
-  if (await PayPeriod.count(within(context, { to: { [Op.gte]: rate.from } })))
-    throw new Refusal('rate_was_paid');
   await rate.destroy({ transaction: context.transaction });
+  const isInClosedPeriod = await PayPeriod.count(within(context, { to: { [Op.gte]: rate.from } }));
+  const instead = rateFor(await listPieceRates(context), {
+    styleId: rate.styleId,
+    date: rate.from,
+  });
+  if (isInClosedPeriod && !instead) throw new Refusal('rate_was_paid');
+
+  await markPayChanged(context, rate.from);
   await publishResync(context);
 };

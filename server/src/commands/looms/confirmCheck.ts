@@ -18,7 +18,7 @@ export const confirmCheck = async (context: MemberContext, input: Api.Confirmati
 
   if (input.kind === 'counter') {
     await GatewayState.update({ counterBreak: null }, { where: { loomId }, transaction });
-  } else if (input.kind === 'density') {
+  } else if ('beamId' in input) {
     await LoomSetup.update(
       { styleDensity: null },
       { where: { id: input.beamId, loomId }, transaction },

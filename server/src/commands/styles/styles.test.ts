@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { at, ok, refused } from '../../../test/backend';
+import { at, ok, refused, TODAY } from '../../../test/backend';
 import { backendForFile } from '../../../test/backendForFile';
 import { aGatewayLoom, reading } from '../../../test/readings';
 
@@ -127,6 +127,25 @@ describe('a beam', () => {
       { kind: 'density', beam: { styleDensity: 3000, loomDensity: 2000 } },
     ]);
   });
+
+  it.each([
+    ['another rate', '4', [{ kind: 'style' }]],
+    ['the same rate', '1.85', []],
+  ])(
+    'of the loom’s density and %s is checked only if it changes the pay',
+    async (_, amount, checks) => {
+      const { manager, operator, loom, assign, load } = await aMillWithSatin();
+      await assign(operator, [loom]);
+      const dobby = await ok(manager.post('/styles', { name: 'Dobby', picksPerMetre: 2000 }));
+      const rate = { per: 'metre', from: TODAY };
+      await ok(manager.post('/piece-rates', { ...rate, styleId: null, amount: '1.85' }));
+      await ok(manager.post('/piece-rates', { ...rate, styleId: dobby.id, amount }));
+
+      await load(operator, { styleId: dobby.id });
+
+      expect(await manager.checks()).toMatchObject(checks);
+    },
+  );
 
   it('leaves To check once the density is changed from its time', async () => {
     const { manager, change, beam } = await loadedByOperator();

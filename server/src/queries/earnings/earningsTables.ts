@@ -1,8 +1,9 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
-import { metresIn } from '@weftwatch/domain/earnings/lines';
+import { metresIn, payoutOf } from '@weftwatch/domain/earnings/lines';
 import { capitalize, pick } from 'es-toolkit';
 
 import type { Table } from '../../http/downloads';
+import { decimalsOf } from './payRecords';
 
 // A spreadsheet has only floats, and holds any amount of up to 15 digits exactly as it is written.
 const toCell = (decimal: string | null) => (decimal === null ? 'No rate' : Number(decimal));
@@ -26,7 +27,17 @@ const cellsOf = (line: Api.PayLine) => {
   }
 };
 
-export const earningsTables = ({ operators, withoutOperator, currency }: Api.Earnings): Table[] => {
+export const earningsTables = (earnings: Api.Earnings): Table[] => {
+  const { from, to, state, operators, withoutOperator, currency } = earnings;
+  const { toPay, owed } = payoutOf(earnings);
+  const numbers = {
+    picks: '0',
+    metres: '0.00',
+    unrated: '0.00',
+    quantity: '0.00',
+    rate: '0.00##',
+    amount: (0).toFixed(decimalsOf(currency)),
+  };
   const who = { name: 'Operator', staffNumber: 'Staff number' };
   const amount = `Amount (${currency})`;
   const lines = operators.flatMap((slip) =>
@@ -41,6 +52,7 @@ export const earningsTables = ({ operators, withoutOperator, currency }: Api.Ear
   return [
     {
       name: 'Operators',
+      numbers,
       columns: { ...who, metres: 'Metres', amount, unrated: 'Metres with no rate' },
       batches: [
         operators.map((slip) => ({
@@ -53,6 +65,7 @@ export const earningsTables = ({ operators, withoutOperator, currency }: Api.Ear
     },
     {
       name: 'Lines',
+      numbers,
       columns: {
         ...who,
         kind: 'Line',
@@ -68,8 +81,22 @@ export const earningsTables = ({ operators, withoutOperator, currency }: Api.Ear
     },
     {
       name: 'No operator',
+      numbers,
       columns: { date: 'Date', shiftName: 'Shift', picks: 'Picks', metres: 'Metres' },
       batches: [withoutOperator.map((shift) => ({ ...shift, metres: toCell(shift.metres) }))],
+    },
+    {
+      name: 'Period',
+      numbers,
+      columns: { label: state === 'closed' ? 'Closed' : 'Not final', date: 'Date', amount },
+      batches: [
+        [
+          { label: 'From', date: from },
+          { label: 'To', date: to },
+          { label: 'To pay', amount: toCell(toPay) },
+          { label: 'Owed by operators', amount: toCell(owed) },
+        ],
+      ],
     },
   ];
 };

@@ -42,6 +42,18 @@ const rowColumns = {
   staffNumber: 'Staff number',
 };
 
+const numbers = {
+  picks: '0',
+  metres: '0.0',
+  lostMetres: '0.0',
+  efficiencyPct: '0.0',
+  downtimeMinutes: '0.0',
+  idleMinutes: '0.0',
+  minutes: '0.0',
+  stoppageCount: '0',
+  count: '0',
+};
+
 const MOST_WORKBOOK_ROWS = 250_000;
 
 type RowFigures = Totals & Credit & { loomId: string };
@@ -101,6 +113,7 @@ async function* rowsByRun(context: Context, { runs, selection }: SelectedReport)
 export const reportRows = (context: Context, report: SelectedReport): Table => ({
   name: 'Rows',
   columns: rowColumns,
+  numbers,
   batches: rowsByRun(context, report),
 });
 
@@ -119,7 +132,7 @@ export const reportTables = async (
   const { looms } = await rankLooms(context, selected);
   const columns = { ...summaryColumns, lostMetres: 'Metres lost' };
   const hasStyles = report.styles.some(({ styleId }) => styleId);
-  return compact<Table | false>([
+  return compact<Omit<Table, 'numbers'> | false>([
     reportRows(context, selected),
     { name: 'Days', columns: { date: 'Date', ...columns }, batches: [report.days] },
     { name: 'Operators', columns: { name: 'Operator', ...columns }, batches: [report.operators] },
@@ -138,5 +151,5 @@ export const reportTables = async (
       columns: { label: 'Reason', minutes: 'Downtime minutes', count: 'Stoppages' },
       batches: [report.reasons],
     },
-  ]);
+  ]).map((table) => ({ ...table, numbers }));
 };

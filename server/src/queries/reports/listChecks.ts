@@ -2,25 +2,23 @@ import type * as Api from '@weftwatch/domain/contracts/types';
 import { MAX_WRITE_AGE, PAGE_SIZE } from '@weftwatch/domain/limits';
 import { orNotFound } from '@weftwatch/domain/refusal';
 import { dateAt } from '@weftwatch/domain/schedule/zones';
-import { setupAt } from '@weftwatch/domain/setups';
 import { toIso } from '@weftwatch/domain/time';
 import { pick } from 'es-toolkit';
 import { Op, type Attributes } from 'sequelize';
 
 import { within, type Context } from '../../db/context';
 import { Gateway } from '../../db/models/Gateway';
-import { LoomSetup } from '../../db/models/LoomSetup';
 import { RunDoubt } from '../../db/models/RunDoubt';
 import { readCursor } from '../../db/paging';
-import { groupByLoom, idsOf, included } from '../../db/rows';
+import { idsOf, included } from '../../db/rows';
 import { calculateRun } from '../figures/calculateRows';
 import { loadConfirmations, loadRunDoubts, openDoubtsOf } from '../figures/findDoubts';
 import { loadCounts } from '../figures/loadProduction';
 import { loadGatewayStates } from '../gateways/loadGatewayStates';
 import { listLooms } from '../looms/listLooms';
-import { loadSetups } from '../looms/loadSetups';
 import { loadStoppages } from '../records/presentStoppages';
 import { runAt, runsOverlapping, storedRunOf, type StoredRun } from '../schedule/storedRuns';
+import { findDoubtfulBeams } from './findDoubtfulBeams';
 
 const presentDoubt = (doubt: Attributes<RunDoubt>, run: StoredRun, code: string): Api.Check => ({
   id: `${doubt.kind} ${doubt.loomId} ${run.id}`,
@@ -72,43 +70,6 @@ const findGuessedEnds = async (context: Context) => {
   }));
 };
 
-const findDoubtfulDensities = async (context: Context) => {
-  const setups = await LoomSetup.findAll({
-    where: {
-      styleDensity: { [Op.ne]: null },
-      voidedAt: null,
-      at: { [Op.gt]: new Date(context.now - MAX_WRITE_AGE) },
-    },
-    attributes: ['id', 'loomId', 'at', 'styleId', 'styleDensity'],
-    include: {
-      association: 'loom',
-      attributes: ['code'],
-      where: { factoryId: context.factory.id },
-    },
-    order: [['at', 'DESC'], 'id'],
-    raw: true,
-    nest: true,
-  });
-  const timelines = await loadSetups(context, [...groupByLoom(setups).keys()]);
-
-  return setups.flatMap(({ id, loomId, loom, at, styleId, styleDensity }): Api.Check[] => {
-    const loomDensity = setupAt(orNotFound(timelines.get(loomId)), at.getTime()).picksPerMetre;
-    // One may have been typed per inch, and the other rounded per metre.
-    if (!styleId || !styleDensity || Math.abs(styleDensity - loomDensity) < 1) return [];
-    return [
-      {
-        id,
-        kind: 'density',
-        loomId,
-        name: included(loom).code,
-        startAt: at.toISOString(),
-        endAt: null,
-        beam: { id, styleId, styleDensity, loomDensity },
-      },
-    ];
-  });
-};
-
 const findDoubtfulCounters = async (context: Context) =>
   (await loadGatewayStates(context, { onlyDoubtful: true })).map((state): Api.Check => {
     const { code, gatewayId } = included(state.loom);
@@ -153,7 +114,7 @@ export const listChecks = async (
     findRefusedGateways(context),
     findDoubtfulCounters(context),
     findGuessedEnds(context),
-    findDoubtfulDensities(context),
+    findDoubtfulBeams(context),
     findDoubtsUnderWay(context),
   ]);
   const isWanted = (date: string) => !to || date <= to;
