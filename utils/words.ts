@@ -20,9 +20,10 @@ const durationWords = (milliseconds: number) => {
   return i18n.t('units.minutes', { minutes });
 };
 
-/** "12 min", "3 h 5 min" or "2 d 4 h", never broken over two lines. */
-export const describeDuration = (milliseconds: number) =>
-  durationWords(milliseconds).replace(/ /g, '\u00a0');
+const onOneLine = (words: string) => words.replace(/ /g, '\u00a0');
+
+/** "12 min", "3 h 5 min" or "2 d 4 h". */
+export const describeDuration = (milliseconds: number) => onOneLine(durationWords(milliseconds));
 
 /** The app's language as the phone's region writes dates in it: "7 Jan" in India, "Jan 7" in the US. */
 export const dateLocale = (language: string) =>
@@ -40,11 +41,13 @@ const dayFormat = memoize(
 /** A `YYYY-MM-DD` date as day and month. */
 export const describeDay = (date: string) => dayFormat(i18n.language).format(new Date(date));
 
-/** How long a stoppage or idle time lasted, or has lasted so far. */
+const minuteOf = (instant: string) => Math.floor(Date.parse(instant) / MINUTE) * MINUTE;
+
+/** How long a stoppage or idle time has lasted. Once it has ended, that agrees with its clock times. */
 export const describeLength = (
   { startAt, endAt }: { startAt: string; endAt: string | null },
   now: number,
-) => describeDuration((endAt ? Date.parse(endAt) : now) - Date.parse(startAt));
+) => describeDuration(endAt ? minuteOf(endAt) - minuteOf(startAt) : now - Date.parse(startAt));
 
 export const hallName = (hall: string) => hall || i18n.t('looms.noHall');
 
@@ -62,7 +65,7 @@ export const inHours = (minutes: number) => {
 export const describeMinutes = (minutes: number) => {
   const exact = i18n.t('units.minutes', { minutes: formatTenths(minutes) });
   const hours = inHours(minutes);
-  return hours ? `${exact} (${hours})` : exact;
+  return hours ? `${exact} (${onOneLine(hours)})` : exact;
 };
 
 export const describeMetres = (metres: number) =>

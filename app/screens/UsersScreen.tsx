@@ -56,6 +56,7 @@ export const UsersScreen = () => {
               title: person.shownName,
               subtitle: joinFacts(
                 role,
+                person.fitter && t('repairs.fitter'),
                 person.email ?? t('users.numbered', { number: person.staffNumber }),
               ),
               outOfUse: !person.active && t('users.removed'),

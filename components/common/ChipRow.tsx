@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useIsWide } from '@/components/layout/useColumnCount';
 import { spacing } from '@/constants/theme';
 
 interface ChipRowProps {
@@ -8,21 +9,27 @@ interface ChipRowProps {
   children: ReactNode;
 }
 
-/** Place it inside the usual gutter: it scrolls out through it, to the edges of the screen. */
-export const ChipRow = ({ label, children }: ChipRowProps) => (
-  <ScrollView
-    horizontal
-    aria-label={label}
-    showsHorizontalScrollIndicator={false}
-    keyboardShouldPersistTaps="handled"
-    style={styles.strip}
-    contentContainerStyle={styles.chips}
-  >
-    {children}
-  </ScrollView>
-);
+/** Place it inside the usual gutter. On a phone it scrolls out through that, to the edges of the screen. */
+export const ChipRow = ({ label, children }: ChipRowProps) =>
+  useIsWide() ? (
+    <View aria-label={label} style={styles.wrapped}>
+      {children}
+    </View>
+  ) : (
+    <ScrollView
+      horizontal
+      aria-label={label}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={styles.chips}
+    >
+      {children}
+    </ScrollView>
+  );
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

@@ -1,4 +1,5 @@
 import type { Language } from '@weftwatch/domain/contracts/members';
+import { translateStarter } from '@weftwatch/domain/starterLists';
 import type { Browser, BrowserContextOptions } from 'playwright-core';
 
 import { translations } from '../../locales/translations';
@@ -63,7 +64,10 @@ export const takePictures = async (browser: Browser, sitting: Sitting) => {
       const { page, hand } = await openApp(signedIn);
       const path = `screenshots/${language}/${size}/${name}.png`;
       try {
-        for (const step of steps) await (typeof step === 'function' ? step(hand) : hand.tap(step));
+        for (const step of steps) {
+          if (typeof step === 'function') await step(hand);
+          else await hand.tap(typeof step === 'string' ? translateStarter(language, step) : step);
+        }
         await page.getByText(t.connection.crashTitle).waitFor({ state: 'detached' });
       } catch {
         missed.push(path);

@@ -31,6 +31,7 @@ export const tour = (t: Translation): Record<Visitor, Record<string, Step[]>> =>
     type(t.settings.name, 'Hall A tablet'),
     t.devices.shareConfirm,
   ];
+  const raiseIssue = [`${t.quality.title}: A01`, 'Oil stain', key('3'), t.quality.raise];
   const { actions } = t.floor;
   const earnings = [t.reports.title, t.earnings.title];
   const week = [t.reports.title, t.reports.period.week];
@@ -200,12 +201,10 @@ export const tour = (t: Translation): Record<Visitor, Record<string, Step[]>> =>
       'my-looms-count': [`${t.myLooms.count}: C06`, key('2500')],
       'my-looms-reading': [`${t.myLooms.count}: C07`, key('12')],
       'my-looms-quality': [`${t.quality.title}: A01`, 'Oil stain', key('3')],
-      'my-looms-offline': [goOffline, `${t.myLooms.count}: C06`, key('500'), t.common.save],
+      'my-looms-offline': [goOffline, ...raiseIssue],
       'not-sent': [
         goOffline,
-        `${t.myLooms.count}: C06`,
-        key('500'),
-        t.common.save,
+        ...raiseIssue,
         new RegExp(t.connection.waitingCount.replace('{{total}}', '1')),
       ],
       profile: [t.profile.title],

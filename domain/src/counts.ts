@@ -6,6 +6,15 @@ import type { Span } from './spans';
 /** The most that any loom could weave in that time. */
 export const mostPicksIn = (milliseconds: number) => capacityOf(MAX_PICKS_PER_MIN, milliseconds);
 
+const MOST_ABOVE_RATED = 1.5;
+
+/** A stricter limit, for picks that are guessed or typed rather than read. */
+export const isLikely = (
+  picks: number,
+  time: number,
+  { ratedPicksPerMin }: { ratedPicksPerMin: number },
+) => picks <= MOST_ABOVE_RATED * capacityOf(ratedPicksPerMin, time);
+
 export const isClosingTime = (run: Span, at: number) => at >= run.endAt - CLOSING_TIME;
 
 /** What a loom's panel says that it wove in its run. */

@@ -10,6 +10,8 @@ import { DAY } from './time';
 /** What a person read off a loom's counter. */
 export interface DialReading {
   reading: number;
+  /** If it is below the one before, the counter went past its last number. Otherwise it was reset. */
+  rolledOver?: boolean;
   /** Where it stands in its run. */
   at: number;
   /** It stands at the very start of its run. */
@@ -47,19 +49,29 @@ interface Dial {
 export const dialStepOf = (loom: Pick<Loom, 'counterMultiplier' | 'gatewayId'>) =>
   loom.gatewayId === null ? loom.counterMultiplier : null;
 
-/** The picks since the previous reading. One below it counts from zero: the counter was reset. */
-export const picksFromDial = (reading: number, previous: number, multiplier: number) =>
-  (reading < previous ? reading : reading - previous) * multiplier;
+/** The last number of a counter that shows this reading near its end: 99999 for 98200. */
+export const lastNumberOf = (reading: number) => 10 ** String(reading).length - 1;
+
+/** The picks since the previous reading. */
+export const picksFromDial = (
+  { reading, rolledOver }: Pick<DialReading, 'reading' | 'rolledOver'>,
+  previous: number,
+  multiplier: number,
+) => {
+  if (reading >= previous) return (reading - previous) * multiplier;
+  const beforeZero = rolledOver ? lastNumberOf(previous) + 1 - previous : 0;
+  return (beforeZero + reading) * multiplier;
+};
 
 /** What a reading counts. It may hold one run's picks, or more if readings were missed. */
 export const countDialReading = (
-  { reading, at }: DialReading,
+  own: DialReading,
   previous: DialReading | null,
   { multiplier, runLength = DAY }: Dial,
 ) => {
   if (!previous) return { picks: 0, baseline: true };
-  const picks = picksFromDial(reading, previous.reading, multiplier);
-  if (picks > mostPicksIn(clamp(at - previous.at, runLength, MAX_WRITE_AGE))) {
+  const picks = picksFromDial(own, previous.reading, multiplier);
+  if (picks > mostPicksIn(clamp(own.at - previous.at, runLength, MAX_WRITE_AGE))) {
     throw fieldRefusal('count_too_high', 'reading');
   }
   return { picks, baseline: false };
@@ -87,7 +99,8 @@ export const placeDialReading = <Stored extends DialReading>(
   dial: Dial,
 ) => {
   const { previous, next } = neighboursOf(readings, added);
-  if (drops(previous, added) && !added.counterReset) throw fieldRefusal('reading_lower', 'reading');
+  if (drops(previous, added) && !added.counterReset && !added.rolledOver)
+    throw fieldRefusal('reading_lower', 'reading');
   if (drops(added, next) && !drops(previous, next)) {
     throw fieldRefusal('reading_above_next', 'reading');
   }

@@ -35,6 +35,9 @@ export const floor = {
   longestStops: 'Longest stops',
   noneStopped: 'No loom is stopped',
   dayOff: 'Day off: {{label}}',
+  startNew: 'Start {{total}} new looms',
+  startNewMessage: 'They count as running from the start of this shift.',
+  startThem: 'Start them',
 };
 
 export const myLooms = {
@@ -126,4 +129,5 @@ export const alerts = {
     quality: 'Quality issues',
     offline: 'Offline looms',
   },
+  length: 'How long',
 };

@@ -95,6 +95,15 @@ export const production = {
   outsideRun: 'That time is not in this shift',
   countedAt: 'Counted at (optional)',
   countedAtHint: 'Empty means now, or the end of a shift that is over.',
+  belowPrevious: 'Lower than the previous reading',
+  rollOverTitle: 'Did the counter go past {{value}}?',
+  rollOverConfirm: 'Yes, it went round',
+  rollOverDeny: 'No',
+  tooFastMessage:
+    '{{amount}} is more than {{code}} can have woven since {{time}}. It is added to what was counted until then.',
+  onlySince: 'Enter only what it wove since {{time}}.',
+  panelFrom: 'Its panel can be copied from {{time}}.',
+  next: 'Next {{value}}',
 };
 
 export const shiftEnd = {
@@ -123,7 +132,7 @@ export const entries = {
   changeWaiting: 'A change is waiting to be sent',
   voided: 'Voided by {{name}}, {{time}}: {{note}}',
   void: 'Void',
-  voidHint: 'It stays in the list, struck through, and leaves every total.',
+  voidHint: 'It stays in the list, struck through, and no longer counts.',
   why: 'Why is it wrong?',
   noCounts: 'No counts entered',
   noCountsHint: 'Use Log production to enter one.',

@@ -88,7 +88,7 @@ export const checks = {
     over_capacity:
       '{{amount}} is {{percent}} of what it can weave. A count may be doubled, or its rated speed too low.',
     picks_while_stopped:
-      'It has {{amount}}, but was never running. A stop may not have been ended.',
+      'In {{period}} it wove more than its stops leave time for. A stop may have ended earlier.',
     covers_other_operator:
       'An operator’s own count covers {{period}}, part of which was a colleague’s. To share it, void it and enter it yourself.',
     unknown_end: 'Nobody said when this stop ended, so it counts as {{period}}.',
@@ -163,7 +163,7 @@ export const earnings = {
     adjustment: 'Advance, deduction or bonus changed',
   },
   byShift: 'By shift',
-  byShiftHint: 'Each is rounded alone. The total is what is paid.',
+  byShiftHint: 'Weaving only, with each shift rounded alone.',
   close: 'Close the period',
   closeAt: 'Close at {{amount}}',
   closeMessage:
@@ -187,7 +187,7 @@ export const brief = {
   title: 'Shift brief',
   handover: 'Handover note',
   yourNote: 'Your note for the next shift',
-  usual_one: 'Last {{count}}: {{value}}',
+  usual_one: 'Last time: {{value}}',
   usual_other: 'Mean of last {{count}}: {{value}}',
   worst: 'Lost the most metres',
   noStops: 'No stops logged',

@@ -2,7 +2,8 @@ export const settings = {
   title: 'Settings',
   people: 'People and time',
   machines: 'Machines',
-  readOnly: 'You can assign looms. Only a manager can change the other settings.',
+  readOnly:
+    'You can assign looms, let operators in and share a device. Only a manager can change the rest.',
   name: 'Name',
   retire: 'Retire',
   retired: 'Retired',
@@ -176,7 +177,7 @@ export const alertRules = {
   breakdownHint: 'When off, it waits like any other stop.',
   escalateMinutes: 'Tell managers only after (minutes)',
   escalateHint:
-    'They hear only of alerts that nobody has taken, or that nobody else would hear. Empty: of all, at once.',
+    'They hear only of alerts that nobody has taken, or that nobody else would hear. Leave it empty, and they hear of all at once.',
   summaryOffline: 'Silent {{offlineMinutes}} min',
 };
 

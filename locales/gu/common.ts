@@ -2,7 +2,7 @@ export const common = {
   appName: 'Weftwatch',
   back: 'પાછા',
   close: 'બંધ કરો',
-  cancel: 'રદ કરો',
+  cancel: 'રહેવા દો',
   save: 'સેવ કરો',
   apply: 'લાગુ કરો',
   edit: 'બદલો',

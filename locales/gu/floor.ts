@@ -35,6 +35,9 @@ export const floor = {
   longestStops: 'સૌથી લાંબી રુકાવટો',
   noneStopped: 'કોઈ લૂમ બંધ નથી',
   dayOff: 'રજા: {{label}}',
+  startNew: '{{total}} નવી લૂમ ચાલુ કરો',
+  startNewMessage: 'તે આ પાળીની શરૂઆતથી ચાલુ ગણાશે.',
+  startThem: 'ચાલુ કરો',
 };
 
 export const myLooms = {
@@ -125,4 +128,5 @@ export const alerts = {
     quality: 'ક્વોલિટીની સમસ્યાઓ',
     offline: 'ઑફલાઇન લૂમ',
   },
+  length: 'કેટલો સમય',
 };

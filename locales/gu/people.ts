@@ -169,7 +169,7 @@ export const devices = {
 export const rotation = {
   title: 'ટુકડીઓની અદલાબદલી',
   hint: 'ઑપરેટરોનાં લૂમ એ જ રહે છે, પાળી બદલાય છે.',
-  next: 'આગલી અદલાબદલી: {{day}}',
+  next: 'પછીની અદલાબદલી: {{day}}',
   direction: 'દરેક ટુકડી જશે',
   forward: 'પછીની પાળીમાં',
   backward: 'પહેલાંની પાળીમાં',

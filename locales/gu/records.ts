@@ -94,6 +94,15 @@ export const production = {
   outsideRun: 'આ સમય આ પાળીમાં નથી',
   countedAt: 'ગણતરીનો સમય (જરૂરી નથી)',
   countedAtHint: 'ખાલી રાખો તો અત્યારનો સમય, અથવા પૂરી થયેલી પાળીનો અંત ગણાય છે.',
+  belowPrevious: 'પાછલા રીડિંગથી ઓછું',
+  rollOverTitle: 'શું કાઉન્ટર {{value}} વટાવી ગયું?',
+  rollOverConfirm: 'હા, ફરીને પાછું શરૂ થયું',
+  rollOverDeny: 'ના',
+  tooFastMessage:
+    '{{code}} {{time}} થી અત્યાર સુધીમાં {{amount}} વણી ન શકે. આ ત્યાં સુધીની ગણતરીમાં ઉમેરાશે.',
+  onlySince: 'ફક્ત {{time}} પછી વણાયેલું જ લખો.',
+  panelFrom: 'તેની પેનલ {{time}} થી ઉતારી શકાશે.',
+  next: 'પછીનું {{value}}',
 };
 
 export const shiftEnd = {
@@ -196,7 +205,7 @@ export const outbox = {
     voidStyleChange: 'સેટઅપ રદ કરો',
     take: 'ખરાબી જોવી',
     repair: 'મરામત',
-    handoverNote: 'આગલી પાળી માટે નોંધ',
+    handoverNote: 'પછીની પાળી માટે નોંધ',
   },
   waitingForAnswer: 'મોકલી, જવાબની રાહ',
   someone: 'અગાઉના વપરાશકર્તા',

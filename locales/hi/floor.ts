@@ -35,6 +35,9 @@ export const floor = {
   longestStops: 'सबसे लंबी रुकावटें',
   noneStopped: 'कोई लूम रुका नहीं है',
   dayOff: 'छुट्टी: {{label}}',
+  startNew: '{{total}} नए लूम चालू करें',
+  startNewMessage: 'वे इस शिफ़्ट की शुरुआत से चालू गिने जाएँगे।',
+  startThem: 'चालू करें',
 };
 
 export const myLooms = {
@@ -125,4 +128,5 @@ export const alerts = {
     quality: 'क्वालिटी की समस्याएँ',
     offline: 'ऑफ़लाइन लूम',
   },
+  length: 'कितनी देर',
 };

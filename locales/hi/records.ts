@@ -94,6 +94,14 @@ export const production = {
   outsideRun: 'यह समय इस शिफ़्ट में नहीं है',
   countedAt: 'गिनती का समय (ज़रूरी नहीं)',
   countedAtHint: 'खाली छोड़ने पर अभी का समय, या बीत चुकी शिफ़्ट का अंत माना जाता है।',
+  belowPrevious: 'पिछली रीडिंग से कम',
+  rollOverTitle: 'क्या काउंटर {{value}} पार कर गया?',
+  rollOverConfirm: 'हाँ, घूमकर फिर शुरू हुआ',
+  rollOverDeny: 'नहीं',
+  tooFastMessage: '{{code}} {{time}} से अब तक {{amount}} नहीं बुन सकता। यह तब तक की गिनती में जुड़ेगा।',
+  onlySince: 'सिर्फ़ {{time}} के बाद का बुना हुआ डालें।',
+  panelFrom: 'इसका पैनल {{time}} से उतारा जा सकेगा।',
+  next: 'अगली {{value}}',
 };
 
 export const shiftEnd = {

@@ -66,7 +66,7 @@ const recount = (before: RunCount, entered: Counts, readings: DialReadings, mult
     const place = readings.findIndex(({ id }) => id === count.id);
     const [previous, own] = [readings[place - 1], readings[place]];
     return own
-      ? { ...count, picks: previous ? picksFromDial(own.reading, previous.reading, multiplier) : 0 }
+      ? { ...count, picks: previous ? picksFromDial(own, previous.reading, multiplier) : 0 }
       : count;
   });
   return {
@@ -146,8 +146,8 @@ export const withCount = (
   const at = toIso(standsAt);
   const own = { id, at, ...amountOfCount(body, tile.picksPerMetre) };
   const counts = sortBy([...before.counts, own], ['at']);
-  const { reading } = body;
-  const added = reading === undefined ? [] : [{ id, at, opensRun, madeAt, reading }];
+  const { reading, rolledOver } = body;
+  const added = reading === undefined ? [] : [{ id, at, opensRun, madeAt, reading, rolledOver }];
   const readings = sortBy([...(tile.byHand?.dialReadings ?? []), ...added], [...READING_ORDER]);
 
   return withCounts(

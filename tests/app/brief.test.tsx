@@ -78,3 +78,31 @@ it('Loom detail steps back to the shift before', async () => {
 
   expect(await shown('Picks: 216,000')).toBeOnTheScreen();
 });
+
+it('a note that is written just after the bell can be on the shift under way', async () => {
+  const { supervisor, shifts } = await aWorkingMill(server);
+  server.setTime(at('14:20'));
+  await openAs(server, supervisor);
+
+  await tap('Actions', 'Handover note', 'B, under way');
+  await fill({ 'Your note for the next shift': 'Yarn is short' });
+  await tap('Save');
+
+  await waitFor(async () =>
+    expect((await ok(supervisor.get('/floor/plan'))).handoverNotes).toMatchObject([
+      { shiftId: shifts.B.id },
+    ]),
+  );
+});
+
+it('the brief says when a count of its shift is doubtful', async () => {
+  const { manager, loom } = await aWorkingMill(server);
+  server.setTime(at('13:55'));
+  await ok(manager.count(loom, 500_000));
+  server.setTime(at('14:20'));
+  await openAs(server, manager);
+
+  await tap('Reports', 'Shift brief');
+
+  expect(await shown('1 figure is still doubtful')).toBeOnTheScreen();
+});

@@ -165,7 +165,7 @@ describe('a count', () => {
     }
     await openAs(server, manager);
     await openRecords('12,700 picks', 'Correct');
-    await shown('Previous reading 100000 (×1)');
+    await shown('Previous reading 100000 (×1) · Next 154000');
 
     await fill({ 'Counter reading': '127000' });
     await tap('Save');
@@ -284,7 +284,7 @@ it('corrects a hall stop on all of its looms', async () => {
 
   await openRecords('Stoppages', /^06:00–06:50/, 'Correct on all its looms');
   await fill({ Until: '605' });
-  await tap('Stop all looms');
+  await tap('Save');
 
   await reportBecomes(mill, { downtimeMinutes: 10 });
 });

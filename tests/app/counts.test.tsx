@@ -237,3 +237,60 @@ describe('To check', () => {
     expect(await shown('Nothing to check')).toBeOnTheScreen();
   });
 });
+
+it('a count from a loom’s past shift is for that shift', async () => {
+  const { manager, shifts, storedCounts } = await aWorkingMill(server);
+  server.setTime(at('21:00'));
+  await openAs(server, manager);
+
+  await tap(tile('L01'), 'Previous', 'Log production');
+  await fill({ 'Picks woven': '200000' });
+  await tap('Save');
+
+  await waitFor(async () => expect(await storedCounts()).toMatchObject([{ shiftId: shifts.A.id }]));
+});
+
+it('a shift’s total that is typed after an early count is questioned', async () => {
+  const { operator, supervisor, loom } = await aWorkingMill(server);
+  server.setTime(at('13:30'));
+  await ok(supervisor.count(loom, 130_000));
+  server.setTime(at('13:58'));
+  await openAs(server, operator);
+
+  await logPicks('135000');
+
+  expect(
+    await shown(/^135,000 picks is more than L01 can have woven since 13:30/),
+  ).toBeOnTheScreen();
+});
+
+describe('a reading just after the end of a counter', () => {
+  it.each([
+    [['Yes, it went round'], 25_000],
+    [['No', 'Yes, it was reset'], 15_000],
+  ])('with the answers %j counts %i picks', async (answers, picks) => {
+    const mill = await aWorkingMill(server);
+    const { manager, loom } = mill;
+    await ok(manager.patch(`/looms/${loom.id}`, { counterMultiplier: 100 }));
+    await ok(manager.write('/production', { loomId: loom.id, reading: 99_900 }));
+    server.setTime(at('08:00'));
+    await openAs(server, mill.operator);
+
+    await logPicks('150');
+    await tap(...answers);
+
+    await storedPicks(mill, picks);
+  });
+});
+
+it('a stop that nobody ended goes to To check with the count that it has no time for', async () => {
+  const { manager, loom } = await aWorkingMill(server);
+  await ok(manager.startStoppage(loom));
+  server.setTime(at('13:55'));
+  await ok(manager.count(loom, 230_000));
+  await openAs(server, manager);
+
+  await tap('Actions', 'To check');
+
+  expect(await shown('L01 · Picks while stopped')).toBeOnTheScreen();
+});

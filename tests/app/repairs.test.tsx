@@ -92,3 +92,20 @@ describe('a breakdown', () => {
     expect(await shown('Came in 6 min · Repaired in 8 min')).toBeOnTheScreen();
   });
 });
+
+it('a fitter takes a whole hall’s breakdown in one tap', async () => {
+  const { manager, operator, reason, addLoom } = await aWorkingMill(server);
+  await ok(manager.start(await addLoom('L02')));
+  await ok(manager.patch(`/members/${operator.userId}`, { fitter: true }));
+  await ok(manager.write('/floor-stops', { reasonId: reason.id, kind: 'breakdown' }));
+  await openAs(server, operator);
+
+  await tap(/^Alerts/, /^2 looms broken down/, 'I’m on it');
+
+  await waitFor(async () =>
+    expect((await manager.floor()).looms.map(({ fitterName }) => fitterName)).toEqual([
+      'Test Operator',
+      'Test Operator',
+    ]),
+  );
+});

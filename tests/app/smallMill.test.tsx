@@ -54,3 +54,13 @@ describe.each([
     expect(await shown(words)).toBeOnTheScreen();
   });
 });
+
+it('new looms are started all at once', async () => {
+  const { manager, addLooms } = await server.aMill();
+  await addLooms(11);
+  await openAs(server, manager);
+
+  await tap('Actions', 'Start 12 new looms', 'Start them');
+
+  expect(await shown('Running 12')).toBeOnTheScreen();
+});

@@ -117,8 +117,8 @@ describe('“Save and next” on a beam', () => {
     await openAs(server, mill.supervisor);
     await tap(tile('L01'), 'Load a beam', 'Earlier');
     await fill({ 'Warp lot': 'Lot 7', Time: '630' });
-    await tap('Save and next');
-    await shown(/^Skip L02/);
+    await tap('Save and go to the next loom');
+    await gone('Save and go to the next loom');
     return { ...mill, next };
   };
 

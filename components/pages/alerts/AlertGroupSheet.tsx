@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { describeAlert, describeAlerts } from '@weftwatch/domain/alerts/wording';
+import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
@@ -8,7 +9,10 @@ import { ListRow } from '@/components/common/ListRow';
 import { Sheet } from '@/components/common/Sheet';
 import { SideBySide } from '@/components/common/SideBySide';
 import { Tag } from '@/components/common/Tag';
+import { useLoomActions } from '@/components/pages/loomDetail/useLoomActions';
+import { selectLooms } from '@/services/floor/selectors';
 import { currentLanguage } from '@/services/language';
+import { useAppSelector } from '@/services/redux/hooks';
 
 import { stateTones } from './alertLooks';
 import type { AlertGroup } from './groupAlerts';
@@ -22,7 +26,17 @@ interface AlertGroupSheetProps {
 export const AlertGroupSheet = ({ group, onClose }: AlertGroupSheetProps) => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const moves = useAlertMoves(group.lead, group.id);
+  const { actionsFor } = useLoomActions({ glove: false });
+  const stoppageIds = new Set(group.alerts.map(({ stoppageId }) => stoppageId));
+  const takes = useAppSelector(selectLooms)
+    .filter(({ openStoppageId }) => openStoppageId && stoppageIds.has(openStoppageId))
+    .flatMap((loom) => actionsFor(loom).take || []);
+  const takeAll = takes.length > 0 && {
+    name: 'take',
+    label: t('repairs.take'),
+    onPress: () => Promise.all(takes.map(({ onPress }) => onPress())),
+  };
+  const moves = compact([takeAll, ...useAlertMoves(group.lead, group.id)]);
 
   const open = (alertId: string) => {
     onClose();

@@ -61,7 +61,7 @@ export const AlertView = ({ alert }: AlertViewProps) => {
         {!!alert.note && <Pair label={t('alerts.note')} value={alert.note} />}
         {alert.type !== 'quality' && (alert.endedAt || loom?.status !== 'running') && (
           <Pair
-            label={t('assignments.lasts')}
+            label={t('alerts.length')}
             value={describeLength({ startAt: alert.startedAt, endAt: alert.endedAt }, now)}
           />
         )}

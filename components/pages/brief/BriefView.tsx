@@ -75,10 +75,10 @@ export const BriefView = ({ brief, onStep }: BriefViewProps) => {
                 ))}
               </FigureGrid>
             </Card>
-            {words.missing && (
+            {words.doubts && (
               <Notice
                 tone="warning"
-                message={words.missing}
+                message={words.doubts}
                 action={{ label: t('checks.title'), onPress: () => navigate('ToCheck') }}
               />
             )}

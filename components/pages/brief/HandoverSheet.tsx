@@ -1,7 +1,7 @@
 import { newHandoverNoteSchema } from '@weftwatch/domain/contracts/handoverNotes';
 import { MAX_HANDOVER_LENGTH } from '@weftwatch/domain/limits';
 import { Refusal } from '@weftwatch/domain/refusal';
-import { partition } from 'es-toolkit';
+import { compact, partition } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +9,7 @@ import { FormField } from '@/components/common/FormField';
 import { FormSheet } from '@/components/layout/FormSheet';
 import { useSaveForm } from '@/components/layout/useSaveForm';
 import { toastSaved } from '@/components/pages/outbox/toastSaved';
+import { RunChoice } from '@/components/pages/production/RunChoice';
 import { isSameRun, toFloorRun } from '@/services/floor/runs';
 import { selectCurrentRun, selectEndedRun, selectQueue } from '@/services/floor/selectors';
 import type { WriteOf } from '@/services/outbox/writes';
@@ -24,14 +25,15 @@ interface HandoverSheetProps {
   onClose: () => void;
 }
 
-/** Shows the notes of the others, and takes one's own. For an hour after the bell, it is on the run that ended. */
+/** Shows the notes of the others, and takes one's own. For an hour after the bell, it asks which run is meant. */
 export const HandoverSheet = ({ queued, onClose }: HandoverSheetProps) => {
   const { t } = useTranslation();
   const write = useFloorWrite(queued);
   const userId = useMember()?.userId;
   const plan = usePlan();
-  const latest = useAppSelector((state) => selectEndedRun(state) ?? selectCurrentRun(state));
-  const [run] = useState(latest ?? (plan?.lastEndedRun && toFloorRun(plan.lastEndedRun)));
+  const runs = compact([useAppSelector(selectEndedRun), useAppSelector(selectCurrentRun)]);
+  const [first] = useState(runs[0] ?? (plan?.lastEndedRun && toFloorRun(plan.lastEndedRun)));
+  const [run, setRun] = useState(first);
 
   const [[own], others] = partition(
     plan?.handoverNotes ?? [],
@@ -48,7 +50,7 @@ export const HandoverSheet = ({ queued, onClose }: HandoverSheetProps) => {
       const named = queued?.body ?? run;
       if (!named) throw new Refusal('no_shift_running');
       const { shiftId, date } = named;
-      if (queued || changed.text !== undefined)
+      if (queued || changed.text !== undefined || run !== first)
         toastSaved(
           await write({
             kind: 'handoverNote',
@@ -63,6 +65,7 @@ export const HandoverSheet = ({ queued, onClose }: HandoverSheetProps) => {
   return (
     <FormSheet title={t('brief.handover')} form={form} onClose={onClose}>
       <HandoverNotes notes={others} />
+      {run && !queued && <RunChoice runs={runs} value={run} onChange={setRun} />}
       <FormField
         multiline
         counter

@@ -13,7 +13,7 @@ export const briefHtml = (words: BriefWords, factoryName: string, printedAt: str
     factoryName,
     html`${printedHeader(joinFacts(factoryName, printedAt), joinFacts(i18n.t('brief.title'), words.title), words.hours)}
     ${printedFigures(words.figures)}
-    ${compact([words.missing, ...words.notes]).map((notice) => html`<p class="notice note">${notice}</p>`)}
+    ${compact([words.doubts, ...words.notes]).map((notice) => html`<p class="notice note">${notice}</p>`)}
     ${[words.worst, words.breakdowns, words.beams].map(({ title, rows }) =>
       table(title, rows, [
         { head: '', cell: (row) => row.title, isWords: true },

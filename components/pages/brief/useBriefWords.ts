@@ -48,9 +48,11 @@ export const useBriefWords = (brief: Brief) => {
         hint: usual ? against(formatPercent(usual.efficiencyPct)) : undefined,
       },
     ],
-    missing:
+    doubts: joinFacts(
       missingCounts.length > 0 &&
-      `${t('reports.missingCounts', { count: missingCounts.length })} ${missingCodes}`,
+        `${t('reports.missingCounts', { count: missingCounts.length })} ${missingCodes}`,
+      brief.otherDoubts > 0 && t('checks.count', { count: brief.otherDoubts }),
+    ),
     notes: brief.notes.map(({ by, text }) => `${by.name}: ${text}`),
     worst: listOf(
       t('brief.worst'),

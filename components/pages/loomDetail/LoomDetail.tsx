@@ -31,7 +31,7 @@ export const LoomDetail = (opened: Routes['LoomDetail']) => {
   const { navigate } = useNavigation();
   const isSupervisor = usePermission(canSupervise);
   const hasStyles = useStyles().length > 0;
-  const { actionsFor, sheet } = useLoomActions({ glove: !isSupervisor });
+  const { actionsFor, sheet } = useLoomActions({ glove: !isSupervisor, pastRun });
   const query = useLoomDetailQuery({ id: loomId, ...pastRun });
   const detail = query.currentData;
   const loom = useAnyLoom(loomId);

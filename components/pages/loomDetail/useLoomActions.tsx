@@ -1,3 +1,5 @@
+import type { RunName } from '@weftwatch/domain/contracts/shifts';
+import { canSupervise } from '@weftwatch/domain/permissions';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,9 +10,10 @@ import { QualitySheet } from '@/components/pages/quality/QualitySheet';
 import { ReasonSheet } from '@/components/pages/stoppages/ReasonSheet';
 import { StartStoppageSheet } from '@/components/pages/stoppages/StartStoppageSheet';
 import { useLoom } from '@/services/floor/hooks';
+import { isSameRun } from '@/services/floor/runs';
 import type { LoomView } from '@/services/floor/selectors';
 import { useAccess } from '@/services/floor/useAccess';
-import { useMember } from '@/services/redux/hooks';
+import { useMember, usePermission } from '@/services/redux/hooks';
 
 import { BeamWalk } from '../beams/BeamWalk';
 import { RepairSheet } from '../repairs/RepairSheet';
@@ -37,10 +40,14 @@ export type LoomActions = Partial<
   >
 >;
 
-/** The actions that the member may take on a loom now, and the sheet that one of them opened. */
-export const useLoomActions = ({ glove }: { glove: boolean }) => {
+/**
+ * The actions that the member may take on a loom now, and the sheet that one of them opened.
+ * While a screen shows a `pastRun`, a count is for that one.
+ */
+export const useLoomActions = ({ glove, pastRun }: { glove: boolean; pastRun?: RunName }) => {
   const { t } = useTranslation();
-  const { canWrite, canCount, startedStopOn } = useAccess();
+  const { canWrite, canCount, runsToCount, startedStopOn } = useAccess();
+  const isSupervisor = usePermission(canSupervise);
   const write = useQuickWrite();
   const isFitter = useMember()?.fitter;
   const [opened, setOpened] = useState<Opened | null>(null);
@@ -49,8 +56,11 @@ export const useLoomActions = ({ glove }: { glove: boolean }) => {
   const actionsFor = (loom: LoomView): LoomActions => {
     const { id: loomId, baseStatus, openStoppageId: stoppageId } = loom;
     const open = (sheet: keyof typeof sheets) => () => setOpened({ loomId, sheet });
+    const takesRun =
+      !pastRun || isSupervisor || runsToCount(loom).some((run) => isSameRun(run, pastRun));
     const count =
       canCount(loom) &&
+      takesRun &&
       ({ icon: 'counter', label: t('production.title'), onPress: open('count') } as const);
     const repairs: LoomActions =
       isFitter && stoppageId && baseStatus === 'breakdown'
@@ -120,6 +130,8 @@ export const useLoomActions = ({ glove }: { glove: boolean }) => {
           onClose={onClose}
         />
       );
+    if (opened.sheet === 'count')
+      return <CountSheet loom={openedLoom} glove={glove} run={pastRun} onClose={onClose} />;
     const OpenSheet = sheets[opened.sheet];
     return <OpenSheet loom={openedLoom} glove={glove} onClose={onClose} />;
   };

@@ -65,7 +65,9 @@ export const readPeriod = (
     if (isAhead(at, initial.at)) return { field: 'from', message: i18n.t('stoppages.notYet') };
     if (!endAt)
       return values.until.trim() ? { field: 'until', message: problem('bad_clock_time') } : null;
-    if (endAt <= at) return { field: 'until', message: i18n.t('refusals.end_before_start') };
+    // An end that is earlier in the day falls on the next one, unless that is still to come.
+    if (endAt <= at || (untilDate > dateOf(now) && !values.untilDate))
+      return { field: 'until', message: i18n.t('refusals.end_before_start') };
     return isAhead(endAt, initial.endAt)
       ? { field: 'until', message: i18n.t('stoppages.notYet') }
       : null;

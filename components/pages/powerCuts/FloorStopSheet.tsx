@@ -47,14 +47,18 @@ export const FloorStopSheet = ({
     onClose();
   };
 
+  const words = {
+    title: t(hasHalls ? 'powerCuts.title' : 'powerCuts.allLooms'),
+    subtitle: t(hasHalls ? 'powerCuts.hint' : 'powerCuts.allLoomsHint'),
+    saveLabel:
+      hall === null ? t('powerCuts.allLooms') : t('powerCuts.stopHall', { hall: hallName(hall) }),
+  };
+
   if (result) return <FloorStopResultSheet result={result} onClose={onClose} />;
   return (
     <StoppageSheet
-      title={t(hasHalls ? 'powerCuts.title' : 'powerCuts.allLooms')}
-      subtitle={t(hasHalls ? 'powerCuts.hint' : 'powerCuts.allLoomsHint')}
-      saveLabel={
-        hall === null ? t('powerCuts.allLooms') : t('powerCuts.stopHall', { hall: hallName(hall) })
-      }
+      {...words}
+      {...(original && { title: t('entries.correctStoppage'), saveLabel: t('common.save') })}
       initial={original ? toCorrect(original) : { ...queued?.body, at: queued?.at }}
       onSave={stop}
       onClose={onClose}

@@ -13,6 +13,7 @@ import type { CountBasis } from './countBasis';
 import { describePrevious } from './countWords';
 import { PanelReadouts } from './PanelReadouts';
 import { describeComingShares, reviewCount } from './reviewCount';
+import { useCountHint } from './useCountHint';
 
 interface AmountEntryProps {
   control: Control<Typed, unknown, Amount>;
@@ -42,7 +43,8 @@ export const AmountEntry = ({
   const typed = useWatch({ control }) as Typed;
   const amount = amountSchemas[unit].safeParse(typed).data;
   const review = amount && reviewCount(loom, amount, basis);
-  const hint = review?.summary ?? t(`production.hint.${unit}`);
+  const hintFor = useCountHint();
+  const hint = review?.summary ?? hintFor(loom, basis, unit) ?? t(`production.hint.${unit}`);
   const isShared = !isOwn || unit === 'reading' || unit === 'panel';
   const shares =
     isShared && basis && !!review?.picks && describeComingShares(review.picks, basis, unit);

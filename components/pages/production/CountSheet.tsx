@@ -15,8 +15,9 @@ import { FormSheet } from '@/components/layout/FormSheet';
 import { useSaveForm } from '@/components/layout/useSaveForm';
 import { toastSaved } from '@/components/pages/outbox/toastSaved';
 import { isSameRun, runKey } from '@/services/floor/runs';
+import { selectRuns } from '@/services/floor/selectors';
 import { useFactoryTime } from '@/services/floor/useFactoryTime';
-import { usePermission } from '@/services/redux/hooks';
+import { useAppSelector, usePermission } from '@/services/redux/hooks';
 import { useRuntime } from '@/services/useRuntime';
 import { timeInput } from '@/utils/typedFields';
 import { describeDay, joinFacts } from '@/utils/words';
@@ -78,6 +79,7 @@ export const CountSheet = ({
     return { shiftId, date };
   });
   const recent = recentRuns.find((other) => isSameRun(other, run));
+  const shiftName = useAppSelector(selectRuns).find(({ shiftId }) => shiftId === run.shiftId)?.name;
   const canNameAnyRun = isSupervisor && !givenRun;
   const [isNaming, setIsNaming] = useState(canNameAnyRun && !recent && !original);
 
@@ -133,7 +135,7 @@ export const CountSheet = ({
     <>
       <FormSheet
         title={t(original ? 'entries.correctCount' : 'production.title')}
-        subtitle={joinFacts(loom.code, recent?.name ?? describeDay(run.date))}
+        subtitle={joinFacts(loom.code, shiftName, !recent && describeDay(run.date))}
         form={nextField ? { ...form, submit: async () => setField(nextField) } : form}
         alsoDirty={time.isDirty}
         saveLabel={nextField ? t('common.next') : undefined}

@@ -19,7 +19,7 @@ import { typedDecimal, typedWhole } from '@/utils/typedFields';
 export type Unit = 'picks' | 'metres' | 'reading' | 'panel';
 export type Amount = Pick<
   NewCount,
-  'picks' | 'metres' | 'reading' | 'runMinutes' | 'stops' | 'picksPerMin'
+  'picks' | 'metres' | 'reading' | 'rolledOver' | 'runMinutes' | 'stops' | 'picksPerMin'
 >;
 
 /** What was typed for a count. A panel has the last three, and any other unit the first. */

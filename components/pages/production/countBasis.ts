@@ -4,7 +4,7 @@ import { dialStepOf, takesAmountAt, type DialReading } from '@weftwatch/domain/d
 import type { OperatorPeriod } from '@weftwatch/domain/operatorPeriods';
 import { parseSpan, type Span } from '@weftwatch/domain/spans';
 import { MINUTE } from '@weftwatch/domain/time';
-import { clamp, partition, pick, sumBy } from 'es-toolkit';
+import { clamp, compact, partition, pick, sumBy } from 'es-toolkit';
 
 import { placeOfCount } from '@/services/floor/predictCounts';
 import type { FloorRun } from '@/services/floor/runs';
@@ -28,6 +28,7 @@ export interface CountBasis extends Pick<
   /** The picks in one step of the dial that the loom had then. */
   multiplier: number | null;
   readings: (DialReading & { id: string })[];
+  silentSince: number | null;
   running: Span[];
   operators: (OperatorPeriod & { operatorName: string })[];
 }
@@ -53,6 +54,7 @@ export const basisFromTile = (
   picksPerMetre: loom.picksPerMetre,
   multiplier: dialStepOf(loom),
   readings: parseReadings(loom.byHand?.dialReadings),
+  silentSince: null,
   running: [run],
   operators: run.operatorPeriods[loom.id] ?? [],
 });
@@ -66,6 +68,7 @@ export const basisFromServer = (setting: CountSetting, madeAt: number): CountBas
     madeAt,
     multiplier: setting.counterMultiplier,
     readings: parseReadings(setting.dialReadings),
+    silentSince: setting.silentSince ? Date.parse(setting.silentSince) : null,
     running: setting.running.map(parseSpan),
     operators: setting.operators.map((period) => ({ ...period, ...parseSpan(period) })),
   };
@@ -80,6 +83,13 @@ export const basisWithout = (basis: CountBasis, ids: (string | undefined)[]): Co
     picks: basis.picks - sumBy(replaced, ({ picks }) => picks),
     readings: basis.readings.filter(({ id }) => !ids.includes(id)),
   };
+};
+
+/** From when new picks or metres count: the last count, or a gateway's last pick. `null` for the run's start. */
+export const countedUntil = ({ run, at, counts, silentSince }: CountBasis) => {
+  const times = compact([silentSince, ...counts.map((count) => Date.parse(count.at))]);
+  const earlier = times.filter((time) => run.startAt < time && time < at);
+  return earlier.length > 0 ? Math.max(...earlier) : null;
 };
 
 export const hasClosingCount = (run: Span, { counts }: Pick<RunCount, 'counts'>) =>

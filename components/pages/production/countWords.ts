@@ -25,10 +25,13 @@ export const describeAmount = (amount: Amount) => {
 
 /** For a loom that takes readings: what the new one will be compared with. */
 export const describePrevious = (basis: CountBasis) => {
-  const { previous } = neighboursOf(basis.readings, placeOfReading(basis));
-  return previous
-    ? i18n.t('production.previous', { value: previous.reading, step: basis.multiplier })
-    : i18n.t('production.noPrevious');
+  const { previous, next } = neighboursOf(basis.readings, placeOfReading(basis));
+  return joinFacts(
+    previous
+      ? i18n.t('production.previous', { value: previous.reading, step: basis.multiplier })
+      : i18n.t('production.noPrevious'),
+    next && i18n.t('production.next', { value: next.reading }),
+  );
 };
 
 /** Nothing, unless more than one operator is credited. */

@@ -1,5 +1,10 @@
 import { mostPicksIn } from '@weftwatch/domain/counts';
-import { neighboursOf, placeDialReading, placeOfReading } from '@weftwatch/domain/dialReadings';
+import {
+  lastNumberOf,
+  neighboursOf,
+  placeDialReading,
+  placeOfReading,
+} from '@weftwatch/domain/dialReadings';
 import { capacityOf, impliedPct } from '@weftwatch/domain/efficiency';
 import { piecesOf, sharesOf, spanOfNextCount } from '@weftwatch/domain/figures/layCounts';
 import { shareOut } from '@weftwatch/domain/figures/shareOut';
@@ -25,8 +30,13 @@ const refusalOf = (picks: number, runMinutes: number, run: Span) => {
   return picks > mostPicksIn(lengthOf(run)) ? new Refusal('count_too_high') : undefined;
 };
 
+/** A counter that was within one run's weaving of its last number has more likely gone past it than been reset. */
+const isNearItsEnd = (loom: LoomView, previous: number, { multiplier, run }: CountBasis) =>
+  (lastNumberOf(previous) - previous) * (multiplier ?? 1) <=
+  capacityOf(loom.ratedPicksPerMin, lengthOf(run));
+
 /** What a count says was woven, and what that adds to its run. It throws on an impossible reading. */
-const workOut = (amount: Amount, basis: CountBasis) => {
+const workOut = (loom: LoomView, amount: Amount, basis: CountBasis) => {
   const { reading, runMinutes = 0 } = amount;
   const { readings, run } = basis;
 
@@ -44,10 +54,13 @@ const workOut = (amount: Amount, basis: CountBasis) => {
   }
 
   const place = placeOfReading(basis);
-  const isReset = reading < (neighboursOf(readings, place).previous?.reading ?? 0);
+  const previous = neighboursOf(readings, place).previous?.reading ?? 0;
+  const rolledOver =
+    reading < previous && (amount.rolledOver ?? isNearItsEnd(loom, previous, basis));
+  const isReset = reading < previous && !rolledOver;
   const dial = { multiplier: basis.multiplier ?? 1, runLength: lengthOf(run) };
   const { picks, baseline, next } = placeDialReading(
-    { reading, ...place, counterReset: isReset },
+    { reading, ...place, counterReset: isReset, rolledOver },
     readings,
     dial,
   );
@@ -56,6 +69,7 @@ const workOut = (amount: Amount, basis: CountBasis) => {
     picks,
     baseline,
     isReset,
+    wentPast: rolledOver ? lastNumberOf(previous) : undefined,
     added: next && nextInRun ? picks + next.picks - nextInRun.picks : picks,
   };
 };
@@ -65,6 +79,8 @@ interface Review {
   percent: number | null;
   picks: number;
   isReset: boolean;
+  /** The counter's last number, if the reading is taken to have gone past it. */
+  wentPast?: number;
   questions: Question[];
   refusal?: unknown;
 }
@@ -84,12 +100,12 @@ export const reviewCount = (
     questions: [],
   };
   if (!basis) return unchecked;
-  const [refusal, result] = attempt(() => workOut(amount, basis));
+  const [refusal, result] = attempt(() => workOut(loom, amount, basis));
   if (!result) return { ...unchecked, refusal };
   if (result.baseline)
     return { ...unchecked, summary: joinFacts(unchecked.summary, t('production.baseline')) };
 
-  const { picks, added, isReset } = result;
+  const { picks, added, isReset, wentPast } = result;
   const unit = unitOf(amount);
   // A count wakes a new loom, which then has had capacity since the run began.
   const capacity =
@@ -117,7 +133,10 @@ export const reviewCount = (
   ]);
   const implied = percent !== null && t('production.implies', { percent: formatPercent(percent) });
   return {
-    summary: joinFacts(`${unchecked.summary} = ${equivalent}`, implied),
+    summary: isReset
+      ? joinFacts(unchecked.summary, t('production.belowPrevious'))
+      : joinFacts(`${unchecked.summary} = ${equivalent}`, implied),
+    wentPast,
     percent,
     picks,
     isReset,

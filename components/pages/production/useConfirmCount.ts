@@ -1,13 +1,15 @@
 import type { RunName } from '@weftwatch/domain/contracts/shifts';
+import { isLikely } from '@weftwatch/domain/counts';
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
 import { useQuestion } from '@/components/layout/useQuestion';
 import type { LoomView } from '@/services/floor/selectors';
+import { useFactoryTime } from '@/services/floor/useFactoryTime';
 import type { Draft } from '@/services/outbox/writes';
 
 import type { Amount } from './amounts';
-import { wasJustCounted, type CountBasis } from './countBasis';
+import { countedUntil, wasJustCounted, type CountBasis } from './countBasis';
 import { describeAmount } from './countWords';
 import { reviewCount } from './reviewCount';
 
@@ -24,17 +26,49 @@ interface Count {
 /** `confirm` asks about anything odd in a count. It resolves to its write, or to `null` on a "no". */
 export const useConfirmCount = () => {
   const { t } = useTranslation();
+  const { timeOf } = useFactoryTime();
   const { ask, sheet } = useQuestion();
+
+  /** A "no" leaves the other cause of a lower reading, a reset, to be asked about. */
+  const withRollOver = async (loom: LoomView, typed: Amount, basis: CountBasis | undefined) => {
+    const { wentPast, summary } = reviewCount(loom, typed, basis);
+    if (!wentPast) return typed;
+    const rolledOver = await ask({
+      title: t('production.rollOverTitle', { value: wentPast }),
+      message: summary,
+      confirmLabel: t('production.rollOverConfirm'),
+      cancelLabel: t('production.rollOverDeny'),
+    });
+    return { ...typed, rolledOver };
+  };
+
+  /** A shift's total that is typed after an earlier count can still leave the shift under 100%. */
+  const doubtPace = (loom: LoomView, picks: number, basis: CountBasis) => {
+    const since = countedUntil(basis);
+    return (
+      since !== null &&
+      !isLikely(picks, basis.at - since, loom) && {
+        title: t('production.sureTitle'),
+        message: t('production.tooFastMessage', {
+          amount: describeAmount({ picks }),
+          code: loom.code,
+          time: timeOf(since),
+        }),
+        confirmLabel: t('production.againConfirm'),
+      }
+    );
+  };
 
   const confirm = async ({
     loom,
     run: { shiftId, date },
     basis,
-    amount,
+    amount: typed,
     seenPicks,
     isCorrection,
   }: Count) => {
-    const { questions, isReset, refusal } = reviewCount(loom, amount, basis);
+    const amount = await withRollOver(loom, typed, basis);
+    const { questions, picks, isReset, refusal } = reviewCount(loom, amount, basis);
     if (refusal) throw refusal;
 
     // Only picks and metres add up when entered twice. The server asks about any beyond `seenPicks`.
@@ -50,7 +84,9 @@ export const useConfirmCount = () => {
         }),
         confirmLabel: t('production.againConfirm'),
       };
-    for (const question of compact([again, ...questions])) if (!(await ask(question))) return null;
+    const tooFast = mayBeSecond && questions.length === 0 && doubtPace(loom, picks, basis);
+    for (const question of compact([again || tooFast, ...questions]))
+      if (!(await ask(question))) return null;
 
     const body = {
       ...amount,

@@ -3,6 +3,7 @@ import { efficiencyPct } from '@weftwatch/domain/efficiency';
 import { ListRow } from '@/components/common/ListRow';
 import { Tag } from '@/components/common/Tag';
 import { describeAmount, describePrevious } from '@/components/pages/production/countWords';
+import { useCountHint } from '@/components/pages/production/useCountHint';
 import { tones } from '@/constants/theme';
 import { describeError } from '@/services/api/describeError';
 import { formatPercent } from '@/utils/numbers';
@@ -20,6 +21,7 @@ interface CountRowProps {
 /** A loom with the efficiency that its typed count implies, or else the one that it has. */
 export const CountRow = ({ row, isActive, onPress }: CountRowProps) => {
   const { lastCounted } = useLoomWords();
+  const hintFor = useCountHint();
   const { loom, unit, review, isClosed, isDone, basis, refused } = row;
   if (refused) {
     return (
@@ -35,13 +37,13 @@ export const CountRow = ({ row, isActive, onPress }: CountRowProps) => {
 
   const stored = basis.lastCountAt ? efficiencyPct(basis) : null;
   const percent = review ? review.percent : stored;
-  const impliedTone = percent !== null && percent > 100 ? tones.error : tones.warning;
-  const closedIcon = loom.isWaiting ? 'cloud-upload-outline' : 'check';
+  const impliedTone = percent !== null && percent > 100 ? tones.error : tones.info;
+  const doneIcon = loom.isWaiting ? 'cloud-upload-outline' : 'check';
 
   return (
     <ListRow
       selected={isActive}
-      icon={isClosed ? closedIcon : 'counter'}
+      icon={isDone ? doneIcon : 'counter'}
       iconTone={isClosed ? tones.success : tones.neutral}
       title={loom.code}
       subtitle={
@@ -49,6 +51,7 @@ export const CountRow = ({ row, isActive, onPress }: CountRowProps) => {
           ? describePrevious(basis)
           : joinFacts(basis.picks > 0 && describeAmount({ picks: basis.picks }), lastCounted(basis))
       }
+      warning={isActive ? hintFor(loom, basis, unit) : undefined}
       right={
         percent !== null && (
           <Tag label={formatPercent(percent)} tone={review ? impliedTone : tones.neutral} />

@@ -5,12 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Mark } from '@/components/common/Mark';
 import { Text } from '@/components/common/Text';
+import { useIsShort } from '@/components/common/useIsShort';
 import { languageNames, LanguageSheet } from '@/components/pages/profile/LanguageSheet';
 import { spacing } from '@/constants/theme';
 import { currentLanguage } from '@/services/language';
 
 export const Welcome = () => {
   const { t } = useTranslation();
+  const isShort = useIsShort();
   const [isChoosing, setIsChoosing] = useState(false);
 
   return (
@@ -25,7 +27,7 @@ export const Welcome = () => {
         style={styles.language}
       />
       <View style={styles.brand}>
-        <Mark />
+        {!isShort && <Mark />}
         <Text variant="figure" tone="primary" role="heading">
           {t('common.appName')}
         </Text>

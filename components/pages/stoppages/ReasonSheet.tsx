@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceGrid } from '@/components/common/ChoiceGrid';
+import { Field } from '@/components/common/Field';
 import { Segments } from '@/components/common/Segments';
 import { Sheet } from '@/components/common/Sheet';
 import { useSinglePress } from '@/components/common/useSinglePress';
@@ -84,13 +85,15 @@ export const ReasonSheet = ({
             starter={<StarterButton list="stopReasons" />}
           />
         )}
-        <Segments
-          glove
-          label={t('stoppages.kindLabel')}
-          options={[{ value: null, label: t('stoppages.usualKind') }, ...kindOptions()]}
-          value={chosenKind}
-          onChange={setChosenKind}
-        />
+        <Field label={t('stoppages.kindLabel')}>
+          <Segments
+            glove
+            label={t('stoppages.kindLabel')}
+            options={[{ value: null, label: t('stoppages.usualKind') }, ...kindOptions()]}
+            value={chosenKind}
+            onChange={setChosenKind}
+          />
+        </Field>
         <ChoiceGrid
           label={t('stoppages.reason')}
           options={choices}

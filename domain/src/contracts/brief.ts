@@ -21,6 +21,8 @@ export const briefSchema = summarySchema.extend({
   openBreakdowns: z.array(z.object({ loomId: id, code, since: instant, reason: name.nullable() })),
   beamsDue: z.array(beamSchema),
   missingCounts: z.array(missingCountSchema),
+  /** How many other rows of "To check" concern this run. */
+  otherDoubts: z.number(),
   notes: z.array(handoverNoteSchema),
 });
 export type Brief = z.infer<typeof briefSchema>;

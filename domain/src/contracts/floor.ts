@@ -33,7 +33,14 @@ export type RunCount = z.infer<typeof runCountSchema>;
 
 /** A dial's standing readings in time order, with the one before them and any one after. */
 const dialReadings = z.array(
-  z.object({ id, at: instant, opensRun: flag, madeAt: instant, reading: z.number() }),
+  z.object({
+    id,
+    at: instant,
+    opensRun: flag,
+    madeAt: instant,
+    reading: z.number(),
+    rolledOver: flag.optional(),
+  }),
 );
 
 const span = z.object({ startAt: instant, endAt: instant });
@@ -47,6 +54,8 @@ export const countSettingSchema = runCountSchema.extend({
   counterMultiplier: z.number().nullable(),
   picksPerMetre: z.number(),
   dialReadings,
+  /** While its gateway is silent: the time from which a count stands in for it. */
+  silentSince: instant.nullable(),
   /** When it ran, and will run if its status stays as it is. */
   running: z.array(span),
   operators: z.array(span.extend({ operatorId: id, operatorName: z.string() })),

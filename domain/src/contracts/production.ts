@@ -21,6 +21,8 @@ export const newCountSchema = writeSchema
     reading: reading.optional(),
     /** Confirms a reading below the previous one: the counter went back to zero. */
     counterReset: flag.optional(),
+    /** Confirms it in the other way: the counter went past its last number, such as 99999. */
+    rolledOver: flag.optional(),
     shiftId: id.optional(),
     date: date.optional(),
     /** The run's picks as its author last saw them. If it now has more, the count is refused. */

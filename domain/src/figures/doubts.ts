@@ -1,9 +1,10 @@
 import { compact, sumBy } from 'es-toolkit';
 
 import type { RunCheckKind } from '../contracts/checks';
-import { mostPicksIn } from '../counts';
+import { isLikely, mostPicksIn } from '../counts';
 import { MOST_LIKELY_PCT } from '../limits';
-import { spanAt, totalLength, type Span } from '../spans';
+import { setupAt } from '../setups';
+import { lengthOf, spanAround, spanAt, totalLength, type Span } from '../spans';
 import { runningTimeIn } from '../status/history';
 import { HOUR, MINUTE } from '../time';
 import type { Gap } from './gaps';
@@ -20,6 +21,9 @@ const LONGEST_AFTER_LAST_COUNT = HOUR;
 
 /** An operator's count may reach this far into a colleague's time. */
 const LONGEST_OF_ANOTHER = 10 * MINUTE;
+
+/** The times that people give a stop may be out by this much. */
+const STOP_TIME_LEEWAY = 5 * MINUTE;
 
 /** Something that makes one loom's figures in one run doubtful, and the time that it concerns. */
 export interface Doubt extends Span {
@@ -45,14 +49,28 @@ const doubtAboutGaps = (run: Span, records: RunRecords, { counts, gaps }: RunFig
   ]);
 };
 
-const doubtAboutPicks = (elapsed: Span, { history }: RunRecords, { rows, counts }: RunFigures) => {
+/** The time of the counts and buckets that hold more than the loom could weave between its stops. */
+const wovenWhileStopped = ({ history, setups, buckets }: RunRecords, { counts }: RunFigures) =>
+  [...counts.map(({ span, picks }) => ({ ...span, picks })), ...buckets].filter((woven) => {
+    const setup = setupAt(setups, woven.startAt);
+    const runningMs = totalLength(runningTimeIn(history, woven));
+    return (
+      isLikely(woven.picks, lengthOf(woven), setup) &&
+      !isLikely(woven.picks, runningMs + STOP_TIME_LEEWAY, setup)
+    );
+  });
+
+const doubtAboutPicks = (elapsed: Span, records: RunRecords, figures: RunFigures) => {
+  const { rows, counts } = figures;
   const { picks, capacity } = sumTotals(rows);
   // A gateway also counts the few picks with which a fitter inches a stopped loom.
   const hasWoven = sumBy(counts, addedPicksOf) > 0 || picks > mostPicksIn(MINUTE);
   if (!hasWoven) return [];
-  if (runningTimeIn(history, elapsed).length === 0)
+  if (runningTimeIn(records.history, elapsed).length === 0)
     return [doubtOf('picks_while_stopped', elapsed)];
-  return picks * 100 > capacity * MOST_LIKELY_PCT ? [doubtOf('over_capacity', elapsed)] : [];
+  if (picks * 100 > capacity * MOST_LIKELY_PCT) return [doubtOf('over_capacity', elapsed)];
+  const whileStopped = wovenWhileStopped(records, figures);
+  return whileStopped.length > 0 ? [doubtOf('picks_while_stopped', spanAround(whileStopped))] : [];
 };
 
 const doubtAboutCredit = ({ operatorPeriods }: RunRecords, { counts }: RunFigures) => {

@@ -72,8 +72,10 @@ export const applyStatuses = (
   before: FullHistory,
   readings: readonly TimedReading[],
   newId: () => string,
+  last: Pick<ReadingState, 'status' | 'runningAt'> = { status: null, runningAt: null },
 ): Changes => {
   let history = before;
+  let { status: lastStatus, runningAt } = last;
   const steps: Changes[] = [];
   for (const { at, status, reason } of readings) {
     if (status === null) continue;
@@ -83,12 +85,14 @@ export const applyStatuses = (
         ? reportRunning(history, at)
         : reportStopped(
             history,
-            at,
+            { at, stoodSince: lastStatus === 'running' ? null : runningAt },
             { reasonId: reason?.id ?? null, breakdownAt: isBreakdown ? at : null },
             newId,
           );
     if (hasChanges(changes)) steps.push(changes);
     history = applyChanges(history, changes);
+    lastStatus = status;
+    if (status === 'running') runningAt = at;
   }
   return steps.length > 0 ? withSharedReasons(before, combine(steps)) : {};
 };

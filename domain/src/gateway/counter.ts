@@ -1,12 +1,10 @@
-import { mostPicksIn } from '../counts';
-import { capacityOf } from '../efficiency';
+import { isLikely, mostPicksIn } from '../counts';
 import type { Span } from '../spans';
 import { MINUTE, SECOND } from '../time';
 
 const RESET_AFTER = 30 * SECOND;
 const LONG_GAP = 15 * MINUTE;
 const MAX_WRAP_GAP = 5 * MINUTE;
-const MOST_ABOVE_RATED = 1.5;
 
 /** A counter's value, and when it first appeared: on the gateway's clock, and on ours. */
 export interface CounterValue {
@@ -50,10 +48,6 @@ const timeBetween = (from: CounterValue, to: CounterValue) =>
   Math.max(to.at - from.at, to.heardAt - from.heardAt);
 
 const isPossible = (picks: number, time: number) => picks <= mostPicksIn(time + MINUTE);
-
-/** A stricter limit, for picks that are guessed rather than read. */
-const isLikely = (picks: number, time: number, { ratedPicksPerMin }: CounterSettings) =>
-  picks <= MOST_ABOVE_RATED * capacityOf(ratedPicksPerMin, time);
 
 /** The rise from one value to the next, or `null` if no loom could have woven it. */
 const riseBetween = (

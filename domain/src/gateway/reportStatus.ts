@@ -51,9 +51,21 @@ const withCause = (stoppage: StoppageRecord, { reasonId, breakdownAt }: Cause): 
   };
 };
 
+/**
+ * A person may end a stop before the loom has been started. The wait for that keeps the stop's
+ * reason, and is no second breakdown, whatever code the loom still shows.
+ */
+const asWaitAfter = (ended: StoppageRecord, stoppage: StoppageRecord): StoppageRecord => ({
+  ...stoppage,
+  reported: reportedCauseOf(stoppage),
+  reasonId: ended.reasonId ?? stoppage.reasonId,
+  breakdownAt: ended.breakdownAt === null ? stoppage.breakdownAt : null,
+});
+
+/** If the reading before said stopped too, `stoodSince` is when the loom last reported running. */
 export const reportStopped = (
   history: FullHistory,
-  at: number,
+  { at, stoodSince }: { at: number; stoodSince: number | null },
   cause: Cause,
   newId: () => string,
 ): Changes => {
@@ -90,5 +102,8 @@ export const reportStopped = (
     ...cause,
     ...endOfReportedStop(history, id, at),
   };
-  return { added: [stoppage] };
+  const endedByHand = history.stoppages.find(
+    ({ endAt, endedBy }) => stoodSince !== null && stoodSince < endAt && endAt <= at && !endedBy,
+  );
+  return { added: [endedByHand ? asWaitAfter(endedByHand, stoppage) : stoppage] };
 };

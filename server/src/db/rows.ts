@@ -1,4 +1,5 @@
 import { OPEN, type Span } from '@weftwatch/domain/spans';
+import { Op } from 'sequelize';
 
 export const idsOf = <Id>(records: readonly { id: Id }[]) => records.map(({ id }) => id);
 
@@ -16,6 +17,12 @@ export const groupByLoom = <Row extends { loomId: string }>(rows: readonly Row[]
 export const spanOf = ({ startAt, endAt }: { startAt: Date; endAt: Date | null }): Span => ({
   startAt: startAt.getTime(),
   endAt: endAt?.getTime() ?? OPEN,
+});
+
+/** The condition for rows whose time meets a span. */
+export const overlapping = ({ startAt, endAt }: Span) => ({
+  endAt: { [Op.gt]: new Date(startAt) },
+  startAt: { [Op.lt]: new Date(endAt) },
 });
 
 /** An association that the query included. Sequelize's types cannot tell that it did. */

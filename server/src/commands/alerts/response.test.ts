@@ -290,3 +290,43 @@ describe('with escalation after 10 minutes, a manager', () => {
     expect(await (await aBreakdown({ isHeard: false })).pushesAfter(0)).toBe(1);
   });
 });
+
+it('a loom that is repaired but not yet started has no second breakdown', async () => {
+  const { manager, send, detail } = await aGatewayLoom(backend);
+  await send(reading('06:50', 0), reading('07:00', 5000, 'breakdown'));
+  const { openStoppageId } = await detail();
+  backend.setTime(at('07:15'));
+  await ok(manager.write(`/stoppages/${openStoppageId}/repair`, {}));
+  backend.setTime(at('07:16'));
+
+  await send(reading('07:15:10', 5000, 'breakdown'), reading('07:16', 5000, 'breakdown'));
+
+  expect((await detail()).status).toBe('stopped');
+});
+
+it('two fitters’ repairs keep both parts, and the earlier stands', async () => {
+  const { manager, fitter, breakDown } = await aMillWithAFitter();
+  const path = `/stoppages/${(await breakDown()).id}/repair`;
+  backend.setTime(at('07:30'));
+  await ok(manager.write(path, { part: 'V belt' }));
+
+  const { repair } = await ok(fitter.write(path, { part: 'Clutch', at: at('07:20') }));
+
+  expect(repair).toMatchObject({ part: 'V belt; Clutch', repaired: { by: { name: 'Fitter' } } });
+});
+
+it('a stop that is given a slow reason after its alert does not escalate early', async () => {
+  const { manager, supervisor, loom } = await backend.aMill();
+  await ok(manager.patch('/alert-rules', { escalateMinutes: 10 }));
+  const slow = await ok(manager.post('/stop-reasons', { label: 'Beam change', stopMinutes: 120 }));
+  const [phone] = [await aPhone(manager), await aPhone(supervisor)];
+  const stoppage = await ok(supervisor.startStoppage(loom));
+  backend.passMinutes(5);
+  await backend.runRules();
+  await ok(supervisor.patch(`/stoppages/${stoppage.id}`, { reasonId: slow.id }));
+
+  backend.passMinutes(15);
+  await backend.runRules();
+
+  expect(await titlesTo(phone)).toEqual([]);
+});

@@ -1,6 +1,8 @@
+import { orNotFound } from '@weftwatch/domain/refusal';
 import { isOpen } from '@weftwatch/domain/spans';
 import { applyChanges } from '@weftwatch/domain/status/changes';
 import { baseStatusAt, LATEST } from '@weftwatch/domain/status/history';
+import { MINUTE } from '@weftwatch/domain/time';
 import { compact } from 'es-toolkit';
 import { Op, type WhereOptions } from 'sequelize';
 
@@ -65,10 +67,22 @@ export const updateAlerts = async (context: Context, updates: LoomChanges[]) => 
   await publishAlerts(context, await raiseStoppageAlerts(context, due));
 };
 
+/** A stop that turns out to be a beam change wakes no manager before that reason's own minutes. */
+const putOffEscalation = async ({ transaction }: Context, alert: Alert) => {
+  const { startAt, breakdownAt, reason } = orNotFound(alert.stoppage);
+  if (!alert.escalateAt || breakdownAt || !reason?.stopMinutes) return;
+  const overdueAt = new Date(startAt.getTime() + reason.stopMinutes * MINUTE);
+  if (alert.escalateAt < overdueAt) await alert.update({ escalateAt: overdueAt }, { transaction });
+};
+
 /** An alert shows its stoppage's reason, kind and note, so it changes when they do. */
 export const refreshAlertOf = async (context: Context, stoppageId: string) => {
-  const alert = await Alert.findOne({ ...within(context, { stoppageId }), include: 'stoppage' });
+  const alert = await Alert.findOne({
+    ...within(context, { stoppageId }),
+    include: { association: 'stoppage', include: ['reason'] },
+  });
   if (!alert) return;
+  await putOffEscalation(context, alert);
   if (alert.type === 'breakdown' && !alert.stoppage?.breakdownAt) {
     await alert.update({ type: 'stoppage' }, { transaction: context.transaction });
     // Fitters are sent only breakdowns, so they would not hear that this one has gone.

@@ -38,6 +38,23 @@ describe('a counter reading', () => {
     expect(await read(30, '08:00')).toMatchObject(refused(409, 'reading_lower'));
   });
 
+  it('counts on past the last number after a roll-over', async () => {
+    const { read } = await aDialLoom();
+    await ok(read(99_000, '07:00'));
+
+    expect(await ok(read(1200, '13:00', { rolledOver: true }))).toMatchObject({ picks: 220_000 });
+  });
+
+  it('stays a roll-over when a missed one is entered before it', async () => {
+    const { read, picksByShift } = await aDialLoom();
+    await ok(read(97_000, '07:00'));
+    await ok(read(100, '16:00', { rolledOver: true }));
+
+    await ok(read(99_500, '13:59'));
+
+    expect(await picksByShift()).toEqual([250_000, 60_000]);
+  });
+
   it('counts from zero after a reset', async () => {
     const { read } = await aDialLoom();
     await ok(read(5000, '07:00'));

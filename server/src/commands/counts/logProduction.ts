@@ -21,6 +21,7 @@ import { loadHistory } from '../../queries/looms/loadHistories';
 import { findSetupAt } from '../../queries/looms/loadSetups';
 import { presentEntries } from '../../queries/records/presentEntries';
 import { runById } from '../../queries/schedule/storedRuns';
+import { fitRisesToCount } from '../figures/fitRisesToCounts';
 import { markLoomRunStale } from '../figures/markStale';
 import { saveChanges } from '../history/saveChanges';
 import { publishLooms } from '../notices/publish';
@@ -48,11 +49,21 @@ const decideDialReading = async (
       reading,
       ...placeOfReading({ run, at: countedAt, madeAt: at }),
       counterReset: input.counterReset,
+      rolledOver: input.rolledOver,
     },
     await readingsAround(context, dial, countedAt),
     { multiplier, runLength: lengthOf(run) },
   );
-  return { amount: { ...counted, reading, counterMultiplier: multiplier, counterSeries }, next };
+  return {
+    amount: {
+      ...counted,
+      reading,
+      rolledOver: input.rolledOver,
+      counterMultiplier: multiplier,
+      counterSeries,
+    },
+    next,
+  };
 };
 
 const decideAmount = async (
@@ -163,6 +174,7 @@ export const logProduction = async (context: WriteContext, input: Api.NewCount) 
     await Loom.update({ panelSpeed: panel.picksPerMin }, within(context, { id: loom.id }));
   await saveChanges(context, [{ loom, history, at: run.startAt, changes }]);
   await markLoomRunStale(context, entry);
+  await fitRisesToCount(context, entry);
 
   const loomIds = uniq([loom.id, original?.loomId ?? loom.id]);
   await publishLooms(context, loomIds);

@@ -10,6 +10,7 @@ import { findWokeAt } from '../../queries/looms/findWokeAt';
 import { findLoom } from '../../queries/looms/listLooms';
 import { loadHistory } from '../../queries/looms/loadHistories';
 import { readEntry } from '../../queries/records/presentEntries';
+import { fitRisesToCount } from '../figures/fitRisesToCounts';
 import { markLoomRunStale } from '../figures/markStale';
 import { saveChanges } from '../history/saveChanges';
 import { publishLooms } from '../notices/publish';
@@ -35,6 +36,7 @@ const removeCount = async (context: WriteContext, entry: ProductionEntry, voidin
   if (entry.reading !== null) await recountNextReading(context, entry);
   await entry.update(voiding, { transaction: context.transaction });
   await markLoomRunStale(context, entry);
+  await fitRisesToCount(context, entry);
 
   // It may have been this count that woke the loom.
   const loom = await findLoom(context, entry.loomId);

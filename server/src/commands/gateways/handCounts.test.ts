@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { at, ok } from '../../../test/backend';
+import { at, ok, TODAY } from '../../../test/backend';
 import { backendForFile } from '../../../test/backendForFile';
 import { aGatewayLoom, reading } from '../../../test/readings';
 
@@ -137,4 +137,70 @@ it('takes a count for the time before a running loom was linked', async () => {
   await ok(manager.count(loom, 120_000));
 
   expect((await manager.detail(loom)).picks).toBe(123_000);
+});
+
+describe('an outage across the bell, of which the gateway kept no readings', () => {
+  /** It wove 30,000 picks from 13:00 to the bell, and none in the hour after. */
+  const anOutage = async () => {
+    const mill = await aGatewayLoom(backend);
+    const { manager, loom, shifts, send } = mill;
+    backend.setTime(at('13:00'));
+    await send(reading('13:00', 0));
+    backend.setTime(at('15:00'));
+    return {
+      ...mill,
+      count: (picks) =>
+        ok(manager.count(loom, picks, { shiftId: shifts.A.id, date: TODAY, at: at('14:05') })),
+      comeBack: () => send(reading('15:00', 30_000)),
+      picksByShift: async () => (await manager.report()).shifts.map(({ picks }) => picks),
+    };
+  };
+
+  it('puts the picks where a hand count found them', async () => {
+    const { count, comeBack, picksByShift } = await anOutage();
+    await count(30_000);
+
+    await comeBack();
+
+    expect(await picksByShift()).toEqual([30_000, 0]);
+  });
+
+  it('does the same when the count arrives last', async () => {
+    const { count, comeBack, picksByShift } = await anOutage();
+    await comeBack();
+
+    await count(30_000);
+
+    expect(await picksByShift()).toEqual([30_000, 0]);
+  });
+
+  it('loses nothing to a count that is too low', async () => {
+    const { count, comeBack, picksByShift } = await anOutage();
+    await count(3000);
+
+    await comeBack();
+
+    expect(await picksByShift()).toEqual([15_000, 15_000]);
+  });
+
+  it('lies evenly again once the count is voided', async () => {
+    const { manager, count, comeBack, picksByShift } = await anOutage();
+    const entry = await count(30_000);
+    await comeBack();
+
+    await ok(manager.void('production', entry));
+
+    expect(await picksByShift()).toEqual([15_000, 15_000]);
+  });
+});
+
+it('doubts a stop that an outage kept open while the counter rose', async () => {
+  const { manager, send } = await aGatewayLoom(backend);
+  backend.setTime(at('14:00'));
+
+  await send(reading('06:00', 0), reading('12:00', 180_000, 'stopped'), reading('14:00', 239_000));
+
+  expect(await manager.checks()).toMatchObject([
+    { kind: 'picks_while_stopped', startAt: at('12:00'), endAt: at('14:00') },
+  ]);
 });

@@ -1,14 +1,22 @@
+import { capacityOf } from '@weftwatch/domain/efficiency';
 import { QUARTER } from '@weftwatch/domain/figures/quarters';
 import { applyCounters } from '@weftwatch/domain/gateway/applyReadings';
 import { bucketsOf } from '@weftwatch/domain/gateway/buckets';
-import { spanAround, spanAt } from '@weftwatch/domain/spans';
+import type { Rise } from '@weftwatch/domain/gateway/counter';
+import { lengthOf, spanAround, spanAt } from '@weftwatch/domain/spans';
+import { MINUTE } from '@weftwatch/domain/time';
+import { Op } from 'sequelize';
 
 import type { Context } from '../../db/context';
 import { GatewaySilence } from '../../db/models/GatewaySilence';
+import { LongRise } from '../../db/models/LongRise';
+import { ProductionEntry } from '../../db/models/ProductionEntry';
+import { groupByLoom } from '../../db/rows';
 import { addToBuckets, updateGatewayStates, type BucketAddition } from '../../db/sql/write/ingest';
 import { isSilentSince } from '../../queries/gateways/loadGatewayStates';
 import { loadPastSetups, setupsOf } from '../../queries/looms/loadSetups';
 import { runsAround } from '../../queries/schedule/plannedRuns';
+import { fitRisesToCounts } from '../figures/fitRisesToCounts';
 import type { LoomReport } from './lockReportingLooms';
 
 // One reading after a long outage spreads over hundreds of buckets. Between writes, others get their turn.
@@ -30,6 +38,41 @@ const noteSilences = async (context: Context, reports: LoomReport[]) => {
   });
 };
 
+// A loom that wove less than this over an outage leaves some of its buckets empty.
+const LEAST_PICKS_PER_MIN = 1;
+
+const isLongRise = ({ factory }: Context, rise: Rise) =>
+  lengthOf(rise) >= factory.offlineMinutes * MINUTE &&
+  rise.picks >= capacityOf(LEAST_PICKS_PER_MIN, lengthOf(rise));
+
+/** They are kept so that hand counts, earlier or later, can say when their picks were woven. */
+const keepLongRises = async (context: Context, rises: (Rise & { loomId: string })[]) => {
+  if (rises.length === 0) return;
+  const { transaction } = context;
+  await LongRise.bulkCreate(
+    rises.map((rise) => ({
+      ...rise,
+      startAt: new Date(rise.startAt),
+      endAt: new Date(rise.endAt),
+      moved: {},
+    })),
+    { ignoreDuplicates: true, returning: false, transaction },
+  );
+
+  const span = spanAround(rises);
+  const counts = await ProductionEntry.findAll({
+    where: {
+      loomId: [...groupByLoom(rises).keys()],
+      countedAt: { [Op.gt]: new Date(span.startAt) },
+      voidedAt: null,
+    },
+    attributes: ['loomId'],
+    group: ['loomId'],
+    transaction,
+  });
+  for (const { loomId } of counts) await fitRisesToCounts(context, loomId, span);
+};
+
 /** Adds what the looms' counters say that they wove to their buckets. */
 export const storeCounters = async (context: Context, reports: LoomReport[]) => {
   const span = spanAround(
@@ -46,6 +89,7 @@ export const storeCounters = async (context: Context, reports: LoomReport[]) => 
   );
 
   const states = [];
+  const longRises = [];
   const additions: BucketAddition[] = [];
   for (const { loom, readings } of reports) {
     const setups = setupsOf(loom, pastSetups);
@@ -55,6 +99,8 @@ export const storeCounters = async (context: Context, reports: LoomReport[]) => 
       now: context.now,
     });
     states.push({ loomId: loom.id, ...state });
+    for (const rise of rises)
+      if (isLongRise(context, rise)) longRises.push({ loomId: loom.id, ...rise });
     for (const bucket of bucketsOf(rises, runs)) {
       additions.push({
         loomId: loom.id,
@@ -68,4 +114,5 @@ export const storeCounters = async (context: Context, reports: LoomReport[]) => 
   await noteSilences(context, reports);
   await updateGatewayStates(context, states);
   await addToBuckets(context, additions);
+  await keepLongRises(context, longRises);
 };

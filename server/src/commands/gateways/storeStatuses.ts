@@ -30,7 +30,7 @@ export const storeStatuses = async (context: Context, allReports: LoomReport[]) 
   );
 
   const updates = reports
-    .map(({ loom: { id, status, statusSince, wokeAt }, at, readings }) => {
+    .map(({ loom: { id, status, statusSince, wokeAt, state }, at, readings }) => {
       const loom = {
         id,
         status,
@@ -40,7 +40,7 @@ export const storeStatuses = async (context: Context, allReports: LoomReport[]) 
       const history = historyOf(loom, histories);
       const changes = andThen(history, endFutureRecords(history, context.now), (present) =>
         combine([
-          applyStatuses(present, readings, randomUUID),
+          applyStatuses(present, readings, randomUUID, state),
           endPeriod(present, 'offline', context.now),
         ]),
       );

@@ -1,6 +1,7 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
 import { canRepair } from '@weftwatch/domain/permissions';
 import { Refusal } from '@weftwatch/domain/refusal';
+import { uniq, compact } from 'es-toolkit';
 
 import { lockLoom } from '../../db/locks';
 import { Repair } from '../../db/models/Repair';
@@ -44,16 +45,19 @@ export const takeBreakdown = async (context: WriteContext, namedId: string) => {
   return { record: await readStoppage(context, namedId), loomIds: [loomId] };
 };
 
-/** The loom may be running already. Its note and part are still kept. */
+const together = (earlier?: string, later?: string) => uniq(compact([earlier, later])).join('; ');
+
+/** The loom may be running already. Every note and part is kept, and of two repairs the earlier stands. */
 export const repairBreakdown = async (
   context: WriteContext,
   stoppageId: string,
   { note, part }: Api.NewRepair,
 ) => {
   const { repair } = await lockRepair(context, stoppageId);
-  repair.set({ note: note || repair.note, part: part || repair.part });
-  if (!repair.repairedAt)
-    repair.set({ repairedBy: context.member.userId, repairedAt: new Date(context.madeAt) });
+  repair.set({ note: together(repair.note, note), part: together(repair.part, part) });
+  const repairedAt = new Date(context.madeAt);
+  if (!repair.repairedAt || repairedAt < repair.repairedAt)
+    repair.set({ repairedBy: context.member.userId, repairedAt });
   await repair.save({ transaction: context.transaction });
   return endStoppage(context, stoppageId);
 };

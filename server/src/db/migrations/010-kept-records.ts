@@ -44,6 +44,7 @@ const addRecordColumns: MigrationStep = (queryInterface, options) => {
       stops: { type: INTEGER },
       picks_per_min: { type: INTEGER },
       covers_from: { type: DATE },
+      rolled_over: { type: BOOLEAN, allowNull: false, defaultValue: false },
     },
     writes: { subject_id: { type: UUID } },
     run_figures: { missing_capacity: { type: DOUBLE, allowNull: false, defaultValue: 0 } },
@@ -78,6 +79,17 @@ const addTables: MigrationStep = async (queryInterface, options) => {
   await queryInterface.createTable(
     'gateway_silences',
     { ...loomKey(), start_at: DATE, end_at: { type: DATE, primaryKey: true } },
+    options,
+  );
+  await queryInterface.createTable(
+    'long_rises',
+    {
+      ...loomKey(),
+      start_at: { type: DATE, allowNull: false },
+      end_at: { type: DATE, primaryKey: true },
+      picks: { type: DOUBLE, allowNull: false },
+      moved: { type: JSONB, allowNull: false },
+    },
     options,
   );
   await queryInterface.createTable(

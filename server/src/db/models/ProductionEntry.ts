@@ -30,6 +30,7 @@ export class ProductionEntry extends Model<
   declare counterMultiplier: number | null;
   declare counterSeries: number | null;
   declare baseline: CreationOptional<boolean>;
+  declare rolledOver: CreationOptional<boolean>;
   declare at: Date;
   /** The same time, moved inside the run: a count made after the bell is dated at the bell. */
   declare countedAt: Date;
@@ -64,6 +65,7 @@ export class ProductionEntry extends Model<
         counterMultiplier: { type: DataTypes.INTEGER, allowNull: true },
         counterSeries: { type: DataTypes.INTEGER, allowNull: true },
         baseline: { type: DataTypes.BOOLEAN, allowNull: false, defaultValue: false },
+        rolledOver: { type: DataTypes.BOOLEAN, allowNull: false, defaultValue: false },
         at: { type: DataTypes.DATE, allowNull: false },
         countedAt: { type: DataTypes.DATE, allowNull: false },
         enteredBy: { type: DataTypes.UUID, allowNull: false },

@@ -17,6 +17,7 @@ import { GatewayState } from './GatewayState';
 import { HandoverNote } from './HandoverNote';
 import { Invite } from './Invite';
 import { JoinCode } from './JoinCode';
+import { LongRise } from './LongRise';
 import { Loom } from './Loom';
 import { LoomSetup } from './LoomSetup';
 import { Member } from './Member';
@@ -62,6 +63,7 @@ const models = [
   Gateway,
   GatewayBucket,
   GatewaySilence,
+  LongRise,
   GatewayState,
   HandoverNote,
   Invite,

@@ -30,10 +30,18 @@ export const presentRunCount = (figures: RunFigures, counts: readonly Count[]): 
   };
 };
 
-export const presentDialReading = ({ id, at, opensRun, madeAt, reading }: StoredDialReading) => ({
+export const presentDialReading = ({
+  id,
+  at,
+  opensRun,
+  madeAt,
+  reading,
+  rolledOver,
+}: StoredDialReading) => ({
   id,
   at: toIso(at),
   opensRun,
   madeAt: toIso(madeAt),
   reading,
+  rolledOver,
 });

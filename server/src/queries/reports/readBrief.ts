@@ -9,6 +9,7 @@ import { addToDate } from '@weftwatch/domain/time';
 import { Op } from 'sequelize';
 
 import { within, type Context } from '../../db/context';
+import { RunDoubt } from '../../db/models/RunDoubt';
 import { included } from '../../db/rows';
 import { sumFiguresByRun } from '../../db/sql/read/figureSums';
 import { listBeamsDue } from '../beams/listBeams';
@@ -88,6 +89,7 @@ export const readBrief = async (
     openBreakdowns,
     beamsDue,
     missingCounts,
+    otherDoubts,
     notes,
     { previous, next },
   ] = await Promise.all([
@@ -97,6 +99,7 @@ export const readBrief = async (
     listOpenBreakdowns(context),
     listBeamsDue(context),
     listMissingCounts(context, selected),
+    RunDoubt.count({ where: { runId: run.id, kind: { [Op.ne]: 'missing_count' } } }),
     listHandoverNotes(context, [run]),
     runsBeside(context, run),
   ]);
@@ -114,6 +117,7 @@ export const readBrief = async (
     openBreakdowns,
     beamsDue,
     missingCounts,
+    otherDoubts,
     notes,
   };
 };

@@ -7,7 +7,7 @@ import { Op, type Attributes, type FindOptions, type WhereOptions } from 'sequel
 
 import { within, type Context } from '../../db/context';
 import { Run } from '../../db/models/Run';
-import { included, spanOf } from '../../db/rows';
+import { included, overlapping, spanOf } from '../../db/rows';
 
 export interface StoredRun extends ScheduledRun {
   id: number;
@@ -38,11 +38,6 @@ const findRuns = async (context: Context, where: WhereOptions<Run>, options?: Fi
   });
   return runs.map(storedRunOf);
 };
-
-const overlapping = ({ startAt, endAt }: Span) => ({
-  endAt: { [Op.gt]: new Date(startAt) },
-  startAt: { [Op.lt]: new Date(endAt) },
-});
 
 export const runsOverlapping = (context: Context, span: Span) =>
   findRuns(context, overlapping(span));

@@ -88,10 +88,10 @@ export const findDialReadings = async (
   return sql<StoredDialReading>(
     connection,
     `SELECT id, loom AS "loomId", run_id AS "runId", reading, to_ms(counted_at) AS at,
-       opens_run AS "opensRun", to_ms(made_at) AS "madeAt"
+       rolled_over AS "rolledOver", opens_run AS "opensRun", to_ms(made_at) AS "madeAt"
      FROM unnest($loomIds::uuid[], $numbers::integer[]) AS series (loom, number), LATERAL (
        WITH standing AS NOT MATERIALIZED (
-         SELECT id, run_id, reading, counted_at, at AS made_at, position,
+         SELECT id, run_id, reading, rolled_over, counted_at, at AS made_at, position,
            counted_at = (SELECT start_at FROM runs WHERE runs.id = run_id) AS opens_run
          FROM production_entries
          WHERE loom_id = loom AND counter_series = number AND voided_at IS NULL)
