@@ -109,22 +109,22 @@ const addTime = (
   }
 };
 
+const wasCountedBefore = ({ previousEndAt }: RunWindow, history: History, { startAt }: Span) =>
+  previousEndAt !== null &&
+  startAt < previousEndAt &&
+  workingTimeIn(history, { startAt, endAt: previousEndAt }).length > 0;
+
 const countStoppages = (
   rowAt: RowAt,
   run: RunWindow,
   history: History,
   stoppages: StoppageSpan[],
 ) => {
+  if (stoppages.length === 0) return;
   const working = workingTimeIn(history, run);
   for (const stoppage of stoppages) {
-    const beforeThisRun = {
-      startAt: stoppage.startAt,
-      endAt: run.previousEndAt ?? stoppage.startAt,
-    };
-    const wasCounted =
-      lengthOf(beforeThisRun) > 0 && workingTimeIn(history, beforeThisRun).length > 0;
     const first = working.find((span) => overlap(span, stoppage) > 0);
-    if (first && !wasCounted)
+    if (first && !wasCountedBefore(run, history, stoppage))
       addStops(rowAt(Math.max(stoppage.startAt, first.startAt)), stoppage.reasonId, 1);
   }
 };

@@ -14,7 +14,7 @@ import { loadNames } from '../accounts/loadNames';
 import { loadBuckets, loadCounts } from '../figures/loadProduction';
 import { listLooms } from '../looms/listLooms';
 import { loadPastSetups } from '../looms/loadSetups';
-import { runsOverlapping } from '../schedule/storedRuns';
+import { runsOverlapping, type StoredRun } from '../schedule/storedRuns';
 
 /** By loom, its open stoppage, with who has taken it. */
 const loadOpenStoppages = async (context: Context, looms: LoomRow[]) => {
@@ -43,28 +43,22 @@ const loadOpenStoppages = async (context: Context, looms: LoomRow[]) => {
   );
 };
 
-/** The records that the tiles of all looms, or some, depend on. */
-export const loadTileRecords = async (context: Context, loomIds?: string[]) => {
-  const { now } = context;
-  const runs = await runsOverlapping(context, { startAt: now - COUNT_GRACE, endAt: now + 1 });
-  const current = spanAt(runs, now);
+const loadLoomRecords = async (context: Context, runs: StoredRun[], loomIds?: string[]) => {
   // The looms are read before their records, so that a tile holds all that its revision promises.
   const looms = await listLooms(context, loomIds && { id: loomIds });
   const [linked, manual] = partition(looms, (loom) => loom.gatewayId !== null);
   const dials = manual
     .filter(dialStepOf)
     .map(({ id, counterSeries }) => ({ loomId: id, counterSeries }));
-  const since = { startAt: runs[0]?.startAt ?? now, endAt: OPEN };
+  const since = { startAt: runs[0]?.startAt ?? context.now, endAt: OPEN };
 
-  const [fromGateways, histories, counts, pastSetups, openStoppages, dialReadings] =
-    await readTogether(context, [
-      () => selectGatewayOutput(context, current?.id ?? null, loomIds ?? null),
-      () => selectHistories(context, since, idsOf(looms), idsOf(manual)),
-      () => loadCounts(context, runs, loomIds ?? null),
-      () => loadPastSetups(context, looms, since.startAt),
-      () => loadOpenStoppages(context, looms),
-      () => findDialReadings(context, dials, since),
-    ]);
+  const [histories, counts, pastSetups, openStoppages, dialReadings] = await readTogether(context, [
+    () => selectHistories(context, since, idsOf(looms), idsOf(manual)),
+    () => loadCounts(context, runs, loomIds ?? null),
+    () => loadPastSetups(context, looms, since.startAt),
+    () => loadOpenStoppages(context, looms),
+    () => findDialReadings(context, dials, since),
+  ]);
 
   // A gateway loom needs more only if it has been counted by hand, or set up anew.
   const handCountedIds = idsOf(linked.filter(({ id }) => counts.has(id)));
@@ -77,9 +71,6 @@ export const loadTileRecords = async (context: Context, loomIds?: string[]) => {
   ]);
 
   return {
-    current,
-    ended: runs.findLast(({ endAt }) => endAt <= now),
-    fromGateways,
     looms,
     counts,
     histories: new Map([...histories, ...wholeHistories]),
@@ -88,6 +79,18 @@ export const loadTileRecords = async (context: Context, loomIds?: string[]) => {
     openStoppages,
     dialReadings: groupByLoom(dialReadings),
   };
+};
+
+/** The records that the tiles of all looms, or some, depend on. */
+export const loadTileRecords = async (context: Context, loomIds?: string[]) => {
+  const { now } = context;
+  const runs = await runsOverlapping(context, { startAt: now - COUNT_GRACE, endAt: now + 1 });
+  const current = spanAt(runs, now);
+  const [fromGateways, records] = await readTogether(context, [
+    () => selectGatewayOutput(context, current?.id ?? null, loomIds ?? null),
+    () => loadLoomRecords(context, runs, loomIds),
+  ]);
+  return { current, ended: runs.findLast(({ endAt }) => endAt <= now), fromGateways, ...records };
 };
 
 export type TileRecords = Awaited<ReturnType<typeof loadTileRecords>>;

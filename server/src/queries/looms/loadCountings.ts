@@ -17,12 +17,15 @@ export interface Counting extends Span, Pick<LoomRow, 'gatewayId' | 'counterSeri
 
 /** Every way in which a loom has been counted, oldest first. */
 export const loadCountings = async ({ transaction }: Context, loom: LoomRow) => {
-  const past = await PastCounting.findAll({
-    where: { loomId: loom.id },
-    order: ['counterSeries'],
-    raw: true,
-    transaction,
-  });
+  const past =
+    loom.counterSeries === 0
+      ? []
+      : await PastCounting.findAll({
+          where: { loomId: loom.id },
+          order: ['counterSeries'],
+          raw: true,
+          transaction,
+        });
   return [...past, { ...loom, endAt: null }].map(
     ({ gatewayId, counterSeries, counterMultiplier, endAt }, index): Counting => ({
       loomId: loom.id,

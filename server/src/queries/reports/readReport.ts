@@ -53,20 +53,20 @@ export const readReport = async (context: Context, report: SelectedReport): Prom
   ]);
 
   const sums = [...ended.byRun, ...current];
-  const reasonSums = [ended.reasons, ...current];
+  const styleSums = [...ended.byStyle, ...current];
   const sumsOf = groupBy(sums, ({ runId }) => runId);
   const summariseRuns = (isIncluded: (run: StoredRun) => boolean) =>
     summarise(runs.filter(isIncluded).flatMap((run) => sumsOf[run.id] ?? []));
   const slotsWithLosses = slots.map((slot, index) => ({
     ...slot,
-    lostPicks: sumBy(reasonSums, ({ reasonLostPicks }) => reasonLostPicks[index] ?? 0),
+    lostPicks: sumBy(styleSums, ({ reasonLostPicks }) => reasonLostPicks[index] ?? 0),
   }));
 
   return {
     ...summarise(sums),
     ...splitCapacity(
       sumTotals(sums),
-      reasonTotals(slotsWithLosses, reasonSums),
+      reasonTotals(slotsWithLosses, styleSums),
       sumBy(current, (row) => row.gapRunningCapacity),
     ),
     uncountedLooms: groupByLoom(current.filter((row) => row.uncountedCapacity > 0 && !row.hasCount))
@@ -74,7 +74,7 @@ export const readReport = async (context: Context, report: SelectedReport): Prom
     targetEfficiencyPct: context.factory.targetEfficiencyPct,
     picksOutsideShifts: outside,
     operators: await summariseOperators(context, [...ended.byOperator, ...current]),
-    styles: summariseBy('styleId', [...ended.byStyle, ...current]).map(({ id, summary }) => ({
+    styles: summariseBy('styleId', styleSums).map(({ id, summary }) => ({
       styleId: id,
       name: styleNames.get(id) ?? NO_STYLE,
       ...summary,

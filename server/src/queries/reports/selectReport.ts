@@ -28,11 +28,13 @@ const findLoomsOf = async (context: Context, { hall, loomId }: Api.ReportQuery) 
 /** The runs and the figures that a report's filters choose, and a name for its files. */
 export const selectReport = async (context: Context, query: Api.ReportQuery) => {
   const { from, to, shiftId, operatorId, styleId } = query;
-  const shift = shiftId ? orNotFound(await Shift.findOne(within(context, { id: shiftId }))) : null;
-  const operator = operatorId ? await findMember(context, operatorId) : null;
-  const style = styleId ? orNotFound(await Style.findOne(within(context, { id: styleId }))) : null;
-  const looms = await findLoomsOf(context, query);
-  const runs = await runsOnDates(context, from, to, shiftId);
+  const [shift, operator, style, looms, runs] = await Promise.all([
+    shiftId ? Shift.findOne(within(context, { id: shiftId })).then(orNotFound) : null,
+    operatorId ? findMember(context, operatorId) : null,
+    styleId ? Style.findOne(within(context, { id: styleId })).then(orNotFound) : null,
+    findLoomsOf(context, query),
+    runsOnDates(context, from, to, shiftId),
+  ]);
 
   return {
     query,

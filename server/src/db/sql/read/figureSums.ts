@@ -59,14 +59,13 @@ const rowsWithOperators = (filter: FigureFilter) =>
 
 interface ReportSums {
   byRun: (Totals & { runId: number })[];
-  byStyle: (Totals & Pick<Credit, 'styleId'>)[];
+  byStyle: (Totals & Pick<Credit, 'styleId'> & ReasonSums & { reasonLostPicks: PerReason })[];
   byOperator: (Totals & Pick<Credit, 'operatorId'>)[];
-  reasons: ReasonSums & { reasonLostPicks: PerReason };
 }
 
-const sumsBy = (column: string, field: string, rows: string) =>
+const sumsBy = (column: string, field: string, rows: string, sums = TOTALS) =>
   `(SELECT coalesce(json_agg(sums), '[]') FROM (
-     SELECT ${column} AS "${field}", ${TOTALS} FROM ${rows} GROUP BY ${column}) AS sums)`;
+     SELECT ${column} AS "${field}", ${sums} FROM ${rows} GROUP BY ${column}) AS sums)`;
 
 /** One statement, so that its parts agree with each other while the cache is being filled. */
 export const sumFigures = async (
@@ -74,16 +73,14 @@ export const sumFigures = async (
   filter: FigureFilter,
   slotCount: number,
 ) => {
+  const withReasons = `${TOTALS}, ${perReason('reason_ms', slotCount)} AS "reasonMs",
+    ${perReason('reason_counts', slotCount)} AS "reasonCounts",
+    ${perReason('reason_lost_picks', slotCount)} AS "reasonLostPicks"`;
   const [sums] = await sql<ReportSums>(
     connection,
     `SELECT ${sumsBy('run_id', 'runId', rowsWithStyles(filter))} AS "byRun",
-       ${sumsBy('style_id', 'styleId', rowsWithStyles(filter))} AS "byStyle",
-       ${sumsBy('operator_id', 'operatorId', rowsWithOperators(filter))} AS "byOperator",
-       (SELECT json_build_object(
-          'reasonMs', ${perReason('reason_ms', slotCount)},
-          'reasonCounts', ${perReason('reason_counts', slotCount)},
-          'reasonLostPicks', ${perReason('reason_lost_picks', slotCount)})
-        FROM ${rowsWithStyles(filter)}) AS reasons`,
+       ${sumsBy('style_id', 'styleId', rowsWithStyles(filter), withReasons)} AS "byStyle",
+       ${sumsBy('operator_id', 'operatorId', rowsWithOperators(filter))} AS "byOperator"`,
     { ...filter },
   );
   return orNotFound(sums);
