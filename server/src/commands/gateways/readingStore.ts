@@ -34,7 +34,7 @@ export type ReadingStore = (posting: Posting) => Promise<Stored>;
 const LARGEST_SHARED = 200;
 const MOST_SHARING = 100;
 // While PostgreSQL stores the readings of one transaction, the server works out those of another.
-const TRANSACTIONS_AT_ONCE = 2;
+const TRANSACTIONS_AT_ONCE = 3;
 
 const store = async (
   context: Context,
