@@ -101,7 +101,8 @@ export const placeDialReading = <Stored extends DialReading>(
   const { previous, next } = neighboursOf(readings, added);
   if (drops(previous, added) && !added.counterReset && !added.rolledOver)
     throw fieldRefusal('reading_lower', 'reading');
-  if (drops(added, next) && !drops(previous, next)) {
+  const isDropToCome = !added.rolledOver && (previous ? drops(previous, next) : next?.rolledOver);
+  if (drops(added, next) && !isDropToCome) {
     throw fieldRefusal('reading_above_next', 'reading');
   }
   return {

@@ -104,6 +104,7 @@ export const production = {
   onlySince: 'Enter only what it wove since {{time}}.',
   panelFrom: 'Its panel can be copied from {{time}}.',
   next: 'Next {{value}}',
+  onlyBetween: 'Enter only what it wove from {{from}} to {{to}}.',
 };
 
 export const shiftEnd = {

@@ -181,6 +181,8 @@ export const earnings = {
   owed_other: '{{count}} operators owe {{amount}}',
   carryDebts: 'Take it from their next wages',
   workBefore: 'Rates begin on {{date}}. Work before this first period will be on no closed slip.',
+  removeClosedMessage:
+    'It reaches into a closed period. That is worked out again without it, and the difference goes on the next slips.',
 };
 
 export const brief = {

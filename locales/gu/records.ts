@@ -103,6 +103,7 @@ export const production = {
   onlySince: 'ફક્ત {{time}} પછી વણાયેલું જ લખો.',
   panelFrom: 'તેની પેનલ {{time}} થી ઉતારી શકાશે.',
   next: 'પછીનું {{value}}',
+  onlyBetween: 'ફક્ત {{from}} થી {{to}} સુધી વણાયેલું જ લખો.',
 };
 
 export const shiftEnd = {

@@ -163,6 +163,8 @@ export const earnings = {
   owed_other: '{{count}} ઑપરેટર પાસે {{amount}} બાકી છે',
   carryDebts: 'તે પછીની મજૂરીમાંથી કાપો',
   workBefore: 'દર {{date}} થી શરૂ થાય છે. આ પહેલા ગાળા અગાઉનું કામ કોઈ બંધ સ્લિપમાં નહીં આવે.',
+  removeClosedMessage:
+    'આ દર બંધ ગાળામાં પણ લાગે છે. તેનો હિસાબ આ દર વગર ફરી થશે, અને તફાવત પછીની સ્લિપમાં આવશે.',
 };
 
 export const brief = {

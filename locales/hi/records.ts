@@ -102,6 +102,7 @@ export const production = {
   onlySince: 'सिर्फ़ {{time}} के बाद का बुना हुआ डालें।',
   panelFrom: 'इसका पैनल {{time}} से उतारा जा सकेगा।',
   next: 'अगली {{value}}',
+  onlyBetween: 'सिर्फ़ {{from}} से {{to}} तक का बुना हुआ डालें।',
 };
 
 export const shiftEnd = {

@@ -202,3 +202,11 @@ it('a new join code signs the operator’s last phone out', async () => {
 
   expect((await call(backend, 'GET', '/me', undefined, lostPhone.accessToken)).status).toBe(401);
 });
+
+it('a phone that is signed out sends nothing that was made afterwards', async () => {
+  const { supervisor, loom } = await backend.aMill();
+  await ok(call(backend, 'POST', '/auth/logout', { ...supervisor.tokens, keepSending: true }));
+  backend.passMinutes(5);
+
+  expect((await supervisor.count(loom, 500, { at: at('07:05') })).status).toBe(401);
+});

@@ -76,8 +76,8 @@ export const ClosePeriodSheet = ({ earnings, isFirst, onClose }: ClosePeriodShee
       {debts && (
         <ListGroup>
           <SwitchRow
-            title={t('earnings.carryDebts')}
-            subtitle={debts}
+            title={debts}
+            subtitle={t('earnings.carryDebts')}
             value={carryDebts}
             onChange={setCarryDebts}
           />

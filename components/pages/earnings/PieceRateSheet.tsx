@@ -48,6 +48,8 @@ export const PieceRateSheet = ({ rate, currency, onClose }: PieceRateSheetProps)
   const closedUntil = usePayPeriodsQuery().data?.[0]?.to;
   const { ask, sheet: questionSheet } = useQuestion();
 
+  const reachesClosed = ({ from }: NewPieceRate) =>
+    closedUntil !== undefined && from <= closedUntil;
   const askAboutClosedPeriod = ({ amount, per, from }: NewPieceRate) =>
     ask({
       title: t('earnings.closedRateTitle'),
@@ -67,8 +69,7 @@ export const PieceRateSheet = ({ rate, currency, onClose }: PieceRateSheetProps)
       from: rate && rate.from > today ? rate.from : today,
     },
     async (values) => {
-      if (closedUntil && values.from <= closedUntil && !(await askAboutClosedPeriod(values)))
-        return;
+      if (reachesClosed(values) && !(await askAboutClosedPeriod(values))) return;
       await save(values).unwrap();
       onClose();
     },
@@ -113,7 +114,9 @@ export const PieceRateSheet = ({ rate, currency, onClose }: PieceRateSheetProps)
           <DestructiveButton
             label={t('users.remove')}
             question={t('earnings.removeTitle')}
-            message={t('earnings.removeMessage')}
+            message={t(
+              reachesClosed(rate) ? 'earnings.removeClosedMessage' : 'earnings.removeMessage',
+            )}
             action={() => remove({ id: rate.id }).unwrap().then(onClose)}
           />
         )}

@@ -28,7 +28,7 @@ export interface CountBasis extends Pick<
   /** The picks in one step of the dial that the loom had then. */
   multiplier: number | null;
   readings: (DialReading & { id: string })[];
-  silentSince: number | null;
+  gatewayGap: Span | null;
   running: Span[];
   operators: (OperatorPeriod & { operatorName: string })[];
 }
@@ -54,7 +54,7 @@ export const basisFromTile = (
   picksPerMetre: loom.picksPerMetre,
   multiplier: dialStepOf(loom),
   readings: parseReadings(loom.byHand?.dialReadings),
-  silentSince: null,
+  gatewayGap: null,
   running: [run],
   operators: run.operatorPeriods[loom.id] ?? [],
 });
@@ -68,7 +68,7 @@ export const basisFromServer = (setting: CountSetting, madeAt: number): CountBas
     madeAt,
     multiplier: setting.counterMultiplier,
     readings: parseReadings(setting.dialReadings),
-    silentSince: setting.silentSince ? Date.parse(setting.silentSince) : null,
+    gatewayGap: setting.gatewayGap && parseSpan(setting.gatewayGap),
     running: setting.running.map(parseSpan),
     operators: setting.operators.map((period) => ({ ...period, ...parseSpan(period) })),
   };
@@ -86,8 +86,8 @@ export const basisWithout = (basis: CountBasis, ids: (string | undefined)[]): Co
 };
 
 /** From when new picks or metres count: the last count, or a gateway's last pick. `null` for the run's start. */
-export const countedUntil = ({ run, at, counts, silentSince }: CountBasis) => {
-  const times = compact([silentSince, ...counts.map((count) => Date.parse(count.at))]);
+export const countedUntil = ({ run, at, counts, gatewayGap }: CountBasis) => {
+  const times = compact([gatewayGap?.startAt, ...counts.map((count) => Date.parse(count.at))]);
   const earlier = times.filter((time) => run.startAt < time && time < at);
   return earlier.length > 0 ? Math.max(...earlier) : null;
 };

@@ -1,5 +1,6 @@
 import { isClosingTime } from '@weftwatch/domain/counts';
 import { CLOSING_TIME } from '@weftwatch/domain/limits';
+import { MINUTE } from '@weftwatch/domain/time';
 import { useTranslation } from 'react-i18next';
 
 import type { LoomView } from '@/services/floor/selectors';
@@ -18,6 +19,12 @@ export const useCountHint = () => {
     if (loom.countedByPanel && !isClosingTime(basis.run, basis.at))
       return t('production.panelFrom', { time: timeOf(basis.run.endAt - CLOSING_TIME) });
     const since = countedUntil(basis);
+    const { gatewayGap: gap } = basis;
+    if (gap && gap.endAt < basis.at - MINUTE)
+      return t('production.onlyBetween', {
+        from: timeOf(since ?? gap.startAt),
+        to: timeOf(gap.endAt),
+      });
     return since === null ? undefined : t('production.onlySince', { time: timeOf(since) });
   };
 };

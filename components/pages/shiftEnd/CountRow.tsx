@@ -49,9 +49,12 @@ export const CountRow = ({ row, isActive, onPress }: CountRowProps) => {
       subtitle={
         unit === 'reading' && !(isDone && basis.lastCountAt)
           ? describePrevious(basis)
-          : joinFacts(basis.picks > 0 && describeAmount({ picks: basis.picks }), lastCounted(basis))
+          : joinFacts(
+              basis.picks > 0 && describeAmount({ picks: basis.picks }),
+              (isActive && hintFor(loom, basis, unit)) || lastCounted(basis),
+            )
       }
-      warning={isActive ? hintFor(loom, basis, unit) : undefined}
+
       right={
         percent !== null && (
           <Tag label={formatPercent(percent)} tone={review ? impliedTone : tones.neutral} />

@@ -54,8 +54,8 @@ export const countSettingSchema = runCountSchema.extend({
   counterMultiplier: z.number().nullable(),
   picksPerMetre: z.number(),
   dialReadings,
-  /** While its gateway is silent: the time from which a count stands in for it. */
-  silentSince: instant.nullable(),
+  /** On a gateway loom, the time for which a count would stand in. */
+  gatewayGap: span.nullable(),
   /** When it ran, and will run if its status stays as it is. */
   running: z.array(span),
   operators: z.array(span.extend({ operatorId: id, operatorName: z.string() })),

@@ -25,6 +25,9 @@ const LONGEST_OF_ANOTHER = 10 * MINUTE;
 /** The times that people give a stop may be out by this much. */
 const STOP_TIME_LEEWAY = 5 * MINUTE;
 
+/** An outage's picks are spread evenly, over its short stops too. */
+const LONGEST_WHILE_STOPPED = 30 * MINUTE;
+
 /** Something that makes one loom's figures in one run doubtful, and the time that it concerns. */
 export interface Doubt extends Span {
   kind: RunCheckKind;
@@ -70,7 +73,9 @@ const doubtAboutPicks = (elapsed: Span, records: RunRecords, figures: RunFigures
     return [doubtOf('picks_while_stopped', elapsed)];
   if (picks * 100 > capacity * MOST_LIKELY_PCT) return [doubtOf('over_capacity', elapsed)];
   const whileStopped = wovenWhileStopped(records, figures);
-  return whileStopped.length > 0 ? [doubtOf('picks_while_stopped', spanAround(whileStopped))] : [];
+  return totalLength(whileStopped) > LONGEST_WHILE_STOPPED
+    ? [doubtOf('picks_while_stopped', spanAround(whileStopped))]
+    : [];
 };
 
 const doubtAboutCredit = ({ operatorPeriods }: RunRecords, { counts }: RunFigures) => {

@@ -14,6 +14,7 @@ import {
   type FullHistory,
 } from '../status/changes';
 import { withSharedReasons } from '../status/reasons';
+import { MINUTE } from '../time';
 import { advanceCounter, type Counter, type CounterBreak, type Rise } from './counter';
 import { reportRunning, reportStopped } from './reportStatus';
 
@@ -67,17 +68,29 @@ export const freshReadings = <Sent extends TimedReading>(
     .filter(({ at }) => readingAt === null || at > readingAt)
     .sort((a, b) => a.at - b.at);
 
+type LastReading = Pick<ReadingState, 'status' | 'readingAt' | 'runningAt'>;
+
+// After a longer time with no reading, the loom may have run and stopped anew.
+const LONGEST_UNSEEN = 5 * MINUTE;
+
+const stoodSinceBy = ({ status, readingAt, runningAt }: LastReading, at: number) => {
+  const wasStopped = status === 'stopped' || status === 'breakdown';
+  return wasStopped && readingAt !== null && at - readingAt <= LONGEST_UNSEEN ? runningAt : null;
+};
+
 /** What one loom's fresh readings do to its history. */
 export const applyStatuses = (
   before: FullHistory,
   readings: readonly TimedReading[],
   newId: () => string,
-  last: Pick<ReadingState, 'status' | 'runningAt'> = { status: null, runningAt: null },
+  state: LastReading = { status: null, readingAt: null, runningAt: null },
 ): Changes => {
   let history = before;
-  let { status: lastStatus, runningAt } = last;
+  let last = state;
   const steps: Changes[] = [];
   for (const { at, status, reason } of readings) {
+    const stoodSince = stoodSinceBy(last, at);
+    last = { status, readingAt: at, runningAt: status === 'running' ? at : last.runningAt };
     if (status === null) continue;
     const isBreakdown = status === 'breakdown' || reason?.kind === 'breakdown';
     const changes =
@@ -85,14 +98,12 @@ export const applyStatuses = (
         ? reportRunning(history, at)
         : reportStopped(
             history,
-            { at, stoodSince: lastStatus === 'running' ? null : runningAt },
+            { at, stoodSince },
             { reasonId: reason?.id ?? null, breakdownAt: isBreakdown ? at : null },
             newId,
           );
     if (hasChanges(changes)) steps.push(changes);
     history = applyChanges(history, changes);
-    lastStatus = status;
-    if (status === 'running') runningAt = at;
   }
   return steps.length > 0 ? withSharedReasons(before, combine(steps)) : {};
 };

@@ -40,7 +40,8 @@ export const explained = (
   explainedBy: string,
 ): StoppageRecord => {
   const reported = reportedCauseOf(stoppage);
-  const breakdownAt = reported.breakdownAt ?? (isBreakdown ? stoppage.startAt : null);
+  const byGateway = stoppage.breakdownAt === null ? null : reported.breakdownAt;
+  const breakdownAt = byGateway ?? (isBreakdown ? stoppage.startAt : null);
   return { ...stoppage, reasonId, note, breakdownAt, reported, explainedBy };
 };
 

@@ -2,11 +2,14 @@ import { randomUUID } from 'node:crypto';
 
 import type * as Api from '@weftwatch/domain/contracts/types';
 import type { CallerOf, InputOf, OutputOf, PathIdOf, Route } from '@weftwatch/domain/endpoints/all';
+import { MAX_CLOCK_LEAD } from '@weftwatch/domain/limits';
+import { Refusal } from '@weftwatch/domain/refusal';
 import type { Response } from 'express';
 
 import { catchUpFactory } from '../commands/schedule/catchUpFactory';
 import { writeOnce, type WriteContext, type Written } from '../commands/writes/writeOnce';
 import { inTransaction, type MemberContext } from '../db/context';
+import type { Caller } from '../queries/accounts/accessTokens';
 import { loadTiles } from '../queries/floor/loadTiles';
 import type { Services } from '../services';
 import type { Identities } from './identifyCaller';
@@ -64,6 +67,7 @@ export const command =
 export const floorWrite =
   <
     Given extends MemberCall & {
+      caller: Caller;
       id?: string;
       input: Partial<Api.Write> & { loomId?: string | null };
     },
@@ -74,8 +78,12 @@ export const floorWrite =
   ) =>
   async (call: Given) => {
     const { id = randomUUID(), at } = call.input;
+    const { signedOutAt } = call.caller;
+
     const subjectId = call.id ?? call.input.loomId;
     return writeOnce(await contextOf(call), { action, id, at, subjectId }, async (context) => {
+      if (signedOutAt && context.madeAt > signedOutAt + MAX_CLOCK_LEAD)
+        throw new Refusal('not_signed_in');
       const { record, loomIds } = await handle(context, call);
       return { ...record, tiles: (await loadTiles(context, loomIds)).tiles };
     });

@@ -71,8 +71,8 @@ export const leaveSending = async (
   which: WhereOptions,
 ) => {
   await Session.update(
-    { sendsOnly: true, pushToken: null },
-    { where: { ...which, userId }, transaction },
+    { signedOutAt: new Date(services.clock.now()), pushToken: null },
+    { where: { ...which, userId, signedOutAt: null }, transaction },
   );
   await recheckSockets(services, transaction, userId);
 };

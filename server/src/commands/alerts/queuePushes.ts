@@ -109,9 +109,14 @@ export const queuePushes = async (
     within(context, { id: difference(alertIds, idsOf(waiting)) }),
   );
   // A stop that becomes a breakdown has been waiting since its first alert.
+  const escalateAt = new Date(now + escalateMinutes * MINUTE);
   await Alert.update(
-    { escalateAt: new Date(now + escalateMinutes * MINUTE) },
-    within(context, { id: idsOf(waiting), state: 'open', escalateAt: null }),
+    { escalateAt },
+    within(context, {
+      id: idsOf(waiting),
+      state: 'open',
+      [Op.or]: [{ escalateAt: null }, { escalateAt: { [Op.gt]: escalateAt } }],
+    }),
   );
 };
 

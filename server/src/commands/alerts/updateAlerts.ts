@@ -68,11 +68,15 @@ export const updateAlerts = async (context: Context, updates: LoomChanges[]) => 
 };
 
 /** A stop that turns out to be a beam change wakes no manager before that reason's own minutes. */
-const putOffEscalation = async ({ transaction }: Context, alert: Alert) => {
+const timeEscalation = async ({ factory, transaction }: Context, alert: Alert) => {
+  if (!alert.escalateAt || !factory.escalateMinutes || alert.type !== 'stoppage') return;
   const { startAt, breakdownAt, reason } = orNotFound(alert.stoppage);
-  if (!alert.escalateAt || breakdownAt || !reason?.stopMinutes) return;
-  const overdueAt = new Date(startAt.getTime() + reason.stopMinutes * MINUTE);
-  if (alert.escalateAt < overdueAt) await alert.update({ escalateAt: overdueAt }, { transaction });
+  const ownMinutes = breakdownAt ? 0 : (reason?.stopMinutes ?? 0);
+  const escalateAt = Math.max(
+    alert.createdAt.getTime() + factory.escalateMinutes * MINUTE,
+    startAt.getTime() + ownMinutes * MINUTE,
+  );
+  await alert.update({ escalateAt: new Date(escalateAt) }, { transaction });
 };
 
 /** An alert shows its stoppage's reason, kind and note, so it changes when they do. */
@@ -82,7 +86,7 @@ export const refreshAlertOf = async (context: Context, stoppageId: string) => {
     include: { association: 'stoppage', include: ['reason'] },
   });
   if (!alert) return;
-  await putOffEscalation(context, alert);
+  await timeEscalation(context, alert);
   if (alert.type === 'breakdown' && !alert.stoppage?.breakdownAt) {
     await alert.update({ type: 'stoppage' }, { transaction: context.transaction });
     // Fitters are sent only breakdowns, so they would not hear that this one has gone.

@@ -55,6 +55,27 @@ describe('a counter reading', () => {
     expect(await picksByShift()).toEqual([250_000, 60_000]);
   });
 
+  it('hands its roll-over on to the next when it is voided', async () => {
+    const { manager, read } = await aDialLoom();
+    await ok(read(98_200, '07:00'));
+    const rolled = await ok(read(100, '13:00', { rolledOver: true }));
+    await ok(read(1200, '16:00'));
+
+    await ok(manager.void('production', rolled));
+
+    expect((await manager.report()).picks).toBe(300_000);
+  });
+
+  it('cannot roll over a second time before one that did', async () => {
+    const { read } = await aDialLoom();
+    await ok(read(99_000, '07:00'));
+    await ok(read(1200, '16:00', { rolledOver: true }));
+
+    expect(await read(1250, '13:59', { rolledOver: true })).toMatchObject(
+      refused(409, 'reading_above_next'),
+    );
+  });
+
   it('counts from zero after a reset', async () => {
     const { read } = await aDialLoom();
     await ok(read(5000, '07:00'));

@@ -30,9 +30,9 @@ export const recount = async (
   context: Context,
   next: StoredDialReading & { picks: number; baseline: boolean },
 ) => {
-  const { id, picks, baseline } = next;
+  const { id, picks, baseline, rolledOver } = next;
   await ProductionEntry.update(
-    { picks, baseline },
+    { picks, baseline, rolledOver },
     { where: { id }, transaction: context.transaction },
   );
   await markLoomRunStale(context, next);

@@ -8,13 +8,13 @@ import type { Context } from '../../db/context';
 import { GatewayBucket } from '../../db/models/GatewayBucket';
 import type { LoomRow } from '../../db/models/Loom';
 import type { ProductionEntry } from '../../db/models/ProductionEntry';
+import { findGatewayGap } from '../../queries/floor/findGatewayGap';
 import type { Counting } from '../../queries/looms/loadCountings';
 import { checkShiftsExist } from '../../queries/schedule/listShifts';
 import { loadOperatorPeriods } from '../../queries/schedule/loadOperatorPeriods';
 import { runAt, runById, runNamed, type StoredRun } from '../../queries/schedule/storedRuns';
 import { madeAtOrNow } from '../writes/lockOwnLoom';
 import type { WriteContext } from '../writes/writeOnce';
-import { findGatewayGap } from './findGatewayGap';
 
 /** Where a count stands. */
 export interface CountPlace {
@@ -84,7 +84,10 @@ export const placeCount = async (
 
   const counting = orNotFound(spanAt(countings, countedAt));
   if (counting.gatewayId) {
-    const gap = await findGatewayGap(context, loom, run, countedAt);
+    const gap =
+      canSupervise(context.member) &&
+      (await findGatewayGap(context, loom, run, { madeAt: madeAtOrNow(context), countedAt }));
+    if (!gap) throw new Refusal('loom_has_gateway');
     return { run, at, countedAt: gap.endAt, coversFrom: gap.startAt };
   }
   const lastPickAt = await findLastGatewayPick(context, run, counting);

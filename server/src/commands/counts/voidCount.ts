@@ -24,8 +24,9 @@ const recountNextReading = async (context: Context, entry: ProductionEntry) => {
   const at = entry.countedAt.getTime();
   const readings = await findDialReadings(context, [entry], { startAt: at, endAt: at });
   const place = readings.findIndex(({ id }) => id === entry.id);
-  const [previous, next] = [readings[place - 1] ?? null, readings[place + 1]];
-  if (!next) return;
+  const [previous, after] = [readings[place - 1] ?? null, readings[place + 1]];
+  if (!after) return;
+  const next = { ...after, rolledOver: after.rolledOver || entry.rolledOver };
   await recount(context, {
     ...next,
     ...countDialReading(next, previous, { multiplier: Number(entry.counterMultiplier) }),

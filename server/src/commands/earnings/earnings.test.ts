@@ -181,17 +181,21 @@ describe('a period', () => {
 });
 
 describe('an advance that is larger than the wages', () => {
-  const closedInDebt = async (carryDebts) => {
+  const closedInDebt = async (carryDebts, from = TOMORROW) => {
     const mill = await aWorkedDay();
     await ok(mill.adjust({ amount: '-200' }));
     await ok(mill.manager.post('/pay-periods', { from: TODAY, to: TODAY, carryDebts }));
-    return mill.earnings(TOMORROW);
+    return mill.earnings(from, TOMORROW);
   };
 
   it('is owed in the next period', async () => {
     expect((await closedInDebt(true)).operators).toMatchObject([
       { lines: [{ kind: 'debt', date: TOMORROW, amount: '-14.07' }] },
     ]);
+  });
+
+  it('counts once in dates that span the closing', async () => {
+    expect((await closedInDebt(true, TODAY)).amount).toBe('-14.07');
   });
 
   it('can be settled with the period instead', async () => {

@@ -174,6 +174,62 @@ describe('an outage across the bell, of which the gateway kept no readings', () 
     expect(await picksByShift()).toEqual([30_000, 0]);
   });
 
+  it.each([
+    [20_000, 10_000],
+    [30_000, 0],
+  ])('follows counts of %i and %i for its two shifts', async (first, second) => {
+    const { manager, loom, count, comeBack, picksByShift } = await anOutage();
+    await count(first);
+    await ok(manager.count(loom, second));
+
+    await comeBack();
+
+    expect(await picksByShift()).toEqual([first, second]);
+  });
+
+  it('adds nothing to a count that ends inside a quarter of an hour', async () => {
+    const { manager, loom, comeBack } = await anOutage();
+    await ok(manager.count(loom, 20_000, { at: at('13:37') }));
+
+    await comeBack();
+
+    expect((await manager.report()).picks).toBe(30_000);
+  });
+
+  it('follows a count from the loom’s panel', async () => {
+    const { manager, loom, shifts, comeBack, picksByShift } = await anOutage();
+    const panel = { runMinutes: 60, picksPerMin: 500, shiftId: shifts.A.id, date: TODAY };
+    await ok(manager.write('/production', { loomId: loom.id, ...panel }));
+
+    await comeBack();
+
+    expect(await picksByShift()).toEqual([30_000, 0]);
+  });
+
+  it('follows a count in metres whose density is corrected afterwards', async () => {
+    const { manager, loom, shifts, comeBack, picksByShift } = await anOutage();
+    const run = { shiftId: shifts.A.id, date: TODAY };
+    await ok(manager.write('/production', { loomId: loom.id, metres: 15, ...run }));
+    await comeBack();
+    const { id: styleId } = await ok(
+      manager.post('/styles', { name: 'Voile', picksPerMetre: 1500 }),
+    );
+
+    await ok(manager.write('/style-changes', { styleId, loomIds: [loom.id], at: at('12:00') }));
+
+    expect(await picksByShift()).toEqual([22_500, 7500]);
+  });
+
+  it('can still be counted once the gateway is back', async () => {
+    const { manager, loom, shifts, comeBack, picksByShift } = await anOutage();
+    await comeBack();
+    backend.passMinutes(2);
+
+    await ok(manager.count(loom, 30_000, { shiftId: shifts.A.id, date: TODAY }));
+
+    expect(await picksByShift()).toEqual([30_000, 0]);
+  });
+
   it('loses nothing to a count that is too low', async () => {
     const { count, comeBack, picksByShift } = await anOutage();
     await count(3000);

@@ -5,12 +5,10 @@ import { bucketsOf } from '@weftwatch/domain/gateway/buckets';
 import type { Rise } from '@weftwatch/domain/gateway/counter';
 import { lengthOf, spanAround, spanAt } from '@weftwatch/domain/spans';
 import { MINUTE } from '@weftwatch/domain/time';
-import { Op } from 'sequelize';
 
 import type { Context } from '../../db/context';
 import { GatewaySilence } from '../../db/models/GatewaySilence';
 import { LongRise } from '../../db/models/LongRise';
-import { ProductionEntry } from '../../db/models/ProductionEntry';
 import { groupByLoom } from '../../db/rows';
 import { addToBuckets, updateGatewayStates, type BucketAddition } from '../../db/sql/write/ingest';
 import { isSilentSince } from '../../queries/gateways/loadGatewayStates';
@@ -38,7 +36,7 @@ const noteSilences = async (context: Context, reports: LoomReport[]) => {
   });
 };
 
-// A loom that wove less than this over an outage leaves some of its buckets empty.
+// A smaller rise leaves some quarters with no bucket, and is too small to be worth fitting to counts.
 const LEAST_PICKS_PER_MIN = 1;
 
 const isLongRise = ({ factory }: Context, rise: Rise) =>
@@ -54,23 +52,12 @@ const keepLongRises = async (context: Context, rises: (Rise & { loomId: string }
       ...rise,
       startAt: new Date(rise.startAt),
       endAt: new Date(rise.endAt),
-      moved: {},
+      spreadPicks: rise.picks,
     })),
     { ignoreDuplicates: true, returning: false, transaction },
   );
 
-  const span = spanAround(rises);
-  const counts = await ProductionEntry.findAll({
-    where: {
-      loomId: [...groupByLoom(rises).keys()],
-      countedAt: { [Op.gt]: new Date(span.startAt) },
-      voidedAt: null,
-    },
-    attributes: ['loomId'],
-    group: ['loomId'],
-    transaction,
-  });
-  for (const { loomId } of counts) await fitRisesToCounts(context, loomId, span);
+  await fitRisesToCounts(context, [...groupByLoom(rises).keys()], spanAround(rises));
 };
 
 /** Adds what the looms' counters say that they wove to their buckets. */

@@ -46,7 +46,7 @@ export const editProfile = async (
   if (pushToken) await freePushToken(context, pushToken, sessionId);
   await Session.update(
     { pushToken, pushPlatform },
-    { where: { id: sessionId, sendsOnly: false }, transaction },
+    { where: { id: sessionId, signedOutAt: null }, transaction },
   );
   return presentMember(await member.reload({ transaction }));
 };

@@ -45,7 +45,8 @@ export const takeBreakdown = async (context: WriteContext, namedId: string) => {
   return { record: await readStoppage(context, namedId), loomIds: [loomId] };
 };
 
-const together = (earlier?: string, later?: string) => uniq(compact([earlier, later])).join('; ');
+const together = (earlier = '', later = '') =>
+  uniq(compact([...earlier.split('; '), later])).join('; ');
 
 /** The loom may be running already. Every note and part is kept, and of two repairs the earlier stands. */
 export const repairBreakdown = async (

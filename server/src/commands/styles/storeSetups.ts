@@ -12,6 +12,7 @@ import { LoomSetup } from '../../db/models/LoomSetup';
 import { idsOf } from '../../db/rows';
 import { markStale } from '../../db/sql/write/figureCache';
 import { loadSetups } from '../../queries/looms/loadSetups';
+import { fitRisesToCounts } from '../figures/fitRisesToCounts';
 import type { Voiding } from '../writes/voiding';
 
 /** Each loom keeps a copy of the end of its timeline, which is all that most reads need. */
@@ -23,6 +24,7 @@ const followTimelines = async (context: Context, loomIds: string[], changedFrom:
   for (const alike of Object.values(groupBy(ends, ({ values }) => JSON.stringify(values)))) {
     await Loom.update(orNotFound(alike[0]).values, within(context, { id: idsOf(alike) }));
   }
+  await fitRisesToCounts(context, loomIds, { startAt: changedFrom, endAt: context.now });
   await markStale(
     context,
     loomIds.map((loomId) => ({ loomId, startAt: changedFrom, endAt: OPEN })),

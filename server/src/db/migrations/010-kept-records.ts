@@ -88,7 +88,7 @@ const addTables: MigrationStep = async (queryInterface, options) => {
       start_at: { type: DATE, allowNull: false },
       end_at: { type: DATE, primaryKey: true },
       picks: { type: DOUBLE, allowNull: false },
-      moved: { type: JSONB, allowNull: false },
+      spread_picks: { type: DOUBLE, allowNull: false },
     },
     options,
   );

@@ -76,7 +76,7 @@ export const crew: MigrationStep = async (queryInterface, options) => {
     sessions: {
       made_with: { type: TEXT, allowNull: false, defaultValue: 'password' },
       device_id: uuidOf('devices'),
-      sends_only: { type: BOOLEAN, allowNull: false, defaultValue: false },
+      signed_out_at: { type: DATE },
       push_token: { type: TEXT, unique: true },
       push_platform: { type: TEXT },
     },

@@ -15,8 +15,8 @@ export class LongRise extends Model<InferAttributes<LongRise>, InferCreationAttr
   declare startAt: Date;
   declare endAt: Date;
   declare picks: number;
-  /** By `bucketAt`, the picks that hand counts have drawn into a bucket, or out of it. */
-  declare moved: Record<string, number>;
+  /** How many of them its buckets hold. Hand counts add the rest. */
+  declare spreadPicks: number;
 
   static bindTo(sequelize: Sequelize) {
     LongRise.init(
@@ -25,7 +25,7 @@ export class LongRise extends Model<InferAttributes<LongRise>, InferCreationAttr
         startAt: { type: DataTypes.DATE, allowNull: false },
         endAt: { type: DataTypes.DATE, allowNull: false, primaryKey: true },
         picks: { type: DataTypes.DOUBLE, allowNull: false },
-        moved: { type: DataTypes.JSONB, allowNull: false },
+        spreadPicks: { type: DataTypes.DOUBLE, allowNull: false },
       },
       { sequelize, tableName: 'long_rises' },
     );

@@ -23,7 +23,7 @@ export class Session extends Model<InferAttributes<Session>, InferCreationAttrib
   declare madeWith: CreationOptional<'password' | 'code' | 'pin'>;
   declare deviceId: ForeignKey<Device['id']> | null;
   /** It was signed out, and lasts only to send the writes that were waiting. */
-  declare sendsOnly: CreationOptional<boolean>;
+  declare signedOutAt: Date | null;
   declare pushToken: string | null;
   declare pushPlatform: 'ios' | 'android' | null;
 
@@ -37,7 +37,7 @@ export class Session extends Model<InferAttributes<Session>, InferCreationAttrib
         usedGeneration: { type: DataTypes.INTEGER, allowNull: false },
         madeWith: { type: DataTypes.TEXT, allowNull: false, defaultValue: 'password' },
         deviceId: { type: DataTypes.UUID, allowNull: true },
-        sendsOnly: { type: DataTypes.BOOLEAN, allowNull: false, defaultValue: false },
+        signedOutAt: { type: DataTypes.DATE, allowNull: true },
         pushToken: { type: DataTypes.TEXT, allowNull: true },
         pushPlatform: { type: DataTypes.TEXT, allowNull: true },
       },

@@ -21,6 +21,8 @@ export interface Caller {
   sessionId: string;
   member: Api.Member | null;
   expiresAt: number;
+  /** Such a session only sends the writes that were made by then. */
+  signedOutAt: number | null;
 }
 
 // Given bytes, the library would import them again for every request.
@@ -66,11 +68,12 @@ export const callerWith = async (
     Session.findByPk(sessionId, { raw: true }),
     factoryId && Member.findOne({ where: { userId, factoryId, role, active: true }, raw: true }),
   ]);
-  if (!session || (session.sendsOnly && !isFloorWrite) || (factoryId && !member)) return null;
+  if (!session || (session.signedOutAt && !isFloorWrite) || (factoryId && !member)) return null;
   return {
     userId,
     sessionId,
     member: member ? presentMember(member) : null,
     expiresAt: exp * SECOND,
+    signedOutAt: session.signedOutAt?.getTime() ?? null,
   };
 };

@@ -69,7 +69,9 @@ export const calculateLines = async (
     if (operatorId) lines[operatorId] = workLinesOf(own, terms);
   }
   for (const adjustment of await findPayAdjustments(context, query)) {
-    if (!adjustment.voidedAt)
+    // Dates that span a closing already hold the advance from which its debt came.
+    const isCountedAlready = adjustment.kind === 'debt' && adjustment.date > query.from;
+    if (!adjustment.voidedAt && !isCountedAlready)
       (lines[adjustment.operatorId] ??= []).push(adjustmentLineOf(adjustment));
   }
   return lines;
