@@ -19,6 +19,7 @@ import {
 } from '@/components/pages/earnings/services/api';
 import { SlipView } from '@/components/pages/earnings/SlipView';
 import type { ScreenProps } from '@/constants/routes';
+import { joinFacts } from '@/utils/words';
 
 export const SlipScreen = ({ route: { params } }: ScreenProps<'Slip'>) => {
   const { t, i18n } = useTranslation();
@@ -76,7 +77,10 @@ export const SlipScreen = ({ route: { params } }: ScreenProps<'Slip'>) => {
       {voiding && (
         <VoidNoteSheet
           title={t('earnings.voidTitle')}
-          subtitle={name}
+          subtitle={joinFacts(
+            name,
+            query.currentData?.state === 'closed' && t('earnings.voidClosed'),
+          )}
           onVoid={({ note }) => voidAdjustment({ id: voiding, note }).unwrap()}
           onClose={() => setVoiding(undefined)}
         />

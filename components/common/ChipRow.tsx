@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { useIsWide } from '@/components/layout/useColumnCount';
 import { spacing } from '@/constants/theme';
+
+import { useIsWide } from './useColumnCount';
 
 interface ChipRowProps {
   label?: string;

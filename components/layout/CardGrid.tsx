@@ -4,10 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { ListCell } from '@/components/common/ListCell';
 import { PullToRefresh } from '@/components/common/PullToRefresh';
+import { useColumnCount } from '@/components/common/useColumnCount';
 import { spacing } from '@/constants/theme';
 import { useFetchFloor } from '@/services/useRuntime';
-
-import { useColumnCount } from './useColumnCount';
 
 const HALF_GAP = spacing.sm / 2;
 

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsWide } from '@/components/common/useColumnCount';
 import { spacing } from '@/constants/theme';
-
-import { useIsWide } from './useColumnCount';
 
 interface ColumnsProps {
   left: ReactNode;

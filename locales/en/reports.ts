@@ -88,7 +88,7 @@ export const checks = {
     over_capacity:
       '{{amount}} is {{percent}} of what it can weave. A count may be doubled, or its rated speed too low.',
     picks_while_stopped:
-      'In {{period}} it wove more than its stops leave time for. A stop may have ended earlier.',
+      'In {{period}} it has more picks than its stops leave time for. A stop may have ended earlier, or the picks may belong to another shift.',
     covers_other_operator:
       'An operator’s own count covers {{period}}, part of which was a colleague’s. To share it, void it and enter it yourself.',
     unknown_end: 'Nobody said when this stop ended, so it counts as {{period}}.',
@@ -99,7 +99,7 @@ export const checks = {
     style: 'Its beam changed the style to {{style}}, which is paid at another rate.',
   },
   counterBroke:
-    'Its counter went from {{from}} to {{to}}, and on from there. What it wove in between is not counted.',
+    'Its counter went from {{from}} to {{to}}, and on from there. Only a hand count can say what it wove in between.',
   enterCount: 'Enter the count',
   setEnd: 'Say when it ended',
   openCounts: 'See its counts',
@@ -183,6 +183,7 @@ export const earnings = {
   workBefore: 'Rates begin on {{date}}. Work before this first period will be on no closed slip.',
   removeClosedMessage:
     'It reaches into a closed period. That is worked out again without it, and the difference goes on the next slips.',
+  voidClosed: 'This slip stays as it is. The amount is put right on the next one.',
 };
 
 export const brief = {

@@ -55,6 +55,7 @@ export const looms = {
   hall: 'Hall',
   renameHall: 'Rename a hall',
   newName: 'New name',
+  countFirst: 'Once it is retired, it is in no round of counts.',
 };
 
 export const shifts = {

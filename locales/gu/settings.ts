@@ -53,6 +53,7 @@ export const looms = {
   hall: 'હૉલ',
   renameHall: 'હૉલનું નામ બદલો',
   newName: 'નવું નામ',
+  countFirst: 'હટાવ્યા પછી તે ગણતરીના કોઈ ફેરામાં નહીં આવે.',
 };
 
 export const shifts = {

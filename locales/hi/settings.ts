@@ -55,6 +55,7 @@ export const looms = {
   hall: 'हॉल',
   renameHall: 'हॉल का नाम बदलें',
   newName: 'नया नाम',
+  countFirst: 'हटाने के बाद यह गिनती के किसी दौर में नहीं आएगा।',
 };
 
 export const shifts = {

@@ -106,3 +106,16 @@ it('the brief says when a count of its shift is doubtful', async () => {
 
   expect(await shown('1 figure is still doubtful')).toBeOnTheScreen();
 });
+
+it('a note on the shift that ended is not copied to the one under way', async () => {
+  const { supervisor, shifts } = await aWorkingMill(server);
+  await ok(
+    supervisor.write('/handover-notes', { shiftId: shifts.A.id, date: TODAY, text: 'Oil L01' }),
+  );
+  server.setTime(at('14:20'));
+  await openAs(server, supervisor);
+
+  await tap('Actions', 'Handover note', 'B, under way');
+
+  expect(await shown('Your note for the next shift')).toHaveDisplayValue('');
+});

@@ -294,3 +294,26 @@ it('a stop that nobody ended goes to To check with the count that it has no time
 
   expect(await shown('L01 · Picks while stopped')).toBeOnTheScreen();
 });
+
+it('a roll-over is offered after a missed reading', async () => {
+  const mill = await aWorkingMill(server);
+  const { manager, loom } = mill;
+  await ok(manager.patch(`/looms/${loom.id}`, { counterMultiplier: 100 }));
+  await ok(manager.write('/production', { loomId: loom.id, reading: 96_500 }));
+  server.setTime(at('21:00'));
+  await openAs(server, manager);
+
+  await tap(tile('L01'), 'Log production');
+  await fill({ 'Counter reading': '300' });
+  await tap('Save');
+
+  expect(await shown('Did the counter go past 99999?')).toBeOnTheScreen();
+});
+
+it('a loom that is weaving is offered a last count before it is retired', async () => {
+  await openAs(server, (await aWorkingMill(server)).manager);
+
+  await tap('Settings', 'Looms', 'L01', 'Retire');
+
+  expect(await shown('Log production: L01')).toBeOnTheScreen();
+});

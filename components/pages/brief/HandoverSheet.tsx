@@ -1,4 +1,5 @@
 import { newHandoverNoteSchema } from '@weftwatch/domain/contracts/handoverNotes';
+import type { RunName } from '@weftwatch/domain/contracts/shifts';
 import { MAX_HANDOVER_LENGTH } from '@weftwatch/domain/limits';
 import { Refusal } from '@weftwatch/domain/refusal';
 import { compact, partition } from 'es-toolkit';
@@ -10,7 +11,7 @@ import { FormSheet } from '@/components/layout/FormSheet';
 import { useSaveForm } from '@/components/layout/useSaveForm';
 import { toastSaved } from '@/components/pages/outbox/toastSaved';
 import { RunChoice } from '@/components/pages/production/RunChoice';
-import { isSameRun, toFloorRun } from '@/services/floor/runs';
+import { isSameRun, toFloorRun, type FloorRun } from '@/services/floor/runs';
 import { selectCurrentRun, selectEndedRun, selectQueue } from '@/services/floor/selectors';
 import type { WriteOf } from '@/services/outbox/writes';
 import { useAppSelector, useMember, usePlan } from '@/services/redux/hooks';
@@ -31,26 +32,28 @@ export const HandoverSheet = ({ queued, onClose }: HandoverSheetProps) => {
   const write = useFloorWrite(queued);
   const userId = useMember()?.userId;
   const plan = usePlan();
-  const runs = compact([useAppSelector(selectEndedRun), useAppSelector(selectCurrentRun)]);
-  const [first] = useState(runs[0] ?? (plan?.lastEndedRun && toFloorRun(plan.lastEndedRun)));
-  const [run, setRun] = useState(first);
+  const ended = useAppSelector(selectEndedRun);
+  const runs = compact([ended, useAppSelector(selectCurrentRun)]);
+  const [own, others] = partition(plan?.handoverNotes ?? [], (note) => note.by.userId === userId);
+  // Someone who finds only a colleague's note on the run that ended is most likely coming on.
+  const isOnEnded = (note: RunName) => isSameRun(note, ended);
+  const likely = others.some(isOnEnded) && !own.some(isOnEnded) ? runs.at(-1) : runs[0];
+  const [run, setRun] = useState(likely ?? (plan?.lastEndedRun && toFloorRun(plan.lastEndedRun)));
 
-  const [[own], others] = partition(
-    plan?.handoverNotes ?? [],
-    (note) => note.by.userId === userId && isSameRun(note, run),
-  );
   const waiting = useAppSelector(selectQueue).waiting.flatMap(({ kind, body }) =>
-    kind === 'handoverNote' && isSameRun(body, run) ? body : [],
+    kind === 'handoverNote' ? body : [],
   );
+  const ownTextOn = (named: typeof run) =>
+    [...own, ...waiting].filter((note) => isSameRun(note, named)).pop()?.text ?? '';
 
   const form = useSaveForm(
     schema,
-    { text: (queued?.body ?? waiting.at(-1) ?? own)?.text ?? '' },
-    async ({ text }, changed) => {
+    { text: queued?.body.text ?? ownTextOn(run) },
+    async ({ text }) => {
       const named = queued?.body ?? run;
       if (!named) throw new Refusal('no_shift_running');
       const { shiftId, date } = named;
-      if (queued || changed.text !== undefined || run !== first)
+      if (queued || text !== ownTextOn(run))
         toastSaved(
           await write({
             kind: 'handoverNote',
@@ -62,10 +65,15 @@ export const HandoverSheet = ({ queued, onClose }: HandoverSheetProps) => {
     },
   );
 
+  const chooseRun = (chosen: FloorRun) => {
+    setRun(chosen);
+    if (!form.isDirty) form.reset({ text: ownTextOn(chosen) });
+  };
+
   return (
     <FormSheet title={t('brief.handover')} form={form} onClose={onClose}>
-      <HandoverNotes notes={others} />
-      {run && !queued && <RunChoice runs={runs} value={run} onChange={setRun} />}
+      <HandoverNotes notes={[...others, ...own.filter((note) => !isSameRun(note, run))]} />
+      {run && !queued && <RunChoice runs={runs} value={run} onChange={chooseRun} />}
       <FormField
         multiline
         counter

@@ -57,7 +57,11 @@ export const CheckSheet = ({ check, onClose }: CheckSheetProps) => {
 
   if (isFixing && loom) {
     return run ? (
-      <CountSheet loom={loom} run={{ ...run, at: check.endAt ?? undefined }} onClose={onClose} />
+      <CountSheet
+        loom={loom}
+        run={{ ...run, from: check.startAt, at: check.endAt ?? undefined }}
+        onClose={onClose}
+      />
     ) : (
       <StartStoppageSheet loom={loom} original={stoppage.currentData} onClose={onClose} />
     );
@@ -80,6 +84,9 @@ export const CheckSheet = ({ check, onClose }: CheckSheetProps) => {
       onClose={onClose}
     >
       <Text>{words.why(check)}</Text>
+      {kind === 'density' && beam?.changesRate && (
+        <Text>{words.why({ ...check, kind: 'style' })}</Text>
+      )}
       {lacksCount && (
         <Button label={t('checks.enterCount')} disabled={!loom} onPress={() => setIsFixing(true)} />
       )}

@@ -15,7 +15,7 @@ import { runKey } from '@/services/floor/runs';
 import { formatDecimal } from '@/utils/numbers';
 import { describeDay, joinFacts } from '@/utils/words';
 
-import { describeLine, describePay, describeTotal } from './payWords';
+import { describeLine, describeTotal } from './payWords';
 
 interface SlipViewProps {
   /** Of one operator. */
@@ -91,7 +91,11 @@ export const SlipView = ({
                   localName(shift.shiftName),
                   metresOf(shift),
                 )}
-                value={describePay(t, shift.amount, currency)}
+                value={
+                  shift.amount === null
+                    ? t('earnings.someUnrated')
+                    : formatDecimal(shift.amount, currency)
+                }
               />
             ))}
           </Card>

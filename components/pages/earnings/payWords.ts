@@ -16,13 +16,11 @@ export const describePieceRate = (
   currency: string,
 ) => t(`earnings.ratePer.${per}`, { amount: formatDecimal(amount, currency) });
 
-export const describePay = (t: TFunction, amount: string | null, currency: string) =>
-  amount === null ? t('earnings.noRate') : formatDecimal(amount, currency);
-
 /** What a line is, and how it comes to its amount. */
 export const describeLine = (line: PayLine, currency: string, language: string) => {
   const t = i18n.getFixedT(language);
-  const money = (amount: string | null) => describePay(t, amount, currency);
+  const money = (amount: string | null) =>
+    amount === null ? t('earnings.noRate') : formatDecimal(amount, currency);
   const value = money(line.amount);
 
   switch (line.kind) {

@@ -9,7 +9,7 @@ import { statusIcons } from '@/components/common/icons';
 import { PickerChip } from '@/components/common/PickerChip';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
-import { useIsWide } from '@/components/layout/useColumnCount';
+import { useIsWide } from '@/components/common/useColumnCount';
 import { maxFontScales, palette, radii, sizes, spacing, statusTones } from '@/constants/theme';
 import { useHalls } from '@/services/floor/hooks';
 import { useAppSelector, usePlan } from '@/services/redux/hooks';

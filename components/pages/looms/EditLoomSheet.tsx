@@ -7,7 +7,10 @@ import { FormField } from '@/components/common/FormField';
 import { SideBySide } from '@/components/common/SideBySide';
 import { FormSheet } from '@/components/layout/FormSheet';
 import { useSaveForm } from '@/components/layout/useSaveForm';
+import { CountFirst } from '@/components/pages/production/CountFirst';
 import { RetireButton } from '@/components/pages/settings/RetireButton';
+import { selectCurrentRun } from '@/services/floor/selectors';
+import { useAppSelector } from '@/services/redux/hooks';
 
 import { densityUnitOptions } from './density';
 import { countingWays, loomFormSchema, loomFormValues } from './loomForm';
@@ -22,6 +25,7 @@ interface EditLoomSheetProps {
 
 export const EditLoomSheet = ({ loom, onClose }: EditLoomSheetProps) => {
   const { t } = useTranslation();
+  const run = useAppSelector(selectCurrentRun);
   const [addLooms] = useAddLoomsMutation();
   const [editLoom] = useEditLoomMutation();
   const form = useSaveForm(
@@ -99,7 +103,11 @@ export const EditLoomSheet = ({ loom, onClose }: EditLoomSheetProps) => {
           isRetired={loom.retired}
           message={t('looms.retireMessage')}
           onChange={(retired) => form.submitWith({ retired })}
-        />
+        >
+          {run && loom.status !== 'idle' && (
+            <CountFirst loomIds={[loom.id]} run={run} message={t('looms.countFirst')} />
+          )}
+        </RetireButton>
       )}
     </FormSheet>
   );

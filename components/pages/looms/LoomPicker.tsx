@@ -9,7 +9,7 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { ListCell } from '@/components/common/ListCell';
 import { Segments } from '@/components/common/Segments';
 import { Text } from '@/components/common/Text';
-import { useColumnCount } from '@/components/layout/useColumnCount';
+import { useColumnCount } from '@/components/common/useColumnCount';
 import { HallChips } from '@/components/pages/floor/HallChips';
 import { spacing, widths } from '@/constants/theme';
 import { useHalls } from '@/services/floor/hooks';

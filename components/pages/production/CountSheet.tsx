@@ -53,8 +53,8 @@ const REFUSALS = {
 } as const;
 
 interface CountSheetProps extends LoomSheetProps<'count', ProductionEntry> {
-  /** Settles which run is counted, and with `at` up to when. */
-  run?: RunName & { at?: string };
+  /** Settles which run is counted, and with `from` and `at` which part of it. */
+  run?: RunName & { from?: string; at?: string };
 }
 
 export const CountSheet = ({
@@ -89,9 +89,12 @@ export const CountSheet = ({
   const { at } = time;
   const stored = useCountBasis(loom, run, at);
 
+  const from = givenRun?.from ?? queued?.body.from;
   const keepsItsPlace = original && !time.isDirty && isSameRun(original, run);
   const basis = stored && {
     ...basisWithout(stored, [replaces, queued?.id]),
+    ...(from &&
+      stored.gatewayGap && { gatewayGap: { ...stored.gatewayGap, startAt: Date.parse(from) } }),
     ...(keepsItsPlace && { at: Date.parse(original.countedAt) }),
   };
   const timeError = isNaming ? time.error : undefined;
@@ -122,7 +125,9 @@ export const CountSheet = ({
         isCorrection: !!entered,
       });
       if (!draft) return;
-      toastSaved(await write({ ...draft, body: { ...draft.body, replaces } }, at ?? clock.stamp()));
+      toastSaved(
+        await write({ ...draft, body: { ...draft.body, replaces, from } }, at ?? clock.stamp()),
+      );
       onClose();
     },
   );

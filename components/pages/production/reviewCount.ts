@@ -4,6 +4,7 @@ import {
   neighboursOf,
   placeDialReading,
   placeOfReading,
+  type DialReading,
 } from '@weftwatch/domain/dialReadings';
 import { capacityOf, impliedPct } from '@weftwatch/domain/efficiency';
 import { piecesOf, sharesOf, spanOfNextCount } from '@weftwatch/domain/figures/layCounts';
@@ -30,10 +31,22 @@ const refusalOf = (picks: number, runMinutes: number, run: Span) => {
   return picks > mostPicksIn(lengthOf(run)) ? new Refusal('count_too_high') : undefined;
 };
 
-/** A counter that was within one run's weaving of its last number has more likely gone past it than been reset. */
-const isNearItsEnd = (loom: LoomView, previous: number, { multiplier, run }: CountBasis) =>
-  (lastNumberOf(previous) - previous) * (multiplier ?? 1) <=
-  capacityOf(loom.ratedPicksPerMin, lengthOf(run));
+// A counter has four digits or more.
+const LEAST_LAST_NUMBER = 9999;
+
+/** A counter that has had the time to reach its last number has more likely gone past it than been reset. */
+const couldReachItsEnd = (
+  loom: LoomView,
+  previous: DialReading,
+  { multiplier, run, at }: CountBasis,
+) => {
+  const last = lastNumberOf(previous.reading);
+  const time = Math.max(lengthOf(run), at - previous.at);
+  return (
+    last >= LEAST_LAST_NUMBER &&
+    (last - previous.reading) * (multiplier ?? 1) <= capacityOf(loom.ratedPicksPerMin, time)
+  );
+};
 
 /** What a count says was woven, and what that adds to its run. It throws on an impossible reading. */
 const workOut = (loom: LoomView, amount: Amount, basis: CountBasis) => {
@@ -54,10 +67,10 @@ const workOut = (loom: LoomView, amount: Amount, basis: CountBasis) => {
   }
 
   const place = placeOfReading(basis);
-  const previous = neighboursOf(readings, place).previous?.reading ?? 0;
-  const rolledOver =
-    reading < previous && (amount.rolledOver ?? isNearItsEnd(loom, previous, basis));
-  const isReset = reading < previous && !rolledOver;
+  const { previous } = neighboursOf(readings, place);
+  const isLower = previous !== null && reading < previous.reading;
+  const rolledOver = isLower && (amount.rolledOver ?? couldReachItsEnd(loom, previous, basis));
+  const isReset = isLower && !rolledOver;
   const dial = { multiplier: basis.multiplier ?? 1, runLength: lengthOf(run) };
   const { picks, baseline, next } = placeDialReading(
     { reading, ...place, counterReset: isReset, rolledOver },
@@ -69,7 +82,7 @@ const workOut = (loom: LoomView, amount: Amount, basis: CountBasis) => {
     picks,
     baseline,
     isReset,
-    wentPast: rolledOver ? lastNumberOf(previous) : undefined,
+    wentPast: rolledOver ? lastNumberOf(previous.reading) : undefined,
     added: next && nextInRun ? picks + next.picks - nextInRun.picks : picks,
   };
 };

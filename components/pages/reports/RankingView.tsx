@@ -6,9 +6,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/common/EmptyState';
 import { GroupedList } from '@/components/common/GroupedList';
 import { Segments } from '@/components/common/Segments';
+import { useIsWide } from '@/components/common/useColumnCount';
 import { AgeNotice } from '@/components/layout/AgeNotice';
 import { Fetched, type Query } from '@/components/layout/Fetched';
-import { useIsWide } from '@/components/layout/useColumnCount';
 import { spacing } from '@/constants/theme';
 import { usePlan } from '@/services/redux/hooks';
 

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { ConfirmAction } from '@/components/layout/ConfirmAction';
@@ -8,6 +8,7 @@ interface DestructiveButtonProps {
   question: string;
   message: string;
   action: () => Promise<unknown>;
+  children?: ReactNode;
 }
 
 /** A button that asks before it acts. */

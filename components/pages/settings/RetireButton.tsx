@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
@@ -11,10 +12,18 @@ interface RetireButtonProps {
   /** What retiring it means. */
   message: string;
   onChange: (isRetired: boolean) => Promise<unknown>;
+  /** Shown with the question. */
+  children?: ReactNode;
 }
 
 /** Entries are retired and brought back, never removed, so that history stays whole. */
-export const RetireButton = ({ name, isRetired, message, onChange }: RetireButtonProps) => {
+export const RetireButton = ({
+  name,
+  isRetired,
+  message,
+  onChange,
+  children,
+}: RetireButtonProps) => {
   const { t } = useTranslation();
   return isRetired ? (
     <Button
@@ -30,6 +39,8 @@ export const RetireButton = ({ name, isRetired, message, onChange }: RetireButto
       question={t('settings.retireTitle', { name })}
       message={message}
       action={() => onChange(true)}
-    />
+    >
+      {children}
+    </DestructiveButton>
   );
 };

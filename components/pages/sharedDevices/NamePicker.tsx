@@ -12,7 +12,7 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { SearchField } from '@/components/common/SearchField';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
-import { useColumnCount } from '@/components/layout/useColumnCount';
+import { useColumnCount } from '@/components/common/useColumnCount';
 import { palette, radii, shadows, sizes, spacing, widths } from '@/constants/theme';
 
 import { useUnsentByAuthor } from '../outbox/useUnsentByAuthor';

@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { GroupedList } from '@/components/common/GroupedList';
 import { Loading } from '@/components/common/Loading';
 import { Segments } from '@/components/common/Segments';
-import { useIsWide } from '@/components/layout/useColumnCount';
+import { useIsWide } from '@/components/common/useColumnCount';
 import { unitOptions } from '@/components/pages/production/amounts';
 import { palette, radii, shadows, spacing, widths } from '@/constants/theme';
 import type { FloorRun } from '@/services/floor/runs';

@@ -32,7 +32,15 @@ export const checkSchema = z.object({
   stoppageId: id.optional(),
   gatewayId: id.optional(),
   /** A beam whose style has another density or piece rate than its loom had. Densities are in picks per metre. */
-  beam: z.object({ id, styleId: id, styleDensity: z.number(), loomDensity: z.number() }).optional(),
+  beam: z
+    .object({
+      id,
+      styleId: id,
+      styleDensity: z.number(),
+      loomDensity: z.number(),
+      changesRate: z.boolean(),
+    })
+    .optional(),
   /** The two values between which a counter broke. */
   counter: z.object({ from: z.number(), to: z.number() }).optional(),
 });

@@ -27,6 +27,8 @@ export const newCountSchema = writeSchema
     date: date.optional(),
     /** The run's picks as its author last saw them. If it now has more, the count is refused. */
     seenPicks: picks.optional(),
+    /** On a gateway loom: from when it counts, if that is later than the start of the silence. */
+    from: instant.optional(),
     replaces,
     /** On a closing count: what the loom's own panel shows for the run. */
     runMinutes: runMinutes.optional(),

@@ -133,7 +133,11 @@ export const advanceCounter = (
   // So the counter was reset. Whether it began again at zero is a guess.
   const startAt = Math.max(good.at, suspect.at - LONG_GAP);
   if (isLikely(suspect.value, suspect.at - startAt, settings)) {
-    return believe({ startAt, endAt: suspect.at, picks: suspect.value }, sinceSuspect);
+    // After a long gap, the time that these picks did not need is left for a person to count.
+    const neededFrom =
+      suspect.at - Math.round((suspect.value / settings.ratedPicksPerMin) * MINUTE);
+    const wovenFrom = startAt === good.at ? startAt : Math.max(startAt, neededFrom);
+    return believe({ startAt: wovenFrom, endAt: suspect.at, picks: suspect.value }, sinceSuspect);
   }
   const broke = { startAt: good.at, endAt: suspect.at, from: good.value, to: suspect.value };
   return { ...believe(sinceSuspect), broke };

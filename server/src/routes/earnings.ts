@@ -14,10 +14,10 @@ import { earningsTables } from '../queries/earnings/earningsTables';
 import {
   listPayAdjustments,
   listPayPeriods,
-  listPieceRates,
   presentPayPeriod,
 } from '../queries/earnings/payRecords';
 import { readEarnings } from '../queries/earnings/readEarnings';
+import { listPieceRates } from '../queries/settings/listPieceRates';
 import { command, inFactory, type Handlers, type Respond } from './handlers';
 
 const freshEarnings = async (context: MemberContext, query: Api.EarningsQuery) => {

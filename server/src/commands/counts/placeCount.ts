@@ -1,7 +1,7 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
 import { canSupervise, countTimeIn } from '@weftwatch/domain/permissions';
 import { orNotFound, Refusal } from '@weftwatch/domain/refusal';
-import { spanAt } from '@weftwatch/domain/spans';
+import { contains, spanAt } from '@weftwatch/domain/spans';
 import { Op } from 'sequelize';
 
 import type { Context } from '../../db/context';
@@ -88,7 +88,8 @@ export const placeCount = async (
       canSupervise(context.member) &&
       (await findGatewayGap(context, loom, run, { madeAt: madeAtOrNow(context), countedAt }));
     if (!gap) throw new Refusal('loom_has_gateway');
-    return { run, at, countedAt: gap.endAt, coversFrom: gap.startAt };
+    const from = input.from ? Date.parse(input.from) : gap.startAt;
+    return { run, at, countedAt: gap.endAt, coversFrom: contains(gap, from) ? from : gap.startAt };
   }
   const lastPickAt = await findLastGatewayPick(context, run, counting);
   return { run, at, countedAt, coversFrom: lastPickAt && Math.min(lastPickAt, countedAt) };

@@ -9,7 +9,8 @@ import { lockFactory } from '../../db/locks';
 import { PayPeriod } from '../../db/models/PayPeriod';
 import { PieceRate } from '../../db/models/PieceRate';
 import { Style } from '../../db/models/Style';
-import { decimalsOf, listPieceRates } from '../../queries/earnings/payRecords';
+import { decimalsOf } from '../../queries/earnings/payRecords';
+import { listPieceRates } from '../../queries/settings/listPieceRates';
 import { markPayChanged } from '../figures/markStale';
 import { publishResync } from '../notices/publish';
 

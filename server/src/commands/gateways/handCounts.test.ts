@@ -260,3 +260,22 @@ it('doubts a stop that an outage kept open while the counter rose', async () => 
     { kind: 'picks_while_stopped', startAt: at('12:00'), endAt: at('14:00') },
   ]);
 });
+
+it('adds a count for the part of a silence that its backlog left out', async () => {
+  const { manager, loom, send } = await silentUntil('13:00');
+  await send(reading('11:00', 150_000));
+
+  await ok(manager.count(loom, 30_000, { from: at('11:00'), at: at('12:00') }));
+
+  expect((await manager.report()).picks).toBe(180_000);
+});
+
+it('asks for a count up to a reset that came late in a silence', async () => {
+  const { manager, send } = await silentUntil('14:00');
+
+  await send(reading('08:00', 600), reading('08:01', 1200), reading('14:00', 180_000));
+
+  expect(await manager.checks()).toMatchObject([
+    { kind: 'missing_count', startAt: at('06:10'), endAt: at('07:59') },
+  ]);
+});

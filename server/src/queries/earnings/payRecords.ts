@@ -7,10 +7,10 @@ import { Op } from 'sequelize';
 import { within, type Context } from '../../db/context';
 import { PayAdjustment } from '../../db/models/PayAdjustment';
 import { PayPeriod } from '../../db/models/PayPeriod';
-import { PieceRate } from '../../db/models/PieceRate';
 import { findMember } from '../accounts/listMembers';
 import type { Names } from '../accounts/loadNames';
 import { loadAuditNames, presentAudit } from '../records/presentAudit';
+import { listPieceRates } from '../settings/listPieceRates';
 import { loadStyleNames } from '../settings/listStyles';
 
 /** How many decimals a currency's smallest unit has. */
@@ -19,14 +19,6 @@ export const decimalsOf = (currency: string) => {
   if (!found) throw fieldRefusal('unknown_currency', 'currency');
   return found.digits;
 };
-
-export const listPieceRates = (context: Context): Promise<Api.PieceRate[]> =>
-  PieceRate.findAll({
-    ...within(context),
-    attributes: { exclude: ['factoryId'] },
-    order: [['from', 'DESC'], 'styleId'],
-    raw: true,
-  });
 
 export const loadPayTerms = async (context: Context): Promise<PayTerms> => ({
   rates: await listPieceRates(context),

@@ -9,8 +9,8 @@ import { Op } from 'sequelize';
 import type { Context } from '../../db/context';
 import { LoomSetup } from '../../db/models/LoomSetup';
 import { groupByLoom, included } from '../../db/rows';
-import { listPieceRates } from '../earnings/payRecords';
 import { loadSetups } from '../looms/loadSetups';
+import { listPieceRates } from '../settings/listPieceRates';
 
 /** The beams that changed a loom's style without a supervisor choosing it from the list. */
 const loadUncheckedBeams = (context: Context) =>
@@ -45,18 +45,18 @@ export const findDoubtfulBeams = async (context: Context) => {
     const [before, after] = [at.getTime() - 1, at.getTime()].map((instant) =>
       rateFor(rates, { styleId: setupAt(timeline, instant).styleId, date }),
     );
+    const changesRate = before?.per !== after?.per || before?.amount !== after?.amount;
     const check = {
       id,
       loomId,
       name: included(loom).code,
       startAt: at.toISOString(),
       endAt: null,
-      beam: { id, styleId, styleDensity, loomDensity },
+      beam: { id, styleId, styleDensity, loomDensity, changesRate },
     };
 
     // One may have been typed per inch, and the other rounded per metre.
     if (Math.abs(styleDensity - loomDensity) >= 1) return [{ kind: 'density', ...check }];
-    const isPaidAlike = before?.per === after?.per && before?.amount === after?.amount;
-    return isPaidAlike ? [] : [{ kind: 'style', ...check }];
+    return changesRate ? [{ kind: 'style', ...check }] : [];
   });
 };

@@ -1,7 +1,8 @@
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useFontScale } from '@/components/common/useFontScale';
 import { spacing, widths } from '@/constants/theme';
+
+import { useFontScale } from './useFontScale';
 
 /** How many cards of `minWidth` fit across the screen. Larger text makes for fewer. */
 export const useColumnCount = (minWidth: number) => {
