@@ -15,6 +15,10 @@ export const isLikely = (
   { ratedPicksPerMin }: { ratedPicksPerMin: number },
 ) => picks <= MOST_ABOVE_RATED * capacityOf(ratedPicksPerMin, time);
 
+/** Picks or metres add up when entered twice. A dial or a panel that is read again adds nothing. */
+export const isPicksOrMetres = ({ picks, metres }: { picks?: number; metres?: number }) =>
+  (picks ?? metres) !== undefined;
+
 export const isClosingTime = (run: Span, at: number) => at >= run.endAt - CLOSING_TIME;
 
 /** What a loom's panel says that it wove in its run. */

@@ -21,23 +21,21 @@ import { IdleSheet } from './IdleSheet';
 
 const sheets = {
   stop: StartStoppageSheet,
-  count: CountSheet,
   quality: QualitySheet,
   beam: BeamWalk,
   idle: IdleSheet,
 };
 
+type LoomSheet = keyof typeof sheets | 'count';
+
 type Opened = { loomId: string } & (
-  | { sheet: keyof typeof sheets }
+  | { sheet: LoomSheet }
   | { sheet: 'reason'; stoppageId: string }
   | { sheet: 'repair'; stoppageId: string }
 );
 
 export type LoomActions = Partial<
-  Record<
-    keyof typeof sheets | 'start' | 'end' | 'reason' | 'take' | 'repair',
-    Required<Action> | false
-  >
+  Record<LoomSheet | 'start' | 'end' | 'reason' | 'take' | 'repair', Required<Action> | false>
 >;
 
 /**
@@ -55,7 +53,7 @@ export const useLoomActions = ({ glove, pastRun }: { glove: boolean; pastRun?: R
 
   const actionsFor = (loom: LoomView): LoomActions => {
     const { id: loomId, baseStatus, openStoppageId: stoppageId } = loom;
-    const open = (sheet: keyof typeof sheets) => () => setOpened({ loomId, sheet });
+    const open = (sheet: LoomSheet) => () => setOpened({ loomId, sheet });
     const takesRun =
       !pastRun || isSupervisor || runsToCount(loom).some((run) => isSameRun(run, pastRun));
     const count =

@@ -1,5 +1,5 @@
 import type { RunName } from '@weftwatch/domain/contracts/shifts';
-import { isLikely } from '@weftwatch/domain/counts';
+import { isLikely, isPicksOrMetres } from '@weftwatch/domain/counts';
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
@@ -71,8 +71,8 @@ export const useConfirmCount = () => {
     const { questions, picks, isReset, refusal } = reviewCount(loom, amount, basis);
     if (refusal) throw refusal;
 
-    // Only picks and metres add up when entered twice. The server asks about any beyond `seenPicks`.
-    const canDouble = (amount.picks ?? amount.metres) !== undefined;
+    const canDouble = isPicksOrMetres(amount);
+    // The server asks about any picks beyond `seenPicks`.
     const mayBeSecond = canDouble && !isCorrection && basis?.picks === seenPicks;
     const again = mayBeSecond &&
       seenPicks > 0 &&

@@ -7,7 +7,9 @@ import { applyCounters, applyStatuses, freshReadings } from './applyReadings';
 
 const setups = { current: { ratedPicksPerMin: 600, picksPerMetre: 2000 }, past: [] };
 const state = {
+  status: null,
   readingAt: null,
+  runningAt: null,
   picksPerMin: 0,
   counter: { good: null, suspect: null, last: null },
 };
@@ -20,7 +22,7 @@ const apply = (readings, records?) => {
     ...applyCounters(state, readings, { setups, runs: [], now: time('08:00') }),
     history: applyChanges(
       history,
-      applyStatuses(history, readings, () => 'new'),
+      applyStatuses(history, readings, () => 'new', state),
     ),
   };
 };

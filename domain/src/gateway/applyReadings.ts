@@ -83,7 +83,7 @@ export const applyStatuses = (
   before: FullHistory,
   readings: readonly TimedReading[],
   newId: () => string,
-  state: LastReading = { status: null, readingAt: null, runningAt: null },
+  state: LastReading,
 ): Changes => {
   let history = before;
   let last = state;

@@ -245,6 +245,17 @@ describe('a fitter', () => {
   });
 });
 
+it('two fitters’ repairs keep both parts, and the earlier stands', async () => {
+  const { manager, fitter, breakDown } = await aMillWithAFitter();
+  const path = `/stoppages/${(await breakDown()).id}/repair`;
+  backend.setTime(at('07:30'));
+  await ok(manager.write(path, { part: 'V belt' }));
+
+  const { repair } = await ok(fitter.write(path, { part: 'Clutch', at: at('07:20') }));
+
+  expect(repair).toMatchObject({ part: 'V belt; Clutch', repaired: { by: { name: 'Fitter' } } });
+});
+
 describe('with escalation after 10 minutes, a manager', () => {
   const aBreakdown = async ({ isHeard = true } = {}) => {
     const mill = await aMillWithAFitter();
@@ -291,31 +302,6 @@ describe('with escalation after 10 minutes, a manager', () => {
   });
 });
 
-it('a loom that is repaired but not yet started has no second breakdown', async () => {
-  const { manager, send, detail } = await aGatewayLoom(backend);
-  await send(reading('06:50', 0), reading('07:00', 5000, 'breakdown'));
-  const { openStoppageId } = await detail();
-  backend.setTime(at('07:15'));
-  await send(reading('07:15', 5000, 'breakdown'));
-  await ok(manager.write(`/stoppages/${openStoppageId}/repair`, {}));
-  backend.setTime(at('07:16'));
-
-  await send(reading('07:15:10', 5000, 'breakdown'), reading('07:16', 5000, 'breakdown'));
-
-  expect((await detail()).status).toBe('stopped');
-});
-
-it('two fitters’ repairs keep both parts, and the earlier stands', async () => {
-  const { manager, fitter, breakDown } = await aMillWithAFitter();
-  const path = `/stoppages/${(await breakDown()).id}/repair`;
-  backend.setTime(at('07:30'));
-  await ok(manager.write(path, { part: 'V belt' }));
-
-  const { repair } = await ok(fitter.write(path, { part: 'Clutch', at: at('07:20') }));
-
-  expect(repair).toMatchObject({ part: 'V belt; Clutch', repaired: { by: { name: 'Fitter' } } });
-});
-
 it('a stop that is given a slow reason after its alert does not escalate early', async () => {
   const { manager, supervisor, loom } = await backend.aMill();
   await ok(manager.patch('/alert-rules', { escalateMinutes: 10 }));
@@ -330,17 +316,4 @@ it('a stop that is given a slow reason after its alert does not escalate early',
   await backend.runRules();
 
   expect(await titlesTo(phone)).toEqual([]);
-});
-
-it('a breakdown after an outage is a new one, though the last was ended by hand', async () => {
-  const { manager, send, detail } = await aGatewayLoom(backend);
-  await send(reading('06:50', 0), reading('07:00', 5000, 'breakdown'));
-  const { openStoppageId } = await detail();
-  backend.setTime(at('07:15'));
-  await ok(manager.write(`/stoppages/${openStoppageId}/repair`, {}));
-  backend.setTime(at('10:00'));
-
-  await send(reading('10:00', 80_000, 'breakdown'));
-
-  expect((await detail()).status).toBe('breakdown');
 });

@@ -1,5 +1,5 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
-import { isClosingTime, mostPicksIn } from '@weftwatch/domain/counts';
+import { isClosingTime, isPicksOrMetres, mostPicksIn } from '@weftwatch/domain/counts';
 import { placeDialReading, placeOfReading, takesAmountAt } from '@weftwatch/domain/dialReadings';
 import { picksFromMetres } from '@weftwatch/domain/efficiency';
 import { canSupervise } from '@weftwatch/domain/permissions';
@@ -105,10 +105,10 @@ const checkPanel = (
 /** Picks or metres that an operator enters are theirs, and a correction leaves them so. */
 const ownerOf = (
   { member }: MemberContext,
-  { picks, metres }: Api.NewCount,
+  input: Api.NewCount,
   original: ProductionEntry | null,
 ) => {
-  if ((picks ?? metres) === undefined) return null;
+  if (!isPicksOrMetres(input)) return null;
   if (original) return original.operatorId;
   return canSupervise(member) ? null : member.userId;
 };
@@ -127,8 +127,7 @@ export const logProduction = async (context: WriteContext, input: Api.NewCount) 
     input.reading === undefined
       ? await decideAmount(context, loom, input, place, countings)
       : await decideDialReading(context, input.reading, input, place, countings);
-  // A dial or a panel that is read twice adds nothing the second time.
-  if (input.seenPicks !== undefined && (input.picks ?? input.metres) !== undefined) {
+  if (input.seenPicks !== undefined && isPicksOrMetres(input)) {
     await refuseSecondCount(context, loom, run, input.seenPicks);
   }
   if (amount.baseline && next) {
