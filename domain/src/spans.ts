@@ -28,13 +28,19 @@ export const intersect = (a: Span, b: Span): Span => ({
 export const overlap = (a: Span, b: Span) =>
   Math.max(0, Math.min(a.endAt, b.endAt) - Math.max(a.startAt, b.startAt));
 
+const isInside = (span: Span, at: number) => span.startAt < at && at < span.endAt;
+
 /** Cuts a span wherever one of the others starts or ends, so that nothing changes in a piece. */
 export const cutAtEdges = (whole: Span, others: readonly Span[]): Span[] => {
   const edges = [whole.endAt];
   for (const { startAt, endAt } of others) {
-    if (contains(whole, startAt)) edges.push(startAt);
-    if (contains(whole, endAt)) edges.push(endAt);
+    if (isInside(whole, startAt)) edges.push(startAt);
+    if (isInside(whole, endAt)) edges.push(endAt);
   }
+
+  // Most spans have nothing to be cut at, and sorting is the slow part.
+  if (edges.length === 1 && lengthOf(whole) > 0)
+    return [{ startAt: whole.startAt, endAt: whole.endAt }];
 
   const pieces: Span[] = [];
   let startAt = whole.startAt;

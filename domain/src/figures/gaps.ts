@@ -14,7 +14,7 @@ export const gapsIn = (
   now: number,
 ): Gap[] =>
   without(span, accountedFor)
-    .map((gap) => ({ ...gap, runningMs: totalLength(runningTimeIn(history, gap)) }))
+    .map((gap) => ({ runningMs: totalLength(runningTimeIn(history, gap)), ...gap }))
     .filter(
       ({ runningMs, endAt }) =>
         runningMs > 0 || (endAt > now && baseStatusAt(history, now) === 'running'),

@@ -74,8 +74,12 @@ export const spanOfNextCount = (
 };
 
 /** Picks lie evenly over the running time of their span or, if it has none, over all of it. */
-export const piecesOf = (span: Span, running: readonly Span[], changes: readonly Span[]) =>
-  (running.length > 0 ? running : [span]).flatMap((part) => cutAtEdges(part, changes));
+export const piecesOf = (span: Span, running: readonly Span[], changes: readonly Span[]) => {
+  const pieces: Span[] = [];
+  for (const part of running.length > 0 ? running : [span])
+    pieces.push(...cutAtEdges(part, changes));
+  return pieces;
+};
 
 /** A count at the very start of what it covers has no time, so its picks lie at its own instant. */
 const atLeastAnInstant = (run: Span, span: Span): Span => {

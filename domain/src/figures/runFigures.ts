@@ -19,7 +19,7 @@ import { gapsIn } from './gaps';
 import { layCounts, panelCountOf, piecesOf, type LaidCount } from './layCounts';
 import { creditChangesOf, type RunRecords } from './records';
 import { shareOut } from './shareOut';
-import { noTotals, type Totals } from './totals';
+import type { Totals } from './totals';
 
 export interface ReasonFigures {
   downtimeMs: number;
@@ -193,7 +193,14 @@ export const runFigures = (run: RunWindow, records: RunRecords, now: number) => 
       reasons: new Map(),
       gapCapacity: 0,
       gapRunningCapacity: 0,
-      ...noTotals(),
+      picks: 0,
+      metres: 0,
+      capacity: 0,
+      capacityMetres: 0,
+      uncountedCapacity: 0,
+      downtimeMs: 0,
+      idleMs: 0,
+      stoppageCount: 0,
     };
     rows.push(added);
     return added;

@@ -13,12 +13,13 @@ export const picksPerMinute = (picks: number, milliseconds: number) =>
 
 /** A manual loom's speed: its counted picks over the running time that they cover. */
 export const countedSpeed = (counts: readonly LaidCount[], history: History) => {
-  const running = uniqBy(counts, ({ span }) => span.endAt).flatMap(({ span }) =>
-    runningTimeIn(history, span),
+  const runningMs = sumBy(
+    uniqBy(counts, ({ span }) => span.endAt),
+    ({ span }) => totalLength(runningTimeIn(history, span)),
   );
   return picksPerMinute(
     sumBy(counts, ({ picks }) => picks),
-    totalLength(running),
+    runningMs,
   );
 };
 

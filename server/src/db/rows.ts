@@ -1,5 +1,5 @@
 import { OPEN, type Span } from '@weftwatch/domain/spans';
-import { Op } from 'sequelize';
+import { fn, Op } from 'sequelize';
 
 export const idsOf = <Id>(records: readonly { id: Id }[]) => records.map(({ id }) => id);
 
@@ -23,6 +23,11 @@ export const spanOf = ({ startAt, endAt }: { startAt: Date; endAt: Date | null }
 export const overlapping = ({ startAt, endAt }: Span) => ({
   endAt: { [Op.gt]: new Date(startAt) },
   startAt: { [Op.lt]: new Date(endAt) },
+});
+
+/** The condition for any of some ids. Given the list itself, Sequelize escapes each one slowly. */
+export const anyOf = (ids: readonly (string | number)[]) => ({
+  [Op.eq]: fn('ANY', `{${ids.join()}}`),
 });
 
 /** An association that the query included. Sequelize's types cannot tell that it did. */

@@ -9,7 +9,10 @@ const compress = promisify(gzip);
 /** An answer that is serialised and compressed once, however many callers get it. */
 export const packJson = (body: object) => {
   const plain = Buffer.from(JSON.stringify(body));
-  return { plain, gzipped: once(() => compress(plain, { level: constants.Z_BEST_SPEED })) };
+  return {
+    plain,
+    gzipped: once(() => compress(plain, { level: constants.Z_BEST_SPEED, chunkSize: 128 * 1024 })),
+  };
 };
 
 export const sendPacked = async (response: Response, packed: ReturnType<typeof packJson>) => {

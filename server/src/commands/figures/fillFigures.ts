@@ -69,7 +69,7 @@ const fillRun = async (context: Context, runId: number, loomIds: string[]) => {
     calculated.flatMap(({ doubts }) => doubts),
     { transaction: context.transaction, returning: false },
   );
-  await sumWeek(context, run.date, staleIds);
+  await sumWeek(context, run, staleIds);
   await sumRun(context, run);
 };
 

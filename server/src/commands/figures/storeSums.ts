@@ -1,8 +1,10 @@
 // Call these whenever `RunFigure`s have changed.
 
-import { mondayOf } from '@weftwatch/domain/time';
+import type * as Api from '@weftwatch/domain/contracts/types';
+import { addToDate, mondayOf } from '@weftwatch/domain/time';
 import { uniqBy } from 'es-toolkit';
 
+import { Op } from 'sequelize';
 import { within, type Context } from '../../db/context';
 import { lock } from '../../db/locks';
 import { OperatorFigure } from '../../db/models/OperatorFigure';
@@ -12,8 +14,9 @@ import { RunFigure } from '../../db/models/RunFigure';
 import { StaleFigure } from '../../db/models/StaleFigure';
 import { StyleFigure } from '../../db/models/StyleFigure';
 import { WeekFigure } from '../../db/models/WeekFigure';
-import { idsOf } from '../../db/rows';
-import { insertRunSums, insertWeekSums } from '../../db/sql/write/figureCache';
+import { anyOf, idsOf } from '../../db/rows';
+import { sumFiguresByLoom, sumRunFigures } from '../../db/sql/read/figureSums';
+import { insertWeekFigures } from '../../db/sql/write/figureCache';
 import { loadReasonSlots } from '../../queries/figures/reasonSlots';
 import { listLooms } from '../../queries/looms/listLooms';
 import type { StoredRun } from '../../queries/schedule/storedRuns';
@@ -23,17 +26,41 @@ export const sumRun = async (context: Context, { id: runId, date }: StoredRun) =
   const { transaction } = context;
   // Two servers that fill one run take turns here, so that the second sums the first's rows too.
   await Run.findByPk(runId, { lock, transaction });
+  const slots = await loadReasonSlots(context);
+  const { byOperator, byStyle } = await sumRunFigures(context, runId, slots.length);
+
   await OperatorFigure.destroy({ where: { runId }, transaction });
+  await OperatorFigure.bulkCreate(
+    byOperator.map((sums) => ({ runId, ...sums })),
+    { transaction, returning: false },
+  );
   await StyleFigure.destroy({ where: { runId }, transaction });
-  await insertRunSums(context, runId, (await loadReasonSlots(context)).length);
+  await StyleFigure.bulkCreate(
+    byStyle.map((sums) => ({ runId, ...sums })),
+    { transaction, returning: false },
+  );
   await markPayChanged(context, date, date);
 };
 
-/** For some locked looms, in the week that holds a date. */
-export const sumWeek = async (context: Context, date: string, loomIds: string[]) => {
-  const monday = mondayOf(date);
-  await WeekFigure.destroy(within(context, { monday, loomId: loomIds }));
-  await insertWeekSums(context, monday, loomIds, (await loadReasonSlots(context)).length);
+/** For some locked looms, in a run's week: the sums of its shift, and those of all shifts. */
+export const sumWeek = async (context: Context, run: Api.RunName, loomIds: string[]) => {
+  const monday = mondayOf(run.date);
+  const slots = await loadReasonSlots(context);
+  const runsOfWeek = await Run.findAll({
+    ...within(context, { date: { [Op.between]: [monday, addToDate(monday, 6)] } }),
+    raw: true,
+  });
+
+  for (const shiftId of [run.shiftId, null]) {
+    const runs = shiftId ? runsOfWeek.filter((other) => other.shiftId === shiftId) : runsOfWeek;
+    const filter = { endedRunIds: idsOf(runs), loomIds, operatorId: null, styleId: null };
+    const sums = await sumFiguresByLoom(context, filter, slots.length, { byBeam: true });
+    await WeekFigure.destroy(within(context, { monday, shiftId, loomId: anyOf(loomIds) }));
+    await insertWeekFigures(
+      context,
+      sums.map((ofLoom) => ({ factoryId: context.factory.id, monday, shiftId, ...ofLoom })),
+    );
+  }
 };
 
 /** Takes some runs out of the cache. All looms must be locked. */
@@ -46,6 +73,6 @@ export const forgetRuns = async (context: Context, runs: Run[]) => {
   await StyleFigure.destroy(ofRuns);
 
   const loomIds = idsOf(await listLooms(context));
-  for (const { date } of uniqBy(runs, (run) => mondayOf(run.date)))
-    await sumWeek(context, date, loomIds);
+  for (const run of uniqBy(runs, ({ date, shiftId }) => `${mondayOf(date)} ${shiftId}`))
+    await sumWeek(context, run, loomIds);
 };

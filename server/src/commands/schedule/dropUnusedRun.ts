@@ -6,7 +6,6 @@ import { GatewayBucket } from '../../db/models/GatewayBucket';
 import { ProductionEntry } from '../../db/models/ProductionEntry';
 import { QualityIssue } from '../../db/models/QualityIssue';
 import { Run } from '../../db/models/Run';
-import { idsOf } from '../../db/rows';
 import { selectHistories } from '../../db/sql/read/selectHistories';
 import { listLooms } from '../../queries/looms/listLooms';
 import { historyOf } from '../../queries/looms/loadHistories';
@@ -14,7 +13,11 @@ import { historyOf } from '../../queries/looms/loadHistories';
 const isInUse = async (context: Context, run: Run) => {
   const looms = await listLooms(context);
   const elapsed = { startAt: run.startAt.getTime(), endAt: context.now };
-  const histories = await selectHistories(context, elapsed, idsOf(looms), []);
+  const histories = await selectHistories(context, elapsed, {
+    loomIds: null,
+    withEndedIds: [],
+    withReasons: false,
+  });
   const hasCapacity = looms.some(
     (loom) => workingTimeIn(historyOf(loom, histories), elapsed).length > 0,
   );

@@ -2,7 +2,7 @@ import { DataTypes } from 'sequelize';
 
 import {
   addColumns,
-  MARK_ALL_FIGURES_STALE,
+  markAllFiguresStale,
   uuidOf,
   voidingColumns,
   type MigrationStep,
@@ -158,8 +158,6 @@ FROM (SELECT id, max(end_at) AS until
       FROM production_entries JOIN gateway_buckets USING (run_id, loom_id)
       WHERE start_at < counted_at GROUP BY id) AS reported
 WHERE entry.id = reported.id;
-
-${MARK_ALL_FIGURES_STALE}
 `;
 
 export const keptRecords: MigrationStep = async (queryInterface, options) => {
@@ -172,4 +170,5 @@ export const keptRecords: MigrationStep = async (queryInterface, options) => {
   await queryInterface.removeColumn('looms', 'last_reading', options);
   await queryInterface.removeColumn('quality_issues', 'operator_id', options);
   await queryInterface.removeColumn('run_figures', 'uncounted', options);
+  await markAllFiguresStale(queryInterface, options);
 };

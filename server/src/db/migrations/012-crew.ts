@@ -58,13 +58,22 @@ const CONVERT = `
   UPDATE pending_pushes SET session_id = sessions.id
   FROM sessions WHERE sessions.user_id = pending_pushes.user_id AND push_token IS NOT NULL;
   DELETE FROM pending_pushes WHERE session_id IS NULL;
-
-  ALTER TABLE pending_pushes DROP user_id, ALTER session_id SET NOT NULL;
-  ALTER TABLE users ALTER email DROP NOT NULL, ALTER password_hash DROP NOT NULL;
-  ALTER TABLE members ALTER email DROP NOT NULL,
-    ALTER staff_number SET NOT NULL, ALTER shown_name SET NOT NULL,
-    DROP push_token, DROP push_session_id, DROP push_platform;
 `;
+
+const changeColumns: MigrationStep = async (queryInterface, options) => {
+  const optionalText = { type: TEXT, allowNull: true };
+  const requiredText = { type: TEXT, allowNull: false };
+  const requiredId = { type: UUID, allowNull: false };
+  await queryInterface.changeColumn('users', 'email', optionalText, options);
+  await queryInterface.changeColumn('users', 'password_hash', optionalText, options);
+  await queryInterface.changeColumn('members', 'email', optionalText, options);
+  await queryInterface.changeColumn('members', 'staff_number', requiredText, options);
+  await queryInterface.changeColumn('members', 'shown_name', requiredText, options);
+  await queryInterface.changeColumn('pending_pushes', 'session_id', requiredId, options);
+  await queryInterface.removeColumn('pending_pushes', 'user_id', options);
+  for (const column of ['push_token', 'push_session_id', 'push_platform'])
+    await queryInterface.removeColumn('members', column, options);
+};
 
 export const crew: MigrationStep = async (queryInterface, options) => {
   await addTables(queryInterface, options);
@@ -83,6 +92,7 @@ export const crew: MigrationStep = async (queryInterface, options) => {
     pending_pushes: { session_id: { ...uuidOf('sessions'), onDelete: 'CASCADE' } },
   });
   await queryInterface.sequelize.query(CONVERT, options);
+  await changeColumns(queryInterface, options);
   await queryInterface.addIndex('pending_pushes', ['session_id'], options);
   await queryInterface.addIndex('members', {
     name: 'members_unique_staff_number',

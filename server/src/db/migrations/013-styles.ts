@@ -5,7 +5,7 @@ import { DataTypes, QueryTypes } from 'sequelize';
 
 import {
   addColumns,
-  MARK_ALL_FIGURES_STALE,
+  markAllFiguresStale,
   uuidOf,
   voidingColumns,
   type MigrationStep,
@@ -113,12 +113,6 @@ const CONVERT = `
     setup_changed_at = (SELECT max(at) FROM loom_setups WHERE loom_id = looms.id),
     style_id = (SELECT style_id FROM loom_setups WHERE loom_id = looms.id ORDER BY position DESC LIMIT 1);
   UPDATE beams SET received_at = coalesce((SELECT received_at FROM writes WHERE id = beams.id), start_at);
-
-  DROP TABLE past_rates;
-  ALTER TABLE beams DROP style, ALTER received_at SET NOT NULL;
-  ALTER TABLE gateway_buckets DROP metres;
-  ALTER TABLE operator_figures DROP reason_ms, DROP reason_counts, DROP reason_lost_picks;
-  ${MARK_ALL_FIGURES_STALE}
 `;
 
 export const styles: MigrationStep = async (queryInterface, options) => {
@@ -140,4 +134,17 @@ export const styles: MigrationStep = async (queryInterface, options) => {
   });
   await turnTextsIntoStyles(queryInterface, options);
   await queryInterface.sequelize.query(CONVERT, options);
+
+  await queryInterface.dropTable('past_rates', options);
+  await queryInterface.changeColumn(
+    'beams',
+    'received_at',
+    { type: DATE, allowNull: false },
+    options,
+  );
+  await queryInterface.removeColumn('beams', 'style', options);
+  await queryInterface.removeColumn('gateway_buckets', 'metres', options);
+  for (const column of ['reason_ms', 'reason_counts', 'reason_lost_picks'])
+    await queryInterface.removeColumn('operator_figures', column, options);
+  await markAllFiguresStale(queryInterface, options);
 };

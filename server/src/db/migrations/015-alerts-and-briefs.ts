@@ -11,7 +11,6 @@ const runId = () => ({
 });
 
 const CONVERT = `
-  ALTER TABLE pending_pushes ALTER alert_id DROP NOT NULL;
   UPDATE alerts SET group_id = floor_stop_id FROM stoppages
   WHERE stoppages.id = stoppage_id AND floor_stop_id IS NOT NULL;
   UPDATE alerts SET group_id = md5(gateway_id || date_trunc('hour', offline_since)::text)::uuid
@@ -50,6 +49,12 @@ export const alertsAndBriefs: MigrationStep = async (queryInterface, options) =>
       entered_by: { ...uuidOf('users'), allowNull: false },
       at: { type: DATE, allowNull: false },
     },
+    options,
+  );
+  await queryInterface.changeColumn(
+    'pending_pushes',
+    'alert_id',
+    { type: UUID, allowNull: true },
     options,
   );
   await queryInterface.sequelize.query(CONVERT, options);

@@ -1,6 +1,6 @@
 import { DataTypes, type DataType } from 'sequelize';
 
-import { MARK_ALL_FIGURES_STALE, type MigrationStep } from './step';
+import { markAllFiguresStale, type MigrationStep } from './step';
 
 const { ARRAY, DATEONLY, DOUBLE, INTEGER, UUID } = DataTypes;
 
@@ -41,5 +41,5 @@ export const figureSums: MigrationStep = async (queryInterface, options) => {
   // A whole run's buckets are read faster in the order in which they were stored.
   await queryInterface.addIndex('gateway_buckets', ['run_id'], options);
 
-  await queryInterface.sequelize.query(MARK_ALL_FIGURES_STALE, options);
+  await markAllFiguresStale(queryInterface, options);
 };

@@ -10,10 +10,11 @@ import { revisions } from './009-revisions';
 import { keptRecords } from './010-kept-records';
 import { gatewayStates } from './011-gateway-states';
 import { crew } from './012-crew';
-import { alertsAndBriefs } from './015-alerts-and-briefs';
-import { figureSums } from './016-figure-sums';
 import { styles } from './013-styles';
 import { earnings } from './014-earnings';
+import { alertsAndBriefs } from './015-alerts-and-briefs';
+import { figureSums } from './016-figure-sums';
+import { weeksByShift } from './017-weeks-by-shift';
 
 /** In order. A released migration never changes: add another. */
 export const migrations = {
@@ -33,4 +34,5 @@ export const migrations = {
   '014-earnings': earnings,
   '015-alerts-and-briefs': alertsAndBriefs,
   '016-figure-sums': figureSums,
+  '017-weeks-by-shift': weeksByShift,
 };

@@ -37,7 +37,10 @@ export const voidingColumns = () => ({
   replaced_by: { type: DataTypes.UUID },
 });
 
-export const MARK_ALL_FIGURES_STALE = `
-  INSERT INTO stale_figures (run_id, loom_id)
-  SELECT runs.id, looms.id FROM runs JOIN looms USING (factory_id) WHERE NOT day_off
-  ON CONFLICT DO NOTHING;`;
+export const markAllFiguresStale = ({ sequelize }: QueryInterface, options: Options) =>
+  sequelize.query(
+    `INSERT INTO stale_figures (run_id, loom_id)
+     SELECT runs.id, looms.id FROM runs JOIN looms USING (factory_id) WHERE NOT day_off
+     ON CONFLICT DO NOTHING`,
+    options,
+  );

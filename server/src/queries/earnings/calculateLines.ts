@@ -7,11 +7,9 @@ import {
   type Work,
 } from '@weftwatch/domain/earnings/lines';
 import { groupBy, mapValues, pick, sumBy } from 'es-toolkit';
-import { col, fn } from 'sequelize';
 
 import { readTogether, type Context } from '../../db/context';
-import { RunFigure } from '../../db/models/RunFigure';
-import { sumWork, type Credit } from '../../db/sql/read/figureSums';
+import { sumWork, sumWorkByRun, type Credit } from '../../db/sql/read/figureSums';
 import { currentFigures, selectFigures } from '../figures/selectFigures';
 import { runsOnDates, type StoredRun } from '../schedule/storedRuns';
 import { adjustmentLineOf, findPayAdjustments } from './payRecords';
@@ -84,19 +82,7 @@ export const calculateShifts = async (
   terms: PayTerms,
   where: { operatorId?: string | null },
 ) => {
-  const ended = await RunFigure.findAll({
-    where: { ...where, runId: selectFigures(context, runs).endedRunIds },
-    attributes: [
-      'runId',
-      'operatorId',
-      'styleId',
-      [fn('sum', col('picks')), 'picks'],
-      [fn('sum', col('metres')), 'metres'],
-    ],
-    group: ['runId', 'operatorId', 'styleId'],
-    raw: true,
-    transaction: context.transaction,
-  });
+  const ended = await sumWorkByRun(context, selectFigures(context, runs).endedRunIds, where);
   const woven = [...ended, ...current].filter(({ picks }) => picks > 0);
 
   return mapValues(

@@ -1,15 +1,31 @@
 import type { Count } from '@weftwatch/domain/figures/records';
-import type { Attributes } from 'sequelize';
+import { sortBy } from 'es-toolkit';
 
 import type { Context } from '../../db/context';
+import { findInBulk } from '../../db/findInBulk';
 import { ProductionEntry } from '../../db/models/ProductionEntry';
-import { groupByLoom, idsOf } from '../../db/rows';
-import { selectBuckets, sumBuckets } from '../../db/sql/read/recordSums';
+import { anyOf, groupByLoom, idsOf } from '../../db/rows';
+import { selectBuckets } from '../../db/sql/read/buckets';
 import type { CalculatedLoom } from '../looms/listLooms';
 import type { StoredRun } from '../schedule/storedRuns';
 
+const COUNTED = [
+  'id',
+  'loomId',
+  'runId',
+  'countedAt',
+  'operatorId',
+  'picks',
+  'metres',
+  'baseline',
+  'runMinutes',
+  'stops',
+  'picksPerMin',
+  'coversFrom',
+] as const;
+
 export const countOf = (
-  entry: Attributes<ProductionEntry>,
+  entry: Pick<ProductionEntry, (typeof COUNTED)[number]>,
 ): Count & { loomId: string; runId: number } => ({
   id: entry.id,
   loomId: entry.loomId,
@@ -31,27 +47,17 @@ export const loadCounts = async (
   runs: readonly StoredRun[],
   loomIds: string[] | null,
 ) => {
-  const entries = await ProductionEntry.findAll({
-    where: { runId: idsOf(runs), voidedAt: null, ...(loomIds && { loomId: loomIds }) },
-    attributes: [
-      'id',
-      'loomId',
-      'runId',
-      'countedAt',
-      'operatorId',
-      'picks',
-      'metres',
-      'baseline',
-      'runMinutes',
-      'stops',
-      'picksPerMin',
-      'coversFrom',
-    ],
-    order: ['countedAt', 'at', 'position'],
-    raw: true,
+  const entries = await findInBulk(ProductionEntry, [...COUNTED, 'at', 'position'], {
+    where: { runId: idsOf(runs), voidedAt: null, ...(loomIds && { loomId: anyOf(loomIds) }) },
     transaction,
   });
-  return groupByLoom(entries.map(countOf));
+  return groupByLoom(
+    sortBy(entries, [
+      ({ countedAt }) => countedAt.getTime(),
+      ({ at }) => at.getTime(),
+      'position',
+    ]).map(countOf),
+  );
 };
 
 /** Linking a loom starts a new series, so a manual one in its first has never had a gateway. */
@@ -66,8 +72,8 @@ export const loadBuckets = async (
   { apart }: { apart: boolean },
 ) => {
   const loomIds = idsOf(looms.filter(mayHaveBuckets));
-  const select = apart ? selectBuckets : sumBuckets;
-  return groupByLoom(loomIds.length === 0 ? [] : await select(context, idsOf(runs), loomIds));
+  if (loomIds.length === 0) return new Map<string, never>();
+  return selectBuckets(context, idsOf(runs), loomIds, { apart });
 };
 
 /** One loom's counts or buckets in one run. */

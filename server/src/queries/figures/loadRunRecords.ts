@@ -5,9 +5,10 @@ import { cutAtEdges, spanAround, type Span } from '@weftwatch/domain/spans';
 import { Op } from 'sequelize';
 
 import { readTogether, type Context } from '../../db/context';
+import { findInBulk } from '../../db/findInBulk';
 import { Beam } from '../../db/models/Beam';
 import type { LoomRow } from '../../db/models/Loom';
-import { groupByLoom, idsOf, spanOf } from '../../db/rows';
+import { anyOf, groupByLoom, idsOf, spanOf } from '../../db/rows';
 import { selectHistories } from '../../db/sql/read/selectHistories';
 import type { CalculatedLoom } from '../looms/listLooms';
 import { handCountedUntilIn, loadPastCountings } from '../looms/loadCountings';
@@ -18,15 +19,13 @@ import type { StoredRun } from '../schedule/storedRuns';
 import { inRun, loadBuckets, loadCounts } from './loadProduction';
 
 const loadBeams = async ({ transaction }: Context, run: Span, loomIds: string[]) => {
-  const beams = await Beam.findAll({
+  const beams = await findInBulk(Beam, ['id', 'loomId', 'startAt', 'endAt'], {
     where: {
-      loomId: loomIds,
+      loomId: anyOf(loomIds),
       voidedAt: null,
       startAt: { [Op.lt]: new Date(run.endAt) },
       [Op.or]: [{ endAt: null }, { endAt: { [Op.gt]: new Date(run.startAt) } }],
     },
-    attributes: ['id', 'loomId', 'startAt', 'endAt'],
-    raw: true,
     transaction,
   });
   return groupByLoom(beams.map((beam) => ({ id: beam.id, loomId: beam.loomId, ...spanOf(beam) })));
@@ -68,8 +67,7 @@ export const loadRunRecords = async (
         selectHistories(
           context,
           { ...span, startAt: since ?? span.startAt },
-          loomIds,
-          idsOf(withEnded),
+          { loomIds, withEndedIds: idsOf(withEnded), withReasons: !withoutDowntime },
         ),
       () => loadBuckets(context, runs, everyBucket ? [] : looms, { apart: false }),
       () => loadPastSetups(context, looms, span.startAt),

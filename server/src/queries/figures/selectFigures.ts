@@ -3,8 +3,10 @@ import { addToDate } from '@weftwatch/domain/time';
 import { partition } from 'es-toolkit';
 
 import type { Context } from '../../db/context';
+import { readTogether } from '../../db/context';
+import { findInBulk } from '../../db/findInBulk';
 import { ProductionEntry } from '../../db/models/ProductionEntry';
-import { idsOf } from '../../db/rows';
+import { anyOf, idsOf } from '../../db/rows';
 import type { FigureFilter } from '../../db/sql/read/figureSums';
 import { listLoomsToCalculate } from '../looms/listLooms';
 import { loomsAssignedTo } from '../schedule/loadAssignments';
@@ -49,12 +51,15 @@ export const selectRecentFigures = async (context: Context, narrowing?: Narrowin
 
 /** The looms on which an operator can have been credited with anything in a run. */
 const loomsWorkedBy = async (context: Context, run: StoredRun, operatorId: string) => {
-  const assigned = await loomsAssignedTo(context, operatorId, run.date);
-  const entries = await ProductionEntry.findAll({
-    where: { operatorId, runId: run.id },
-    attributes: ['loomId'],
-    transaction: context.transaction,
-  });
+  const { transaction } = context;
+  const [assigned, entries] = await readTogether(context, [
+    () => loomsAssignedTo(context, operatorId, run.date),
+    () =>
+      findInBulk(ProductionEntry, ['loomId'], {
+        where: { operatorId, runId: run.id },
+        transaction,
+      }),
+  ]);
   return [...assigned, ...entries.map(({ loomId }) => loomId)];
 };
 
@@ -69,7 +74,7 @@ export const currentFigures = async (
   const rows = await calculateRows(
     context,
     run,
-    await listLoomsToCalculate(context, ids && { id: ids }),
+    await listLoomsToCalculate(context, ids && { id: anyOf(ids) }),
     options,
   );
   return rows.filter(

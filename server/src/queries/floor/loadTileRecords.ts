@@ -1,62 +1,56 @@
 import { dialStepOf } from '@weftwatch/domain/dialReadings';
 import { COUNT_GRACE } from '@weftwatch/domain/limits';
 import { OPEN, spanAt } from '@weftwatch/domain/spans';
-import { partition } from 'es-toolkit';
-
+import { compact, once, partition } from 'es-toolkit';
 import { readTogether, type Context } from '../../db/context';
-import type { LoomRow } from '../../db/models/Loom';
-import { Stoppage } from '../../db/models/Stoppage';
+import { Repair } from '../../db/models/Repair';
 import { groupByLoom, idsOf } from '../../db/rows';
-import { selectGatewayOutput } from '../../db/sql/read/recordSums';
+import { selectGatewayOutput } from '../../db/sql/read/buckets';
 import { findDialReadings } from '../../db/sql/read/searches';
 import { selectHistories } from '../../db/sql/read/selectHistories';
 import { loadNames } from '../accounts/loadNames';
 import { loadBuckets, loadCounts } from '../figures/loadProduction';
-import { listLooms } from '../looms/listLooms';
+import { listLoomsForTiles } from '../looms/listLooms';
 import { loadPastSetups } from '../looms/loadSetups';
 import { runsOverlapping, type StoredRun } from '../schedule/storedRuns';
 
-/** By loom, its open stoppage, with who has taken it. */
-const loadOpenStoppages = async (context: Context, looms: LoomRow[]) => {
-  const loomIds = idsOf(looms.filter(({ status }) => status !== 'running'));
-  const stoppages =
-    loomIds.length === 0
-      ? []
-      : await Stoppage.findAll({
-          where: { loomId: loomIds, endAt: null },
-          attributes: ['id', 'loomId', 'reasonId', 'enteredBy'],
-          include: { association: 'repair', attributes: ['takenBy'] },
-          raw: true,
-          nest: true,
-          transaction: context.transaction,
-        });
+/** By breakdown, the name of whoever has taken it. */
+const loadFitterNames = async (context: Context, stoppageIds: string[]) => {
+  if (stoppageIds.length === 0) return new Map<string, never>();
+  const repairs = await Repair.findAll({
+    where: { stoppageId: stoppageIds },
+    raw: true,
+    transaction: context.transaction,
+  });
   const names = await loadNames(
     context,
-    stoppages.map(({ repair }) => repair?.takenBy),
+    repairs.map(({ takenBy }) => takenBy),
   );
-
   return new Map(
-    stoppages.map(({ id, loomId, reasonId, enteredBy, repair }) => [
-      loomId,
-      { id, reasonId, enteredBy, fitterName: names.get(repair?.takenBy ?? '') },
-    ]),
+    repairs.map(({ stoppageId, takenBy }) => [stoppageId, takenBy && names.get(takenBy)]),
   );
 };
 
-const loadLoomRecords = async (context: Context, runs: StoredRun[], loomIds?: string[]) => {
+const loadLoomRecords = async (
+  context: Context,
+  loadRuns: () => Promise<StoredRun[]>,
+  loomIds: string[] | null,
+) => {
   // The looms are read before their records, so that a tile holds all that its revision promises.
-  const looms = await listLooms(context, loomIds && { id: loomIds });
+  const looms = await listLoomsForTiles(context, loomIds);
+  const runs = await loadRuns();
   const [linked, manual] = partition(looms, (loom) => loom.gatewayId !== null);
   const dials = manual
     .filter(dialStepOf)
     .map(({ id, counterSeries }) => ({ loomId: id, counterSeries }));
   const since = { startAt: runs[0]?.startAt ?? context.now, endAt: OPEN };
+  const loadHistories = (ids: string[] | null, withEndedIds: string[]) =>
+    selectHistories(context, since, { loomIds: ids, withEndedIds, withReasons: false });
 
-  const [histories, counts, pastSetups, openStoppages, dialReadings] = await readTogether(context, [
-    () => selectHistories(context, since, idsOf(looms), idsOf(manual)),
-    () => loadCounts(context, runs, loomIds ?? null),
+  const [histories, counts, pastSetups, dialReadings] = await readTogether(context, [
+    () => loadHistories(loomIds, idsOf(manual)),
+    () => loadCounts(context, runs, loomIds),
     () => loadPastSetups(context, looms, since.startAt),
-    () => loadOpenStoppages(context, looms),
     () => findDialReadings(context, dials, since),
   ]);
 
@@ -65,9 +59,13 @@ const loadLoomRecords = async (context: Context, runs: StoredRun[], loomIds?: st
   const divided = looms.filter(
     ({ id, gatewayId }) => !gatewayId || counts.has(id) || pastSetups.has(id),
   );
-  const [wholeHistories, bucketsApart] = await readTogether(context, [
-    () => selectHistories(context, since, handCountedIds, handCountedIds),
+  const breakdownIds = [...histories.values()].map(
+    ({ stoppages }) => stoppages.find(({ breakdownAt }) => breakdownAt !== null)?.id,
+  );
+  const [wholeHistories, bucketsApart, fitterNames] = await readTogether(context, [
+    () => loadHistories(handCountedIds, handCountedIds),
     () => loadBuckets(context, runs, divided, { apart: true }),
+    () => loadFitterNames(context, compact(breakdownIds)),
   ]);
 
   return {
@@ -76,21 +74,26 @@ const loadLoomRecords = async (context: Context, runs: StoredRun[], loomIds?: st
     histories: new Map([...histories, ...wholeHistories]),
     bucketsApart,
     pastSetups,
-    openStoppages,
+    fitterNames,
     dialReadings: groupByLoom(dialReadings),
   };
 };
 
-/** The records that the tiles of all looms, or some, depend on. */
-export const loadTileRecords = async (context: Context, loomIds?: string[]) => {
+/** The records that the tiles of some looms depend on, or with `null` of all. */
+export const loadTileRecords = async (context: Context, loomIds: string[] | null) => {
   const { now } = context;
-  const runs = await runsOverlapping(context, { startAt: now - COUNT_GRACE, endAt: now + 1 });
-  const current = spanAt(runs, now);
-  const [fromGateways, records] = await readTogether(context, [
-    () => selectGatewayOutput(context, current?.id ?? null, loomIds ?? null),
-    () => loadLoomRecords(context, runs, loomIds),
+  // The looms need not wait for the runs, but their records do.
+  const loadRuns = once(() =>
+    runsOverlapping(context, { startAt: now - COUNT_GRACE, endAt: now + 1 }),
+  );
+  const [runs, fromGateways, records] = await readTogether(context, [
+    loadRuns,
+    async () => selectGatewayOutput(context, spanAt(await loadRuns(), now)?.id ?? null, loomIds),
+    () => loadLoomRecords(context, loadRuns, loomIds),
   ]);
-  return { current, ended: runs.findLast(({ endAt }) => endAt <= now), fromGateways, ...records };
+  const current = spanAt(runs, now);
+  const ended = runs.findLast(({ endAt }) => endAt <= now);
+  return { now, current, ended, ...fromGateways, ...records };
 };
 
 export type TileRecords = Awaited<ReturnType<typeof loadTileRecords>>;

@@ -10,23 +10,28 @@ import type { StoredDialReading } from '../../db/sql/read/searches';
 
 export const NO_FIGURES: RunFigures = { rows: [], counts: [], gaps: [] };
 
+const presentCount = (count: Count, figures: RunFigures) => {
+  const laid = figures.counts.find((other) => other.count.id === count.id);
+  return {
+    id: count.id,
+    at: toIso(count.at),
+    picks: laid ? addedPicksOf(laid) : 0,
+    panelPicks: hasAmount(count)
+      ? null
+      : picksFromPanel(count.runMinutes ?? 0, count.picksPerMin ?? 0),
+  };
+};
+
 /** `counts` are the run's, with any baseline among them. */
 export const presentRunCount = (figures: RunFigures, counts: readonly Count[]): Api.RunCount => {
   const { picks, capacity, uncountedCapacity } = sumOutput(figures.rows);
-  const added = new Map(figures.counts.map((laid) => [laid.count.id, addedPicksOf(laid)]));
+
   return {
     picks,
     capacity,
     uncountedCapacity,
     lastCountAt: toIsoOrNull(figures.counts.at(-1)?.count.at ?? null),
-    counts: counts.map((count) => ({
-      id: count.id,
-      at: toIso(count.at),
-      picks: added.get(count.id) ?? 0,
-      panelPicks: hasAmount(count)
-        ? null
-        : picksFromPanel(count.runMinutes ?? 0, count.picksPerMin ?? 0),
-    })),
+    counts: counts.map((count) => presentCount(count, figures)),
   };
 };
 

@@ -4,6 +4,7 @@ import { spanOfDates } from '@weftwatch/domain/schedule/zones';
 import { Op } from 'sequelize';
 
 import type { Context } from '../../db/context';
+import { findInBulk } from '../../db/findInBulk';
 import { QualityIssue } from '../../db/models/QualityIssue';
 import { groupByLoom, idsOf } from '../../db/rows';
 import { sumDefectsByType, sumPicksOutsideShifts } from '../../db/sql/read/recordSums';
@@ -18,13 +19,11 @@ const findIssueIdsOf = async (
   operatorId: string,
   { query, runs }: SelectedReport,
 ) => {
-  const issues = await QualityIssue.findAll({
+  const issues = await findInBulk(QualityIssue, ['id', 'loomId', 'at'], {
     where: {
       loomId: await loomsAssignedTo(context, operatorId, query.from),
       date: { [Op.between]: [query.from, query.to] },
     },
-    attributes: ['id', 'loomId', 'at'],
-    raw: true,
   });
   const assignments = await loadAssignments(context, runs, [...groupByLoom(issues).keys()]);
 

@@ -8,7 +8,7 @@ import type { Context } from '../../db/context';
 import { Beam } from '../../db/models/Beam';
 import { groupByLoom } from '../../db/rows';
 import { sumFiguresByLoom, type BeamSums } from '../../db/sql/read/figureSums';
-import { loadReasonSlots, type ReasonSlot } from '../figures/reasonSlots';
+import type { ReasonSlot } from '../figures/reasonSlots';
 import { currentFigures } from '../figures/selectFigures';
 import { loadStyleNames, NO_STYLE } from '../settings/listStyles';
 import { inWholeWeeks, type SelectedReport } from './selectReport';
@@ -31,7 +31,7 @@ export const compareStyles = async (
   context: Context,
   report: SelectedReport,
 ): Promise<Api.StyleReport> => {
-  const slots = await loadReasonSlots(context);
+  const { slots } = report;
   const [ended, current, names] = await Promise.all([
     sumFiguresByLoom(context, inWholeWeeks(context, report), slots.length, { byBeam: true }),
     currentFigures(context, report.selection),

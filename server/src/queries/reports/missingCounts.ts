@@ -3,18 +3,18 @@ import { MAX_MISSING_COUNTS } from '@weftwatch/domain/limits';
 
 import type { Context } from '../../db/context';
 import { RunDoubt } from '../../db/models/RunDoubt';
-import { included } from '../../db/rows';
+import { anyOf, included } from '../../db/rows';
 import { loadRunDoubts } from '../figures/findDoubts';
 import type { Selection } from '../figures/selectFigures';
 import { storedRunOf } from '../schedule/storedRuns';
 import type { SelectedReport } from './selectReport';
 
 const missingIn = ({ endedRunIds, operatorId, styleId, loomIds }: Selection) => ({
-  runId: endedRunIds,
+  runId: anyOf(endedRunIds),
   kind: 'missing_count',
   ...(operatorId && { operatorId }),
   ...(styleId && { styleId }),
-  ...(loomIds && { loomId: loomIds }),
+  ...(loomIds && { loomId: anyOf(loomIds) }),
 });
 
 export const countMissing = (selection: Selection) =>

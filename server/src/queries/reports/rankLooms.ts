@@ -6,10 +6,10 @@ import { sortByCode } from '@weftwatch/domain/loomCodes';
 import { sortBy, sumBy, uniq } from 'es-toolkit';
 
 import { within, type Context } from '../../db/context';
+import { findInBulk } from '../../db/findInBulk';
 import { Loom } from '../../db/models/Loom';
 import { groupByLoom } from '../../db/rows';
 import { sumFiguresByLoom } from '../../db/sql/read/figureSums';
-import { loadReasonSlots } from '../figures/reasonSlots';
 import { reasonTotals } from '../figures/reasonTotals';
 import { currentFigures } from '../figures/selectFigures';
 import { loadStyleNames } from '../settings/listStyles';
@@ -17,19 +17,15 @@ import { countMissingByLoom } from './missingCounts';
 import { inWholeWeeks, type SelectedReport } from './selectReport';
 
 export const rankLooms = async (context: Context, report: SelectedReport): Promise<Api.Ranking> => {
-  const { selection } = report;
+  const { selection, slots } = report;
   const { targetEfficiencyPct } = context.factory;
-  const slots = await loadReasonSlots(context);
+
   const [ended, current, missingByLoom, styleNames, looms] = await Promise.all([
     sumFiguresByLoom(context, inWholeWeeks(context, report), slots.length),
     currentFigures(context, selection),
     countMissingByLoom(selection),
     loadStyleNames(context),
-    Loom.findAll({
-      ...within(context),
-      attributes: ['id', 'code', 'hall'],
-      raw: true,
-    }),
+    findInBulk(Loom, ['id', 'code', 'hall'], within(context)),
   ]);
 
   const endedByLoom = groupByLoom(ended);

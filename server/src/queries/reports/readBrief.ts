@@ -10,10 +10,9 @@ import { Op } from 'sequelize';
 
 import { within, type Context } from '../../db/context';
 import { RunDoubt } from '../../db/models/RunDoubt';
-import { included } from '../../db/rows';
+import { idsOf, included } from '../../db/rows';
 import { sumFiguresByRun } from '../../db/sql/read/figureSums';
 import { listBeamsDue } from '../beams/listBeams';
-import { selectFigures } from '../figures/selectFigures';
 import { loadStoppages } from '../records/presentStoppages';
 import { listHandoverNotes } from '../schedule/listHandoverNotes';
 import {
@@ -50,7 +49,7 @@ export const selectBrief = async (context: Context, { shiftId, date }: Partial<A
 };
 
 const readUsual = async (context: Context, earlier: StoredRun[]) => {
-  const byRun = await sumFiguresByRun(context, selectFigures(context, earlier));
+  const byRun = await sumFiguresByRun(context, idsOf(earlier));
   const totals = byRun.filter(({ picks }) => picks > 0);
   if (totals.length === 0) return null;
   return {

@@ -8,7 +8,6 @@ import type { Context } from '../../db/context';
 import { groupByLoom, idsOf } from '../../db/rows';
 import { sumFigures, type Credit } from '../../db/sql/read/figureSums';
 import { loadNames, presentPerson } from '../accounts/loadNames';
-import { loadReasonSlots } from '../figures/reasonSlots';
 import { reasonTotals } from '../figures/reasonTotals';
 import { currentFigures } from '../figures/selectFigures';
 import { listDaysOff } from '../schedule/listDaysOff';
@@ -40,8 +39,7 @@ const summariseOperators = async (context: Context, sums: (Totals & Partial<Cred
 };
 
 export const readReport = async (context: Context, report: SelectedReport): Promise<Api.Report> => {
-  const { runs, selection } = report;
-  const slots = await loadReasonSlots(context);
+  const { runs, selection, slots } = report;
   const [current, ended, styleNames, missingCounts, defects, outside, daysOff] = await Promise.all([
     currentFigures(context, selection),
     sumFigures(context, selection, slots.length),
@@ -55,8 +53,8 @@ export const readReport = async (context: Context, report: SelectedReport): Prom
   const sums = [...ended.byRun, ...current];
   const styleSums = [...ended.byStyle, ...current];
   const sumsOf = groupBy(sums, ({ runId }) => runId);
-  const summariseRuns = (isIncluded: (run: StoredRun) => boolean) =>
-    summarise(runs.filter(isIncluded).flatMap((run) => sumsOf[run.id] ?? []));
+  const summariseRuns = (some: StoredRun[]) =>
+    summarise(some.flatMap((run) => sumsOf[run.id] ?? []));
   const slotsWithLosses = slots.map((slot, index) => ({
     ...slot,
     lostPicks: sumBy(styleSums, ({ reasonLostPicks }) => reasonLostPicks[index] ?? 0),
@@ -82,14 +80,14 @@ export const readReport = async (context: Context, report: SelectedReport): Prom
     defects,
     daysOff,
     missingCounts,
-    days: uniqBy(runs, ({ date }) => date).map(({ date }) => ({
+    days: Object.entries(groupBy(runs, ({ date }) => date)).map(([date, ofDate]) => ({
       date,
-      ...summariseRuns((run) => run.date === date),
+      ...summariseRuns(ofDate),
     })),
     shifts: uniqBy(runs, ({ shiftId }) => shiftId).map(({ shiftId, shiftName }) => ({
       shiftId,
       name: shiftName,
-      ...summariseRuns((run) => run.shiftId === shiftId),
+      ...summariseRuns(runs.filter((run) => run.shiftId === shiftId)),
     })),
   };
 };

@@ -10,6 +10,7 @@ import { Shift } from '../../db/models/Shift';
 import { Style } from '../../db/models/Style';
 import { idsOf } from '../../db/rows';
 import { findMember } from '../accounts/listMembers';
+import { loadReasonSlots } from '../figures/reasonSlots';
 import { selectFigures } from '../figures/selectFigures';
 import { knownHall } from '../looms/knownHall';
 import { listLooms } from '../looms/listLooms';
@@ -28,17 +29,19 @@ const findLoomsOf = async (context: Context, { hall, loomId }: Api.ReportQuery) 
 /** The runs and the figures that a report's filters choose, and a name for its files. */
 export const selectReport = async (context: Context, query: Api.ReportQuery) => {
   const { from, to, shiftId, operatorId, styleId } = query;
-  const [shift, operator, style, looms, runs] = await Promise.all([
+  const [shift, operator, style, looms, runs, slots] = await Promise.all([
     shiftId ? Shift.findOne(within(context, { id: shiftId })).then(orNotFound) : null,
     operatorId ? findMember(context, operatorId) : null,
     styleId ? Style.findOne(within(context, { id: styleId })).then(orNotFound) : null,
     findLoomsOf(context, query),
     runsOnDates(context, from, to, shiftId),
+    loadReasonSlots(context),
   ]);
 
   return {
     query,
     runs,
+    slots,
     selection: selectFigures(context, runs, {
       operatorId,
       styleId,
@@ -56,9 +59,9 @@ export const selectReport = async (context: Context, query: Api.ReportQuery) => 
 
 export type SelectedReport = Awaited<ReturnType<typeof selectReport>>;
 
-/** The same selection, with whole past weeks in place of their runs. Weeks know no shifts or operators. */
+/** The same selection, with whole past weeks in place of their runs. Weekly sums have no operators. */
 export const inWholeWeeks = (context: Context, { query, runs, selection }: SelectedReport) => {
-  if (query.shiftId || query.operatorId) return selection;
+  if (query.operatorId) return selection;
 
   // A run of yesterday may still be under way.
   const yesterday = dateAt(context.factory.timeZone, context.now - DAY);
@@ -70,6 +73,7 @@ export const inWholeWeeks = (context: Context, { query, runs, selection }: Selec
   return {
     ...selection,
     endedRunIds: intersection(selection.endedRunIds, idsOf(others)),
+    shiftId: query.shiftId ?? null,
     mondays: uniq(inWeeks.map(({ date }) => mondayOf(date))),
   };
 };

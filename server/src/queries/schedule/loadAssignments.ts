@@ -7,8 +7,9 @@ import { uniq } from 'es-toolkit';
 import { Op } from 'sequelize';
 
 import type { Context } from '../../db/context';
+import { findInBulk } from '../../db/findInBulk';
 import { Assignment } from '../../db/models/Assignment';
-import { groupByLoom } from '../../db/rows';
+import { anyOf, groupByLoom } from '../../db/rows';
 import { listOperators } from '../accounts/listMembers';
 
 const MOST_DAYS_AHEAD = 366;
@@ -29,17 +30,19 @@ export const loadAssignments = async (
 
   const { rotation } = context.factory;
   const isRotated = rotation && rotation.nextDate <= lastDate;
-  const rows = await Assignment.findAll({
-    where: {
-      shiftId: uniq([...runs.map((run) => run.shiftId), ...(isRotated ? rotation.shiftIds : [])]),
-      lastDate: { [Op.gte]: earliestDateNeeded(context, firstDate) },
-      ...(!isRotated && { date: { [Op.lte]: lastDate } }),
-      ...(loomIds && { loomId: loomIds }),
+  const rows = await findInBulk(
+    Assignment,
+    ['id', 'loomId', 'shiftId', 'operatorId', 'date', 'lastDate', 'repeats', 'fromAt'],
+    {
+      where: {
+        shiftId: uniq([...runs.map((run) => run.shiftId), ...(isRotated ? rotation.shiftIds : [])]),
+        lastDate: { [Op.gte]: earliestDateNeeded(context, firstDate) },
+        ...(!isRotated && { date: { [Op.lte]: lastDate } }),
+        ...(loomIds && { loomId: anyOf(loomIds) }),
+      },
+      transaction: context.transaction,
     },
-    order: ['loomId'],
-    raw: true,
-    transaction: context.transaction,
-  });
+  );
   const stored = groupByLoom(
     rows.map((row) => ({ ...row, fromAt: row.fromAt?.getTime() ?? null })),
   );
@@ -58,10 +61,8 @@ export const loadAssignments = async (
 
 /** The looms that are assigned to an operator on a date or later. */
 export const loomsAssignedTo = async (context: Context, operatorId: string, date: string) => {
-  const assignments = await Assignment.findAll({
+  const assignments = await findInBulk(Assignment, ['loomId'], {
     where: { operatorId, lastDate: { [Op.gte]: earliestDateNeeded(context, date) } },
-    attributes: ['loomId'],
-    raw: true,
     transaction: context.transaction,
   });
   return uniq(assignments.map(({ loomId }) => loomId));

@@ -17,7 +17,7 @@ export interface FigureFilter {
 }
 
 /** One place for each reason slot. */
-type PerReason = (number | null)[];
+type PerReason = number[];
 
 export interface ReasonSums {
   reasonMs: PerReason;
@@ -29,15 +29,15 @@ export interface Credit {
   styleId: string | null;
 }
 
-export const TOTALS = `
+const TOTALS = `
   sum(picks) AS picks, sum(metres) AS metres, sum(capacity) AS capacity,
   sum(capacity_metres) AS "capacityMetres", sum(downtime_ms)::float8 AS "downtimeMs",
   sum(idle_ms)::float8 AS "idleMs", sum(stoppage_count)::float8 AS "stoppageCount"`;
 
 /** Sums an array column place by place, which is several times faster than unnesting it. */
-export const perReason = (column: string, slotCount: number) =>
+const perReason = (column: string, slotCount: number) =>
   `ARRAY[${range(1, slotCount + 1)
-    .map((place) => `sum(${column}[${place}])`)
+    .map((place) => `coalesce(sum(${column}[${place}]), 0)`)
     .join()}]`;
 
 const matching = (
@@ -51,14 +51,7 @@ const matching = (
     loomIds && 'loom_id = ANY($loomIds)',
   ]).join(' AND ');
 
-const rowsWithStyles = (filter: FigureFilter) =>
-  `${filter.operatorId || filter.loomIds ? 'run_figures' : 'style_figures'} WHERE ${matching(filter)}`;
-
-const rowsWithOperators = (filter: FigureFilter) =>
-  `${filter.styleId || filter.loomIds ? 'run_figures' : 'operator_figures'} WHERE ${matching(filter)}`;
-
-interface ReportSums {
-  byRun: (Totals & { runId: number })[];
+interface CreditSums {
   byStyle: (Totals & Pick<Credit, 'styleId'> & ReasonSums & { reasonLostPicks: PerReason })[];
   byOperator: (Totals & Pick<Credit, 'operatorId'>)[];
 }
@@ -67,30 +60,48 @@ const sumsBy = (column: string, field: string, rows: string, sums = TOTALS) =>
   `(SELECT coalesce(json_agg(sums), '[]') FROM (
      SELECT ${column} AS "${field}", ${sums} FROM ${rows} GROUP BY ${column}) AS sums)`;
 
+const totalsWithReasons = (slotCount: number) => `${TOTALS},
+  ${perReason('reason_ms', slotCount)} AS "reasonMs",
+  ${perReason('reason_counts', slotCount)} AS "reasonCounts",
+  ${perReason('reason_lost_picks', slotCount)} AS "reasonLostPicks"`;
+
+/** What the cache keeps of one run besides its looms' rows. */
+export const sumRunFigures = async (connection: Connection, runId: number, slotCount: number) => {
+  const rows = 'run_figures WHERE run_id = $runId';
+  const [sums] = await sql<CreditSums>(
+    connection,
+    `SELECT ${sumsBy('style_id', 'styleId', rows, totalsWithReasons(slotCount))} AS "byStyle",
+       ${sumsBy('operator_id', 'operatorId', rows)} AS "byOperator"`,
+    { runId },
+  );
+  return orNotFound(sums);
+};
+
 /** One statement, so that its parts agree with each other while the cache is being filled. */
 export const sumFigures = async (
   connection: Connection,
   filter: FigureFilter,
   slotCount: number,
 ) => {
-  const withReasons = `${TOTALS}, ${perReason('reason_ms', slotCount)} AS "reasonMs",
-    ${perReason('reason_counts', slotCount)} AS "reasonCounts",
-    ${perReason('reason_lost_picks', slotCount)} AS "reasonLostPicks"`;
-  const [sums] = await sql<ReportSums>(
+  const isWholeFloor = !filter.operatorId && !filter.styleId && !filter.loomIds;
+  const ofOperators = isWholeFloor ? `operator_figures WHERE ${matching(filter)}` : 'chosen';
+  const [sums] = await sql<CreditSums & { byRun: (Totals & { runId: number })[] }>(
     connection,
-    `SELECT ${sumsBy('run_id', 'runId', rowsWithStyles(filter))} AS "byRun",
-       ${sumsBy('style_id', 'styleId', rowsWithStyles(filter), withReasons)} AS "byStyle",
-       ${sumsBy('operator_id', 'operatorId', rowsWithOperators(filter))} AS "byOperator"`,
+    `WITH chosen AS (
+       SELECT * FROM ${isWholeFloor ? 'style_figures' : 'run_figures'} WHERE ${matching(filter)})
+     SELECT ${sumsBy('run_id', 'runId', 'chosen')} AS "byRun",
+       ${sumsBy('style_id', 'styleId', 'chosen', totalsWithReasons(slotCount))} AS "byStyle",
+       ${sumsBy('operator_id', 'operatorId', ofOperators)} AS "byOperator"`,
     { ...filter },
   );
   return orNotFound(sums);
 };
 
-export const sumFiguresByRun = (connection: Connection, filter: FigureFilter) =>
-  sql<Totals & { runId: number }>(
+export const sumFiguresByRun = (connection: Connection, runIds: number[]) =>
+  sql<Totals>(
     connection,
-    `SELECT run_id AS "runId", ${TOTALS} FROM ${rowsWithStyles(filter)} GROUP BY run_id`,
-    { ...filter },
+    `SELECT ${TOTALS} FROM style_figures WHERE run_id = ANY($runIds) GROUP BY run_id`,
+    { runIds },
   );
 
 /** What each operator wove of each style. */
@@ -102,23 +113,50 @@ export const sumWork = (connection: Connection, filter: FigureFilter) =>
     { ...filter },
   );
 
+/** The same for each run. With `operatorId` as `null`, the work that no operator has. */
+export const sumWorkByRun = (
+  connection: Connection,
+  runIds: number[],
+  { operatorId }: { operatorId?: string | null },
+) =>
+  sql<Woven & Credit & { runId: number }>(
+    connection,
+    `SELECT run_id AS "runId", operator_id AS "operatorId", style_id AS "styleId",
+       sum(picks) AS picks, sum(metres) AS metres
+     FROM run_figures
+     WHERE run_id = ANY($runIds)
+       AND ($ofAll OR operator_id = $operatorId OR (operator_id IS NULL AND $operatorId::uuid IS NULL))
+     GROUP BY run_id, operator_id, style_id`,
+    { runIds, ofAll: operatorId === undefined, operatorId: operatorId ?? null },
+  );
+
+/** Whole weeks, which are read in place of their runs: of one shift, or with `null` of all. */
+interface Weeks {
+  mondays: string[];
+  shiftId: string | null;
+}
+
 export interface BeamSums extends Totals, ReasonSums {
   loomId: string;
   beamId: string | null;
   styleId: string | null;
 }
 
-/** For each loom and style, and with `byBeam` for each beam too. `mondays` add whole weeks to the filter's runs. */
+/** For each loom and style, and with `byBeam` for each beam too. */
 export const sumFiguresByLoom = (
   context: Context,
-  filter: FigureFilter & { mondays?: string[] },
+  filter: FigureFilter & Partial<Weeks>,
   slotCount: number,
   { byBeam = false } = {},
 ) => {
   const columns = `loom_id, ${byBeam ? '' : 'NULL::uuid AS'} beam_id, style_id, picks, metres, capacity,
     capacity_metres, downtime_ms, idle_ms, stoppage_count, missing_capacity, reason_ms, reason_counts`;
 
-  const ofWeeks = matching(filter, 'factory_id = $factoryId AND monday = ANY($mondays)');
+  const ofShift = filter.shiftId ? 'shift_id = $shiftId' : 'shift_id IS NULL';
+  const ofWeeks = matching(
+    filter,
+    `factory_id = $factoryId AND ${ofShift} AND monday = ANY($mondays)`,
+  );
   const sources = compact([
     `SELECT ${columns} FROM run_figures WHERE ${matching(filter)}`,
     filter.mondays?.length && `SELECT ${columns} FROM week_figures WHERE ${ofWeeks}`,

@@ -1,60 +1,9 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
-import type { Bucket } from '@weftwatch/domain/figures/records';
 import type { Span } from '@weftwatch/domain/spans';
-import { MINUTE } from '@weftwatch/domain/time';
 
 import type { Connection, Context } from '../../context';
 import { sql } from '../query';
 import type { FigureFilter } from './figureSums';
-
-const AS_ONE_BUCKET = `to_ms(min(start_at)) AS "startAt", to_ms(max(end_at)) AS "endAt", sum(picks)::float8 AS picks`;
-
-/** Each loom's buckets in a run, summed into one. */
-export const sumBuckets = (connection: Connection, runIds: number[], loomIds: string[]) =>
-  sql<Bucket & { loomId: string; runId: number }>(
-    connection,
-    `SELECT run_id AS "runId", loom_id AS "loomId", ${AS_ONE_BUCKET} FROM gateway_buckets
-     WHERE run_id = ANY($runIds) AND loom_id = ANY($loomIds) GROUP BY run_id, loom_id`,
-    { runIds, loomIds },
-  );
-
-/**
- * By loom, for its tile: its buckets in a run summed into one, and its speed if its counter has moved
- * within `offlineMinutes`. With `loomIds` as `null`, of all looms.
- */
-export const selectGatewayOutput = async (
-  context: Context,
-  runId: number | null,
-  loomIds: string[] | null,
-) => {
-  const { factory, now } = context;
-  const [found] = await sql<{
-    sums: Record<string, Bucket> | null;
-    speeds: Record<string, number> | null;
-  }>(
-    context,
-    `SELECT
-       (SELECT json_object_agg(loom_id, bucket) FROM (
-          SELECT loom_id, ${AS_ONE_BUCKET} FROM gateway_buckets
-          WHERE run_id = $runId AND ($loomIds::uuid[] IS NULL OR loom_id = ANY($loomIds))
-          GROUP BY loom_id) AS bucket) AS sums,
-       (SELECT json_object_agg(loom_id, picks_per_min) FROM gateway_states JOIN looms ON id = loom_id
-        WHERE factory_id = $factoryId AND speed_at > from_ms($since)
-          AND ($loomIds::uuid[] IS NULL OR loom_id = ANY($loomIds))) AS speeds`,
-    { runId, loomIds, factoryId: factory.id, since: now - factory.offlineMinutes * MINUTE },
-  );
-  return { sums: found?.sums ?? {}, speeds: found?.speeds ?? {} };
-};
-
-/** Gateways' buckets, one by one. This is SQL because parsing their dates in the model is slow. */
-export const selectBuckets = (connection: Connection, runIds: number[], loomIds: string[]) =>
-  sql<Bucket & { loomId: string; runId: number }>(
-    connection,
-    `SELECT run_id AS "runId", loom_id AS "loomId", to_ms(start_at) AS "startAt",
-       to_ms(end_at) AS "endAt", picks
-     FROM gateway_buckets WHERE run_id = ANY($runIds) AND loom_id = ANY($loomIds)`,
-    { runIds, loomIds },
-  );
 
 export const sumPicksOutsideShifts = async (
   context: Context,

@@ -1,69 +1,96 @@
+import { orNotFound } from '@weftwatch/domain/refusal';
 import { OPEN, type Span } from '@weftwatch/domain/spans';
 import type { StatusSpan, StoppageSpan } from '@weftwatch/domain/status/history';
-
-import type { Connection } from '../../context';
+import type { Context } from '../../context';
 import { sql } from '../query';
 
-type Column<Value> = (Value | null)[];
-
-/** A loom's stoppages and status periods, with a list for each field. A stoppage has no kind. */
-interface HistoryColumns {
+/** A loom's ended stoppages. Lists are several times faster to write and read than a row for each. */
+interface EndedStoppages {
   loomId: string;
   starts: number[];
-  ends: Column<number>;
-  kinds: Column<StatusSpan['kind']>;
-  breakdowns: Column<number>;
-  reasonIds: Column<string>;
+  ends: number[];
+  breakdowns: (number | null)[] | null;
+  reasonIds: (string | null)[] | null;
 }
 
-const toRecords = ({ starts, ends, kinds, breakdowns, reasonIds }: HistoryColumns) => {
-  const stoppages: StoppageSpan[] = [];
-  const periods: StatusSpan[] = [];
+interface FoundStoppage extends StoppageSpan {
+  /** Only an open one has this, and its id. */
+  enteredBy?: string | null;
+}
 
-  starts.forEach((startAt, place) => {
-    const kind = kinds[place];
-    const endAt = ends[place] ?? OPEN;
-    if (kind) periods.push({ kind, startAt, endAt });
-    else
-      stoppages.push({
-        startAt,
-        endAt,
-        breakdownAt: breakdowns[place] ?? null,
-        reasonId: reasonIds[place] ?? null,
-      });
-  });
-  return { stoppages, periods };
+interface Found {
+  ended: EndedStoppages[] | null;
+  open: (Omit<FoundStoppage, 'endAt'> & { loomId: string })[] | null;
+  periods: (Omit<StatusSpan, 'endAt'> & { loomId: string; endAt: number | null })[] | null;
+}
+
+type Histories = Map<string, { stoppages: FoundStoppage[]; periods: StatusSpan[] }>;
+
+const toHistories = ({ ended, open, periods }: Found) => {
+  const histories: Histories = new Map();
+  const ofLoom = (loomId: string) => {
+    const history = histories.get(loomId) ?? { stoppages: [], periods: [] };
+    histories.set(loomId, history);
+    return history;
+  };
+
+  for (const { loomId, starts, ends, breakdowns, reasonIds } of ended ?? []) {
+    ofLoom(loomId).stoppages = starts.map((startAt, place) => ({
+      startAt,
+      endAt: ends[place] ?? OPEN,
+      breakdownAt: breakdowns?.[place] ?? null,
+      reasonId: reasonIds?.[place] ?? null,
+    }));
+  }
+  for (const stoppage of open ?? [])
+    ofLoom(stoppage.loomId).stoppages.push({ endAt: OPEN, ...stoppage });
+  for (const { loomId, kind, startAt, endAt } of periods ?? [])
+    ofLoom(loomId).periods.push({ kind, startAt, endAt: endAt ?? OPEN });
+  return histories;
 };
 
-/** What figures need of some looms' histories in a span. Only `withEndedIds` get their ended stoppages. */
-export const selectHistories = async (
-  connection: Connection,
-  { startAt, endAt }: Span,
-  loomIds: string[],
-  withEndedIds: string[],
-) => {
-  if (loomIds.length === 0) return new Map<string, never>();
+interface Wanted {
+  /** `null` stands for all looms. */
+  loomIds: string[] | null;
+  /** Those among them whose ended stoppages are wanted. */
+  withEndedIds: string[];
+  /** Otherwise the ended ones come as plain stops with no reason, which is enough for picks and speeds. */
+  withReasons: boolean;
+}
 
-  // PostgreSQL writes lists, and Node reads them, several times faster than a row for each stoppage.
-  const rows = await sql<HistoryColumns>(
-    connection,
-    `SELECT loom_id AS "loomId", json_agg(to_ms(start_at)::bigint) AS starts,
-       json_agg(to_ms(end_at)::bigint) AS ends, json_agg(kind) AS kinds,
-       json_agg(to_ms(breakdown_at)) AS breakdowns, json_agg(reason_id) AS "reasonIds"
-     FROM (
-       SELECT loom_id, start_at, end_at, NULL AS kind, breakdown_at, reason_id FROM stoppages
-       WHERE loom_id = ANY($withEndedIds) AND voided_at IS NULL AND end_at IS NOT NULL
-         AND coalesce(end_at, 'infinity') >= from_ms($startAt)
-       UNION ALL
-       SELECT loom_id, start_at, end_at, NULL, breakdown_at, reason_id FROM stoppages
-       WHERE loom_id = ANY($loomIds) AND end_at IS NULL
-       UNION ALL
-       SELECT loom_id, start_at, end_at, kind, NULL, NULL FROM status_periods
-       WHERE loom_id = ANY($loomIds) AND voided_at IS NULL
-         AND coalesce(end_at, 'infinity') >= from_ms($startAt)
-     ) AS record
-     WHERE start_at < from_ms($endAt) GROUP BY loom_id`,
-    { loomIds, withEndedIds, startAt, endAt },
+/** What figures need of some looms' histories in a span. */
+export const selectHistories = async (
+  context: Context,
+  { startAt, endAt }: Span,
+  wanted: Wanted,
+): Promise<Histories> => {
+  if (wanted.loomIds?.length === 0) return new Map();
+
+  const loomIds = wanted.loomIds
+    ? '$loomIds'
+    : 'ARRAY(SELECT id FROM looms WHERE factory_id = $factoryId)';
+  const inSpan = `voided_at IS NULL
+    AND coalesce(end_at, 'infinity') >= from_ms($startAt) AND start_at < from_ms($endAt)`;
+  const [found] = await sql<Found>(
+    context,
+    `SELECT
+       (SELECT json_agg(lists) FROM (
+          SELECT loom_id AS "loomId", json_agg(to_ms(start_at)::bigint) AS starts,
+            json_agg(to_ms(end_at)::bigint) AS ends,
+            json_agg(to_ms(breakdown_at)) FILTER (WHERE $withReasons) AS breakdowns,
+            json_agg(reason_id) FILTER (WHERE $withReasons) AS "reasonIds"
+          FROM stoppages WHERE loom_id = ANY($withEndedIds) AND end_at IS NOT NULL AND ${inSpan}
+          GROUP BY loom_id) AS lists) AS ended,
+       (SELECT json_agg(stoppage) FROM (
+          SELECT id, loom_id AS "loomId", to_ms(start_at) AS "startAt", reason_id AS "reasonId",
+            to_ms(breakdown_at) AS "breakdownAt", entered_by AS "enteredBy"
+          FROM stoppages
+          WHERE loom_id = ANY(${loomIds}) AND end_at IS NULL AND start_at < from_ms($endAt)
+        ) AS stoppage) AS open,
+       (SELECT json_agg(period) FROM (
+          SELECT loom_id AS "loomId", kind, to_ms(start_at) AS "startAt", to_ms(end_at) AS "endAt"
+          FROM status_periods WHERE loom_id = ANY(${loomIds}) AND ${inSpan}) AS period) AS periods`,
+    { ...wanted, factoryId: context.factory.id, startAt, endAt },
   );
-  return new Map(rows.map((row) => [row.loomId, toRecords(row)]));
+  return toHistories(orNotFound(found));
 };

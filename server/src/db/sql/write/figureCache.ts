@@ -3,8 +3,8 @@ import type { Attributes } from 'sequelize';
 
 import type { Connection, Context } from '../../context';
 import type { RunFigure } from '../../models/RunFigure';
+import { WeekFigure } from '../../models/WeekFigure';
 import { sql, writeRows } from '../query';
-import { perReason, TOTALS } from '../read/figureSums';
 
 /** `bulkCreate` takes longer to build these rows than the figures take to calculate. */
 export const insertRunFigures = (connection: Connection, rows: Attributes<RunFigure>[]) =>
@@ -22,43 +22,18 @@ export const insertRunFigures = (connection: Connection, rows: Attributes<RunFig
     rows,
   );
 
-const TOTAL_COLUMNS =
-  'picks, metres, capacity, capacity_metres, downtime_ms, idle_ms, stoppage_count';
-
-/** Sums a run's rows for each operator, and for each style. */
-export const insertRunSums = (connection: Connection, runId: number, slotCount: number) =>
-  sql(
+export const insertWeekFigures = (connection: Connection, rows: Attributes<WeekFigure>[]) =>
+  writeRows(
     connection,
-    `WITH by_operator AS (
-       INSERT INTO operator_figures (run_id, operator_id, ${TOTAL_COLUMNS})
-       SELECT run_id, operator_id, ${TOTALS}
-       FROM run_figures WHERE run_id = $runId GROUP BY run_id, operator_id)
-     INSERT INTO style_figures
-       (run_id, style_id, ${TOTAL_COLUMNS}, reason_ms, reason_counts, reason_lost_picks)
-     SELECT run_id, style_id, ${TOTALS}, ${perReason('reason_ms', slotCount)},
-       ${perReason('reason_counts', slotCount)}, ${perReason('reason_lost_picks', slotCount)}
-     FROM run_figures WHERE run_id = $runId GROUP BY run_id, style_id`,
-    { runId },
-  );
-
-/** Sums some looms' rows over the week that begins on a Monday. */
-export const insertWeekSums = (
-  context: Context,
-  monday: string,
-  loomIds: string[],
-  slotCount: number,
-) =>
-  sql(
-    context,
-    `INSERT INTO week_figures (factory_id, monday, loom_id, beam_id, style_id, ${TOTAL_COLUMNS},
-       missing_capacity, reason_ms, reason_counts)
-     SELECT $factoryId, $monday, loom_id, beam_id, style_id, ${TOTALS}, sum(missing_capacity),
-       ${perReason('reason_ms', slotCount)}, ${perReason('reason_counts', slotCount)}
-     FROM run_figures
-     WHERE loom_id = ANY($loomIds) AND run_id = ANY(ARRAY(
-       SELECT id FROM runs WHERE factory_id = $factoryId AND date BETWEEN $monday AND $monday::date + 6))
-     GROUP BY loom_id, beam_id, style_id`,
-    { factoryId: context.factory.id, monday, loomIds },
+    `INSERT INTO week_figures (factory_id, monday, shift_id, loom_id, beam_id, style_id, picks, metres,
+       capacity, capacity_metres, missing_capacity, downtime_ms, idle_ms, stoppage_count,
+       reason_ms, reason_counts)
+     SELECT * FROM json_to_recordset($rows) AS figures (
+       "factoryId" uuid, monday date, "shiftId" uuid, "loomId" uuid, "beamId" uuid, "styleId" uuid,
+       picks float8, metres float8, capacity float8, "capacityMetres" float8,
+       "missingCapacity" float8, "downtimeMs" integer, "idleMs" integer, "stoppageCount" integer,
+       "reasonMs" integer[], "reasonCounts" integer[])`,
+    rows,
   );
 
 export interface LoomSpan extends Span {
