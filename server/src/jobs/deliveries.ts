@@ -45,7 +45,12 @@ export const startDeliveries = async (services: Services) => {
     const warn = (error: Error) => services.log.warn({ err: error }, 'The queue lost a connection');
     pgPool.on('error', warn).on('connect', (client) => client.on('error', warn));
     const runner = await run({ ...options, pgPool, taskList: { [name]: task } });
-    return () => runner.stop().then(() => pgPool.end());
+    return async () => {
+      await runner.stop();
+      // Its notes of the last jobs may still wait for a connection. Queueing behind them lets them through.
+      await pgPool.connect().then((client) => client.release(), warn);
+      await pgPool.end();
+    };
   };
 
   const stops = await Promise.all(Object.entries(taskList).map(start));
