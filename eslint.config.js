@@ -77,6 +77,11 @@ const NO_EMPTY_CATCH = {
   message: 'Handle the error, or let it through.',
 };
 
+const NO_SQL_TEXT = {
+  selector: 'CallExpression:matches([callee.name="literal"], [callee.property.name="query"])',
+  message: 'Use a model, or add a named statement to db/sql.',
+};
+
 const forbiddenImports = [
   ...upwardImports,
   {
@@ -114,15 +119,21 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['server/src/**'],
+    ignores: [...TESTS, 'server/src/db/**'],
+    rules: { 'no-restricted-syntax': ['error', NO_EMPTY_CATCH, NO_SQL_TEXT] },
+  },
+  {
     files: ['server/src/queries/**'],
     ignores: TESTS,
     rules: {
       'no-restricted-syntax': [
         'error',
         NO_EMPTY_CATCH,
+        NO_SQL_TEXT,
         {
           selector:
-            'CallExpression[callee.property.name=/^(create|bulkCreate|update|upsert|save|increment|destroy)$/]',
+            'CallExpression[callee.property.name=/^(create|bulkCreate|findOrCreate|update|upsert|save|increment|decrement|destroy|truncate)$/]',
           message: 'A query only reads.',
         },
       ],

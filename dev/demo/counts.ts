@@ -1,5 +1,5 @@
 import type { NewCount } from '@weftwatch/domain/contracts/production';
-import { dialStepOf, neighboursOf, placeOfReading } from '@weftwatch/domain/dialReadings';
+import { dialStepOf, neighboursOf, timeOfReading } from '@weftwatch/domain/dialReadings';
 import {
   contains,
   intersect,
@@ -40,7 +40,7 @@ const uncounted = async (mill: StaffedMill, loom: MillLoom, run: StoredRun, at: 
   const series = { loomId: loom.id, counterSeries: stored.counterSeries };
   const { previous } = neighboursOf(
     await findDialReadings(context, [series], { startAt: at, endAt: at }),
-    placeOfReading({ run, at, madeAt: at }),
+    timeOfReading({ run, at, madeAt: at }),
   );
   return { reading: (previous?.reading ?? 0) + Math.round(picks / step) };
 };

@@ -2,7 +2,7 @@ import type * as Api from '@weftwatch/domain/contracts/types';
 import { orNotFound, Refusal } from '@weftwatch/domain/refusal';
 
 import { catchUpFactory } from '../../server/src/commands/schedule/catchUpFactory';
-import { writeOnce, type WriteContext } from '../../server/src/commands/writes/writeOnce';
+import { claimWrite, type WriteContext } from '../../server/src/commands/writes/writeOnce';
 import { inTransaction, type MemberContext } from '../../server/src/db/context';
 import { Factory } from '../../server/src/db/models/Factory';
 import { listMembers, presentMember } from '../../server/src/queries/accounts/listMembers';
@@ -64,9 +64,11 @@ export const openMill = async (services: Services, diary: Required<Diary>) => {
       input: Input,
       perform: (context: WriteContext, input: Input) => Promise<object>,
     ) =>
-      writeOnce(await contextOf(member, at), { ...input, action: 'demo' }, (context) =>
-        perform(context, input),
-      ),
+      inTransaction(await contextOf(member, at), async (context) => {
+        const first = await claimWrite(context, { id: input.id, action: 'demo', subjectId: null });
+        const madeAt = input.at ? Date.parse(input.at) : at;
+        if (!first) await perform({ ...context, madeAt }, input);
+      }),
     members,
     manager: memberWith(demoLogins.manager),
     supervisor: memberWith(demoLogins.supervisor),

@@ -22,9 +22,9 @@ export interface DialReading {
 /** At a bell, the ending run's readings come first, in the order in which they were made. */
 export const READING_ORDER = ['at', 'opensRun', 'madeAt'] as const;
 
-type ReadingPlace = Omit<DialReading, 'reading'>;
+type ReadingTime = Omit<DialReading, 'reading'>;
 
-export const placeOfReading = ({
+export const timeOfReading = ({
   run,
   at,
   madeAt,
@@ -32,7 +32,7 @@ export const placeOfReading = ({
   run: Span;
   at: number;
   madeAt: number;
-}): ReadingPlace => ({
+}): ReadingTime => ({
   at,
   opensRun: at === run.startAt,
   madeAt,
@@ -83,9 +83,9 @@ const drops = (earlier: DialReading | null, later: DialReading | null) =>
 /** The readings just before and just after a new one. `readings` are in time order. */
 export const neighboursOf = <Stored extends DialReading>(
   readings: readonly Stored[],
-  place: ReadingPlace,
+  time: ReadingTime,
 ) => {
-  const index = sortBy([...readings, place], [...READING_ORDER]).indexOf(place);
+  const index = sortBy([...readings, time], [...READING_ORDER]).indexOf(time);
   return { previous: readings[index - 1] ?? null, next: readings[index] ?? null };
 };
 
@@ -93,7 +93,7 @@ export const neighboursOf = <Stored extends DialReading>(
  * What a new reading counts between its neighbours in time, and what is left for the next one.
  * The phone and the server both go by this.
  */
-export const placeDialReading = <Stored extends DialReading>(
+export const addDialReading = <Stored extends DialReading>(
   added: DialReading & { counterReset?: boolean },
   readings: readonly Stored[],
   dial: Dial,
@@ -101,14 +101,28 @@ export const placeDialReading = <Stored extends DialReading>(
   const { previous, next } = neighboursOf(readings, added);
   if (drops(previous, added) && !added.counterReset && !added.rolledOver)
     throw fieldRefusal('reading_lower', 'reading');
-  const isDropToCome = !added.rolledOver && (previous ? drops(previous, next) : next?.rolledOver);
-  if (drops(added, next) && !isDropToCome) {
+  const restartsBeforeNext =
+    !added.rolledOver && (previous ? drops(previous, next) : next?.rolledOver);
+  if (drops(added, next) && !restartsBeforeNext) {
     throw fieldRefusal('reading_above_next', 'reading');
   }
   return {
     ...countDialReading(added, previous, dial),
     next: next && { ...next, ...countDialReading(next, added, { multiplier: dial.multiplier }) },
   };
+};
+
+/** What the reading after a voided one counts without it. It takes over that one's roll-over. */
+export const removeDialReading = <Stored extends DialReading & { id: string }>(
+  id: string,
+  readings: readonly Stored[],
+  dial: Dial,
+) => {
+  const index = readings.findIndex((reading) => reading.id === id);
+  const [removed, after] = readings.slice(index);
+  if (!removed || !after) return null;
+  const next = { ...after, rolledOver: after.rolledOver || removed.rolledOver };
+  return { ...next, ...countDialReading(next, readings[index - 1] ?? null, dial) };
 };
 
 /** A dial cannot say what was woven before its first reading, so that time takes an amount. */

@@ -3,6 +3,7 @@ import { clamp } from 'es-toolkit';
 import type { Member } from './contracts/members';
 import { COUNT_GRACE, MAX_OPERATOR_WRITE_AGE, MAX_WRITE_AGE } from './limits';
 import type { OperatorPeriod } from './operatorPeriods';
+import { Refusal } from './refusal';
 import { spanAt, type Span } from './spans';
 
 // The server refuses by these functions, and the app hides by them.
@@ -85,6 +86,13 @@ export const worksLooms = ({ role, active }: Pick<Member, 'role' | 'active'>) =>
 
 /** A manager sees everyone's, an operator their own, and a supervisor none. */
 export const canSeeEarnings = ({ role }: HasRole) => role !== 'supervisor';
+
+/** The operator whose earnings are shown to someone who asks. `undefined` stands for everyone. */
+export const whoseEarnings = (actor: Actor, askedFor?: string) => {
+  if (canManage(actor)) return askedFor;
+  if (askedFor && askedFor !== actor.userId) throw new Refusal('not_allowed');
+  return actor.userId;
+};
 
 /** Taking and ending any loom's breakdown, and seeing its alert. */
 export const canRepair = (member: HasRole & Pick<Member, 'fitter'>) =>

@@ -134,6 +134,26 @@ describe('idle time', () => {
     expect((await manager.detail(loom)).idleMinutes).toBe(5);
   });
 
+  it('that is moved away from a breakdown gives back its alert', async () => {
+    const { manager, loom } = await aRunningLoom();
+    await ok(manager.startStoppage(loom, { kind: 'breakdown', at: at('06:57') }));
+    const period = await ok(manager.idle(loom, { at: at('06:59') }));
+
+    await ok(manager.idle(loom, { replaces: period.id, at: at('06:10'), endAt: at('06:30') }));
+
+    expect(await manager.alerts()).toMatchObject([{ type: 'breakdown', state: 'open' }]);
+  });
+
+  it('that is corrected and still ends a breakdown leaves its alert resolved', async () => {
+    const { manager, loom } = await aRunningLoom();
+    await ok(manager.startStoppage(loom, { kind: 'breakdown', at: at('06:57') }));
+    const period = await ok(manager.idle(loom, { at: at('06:59') }));
+
+    await ok(manager.idle(loom, { replaces: period.id, at: at('06:58') }));
+
+    expect(await manager.alerts()).toEqual([]);
+  });
+
   it('that is voided gives back the stoppage that it had ended', async () => {
     const { manager, loom } = await aRunningLoom();
     await ok(manager.startStoppage(loom, { at: at('06:30') }));

@@ -39,8 +39,8 @@ export const callByPage = <R extends Route>(route: R) => ({
 });
 
 /** Adds a record or, given its id, changes it. */
-export const addOrEdit = <Edit extends Route>(add: Route, edit: Edit) => ({
-  query: (argument: InputOf<Edit> & { id?: string }) =>
+export const addOrEdit = <Add extends Route, Edit extends Route>(add: Add, edit: Edit) => ({
+  query: (argument: (InputOf<Add> & { id?: undefined }) | (InputOf<Edit> & { id: string })) =>
     requestWith(argument.id ? edit : add, argument),
   transformResponse: (answer: OutputOf<Edit>) => answer,
 });

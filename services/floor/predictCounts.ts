@@ -2,7 +2,7 @@ import type { RunCount, Tile } from '@weftwatch/domain/contracts/floor';
 import type { NewCount } from '@weftwatch/domain/contracts/production';
 import type { RunName } from '@weftwatch/domain/contracts/shifts';
 import { picksFromPanel } from '@weftwatch/domain/counts';
-import { picksFromDial, placeOfReading, READING_ORDER } from '@weftwatch/domain/dialReadings';
+import { picksFromDial, timeOfReading, READING_ORDER } from '@weftwatch/domain/dialReadings';
 import { capacityOf, picksFromMetres } from '@weftwatch/domain/efficiency';
 import { picksPerMinute } from '@weftwatch/domain/figures/speed';
 import { countTimeIn } from '@weftwatch/domain/permissions';
@@ -142,7 +142,7 @@ export const withCount = (
   const isUnderWay = run === runs.current;
   const before = isUnderWay ? tile : (tile.endedRun ?? NO_COUNT);
   const standsAt = placeOfCount(author, run, tile.id, Date.parse(madeAt));
-  const { opensRun } = placeOfReading({ run, at: standsAt, madeAt: Date.parse(madeAt) });
+  const { opensRun } = timeOfReading({ run, at: standsAt, madeAt: Date.parse(madeAt) });
   const at = toIso(standsAt);
   const own = { id, at, ...amountOfCount(body, tile.picksPerMetre) };
   const counts = sortBy([...before.counts, own], ['at']);

@@ -1,5 +1,5 @@
 import { metres } from '@weftwatch/domain/contracts/fields';
-import { neighboursOf, placeOfReading } from '@weftwatch/domain/dialReadings';
+import { neighboursOf, timeOfReading } from '@weftwatch/domain/dialReadings';
 import { MINUTE } from '@weftwatch/domain/time';
 
 import { i18n } from '@/locales';
@@ -25,7 +25,7 @@ export const describeAmount = (amount: Amount) => {
 
 /** For a loom that takes readings: what the new one will be compared with. */
 export const describePrevious = (basis: CountBasis) => {
-  const { previous, next } = neighboursOf(basis.readings, placeOfReading(basis));
+  const { previous, next } = neighboursOf(basis.readings, timeOfReading(basis));
   return joinFacts(
     previous
       ? i18n.t('production.previous', { value: previous.reading, step: basis.multiplier })

@@ -2,8 +2,8 @@ import { mostPicksIn } from '@weftwatch/domain/counts';
 import {
   lastNumberOf,
   neighboursOf,
-  placeDialReading,
-  placeOfReading,
+  addDialReading,
+  timeOfReading,
   type DialReading,
 } from '@weftwatch/domain/dialReadings';
 import { capacityOf, impliedPct } from '@weftwatch/domain/efficiency';
@@ -66,13 +66,13 @@ const workOut = (loom: LoomView, amount: Amount, basis: CountBasis) => {
     };
   }
 
-  const place = placeOfReading(basis);
+  const place = timeOfReading(basis);
   const { previous } = neighboursOf(readings, place);
   const isLower = previous !== null && reading < previous.reading;
   const rolledOver = isLower && (amount.rolledOver ?? couldReachItsEnd(loom, previous, basis));
   const isReset = isLower && !rolledOver;
   const dial = { multiplier: basis.multiplier ?? 1, runLength: lengthOf(run) };
-  const { picks, baseline, next } = placeDialReading(
+  const { picks, baseline, next } = addDialReading(
     { reading, ...place, counterReset: isReset, rolledOver },
     readings,
     dial,

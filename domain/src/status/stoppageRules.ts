@@ -1,3 +1,4 @@
+import type { Loom } from '../contracts/looms';
 import { Refusal } from '../refusal';
 import { contains, isOpen, overlap, spanAt, without, type Span } from '../spans';
 import { toIso, toIsoOrNull } from '../time';
@@ -97,8 +98,23 @@ export const giveReason = (
 export const removeStoppage = (history: FullHistory, stoppage: StoppageRecord) =>
   withSharedReasons(history, { voided: [stoppage] });
 
-export const partOfFloorStop = (history: FullHistory, floorStopId: string) =>
+const partOfFloorStop = (history: FullHistory, floorStopId: string) =>
   history.stoppages.find((stoppage) => stoppage.floorStopId === floorStopId);
+
+/** What the end of a floor stop does to one loom. */
+export const resumeWithFloor = (
+  history: FullHistory,
+  loom: Pick<Loom, 'gatewayId' | 'status'>,
+  floorStopId: string,
+  at: number,
+): Changes => {
+  const stoppage = partOfFloorStop(history, floorStopId);
+  if (!stoppage) return {};
+  // Looms are restarted one by one, and a gateway that reported the stop will report that too.
+  const isLeftToGateway =
+    isFromGateway(stoppage) && loom.gatewayId !== null && loom.status !== 'offline';
+  return isLeftToGateway ? {} : resumeLoom(history, stoppage.id, at);
+};
 
 /** Takes back a floor stop from one loom. A stop that its gateway reported only loses the reason. */
 export const removeFloorStop = (history: FullHistory, floorStopId: string): Changes => {

@@ -26,6 +26,13 @@ export const within = <Where extends object>({ factory, transaction }: Context, 
   transaction,
 });
 
+/** The same for `increment`, which would otherwise send every row back. */
+export const byOneWithin = <Where extends object>(context: Context, where: Where) => ({
+  by: 1,
+  returning: false,
+  ...within(context, where),
+});
+
 // A factory whose transactions wait for its own locks must leave connections for the others.
 const TRANSACTIONS_OF_FACTORY = 4;
 const turnsOf = memoize((_factoryId: string) => new Semaphore(TRANSACTIONS_OF_FACTORY));

@@ -6,18 +6,24 @@ import type { Response } from 'express';
 
 const compress = promisify(gzip);
 
-/** An answer that is serialised and compressed once, however many callers get it. */
-export const packJson = (body: object) => {
-  const plain = Buffer.from(JSON.stringify(body));
-  return {
-    plain,
-    gzipped: once(() => compress(plain, { level: constants.Z_BEST_SPEED, chunkSize: 128 * 1024 })),
-  };
-};
+// With room for a floor of 1,000 looms, zlib's thread does the work in one go.
+const GZIP_OPTIONS = { level: constants.Z_BEST_SPEED, chunkSize: 128 * 1024 };
 
-export const sendPacked = async (response: Response, packed: ReturnType<typeof packJson>) => {
-  response.type('json').vary('Accept-Encoding');
-  if (!response.req.acceptsEncodings('gzip')) return response.send(packed.plain);
-  const gzipped = await packed.gzipped();
-  return response.set('Content-Encoding', 'gzip').send(gzipped);
-};
+/** An answer that is serialised and compressed once, however many callers get it. */
+export class PackedJson<Body> {
+  private readonly plain: Buffer;
+  private readonly gzip = once(() => compress(this.plain, GZIP_OPTIONS));
+  /** Never set. It lets the compiler check the body against its endpoint. */
+  declare readonly body?: Body;
+
+  constructor(body: Body) {
+    this.plain = Buffer.from(JSON.stringify(body));
+  }
+
+  async sendTo(response: Response) {
+    response.type('json').vary('Accept-Encoding');
+    if (!response.req.acceptsEncodings('gzip')) return response.send(this.plain);
+    const gzipped = await this.gzip();
+    return response.set('Content-Encoding', 'gzip').send(gzipped);
+  }
+}

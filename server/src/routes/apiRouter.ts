@@ -2,6 +2,7 @@ import { allRoutes, endpoints } from '@weftwatch/domain/endpoints/all';
 import { splitRoute, type Endpoint } from '@weftwatch/domain/endpoints/endpoint';
 import { Router } from 'express';
 
+import { PackedJson } from '../http/packedJson';
 import { addressOf, idOf, parseJson } from '../http/params';
 import type { Services } from '../services';
 import { accountRoutes } from './accounts';
@@ -51,6 +52,7 @@ export const apiRouter = (services: Services) => {
       const answer = await handlers[route](call as never);
       response.status(endpoint.status ?? 200);
       if (typeof answer === 'function') await answer(response);
+      else if (answer instanceof PackedJson) await answer.sendTo(response);
       else response.json(answer);
     });
   }

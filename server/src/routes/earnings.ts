@@ -1,8 +1,7 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
 import type { earningsEndpoints } from '@weftwatch/domain/endpoints/earnings';
 import { exportName } from '@weftwatch/domain/exportName';
-import { canManage } from '@weftwatch/domain/permissions';
-import { Refusal } from '@weftwatch/domain/refusal';
+import { whoseEarnings } from '@weftwatch/domain/permissions';
 
 import { closePeriod } from '../commands/earnings/closePeriod';
 import { addPayAdjustment, voidPayAdjustment } from '../commands/earnings/savePayAdjustment';
@@ -21,13 +20,10 @@ import { listPieceRates } from '../queries/settings/listPieceRates';
 import { command, inFactory, type Handlers, type Respond } from './handlers';
 
 const freshEarnings = async (context: MemberContext, query: Api.EarningsQuery) => {
-  const { member } = context;
+  const operatorId = whoseEarnings(context.member, query.operatorId);
   // Earlier dates too, since a closed period may have changed.
   await fillFigures(context, { to: query.to });
-  if (canManage(member)) return readEarnings(context, query);
-
-  if (query.operatorId && query.operatorId !== member.userId) throw new Refusal('not_allowed');
-  return readEarnings(context, { ...query, operatorId: member.userId });
+  return readEarnings(context, { ...query, operatorId });
 };
 
 export const earningsRoutes: Handlers<typeof earningsEndpoints> = {

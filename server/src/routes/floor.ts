@@ -6,7 +6,7 @@ import { fillFigures } from '../commands/figures/fillFigures';
 import { readingStoreOf } from '../commands/gateways/readingStore';
 import { takeReadings } from '../commands/gateways/takeReadings';
 import { catchUpFactory } from '../commands/schedule/catchUpFactory';
-import { packJson, sendPacked } from '../http/packedJson';
+import { PackedJson } from '../http/packedJson';
 import { sharedReads } from '../http/sharedReads';
 import { listAlerts, readAlert } from '../queries/alerts/listAlerts';
 import { readFloor } from '../queries/floor/readFloor';
@@ -20,17 +20,15 @@ export const floorRoutes = (
   services: Services,
 ): Omit<Handlers<typeof floorEndpoints>, 'GET /health'> => {
   // When a shift begins or a server restarts, every phone asks for the same floor at once.
-  const floorOf = sharedReads(async (factoryId) =>
-    packJson(await readFloor(await catchUpFactory(services, { factoryId }))),
+  const floorOf = sharedReads(
+    async (factoryId) =>
+      new PackedJson(await readFloor(await catchUpFactory(services, { factoryId }))),
   );
 
   const storeOf = memoize((factoryId: string) => readingStoreOf(services, factoryId));
 
   return {
-    'GET /floor': async ({ member }) => {
-      const floor = await floorOf(member.factoryId);
-      return (response) => sendPacked(response, floor);
-    },
+    'GET /floor': ({ member }) => floorOf(member.factoryId),
     'GET /floor/plan': inFactory(readPlan),
     'GET /looms/:id': inFactory(async (context, { id, input }) => {
       await fillFigures(context, { loomIds: [id] });

@@ -2,13 +2,21 @@ import { randomUUID } from 'node:crypto';
 
 import type * as Api from '@weftwatch/domain/contracts/types';
 import type { CallerOf, InputOf, OutputOf, PathIdOf, Route } from '@weftwatch/domain/endpoints/all';
+import { endpoints } from '@weftwatch/domain/endpoints/all';
 import { MAX_CLOCK_LEAD } from '@weftwatch/domain/limits';
 import { Refusal } from '@weftwatch/domain/refusal';
 import type { Response } from 'express';
 
 import { catchUpFactory } from '../commands/schedule/catchUpFactory';
-import { writeOnce, type WriteContext, type Written } from '../commands/writes/writeOnce';
+import {
+  checkWriteTime,
+  claimWrite,
+  saveWriteResult,
+  type WriteContext,
+  type Written,
+} from '../commands/writes/writeOnce';
 import { inTransaction, type MemberContext } from '../db/context';
+import { PackedJson } from '../http/packedJson';
 import type { Caller } from '../queries/accounts/accessTokens';
 import { loadTiles } from '../queries/floor/loadTiles';
 import type { Services } from '../services';
@@ -24,10 +32,12 @@ type Call<R extends Route> = {
 } & Identities[CallerOf<R>] &
   PathIdOf<R>;
 
-/** For an answer that is not plain JSON. */
+/** For an answer that is a file. */
 export type Respond = (response: Response) => Promise<unknown>;
 
-type Answer<R extends Route> = OutputOf<R> | Respond;
+type Answer<R extends Route> = (typeof endpoints)[R] extends { mediaType: string }
+  ? Respond
+  : OutputOf<R> | PackedJson<OutputOf<R>>;
 
 /** One handler for each of a group's endpoints. */
 export type Handlers<Group> = {
@@ -64,27 +74,29 @@ export const command =
  * A command that may have waited on a phone, and may arrive twice. Its reply carries its tiles.
  * `action` is stored with the write, so it never changes.
  */
-export const floorWrite =
-  <
-    Given extends MemberCall & {
-      caller: Caller;
-      id?: string;
-      input: Partial<Api.Write> & { loomId?: string | null };
-    },
-    Result extends object,
-  >(
-    action: string,
-    handle: (context: WriteContext, call: Given) => Promise<Written<Result>>,
-  ) =>
-  async (call: Given) => {
-    const { id = randomUUID(), at } = call.input;
-    const { signedOutAt } = call.caller;
+export const floorWrite = <
+  Given extends MemberCall & {
+    caller: Caller;
+    id?: string;
+    input: Partial<Api.Write> & { loomId?: string | null };
+  },
+  Result extends object,
+>(
+  action: string,
+  handle: (context: WriteContext, call: Given) => Promise<Written<Result>>,
+) =>
+  command(async (context, call: Given) => {
+    const { id = randomUUID(), at, loomId } = call.input;
+    const first = await claimWrite(context, { id, action, subjectId: call.id ?? loomId ?? null });
+    if (first) return first.result as Result & { tiles: Api.Tile[] };
 
-    const subjectId = call.id ?? call.input.loomId;
-    return writeOnce(await contextOf(call), { action, id, at, subjectId }, async (context) => {
-      if (signedOutAt && context.madeAt > signedOutAt + MAX_CLOCK_LEAD)
-        throw new Refusal('not_signed_in');
-      const { record, loomIds } = await handle(context, call);
-      return { ...record, tiles: (await loadTiles(context, loomIds)).tiles };
-    });
-  };
+    const madeAt = at ? Date.parse(at) : context.now;
+    checkWriteTime(context, madeAt);
+    const { signedOutAt } = call.caller;
+    if (signedOutAt && madeAt > signedOutAt + MAX_CLOCK_LEAD) throw new Refusal('not_signed_in');
+
+    const { record, loomIds } = await handle({ ...context, madeAt }, call);
+    const result = { ...record, tiles: (await loadTiles(context, loomIds)).tiles };
+    await saveWriteResult(context, id, result);
+    return result;
+  });

@@ -23,11 +23,12 @@ export const resolveAlerts = async (context: Context, causes: WhereOptions<Alert
 };
 
 /** For stoppages that go on after all. An alert that a person resolved stays so. */
-export const reopenAlertsOf = async (context: Context, stoppages: { id: string }[]) => {
+export const reopenAlertsOf = async (context: Context, stoppageIds: string[]) => {
+  if (stoppageIds.length === 0) return;
   const [, reopened] = await Alert.update(
     { state: 'open', ackBy: null, ackAt: null, resolvedAt: null },
     {
-      ...within(context, { stoppageId: idsOf(stoppages), state: 'resolved', resolvedBy: null }),
+      ...within(context, { stoppageId: stoppageIds, state: 'resolved', resolvedBy: null }),
       returning: ['id'],
     },
   );

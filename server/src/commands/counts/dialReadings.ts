@@ -1,7 +1,6 @@
 import { pick } from 'es-toolkit';
-import { literal } from 'sequelize';
 
-import { within, type Context } from '../../db/context';
+import { byOneWithin, type Context } from '../../db/context';
 import { Loom } from '../../db/models/Loom';
 import { PastCounting } from '../../db/models/PastCounting';
 import { ProductionEntry } from '../../db/models/ProductionEntry';
@@ -19,10 +18,7 @@ export const startNewSeries = async (context: Context, loomIds: string[]) => {
     endAt: new Date(context.now),
   }));
   await PastCounting.bulkCreate(past, { transaction: context.transaction, returning: false });
-  await Loom.update(
-    { counterSeries: literal('counter_series + 1') },
-    within(context, { id: loomIds }),
-  );
+  await Loom.increment('counterSeries', byOneWithin(context, { id: loomIds }));
 };
 
 /** Stores what a reading counts now that the one before it has changed. */

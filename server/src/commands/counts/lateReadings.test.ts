@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
-import { at, ok } from '../../../test/backend';
+import { at, ok, TODAY } from '../../../test/backend';
 import { backendForFile } from '../../../test/backendForFile';
+import { refused } from '../../../test/person';
 
 const backend = backendForFile();
 
@@ -33,5 +34,27 @@ describe('a dial reading is compared with its neighbours at its own time', () =>
     await ok(manager.patch(`/looms/${loom.id}`, { counterMultiplier: 1000 }));
 
     expect((await read(5600, { at: at('06:55') })).picks).toBe(30_000);
+  });
+});
+
+describe('a dial’s first reading that arrives after its shift was counted as an amount', () => {
+  const aCountedShift = async () => {
+    const { manager, addLoom, shifts } = await backend.aMill();
+    const loom = await addLoom('D01', { counterMultiplier: 100 });
+    backend.setTime(at('14:10'));
+    await ok(manager.count(loom, 200_000, { shiftId: shifts.A.id, date: TODAY }));
+    return (more) => manager.write('/production', { loomId: loom.id, reading: 5000, ...more });
+  };
+
+  it('is questioned, so that the shift is not counted twice', async () => {
+    const read = await aCountedShift();
+
+    expect(await read({ at: at('06:05') })).toMatchObject(refused(409, 'already_counted'));
+  });
+
+  it('is taken if it was made after that shift', async () => {
+    const read = await aCountedShift();
+
+    expect(await ok(read({ at: at('14:05') }))).toMatchObject({ baseline: true });
   });
 });

@@ -84,3 +84,27 @@ describe('a count from the loom’s panel', () => {
     );
   });
 });
+
+describe('the speed that the next panel count is offered', () => {
+  const speedOf = async (manager, loom) => (await manager.detail(loom)).byHand.panelSpeed;
+
+  it('is not that of a voided count', async () => {
+    const { manager, loom, copy } = await atTheBell();
+    await ok(copy());
+    const mistyped = await ok(copy({ picksPerMin: 55 }));
+
+    await ok(manager.void('production', mistyped));
+
+    expect(await speedOf(manager, loom)).toBe(550);
+  });
+
+  it('is that of the latest run, whichever was counted last', async () => {
+    const { manager, loom, copy } = await atTheBell();
+    backend.setTime(at('21:55'));
+    await ok(manager.count(loom, undefined, { ...PANEL, picksPerMin: 580 }));
+
+    await ok(copy());
+
+    expect(await speedOf(manager, loom)).toBe(580);
+  });
+});

@@ -1,12 +1,13 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
-import { countDialReading } from '@weftwatch/domain/dialReadings';
+import { removeDialReading } from '@weftwatch/domain/dialReadings';
 import { orNotFound, Refusal } from '@weftwatch/domain/refusal';
 
 import type { Context } from '../../db/context';
 import { lockLooms } from '../../db/locks';
 import { ProductionEntry } from '../../db/models/ProductionEntry';
+import type { Voiding } from '../../db/models/voidingAttributes';
 import { findDialReadings } from '../../db/sql/read/searches';
-import { findWokeAt } from '../../queries/looms/findWokeAt';
+import { findWokeAtWithout } from '../../queries/looms/findWokeAt';
 import { findLoom } from '../../queries/looms/listLooms';
 import { loadHistory } from '../../queries/looms/loadHistories';
 import { readEntry } from '../../queries/records/presentEntries';
@@ -15,36 +16,34 @@ import { markLoomRunStale } from '../figures/markStale';
 import { saveChanges } from '../history/saveChanges';
 import { publishLooms } from '../notices/publish';
 import { refuseUnlessMayCorrect } from '../writes/lockOwnLoom';
-import { replacementBy, voidingOf, type Voiding } from '../writes/voiding';
+import { replacementBy, voidingOf } from '../writes/voiding';
 import type { WriteContext } from '../writes/writeOnce';
 import { recount } from './dialReadings';
+import { updatePanelSpeed } from './updatePanelSpeed';
 
-/** The reading after a voided one counts from the one before it. */
-const recountNextReading = async (context: Context, entry: ProductionEntry) => {
+const decideNextReading = async (context: Context, entry: ProductionEntry) => {
+  const { id, reading, counterMultiplier: multiplier } = entry;
+  if (reading === null || multiplier === null) return null;
   const at = entry.countedAt.getTime();
   const readings = await findDialReadings(context, [entry], { startAt: at, endAt: at });
-  const place = readings.findIndex(({ id }) => id === entry.id);
-  const [previous, after] = [readings[place - 1] ?? null, readings[place + 1]];
-  if (!after) return;
-  const next = { ...after, rolledOver: after.rolledOver || entry.rolledOver };
-  await recount(context, {
-    ...next,
-    ...countDialReading(next, previous, { multiplier: Number(entry.counterMultiplier) }),
-  });
+  return removeDialReading(id, readings, { multiplier });
 };
 
 const removeCount = async (context: WriteContext, entry: ProductionEntry, voiding: Voiding) => {
-  if (entry.reading !== null) await recountNextReading(context, entry);
-  await entry.update(voiding, { transaction: context.transaction });
-  await markLoomRunStale(context, entry);
-  await fitRisesToCount(context, entry);
-
-  // It may have been this count that woke the loom.
   const loom = await findLoom(context, entry.loomId);
-  const wokeAt = await findWokeAt(context, loom);
   const history = await loadHistory(context, loom, context.now);
+
+  const next = await decideNextReading(context, entry);
+  // It may have been this count that woke the loom.
+  const wokeAt = await findWokeAtWithout(context, loom, entry.id);
+
+  await entry.update(voiding, { transaction: context.transaction });
+  if (next) await recount(context, next);
+  if (entry.picksPerMin) await updatePanelSpeed(context, loom.id);
   if (wokeAt !== history.wokeAt)
     await saveChanges(context, [{ loom, history, at: context.now, changes: { wokeAt } }]);
+  await markLoomRunStale(context, entry);
+  await fitRisesToCount(context, entry);
 };
 
 const lockEntry = async (context: WriteContext, id: string, otherLoomIds: string[] = []) => {

@@ -33,7 +33,7 @@ const refuseIfAdjustedBefore = async (context: Context, from: string) => {
   if (earliest) throw namingRefusal('adjusted_before_period', [earliest.date], 'from');
 };
 
-/** Each can be voided like an advance, as when it is paid back in cash. */
+/** Carries each debt into the next period as an adjustment, so that it can be voided if it is repaid in cash. */
 const addDebts = ({ factory, member, now, transaction }: MemberContext, closed: Api.Earnings) =>
   PayAdjustment.bulkCreate(
     closed.operators.filter(isInDebt).map(({ operatorId, amount }) => ({

@@ -1,6 +1,6 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
-import { fieldRefusal, namingRefusal, orNotFound } from '@weftwatch/domain/refusal';
-import { Big } from 'big.js';
+import { checkAdjustment } from '@weftwatch/domain/earnings/adjustments';
+import { namingRefusal, orNotFound } from '@weftwatch/domain/refusal';
 
 import { within, type Context, type MemberContext } from '../../db/context';
 import { lockFactory } from '../../db/locks';
@@ -33,11 +33,7 @@ export const addPayAdjustment = async (context: MemberContext, input: Api.NewPay
   if (firstFrom && input.date < firstFrom)
     throw namingRefusal('before_first_period', [firstFrom], 'date');
 
-  const amount = new Big(input.amount).toFixed(decimalsOf(currency));
-  if (!new Big(input.amount).eq(amount)) throw fieldRefusal('too_many_decimals', 'amount');
-  const isAdded = new Big(amount).gt(0);
-  const { kind = isAdded ? 'bonus' : 'deduction' } = input;
-  if (isAdded !== (kind === 'bonus')) throw fieldRefusal('wrong_sign', 'amount');
+  const { kind, amount } = checkAdjustment(input, decimalsOf(currency));
 
   const adjustment = await PayAdjustment.create(
     { ...input, factoryId, kind, amount, enteredBy: member.userId, receivedAt: new Date(now) },

@@ -35,14 +35,15 @@ export const setPieceRate = async (
 export const removePieceRate = async (context: Context, id: string) => {
   await lockFactory(context, context.factory.id);
   const rate = orNotFound(await PieceRate.findOne(within(context, { id })));
-  await rate.destroy({ transaction: context.transaction });
+  const others = (await listPieceRates(context)).filter((other) => other.id !== rate.id);
   const isInClosedPeriod = await PayPeriod.count(within(context, { to: { [Op.gte]: rate.from } }));
-  const instead = rateFor(await listPieceRates(context), {
+  const instead = rateFor(others, {
     styleId: rate.styleId,
     date: rate.from,
   });
   if (isInClosedPeriod && !instead) throw new Refusal('rate_was_paid');
 
+  await rate.destroy({ transaction: context.transaction });
   await markPayChanged(context, rate.from);
   await publishResync(context);
 };

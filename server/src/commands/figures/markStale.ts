@@ -1,15 +1,15 @@
 import { FOR_GOOD } from '@weftwatch/domain/schedule/rotation';
-import { literal, Op } from 'sequelize';
+import { Op } from 'sequelize';
 
-import { within, type Connection, type Context } from '../../db/context';
+import { byOneWithin, type Connection, type Context } from '../../db/context';
 import { PayPeriod } from '../../db/models/PayPeriod';
 import { StaleFigure } from '../../db/models/StaleFigure';
 
 /** Closed periods that hold any of these dates may now come to other amounts. */
 export const markPayChanged = (context: Context, from: string, to = FOR_GOOD) =>
-  PayPeriod.update(
-    { revision: literal('revision + 1') },
-    within(context, { to: { [Op.gte]: from }, from: { [Op.lte]: to } }),
+  PayPeriod.increment(
+    'revision',
+    byOneWithin(context, { to: { [Op.gte]: from }, from: { [Op.lte]: to } }),
   );
 
 export const markLoomRunStale = (

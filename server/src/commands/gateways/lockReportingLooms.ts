@@ -11,7 +11,7 @@ import { groupBy, uniqBy } from 'es-toolkit';
 import type { Context } from '../../db/context';
 import { lockLoomsByCode, type ReportingLoom } from '../../db/sql/write/ingest';
 import { listStopReasons } from '../../queries/settings/listStopReasons';
-import type { Posting } from './readingStore';
+import type { Batch } from './readingStore';
 
 /** The stop reasons by their gateway codes. Most batches name none, and need no query. */
 const loadCodedReasons = async (context: Context, readings: NumberedReading[]) => {
@@ -25,7 +25,7 @@ const loadCodedReasons = async (context: Context, readings: NumberedReading[]) =
 
 /** Gives each of a gateway's looms the readings that are new to it. */
 const sortReadings = (
-  { readings, receivedAt }: Posting,
+  { readings, receivedAt }: Batch,
   looms: ReportingLoom[],
   reasons: Awaited<ReturnType<typeof loadCodedReasons>>,
 ) => {
@@ -52,26 +52,26 @@ const sortReadings = (
     index: reading.index,
   });
 
-  const reports = [...sent.values()].flatMap(({ loom, own }) => {
+  const byLoom = [...sent.values()].flatMap(({ loom, own }) => {
     // Of a loom's readings without a time, only the last can be the present one.
     const lastUntimed = own.findLast((reading) => !reading.at);
     const usable = own.filter((reading) => reading.at || reading === lastUntimed);
     const fresh = freshReadings(loom.state, usable.map(timed));
     return fresh[0] ? [{ loom, readings: fresh, at: fresh[0].at }] : [];
   });
-  return { reports, rejected };
+  return { byLoom, rejected };
 };
 
 /** One loom's fresh readings, and the time of the first. */
-export type LoomReport = ReturnType<typeof sortReadings>['reports'][number];
+export type LoomReadings = ReturnType<typeof sortReadings>['byLoom'][number];
 
-/** Locks the looms that some postings name. No two of them may name the same one. */
+/** Locks the looms that some batches name. No two of them may name the same one. */
 export const lockReportingLooms = async (
   context: Context,
-  postings: readonly Posting[],
+  batches: readonly Batch[],
   options: { waits: boolean },
 ) => {
-  const wanted = postings.flatMap(({ gatewayId, readings }, place) =>
+  const wanted = batches.flatMap(({ gatewayId, readings }, place) =>
     uniqBy(readings, ({ loom }) => codeKey(loom)).map(({ loom }) => ({
       gatewayId,
       code: loom,
@@ -84,7 +84,7 @@ export const lockReportingLooms = async (
   const loomsAt = groupBy(looms, ({ place }) => place);
   const reasons = await loadCodedReasons(
     context,
-    postings.flatMap(({ readings }) => readings),
+    batches.flatMap(({ readings }) => readings),
   );
-  return postings.map((posting, place) => sortReadings(posting, loomsAt[place] ?? [], reasons));
+  return batches.map((batch, place) => sortReadings(batch, loomsAt[place] ?? [], reasons));
 };

@@ -17,7 +17,7 @@ import { storeCounters } from './storeCounters';
 import { storeStatuses } from './storeStatuses';
 
 /** One request's readings, and when it arrived. */
-export interface Posting {
+export interface Batch {
   gatewayId: string;
   readings: NumberedReading[];
   receivedAt: number;
@@ -28,7 +28,7 @@ interface Stored {
   rejected: Api.Rejection[];
 }
 
-export type ReadingStore = (posting: Posting) => Promise<Stored>;
+export type ReadingStore = (batch: Batch) => Promise<Stored>;
 
 // A backlog goes alone, so that it does not hold up the readings of the present.
 const LARGEST_SHARED = 200;
@@ -38,23 +38,23 @@ const TRANSACTIONS_AT_ONCE = 3;
 
 const store = async (
   context: Context,
-  postings: readonly Posting[],
+  batches: readonly Batch[],
   options: { waits: boolean },
 ): Promise<Stored[]> => {
-  const sorted = await lockReportingLooms(context, postings, options);
-  const reports = sorted.flatMap((posting) => posting.reports);
-  if (reports.length > 0) {
-    await storeCounters(context, reports);
-    await storeStatuses(context, reports);
+  const sorted = await lockReportingLooms(context, batches, options);
+  const byLoom = sorted.flatMap((batch) => batch.byLoom);
+  if (byLoom.length > 0) {
+    await storeCounters(context, byLoom);
+    await storeStatuses(context, byLoom);
     await publish(
       context,
       'counts',
-      reports.map(({ loom }) => loom.id),
+      byLoom.map(({ loom }) => loom.id),
     );
   }
-  return sorted.map((posting) => ({
-    usedIndexes: posting.reports.flatMap(({ readings }) => readings.map(({ index }) => index)),
-    rejected: posting.rejected,
+  return sorted.map((batch) => ({
+    usedIndexes: batch.byLoom.flatMap(({ readings }) => readings.map(({ index }) => index)),
+    rejected: batch.rejected,
   }));
 };
 
@@ -63,14 +63,14 @@ const store = async (
  * If that fails, or meets a locked loom, each is stored alone, so that none suffers for another.
  */
 export const readingStoreOf = (services: Services, factoryId: string): ReadingStore => {
-  const storeAll = async (postings: readonly Posting[], options: { waits: boolean }) =>
+  const storeAll = async (batches: readonly Batch[], options: { waits: boolean }) =>
     inTransaction(await catchUpFactory(services, { factoryId }), (context) =>
-      store(context, postings, options),
+      store(context, batches, options),
     );
 
   const transactions = new Semaphore(TRANSACTIONS_AT_ONCE);
-  const sharing = new DataLoader<Posting, Stored>(
-    (postings) => storeAll(postings, { waits: false }).finally(() => transactions.release()),
+  const sharing = new DataLoader<Batch, Stored>(
+    (batches) => storeAll(batches, { waits: false }).finally(() => transactions.release()),
     {
       cache: false,
       maxBatchSize: MOST_SHARING,
@@ -81,17 +81,17 @@ export const readingStoreOf = (services: Services, factoryId: string): ReadingSt
           .then(begin),
     },
   );
-  const storeAlone = async (posting: Posting) =>
-    orNotFound((await storeAll([posting], { waits: true })).at(0));
+  const storeAlone = async (batch: Batch) =>
+    orNotFound((await storeAll([batch], { waits: true })).at(0));
   const inTurn = inTurnByKey();
 
   // A reading that a later one overtook would be skipped, so each loom's are stored in turn.
-  return (posting) =>
+  return (batch) =>
     inTurn(
-      posting.readings.map(({ loom }) => posting.gatewayId + codeKey(loom)),
+      batch.readings.map(({ loom }) => batch.gatewayId + codeKey(loom)),
       () =>
-        posting.readings.length > LARGEST_SHARED
-          ? storeAlone(posting)
-          : sharing.load(posting).catch(() => storeAlone(posting)),
+        batch.readings.length > LARGEST_SHARED
+          ? storeAlone(batch)
+          : sharing.load(batch).catch(() => storeAlone(batch)),
     );
 };

@@ -15,15 +15,15 @@ import { isSilentSince } from '../../queries/gateways/loadGatewayStates';
 import { loadPastSetups, setupsOf } from '../../queries/looms/loadSetups';
 import { runsAround } from '../../queries/schedule/plannedRuns';
 import { fitRisesToCounts } from '../figures/fitRisesToCounts';
-import type { LoomReport } from './lockReportingLooms';
+import type { LoomReadings } from './lockReportingLooms';
 
 // One reading after a long outage spreads over hundreds of buckets. Between writes, others get their turn.
 const BUCKETS_PER_WRITE = 2000;
 
 /** A count that was made during one of these, and waited on a phone, must still be taken. */
-const noteSilences = async (context: Context, reports: LoomReport[]) => {
+const noteSilences = async (context: Context, byLoom: LoomReadings[]) => {
   const { now, transaction } = context;
-  const silences = reports
+  const silences = byLoom
     .filter(({ loom }) => isSilentSince(context, new Date(loom.heardAt)))
     .map(({ loom }) => {
       const { good } = loom.state.counter;
@@ -61,9 +61,9 @@ const keepLongRises = async (context: Context, rises: (Rise & { loomId: string }
 };
 
 /** Adds what the looms' counters say that they wove to their buckets. */
-export const storeCounters = async (context: Context, reports: LoomReport[]) => {
+export const storeCounters = async (context: Context, byLoom: LoomReadings[]) => {
   const span = spanAround(
-    reports.map(({ loom, at, readings }) => ({
+    byLoom.map(({ loom, at, readings }) => ({
       startAt: (loom.state.counter.good?.at ?? at) - QUARTER,
       endAt: readings.at(-1)?.at ?? at,
     })),
@@ -71,14 +71,14 @@ export const storeCounters = async (context: Context, reports: LoomReport[]) => 
   const runs = await runsAround(context, span);
   const pastSetups = await loadPastSetups(
     context,
-    reports.map(({ loom }) => loom),
+    byLoom.map(({ loom }) => loom),
     span.startAt,
   );
 
   const states = [];
   const longRises = [];
   const additions: BucketAddition[] = [];
-  for (const { loom, readings } of reports) {
+  for (const { loom, readings } of byLoom) {
     const setups = setupsOf(loom, pastSetups);
     const { state, rises } = applyCounters(loom.state, readings, {
       setups,
@@ -98,7 +98,7 @@ export const storeCounters = async (context: Context, reports: LoomReport[]) => 
     if (additions.length >= BUCKETS_PER_WRITE) await addToBuckets(context, additions.splice(0));
   }
 
-  await noteSilences(context, reports);
+  await noteSilences(context, byLoom);
   await updateGatewayStates(context, states);
   await addToBuckets(context, additions);
   await keepLongRises(context, longRises);

@@ -2,15 +2,17 @@ import type * as Api from '@weftwatch/domain/contracts/types';
 import { canSupervise } from '@weftwatch/domain/permissions';
 import { orNotFound, Refusal } from '@weftwatch/domain/refusal';
 import { isOpen, OPEN } from '@weftwatch/domain/spans';
-import { combine } from '@weftwatch/domain/status/changes';
+import { applyChanges, combine } from '@weftwatch/domain/status/changes';
 import { endByIdling, idleLoom, removeIdlePeriod, startLoom } from '@weftwatch/domain/status/rules';
 import { toIso } from '@weftwatch/domain/time';
 
+import { intersection } from 'es-toolkit';
 import type { Context } from '../../db/context';
 import { lockLoom } from '../../db/locks';
 import type { LoomRow } from '../../db/models/Loom';
 import { StatusPeriod } from '../../db/models/StatusPeriod';
-import { spanOf } from '../../db/rows';
+import type { Voiding } from '../../db/models/voidingAttributes';
+import { idsOf, spanOf } from '../../db/rows';
 import { loadMoment } from '../../queries/looms/loadMoments';
 import { presentIdlePeriods } from '../../queries/records/listIdlePeriods';
 import { reopenAlertsOf, updateAlerts } from '../alerts/updateAlerts';
@@ -18,13 +20,7 @@ import { saveChanges } from '../history/saveChanges';
 import { publishLooms } from '../notices/publish';
 import { lockOwnLoom } from '../writes/lockOwnLoom';
 import { timeOfChange } from '../writes/timeOfChange';
-import {
-  orRefuseAsVoided,
-  replacementBy,
-  spanOfInput,
-  voidingOf,
-  type Voiding,
-} from '../writes/voiding';
+import { orRefuseAsVoided, replacementBy, spanOfInput, voidingOf } from '../writes/voiding';
 import type { WriteContext } from '../writes/writeOnce';
 
 const findIdlePeriod = async ({ transaction }: Context, id: string, loomId?: string) =>
@@ -35,7 +31,7 @@ const findIdlePeriod = async ({ transaction }: Context, id: string, loomId?: str
     }),
   );
 
-/** Returns the stoppages that go on without it. */
+/** Voids the idle time, and returns the stoppages that it had ended, which now go on. */
 const removeIdle = async (
   context: WriteContext,
   loom: LoomRow,
@@ -63,7 +59,7 @@ export const setStatus = async (context: WriteContext, loomId: string, input: Ap
     input,
     original ? spanOf(original) : { startAt: timeOfChange(context, loom), endAt: OPEN },
   );
-  const goingOn = original
+  const reopened = original
     ? await removeIdle(context, loom, original, replacementBy(context, id))
     : [];
   const { history, moment } = await loadMoment(context, loom, span.startAt);
@@ -72,7 +68,7 @@ export const setStatus = async (context: WriteContext, loomId: string, input: Ap
     status === 'running'
       ? startLoom(history, moment)
       : combine([
-          endByIdling(goingOn, span.startAt),
+          endByIdling(reopened, span.startAt),
           idleLoom(history, moment, {
             id,
             kind: 'idle',
@@ -84,6 +80,8 @@ export const setStatus = async (context: WriteContext, loomId: string, input: Ap
 
   await saveChanges(context, updates);
   await updateAlerts(context, updates);
+  const stillOpen = applyChanges(history, changes).stoppages.filter(isOpen);
+  await reopenAlertsOf(context, intersection(idsOf(reopened), idsOf(stillOpen)));
   await publishLooms(context, [loomId]);
   return { record: { id, loomId, status, at: toIso(span.startAt) }, loomIds: [loomId] };
 };
@@ -96,8 +94,8 @@ export const voidIdlePeriod = async (context: WriteContext, id: string, note: st
   await period.reload({ transaction: context.transaction });
 
   if (!period.voidedAt) {
-    const goingOn = await removeIdle(context, loom, period, voidingOf(context, note));
-    await reopenAlertsOf(context, goingOn.filter(isOpen));
+    const reopened = await removeIdle(context, loom, period, voidingOf(context, note));
+    await reopenAlertsOf(context, idsOf(reopened.filter(isOpen)));
     await publishLooms(context, [loom.id]);
   }
   const [record] = await presentIdlePeriods(context, [period]);

@@ -1,8 +1,8 @@
 import { chunk } from 'es-toolkit';
-import { literal } from 'sequelize';
 
-import { within, type Connection, type Context } from '../../db/context';
+import { byOneWithin, type Connection, type Context } from '../../db/context';
 import { Loom } from '../../db/models/Loom';
+import { anyOf } from '../../db/rows';
 import { notify } from '../../db/sql/write/postgres';
 
 export const LIVE_CHANNEL = 'weftwatch_live';
@@ -43,10 +43,7 @@ export const publish = async (
 /** Gives some locked looms a new revision, and sends out their tiles. */
 export const publishLooms = async (context: Context, loomIds: string[]) => {
   if (loomIds.length === 0) return;
-  await Loom.update(
-    { revision: literal('revision + 1') },
-    { ...within(context, { id: loomIds }), validate: false },
-  );
+  await Loom.increment('revision', byOneWithin(context, { id: anyOf(loomIds) }));
   await publish(context, 'looms', loomIds);
 };
 

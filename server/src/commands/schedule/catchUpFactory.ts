@@ -15,7 +15,7 @@ export const catchUpFactory = async (
   const { db, clock } = services;
   const factory = orNotFound(await Factory.findByPk(factoryId, { raw: true }));
   const context: Context = { db, factory, now: clock.now() };
-  if (Number(factory.runsStoredAt) > latestBelievable(context.now)) {
+  if (factory.runsStoredAt && factory.runsStoredAt.getTime() > latestBelievable(context.now)) {
     await inTransaction(context, dropFutureRuns);
     return catchUpFactory(services, { factoryId });
   }

@@ -42,7 +42,7 @@ export const changeReason = async (
   }
 
   const reason = change.reasonId ? await findOfferedReason(context, change.reasonId, madeAt) : null;
-  // A reason brings its kind, unless its author chose the other.
+  // The reason's own kind applies, unless the person chose one.
   const kind = change.kind ?? reason?.kind;
   const changes = giveReason(history, stoppage, {
     reasonId: reason?.id ?? stoppage.reasonId,

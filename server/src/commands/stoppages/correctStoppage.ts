@@ -9,7 +9,8 @@ import { lockLoom } from '../../db/locks';
 import { Repair } from '../../db/models/Repair';
 import { Stoppage } from '../../db/models/Stoppage';
 import { spanOf } from '../../db/rows';
-import { findWokeAt } from '../../queries/looms/findWokeAt';
+import { markStoppagesVoid } from '../../db/sql/write/storeHistories';
+import { findWokeAtWithout } from '../../queries/looms/findWokeAt';
 import { loadMoment } from '../../queries/looms/loadMoments';
 import { readStoppage } from '../../queries/records/presentStoppages';
 import { updateAlerts } from '../alerts/updateAlerts';
@@ -18,7 +19,6 @@ import { publishLooms } from '../notices/publish';
 import { orRefuseAsVoided, replacementBy, spanOfInput } from '../writes/voiding';
 import type { WriteContext } from '../writes/writeOnce';
 import { stoppageFromInput } from './startStoppage';
-import { markStoppagesVoid } from './voidStoppage';
 
 /** Voids a stoppage and adds its replacement. If that is refused, the original stands. */
 export const correctStoppage = async (
@@ -44,11 +44,14 @@ export const correctStoppage = async (
   );
   const standing = orRefuseAsVoided(history.stoppages.find(({ id }) => id === originalId));
 
-  await markStoppagesVoid(context, [standing], replacementBy(context, input.id));
-  const removal = { ...removeStoppage(history, standing), wokeAt: await findWokeAt(context, loom) };
+  const removal = {
+    ...removeStoppage(history, standing),
+    wokeAt: await findWokeAtWithout(context, loom, originalId),
+  };
   const changes = andThen(history, removal, (rest) => stopLoom(rest, moment, stoppage));
   const updates = [{ loom, history, at: span.startAt, changes }];
 
+  await markStoppagesVoid(context, [originalId], replacementBy(context, input.id));
   await saveChanges(context, updates);
   await Repair.update(
     { stoppageId: input.id },

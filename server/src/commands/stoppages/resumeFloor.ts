@@ -1,5 +1,5 @@
 import { fieldRefusal } from '@weftwatch/domain/refusal';
-import { partOfFloorStop, resumeLoom } from '@weftwatch/domain/status/stoppageRules';
+import { resumeWithFloor } from '@weftwatch/domain/status/stoppageRules';
 
 import type { Context } from '../../db/context';
 import { lockLooms } from '../../db/locks';
@@ -27,18 +27,12 @@ export const resumeFloor = async (context: WriteContext, namedId: string) => {
 
   const looms = await lockLooms(context, await loomIdsOfFloorStop(context, stop.id));
   const updates = (await loadHistories(context, looms, stop.startAt.getTime())).map(
-    ({ loom, history }) => {
-      const stoppage = partOfFloorStop(history, stop.id);
-      // Looms are restarted one by one, and a gateway that reported the stop will report that too.
-      const isLeftToGateway =
-        stoppage?.enteredBy === null && loom.gatewayId !== null && loom.status !== 'offline';
-      return {
-        loom,
-        history,
-        at,
-        changes: !stoppage || isLeftToGateway ? {} : resumeLoom(history, stoppage.id, at),
-      };
-    },
+    ({ loom, history }) => ({
+      loom,
+      history,
+      at,
+      changes: resumeWithFloor(history, loom, stop.id, at),
+    }),
   );
 
   await stop.update({ endAt: new Date(Math.min(at, spanOf(stop).endAt)) }, { transaction });

@@ -11,7 +11,7 @@ import {
   removeFloorStop,
   stopWithFloor,
 } from '@weftwatch/domain/status/stoppageRules';
-import { compact, zip } from 'es-toolkit';
+import { compact, partition, zip } from 'es-toolkit';
 
 import { lockLoomsWhere } from '../../db/locks';
 import { FloorStop } from '../../db/models/FloorStop';
@@ -70,21 +70,25 @@ export const stopFloor = async (
     span.startAt,
     original?.startAt.getTime(),
   );
-  const updates = moments.map(({ loom, history, moment }) => {
-    const own = { ...stoppage, id: randomUUID(), floorStopId: id };
-    const update = { loom, history, at: span.startAt };
-    if (!isInHall(loom) || periodAt(history, 'retired', span.startAt))
-      return {
-        ...update,
-        changes: original ? removeFloorStop(history, original.id) : {},
-        result: null,
-      };
+  const [reached, others] = partition(
+    moments,
+    ({ loom, history }) => isInHall(loom) && !periodAt(history, 'retired', span.startAt),
+  );
 
-    const result = original
+  const results = reached.map(({ loom, history, moment }) => {
+    const own = { ...stoppage, id: randomUUID(), floorStopId: id };
+    const { changes, skipped } = original
       ? correctWithFloor(history, moment, own, { id: original.id, ...spanOf(original) })
       : stopWithFloor(history, moment, own);
-    return { ...update, changes: result.changes, result };
+    return { loom, history, at: span.startAt, changes, skipped };
   });
+  const removals = others.map(({ loom, history }) => ({
+    loom,
+    history,
+    at: span.startAt,
+    changes: original ? removeFloorStop(history, original.id) : {},
+  }));
+  const updates = [...results, ...removals];
 
   if (original) await markFloorStopVoid(context, original, updates, replacementBy(context, id));
   await FloorStop.create(
@@ -110,9 +114,9 @@ export const stopFloor = async (
 
   const stopped: Api.FloorStopResult['stopped'] = [];
   const skipped: Api.FloorStopResult['skipped'] = [];
-  for (const { loom, result } of updates) {
-    if (result?.skipped) skipped.push({ loomId: loom.id, code: loom.code, status: result.skipped });
-    else if (result) stopped.push({ loomId: loom.id, code: loom.code });
+  for (const { loom, skipped: status } of results) {
+    if (status) skipped.push({ loomId: loom.id, code: loom.code, status });
+    else stopped.push({ loomId: loom.id, code: loom.code });
   }
   return { loomIds, record: { ...(await readFloorStop(context, id)), stopped, skipped } };
 };

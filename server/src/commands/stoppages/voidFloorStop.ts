@@ -6,14 +6,16 @@ import { within, type Context } from '../../db/context';
 import { lock, lockLooms } from '../../db/locks';
 import { FloorStop } from '../../db/models/FloorStop';
 import { Stoppage } from '../../db/models/Stoppage';
+import type { Voiding } from '../../db/models/voidingAttributes';
+import { idsOf } from '../../db/rows';
+import { markStoppagesVoid } from '../../db/sql/write/storeHistories';
 import { loadHistories } from '../../queries/looms/loadHistories';
 import { readFloorStop } from '../../queries/records/listFloorStops';
 import { updateAlerts } from '../alerts/updateAlerts';
 import { saveChanges, type LoomChanges } from '../history/saveChanges';
 import { publishLooms, publishResync } from '../notices/publish';
-import { voidingOf, type Voiding } from '../writes/voiding';
+import { voidingOf } from '../writes/voiding';
 import type { WriteContext } from '../writes/writeOnce';
-import { markStoppagesVoid } from './voidStoppage';
 
 export const lockFloorStop = async (context: Context, id: string) =>
   orNotFound(await FloorStop.findOne({ ...within(context, { id }), lock }));
@@ -39,7 +41,7 @@ export const markFloorStopVoid = async (
     });
   await markStoppagesVoid(
     context,
-    updates.flatMap(({ changes }) => changes.voided ?? []),
+    updates.flatMap(({ changes }) => idsOf(changes.voided ?? [])),
     voiding,
   );
 };

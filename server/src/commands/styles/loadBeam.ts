@@ -76,9 +76,7 @@ export const loadBeam = async (context: WriteContext, loomId: string, input: Api
       ? await copySetupOf(context, original)
       : await decideSetup(context, loom, input, at);
 
-  // With the factory's first beam, phones begin to show what there is about beams.
-  if (!(await hasBeams(context))) await publishResync(context);
-
+  const isFirstBeam = !(await hasBeams(context));
   const startAt = new Date(at);
   const next = await Beam.findOne({
     where: { loomId, voidedAt: null, startAt: { [Op.gt]: startAt } },
@@ -109,5 +107,7 @@ export const loadBeam = async (context: WriteContext, loomId: string, input: Api
   if (setup) await addSetups(context, [loom], { id, source: 'beam', at, ...setup });
   await markStale(context, [{ loomId, startAt: at, endAt: OPEN }]);
   await publishLooms(context, [loomId]);
+  // With the factory's first beam, phones begin to show what there is about beams.
+  if (isFirstBeam) await publishResync(context);
   return { record: presentBeam(beam, await loadStyleNames(context)), loomIds: [loomId] };
 };

@@ -9,14 +9,14 @@ import type { Attributes } from 'sequelize';
 import { within, type Context, type MemberContext } from '../../db/context';
 import { Loom, type LoomRow } from '../../db/models/Loom';
 import { LoomSetup } from '../../db/models/LoomSetup';
+import type { Voiding } from '../../db/models/voidingAttributes';
 import { idsOf } from '../../db/rows';
 import { markStale } from '../../db/sql/write/figureCache';
 import { loadSetups } from '../../queries/looms/loadSetups';
 import { fitRisesToCounts } from '../figures/fitRisesToCounts';
-import type { Voiding } from '../writes/voiding';
 
 /** Each loom keeps a copy of the end of its timeline, which is all that most reads need. */
-const followTimelines = async (context: Context, loomIds: string[], changedFrom: number) => {
+const updateCurrentSetups = async (context: Context, loomIds: string[], changedFrom: number) => {
   const ends = [...(await loadSetups(context, loomIds))].map(([id, { current, past }]) => ({
     id,
     values: { ...current, setupChangedAt: new Date(past.at(-1)?.endAt ?? 0) },
@@ -59,7 +59,7 @@ export const addSetups = async (context: MemberContext, looms: LoomRow[], setup:
   }));
 
   await LoomSetup.bulkCreate([...firsts, ...steps], { transaction, returning: false });
-  await followTimelines(context, idsOf(looms), at);
+  await updateCurrentSetups(context, idsOf(looms), at);
 };
 
 /** Takes a style change or a beam out of the timelines of some locked looms. */
@@ -74,5 +74,5 @@ export const voidSetups = async (
     returning: true,
     transaction: context.transaction,
   });
-  if (voided) await followTimelines(context, loomIds, voided.at.getTime());
+  if (voided) await updateCurrentSetups(context, loomIds, voided.at.getTime());
 };

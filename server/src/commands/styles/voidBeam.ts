@@ -4,12 +4,13 @@ import { OPEN } from '@weftwatch/domain/spans';
 import type { Context } from '../../db/context';
 import { lockLoom } from '../../db/locks';
 import { Beam } from '../../db/models/Beam';
+import type { Voiding } from '../../db/models/voidingAttributes';
 import { markStale } from '../../db/sql/write/figureCache';
 import { presentBeam } from '../../queries/beams/presentBeam';
 import { loadStyleNames } from '../../queries/settings/listStyles';
 import { publishLooms } from '../notices/publish';
 import { refuseUnlessMayCorrect } from '../writes/lockOwnLoom';
-import { voidingOf, type Voiding } from '../writes/voiding';
+import { voidingOf } from '../writes/voiding';
 import type { WriteContext } from '../writes/writeOnce';
 import { voidSetups } from './storeSetups';
 

@@ -1,15 +1,8 @@
 import { fieldRefusal, Refusal } from '@weftwatch/domain/refusal';
 import { OPEN, type Span } from '@weftwatch/domain/spans';
 
+import type { Voiding } from '../../db/models/voidingAttributes';
 import { checkWriteTime, type WriteContext } from './writeOnce';
-
-/** What is stored on a record that is voided. */
-export interface Voiding {
-  voidedBy: string;
-  voidedAt: Date;
-  voidNote: string;
-  replacedBy: string | null;
-}
 
 export const voidingOf = ({ member, madeAt }: WriteContext, note: string): Voiding => ({
   voidedBy: member.userId,

@@ -1,9 +1,8 @@
-import type * as Api from '@weftwatch/domain/contracts/types';
 import { MAX_CLOCK_LEAD } from '@weftwatch/domain/limits';
 import { maxWriteAge } from '@weftwatch/domain/permissions';
 import { fieldRefusal, Refusal } from '@weftwatch/domain/refusal';
 
-import { inTransaction, within, type MemberContext } from '../../db/context';
+import { within, type Context, type MemberContext } from '../../db/context';
 import { Write } from '../../db/models/Write';
 import { claimWriteId } from '../../db/sql/write/inserts';
 
@@ -24,28 +23,20 @@ export const checkWriteTime = ({ now, member }: MemberContext, at: number, field
   if (at < now - maxWriteAge(member)) throw fieldRefusal('time_too_old', field);
 };
 
-/**
- * Performs a write from the floor, in one transaction.
- * The same id again gets the first result and changes nothing.
- */
-export const writeOnce = <Result extends object>(
-  outer: MemberContext,
-  { action, id, at, subjectId = null }: Api.Write & { action: string; subjectId?: string | null },
-  perform: (context: WriteContext) => Promise<Result>,
-) =>
-  inTransaction(outer, async (context) => {
-    if (!(await claimWriteId(context, { id, action, subjectId }))) {
-      const first = await Write.findOne(
-        within(context, { id, action, enteredBy: context.member.userId }),
-      );
-      if (!first || (first.subjectId && first.subjectId !== subjectId))
-        throw new Refusal('id_in_use');
-      return first.result as Result;
-    }
+/** Takes a write's id. If the same write has come before, this returns it, with its first result. */
+export const claimWrite = async (
+  context: MemberContext,
+  { id, action, subjectId }: { id: string; action: string; subjectId: string | null },
+) => {
+  if (await claimWriteId(context, { id, action, subjectId })) return null;
 
-    const madeAt = at ? Date.parse(at) : context.now;
-    checkWriteTime(context, madeAt);
-    const result = await perform({ ...context, madeAt });
-    await Write.update({ result }, within(context, { id }));
-    return result;
-  });
+  const first = await Write.findOne(
+    within(context, { id, action, enteredBy: context.member.userId }),
+  );
+  if (!first || (first.subjectId && first.subjectId !== subjectId)) throw new Refusal('id_in_use');
+  return first;
+};
+
+/** Keeps the reply to a claimed write, in case it is sent again. */
+export const saveWriteResult = (context: Context, id: string, result: object) =>
+  Write.update({ result }, within(context, { id }));

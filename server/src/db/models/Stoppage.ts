@@ -48,7 +48,7 @@ export class Stoppage extends Model<InferAttributes<Stoppage>, InferCreationAttr
   declare alert?: NonAttribute<Alert | null>;
   declare repair?: NonAttribute<Repair | null>;
   /** That of the stoppage in `explainedBy`. */
-  declare twinRepair?: NonAttribute<Repair | null>;
+  declare repairOfExplanation?: NonAttribute<Repair | null>;
 
   static bindTo(sequelize: Sequelize) {
     Stoppage.init(

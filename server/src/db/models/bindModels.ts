@@ -119,7 +119,7 @@ const associate = () => {
   Stoppage.belongsTo(StopReason, { as: 'reason' });
   Stoppage.hasOne(Alert, { as: 'alert', foreignKey: 'stoppageId' });
   Stoppage.hasOne(Repair, { as: 'repair', foreignKey: 'stoppageId' });
-  Stoppage.belongsTo(Repair, { as: 'twinRepair', foreignKey: 'explainedBy' });
+  Stoppage.belongsTo(Repair, { as: 'repairOfExplanation', foreignKey: 'explainedBy' });
   FloorStop.belongsTo(StopReason, { as: 'reason' });
   FloorStop.hasMany(Stoppage, { as: 'stoppages', foreignKey: 'floorStopId' });
   ProductionEntry.belongsTo(Run, { as: 'run' });

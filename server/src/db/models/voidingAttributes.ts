@@ -7,3 +7,11 @@ export const voidingAttributes = () => ({
   voidNote: { type: DataTypes.TEXT, allowNull: true },
   replacedBy: { type: DataTypes.UUID, allowNull: true },
 });
+
+/** What is stored on a record that is voided. */
+export interface Voiding {
+  voidedBy: string;
+  voidedAt: Date;
+  voidNote: string;
+  replacedBy: string | null;
+}

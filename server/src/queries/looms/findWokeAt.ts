@@ -1,6 +1,7 @@
 import type { Span } from '@weftwatch/domain/spans';
 import { NEVER } from '@weftwatch/domain/status/history';
 
+import { Op } from 'sequelize';
 import type { Context } from '../../db/context';
 import { GatewayBucket } from '../../db/models/GatewayBucket';
 import type { LoomRow } from '../../db/models/Loom';
@@ -12,10 +13,10 @@ import { runAt } from '../schedule/storedRuns';
 export const wakeTimeOf = (loom: LoomRow, run: Span | undefined, at: number) =>
   run && !loom.gatewayId ? run.startAt : at;
 
-/** From when a loom has capacity, going by the records that still stand. */
-export const findWokeAt = async (context: Context, loom: LoomRow) => {
+/** From when a loom has capacity, once one of its counts or stoppages is voided. */
+export const findWokeAtWithout = async (context: Context, loom: LoomRow, voidedId: string) => {
   const { transaction } = context;
-  const standing = { loomId: loom.id, voidedAt: null };
+  const standing = { loomId: loom.id, voidedAt: null, id: { [Op.ne]: voidedId } };
   const count = await ProductionEntry.findOne({
     where: { ...standing, baseline: false },
     include: 'run',

@@ -9,7 +9,7 @@ import { groupByLoom } from '../../db/rows';
 import type { CalculatedLoom } from './listLooms';
 
 /** How a loom was counted for a time: by a gateway, by its dial, or else in amounts. */
-export interface Counting extends Span, Pick<LoomRow, 'gatewayId' | 'counterSeries'> {
+export interface CountingMethod extends Span, Pick<LoomRow, 'gatewayId' | 'counterSeries'> {
   loomId: string;
   /** The picks in one step of its dial. */
   multiplier: number | null;
@@ -27,7 +27,7 @@ export const loadCountings = async ({ transaction }: Context, loom: LoomRow) => 
           transaction,
         });
   return [...past, { ...loom, endAt: null }].map(
-    ({ gatewayId, counterSeries, counterMultiplier, endAt }, index): Counting => ({
+    ({ gatewayId, counterSeries, counterMultiplier, endAt }, index): CountingMethod => ({
       loomId: loom.id,
       gatewayId,
       counterSeries,
@@ -39,7 +39,7 @@ export const loadCountings = async ({ transaction }: Context, loom: LoomRow) => 
 };
 
 /** The dial of that time. If the loom had none yet, a reading is the first of its next dial. */
-export const dialAt = (countings: Counting[], at: number) =>
+export const dialAt = (countings: CountingMethod[], at: number) =>
   countings.find((counting) => counting.endAt > at && counting.multiplier !== null);
 
 /** By loom, the ways of counting that were given up after an instant, oldest first. */

@@ -24,7 +24,10 @@ export const loadMoments = async (
   const run = await runAt(context, at);
   const found = await findWeavingAfter(context, idsOf(looms), at);
   const weaving = keyBy(
-    found.filter(({ weavingAgainBy }) => Number(weavingAgainBy) <= latestBelievable(context.now)),
+    found.filter(
+      ({ weavingAgainBy }) =>
+        weavingAgainBy !== null && weavingAgainBy <= latestBelievable(context.now),
+    ),
     ({ loomId }) => loomId,
   );
 

@@ -25,7 +25,9 @@ export const loadPastSetups = async (
   looms: readonly { id: string; setupChangedAt: Date | number | null }[],
   since: number,
 ) => {
-  const changed = looms.filter(({ setupChangedAt }) => Number(setupChangedAt) > since);
+  const changed = looms.filter(
+    ({ setupChangedAt }) => setupChangedAt !== null && setupChangedAt.valueOf() > since,
+  );
   const timelines = await loadSetups(context, idsOf(changed));
   return new Map(
     [...timelines].map(([loomId, { past }]) => [loomId, past.filter(({ endAt }) => endAt > since)]),

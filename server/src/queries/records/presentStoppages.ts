@@ -24,7 +24,7 @@ export const loadStoppages = (options: FindOptions<Attributes<Stoppage>>) =>
       { association: 'loom', attributes: ['code'] },
       { association: 'reason', attributes: ['label'] },
       'repair',
-      'twinRepair',
+      'repairOfExplanation',
     ],
   });
 
@@ -38,7 +38,7 @@ const presentRepair = (
 };
 
 /** A gateway's stop is listed for the person's stop inside it, and so shows that one's repair. */
-const repairOf = ({ repair, twinRepair }: Stoppage) => repair ?? twinRepair;
+const repairOf = ({ repair, repairOfExplanation }: Stoppage) => repair ?? repairOfExplanation;
 
 const loadCovering = async (context: Context, rows: readonly Stoppage[]) =>
   groupBy(await findCoveringStoppages(context, idsOf(rows)), ({ coveredId }) => coveredId);

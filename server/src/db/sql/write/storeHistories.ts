@@ -2,7 +2,9 @@ import type * as Api from '@weftwatch/domain/contracts/types';
 import type { PeriodRecord, StoppageRecord } from '@weftwatch/domain/status/changes';
 
 import type { Context } from '../../context';
-import { writeRows } from '../query';
+import type { Connection } from '../../context';
+import type { Voiding } from '../../models/voidingAttributes';
+import { sql, writeRows } from '../query';
 
 // A batch of readings or a power cut changes thousands of looms, each in its own way.
 
@@ -37,6 +39,17 @@ export const updateStoppages = (context: Context, stoppages: StoppageRecord[]) =
        "floorStopId" uuid, "endedBy" text, reported jsonb, "explainedBy" uuid)
      WHERE stoppages.id = changed.id`,
     stoppages,
+  );
+
+/** The database allows a loom one stoppage with no end, so an open one is ended as it is voided. */
+export const markStoppagesVoid = (connection: Connection, ids: string[], voiding: Voiding) =>
+  sql(
+    connection,
+    `UPDATE stoppages
+     SET voided_by = $voidedBy, voided_at = $voidedAt, void_note = $voidNote, replaced_by = $replacedBy,
+         end_at = coalesce(end_at, greatest(start_at, $voidedAt))
+     WHERE id = ANY($ids)`,
+    { ids, ...voiding },
   );
 
 export const insertPeriods = (context: Context, periods: OfLoom<PeriodRecord>[]) =>

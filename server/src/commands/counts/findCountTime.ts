@@ -9,7 +9,7 @@ import { GatewayBucket } from '../../db/models/GatewayBucket';
 import type { LoomRow } from '../../db/models/Loom';
 import type { ProductionEntry } from '../../db/models/ProductionEntry';
 import { findGatewayGap } from '../../queries/floor/findGatewayGap';
-import type { Counting } from '../../queries/looms/loadCountings';
+import type { CountingMethod } from '../../queries/looms/loadCountings';
 import { checkShiftsExist } from '../../queries/schedule/listShifts';
 import { loadOperatorPeriods } from '../../queries/schedule/loadOperatorPeriods';
 import { runAt, runById, runNamed, type StoredRun } from '../../queries/schedule/storedRuns';
@@ -17,7 +17,7 @@ import { madeAtOrNow } from '../writes/lockOwnLoom';
 import type { WriteContext } from '../writes/writeOnce';
 
 /** Where a count stands. */
-export interface CountPlace {
+export interface CountTime {
   run: StoredRun;
   at: number;
   countedAt: number;
@@ -43,7 +43,7 @@ const findRun = async (
 const findLastGatewayPick = async (
   { transaction }: Context,
   run: StoredRun,
-  { loomId, startAt }: Counting,
+  { loomId, startAt }: CountingMethod,
 ) => {
   if (startAt <= run.startAt) return null;
   const where = { runId: run.id, loomId, startAt: { [Op.lt]: new Date(startAt) } };
@@ -54,15 +54,15 @@ const findLastGatewayPick = async (
   );
 };
 
-export const placeCount = async (
+export const findCountTime = async (
   context: WriteContext,
   input: Api.NewCount,
   {
     loom,
     countings,
     original,
-  }: { loom: LoomRow; countings: Counting[]; original: ProductionEntry | null },
-): Promise<CountPlace> => {
+  }: { loom: LoomRow; countings: CountingMethod[]; original: ProductionEntry | null },
+): Promise<CountTime> => {
   const run = await findRun(context, input, original);
   if (!run) throw new Refusal('no_shift_running');
 
