@@ -1,13 +1,10 @@
 import {
   type Attributes,
-  cast,
-  col,
   DataTypes,
   type FindOptions,
-  fn,
+  literal,
   type Model,
   type ModelStatic,
-  type ProjectionAlias,
 } from 'sequelize';
 
 /**
@@ -20,21 +17,23 @@ export const findInBulk = async <Row extends Model, Name extends keyof Attribute
   options: Pick<FindOptions<Attributes<Row>>, 'where' | 'transaction'>,
 ) => {
   const columns = names.map((name) => {
-    const { field = name, type } = model.getAttributes()[name];
-    return { name, field: col(field), isInstant: type instanceof DataTypes.DATE };
+    const { field, type } = model.getAttributes()[name];
+    const isInstant = type instanceof DataTypes.DATE;
+    return { name, isInstant, value: isInstant ? `to_ms("${field}")::bigint` : `"${field}"` };
   });
-  const attributes = columns.map(({ name, field, isInstant }): ProjectionAlias => [
-    fn('json_agg', isInstant ? cast(fn('to_ms', field), 'bigint') : field),
-    name,
-  ]);
-  const [found] = await model.findAll({ ...options, attributes, raw: true });
-  const lists = found as unknown as Record<Name, unknown[] | null>;
+  const everyList = `json_build_array(${columns.map(({ value }) => `json_agg(${value})`).join()})`;
+  const [found] = await model.findAll({
+    ...options,
+    attributes: [[literal(everyList), 'lists']],
+    raw: true,
+  });
+  const { lists } = found as unknown as { lists: (unknown[] | null)[] };
 
   // Rows that are copies of one object share its shape, which keeps them quick to fill and read.
   const blank = Object.fromEntries(names.map((name) => [name, null]));
   const rows: Record<string, unknown>[] = [];
-  for (const { name, isInstant } of columns) {
-    lists[name]?.forEach((value, place) => {
+  for (const [index, { name, isInstant }] of columns.entries()) {
+    lists[index]?.forEach((value, place) => {
       const row = (rows[place] ??= { ...blank });
       if (value !== null) row[name] = isInstant ? new Date(Number(value)) : value;
     });

@@ -23,8 +23,10 @@ const withFreshFigures = <Result>(
   read: (context: Context, report: SelectedReport) => Promise<Result>,
 ) =>
   inFactory(async (context, { input }: MemberCall & { input: Api.ReportQuery }) => {
-    const report = await selectReport(context, input);
-    await fillFigures(context, { ...input, loomIds: report.selection.loomIds ?? undefined });
+    const [report] = await Promise.all([
+      selectReport(context, input),
+      fillFigures(context, { ...input, loomIds: input.loomId ? [input.loomId] : undefined }),
+    ]);
     return read(context, report);
   });
 

@@ -1,8 +1,5 @@
-import type * as Api from '@weftwatch/domain/contracts/types';
 import type { RunFigures } from '@weftwatch/domain/figures/runFigures';
-import { FOR_GOOD } from '@weftwatch/domain/schedule/rotation';
 import { chunk } from 'es-toolkit';
-import { Op } from 'sequelize';
 
 import { inTransaction, within, type Context } from '../../db/context';
 import { lockLooms } from '../../db/locks';
@@ -10,6 +7,7 @@ import { Loom, type LoomRow } from '../../db/models/Loom';
 import { RunDoubt } from '../../db/models/RunDoubt';
 import { RunFigure } from '../../db/models/RunFigure';
 import { StaleFigure } from '../../db/models/StaleFigure';
+import { findStaleRunIds, type WantedFigures } from '../../db/sql/read/searches';
 import { insertRunFigures } from '../../db/sql/write/figureCache';
 import { calculateRun, figureRowsOf } from '../../queries/figures/calculateRows';
 import { loadConfirmations, openDoubtsOf } from '../../queries/figures/findDoubts';
@@ -73,33 +71,14 @@ const fillRun = async (context: Context, runId: number, loomIds: string[]) => {
   await sumRun(context, run);
 };
 
-type Wanted = Partial<Pick<Api.ReportQuery, 'from' | 'to' | 'shiftId'>> & {
-  loomIds?: string[];
-  mostRuns?: number;
-};
-
 /** Brings the cached figures of ended runs up to date: all of the factory's, or those wanted. */
 export const fillFigures = async (
   context: Context,
-  { from, to, shiftId, loomIds, mostRuns }: Wanted = {},
+  { mostRuns, ...wanted }: WantedFigures & { mostRuns?: number } = {},
 ) => {
-  const { where } = within(context, {
-    endAt: { [Op.lte]: new Date(context.now) },
-    date: { [Op.lte]: to ?? FOR_GOOD, ...(from && { [Op.gte]: from }) },
-    ...(shiftId && { shiftId }),
-  });
-  const staleRuns = await StaleFigure.findAll({
-    where: loomIds && { loomId: loomIds },
-    include: { association: 'run', where, attributes: [] },
-    attributes: ['runId'],
-    group: ['runId'],
-    // The latest runs are the likeliest to be asked for.
-    order: [['runId', 'DESC']],
-    raw: true,
-  });
-
-  for (const { runId } of staleRuns.slice(0, mostRuns)) {
-    const staleIds = await findStaleLoomIds(context, runId, loomIds);
+  const staleRunIds = await findStaleRunIds(context, wanted);
+  for (const runId of staleRunIds.slice(0, mostRuns)) {
+    const staleIds = await findStaleLoomIds(context, runId, wanted.loomIds);
     for (const some of chunk(staleIds, LOOMS_PER_TRANSACTION)) {
       await inTransaction(context, (inner) => fillRun(inner, runId, some));
     }

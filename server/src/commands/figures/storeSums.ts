@@ -27,7 +27,11 @@ export const sumRun = async (context: Context, { id: runId, date }: StoredRun) =
   // Two servers that fill one run take turns here, so that the second sums the first's rows too.
   await Run.findByPk(runId, { lock, transaction });
   const slots = await loadReasonSlots(context);
-  const { byOperator, byStyle } = await sumRunFigures(context, runId, slots.length);
+  const { whole, byOperator, byStyle } = await sumRunFigures(context, runId, slots.length);
+  const styleRows = [
+    ...whole.map((sums) => ({ ...sums, styleId: null, allStyles: true })),
+    ...byStyle.map((sums) => ({ ...sums, runId, allStyles: false })),
+  ];
 
   await OperatorFigure.destroy({ where: { runId }, transaction });
   await OperatorFigure.bulkCreate(
@@ -35,10 +39,7 @@ export const sumRun = async (context: Context, { id: runId, date }: StoredRun) =
     { transaction, returning: false },
   );
   await StyleFigure.destroy({ where: { runId }, transaction });
-  await StyleFigure.bulkCreate(
-    byStyle.map((sums) => ({ runId, ...sums })),
-    { transaction, returning: false },
-  );
+  await StyleFigure.bulkCreate(styleRows, { transaction, returning: false });
   await markPayChanged(context, date, date);
 };
 

@@ -14,7 +14,7 @@ import { styles } from './013-styles';
 import { earnings } from './014-earnings';
 import { alertsAndBriefs } from './015-alerts-and-briefs';
 import { figureSums } from './016-figure-sums';
-import { weeksByShift } from './017-weeks-by-shift';
+import { widerSums } from './017-wider-sums';
 
 /** In order. A released migration never changes: add another. */
 export const migrations = {
@@ -34,5 +34,5 @@ export const migrations = {
   '014-earnings': earnings,
   '015-alerts-and-briefs': alertsAndBriefs,
   '016-figure-sums': figureSums,
-  '017-weeks-by-shift': weeksByShift,
+  '017-wider-sums': widerSums,
 };

@@ -17,6 +17,8 @@ export class StyleFigure extends Model<
 > {
   declare runId: ForeignKey<Run['id']>;
   declare styleId: ForeignKey<Style['id']> | null;
+  /** Set on the one row that sums the whole run. */
+  declare allStyles: boolean;
   declare picks: number;
   declare metres: number;
   declare capacity: number;
@@ -33,6 +35,7 @@ export class StyleFigure extends Model<
       {
         runId: { type: DataTypes.INTEGER, allowNull: false },
         styleId: { type: DataTypes.UUID, allowNull: true },
+        allStyles: { type: DataTypes.BOOLEAN, allowNull: false, defaultValue: false },
         picks: { type: DataTypes.DOUBLE, allowNull: false },
         metres: { type: DataTypes.DOUBLE, allowNull: false },
         capacity: { type: DataTypes.DOUBLE, allowNull: false },

@@ -30,9 +30,10 @@ const paceOf = (outputs: GroupOutput[]) => {
 };
 
 /** In a single run, one long stop would make the loom look slow for good. */
-const whileRunning = ({ picks, capacity, gapRunningCapacity, reasonLostPicks }: FigureRow) => ({
+const whileRunning = ({ picks, capacity, gapRunningCapacity, reasons }: FigureRow) => ({
   picks,
-  capacity: capacity - gapRunningCapacity - sumBy(reasonLostPicks, Number),
+  capacity:
+    capacity - gapRunningCapacity - sumBy([...reasons.values()], ({ lostPicks }) => lostPicks),
 });
 
 /** By manual loom, how long it has woven in shifts since it was last counted, or got its beam. */

@@ -5,7 +5,7 @@ import type { Context } from '../../db/context';
 import type { CalculatedLoom } from '../looms/listLooms';
 import { previousRunEnd, type StoredRun } from '../schedule/storedRuns';
 import { loadRunRecords, type LoomRun, type RecordOptions } from './loadRunRecords';
-import { loadReasonSlots, type ReasonSlot } from './reasonSlots';
+import type { ReasonSlot } from './reasonSlots';
 
 // A run of 5,000 looms has 100,000 stoppages, which must not all be in memory at once.
 const LOOMS_AT_A_TIME = 250;
@@ -50,18 +50,21 @@ export const figureRowsOf = (
 
 export type FigureRow = ReturnType<typeof figureRowsOf>[number];
 
-export const calculateRows = async (
+export interface RowOptions extends RecordOptions {
+  /** Without them, the rows' arrays of reasons are left empty. */
+  slots?: ReasonSlot[];
+}
+
+export const calculateRows = (
   context: Context,
   run: StoredRun,
   looms: readonly CalculatedLoom[],
-  options?: RecordOptions,
-) => {
-  const slots = await loadReasonSlots(context);
-  return calculateRun(
+  { slots = [], ...options }: RowOptions = {},
+) =>
+  calculateRun(
     context,
     run,
     looms,
     (figures, records) => figureRowsOf(figures, records, slots),
     options,
   );
-};

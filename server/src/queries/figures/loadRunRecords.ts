@@ -2,6 +2,7 @@ import { creditChangesOf, type RunRecords } from '@weftwatch/domain/figures/reco
 import { operatorPeriodsIn } from '@weftwatch/domain/operatorPeriods';
 import { orNotFound } from '@weftwatch/domain/refusal';
 import { cutAtEdges, spanAround, type Span } from '@weftwatch/domain/spans';
+import { once } from 'es-toolkit';
 import { Op } from 'sequelize';
 
 import { readTogether, type Context } from '../../db/context';
@@ -56,26 +57,28 @@ export const loadRunRecords = async (
   if (runs.length === 0) return [];
   const loomIds = idsOf(looms);
   const span = spanAround(runs);
-  const counts = await loadCounts(context, runs, loomIds);
-  const withEnded = looms.filter(
-    ({ id, gatewayId }) => !withoutDowntime || !gatewayId || counts.has(id),
-  );
-  const [histories, bucketSums, pastSetups, assignments, beams, countings] = await readTogether(
-    context,
-    [
-      () =>
-        selectHistories(
-          context,
-          { ...span, startAt: since ?? span.startAt },
-          { loomIds, withEndedIds: idsOf(withEnded), withReasons: !withoutDowntime },
-        ),
+  const readCounts = once(() => loadCounts(context, runs, loomIds));
+  const readHistories = async () => {
+    const counted = withoutDowntime ? await readCounts() : null;
+    const withEnded = counted
+      ? looms.filter(({ id, gatewayId }) => !gatewayId || counted.has(id))
+      : looms;
+    return selectHistories(
+      context,
+      { ...span, startAt: since ?? span.startAt },
+      { loomIds, withEndedIds: idsOf(withEnded), withReasons: !withoutDowntime },
+    );
+  };
+  const [histories, counts, bucketSums, pastSetups, assignments, beams, countings] =
+    await readTogether(context, [
+      readHistories,
+      readCounts,
       () => loadBuckets(context, runs, everyBucket ? [] : looms, { apart: false }),
       () => loadPastSetups(context, looms, span.startAt),
       () => loadAssignments(context, withoutOperators ? [] : runs, loomIds),
       () => loadBeams(context, span, loomIds),
       () => loadPastCountings(context, loomIds, Math.min(...runs.map(({ endAt }) => endAt))),
-    ],
-  );
+    ]);
 
   const records = runs.flatMap((run) =>
     looms.map((loom): LoomRun => ({

@@ -11,8 +11,7 @@ import type { FigureFilter } from '../../db/sql/read/figureSums';
 import { listLoomsToCalculate } from '../looms/listLooms';
 import { loomsAssignedTo } from '../schedule/loadAssignments';
 import { runsOnDates, type StoredRun } from '../schedule/storedRuns';
-import { calculateRows } from './calculateRows';
-import type { RecordOptions } from './loadRunRecords';
+import { calculateRows, type RowOptions } from './calculateRows';
 
 // A selection's figures come in two parts, which callers read at once and add up:
 // PostgreSQL sums the cached rows of the ended runs, and the run under way is calculated.
@@ -67,7 +66,7 @@ const loomsWorkedBy = async (context: Context, run: StoredRun, operatorId: strin
 export const currentFigures = async (
   context: Context,
   { currentRun: run, operatorId, styleId, loomIds }: Selection,
-  options?: RecordOptions,
+  options?: RowOptions,
 ) => {
   if (!run) return [];
   const ids = loomIds ?? (operatorId ? await loomsWorkedBy(context, run, operatorId) : undefined);

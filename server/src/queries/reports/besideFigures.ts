@@ -1,14 +1,11 @@
 import { roundTenth } from '@weftwatch/domain/efficiency';
-import { assignedOperatorAt } from '@weftwatch/domain/operatorPeriods';
+import { operatorAt, operatorPeriodsIn } from '@weftwatch/domain/operatorPeriods';
 import { spanOfDates } from '@weftwatch/domain/schedule/zones';
-import { Op } from 'sequelize';
 
 import type { Context } from '../../db/context';
-import { findInBulk } from '../../db/findInBulk';
-import { QualityIssue } from '../../db/models/QualityIssue';
-import { groupByLoom, idsOf } from '../../db/rows';
+import { idsOf } from '../../db/rows';
 import { sumDefectsByType, sumPicksOutsideShifts } from '../../db/sql/read/recordSums';
-import { loadAssignments, loomsAssignedTo } from '../schedule/loadAssignments';
+import { findIssuesOnLoomsOf } from '../../db/sql/read/searches';
 import type { SelectedReport } from './selectReport';
 
 // What a report shows that is not part of any run's figures.
@@ -19,19 +16,12 @@ const findIssueIdsOf = async (
   operatorId: string,
   { query, runs }: SelectedReport,
 ) => {
-  const issues = await findInBulk(QualityIssue, ['id', 'loomId', 'at'], {
-    where: {
-      loomId: await loomsAssignedTo(context, operatorId, query.from),
-      date: { [Op.between]: [query.from, query.to] },
-    },
-  });
-  const assignments = await loadAssignments(context, runs, [...groupByLoom(issues).keys()]);
-
+  const issues = await findIssuesOnLoomsOf(context, operatorId, query);
   return idsOf(
-    issues.filter(
-      ({ loomId, at }) =>
-        assignedOperatorAt(runs, assignments.get(loomId), at.getTime()) === operatorId,
-    ),
+    issues.filter(({ shiftId, date, at, assignments }) => {
+      const run = runs.find((one) => one.date === date && one.shiftId === shiftId);
+      return run && operatorAt(run, operatorPeriodsIn(run, assignments), at) === operatorId;
+    }),
   );
 };
 

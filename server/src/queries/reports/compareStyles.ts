@@ -33,8 +33,8 @@ export const compareStyles = async (
 ): Promise<Api.StyleReport> => {
   const { slots } = report;
   const [ended, current, names] = await Promise.all([
-    sumFiguresByLoom(context, inWholeWeeks(context, report), slots.length, { byBeam: true }),
-    currentFigures(context, report.selection),
+    sumFiguresByLoom(context, inWholeWeeks(report), slots.length, { byBeam: true }),
+    currentFigures(context, report.selection, { slots }),
     loadStyleNames(context),
   ]);
   const sums = [...ended, ...current];

@@ -10,8 +10,8 @@ import { Op } from 'sequelize';
 
 import { within, type Context } from '../../db/context';
 import { RunDoubt } from '../../db/models/RunDoubt';
+import { StyleFigure } from '../../db/models/StyleFigure';
 import { idsOf, included } from '../../db/rows';
-import { sumFiguresByRun } from '../../db/sql/read/figureSums';
 import { listBeamsDue } from '../beams/listBeams';
 import { loadStoppages } from '../records/presentStoppages';
 import { listHandoverNotes } from '../schedule/listHandoverNotes';
@@ -48,8 +48,11 @@ export const selectBrief = async (context: Context, { shiftId, date }: Partial<A
   return { run, earlier: earlier.slice(-USUAL_RUNS) };
 };
 
-const readUsual = async (context: Context, earlier: StoredRun[]) => {
-  const byRun = await sumFiguresByRun(context, idsOf(earlier));
+const readUsual = async (earlier: StoredRun[]) => {
+  const byRun = await StyleFigure.findAll({
+    where: { runId: idsOf(earlier), allStyles: true },
+    raw: true,
+  });
   const totals = byRun.filter(({ picks }) => picks > 0);
   if (totals.length === 0) return null;
   return {
@@ -94,7 +97,7 @@ export const readBrief = async (
   ] = await Promise.all([
     readReport(context, selected),
     rankLooms(context, selected),
-    readUsual(context, earlier),
+    readUsual(earlier),
     listOpenBreakdowns(context),
     listBeamsDue(context),
     listMissingCounts(context, selected),

@@ -41,7 +41,7 @@ const summariseOperators = async (context: Context, sums: (Totals & Partial<Cred
 export const readReport = async (context: Context, report: SelectedReport): Promise<Api.Report> => {
   const { runs, selection, slots } = report;
   const [current, ended, styleNames, missingCounts, defects, outside, daysOff] = await Promise.all([
-    currentFigures(context, selection),
+    currentFigures(context, selection, { slots }),
     sumFigures(context, selection, slots.length),
     loadStyleNames(context),
     countMissing(selection),
@@ -51,20 +51,20 @@ export const readReport = async (context: Context, report: SelectedReport): Prom
   ]);
 
   const sums = [...ended.byRun, ...current];
-  const styleSums = [...ended.byStyle, ...current];
+  const reasonSums = [ended.reasons, ...current];
   const sumsOf = groupBy(sums, ({ runId }) => runId);
   const summariseRuns = (some: StoredRun[]) =>
     summarise(some.flatMap((run) => sumsOf[run.id] ?? []));
   const slotsWithLosses = slots.map((slot, index) => ({
     ...slot,
-    lostPicks: sumBy(styleSums, ({ reasonLostPicks }) => reasonLostPicks[index] ?? 0),
+    lostPicks: sumBy(reasonSums, ({ reasonLostPicks }) => reasonLostPicks[index] ?? 0),
   }));
 
   return {
     ...summarise(sums),
     ...splitCapacity(
       sumTotals(sums),
-      reasonTotals(slotsWithLosses, styleSums),
+      reasonTotals(slotsWithLosses, reasonSums),
       sumBy(current, (row) => row.gapRunningCapacity),
     ),
     uncountedLooms: groupByLoom(current.filter((row) => row.uncountedCapacity > 0 && !row.hasCount))
@@ -72,7 +72,7 @@ export const readReport = async (context: Context, report: SelectedReport): Prom
     targetEfficiencyPct: context.factory.targetEfficiencyPct,
     picksOutsideShifts: outside,
     operators: await summariseOperators(context, [...ended.byOperator, ...current]),
-    styles: summariseBy('styleId', styleSums).map(({ id, summary }) => ({
+    styles: summariseBy('styleId', [...ended.byStyle, ...current]).map(({ id, summary }) => ({
       styleId: id,
       name: styleNames.get(id) ?? NO_STYLE,
       ...summary,

@@ -1,9 +1,8 @@
 import type * as Api from '@weftwatch/domain/contracts/types';
 import { exportName } from '@weftwatch/domain/exportName';
 import { fieldRefusal, orNotFound } from '@weftwatch/domain/refusal';
-import { dateAt } from '@weftwatch/domain/schedule/zones';
-import { addToDate, DAY, mondayOf } from '@weftwatch/domain/time';
-import { intersection, partition, uniq } from 'es-toolkit';
+import { addToDate, mondayOf } from '@weftwatch/domain/time';
+import { difference, groupBy } from 'es-toolkit';
 
 import { within, type Context } from '../../db/context';
 import { Shift } from '../../db/models/Shift';
@@ -60,20 +59,22 @@ export const selectReport = async (context: Context, query: Api.ReportQuery) => 
 export type SelectedReport = Awaited<ReturnType<typeof selectReport>>;
 
 /** The same selection, with whole past weeks in place of their runs. Weekly sums have no operators. */
-export const inWholeWeeks = (context: Context, { query, runs, selection }: SelectedReport) => {
+export const inWholeWeeks = ({ query, runs, selection }: SelectedReport) => {
   if (query.operatorId) return selection;
 
-  // A run of yesterday may still be under way.
-  const yesterday = dateAt(context.factory.timeZone, context.now - DAY);
-  const [inWeeks, others] = partition(runs, ({ date }) => {
-    const monday = mondayOf(date);
-    const sunday = addToDate(monday, 6);
-    return query.from <= monday && sunday <= query.to && sunday < yesterday;
-  });
+  // The run under way may end, and join its week's sums, while the report is being read.
+  const mondayUnderWay = selection.currentRun && mondayOf(selection.currentRun.date);
+  const weeks = Object.entries(groupBy(runs, ({ date }) => mondayOf(date))).filter(
+    ([monday]) =>
+      query.from <= monday && addToDate(monday, 6) <= query.to && monday !== mondayUnderWay,
+  );
   return {
     ...selection,
-    endedRunIds: intersection(selection.endedRunIds, idsOf(others)),
+    endedRunIds: difference(
+      selection.endedRunIds,
+      weeks.flatMap(([, ofWeek]) => idsOf(ofWeek)),
+    ),
     shiftId: query.shiftId ?? null,
-    mondays: uniq(inWeeks.map(({ date }) => mondayOf(date))),
+    mondays: weeks.map(([monday]) => monday),
   };
 };

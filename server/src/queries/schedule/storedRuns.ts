@@ -3,20 +3,21 @@ import type { ScheduledRun } from '@weftwatch/domain/schedule/runs';
 import type { Span } from '@weftwatch/domain/spans';
 import { toIso } from '@weftwatch/domain/time';
 import { pick } from 'es-toolkit';
-import { Op, type Attributes, type FindOptions, type WhereOptions } from 'sequelize';
+import { Op, type FindOptions, type WhereOptions } from 'sequelize';
 
 import { within, type Context } from '../../db/context';
 import { Run } from '../../db/models/Run';
-import { included, overlapping, spanOf } from '../../db/rows';
+import { included, overlapping } from '../../db/rows';
 
 export interface StoredRun extends ScheduledRun {
   id: number;
 }
 
-export const timesOf = (run: Attributes<Run>) => ({
+export const timesOf = (run: Pick<Run, 'shiftId' | 'date' | 'startAt' | 'endAt'>) => ({
   shiftId: run.shiftId,
   date: run.date,
-  ...spanOf(run),
+  startAt: run.startAt.getTime(),
+  endAt: run.endAt.getTime(),
 });
 
 /** The run must have been read with its shift. */
@@ -30,6 +31,7 @@ export const storedRunOf = (run: Run): StoredRun => ({
 const findRuns = async (context: Context, where: WhereOptions<Run>, options?: FindOptions<Run>) => {
   const runs = await Run.findAll({
     ...within(context, { ...where, dayOff: false }),
+    attributes: ['id', 'shiftId', 'date', 'startAt', 'endAt'],
     include: { association: 'shift', attributes: ['name'] },
     order: ['endAt'],
     raw: true,

@@ -51,30 +51,51 @@ const matching = (
     loomIds && 'loom_id = ANY($loomIds)',
   ]).join(' AND ');
 
-interface CreditSums {
-  byStyle: (Totals & Pick<Credit, 'styleId'> & ReasonSums & { reasonLostPicks: PerReason })[];
-  byOperator: (Totals & Pick<Credit, 'operatorId'>)[];
-}
+type ReasonLosses = ReasonSums & { reasonLostPicks: PerReason };
+type RunSums = Totals & { runId: number };
+type StyleSums = Totals & Pick<Credit, 'styleId'>;
+type OperatorSums = Totals & Pick<Credit, 'operatorId'>;
 
 const sumsBy = (column: string, field: string, rows: string, sums = TOTALS) =>
   `(SELECT coalesce(json_agg(sums), '[]') FROM (
      SELECT ${column} AS "${field}", ${sums} FROM ${rows} GROUP BY ${column}) AS sums)`;
 
-const totalsWithReasons = (slotCount: number) => `${TOTALS},
+const reasonLosses = (slotCount: number) => `
   ${perReason('reason_ms', slotCount)} AS "reasonMs",
   ${perReason('reason_counts', slotCount)} AS "reasonCounts",
   ${perReason('reason_lost_picks', slotCount)} AS "reasonLostPicks"`;
 
-/** What the cache keeps of one run besides its looms' rows. */
+/** What the cache keeps of one run besides its looms' rows. A run with no rows has no sums. */
 export const sumRunFigures = async (connection: Connection, runId: number, slotCount: number) => {
   const rows = 'run_figures WHERE run_id = $runId';
-  const [sums] = await sql<CreditSums>(
+  const withReasons = `${TOTALS}, ${reasonLosses(slotCount)}`;
+  const [sums] = await sql<{
+    whole: (RunSums & ReasonLosses)[];
+    byStyle: (StyleSums & ReasonLosses)[];
+    byOperator: OperatorSums[];
+  }>(
     connection,
-    `SELECT ${sumsBy('style_id', 'styleId', rows, totalsWithReasons(slotCount))} AS "byStyle",
+    `SELECT ${sumsBy('run_id', 'runId', rows, withReasons)} AS whole,
+       ${sumsBy('style_id', 'styleId', rows, withReasons)} AS "byStyle",
        ${sumsBy('operator_id', 'operatorId', rows)} AS "byOperator"`,
     { runId },
   );
   return orNotFound(sums);
+};
+
+/** Where each part of a report is read. `loom_rows` serves wherever no table of sums has the filter's columns. */
+const sourcesFor = (filter: FigureFilter) => {
+  const { operatorId, styleId, loomIds } = filter;
+  if (operatorId || loomIds)
+    return { runs: 'loom_rows', styles: 'loom_rows', operators: 'loom_rows' };
+
+  const styles = `style_figures WHERE NOT all_styles AND ${matching(filter)}`;
+  if (styleId) return { runs: styles, styles, operators: 'loom_rows' };
+  return {
+    runs: `style_figures WHERE all_styles AND ${matching(filter)}`,
+    styles,
+    operators: `operator_figures WHERE ${matching(filter)}`,
+  };
 };
 
 /** One statement, so that its parts agree with each other while the cache is being filled. */
@@ -83,26 +104,23 @@ export const sumFigures = async (
   filter: FigureFilter,
   slotCount: number,
 ) => {
-  const isWholeFloor = !filter.operatorId && !filter.styleId && !filter.loomIds;
-  const ofOperators = isWholeFloor ? `operator_figures WHERE ${matching(filter)}` : 'chosen';
-  const [sums] = await sql<CreditSums & { byRun: (Totals & { runId: number })[] }>(
+  const { runs, styles, operators } = sourcesFor(filter);
+  const [sums] = await sql<{
+    byRun: RunSums[];
+    byStyle: StyleSums[];
+    byOperator: OperatorSums[];
+    reasons: ReasonLosses;
+  }>(
     connection,
-    `WITH chosen AS (
-       SELECT * FROM ${isWholeFloor ? 'style_figures' : 'run_figures'} WHERE ${matching(filter)})
-     SELECT ${sumsBy('run_id', 'runId', 'chosen')} AS "byRun",
-       ${sumsBy('style_id', 'styleId', 'chosen', totalsWithReasons(slotCount))} AS "byStyle",
-       ${sumsBy('operator_id', 'operatorId', ofOperators)} AS "byOperator"`,
+    `WITH loom_rows AS (SELECT * FROM run_figures WHERE ${matching(filter)})
+     SELECT ${sumsBy('run_id', 'runId', runs)} AS "byRun",
+       ${sumsBy('style_id', 'styleId', styles)} AS "byStyle",
+       ${sumsBy('operator_id', 'operatorId', operators)} AS "byOperator",
+       (SELECT to_json(sums) FROM (SELECT ${reasonLosses(slotCount)} FROM ${runs}) AS sums) AS reasons`,
     { ...filter },
   );
   return orNotFound(sums);
 };
-
-export const sumFiguresByRun = (connection: Connection, runIds: number[]) =>
-  sql<Totals>(
-    connection,
-    `SELECT ${TOTALS} FROM style_figures WHERE run_id = ANY($runIds) GROUP BY run_id`,
-    { runIds },
-  );
 
 /** What each operator wove of each style. */
 export const sumWork = (connection: Connection, filter: FigureFilter) =>

@@ -1,10 +1,13 @@
+import type * as Api from '@weftwatch/domain/contracts/types';
 import type { DialReading } from '@weftwatch/domain/dialReadings';
 import { MAX_TO_DO } from '@weftwatch/domain/limits';
+import type { AssignmentRecord } from '@weftwatch/domain/operatorPeriods';
 import type { Span } from '@weftwatch/domain/spans';
 import type { StoppageSpan } from '@weftwatch/domain/status/history';
 
 import type { Connection, Context } from '../../context';
 import { PAGE_LIMIT, type Position } from '../../paging';
+import { idsOf } from '../../rows';
 import { sql } from '../query';
 
 const UNEXPLAINED = `unexplained AS NOT MATERIALIZED (
@@ -125,4 +128,46 @@ export const findCoveringStoppages = (connection: Connection, ids: string[]) =>
       AND coalesce(other.end_at, 'infinity') >= coalesce(own.end_at, 'infinity')
      WHERE own.id = ANY($ids) AND own.voided_at IS NULL AND other.voided_at IS NULL`,
     { ids },
+  );
+
+export type WantedFigures = Partial<Pick<Api.ReportQuery, 'from' | 'to' | 'shiftId'>> & {
+  loomIds?: string[];
+};
+
+/** The ended runs whose cached figures are stale. The latest, which are the likeliest to be asked for, come first. */
+export const findStaleRunIds = async (context: Context, wanted: WantedFigures) => {
+  const { from = '-infinity', to = 'infinity', shiftId = null, loomIds = null } = wanted;
+  const runs = await sql<{ id: number }>(
+    context,
+    `SELECT id FROM runs, LATERAL (
+       SELECT FROM stale_figures
+       WHERE run_id = id AND ($loomIds::uuid[] IS NULL OR loom_id = ANY($loomIds))
+       ORDER BY loom_id LIMIT 1) AS stale
+     WHERE factory_id = $factoryId AND end_at <= from_ms($now) AND date BETWEEN $from AND $to
+       AND ($shiftId::uuid IS NULL OR shift_id = $shiftId)
+     ORDER BY id DESC`,
+    { factoryId: context.factory.id, now: context.now, from, to, shiftId, loomIds },
+  );
+  return idsOf(runs);
+};
+
+/** The quality issues on an operator's looms in their runs. Each has its loom's assignments for that run. */
+export const findIssuesOnLoomsOf = (
+  context: Context,
+  operatorId: string,
+  { from, to }: Api.Dates,
+) =>
+  sql<Api.RunName & { id: string; at: number; assignments: AssignmentRecord[] }>(
+    context,
+    `SELECT issue.id, to_ms(at) AS at, issue.shift_id AS "shiftId", issue.date::text,
+       (SELECT json_agg(assignment) FROM (
+          SELECT id, loom_id AS "loomId", shift_id AS "shiftId", operator_id AS "operatorId", date,
+            last_date AS "lastDate", repeats, to_ms(from_at) AS "fromAt"
+          FROM assignments
+          WHERE loom_id = issue.loom_id AND shift_id = issue.shift_id
+            AND issue.date BETWEEN date AND last_date) AS assignment) AS assignments
+     FROM assignments AS own JOIN quality_issues AS issue USING (loom_id, shift_id)
+     WHERE factory_id = $factoryId AND own.operator_id = $operatorId AND own.last_date >= $from
+       AND issue.date BETWEEN own.date AND own.last_date AND issue.date BETWEEN $from AND $to`,
+    { factoryId: context.factory.id, operatorId, from, to },
   );
