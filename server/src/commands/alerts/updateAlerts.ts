@@ -17,7 +17,11 @@ export const resolveAlerts = async (context: Context, causes: WhereOptions<Alert
   if (causes.length === 0) return;
   const [, resolved] = await Alert.update(
     { state: 'resolved', escalateAt: null, resolvedAt: new Date(context.now) },
-    { ...within(context, { state: { [Op.ne]: 'resolved' }, [Op.or]: causes }), returning: ['id'] },
+    {
+      ...within(context, { state: { [Op.ne]: 'resolved' }, [Op.or]: causes }),
+      returning: ['id'],
+      validate: false,
+    },
   );
   await publish(context, 'alerts', idsOf(resolved));
 };

@@ -9,25 +9,14 @@ import { codeKey } from '@weftwatch/domain/loomCodes';
 import { groupBy, uniqBy } from 'es-toolkit';
 
 import type { Context } from '../../db/context';
-import { lockLoomsByCode, type ReportingLoom } from '../../db/sql/write/ingest';
-import { listStopReasons } from '../../queries/settings/listStopReasons';
+import { lockLoomsByCode, type CodedReason, type ReportingLoom } from '../../db/sql/write/ingest';
 import type { Batch } from './readingStore';
-
-/** The stop reasons by their gateway codes. Most batches name none, and need no query. */
-const loadCodedReasons = async (context: Context, readings: NumberedReading[]) => {
-  const reasons = readings.some(({ stopCode }) => stopCode) ? await listStopReasons(context) : [];
-  return new Map(
-    reasons.flatMap((reason) =>
-      reason.active && reason.code ? [[codeKey(reason.code), reason]] : [],
-    ),
-  );
-};
 
 /** Gives each of a gateway's looms the readings that are new to it. */
 const sortReadings = (
   { readings, receivedAt }: Batch,
   looms: ReportingLoom[],
-  reasons: Awaited<ReturnType<typeof loadCodedReasons>>,
+  reasons: Map<string, CodedReason>,
 ) => {
   const sent = new Map(
     looms.map((loom) => [codeKey(loom.code), { loom, own: [] as NumberedReading[] }]),
@@ -78,13 +67,10 @@ export const lockReportingLooms = async (
       place,
     })),
   );
-  const looms = await lockLoomsByCode(context, wanted, options);
+  const { looms, codedReasons } = await lockLoomsByCode(context, wanted, options);
   for (const loom of looms) loom.state = afterClockJump(loom.state, context.now);
 
   const loomsAt = groupBy(looms, ({ place }) => place);
-  const reasons = await loadCodedReasons(
-    context,
-    batches.flatMap(({ readings }) => readings),
-  );
+  const reasons = new Map(codedReasons.map((reason) => [codeKey(reason.code), reason]));
   return batches.map((batch, place) => sortReadings(batch, loomsAt[place] ?? [], reasons));
 };

@@ -31,7 +31,7 @@ const noteContact = async (
       problem,
       refusedSince: isAllRefused ? (gateway.refusedSince ?? new Date(now)) : null,
     },
-    { where: { id: gateway.id } },
+    { where: { id: gateway.id }, validate: false },
   );
 };
 

@@ -39,4 +39,4 @@ export const claimWrite = async (
 
 /** Keeps the reply to a claimed write, in case it is sent again. */
 export const saveWriteResult = (context: Context, id: string, result: object) =>
-  Write.update({ result }, within(context, { id }));
+  Write.update({ result }, { ...within(context, { id }), validate: false });

@@ -24,9 +24,17 @@ const hasRepairs = async (context: Context) => {
   return repaired !== null;
 };
 
-export const findFeaturesInUse = async (context: Context) => ({
-  hasBeams: await hasBeams(context),
-  hasPieceRates: (await PieceRate.findOne(within(context))) !== null,
-  hasGateways: (await Gateway.findOne(within(context))) !== null,
-  hasRepairs: await hasRepairs(context),
-});
+export const findFeaturesInUse = async (context: Context) => {
+  const [beams, pieceRate, gateway, repairs] = await Promise.all([
+    hasBeams(context),
+    PieceRate.findOne(within(context)),
+    Gateway.findOne(within(context)),
+    hasRepairs(context),
+  ]);
+  return {
+    hasBeams: beams,
+    hasPieceRates: pieceRate !== null,
+    hasGateways: gateway !== null,
+    hasRepairs: repairs,
+  };
+};

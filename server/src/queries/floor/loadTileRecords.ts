@@ -10,7 +10,7 @@ import { findDialReadings } from '../../db/sql/read/searches';
 import { selectHistories } from '../../db/sql/read/selectHistories';
 import { loadNames } from '../accounts/loadNames';
 import { loadBuckets, loadCounts } from '../figures/loadProduction';
-import { listLoomsForTiles } from '../looms/listLooms';
+import { listLoomsForTiles, type TileLoom } from '../looms/listLooms';
 import { loadPastSetups } from '../looms/loadSetups';
 import { runsOverlapping, type StoredRun } from '../schedule/storedRuns';
 
@@ -33,12 +33,10 @@ const loadFitterNames = async (context: Context, stoppageIds: string[]) => {
 
 const loadLoomRecords = async (
   context: Context,
-  loadRuns: () => Promise<StoredRun[]>,
+  looms: TileLoom[],
+  runs: StoredRun[],
   loomIds: string[] | null,
 ) => {
-  // The looms are read before their records, so that a tile holds all that its revision promises.
-  const looms = await listLoomsForTiles(context, loomIds);
-  const runs = await loadRuns();
   const [linked, manual] = partition(looms, (loom) => loom.gatewayId !== null);
   const dials = manual
     .filter(dialStepOf)
@@ -69,7 +67,6 @@ const loadLoomRecords = async (
   ]);
 
   return {
-    looms,
     counts,
     histories: new Map([...histories, ...wholeHistories]),
     bucketsApart,
@@ -82,18 +79,28 @@ const loadLoomRecords = async (
 /** The records that the tiles of some looms depend on, or with `null` of all. */
 export const loadTileRecords = async (context: Context, loomIds: string[] | null) => {
   const { now } = context;
-  // The looms need not wait for the runs, but their records do.
-  const loadRuns = once(() =>
+  const readLooms = once(() => listLoomsForTiles(context, loomIds));
+  const readRuns = once(() =>
     runsOverlapping(context, { startAt: now - COUNT_GRACE, endAt: now + 1 }),
   );
-  const [runs, fromGateways, records] = await readTogether(context, [
-    loadRuns,
-    async () => selectGatewayOutput(context, spanAt(await loadRuns(), now)?.id ?? null, loomIds),
-    () => loadLoomRecords(context, loadRuns, loomIds),
+  // The looms are read before their records, so that a tile holds all that its revision promises.
+  const readRecords = async () =>
+    loadLoomRecords(context, await readLooms(), await readRuns(), loomIds);
+  // Gateways' picks raise no revision, so a whole floor's need not wait for its looms.
+  const readGatewayOutput = async () => {
+    const linkedIds = loomIds && idsOf((await readLooms()).filter(({ gatewayId }) => gatewayId));
+    return selectGatewayOutput(context, spanAt(await readRuns(), now)?.id ?? null, linkedIds);
+  };
+
+  const [runs, looms, fromGateways, records] = await readTogether(context, [
+    readRuns,
+    readLooms,
+    readGatewayOutput,
+    readRecords,
   ]);
   const current = spanAt(runs, now);
   const ended = runs.findLast(({ endAt }) => endAt <= now);
-  return { now, current, ended, ...fromGateways, ...records };
+  return { now, looms, current, ended, ...fromGateways, ...records };
 };
 
 export type TileRecords = Awaited<ReturnType<typeof loadTileRecords>>;

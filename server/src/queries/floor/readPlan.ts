@@ -64,8 +64,8 @@ const crewOf = (run: ScheduledRun, assignments: AssignmentsByLoom, names: Names)
   return [...crew.values()];
 };
 
-export const readPlan = async (context: MemberContext): Promise<Api.FloorPlan> => {
-  const { factory, member, now } = context;
+const readComingRuns = async (context: MemberContext) => {
+  const { member, now } = context;
   const isOperator = !canSupervise(member);
   const runs = await runsAround(context, {
     startAt: now - COUNT_GRACE,
@@ -83,29 +83,53 @@ export const readPlan = async (context: MemberContext): Promise<Api.FloorPlan> =
   };
   const nextAssigned =
     isOperator && runs.find((run) => run.startAt > now && visibleCrew(run).length > 0);
-  const today = dateAt(factory.timeZone, now);
-  const lastEnded = isOperator ? undefined : await lastRunEndedBy(context, now);
-
   return {
-    daysOff: await listDaysOff(context, {
-      from: addToDate(today, -1),
-      to: addToDate(today, OFFLINE_REACH / DAY),
-    }),
-    lastEndedRun: lastEnded ? presentRun(lastEnded) : null,
-    handoverNotes: isOperator
-      ? []
-      : await listHandoverNotes(context, compact([lastEnded, await runAt(context, now)])),
-    factory: presentFactory(factory),
-    utcOffsets: utcOffsetsAround(factory.timeZone, now),
     runs: runs
       .filter((run) => run.startAt < now + OFFLINE_REACH)
       .map((run) => ({ ...presentRun(run), crew: visibleCrew(run) })),
     nextAssignedRun: nextAssigned ? presentRun(nextAssigned) : null,
-    hasShifts: await hasShifts(context),
-    ...(await findFeaturesInUse(context)),
-    styles: (await listStyles(context)).map(presentStyle),
-    stopReasons: (await listStopReasons(context)).map(presentStopReason),
-    defectTypes: (await listDefectTypes(context)).map(presentDefectType),
-    floorStops: await listOpenFloorStops(context),
+  };
+};
+
+const readHandover = async (context: MemberContext) => {
+  const { member, now } = context;
+  if (!canSupervise(member)) return { lastEndedRun: null, handoverNotes: [] };
+  const [lastEnded, current] = await Promise.all([
+    lastRunEndedBy(context, now),
+    runAt(context, now),
+  ]);
+  return {
+    lastEndedRun: lastEnded ? presentRun(lastEnded) : null,
+    handoverNotes: await listHandoverNotes(context, compact([lastEnded, current])),
+  };
+};
+
+const readLists = async (context: Context) => ({
+  hasShifts: await hasShifts(context),
+  styles: (await listStyles(context)).map(presentStyle),
+  stopReasons: (await listStopReasons(context)).map(presentStopReason),
+  defectTypes: (await listDefectTypes(context)).map(presentDefectType),
+});
+
+export const readPlan = async (context: MemberContext): Promise<Api.FloorPlan> => {
+  const { factory, now } = context;
+  const today = dateAt(factory.timeZone, now);
+  const [runs, handover, features, lists, daysOff, floorStops] = await Promise.all([
+    readComingRuns(context),
+    readHandover(context),
+    findFeaturesInUse(context),
+    readLists(context),
+    listDaysOff(context, { from: addToDate(today, -1), to: addToDate(today, OFFLINE_REACH / DAY) }),
+    listOpenFloorStops(context),
+  ]);
+  return {
+    factory: presentFactory(factory),
+    utcOffsets: utcOffsetsAround(factory.timeZone, now),
+    daysOff,
+    floorStops,
+    ...runs,
+    ...handover,
+    ...features,
+    ...lists,
   };
 };

@@ -8,6 +8,7 @@ import { Op, type FindOptions, type WhereOptions } from 'sequelize';
 import { within, type Context } from '../../db/context';
 import { Run } from '../../db/models/Run';
 import { included, overlapping } from '../../db/rows';
+import { selectRunsOverlapping } from '../../db/sql/read/searches';
 
 export interface StoredRun extends ScheduledRun {
   id: number;
@@ -41,15 +42,15 @@ const findRuns = async (context: Context, where: WhereOptions<Run>, options?: Fi
   return runs.map(storedRunOf);
 };
 
-export const runsOverlapping = (context: Context, span: Span) =>
-  findRuns(context, overlapping(span));
+export const runsOverlapping = (context: Context, span: Span): Promise<StoredRun[]> =>
+  selectRunsOverlapping(context, span);
 
 /** The runs in which any of these instants fall. */
 export const runsContaining = (context: Context, instants: number[]) =>
   findRuns(context, { [Op.or]: instants.map((at) => overlapping({ startAt: at, endAt: at + 1 })) });
 
 export const runAt = async (context: Context, at: number) =>
-  (await runsContaining(context, [at])).at(0);
+  (await runsOverlapping(context, { startAt: at, endAt: at + 1 })).at(0);
 
 export const runById = async (context: Context, id: number) =>
   (await findRuns(context, { id })).at(0);

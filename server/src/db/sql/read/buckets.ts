@@ -53,6 +53,8 @@ export const selectGatewayOutput = async (
   runId: number | null,
   loomIds: string[] | null,
 ) => {
+  if (loomIds?.length === 0) return { bucketSums: byLoom([]), speeds: new Map<string, number>() };
+
   const { factory, now } = context;
   const ofLooms = '($loomIds::uuid[] IS NULL OR loom_id = ANY($loomIds))';
   const sums = `SELECT loom_id, $runId::integer AS run_id, ${SUMS} FROM gateway_buckets

@@ -2,6 +2,7 @@ import type * as Api from '@weftwatch/domain/contracts/types';
 import type { DialReading } from '@weftwatch/domain/dialReadings';
 import { MAX_TO_DO } from '@weftwatch/domain/limits';
 import type { AssignmentRecord } from '@weftwatch/domain/operatorPeriods';
+import type { ScheduledRun } from '@weftwatch/domain/schedule/runs';
 import type { Span } from '@weftwatch/domain/spans';
 import type { StoppageSpan } from '@weftwatch/domain/status/history';
 
@@ -170,4 +171,17 @@ export const findIssuesOnLoomsOf = (
      WHERE factory_id = $factoryId AND own.operator_id = $operatorId AND own.last_date >= $from
        AND issue.date BETWEEN own.date AND own.last_date AND issue.date BETWEEN $from AND $to`,
     { factoryId: context.factory.id, operatorId, from, to },
+  );
+
+/** The working runs that meet a span, in time order. Every batch, write and tile needs them, and a model's join is slow to build. */
+export const selectRunsOverlapping = (context: Context, { startAt, endAt }: Span) =>
+  sql<ScheduledRun & { id: number }>(
+    context,
+    `SELECT id, shift_id AS "shiftId", (SELECT name FROM shifts WHERE id = shift_id) AS "shiftName",
+       date::text, to_ms(start_at) AS "startAt", to_ms(end_at) AS "endAt"
+     FROM runs
+     WHERE factory_id = $factoryId AND NOT day_off
+       AND end_at > from_ms($startAt) AND start_at < from_ms($endAt)
+     ORDER BY end_at`,
+    { factoryId: context.factory.id, startAt, endAt },
   );

@@ -4,6 +4,7 @@ import type { Setup } from '@weftwatch/domain/setups';
 
 import type { Connection, Context } from '../../context';
 import type { LoomRow } from '../../models/Loom';
+import { StopReason } from '../../models/StopReason';
 import { sql, writeRows } from '../query';
 
 // Every gateway batch runs these, so each is one statement for all of the batch's looms.
@@ -18,6 +19,9 @@ export interface ReportingLoom extends Pick<LoomRow, 'id' | 'code' | 'retired' |
   state: ReadingState;
 }
 
+/** A stop reason that a reading can name by its `stopCode`. */
+export type CodedReason = Pick<StopReason, 'id' | 'kind'> & { code: string };
+
 // Locked in id order, so that two batches cannot deadlock. The state is locked with its loom,
 // since after a wait PostgreSQL reads afresh only the rows that it locks.
 export const lockLoomsByCode = async (
@@ -25,9 +29,13 @@ export const lockLoomsByCode = async (
   wanted: { gatewayId: string; code: string; place: number }[],
   { waits }: { waits: boolean },
 ) => {
-  const [found] = await sql<{ looms: ReportingLoom[] | null }>(
+  const [found] = await sql<{ looms: ReportingLoom[] | null; reasons: CodedReason[] | null }>(
     context,
-    `SELECT json_agg(loom) AS looms FROM (
+    `SELECT json_agg(loom) AS looms,
+       (SELECT json_agg(reason) FROM (
+          SELECT id, kind, code FROM stop_reasons
+          WHERE factory_id = $factoryId AND active AND code IS NOT NULL) AS reason) AS reasons
+     FROM (
        SELECT id, place, looms.code, retired, looms.status, to_ms(status_since) AS "statusSince",
               to_ms(woke_at) AS "wokeAt", to_ms(heard_at) AS "heardAt",
               rated_picks_per_min AS "ratedPicksPerMin", picks_per_metre AS "picksPerMetre",
@@ -49,7 +57,7 @@ export const lockLoomsByCode = async (
       places: wanted.map(({ place }) => place),
     },
   );
-  return found?.looms ?? [];
+  return { looms: found?.looms ?? [], codedReasons: found?.reasons ?? [] };
 };
 
 export const updateGatewayStates = (
