@@ -75,6 +75,7 @@ export const production = {
   resetTitle: 'Was the counter reset?',
   resetMessage: 'This reading is lower than the previous one. After a reset, it counts from zero.',
   resetConfirm: 'Yes, it was reset',
+  wentRoundInstead: 'No, it went round',
   againTitle: 'Count it again?',
   againMessage:
     '{{code}} was just counted, and has {{amount}} in this shift. A new count is added to that.',

@@ -75,6 +75,7 @@ export const production = {
   resetTitle: 'શું કાઉન્ટર રીસેટ થયું હતું?',
   resetMessage: 'આ રીડિંગ પાછલા કરતાં ઓછું છે. રીસેટ પછી ગણતરી શૂન્યથી થાય છે.',
   resetConfirm: 'હા, રીસેટ થયું હતું',
+  wentRoundInstead: 'ના, ફરીને પાછું શરૂ થયું',
   againTitle: 'ફરી ગણવું છે?',
   againMessage: '{{code}} ની ગણતરી હમણાં થઈ છે અને આ પાળીમાં {{amount}} છે. નવી ગણતરી તેમાં ઉમેરાશે.',
   againConfirm: 'હા, ઉમેરો',

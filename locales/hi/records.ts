@@ -75,6 +75,7 @@ export const production = {
   resetTitle: 'क्या काउंटर रीसेट हुआ था?',
   resetMessage: 'यह रीडिंग पिछली से कम है। रीसेट के बाद गिनती शून्य से होती है।',
   resetConfirm: 'हाँ, रीसेट हुआ था',
+  wentRoundInstead: 'नहीं, घूमकर फिर शुरू हुआ',
   againTitle: 'फिर से गिनें?',
   againMessage: '{{code}} की गिनती अभी हुई है और इस शिफ़्ट में {{amount}} हैं। नई गिनती इसमें जुड़ेगी।',
   againConfirm: 'हाँ, जोड़ें',

@@ -39,3 +39,19 @@ it('a roll-over is offered after a missed reading', async () => {
 
   expect(await shown('Did the counter go past 99999?')).toBeOnTheScreen();
 });
+
+it('a roll-over is offered when only the server knows the reading before', async () => {
+  const mill = await aWorkingMill(server);
+  const { manager, loom } = mill;
+  await ok(manager.patch(`/looms/${loom.id}`, { counterMultiplier: 100 }));
+  server.setTime(at('08:00'));
+  const { phone } = await openAs(server, mill.operator);
+  phone.goOffline();
+  await logPicks('150');
+  await ok(manager.write('/production', { loomId: loom.id, reading: 99_900, at: at('07:00') }));
+  phone.goOnline();
+
+  await tap('1 not sent', /^L01 · Count/, 'No, it went round');
+
+  await waitFor(async () => expect((await manager.report()).picks).toBe(25_000));
+});

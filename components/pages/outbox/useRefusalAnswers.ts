@@ -49,7 +49,10 @@ export const useRefusalAnswers = (write: QueuedWrite | undefined): Answers => {
   }
   if (code === 'reading_lower') {
     return {
-      answers: [{ label: t('production.resetConfirm'), give: resendWith({ counterReset: true }) }],
+      answers: [
+        { label: t('production.resetConfirm'), give: resendWith({ counterReset: true }) },
+        { label: t('production.wentRoundInstead'), give: resendWith({ rolledOver: true }) },
+      ],
     };
   }
   const following = outbox.filter(({ targetId }) => targetId === write.id);
