@@ -15,7 +15,7 @@ const server = serverForFile();
 const { anEmail, call, ok } = backend;
 
 describe('setting up', () => {
-  it('takes under 25 taps for 48 looms, two shifts and the stop reasons', async () => {
+  const setUpInElevenSteps = async () => {
     const email = anEmail();
     await backend.signUp(server, { email });
     startApp(await phoneOf(server, { email }));
@@ -34,10 +34,20 @@ describe('setting up', () => {
     ];
 
     for (const step of steps) await (typeof step === 'string' ? tap(step) : fill(step));
+  };
+
+  it('takes under 25 taps for 48 looms and two shifts', async () => {
+    await setUpInElevenSteps();
 
     expect(await shown(/^Idle\s48$/)).toBeOnTheScreen();
     await gone('Set up your shifts');
+  });
+
+  it('leaves the stop reasons ready for use', async () => {
+    await setUpInElevenSteps();
+
     await tap(tile('L01'), 'Start stoppage');
+
     expect(await shown('Other')).toBeOnTheScreen();
   });
 });

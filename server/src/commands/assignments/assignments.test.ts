@@ -103,10 +103,15 @@ describe('a handover', () => {
     ]);
   });
 
-  it('moves the right to write at its instant', async () => {
-    const { asha, ravi, loom } = await aHandoverAtTen();
+  it('ends the outgoing operator’s right to stop the loom at its instant', async () => {
+    const { asha, loom } = await aHandoverAtTen();
 
     expect(await asha.startStoppage(loom, { at: at('10:00') })).toMatchObject(NOT_THEIRS);
+  });
+
+  it('gives the incoming operator no right before its instant', async () => {
+    const { ravi, loom } = await aHandoverAtTen();
+
     expect(await ravi.count(loom, 500, { at: at('09:59') })).toMatchObject(NOT_THEIRS);
   });
 

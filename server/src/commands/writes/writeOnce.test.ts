@@ -89,17 +89,23 @@ describe('the time of a write', () => {
     expect((await manager.count(loom, 500, { at: at(time) })).status).toBe(status);
   });
 
-  it.each([
+  describe.each([
     ['operator', 7],
     ['supervisor', 92],
-  ])('from the %s may be %i days old and no more', async (role, days) => {
-    const mill = await anAssignedLoom();
-    const countAt = (time) => mill[role].count(mill.loom, 500, { at: at(time) });
+  ])('from the %s', (role, days) => {
+    const sendLate = async (time) => {
+      const mill = await anAssignedLoom();
+      backend.passMinutes(days * DAY);
+      return mill[role].count(mill.loom, 500, { at: at(time) });
+    };
 
-    backend.passMinutes(days * DAY);
+    it(`may be ${days} days old`, async () => {
+      expect((await sendLate('07:00')).status).toBe(201);
+    });
 
-    expect((await countAt('07:00')).status).toBe(201);
-    expect(await countAt('06:59')).toMatchObject(refused(400, 'time_too_old'));
+    it('may be no older', async () => {
+      expect(await sendLate('06:59')).toMatchObject(refused(400, 'time_too_old'));
+    });
   });
 
   it('puts a count from 13:55 that is sent at 14:10 in the ended shift, marked late', async () => {

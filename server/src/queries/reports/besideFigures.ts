@@ -1,5 +1,5 @@
 import { roundTenth } from '@weftwatch/domain/efficiency';
-import { operatorAt, operatorPeriodsIn } from '@weftwatch/domain/operatorPeriods';
+import { assignedOperatorAt } from '@weftwatch/domain/operatorPeriods';
 import { spanOfDates } from '@weftwatch/domain/schedule/zones';
 
 import type { Context } from '../../db/context';
@@ -18,10 +18,9 @@ const findIssueIdsOf = async (
 ) => {
   const issues = await findIssuesOnLoomsOf(context, operatorId, query);
   return idsOf(
-    issues.filter(({ shiftId, date, at, assignments }) => {
-      const run = runs.find((one) => one.date === date && one.shiftId === shiftId);
-      return run && operatorAt(run, operatorPeriodsIn(run, assignments), at) === operatorId;
-    }),
+    issues.filter(
+      ({ at, assignments }) => assignedOperatorAt(runs, assignments, at) === operatorId,
+    ),
   );
 };
 

@@ -80,6 +80,20 @@ describe('a report', () => {
     expect(defects).toMatchObject([{ label: 'Slub', count: 2, metres: 2.5 }]);
   });
 
+  it('gives an operator the defects of their own part of a run', async () => {
+    const { manager, operator, loom, assign, addMember } = await backend.aMill();
+    await assign(operator, [loom]);
+    await assign(await addMember('operator', 'Relief'), [loom], { from: at('06:30') });
+    const { id: defectTypeId } = await ok(manager.post('/defect-types', { label: 'Slub' }));
+    const issue = { loomId: loom.id, defectTypeId };
+    await ok(manager.write('/quality-issues', { ...issue, metres: 1, at: at('06:29') }));
+    await ok(manager.write('/quality-issues', { ...issue, metres: 2, at: at('06:30') }));
+
+    const { defects } = await manager.report({ operatorId: operator.userId });
+
+    expect(defects).toMatchObject([{ count: 1, metres: 1 }]);
+  });
+
   it('offers retired shifts and removed operators only for the dates they worked', async () => {
     const { manager, operator, loom, shifts, assign } = await backend.aMill();
     await assign(operator, [loom], { repeat: true });

@@ -1,3 +1,5 @@
+import { summarySchema } from '@weftwatch/domain/contracts/reports';
+import { omit } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 
 import { at, ok, TODAY } from '../../../test/backend';
@@ -20,14 +22,20 @@ const afterTwoWeeks = async () => {
 
   const ranking = async (filters?) =>
     (await manager.report({ from: TODAY, ...filters }, '/reports/looms')).looms;
-  return { manager, shifts, first, ranking };
+  return { manager, loom, first, ranking };
 };
 
 describe('a ranking that holds whole weeks', () => {
-  it('equals one that is summed run by run', async () => {
-    const { shifts, ranking } = await afterTwoWeeks();
+  it('equals the loom’s report, which is summed run by run', async () => {
+    const { manager, loom, ranking } = await afterTwoWeeks();
+    const report = await manager.report({ from: TODAY, loomId: loom.id });
 
-    expect(await ranking()).toEqual(await ranking({ shiftId: shifts.A.id }));
+    expect(await ranking()).toMatchObject([
+      {
+        ...summarySchema.parse(report),
+        topReason: omit(report.reasons[0], ['lostPicks', 'lostPct']),
+      },
+    ]);
   });
 
   it.each([
@@ -57,4 +65,44 @@ describe('a ranking that holds whole weeks', () => {
 
     expect((await ranking())[0].lostMetres).toBeCloseTo(lostMetres - 144);
   });
+});
+
+describe('a whole week’s ranking of one shift', () => {
+  const aWeekOfTwoShifts = async () => {
+    const { manager, loom, shifts } = await backend.aMill();
+    await ok(manager.count(loom, 30_000));
+    backend.setTime(at('07:00', '2027-01-18'));
+    const ofB = await ok(manager.count(loom, 2000, { shiftId: shifts.B.id, date: '2027-01-17' }));
+    const picksOf = async (name) => {
+      const query = { from: TODAY, to: '2027-01-17', shiftId: shifts[name].id };
+      return (await manager.report(query, '/reports/looms')).looms[0].picks;
+    };
+    return { manager, ofB, picksOf };
+  };
+
+  it('has only that shift’s picks', async () => {
+    const { picksOf } = await aWeekOfTwoShifts();
+
+    expect([await picksOf('A'), await picksOf('B')]).toEqual([30_000, 2000]);
+  });
+
+  it('follows a void', async () => {
+    const { manager, ofB, picksOf } = await aWeekOfTwoShifts();
+    await picksOf('B');
+
+    await ok(manager.void('production', ofB));
+
+    expect(await picksOf('B')).toBe(0);
+  });
+});
+
+it('a week’s ranking counts Sunday’s night shift once while it is under way', async () => {
+  const { manager, loom } = await backend.aMill();
+  await ok(manager.count(loom, 30_000));
+  backend.setTime(at('02:00', '2027-01-18'));
+  await ok(manager.count(loom, 2000));
+
+  const { looms } = await manager.report({ from: TODAY, to: '2027-01-17' }, '/reports/looms');
+
+  expect(looms).toMatchObject([{ picks: 32_000 }]);
 });

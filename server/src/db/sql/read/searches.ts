@@ -152,24 +152,27 @@ export const findStaleRunIds = async (context: Context, wanted: WantedFigures) =
   return idsOf(runs);
 };
 
-/** The quality issues on an operator's looms in their runs. Each has its loom's assignments for that run. */
+/** The quality issues in the runs in which an operator had their loom, each with that run's assignments. */
 export const findIssuesOnLoomsOf = (
   context: Context,
   operatorId: string,
   { from, to }: Api.Dates,
 ) =>
-  sql<Api.RunName & { id: string; at: number; assignments: AssignmentRecord[] }>(
+  sql<{ id: string; at: number; assignments: AssignmentRecord[] }>(
     context,
-    `SELECT issue.id, to_ms(at) AS at, issue.shift_id AS "shiftId", issue.date::text,
-       (SELECT json_agg(assignment) FROM (
-          SELECT id, loom_id AS "loomId", shift_id AS "shiftId", operator_id AS "operatorId", date,
-            last_date AS "lastDate", repeats, to_ms(from_at) AS "fromAt"
-          FROM assignments
-          WHERE loom_id = issue.loom_id AND shift_id = issue.shift_id
-            AND issue.date BETWEEN date AND last_date) AS assignment) AS assignments
-     FROM assignments AS own JOIN quality_issues AS issue USING (loom_id, shift_id)
-     WHERE factory_id = $factoryId AND own.operator_id = $operatorId AND own.last_date >= $from
-       AND issue.date BETWEEN own.date AND own.last_date AND issue.date BETWEEN $from AND $to`,
+    `SELECT id, to_ms(at) AS at, assignments
+     FROM quality_issues AS issue,
+       LATERAL (SELECT shift_id, date FROM runs
+                WHERE factory_id = $factoryId AND end_at > at ORDER BY end_at LIMIT 1) AS run,
+       LATERAL (SELECT json_agg(assignment) AS assignments FROM (
+         SELECT id, loom_id AS "loomId", shift_id AS "shiftId", operator_id AS "operatorId", date,
+           last_date AS "lastDate", repeats, to_ms(from_at) AS "fromAt"
+         FROM assignments
+         WHERE loom_id = issue.loom_id AND shift_id = run.shift_id
+           AND run.date BETWEEN date AND last_date) AS assignment
+         HAVING bool_or("operatorId" = $operatorId)) AS assigned
+     WHERE issue.date BETWEEN $from AND $to AND loom_id = ANY(ARRAY(
+       SELECT DISTINCT loom_id FROM assignments WHERE operator_id = $operatorId AND last_date >= $from))`,
     { factoryId: context.factory.id, operatorId, from, to },
   );
 
