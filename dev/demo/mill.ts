@@ -2,7 +2,7 @@ import type * as Api from '@weftwatch/domain/contracts/types';
 import { orNotFound, Refusal } from '@weftwatch/domain/refusal';
 
 import { catchUpFactory } from '../../server/src/commands/schedule/catchUpFactory';
-import { claimWrite, type WriteContext } from '../../server/src/commands/writes/writeOnce';
+import { claimWrite, type WriteContext } from '../../server/src/commands/writes/writes';
 import { inTransaction, type MemberContext } from '../../server/src/db/context';
 import { Factory } from '../../server/src/db/models/Factory';
 import { listMembers, presentMember } from '../../server/src/queries/accounts/listMembers';

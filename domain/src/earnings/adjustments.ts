@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 
 import type { NewPayAdjustment } from '../contracts/earnings';
 import { fieldRefusal } from '../refusal';

@@ -9,7 +9,7 @@ export interface Totals extends GroupOutput {
   stoppageCount: number;
 }
 
-export const noTotals = (): Required<Totals> => ({
+const noTotals = (): Required<Totals> => ({
   picks: 0,
   metres: 0,
   capacity: 0,

@@ -14,7 +14,7 @@ import {
   saveWriteResult,
   type WriteContext,
   type Written,
-} from '../commands/writes/writeOnce';
+} from '../commands/writes/writes';
 import { inTransaction, type MemberContext } from '../db/context';
 import { PackedJson } from '../http/packedJson';
 import type { Caller } from '../queries/accounts/accessTokens';

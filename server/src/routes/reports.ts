@@ -4,6 +4,7 @@ import type { reportEndpoints } from '@weftwatch/domain/endpoints/reports';
 import { fillFigures, fillLatestFigures } from '../commands/figures/fillFigures';
 import { confirmCheck } from '../commands/looms/confirmCheck';
 import type { Context } from '../db/context';
+import { findStaleRunIds } from '../db/sql/read/searches';
 import { sendCsv, sendWorkbook } from '../http/downloads';
 import { compareStyles } from '../queries/reports/compareStyles';
 import { countToDo } from '../queries/reports/countToDo';
@@ -23,10 +24,12 @@ const withFreshFigures = <Result>(
   read: (context: Context, report: SelectedReport) => Promise<Result>,
 ) =>
   inFactory(async (context, { input }: MemberCall & { input: Api.ReportQuery }) => {
-    const [report] = await Promise.all([
+    const [report, staleRunIds] = await Promise.all([
       selectReport(context, input),
-      fillFigures(context, { ...input, loomIds: input.loomId ? [input.loomId] : undefined }),
+      findStaleRunIds(context, input),
     ]);
+    if (staleRunIds.length > 0)
+      await fillFigures(context, { ...input, loomIds: report.selection.loomIds ?? undefined });
     return read(context, report);
   });
 

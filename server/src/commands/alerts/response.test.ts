@@ -205,6 +205,16 @@ describe('a fitter', () => {
     expect(await titlesTo(phone)).toHaveLength(pushes);
   });
 
+  it('leaves the tile if it turns out to be a plain stop', async () => {
+    const { manager, fitter, breakDown } = await aMillWithAFitter();
+    const { id } = await breakDown();
+    await ok(fitter.write(`/stoppages/${id}/take`));
+
+    const { tiles } = await ok(manager.patch(`/stoppages/${id}`, { kind: 'stop' }));
+
+    expect(tiles).toMatchObject([{ status: 'stopped', fitterName: null }]);
+  });
+
   it('shows on the tile once they are on it', async () => {
     const { fitter, breakDown } = await aMillWithAFitter();
 

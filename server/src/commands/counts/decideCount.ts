@@ -37,7 +37,7 @@ export const decideDialReading = async (
   );
   if (baseline) {
     const untilNext = { startAt: countedAt, endAt: next?.at ?? context.now };
-    await refuseIfCountedAsAmount(context, loom, untilNext, seenPicks);
+    await refuseIfCountedAsAmount(context, loom, dial, untilNext, seenPicks);
   }
   return {
     amount: { picks, baseline, reading, rolledOver, counterMultiplier: multiplier, counterSeries },

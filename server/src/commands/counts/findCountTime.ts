@@ -14,7 +14,7 @@ import { checkShiftsExist } from '../../queries/schedule/listShifts';
 import { loadOperatorPeriods } from '../../queries/schedule/loadOperatorPeriods';
 import { runAt, runById, runNamed, type StoredRun } from '../../queries/schedule/storedRuns';
 import { madeAtOrNow } from '../writes/lockOwnLoom';
-import type { WriteContext } from '../writes/writeOnce';
+import type { WriteContext } from '../writes/writes';
 
 /** Where a count stands. */
 export interface CountTime {

@@ -58,3 +58,22 @@ describe('a dial’s first reading that arrives after its shift was counted as a
     expect(await ok(read({ at: at('14:05') }))).toMatchObject({ baseline: true });
   });
 });
+
+it('takes a late first reading of a dial that was given up before the amounts began', async () => {
+  const { manager, loom, read } = await aDial(100);
+  await ok(manager.patch(`/looms/${loom.id}`, { counterMultiplier: null }));
+  backend.setTime(at('16:00'));
+  await ok(manager.count(loom, 50_000));
+
+  expect(await read(5000, { at: at('06:05') })).toMatchObject({ baseline: true });
+});
+
+it('makes a loom new again when a void leaves its dial with only a baseline', async () => {
+  const { manager, loom, read } = await aDial(100);
+  const first = await read(5000, { at: at('06:05') });
+  await read(5300);
+
+  await ok(manager.void('production', first));
+
+  expect(await manager.detail(loom)).toMatchObject({ isNew: true, capacity: 0 });
+});

@@ -16,7 +16,7 @@ import { fitRisesToCount } from '../figures/fitRisesToCounts';
 import { markLoomRunStale } from '../figures/markStale';
 import { saveChanges } from '../history/saveChanges';
 import { publishLooms } from '../notices/publish';
-import { checkWriteTime, type WriteContext } from '../writes/writeOnce';
+import { checkWriteTime, type WriteContext } from '../writes/writes';
 import { decideAmount, decideDialReading } from './decideCount';
 import { recount } from './dialReadings';
 import { findCountTime } from './findCountTime';

@@ -58,17 +58,21 @@ export const refuseSecondCount = async (
 export const refuseIfCountedAsAmount = async (
   context: Context,
   loom: LoomRow,
+  series: Span,
   { startAt, endAt }: Span,
   seenPicks = 0,
 ) => {
-  const [amount] = await loadEntries({
+  const amounts = await loadEntries({
     where: {
       loomId: loom.id,
       reading: null,
       voidedAt: null,
       countedAt: { [Op.gt]: new Date(startAt), [Op.lte]: new Date(endAt) },
     },
+    order: ['countedAt'],
     transaction: context.transaction,
   });
-  if (amount) await refuseSecondCount(context, loom, storedRunOf(included(amount.run)), seenPicks);
+  const runs = amounts.map(({ run }) => storedRunOf(included(run)));
+  for (const run of runs.filter((one) => one.startAt < series.endAt))
+    await refuseSecondCount(context, loom, run, seenPicks);
 };

@@ -6,6 +6,7 @@ import type { Context } from '../../db/context';
 import { lockLooms } from '../../db/locks';
 import { ProductionEntry } from '../../db/models/ProductionEntry';
 import type { Voiding } from '../../db/models/voidingAttributes';
+import { idsOf } from '../../db/rows';
 import { findDialReadings } from '../../db/sql/read/searches';
 import { findWokeAtWithout } from '../../queries/looms/findWokeAt';
 import { findLoom } from '../../queries/looms/listLooms';
@@ -17,7 +18,7 @@ import { saveChanges } from '../history/saveChanges';
 import { publishLooms } from '../notices/publish';
 import { refuseUnlessMayCorrect } from '../writes/lockOwnLoom';
 import { replacementBy, voidingOf } from '../writes/voiding';
-import type { WriteContext } from '../writes/writeOnce';
+import type { WriteContext } from '../writes/writes';
 import { recount } from './dialReadings';
 import { updatePanelSpeed } from './updatePanelSpeed';
 
@@ -34,8 +35,12 @@ const removeCount = async (context: WriteContext, entry: ProductionEntry, voidin
   const history = await loadHistory(context, loom, context.now);
 
   const next = await decideNextReading(context, entry);
-  // It may have been this count that woke the loom.
-  const wokeAt = await findWokeAtWithout(context, loom, entry.id);
+  // The loom may have been woken by this count, or by a reading that now becomes the baseline.
+  const wokeAt = await findWokeAtWithout(
+    context,
+    loom,
+    idsOf(next?.baseline ? [entry, next] : [entry]),
+  );
 
   await entry.update(voiding, { transaction: context.transaction });
   if (next) await recount(context, next);

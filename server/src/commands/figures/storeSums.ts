@@ -11,6 +11,7 @@ import { OperatorFigure } from '../../db/models/OperatorFigure';
 import { Run } from '../../db/models/Run';
 import { RunDoubt } from '../../db/models/RunDoubt';
 import { RunFigure } from '../../db/models/RunFigure';
+import { RunTotal } from '../../db/models/RunTotal';
 import { StaleFigure } from '../../db/models/StaleFigure';
 import { StyleFigure } from '../../db/models/StyleFigure';
 import { WeekFigure } from '../../db/models/WeekFigure';
@@ -28,10 +29,6 @@ export const sumRun = async (context: Context, { id: runId, date }: StoredRun) =
   await Run.findByPk(runId, { lock, transaction });
   const slots = await loadReasonSlots(context);
   const { whole, byOperator, byStyle } = await sumRunFigures(context, runId, slots.length);
-  const styleRows = [
-    ...whole.map((sums) => ({ ...sums, styleId: null, allStyles: true })),
-    ...byStyle.map((sums) => ({ ...sums, runId, allStyles: false })),
-  ];
 
   await OperatorFigure.destroy({ where: { runId }, transaction });
   await OperatorFigure.bulkCreate(
@@ -39,7 +36,12 @@ export const sumRun = async (context: Context, { id: runId, date }: StoredRun) =
     { transaction, returning: false },
   );
   await StyleFigure.destroy({ where: { runId }, transaction });
-  await StyleFigure.bulkCreate(styleRows, { transaction, returning: false });
+  await StyleFigure.bulkCreate(
+    byStyle.map((sums) => ({ runId, ...sums })),
+    { transaction, returning: false },
+  );
+  await RunTotal.destroy({ where: { runId }, transaction });
+  await RunTotal.bulkCreate(whole, { transaction, returning: false });
   await markPayChanged(context, date, date);
 };
 
@@ -72,6 +74,7 @@ export const forgetRuns = async (context: Context, runs: Run[]) => {
   await RunDoubt.destroy(ofRuns);
   await OperatorFigure.destroy(ofRuns);
   await StyleFigure.destroy(ofRuns);
+  await RunTotal.destroy(ofRuns);
 
   const loomIds = idsOf(await listLooms(context));
   for (const run of uniqBy(runs, ({ date, shiftId }) => `${mondayOf(date)} ${shiftId}`))

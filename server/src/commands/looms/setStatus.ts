@@ -21,7 +21,7 @@ import { publishLooms } from '../notices/publish';
 import { lockOwnLoom } from '../writes/lockOwnLoom';
 import { timeOfChange } from '../writes/timeOfChange';
 import { orRefuseAsVoided, replacementBy, spanOfInput, voidingOf } from '../writes/voiding';
-import type { WriteContext } from '../writes/writeOnce';
+import type { WriteContext } from '../writes/writes';
 
 const findIdlePeriod = async ({ transaction }: Context, id: string, loomId?: string) =>
   orNotFound(

@@ -6,7 +6,7 @@ import { HandoverNote } from '../../db/models/HandoverNote';
 import { Run } from '../../db/models/Run';
 import { runNamed } from '../../queries/schedule/storedRuns';
 import { publishResync } from '../notices/publish';
-import type { WriteContext } from '../writes/writeOnce';
+import type { WriteContext } from '../writes/writes';
 
 /** Of one author's notes on a run, the latest stands, in whatever order they arrive. */
 export const writeHandoverNote = async (context: WriteContext, input: Api.NewHandoverNote) => {

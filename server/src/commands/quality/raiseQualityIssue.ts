@@ -15,7 +15,7 @@ import { publish, publishLooms } from '../notices/publish';
 import { checkOffered } from '../writes/choices';
 import { lockOwnLoom } from '../writes/lockOwnLoom';
 import { replacementBy } from '../writes/voiding';
-import type { WriteContext } from '../writes/writeOnce';
+import type { WriteContext } from '../writes/writes';
 import { lockQualityIssue } from './voidQualityIssue';
 
 /** A replacement takes over the alert of the issue that it corrects, so that nobody is told twice. */

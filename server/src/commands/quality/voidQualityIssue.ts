@@ -8,7 +8,7 @@ import { resolveAlerts } from '../alerts/updateAlerts';
 import { publishLooms } from '../notices/publish';
 import { refuseUnlessMayCorrect } from '../writes/lockOwnLoom';
 import { voidingOf } from '../writes/voiding';
-import type { WriteContext } from '../writes/writeOnce';
+import type { WriteContext } from '../writes/writes';
 
 export const lockQualityIssue = async (context: WriteContext, id: string) => {
   const issue = orNotFound(await QualityIssue.findOne({ ...within(context, { id }), lock }));

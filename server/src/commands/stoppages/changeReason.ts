@@ -14,7 +14,7 @@ import { publishLooms } from '../notices/publish';
 import { findOfferedReason } from '../writes/choices';
 import { loadOwnPeriods, madeAtOrNow } from '../writes/lockOwnLoom';
 import { orRefuseAsVoided } from '../writes/voiding';
-import type { WriteContext } from '../writes/writeOnce';
+import type { WriteContext } from '../writes/writes';
 
 export const changeReason = async (
   context: WriteContext,

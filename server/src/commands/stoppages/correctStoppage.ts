@@ -17,7 +17,7 @@ import { updateAlerts } from '../alerts/updateAlerts';
 import { saveChanges } from '../history/saveChanges';
 import { publishLooms } from '../notices/publish';
 import { orRefuseAsVoided, replacementBy, spanOfInput } from '../writes/voiding';
-import type { WriteContext } from '../writes/writeOnce';
+import type { WriteContext } from '../writes/writes';
 import { stoppageFromInput } from './startStoppage';
 
 /** Voids a stoppage and adds its replacement. If that is refused, the original stands. */
@@ -46,7 +46,7 @@ export const correctStoppage = async (
 
   const removal = {
     ...removeStoppage(history, standing),
-    wokeAt: await findWokeAtWithout(context, loom, originalId),
+    wokeAt: await findWokeAtWithout(context, loom, [originalId]),
   };
   const changes = andThen(history, removal, (rest) => stopLoom(rest, moment, stoppage));
   const updates = [{ loom, history, at: span.startAt, changes }];

@@ -13,7 +13,7 @@ import { updateAlerts } from '../alerts/updateAlerts';
 import { saveChanges } from '../history/saveChanges';
 import { publishLooms } from '../notices/publish';
 import { lockOwnLoom } from '../writes/lockOwnLoom';
-import type { WriteContext } from '../writes/writeOnce';
+import type { WriteContext } from '../writes/writes';
 
 export const endStoppage = async (context: WriteContext, namedId: string) => {
   const at = context.madeAt;

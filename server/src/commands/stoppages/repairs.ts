@@ -13,7 +13,7 @@ import {
 import { moveAlerts } from '../alerts/moveAlert';
 import { refreshAlertOf } from '../alerts/updateAlerts';
 import { publishLooms } from '../notices/publish';
-import type { WriteContext } from '../writes/writeOnce';
+import type { WriteContext } from '../writes/writes';
 import { endStoppage } from './endStoppage';
 
 /** Locks a breakdown's loom, and returns its repair, which may not be stored yet. */

@@ -10,7 +10,7 @@ import { readFloorStop } from '../../queries/records/listFloorStops';
 import { updateAlerts } from '../alerts/updateAlerts';
 import { saveChanges } from '../history/saveChanges';
 import { publishLooms, publishResync } from '../notices/publish';
-import type { WriteContext } from '../writes/writeOnce';
+import type { WriteContext } from '../writes/writes';
 import { lockFloorStop, loomIdsOfFloorStop } from './voidFloorStop';
 
 /** A write that waited on a phone may name a floor stop that has been corrected since. */

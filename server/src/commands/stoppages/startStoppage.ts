@@ -13,7 +13,7 @@ import { findOfferedReason } from '../writes/choices';
 import { lockOwnLoom } from '../writes/lockOwnLoom';
 import { timeOfChange } from '../writes/timeOfChange';
 import { spanOfInput } from '../writes/voiding';
-import type { WriteContext } from '../writes/writeOnce';
+import type { WriteContext } from '../writes/writes';
 
 /** Checks what a person entered, and gives it the form that the rules take. */
 export const stoppageFromInput = async (

@@ -25,7 +25,7 @@ import { groupAlertsOf, updateAlerts } from '../alerts/updateAlerts';
 import { saveChanges, type LoomChanges } from '../history/saveChanges';
 import { publishLooms, publishResync } from '../notices/publish';
 import { replacementBy, spanOfInput } from '../writes/voiding';
-import type { WriteContext, Written } from '../writes/writeOnce';
+import type { WriteContext, Written } from '../writes/writes';
 import { stoppageFromInput } from './startStoppage';
 import { lockFloorStop, markFloorStopVoid } from './voidFloorStop';
 

@@ -15,7 +15,7 @@ import { updateAlerts } from '../alerts/updateAlerts';
 import { saveChanges, type LoomChanges } from '../history/saveChanges';
 import { publishLooms, publishResync } from '../notices/publish';
 import { voidingOf } from '../writes/voiding';
-import type { WriteContext } from '../writes/writeOnce';
+import type { WriteContext } from '../writes/writes';
 
 export const lockFloorStop = async (context: Context, id: string) =>
   orNotFound(await FloorStop.findOne({ ...within(context, { id }), lock }));

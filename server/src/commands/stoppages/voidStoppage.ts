@@ -9,7 +9,7 @@ import { updateAlerts } from '../alerts/updateAlerts';
 import { saveChanges } from '../history/saveChanges';
 import { publishLooms } from '../notices/publish';
 import { voidingOf } from '../writes/voiding';
-import type { WriteContext } from '../writes/writeOnce';
+import type { WriteContext } from '../writes/writes';
 
 /** Voiding one that is already void succeeds, and the first note stands. */
 export const voidStoppage = async (context: WriteContext, id: string, note: string) => {
@@ -21,7 +21,7 @@ export const voidStoppage = async (context: WriteContext, id: string, note: stri
   if (standing) {
     const changes = {
       ...removeStoppage(history, standing),
-      wokeAt: await findWokeAtWithout(context, loom, id),
+      wokeAt: await findWokeAtWithout(context, loom, [id]),
     };
     const updates = [{ loom, history, at: context.madeAt, changes }];
     await markStoppagesVoid(context, [id], voidingOf(context, note));

@@ -11,7 +11,7 @@ import { idsOf } from '../../db/rows';
 import { publishLooms } from '../notices/publish';
 import { checkOffered } from '../writes/choices';
 import { voidingOf } from '../writes/voiding';
-import type { WriteContext } from '../writes/writeOnce';
+import type { WriteContext } from '../writes/writes';
 import { addSetups, voidSetups } from './storeSetups';
 
 export const findOfferedStyle = async (context: Context, id: string, at: number) =>

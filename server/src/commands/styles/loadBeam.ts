@@ -18,7 +18,7 @@ import { loadStyleNames } from '../../queries/settings/listStyles';
 import { publishLooms, publishResync } from '../notices/publish';
 import { lockOwnLoom, madeAtOrNow } from '../writes/lockOwnLoom';
 import { replacementBy } from '../writes/voiding';
-import type { WriteContext } from '../writes/writeOnce';
+import type { WriteContext } from '../writes/writes';
 import { findOfferedStyle } from './changeStyle';
 import { findOrAddStyle } from './saveStyle';
 import { addSetups } from './storeSetups';

@@ -11,7 +11,7 @@ import { loadStyleNames } from '../../queries/settings/listStyles';
 import { publishLooms } from '../notices/publish';
 import { refuseUnlessMayCorrect } from '../writes/lockOwnLoom';
 import { voidingOf } from '../writes/voiding';
-import type { WriteContext } from '../writes/writeOnce';
+import type { WriteContext } from '../writes/writes';
 import { voidSetups } from './storeSetups';
 
 export const lockBeam = async (context: WriteContext, id: string) => {

@@ -3,7 +3,7 @@ import { Refusal } from '@weftwatch/domain/refusal';
 
 import { lockLoom } from '../../db/locks';
 import { loadRecentPeriods } from '../../queries/schedule/loadOperatorPeriods';
-import type { WriteContext } from './writeOnce';
+import type { WriteContext } from './writes';
 
 /** A phone's clock may run ahead, into a run that has not begun. */
 export const madeAtOrNow = ({ madeAt, now }: WriteContext) => Math.min(madeAt, now);

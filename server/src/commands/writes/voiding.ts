@@ -2,7 +2,7 @@ import { fieldRefusal, Refusal } from '@weftwatch/domain/refusal';
 import { OPEN, type Span } from '@weftwatch/domain/spans';
 
 import type { Voiding } from '../../db/models/voidingAttributes';
-import { checkWriteTime, type WriteContext } from './writeOnce';
+import { checkWriteTime, type WriteContext } from './writes';
 
 export const voidingOf = ({ member, madeAt }: WriteContext, note: string): Voiding => ({
   voidedBy: member.userId,

@@ -8,6 +8,7 @@ import {
 } from 'sequelize';
 
 import type { Run } from './Run';
+import { runSumAttributes } from './runSumAttributes';
 import type { Style } from './Style';
 
 /** A run's `RunFigure`s summed for each style, for a report on the whole floor. */
@@ -17,8 +18,6 @@ export class StyleFigure extends Model<
 > {
   declare runId: ForeignKey<Run['id']>;
   declare styleId: ForeignKey<Style['id']> | null;
-  /** Set on the one row that sums the whole run. */
-  declare allStyles: boolean;
   declare picks: number;
   declare metres: number;
   declare capacity: number;
@@ -35,17 +34,7 @@ export class StyleFigure extends Model<
       {
         runId: { type: DataTypes.INTEGER, allowNull: false },
         styleId: { type: DataTypes.UUID, allowNull: true },
-        allStyles: { type: DataTypes.BOOLEAN, allowNull: false, defaultValue: false },
-        picks: { type: DataTypes.DOUBLE, allowNull: false },
-        metres: { type: DataTypes.DOUBLE, allowNull: false },
-        capacity: { type: DataTypes.DOUBLE, allowNull: false },
-        capacityMetres: { type: DataTypes.DOUBLE, allowNull: false },
-        downtimeMs: { type: DataTypes.DOUBLE, allowNull: false },
-        idleMs: { type: DataTypes.DOUBLE, allowNull: false },
-        stoppageCount: { type: DataTypes.DOUBLE, allowNull: false },
-        reasonMs: { type: DataTypes.ARRAY(DataTypes.DOUBLE), allowNull: false },
-        reasonCounts: { type: DataTypes.ARRAY(DataTypes.DOUBLE), allowNull: false },
-        reasonLostPicks: { type: DataTypes.ARRAY(DataTypes.DOUBLE), allowNull: false },
+        ...runSumAttributes(),
       },
       { sequelize, tableName: 'style_figures' },
     );

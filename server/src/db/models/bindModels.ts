@@ -37,6 +37,7 @@ import { ResetCode } from './ResetCode';
 import { Run } from './Run';
 import { RunDoubt } from './RunDoubt';
 import { RunFigure } from './RunFigure';
+import { RunTotal } from './RunTotal';
 import { Session } from './Session';
 import { Shift } from './Shift';
 import { StaleFigure } from './StaleFigure';
@@ -87,6 +88,7 @@ const models = [
   Run,
   RunDoubt,
   RunFigure,
+  RunTotal,
   Session,
   Shift,
   StaleFigure,
@@ -127,7 +129,6 @@ const associate = () => {
 
   RunDoubt.belongsTo(Loom, { as: 'loom' });
   RunDoubt.belongsTo(Run, { as: 'run' });
-  StaleFigure.belongsTo(Run, { as: 'run' });
 
   Alert.belongsTo(Loom, { as: 'loom' });
   Alert.belongsTo(Stoppage, { as: 'stoppage' });

@@ -13,10 +13,10 @@ import { runAt } from '../schedule/storedRuns';
 export const wakeTimeOf = (loom: LoomRow, run: Span | undefined, at: number) =>
   run && !loom.gatewayId ? run.startAt : at;
 
-/** From when a loom has capacity, once one of its counts or stoppages is voided. */
-export const findWokeAtWithout = async (context: Context, loom: LoomRow, voidedId: string) => {
+/** From when a loom has capacity, if some of its counts or stoppages no longer count. */
+export const findWokeAtWithout = async (context: Context, loom: LoomRow, recordIds: string[]) => {
   const { transaction } = context;
-  const standing = { loomId: loom.id, voidedAt: null, id: { [Op.ne]: voidedId } };
+  const standing = { loomId: loom.id, voidedAt: null, id: { [Op.notIn]: recordIds } };
   const count = await ProductionEntry.findOne({
     where: { ...standing, baseline: false },
     include: 'run',

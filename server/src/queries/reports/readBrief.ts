@@ -10,7 +10,7 @@ import { Op } from 'sequelize';
 
 import { within, type Context } from '../../db/context';
 import { RunDoubt } from '../../db/models/RunDoubt';
-import { StyleFigure } from '../../db/models/StyleFigure';
+import { RunTotal } from '../../db/models/RunTotal';
 import { idsOf, included } from '../../db/rows';
 import { listBeamsDue } from '../beams/listBeams';
 import { loadStoppages } from '../records/presentStoppages';
@@ -49,10 +49,7 @@ export const selectBrief = async (context: Context, { shiftId, date }: Partial<A
 };
 
 const readUsual = async (earlier: StoredRun[]) => {
-  const byRun = await StyleFigure.findAll({
-    where: { runId: idsOf(earlier), allStyles: true },
-    raw: true,
-  });
+  const byRun = await RunTotal.findAll({ where: { runId: idsOf(earlier) }, raw: true });
   const totals = byRun.filter(({ picks }) => picks > 0);
   if (totals.length === 0) return null;
   return {

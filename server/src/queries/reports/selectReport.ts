@@ -58,7 +58,7 @@ export const selectReport = async (context: Context, query: Api.ReportQuery) => 
 
 export type SelectedReport = Awaited<ReturnType<typeof selectReport>>;
 
-/** The same selection, with whole past weeks in place of their runs. Weekly sums have no operators. */
+/** The same selection, with whole weeks in place of their runs. Weekly sums have no operators. */
 export const inWholeWeeks = ({ query, runs, selection }: SelectedReport) => {
   if (query.operatorId) return selection;
 

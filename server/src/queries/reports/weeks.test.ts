@@ -1,5 +1,3 @@
-import { summarySchema } from '@weftwatch/domain/contracts/reports';
-import { omit } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 
 import { at, ok, TODAY } from '../../../test/backend';
@@ -11,9 +9,12 @@ const TWO_MONDAYS_ON = '2027-01-25';
 
 /** L01 weaves 30,000 picks on a Monday, 2,000 on the Sunday, and 100 in the week after. */
 const afterTwoWeeks = async () => {
-  const { manager, loom, shifts } = await backend.aMill({
+  const { manager, operator, loom, shifts, assign } = await backend.aMill({
     shifts: [{ name: 'A', start: '06:00', end: '14:00' }],
   });
+  await assign(operator, [loom], { repeat: true });
+  // It is below this target only if its missing counts are taken as nothing woven.
+  await ok(manager.patch('/factory', { targetEfficiencyPct: 2 }));
   const first = await ok(manager.count(loom, 30_000));
   await ok(manager.startStoppage(loom, { at: at('06:10'), endAt: at('06:15') }));
   backend.setTime(at('07:00', TWO_MONDAYS_ON));
@@ -22,21 +23,21 @@ const afterTwoWeeks = async () => {
 
   const ranking = async (filters?) =>
     (await manager.report({ from: TODAY, ...filters }, '/reports/looms')).looms;
-  return { manager, loom, first, ranking };
+  return { manager, operator, shifts, first, ranking };
 };
 
 describe('a ranking that holds whole weeks', () => {
-  it('equals the loom’s report, which is summed run by run', async () => {
-    const { manager, loom, ranking } = await afterTwoWeeks();
-    const report = await manager.report({ from: TODAY, loomId: loom.id });
+  it.each(['all shifts', 'A'])(
+    'of %s equals its operator’s, which is summed run by run',
+    async (name) => {
+      const { operator, shifts, ranking } = await afterTwoWeeks();
+      const shiftId = shifts[name]?.id;
 
-    expect(await ranking()).toMatchObject([
-      {
-        ...summarySchema.parse(report),
-        topReason: omit(report.reasons[0], ['lostPicks', 'lostPct']),
-      },
-    ]);
-  });
+      expect(await ranking(shiftId && { shiftId })).toEqual(
+        await ranking({ operatorId: operator.userId }),
+      );
+    },
+  );
 
   it.each([
     [TODAY, '2027-01-17', 32_000],
@@ -57,13 +58,14 @@ describe('a ranking that holds whole weeks', () => {
     expect(await ranking()).toMatchObject([{ picks: 2100 }]);
   });
 
-  it('follows a day off', async () => {
-    const { manager, ranking } = await afterTwoWeeks();
-    const [{ lostMetres }] = await ranking();
+  it.each(['all shifts', 'A'])('of %s follows a day off', async (name) => {
+    const { manager, shifts, ranking } = await afterTwoWeeks();
+    const shiftId = shifts[name]?.id;
+    const [{ lostMetres }] = await ranking(shiftId && { shiftId });
 
     await ok(manager.post('/days-off', { date: '2027-01-13', label: 'Festival' }));
 
-    expect((await ranking())[0].lostMetres).toBeCloseTo(lostMetres - 144);
+    expect((await ranking(shiftId && { shiftId }))[0].lostMetres).toBeCloseTo(lostMetres - 144);
   });
 });
 

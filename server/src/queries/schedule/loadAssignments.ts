@@ -3,7 +3,7 @@ import type { AssignmentRecord } from '@weftwatch/domain/operatorPeriods';
 import { fieldRefusal } from '@weftwatch/domain/refusal';
 import { rotateUntil } from '@weftwatch/domain/schedule/rotation';
 import { addToDate, DAY } from '@weftwatch/domain/time';
-import { uniq } from 'es-toolkit';
+import { sortBy, uniq } from 'es-toolkit';
 import { Op } from 'sequelize';
 
 import type { Context } from '../../db/context';
@@ -44,7 +44,7 @@ export const loadAssignments = async (
     },
   );
   const stored = groupByLoom(
-    rows.map((row) => ({ ...row, fromAt: row.fromAt?.getTime() ?? null })),
+    sortBy(rows, ['loomId']).map((row) => ({ ...row, fromAt: row.fromAt?.getTime() ?? null })),
   );
   if (!isRotated) return stored;
 

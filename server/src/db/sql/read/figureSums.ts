@@ -89,10 +89,10 @@ const sourcesFor = (filter: FigureFilter) => {
   if (operatorId || loomIds)
     return { runs: 'loom_rows', styles: 'loom_rows', operators: 'loom_rows' };
 
-  const styles = `style_figures WHERE NOT all_styles AND ${matching(filter)}`;
+  const styles = `style_figures WHERE ${matching(filter)}`;
   if (styleId) return { runs: styles, styles, operators: 'loom_rows' };
   return {
-    runs: `style_figures WHERE all_styles AND ${matching(filter)}`,
+    runs: `run_totals WHERE ${matching(filter)}`,
     styles,
     operators: `operator_figures WHERE ${matching(filter)}`,
   };

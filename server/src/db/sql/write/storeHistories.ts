@@ -2,7 +2,6 @@ import type * as Api from '@weftwatch/domain/contracts/types';
 import type { PeriodRecord, StoppageRecord } from '@weftwatch/domain/status/changes';
 
 import type { Context } from '../../context';
-import type { Connection } from '../../context';
 import type { Voiding } from '../../models/voidingAttributes';
 import { sql, writeRows } from '../query';
 
@@ -42,14 +41,14 @@ export const updateStoppages = (context: Context, stoppages: StoppageRecord[]) =
   );
 
 /** The database allows a loom one stoppage with no end, so an open one is ended as it is voided. */
-export const markStoppagesVoid = (connection: Connection, ids: string[], voiding: Voiding) =>
+export const markStoppagesVoid = (context: Context, ids: string[], voiding: Voiding) =>
   sql(
-    connection,
+    context,
     `UPDATE stoppages
      SET voided_by = $voidedBy, voided_at = $voidedAt, void_note = $voidNote, replaced_by = $replacedBy,
          end_at = coalesce(end_at, greatest(start_at, $voidedAt))
-     WHERE id = ANY($ids)`,
-    { ids, ...voiding },
+     WHERE factory_id = $factoryId AND id = ANY($ids)`,
+    { factoryId: context.factory.id, ids, ...voiding },
   );
 
 export const insertPeriods = (context: Context, periods: OfLoom<PeriodRecord>[]) =>
