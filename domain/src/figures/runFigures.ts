@@ -186,6 +186,7 @@ export const runFigures = (run: RunWindow, records: RunRecords, now: number) => 
       (row) => row.operatorId === operatorId && row.beamId === beamId && row.styleId === styleId,
     );
     if (known) return known;
+    // The zeros are written out, since spreads are slow in Node 20 and every loom comes through here.
     const added: Figures = {
       operatorId,
       beamId,

@@ -72,7 +72,7 @@ const tileOf = (loom: TileLoom, records: TileRecords, asOf: string): Api.Tile =>
       };
   const openStoppage = history.stoppages.find(isOpen);
 
-  // Every field is named, since spreading the loom and its count doubles the time that a tile takes.
+  // Every field is named, since spreads are slow in Node 20 and a floor has hundreds of tiles.
   return {
     id: loom.id,
     factoryId: loom.factoryId,

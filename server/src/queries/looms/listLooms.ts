@@ -2,7 +2,7 @@ import { loomSchema } from '@weftwatch/domain/contracts/looms';
 import type * as Api from '@weftwatch/domain/contracts/types';
 import { sortByCode } from '@weftwatch/domain/loomCodes';
 import { orNotFound } from '@weftwatch/domain/refusal';
-import { uniq } from 'es-toolkit';
+import { pick, uniq } from 'es-toolkit';
 import type { WhereAttributeHash } from 'sequelize';
 
 import { within, type Context } from '../../db/context';
@@ -52,17 +52,6 @@ export const findLoom = async (context: Context, id: string) =>
   orNotFound((await listLooms(context, { id })).at(0));
 
 export const presentLoom = (loom: Pick<LoomRow, keyof Api.Loom>): Api.Loom => ({
-  id: loom.id,
-  factoryId: loom.factoryId,
-  code: loom.code,
-  hall: loom.hall,
-  styleId: loom.styleId,
-  ratedPicksPerMin: loom.ratedPicksPerMin,
-  picksPerMetre: loom.picksPerMetre,
-  counterMultiplier: loom.counterMultiplier,
-  countedByPanel: loom.countedByPanel,
-  gatewayId: loom.gatewayId,
-  retired: loom.retired,
-  status: loom.status,
+  ...pick(loom, PRESENTED),
   statusSince: loom.statusSince.toISOString(),
 });
