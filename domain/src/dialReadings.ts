@@ -64,7 +64,7 @@ export const picksFromDial = (
 };
 
 /** What a reading counts. It may hold one run's picks, or more if readings were missed. */
-export const countDialReading = (
+const countDialReading = (
   own: DialReading,
   previous: DialReading | null,
   { multiplier, runLength = DAY }: Dial,

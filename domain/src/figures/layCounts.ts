@@ -75,6 +75,7 @@ export const spanOfNextCount = (
 
 /** Picks lie evenly over the running time of their span or, if it has none, over all of it. */
 export const piecesOf = (span: Span, running: readonly Span[], changes: readonly Span[]) => {
+  // A loop, since `flatMap` is slow and every count of a floor comes through here.
   const pieces: Span[] = [];
   for (const part of running.length > 0 ? running : [span])
     pieces.push(...cutAtEdges(part, changes));

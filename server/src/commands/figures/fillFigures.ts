@@ -12,7 +12,7 @@ import { insertRunFigures } from '../../db/sql/write/figureCache';
 import { calculateRun, figureRowsOf } from '../../queries/figures/calculateRows';
 import { loadConfirmations, openDoubtsOf } from '../../queries/figures/findDoubts';
 import type { LoomRun } from '../../queries/figures/loadRunRecords';
-import { loadReasonSlots } from '../../queries/figures/reasonSlots';
+import { loadReasonSlots, type ReasonSlot } from '../../queries/figures/reasonSlots';
 import { runById, type StoredRun } from '../../queries/schedule/storedRuns';
 import { sumRun, sumWeek } from './storeSums';
 
@@ -31,8 +31,12 @@ const findStaleLoomIds = async ({ transaction }: Context, runId: number, among?:
   return stale.map(({ loomId }) => loomId);
 };
 
-const calculateForCache = async (context: Context, run: StoredRun, looms: LoomRow[]) => {
-  const slots = await loadReasonSlots(context);
+const calculateForCache = async (
+  context: Context,
+  run: StoredRun,
+  looms: LoomRow[],
+  slots: ReasonSlot[],
+) => {
   const confirmations = await loadConfirmations(context, run);
   const take = (figures: RunFigures, records: LoomRun) => {
     const doubts = openDoubtsOf(figures, records, confirmations, context.now);
@@ -56,7 +60,8 @@ const fillRun = async (context: Context, runId: number, loomIds: string[]) => {
   if (!run || staleIds.length === 0) return;
 
   const looms = locked.filter((loom) => staleIds.includes(loom.id));
-  const calculated = await calculateForCache(context, run, looms);
+  const slots = await loadReasonSlots(context);
+  const calculated = await calculateForCache(context, run, looms, slots);
   await RunFigure.destroy(ofStaleLooms);
   await insertRunFigures(
     context,
@@ -67,7 +72,7 @@ const fillRun = async (context: Context, runId: number, loomIds: string[]) => {
     calculated.flatMap(({ doubts }) => doubts),
     { transaction: context.transaction, returning: false },
   );
-  await sumWeek(context, run, staleIds);
+  await sumWeek(context, run, staleIds, slots);
   await sumRun(context, run);
 };
 

@@ -18,7 +18,7 @@ import { WeekFigure } from '../../db/models/WeekFigure';
 import { anyOf, idsOf } from '../../db/rows';
 import { sumFiguresByLoom, sumRunFigures } from '../../db/sql/read/figureSums';
 import { insertWeekFigures } from '../../db/sql/write/figureCache';
-import { loadReasonSlots } from '../../queries/figures/reasonSlots';
+import { loadReasonSlots, type ReasonSlot } from '../../queries/figures/reasonSlots';
 import { listLooms } from '../../queries/looms/listLooms';
 import type { StoredRun } from '../../queries/schedule/storedRuns';
 import { markPayChanged } from './markStale';
@@ -27,6 +27,7 @@ export const sumRun = async (context: Context, { id: runId, date }: StoredRun) =
   const { transaction } = context;
   // Two servers that fill one run take turns here, so that the second sums the first's rows too.
   await Run.findByPk(runId, { lock, transaction });
+  // Read after the lock, since the other server's rows may hold a newer reason.
   const slots = await loadReasonSlots(context);
   const { whole, byOperator, byStyle } = await sumRunFigures(context, runId, slots.length);
 
@@ -46,9 +47,13 @@ export const sumRun = async (context: Context, { id: runId, date }: StoredRun) =
 };
 
 /** For some locked looms, in a run's week: the sums of its shift, and those of all shifts. */
-export const sumWeek = async (context: Context, run: Api.RunName, loomIds: string[]) => {
+export const sumWeek = async (
+  context: Context,
+  run: Api.RunName,
+  loomIds: string[],
+  slots: ReasonSlot[],
+) => {
   const monday = mondayOf(run.date);
-  const slots = await loadReasonSlots(context);
   const runsOfWeek = await Run.findAll({
     ...within(context, { date: { [Op.between]: [monday, addToDate(monday, 6)] } }),
     raw: true,
@@ -77,6 +82,7 @@ export const forgetRuns = async (context: Context, runs: Run[]) => {
   await RunTotal.destroy(ofRuns);
 
   const loomIds = idsOf(await listLooms(context));
+  const slots = await loadReasonSlots(context);
   for (const run of uniqBy(runs, ({ date, shiftId }) => `${mondayOf(date)} ${shiftId}`))
-    await sumWeek(context, run, loomIds);
+    await sumWeek(context, run, loomIds, slots);
 };

@@ -51,7 +51,7 @@ export const listLoomsForTiles = (
 export const findLoom = async (context: Context, id: string) =>
   orNotFound((await listLooms(context, { id })).at(0));
 
-export const presentLoom = (loom: Pick<LoomRow, keyof Api.Loom>): Api.Loom => ({
+export const presentLoom = (loom: LoomRow): Api.Loom => ({
   ...pick(loom, PRESENTED),
   statusSince: loom.statusSince.toISOString(),
 });

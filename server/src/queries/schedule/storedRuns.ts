@@ -3,22 +3,21 @@ import type { ScheduledRun } from '@weftwatch/domain/schedule/runs';
 import type { Span } from '@weftwatch/domain/spans';
 import { toIso } from '@weftwatch/domain/time';
 import { pick } from 'es-toolkit';
-import { Op, type FindOptions, type WhereOptions } from 'sequelize';
+import { Op, type Attributes, type FindOptions, type WhereOptions } from 'sequelize';
 
 import { within, type Context } from '../../db/context';
 import { Run } from '../../db/models/Run';
-import { included, overlapping } from '../../db/rows';
+import { included, overlapping, spanOf } from '../../db/rows';
 import { selectRunsOverlapping } from '../../db/sql/read/searches';
 
 export interface StoredRun extends ScheduledRun {
   id: number;
 }
 
-export const timesOf = (run: Pick<Run, 'shiftId' | 'date' | 'startAt' | 'endAt'>) => ({
+export const timesOf = (run: Attributes<Run>) => ({
   shiftId: run.shiftId,
   date: run.date,
-  startAt: run.startAt.getTime(),
-  endAt: run.endAt.getTime(),
+  ...spanOf(run),
 });
 
 /** The run must have been read with its shift. */
